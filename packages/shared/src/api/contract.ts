@@ -1,0 +1,56 @@
+import { announcementsContract } from '../announcements/contract';
+import { attendanceContract } from '../attendance/contract';
+import { auditContract } from '../audit/contract';
+import { calendarContract } from '../calendar/contract';
+import { careersContract } from '../careers/contract';
+import { certificatesContract } from '../certificates/contract';
+import { cohortContract } from '../cohort/contract';
+import { consentContract } from '../consent/contract';
+import { deliveryContract } from '../delivery/contract';
+import { enrollmentContract } from '../enrollment/contract';
+import { exportsContract } from '../exports/contract';
+import { impactContract } from '../impact/contract';
+import { importsContract } from '../imports/contract';
+import { learningContract } from '../learning/contract';
+import { marketsContract } from '../markets/contract';
+import { notificationsContract } from '../notifications/contract';
+import { organizationContract } from '../organization/contract';
+import { peopleContract } from '../people/contract';
+import { profileContract } from '../profile/contract';
+import { programsContract } from '../programs/contract';
+import { resourcesContract } from '../resources/contract';
+import { safeguardingContract } from '../safeguarding/contract';
+import { scheduleContract } from '../schedule/contract';
+import { schoolsContract } from '../schools/contract';
+import { signInContract } from '../sign-in/contract';
+import { surveysContract } from '../surveys/contract';
+
+/** Every endpoint. It types the server's routes and the app's calls, and yields the OpenAPI document. */
+export const contract = {
+  ...signInContract,
+  ...profileContract,
+  ...peopleContract,
+  ...schoolsContract,
+  ...organizationContract,
+  ...auditContract,
+  ...programsContract,
+  ...enrollmentContract,
+  ...cohortContract,
+  ...scheduleContract,
+  ...calendarContract,
+  ...notificationsContract,
+  ...announcementsContract,
+  ...deliveryContract,
+  ...resourcesContract,
+  ...learningContract,
+  ...careersContract,
+  ...marketsContract,
+  ...importsContract,
+  ...exportsContract,
+  ...safeguardingContract,
+  ...consentContract,
+  ...attendanceContract,
+  ...certificatesContract,
+  ...surveysContract,
+  ...impactContract,
+};

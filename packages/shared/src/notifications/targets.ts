@@ -1,0 +1,22 @@
+export const notificationKinds = ['reminder', 'enrollment', 'announcement'] as const;
+export type NotificationKind = (typeof notificationKinds)[number];
+
+const targetPaths = {
+  session: (id: string) => `/sessions/${id}`,
+  program: (id: string) => `/programs/${id}`,
+  posting: (id: string) => `/postings/${id}`,
+  announcement: (id: string) => `/announcements/${id}`,
+  survey: (id: string) => `/surveys/${id}`,
+  certificate: () => '/attendance',
+  profile: () => '/profile',
+  person: (id: string) => `/console/people/${id}`,
+  concern: (id: string) => `/console/concerns/${id}`,
+};
+
+export type TargetType = keyof typeof targetPaths;
+export const targetTypes = Object.keys(targetPaths) as TargetType[];
+
+/** The screen that a notification opens, whether from the list, a push or an email. */
+export function targetPath(targetType: TargetType, targetId: string): string {
+  return targetPaths[targetType](encodeURIComponent(targetId));
+}

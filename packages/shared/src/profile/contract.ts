@@ -1,0 +1,34 @@
+import { type Static, Type } from '@sinclair/typebox';
+import { Count, type Endpoints, Flag, Id, Instant, Nullable, OneOf, Text } from '../api/endpoint';
+import { roles } from '../people/roles';
+import { firstProfileInput } from './inputs';
+
+/** Everything on a person's record. Only she and staff receive it. */
+export const User = Type.Object({
+  id: Id,
+  name: Text,
+  email: Text,
+  phone: Nullable(Text),
+  role: OneOf(roles),
+  schoolId: Nullable(Id),
+  schoolName: Nullable(Text),
+  gradYear: Nullable(Count),
+  birthMonth: Nullable(Text),
+  employer: Nullable(Text),
+  minor: Flag,
+  verified: Flag,
+  suspended: Flag,
+  sharePhone: Flag,
+  shareEmail: Flag,
+  notifyReminders: Flag,
+  notifyEnrollment: Flag,
+  notifyByEmail: Flag,
+  createdAt: Instant,
+  version: Count,
+});
+export type User = Static<typeof User>;
+
+export const profileContract = {
+  'GET /me': { summary: 'Read my profile', response: User },
+  'PUT /me': { summary: 'Set up my profile', body: firstProfileInput, response: User },
+} as const satisfies Endpoints;

@@ -1,0 +1,60 @@
+import { dayAt } from './days';
+import { formatter } from './formatter';
+
+const dayStyles = {
+  /** October 6, 2026 */
+  long: { month: 'long', day: 'numeric', year: 'numeric' },
+  /** Oct 6, 2026 */
+  medium: { month: 'short', day: 'numeric', year: 'numeric' },
+  /** Oct 6 */
+  short: { month: 'short', day: 'numeric' },
+  /** Tuesday, October 6 */
+  weekday: { weekday: 'long', month: 'long', day: 'numeric' },
+  /** Tue */
+  weekdayOnly: { weekday: 'short' },
+  /** Oct */
+  monthOnly: { month: 'short' },
+  /** October 2026 */
+  month: { month: 'long', year: 'numeric' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DayStyle = keyof typeof dayStyles;
+
+export function formatDay(day: string, style: DayStyle = 'long'): string {
+  return formatter('UTC', dayStyles[style]).format(new Date(day));
+}
+
+/** "3:30 PM" */
+export function formatTime(moment: number | string, timeZone: string): string {
+  // Engines disagree on the kind of space before PM.
+  return formatter(timeZone, { hour: 'numeric', minute: '2-digit' })
+    .format(new Date(moment))
+    .replace(/\s/g, ' ');
+}
+
+/** "ET". Hermes lacks the generic zone names, so they are made from the seasonal ones. */
+export function zoneAbbreviation(moment: number | string, timeZone: string): string {
+  const words = formatter(timeZone, { hour: 'numeric', timeZoneName: 'short' })
+    .format(new Date(moment))
+    .split(/\s/);
+  return (words[words.length - 1] ?? timeZone).replace(/^([ECMP]|AK)[SD]T$/, '$1T');
+}
+
+/** "3:30 PM ET", or "3:30 PM ET (2:30 PM your time)" where the viewer's clock reads differently. */
+export function formatZonedTime(
+  moment: number | string,
+  timeZone: string,
+  viewerZone: string = timeZone,
+): string {
+  const there = formatTime(moment, timeZone);
+  const named = `${there} ${zoneAbbreviation(moment, timeZone)}`;
+  const viewerDay = dayAt(moment, viewerZone);
+  const weekday = viewerDay === dayAt(moment, timeZone) ? '' : `${formatDay(viewerDay, 'weekdayOnly')} `;
+  const here = weekday + formatTime(moment, viewerZone);
+  return here === there ? named : `${named} (${here} your time)`;
+}
+
+/** "Oct 6, 3:30 PM", for when something happened. */
+export function formatMoment(moment: number | string, timeZone: string): string {
+  return `${formatDay(dayAt(moment, timeZone), 'short')}, ${formatTime(moment, timeZone)}`;
+}

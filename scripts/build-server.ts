@@ -1,0 +1,34 @@
+import { cpSync, existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { build } from 'esbuild';
+
+const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
+const workers = existsSync('apps/server/src/workers') ? readdirSync('apps/server/src/workers') : [];
+
+for (const folder of ['dist/chunks', 'dist/workers', 'dist/content'])
+  rmSync(folder, { recursive: true, force: true });
+
+await build({
+  entryPoints: [
+    { in: 'apps/server/src/main.ts', out: 'finlit' },
+    ...workers.map((file) => ({
+      in: `apps/server/src/workers/${file}`,
+      out: `workers/${file.replace('.ts', '')}`,
+    })),
+  ],
+  outdir: 'dist',
+  bundle: true,
+  // Libraries behind a dynamic import, such as Clerk's and MySQL's, load only where they are switched on.
+  splitting: true,
+  chunkNames: 'chunks/[name]-[hash]',
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  // The root package lists what cannot be bundled: native code, and libraries that read their own files.
+  external: Object.keys(dependencies),
+  banner: {
+    js: "import { createRequire as makeRequire } from 'node:module'; const require = makeRequire(import.meta.url);",
+  },
+  logLevel: 'warning',
+});
+
+if (existsSync('apps/server/content')) cpSync('apps/server/content', 'dist/content', { recursive: true });
