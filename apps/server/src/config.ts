@@ -1,0 +1,125 @@
+import { resolve } from 'node:path';
+import Joi from 'joi';
+
+export interface Config {
+  port: number;
+  host: string;
+  /** No trailing slash. With no setting, it is the address that the server listens on. */
+  publicUrl: string;
+  /** How many reverse proxies stand in front, which tells whose address to rate-limit. */
+  trustedProxies: number;
+  dataDir: string;
+  /** Where the built server, its content and the web app are. */
+  installDir: string;
+  logLevel: string;
+  databaseUrl: string | null;
+  smtp: { url: string; from: string } | null;
+  clerk: {
+    publishableKey: string;
+    secretKey: string;
+    webhookSecret: string | null;
+    apiUrl: string | null;
+  } | null;
+  expoPush: { accessToken: string | null } | null;
+  fred: { apiKey: string; url: string } | null;
+  s3: {
+    bucket: string;
+    endpoint: string | null;
+    region: string;
+    accessKeyId: string;
+    secretAccessKey: string;
+  } | null;
+}
+
+/** A fault that the operator can mend. It is printed without a stack trace. */
+export class SetupError extends Error {}
+
+const setting = Joi.string().trim().empty('');
+const address = (...scheme: string[]): Joi.StringSchema =>
+  setting
+    .uri({ scheme })
+    .messages({ '*': `{#label} must be an address that starts with ${scheme.join(':// or ')}://` });
+
+const settings = Joi.object({
+  PORT: Joi.number().port().empty('').default(3000),
+  HOST: setting,
+  PUBLIC_URL: address('http', 'https'),
+  TRUST_PROXY: Joi.number().integer().min(0).empty('').default(0),
+  DATA_DIR: setting.default('data'),
+  LOG_LEVEL: setting.valid('silent', 'error', 'warn', 'info', 'debug').default('info'),
+  DATABASE_URL: setting.pattern(/^mysql:\/\//).messages({ '*': 'DATABASE_URL must start with mysql://' }),
+  SMTP_URL: setting.pattern(/^smtps?:\/\//).messages({ '*': 'SMTP_URL must start with smtp:// or smtps://' }),
+  SMTP_FROM: setting,
+  CLERK_PUBLISHABLE_KEY: setting,
+  CLERK_SECRET_KEY: setting,
+  CLERK_WEBHOOK_SIGNING_SECRET: setting,
+  CLERK_API_URL: address('http', 'https'),
+  EXPO_PUSH: Joi.boolean().truthy('1', 'on').falsy('0', 'off').empty(''),
+  EXPO_ACCESS_TOKEN: setting,
+  FRED_API_KEY: setting,
+  FRED_API_URL: address('http', 'https').default('https://api.stlouisfed.org'),
+  S3_BUCKET: setting,
+  S3_ENDPOINT: address('http', 'https'),
+  S3_REGION: setting.default('us-east-1'),
+  S3_ACCESS_KEY_ID: setting,
+  S3_SECRET_ACCESS_KEY: setting,
+})
+  .and('CLERK_PUBLISHABLE_KEY', 'CLERK_SECRET_KEY')
+  .with('CLERK_WEBHOOK_SIGNING_SECRET', 'CLERK_SECRET_KEY')
+  .and('S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY')
+  .with('S3_ENDPOINT', 'S3_BUCKET')
+  .messages({
+    'object.and': 'Also set {#missing}, or remove {#present}',
+    'object.with': 'Also set {#peer}, or remove {#main}',
+  })
+  .prefs({ allowUnknown: true, abortEarly: false, errors: { wrap: { label: false, array: false } } });
+
+const loopbackHosts = ['127.0.0.1', 'localhost', '::1'];
+
+export function readConfig(environment: Record<string, string | undefined>, installDir: string): Config {
+  const { value: env, error } = settings.validate({ ...environment });
+  if (error) throw new SetupError(`${error.message}.`);
+
+  const printsCodes = !env.SMTP_URL && !env.CLERK_SECRET_KEY;
+  const host: string = env.HOST ?? (printsCodes ? '127.0.0.1' : '0.0.0.0');
+  if (printsCodes && !loopbackHosts.includes(host)) {
+    throw new SetupError(
+      `Sign-in codes are only printed here, so HOST cannot be ${host}. Set SMTP_URL or Clerk's keys first.`,
+    );
+  }
+  const publicUrl = new URL(env.PUBLIC_URL ?? `http://localhost:${env.PORT}`);
+
+  return {
+    port: env.PORT,
+    host,
+    publicUrl: publicUrl.origin,
+    trustedProxies: env.TRUST_PROXY,
+    dataDir: resolve(env.DATA_DIR),
+    installDir,
+    logLevel: env.LOG_LEVEL,
+    databaseUrl: env.DATABASE_URL ?? null,
+    smtp: env.SMTP_URL
+      ? { url: env.SMTP_URL, from: env.SMTP_FROM ?? `no-reply@${publicUrl.hostname}` }
+      : null,
+    clerk: env.CLERK_SECRET_KEY
+      ? {
+          publishableKey: env.CLERK_PUBLISHABLE_KEY,
+          secretKey: env.CLERK_SECRET_KEY,
+          webhookSecret: env.CLERK_WEBHOOK_SIGNING_SECRET ?? null,
+          apiUrl: env.CLERK_API_URL ?? null,
+        }
+      : null,
+    expoPush:
+      (env.EXPO_PUSH ?? env.EXPO_ACCESS_TOKEN) ? { accessToken: env.EXPO_ACCESS_TOKEN ?? null } : null,
+    fred: env.FRED_API_KEY ? { apiKey: env.FRED_API_KEY, url: env.FRED_API_URL } : null,
+    s3: env.S3_BUCKET
+      ? {
+          bucket: env.S3_BUCKET,
+          endpoint: env.S3_ENDPOINT ?? null,
+          region: env.S3_REGION,
+          accessKeyId: env.S3_ACCESS_KEY_ID,
+          secretAccessKey: env.S3_SECRET_ACCESS_KEY,
+        }
+      : null,
+  };
+}

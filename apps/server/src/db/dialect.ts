@@ -1,0 +1,75 @@
+// Every difference between SQLite's and MySQL's SQL and errors is in this file.
+import {
+  type InsertQueryBuilder,
+  type InsertResult,
+  MysqlAdapter,
+  type QueryExecutorProvider,
+  type RawBuilder,
+  type SelectQueryBuilder,
+  sql,
+  type UpdateObject,
+} from 'kysely';
+import type { Tables } from './tables';
+
+export function isMysql(db: QueryExecutorProvider): boolean {
+  return db.getExecutor().adapter instanceof MysqlAdapter;
+}
+
+/** MySQL's default collation would ignore case and accents, and could refuse emoji. */
+export function tableOptions(db: QueryExecutorProvider): RawBuilder<unknown> {
+  return sql.raw(isMysql(db) ? 'character set utf8mb4 collate utf8mb4_0900_bin' : '');
+}
+
+type Insert<Table extends keyof Tables> = InsertQueryBuilder<Tables, Table, InsertResult>;
+
+/** Skips rows whose key is taken, and gives the number that were inserted. */
+export async function insertUnlessPresent<Table extends keyof Tables>(
+  db: QueryExecutorProvider,
+  insert: Insert<Table>,
+): Promise<number> {
+  const query = isMysql(db) ? insert.ignore() : insert.onConflict((conflict) => conflict.doNothing());
+  return Number((await query.executeTakeFirst()).numInsertedOrUpdatedRows ?? 0);
+}
+
+/** Inserts a row, or applies `changes` to the row that holds its key. */
+export async function upsert<Table extends keyof Tables>(
+  db: QueryExecutorProvider,
+  insert: Insert<Table>,
+  changes: UpdateObject<Tables, Table, Table>,
+): Promise<void> {
+  const query = isMysql(db)
+    ? insert.onDuplicateKeyUpdate(changes)
+    : insert.onConflict((conflict) => conflict.doUpdateSet(changes as never));
+  await query.execute();
+}
+
+/** Locks the rows and reads their newest state, even after an earlier read in the transaction. SQLite's one writer always does. */
+export function forUpdate<DB, Table extends keyof DB, Row>(
+  db: QueryExecutorProvider,
+  query: SelectQueryBuilder<DB, Table, Row>,
+): SelectQueryBuilder<DB, Table, Row> {
+  return isMysql(db) ? query.forUpdate() : query;
+}
+
+function codeOf(error: unknown): string {
+  return error instanceof Error && 'code' in error ? String(error.code) : '';
+}
+
+export function isDuplicateKey(error: unknown): boolean {
+  return ['ER_DUP_ENTRY', 'SQLITE_CONSTRAINT_UNIQUE', 'SQLITE_CONSTRAINT_PRIMARYKEY'].includes(codeOf(error));
+}
+
+export function isDeadlock(error: unknown): boolean {
+  return codeOf(error) === 'ER_LOCK_DEADLOCK';
+}
+
+// Vitess reports its own limits as ER_UNKNOWN_ERROR.
+const outageCodes =
+  /^(SQLITE_(BUSY|FULL|IOERR)|PROTOCOL_|ECONN|ETIMEDOUT|EPIPE|ENOTFOUND|EAI_AGAIN|ER_(LOCK_|SERVER_SHUTDOWN|CON_COUNT_ERROR|QUERY_(TIMEOUT|INTERRUPTED)|UNKNOWN_ERROR))/;
+
+/** The database is slow or away, so the same request may work later. */
+export function isOutage(error: unknown): boolean {
+  return (
+    outageCodes.test(codeOf(error)) || (error instanceof Error && 'fatal' in error && error.fatal === true)
+  );
+}

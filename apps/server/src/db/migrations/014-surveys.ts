@@ -1,0 +1,3 @@
+import type { AnyDatabase } from './schema';
+
+export async function up(_db: AnyDatabase): Promise<void> {}

@@ -1,0 +1,33 @@
+import type { Migration } from 'kysely';
+import * as system from './001-system';
+import * as people from './002-people';
+import * as signIn from './003-sign-in';
+import * as programs from './004-programs';
+import * as schedule from './005-schedule';
+import * as resources from './006-resources';
+import * as notifications from './007-notifications';
+import * as learning from './008-learning';
+import * as careers from './009-careers';
+import * as markets from './010-markets';
+import * as imports from './011-imports';
+import * as safeguarding from './012-safeguarding';
+import * as attendance from './013-attendance';
+import * as surveys from './014-surveys';
+
+/** A released migration is never edited: a change is a new one at the end. */
+export const migrations: Record<string, Migration> = {
+  '001-system': system,
+  '002-people': people,
+  '003-sign-in': signIn,
+  '004-programs': programs,
+  '005-schedule': schedule,
+  '006-resources': resources,
+  '007-notifications': notifications,
+  '008-learning': learning,
+  '009-careers': careers,
+  '010-markets': markets,
+  '011-imports': imports,
+  '012-safeguarding': safeguarding,
+  '013-attendance': attendance,
+  '014-surveys': surveys,
+};

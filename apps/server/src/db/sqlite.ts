@@ -1,0 +1,153 @@
+// Kysely's own SQLite driver has one connection, so an open transaction would hold up every read, and
+// waiting for another process's lock would block the event loop. This one reads on a second connection,
+// waits for the write lock asynchronously, and keeps prepared statements.
+import { setTimeout as sleep } from 'node:timers/promises';
+import { second } from '@finlit/shared/time/units';
+import Sqlite from 'better-sqlite3';
+import {
+  type CompiledQuery,
+  type DatabaseConnection,
+  type Dialect,
+  type Driver,
+  type QueryResult,
+  SqliteAdapter,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+} from 'kysely';
+import { LRUCache } from 'lru-cache';
+
+const longestWait = 20 * second;
+
+class Handle {
+  readonly database: Sqlite.Database;
+  private readonly statements = new LRUCache<string, Sqlite.Statement>({
+    maxSize: 400_000,
+    sizeCalculation: (_, sql) => sql.length,
+  });
+
+  constructor(path: string) {
+    this.database = new Sqlite(path);
+    this.database.pragma('journal_mode = WAL');
+    // What was acknowledged must survive a power cut, and what was erased must not linger in free pages.
+    this.database.pragma('synchronous = FULL');
+    this.database.pragma('secure_delete = ON');
+  }
+
+  run<Row>({ sql, parameters }: CompiledQuery): QueryResult<Row> {
+    const statement = this.statements.get(sql) ?? this.database.prepare(sql);
+    this.statements.set(sql, statement);
+    if (statement.reader) return { rows: statement.all(parameters) as Row[] };
+    return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+  }
+}
+
+class Writer extends Handle {
+  private lastInLine: Promise<void> = Promise.resolve();
+
+  constructor(path: string) {
+    super(path);
+    this.database.pragma('busy_timeout = 0');
+  }
+
+  /** Waits for this process's turn, then for the file's lock. Gives the function that ends the turn. */
+  async begin(): Promise<() => void> {
+    const deadline = Date.now() + longestWait;
+    const ahead = this.lastInLine;
+    let endTurn = (): void => {};
+    this.lastInLine = new Promise((resolve) => {
+      endTurn = resolve;
+    });
+    await ahead;
+    while (true) {
+      try {
+        this.database.exec('begin immediate');
+        return endTurn;
+      } catch (error) {
+        const isBusy = error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY');
+        if (!isBusy || Date.now() > deadline) {
+          endTurn();
+          throw error;
+        }
+        await sleep(1 + Math.random() * 10);
+      }
+    }
+  }
+}
+
+class Connection implements DatabaseConnection {
+  private endTurn: (() => void) | null = null;
+
+  constructor(
+    private readonly reader: Handle,
+    private readonly writer: Writer,
+  ) {}
+
+  async executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
+    if (this.endTurn) return this.writer.run(query);
+    if (/^\s*(select|with|explain|pragma|vacuum into)\b/i.test(query.sql)) return this.reader.run(query);
+    await this.begin();
+    try {
+      const result = this.writer.run<Row>(query);
+      this.commit();
+      return result;
+    } finally {
+      this.rollBack();
+    }
+  }
+
+  async begin(): Promise<void> {
+    this.endTurn = await this.writer.begin();
+  }
+
+  commit(): void {
+    this.writer.database.exec('commit');
+    this.release();
+  }
+
+  rollBack(): void {
+    if (this.endTurn && this.writer.database.inTransaction) this.writer.database.exec('rollback');
+    this.release();
+  }
+
+  private release(): void {
+    this.endTurn?.();
+    this.endTurn = null;
+  }
+
+  streamQuery(): never {
+    throw new Error('Read in pages: a stream would outlast what PlanetScale allows.');
+  }
+}
+
+function createDriver(path: string): Driver {
+  const writer = new Writer(path);
+  const reader = new Handle(path);
+  return {
+    init: async () => {},
+    acquireConnection: async () => new Connection(reader, writer),
+    releaseConnection: async () => {},
+    beginTransaction: (connection: Connection) => connection.begin(),
+    commitTransaction: async (connection: Connection) => connection.commit(),
+    rollbackTransaction: async (connection: Connection) => connection.rollBack(),
+    async destroy() {
+      reader.database.close();
+      writer.database.close();
+    },
+  };
+}
+
+/** SQLite can roll back a schema change, which also keeps two starting servers from migrating at once. */
+class TransactionalAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+export function createSqliteDialect(path: string): Dialect {
+  return {
+    createDriver: () => createDriver(path),
+    createAdapter: () => new TransactionalAdapter(),
+    createQueryCompiler: () => new SqliteQueryCompiler(),
+    createIntrospector: (db) => new SqliteIntrospector(db),
+  };
+}

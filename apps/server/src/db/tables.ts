@@ -1,0 +1,34 @@
+import type { Kysely } from 'kysely';
+import type { AttendanceTables } from './tables/attendance';
+import type { CareerTables } from './tables/careers';
+import type { ImportTables } from './tables/imports';
+import type { LearningTables } from './tables/learning';
+import type { MarketTables } from './tables/markets';
+import type { NotificationTables } from './tables/notifications';
+import type { PeopleTables } from './tables/people';
+import type { ProgramTables } from './tables/programs';
+import type { ResourceTables } from './tables/resources';
+import type { SafeguardingTables } from './tables/safeguarding';
+import type { ScheduleTables } from './tables/schedule';
+import type { SignInTables } from './tables/sign-in';
+import type { SurveyTables } from './tables/surveys';
+import type { SystemTables } from './tables/system';
+
+export interface Tables
+  extends SystemTables,
+    PeopleTables,
+    SignInTables,
+    ProgramTables,
+    ScheduleTables,
+    ResourceTables,
+    NotificationTables,
+    LearningTables,
+    CareerTables,
+    MarketTables,
+    ImportTables,
+    SafeguardingTables,
+    AttendanceTables,
+    SurveyTables {}
+
+/** The outer handle or a transaction. Reads take either. */
+export type Database = Kysely<Tables>;

@@ -1,0 +1,1 @@
+export type CareerTables = Record<never, never>;

@@ -1,0 +1,50 @@
+import type { Role } from '@finlit/shared/people/roles';
+import type { Generated } from 'kysely';
+import type { Bit } from '../values';
+
+export interface UsersTable {
+  id: string;
+  clerkId: string | null;
+  email: string;
+  name: string;
+  phone: string | null;
+  role: Role;
+  schoolId: string | null;
+  gradYear: number | null;
+  /** Unknown for staff, and for an imported person until she first signs in. */
+  birthMonth: string | null;
+  employer: string | null;
+  sharePhone: Generated<Bit>;
+  shareEmail: Generated<Bit>;
+  notifyReminders: Generated<Bit>;
+  notifyEnrollment: Generated<Bit>;
+  notifyByEmail: Generated<Bit>;
+  verifiedAt: number | null;
+  suspendedAt: number | null;
+  /** Her name, then her email. */
+  searchText: string;
+  version: Generated<number>;
+  createdAt: number;
+}
+
+export interface SchoolsTable {
+  id: string;
+  name: string;
+  city: string;
+  timeZone: string;
+  externalId: string | null;
+  /** 0 until staff confirm a school that someone typed in. */
+  active: Bit;
+  /** Its name, then its city. */
+  searchText: string;
+  archivedAt: number | null;
+  version: Generated<number>;
+  createdAt: number;
+}
+
+export interface PeopleTables {
+  users: UsersTable;
+  schools: SchoolsTable;
+  /** At most one row. */
+  organization: { id: string; name: string; timeZone: string; version: Generated<number> };
+}

@@ -1,0 +1,50 @@
+import type { Generated } from 'kysely';
+import type { Bit } from '../values';
+
+export interface ProgramsTable {
+  id: string;
+  schoolId: string;
+  title: string;
+  term: string;
+  description: string;
+  capacity: number;
+  registrationOpen: Bit;
+  startDate: string;
+  endDate: string;
+  /** Raised by every change of seats, only in order to take the row's lock. */
+  lockCount: Generated<number>;
+  /** Its title, then its term. */
+  searchText: string;
+  archivedAt: number | null;
+  version: Generated<number>;
+  createdAt: number;
+}
+
+export interface EnrollmentsTable {
+  id: string;
+  userId: string;
+  programId: string;
+  status: 'pending' | 'approved' | 'waitlisted' | 'declined' | 'withdrawn';
+  /** 1 while pending, approved or waitlisted, else null, so that a unique key allows one active row. */
+  active: 1 | null;
+  cohortId: string | null;
+  waitlistOrder: number | null;
+  version: Generated<number>;
+  createdAt: number;
+  updatedAt: number;
+}
+
+export interface ProgramTables {
+  programs: ProgramsTable;
+  cohorts: {
+    id: string;
+    programId: string;
+    name: string;
+    archivedAt: number | null;
+    version: Generated<number>;
+    createdAt: number;
+  };
+  /** Everyone in a cohort: approved students, and the volunteers and graduates whom staff added. */
+  cohortMembers: { cohortId: string; userId: string; createdAt: number };
+  enrollments: EnrollmentsTable;
+}

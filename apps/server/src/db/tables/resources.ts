@@ -1,0 +1,21 @@
+import type { Generated } from 'kysely';
+
+export interface ResourcesTable {
+  id: string;
+  title: string;
+  /** Either a link, or the key of an uploaded file. */
+  url: string | null;
+  fileKey: string | null;
+  fileType: 'pdf' | 'link' | 'video';
+  topic: string;
+  /** A role mask. */
+  roles: number;
+  sessionId: string | null;
+  searchText: string;
+  version: Generated<number>;
+  createdAt: number;
+}
+
+export interface ResourceTables {
+  resources: ResourcesTable;
+}

@@ -1,0 +1,1 @@
+export type SafeguardingTables = Record<never, never>;

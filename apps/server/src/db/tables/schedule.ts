@@ -1,0 +1,31 @@
+import type { Generated } from 'kysely';
+
+export interface SessionsTable {
+  id: string;
+  kind: 'session' | 'career_event';
+  cohortId: string | null;
+  seriesId: string | null;
+  /** The lesson that is taught in it. */
+  lessonId: string | null;
+  title: string;
+  description: string | null;
+  startsAt: number;
+  endsAt: number;
+  /** A career event's own zone. Null for a session, which is in its school's. */
+  timeZone: string | null;
+  location: string | null;
+  videoUrl: string | null;
+  /** A career event's roles, as a role mask. */
+  audience: Generated<number>;
+  /** When the start was last set. Reminder thresholds that had passed by then are skipped. */
+  scheduledAt: number;
+  cancelledAt: number | null;
+  version: Generated<number>;
+  createdAt: number;
+}
+
+export interface ScheduleTables {
+  sessions: SessionsTable;
+  sessionVolunteers: { sessionId: string; userId: string };
+  rsvps: { sessionId: string; userId: string; createdAt: number };
+}

@@ -1,0 +1,1 @@
+export type SurveyTables = Record<never, never>;

@@ -1,0 +1,28 @@
+import type { Generated } from 'kysely';
+
+export interface SystemTables {
+  jobs: {
+    id: string;
+    kind: string;
+    queue: string;
+    payload: string;
+    /** While a job runs, this is when its lease ends. */
+    runAt: number;
+    attempts: Generated<number>;
+    uniqueKey: string | null;
+    failedAt: number | null;
+    lastError: string | null;
+    createdAt: number;
+  };
+  idempotencyKeys: { keyHash: string; userId: string; response: string | null; createdAt: number };
+  /** Ids only. Names are looked up when the log is read, so a deleted person leaves none behind. */
+  auditEntries: {
+    id: string;
+    actorId: string;
+    route: string;
+    action: string;
+    targetId: string | null;
+    detail: string | null;
+    createdAt: number;
+  };
+}

@@ -1,0 +1,58 @@
+import { announcementsFeature } from './announcements/feature';
+import { attendanceFeature } from './attendance/feature';
+import { auditFeature } from './audit/feature';
+import { calendarFeature } from './calendar/feature';
+import { careersFeature } from './careers/feature';
+import { certificatesFeature } from './certificates/feature';
+import { cohortFeature } from './cohort/feature';
+import { consentFeature } from './consent/feature';
+import { deliveryFeature } from './delivery/feature';
+import { enrollmentFeature } from './enrollment/feature';
+import { exportsFeature } from './exports/feature';
+import type { Feature } from './feature';
+import { impactFeature } from './impact/feature';
+import { importsFeature } from './imports/feature';
+import { learningFeature } from './learning/feature';
+import { marketsFeature } from './markets/feature';
+import { notificationsFeature } from './notifications/feature';
+import { organizationFeature } from './organization/feature';
+import { peopleFeature } from './people/feature';
+import { profileFeature } from './profile/feature';
+import { programsFeature } from './programs/feature';
+import { resourcesFeature } from './resources/feature';
+import { safeguardingFeature } from './safeguarding/feature';
+import { scheduleFeature } from './schedule/feature';
+import { schoolsFeature } from './schools/feature';
+import { signInFeature } from './sign-in/feature';
+import { surveysFeature } from './surveys/feature';
+import { upkeepFeature } from './upkeep/feature';
+
+export const features: Feature[] = [
+  signInFeature,
+  profileFeature,
+  peopleFeature,
+  schoolsFeature,
+  organizationFeature,
+  auditFeature,
+  programsFeature,
+  enrollmentFeature,
+  cohortFeature,
+  scheduleFeature,
+  calendarFeature,
+  notificationsFeature,
+  announcementsFeature,
+  deliveryFeature,
+  resourcesFeature,
+  learningFeature,
+  careersFeature,
+  marketsFeature,
+  importsFeature,
+  exportsFeature,
+  safeguardingFeature,
+  consentFeature,
+  attendanceFeature,
+  certificatesFeature,
+  surveysFeature,
+  impactFeature,
+  upkeepFeature,
+];

@@ -1,0 +1,34 @@
+import { isMinor } from '@finlit/shared/people/age';
+import type { User } from '@finlit/shared/profile/contract';
+import { toInstant } from '@finlit/shared/time/units';
+import type { Selectable } from 'kysely';
+import type { Database } from '../../db/tables';
+import type { UsersTable } from '../../db/tables/people';
+import { found } from '../../http/problem';
+
+export function selectUsers(db: Database) {
+  return db
+    .selectFrom('users')
+    .leftJoin('schools', 'schools.id', 'users.schoolId')
+    .selectAll('users')
+    .select('schools.name as schoolName');
+}
+
+export function toUser(row: Selectable<UsersTable> & { schoolName: string | null }, now: number): User {
+  return {
+    ...row,
+    minor: isMinor(row.birthMonth, now),
+    verified: row.verifiedAt !== null,
+    suspended: row.suspendedAt !== null,
+    sharePhone: row.sharePhone === 1,
+    shareEmail: row.shareEmail === 1,
+    notifyReminders: row.notifyReminders === 1,
+    notifyEnrollment: row.notifyEnrollment === 1,
+    notifyByEmail: row.notifyByEmail === 1,
+    createdAt: toInstant(row.createdAt),
+  };
+}
+
+export async function readUser(db: Database, id: string, now: number): Promise<User> {
+  return toUser(found(await selectUsers(db).where('users.id', '=', id).executeTakeFirst(), 'person'), now);
+}

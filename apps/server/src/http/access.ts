@@ -1,0 +1,45 @@
+import type { Role } from '@finlit/shared/people/roles';
+import type { Viewer } from '../db/viewers';
+import type { Caller } from '../ports/identity';
+import { Problem } from './problem';
+
+/** Decides from the caller alone, before the body is read. Gives what the handler may rely on, or throws. */
+export type Access<Who> = (caller: Caller | null) => Who;
+
+export interface Member {
+  caller: Caller;
+  viewer: Viewer;
+}
+
+export function forbidden(detail = "Your account doesn't have access to this."): Problem {
+  return new Problem(403, detail, { code: 'forbidden' });
+}
+
+export const anyone: Access<{ viewer: Viewer | null }> = (caller) => ({
+  viewer: caller?.viewer && !caller.viewer.suspended ? caller.viewer : null,
+});
+
+/** Signed in, with or without a profile. */
+export const signedIn: Access<{ caller: Caller; viewer: Viewer | null }> = (caller) => {
+  if (!caller) throw new Problem(401, 'Please sign in.', { code: 'signed-out' });
+  if (caller.viewer?.suspended)
+    throw new Problem(401, 'This account is paused. Contact program staff.', { code: 'suspended' });
+  return { caller, viewer: caller.viewer };
+};
+
+/** Signed in, with a profile of any role. */
+export const members: Access<Member> = (maybeCaller) => {
+  const { caller, viewer } = signedIn(maybeCaller);
+  if (!viewer) throw new Problem(403, 'Finish setting up your profile first.', { code: 'no-profile' });
+  return { caller, viewer };
+};
+
+export function only(...roles: Role[]): Access<Member> {
+  return (caller) => {
+    const member = members(caller);
+    if (!roles.includes(member.viewer.role)) throw forbidden();
+    return member;
+  };
+}
+
+export const staff = only('staff');

@@ -1,0 +1,69 @@
+import { contract } from '@finlit/shared/api/contract';
+import type { Endpoint } from '@finlit/shared/api/endpoint';
+import { apiPrefix, splitRouteKey } from '@finlit/shared/api/request';
+import type { ObjectSchema } from 'joi';
+import { anyone } from './access';
+import type { Route } from './route';
+
+interface JsonSchema {
+  properties?: Record<string, unknown>;
+  required?: string[];
+}
+
+function toJsonSchema(schema: ObjectSchema): JsonSchema {
+  return schema['~standard'].jsonSchema.input({ target: 'draft-2020-12' });
+}
+
+function content(mediaType: string | undefined, schema: unknown): { content: object } | undefined {
+  if (mediaType) return { content: { [mediaType]: {} } };
+  return schema ? { content: { 'application/json': { schema } } } : undefined;
+}
+
+function describeOperation({ key, access }: Route): object {
+  const { summary, query, body, upload, response, download, creates }: Endpoint = contract[key];
+  const { properties = {}, required = [] } = query ? toJsonSchema(query) : {};
+  const answer = content(download, response);
+  const status = creates ? 201 : 200;
+  return {
+    summary,
+    security: access === anyone ? [] : [{ bearer: [] }],
+    parameters: [
+      ...[...key.matchAll(/:(\w+)/g)].map(([, name]) => ({
+        name,
+        in: 'path',
+        required: true,
+        schema: { type: 'string' },
+      })),
+      ...Object.entries(properties).map(([name, schema]) => ({
+        name,
+        in: 'query',
+        required: required.includes(name),
+        schema,
+      })),
+    ],
+    requestBody: content(upload, body && toJsonSchema(body)),
+    responses: {
+      [answer ? status : 204]: { description: 'Done', ...answer },
+      default: {
+        description: 'A problem, with a `detail` fit to show',
+        ...content('application/problem+json', null),
+      },
+    },
+  };
+}
+
+export function describeApi(routes: Route[]): object {
+  const paths: Record<string, object> = {};
+  for (const route of routes) {
+    const { method, template } = splitRouteKey(route.key);
+    const path = template.replace(/:(\w+)/g, '{$1}');
+    paths[path] = { ...paths[path], [method.toLowerCase()]: describeOperation(route) };
+  }
+  return {
+    openapi: '3.1.0',
+    info: { title: 'Financial Literacy Program', version: '1' },
+    servers: [{ url: apiPrefix }],
+    components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    paths,
+  };
+}

@@ -1,0 +1,53 @@
+import type { PageOf } from '@finlit/shared/api/types';
+import type { PageQuery } from '@finlit/shared/input/fields';
+import { limits } from '@finlit/shared/limits';
+import { type SelectQueryBuilder, type SqlBool, type StringReference, sql } from 'kysely';
+import { badFields } from './problem';
+
+export type Position = [sortValue: string | number, id: string];
+
+export function encodeCursor(position: Position): string {
+  return Buffer.from(JSON.stringify(position)).toString('base64url');
+}
+
+export function decodeCursor(cursor: string): Position {
+  try {
+    const [sortValue, id] = JSON.parse(Buffer.from(cursor, 'base64url').toString());
+    if ((typeof sortValue === 'string' || Number.isFinite(sortValue)) && typeof id === 'string')
+      return [sortValue, id];
+  } catch {}
+  throw badFields({ cursor: 'That page marker is not one of ours. Start from the first page.' });
+}
+
+/**
+ * Reads one page, in the order of a column that is never null, with ties broken by a unique id.
+ * It seeks to the cursor, so a late page costs no more than the first and rows added meanwhile repeat nothing.
+ */
+export async function readPage<DB, Table extends keyof DB, Row, Item>(
+  query: SelectQueryBuilder<DB, Table, Row>,
+  { limit = limits.defaultPageSize, cursor }: PageQuery,
+  order: { by: StringReference<DB, Table>; id: StringReference<DB, Table>; descending?: boolean },
+  toItem: (row: Row) => Item,
+): Promise<PageOf<Item>> {
+  const by = sql.ref(order.by);
+  const id = sql.ref(order.id);
+  const direction = order.descending ? 'desc' : 'asc';
+  let page = query
+    .select([by.as('pageSortValue'), id.as('pageId')])
+    .orderBy(by, direction)
+    .orderBy(id, direction)
+    .limit(limit + 1);
+  if (cursor) {
+    const [lastValue, lastId] = decodeCursor(cursor);
+    const past = sql.raw(order.descending ? '<' : '>');
+    page = page.where(
+      sql<SqlBool>`${by} ${past}= ${lastValue} and (${by} ${past} ${lastValue} or ${id} ${past} ${lastId})`,
+    );
+  }
+  const rows = (await page.execute()) as (Row & { pageSortValue: string | number; pageId: string })[];
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows.slice(0, limit).map((row) => toItem(row)),
+    nextCursor: last ? encodeCursor([last.pageSortValue, last.pageId]) : null,
+  };
+}

@@ -1,0 +1,76 @@
+import { STATUS_CODES } from 'node:http';
+import type { ProblemDetails } from '@finlit/shared/api/types';
+import { limits } from '@finlit/shared/limits';
+import { isDuplicateKey, isOutage } from '../db/dialect';
+
+interface Extras extends Pick<ProblemDetails, 'code' | 'fields'> {
+  retryAfterSeconds?: number;
+}
+
+/** A refusal whose message is fit to show. Thrown inside a transaction, it undoes the transaction. */
+export class Problem extends Error {
+  constructor(
+    readonly status: number,
+    detail: string,
+    readonly extras: Extras = {},
+  ) {
+    super(detail);
+  }
+
+  toJSON(): ProblemDetails {
+    const { code, fields } = this.extras;
+    return {
+      title: STATUS_CODES[this.status] ?? 'Error',
+      status: this.status,
+      detail: this.message,
+      code,
+      fields,
+    };
+  }
+}
+
+export function badFields(fields: Record<string, string>): Problem {
+  return new Problem(400, Object.values(fields).slice(0, 3).join(' '), { code: 'bad-input', fields });
+}
+
+export function notFound(thing: string): Problem {
+  return new Problem(404, `We couldn't find that ${thing}. It may have been removed.`);
+}
+
+export function found<Value>(value: Value | null | undefined, thing: string): Value {
+  if (value === null || value === undefined) throw notFound(thing);
+  return value;
+}
+
+export function conflict(detail: string, code?: string): Problem {
+  return new Problem(409, detail, { code });
+}
+
+export function tooMany(detail: string, wait: number): Problem {
+  return new Problem(429, detail, { code: 'rate-limited', retryAfterSeconds: Math.ceil(wait / 1000) });
+}
+
+const megabytes = (bytes: number): string => `${bytes / 1024 / 1024} MB`;
+
+export function toProblem(error: unknown, isUpload = false): Problem {
+  if (error instanceof Problem) return error;
+  if (isOutage(error))
+    return new Problem(503, "We can't reach our records right now. Try again in a moment.", {
+      retryAfterSeconds: 5,
+    });
+  if (isDuplicateKey(error)) return conflict('That already exists.');
+
+  const { statusCode = 500 } = error as { statusCode?: number };
+  if (statusCode === 413) {
+    return new Problem(
+      413,
+      isUpload
+        ? `A file can be at most ${megabytes(limits.uploadBytes)}.`
+        : `A request can be at most ${megabytes(limits.jsonBytes)}.`,
+    );
+  }
+  if (statusCode === 415) return new Problem(415, 'Send the request as application/json.');
+  if (statusCode < 500)
+    return new Problem(statusCode, "We couldn't read that request. Check its address and its JSON.");
+  return new Problem(500, 'Something went wrong on our side. Please try again.');
+}

@@ -1,0 +1,95 @@
+import { hash } from 'node:crypto';
+import { contract } from '@finlit/shared/api/contract';
+import type { Endpoint } from '@finlit/shared/api/endpoint';
+import { splitRouteKey } from '@finlit/shared/api/request';
+import { checkInput } from '@finlit/shared/input/check';
+import { limits } from '@finlit/shared/limits';
+import type { FastifyInstance, FastifyReply } from 'fastify';
+import type { ObjectSchema } from 'joi';
+import type { Viewer } from '../db/viewers';
+import type { Context } from '../ports/context';
+import { forbidden } from './access';
+import { readToken } from './credentials';
+import { Ledger } from './ledger';
+import { badFields } from './problem';
+import type { Download, Route } from './route';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    who: { viewer?: Viewer | null } | null;
+  }
+  interface FastifyContextConfig {
+    isUpload?: boolean;
+  }
+}
+
+function checked(schema: ObjectSchema | undefined, input: unknown): unknown {
+  if (!schema) return undefined;
+  const result = checkInput(schema, input ?? {});
+  if (!result.ok) throw badFields(result.fields);
+  return result.value;
+}
+
+function sendDownload(reply: FastifyReply, mediaType: string, { content, fileName }: Download): FastifyReply {
+  if (fileName) {
+    const encoded = encodeURIComponent(fileName).replace(/['()*]/g, '_');
+    reply.header('content-disposition', `attachment; filename*=UTF-8''${encoded}`);
+  }
+  return reply.type(mediaType.startsWith('text/') ? `${mediaType}; charset=utf-8` : mediaType).send(content);
+}
+
+/** The tag is a hash of the answer just worked out for this viewer, so a 304 is never stale. */
+function sendUnlessUnchanged(reply: FastifyReply, answer: unknown): FastifyReply {
+  const json = Buffer.from(reply.serialize(answer) as string);
+  const etag = `W/"${hash('sha1', json, 'base64url')}"`;
+  reply.header('etag', etag);
+  if (reply.request.headers['if-none-match'] === etag) return reply.code(304).send();
+  return reply.type('application/json; charset=utf-8').send(json);
+}
+
+export function registerRoute(
+  app: FastifyInstance,
+  context: Context,
+  route: Route,
+  limitWrites: (viewer: Viewer | null, address: string) => void,
+): void {
+  const endpoint: Endpoint = contract[route.key];
+  const { method, template } = splitRouteKey(route.key);
+  const status = endpoint.creates ? 201 : 200;
+
+  app.route({
+    method,
+    url: template,
+    bodyLimit: endpoint.upload ? limits.uploadBytes : limits.jsonBytes,
+    config: { isUpload: endpoint.upload !== undefined },
+    schema: endpoint.response ? { response: { [status]: endpoint.response } } : {},
+
+    async onRequest(request) {
+      const token = readToken(request);
+      const caller = token ? await context.identity.authenticate(token) : null;
+      request.who = route.access(caller);
+      if (method !== 'GET') limitWrites(caller?.viewer ?? null, request.ip);
+    },
+
+    async handler(request, reply) {
+      const ledger = new Ledger(context, route, request, request.who?.viewer ?? null);
+      const input = {
+        ...request.who,
+        params: request.params,
+        query: checked(endpoint.query, request.query),
+        body: endpoint.upload ? (request.body ?? Buffer.alloc(0)) : checked(endpoint.body, request.body),
+        write: ledger.write,
+        noteForAudit: ledger.noteForAudit,
+        http: { request, reply },
+      };
+      if (route.policy && !(await route.policy(context, input))) throw forbidden();
+      const answer = await route.handle(context, input);
+      await ledger.close(answer);
+
+      if (endpoint.download) return sendDownload(reply, endpoint.download, answer as Download);
+      if (!endpoint.response) return reply.code(204).send();
+      reply.code(status);
+      return method === 'GET' ? sendUnlessUnchanged(reply, answer) : reply.send(answer);
+    },
+  });
+}

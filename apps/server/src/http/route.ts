@@ -1,0 +1,59 @@
+import type { Readable } from 'node:stream';
+import type { BodyOf, Contract, ParamsOf, QueryOf, ResponseOf, RouteKey } from '@finlit/shared/api/types';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { Work } from '../db/transact';
+import type { Context } from '../ports/context';
+import type { Access } from './access';
+
+export interface Download {
+  content: Buffer | string | Readable;
+  /** Makes a browser save the file under this name. */
+  fileName?: string;
+}
+
+export type Answer<Key extends RouteKey> = Contract[Key] extends { download: string }
+  ? Download
+  : Contract[Key] extends { response: unknown }
+    ? ResponseOf<Key>
+    : // biome-ignore lint/suspicious/noConfusingVoidType: a handler with no response may end without returning
+      void;
+
+export interface RouteRequest<Key extends RouteKey> {
+  params: ParamsOf<Key>;
+  query: QueryOf<Key>;
+  body: Contract[Key] extends { upload: string } ? Buffer : BodyOf<Key>;
+  /**
+   * Runs the request's change in one transaction, with its audit entry and idempotency key.
+   * It begins with no read, so a lock taken first sees the newest rows.
+   */
+  write(task: (work: Work) => Promise<Answer<Key>>): Promise<Answer<Key>>;
+  /** Adds a few words to the audit entry, such as "approved" or "120 rows". Never a person's details. */
+  noteForAudit(detail: string): void;
+  /** For the few routes that deal in cookies, signatures or addresses. */
+  http: { request: FastifyRequest; reply: FastifyReply };
+}
+
+export interface RouteDefinition<Key extends RouteKey, Who> {
+  access: Access<Who>;
+  /** Asks about the record, once the input has been checked. False gives 403. */
+  policy?(context: Context, request: RouteRequest<Key> & Who): Promise<boolean> | boolean;
+  /** Staff's changes are audited, and reads are not, unless this says otherwise. */
+  audited?: boolean;
+  handle(context: Context, request: RouteRequest<Key> & Who): Promise<Answer<Key>>;
+}
+
+/** A route with its types forgotten, so that all of them fit in one list. */
+export interface Route {
+  key: RouteKey;
+  access: Access<object>;
+  policy?(context: Context, request: object): Promise<boolean> | boolean;
+  audited?: boolean;
+  handle(context: Context, request: object): Promise<unknown>;
+}
+
+export function route<Key extends RouteKey, Who extends object>(
+  key: Key,
+  definition: RouteDefinition<Key, Who>,
+): Route {
+  return { key, ...definition };
+}

@@ -1,0 +1,30 @@
+import { join } from 'node:path';
+import fastifyStatic from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+import type { Config } from '../config';
+import { notFound } from './problem';
+
+// These folders' file names hold a hash of their contents.
+const immutablePaths = /^\/(_expo\/static|assets)\//;
+
+export async function serveWebApp(app: FastifyInstance, config: Config): Promise<void> {
+  await app.register(fastifyStatic, {
+    root: join(config.installDir, 'web'),
+    preCompressed: true,
+    cacheControl: false,
+    serve: false,
+  });
+
+  app.get('/*', (request, reply) => {
+    const path = `/${(request.params as { '*': string })['*']}`;
+    // An address with no file extension is a screen, which the app's own router finds.
+    const file = /\.\w+$/.test(path) ? path : '/index.html';
+    return reply
+      .header('cache-control', immutablePaths.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache')
+      .sendFile(file);
+  });
+  app.setNotFoundHandler((_, reply) => {
+    reply.header('cache-control', 'no-store');
+    throw notFound('page');
+  });
+}

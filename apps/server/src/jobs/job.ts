@@ -1,0 +1,53 @@
+import { insertUnlessPresent } from '../db/dialect';
+import { newId } from '../db/tokens';
+import type { Work } from '../db/transact';
+import type { Context } from '../ports/context';
+
+/** Each queue has its own loop, so a slow outside service holds up only its own work. */
+export type Queue = 'schedule' | 'bulk' | 'upkeep' | 'mail' | 'push' | 'identity' | 'markets' | 'files';
+
+/** A job can run more than once, as after a crash, so running it again must be harmless. */
+export interface Job<Payload = never> {
+  kind: string;
+  queue: Queue;
+  /** Makes the job recur, with this many milliseconds between runs. */
+  every?: number;
+  /** Attempts before the job is set aside as failed. The default is one and three retries. */
+  attempts?: number;
+  run(context: Context, payload: Payload): Promise<void>;
+}
+
+/** Thrown by a job whose service said when to come back. */
+export class RetryLater extends Error {
+  constructor(
+    message: string,
+    readonly delay: number,
+  ) {
+    super(message);
+  }
+}
+
+interface Timing {
+  runAt?: number;
+  /** While a job with this key waits, another is not added. */
+  uniqueKey?: string;
+}
+
+/** The job exists only if the transaction commits. Payloads should hold ids, not people's details. */
+export async function enqueue<Payload>(
+  { tx, now }: Work,
+  { kind, queue }: Job<Payload>,
+  payload: Payload,
+  { runAt = now, uniqueKey }: Timing = {},
+): Promise<void> {
+  const row = {
+    id: newId(),
+    kind,
+    queue,
+    payload: JSON.stringify(payload ?? null),
+    runAt,
+    uniqueKey,
+    createdAt: now,
+  };
+  await insertUnlessPresent(tx, tx.insertInto('jobs').values(row));
+}

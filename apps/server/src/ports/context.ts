@@ -1,0 +1,25 @@
+import type { Role } from '@finlit/shared/people/roles';
+import type { Logger } from 'pino';
+import type { Config } from '../config';
+import type { Database } from '../db/tables';
+import type { Clock } from './clock';
+import type { FileStore } from './files';
+import type { Identity } from './identity';
+import type { Mailer } from './mailer';
+import type { SeriesSource } from './series';
+
+/** Everything that routes and jobs depend on. A service that is not set up is null. */
+export interface Context {
+  config: Config;
+  db: Database;
+  clock: Clock;
+  log: Logger;
+  /** Writes a line for the operator to read. Unlike the log, it may hold a code or a link. */
+  print(line: string): void;
+  identity: Identity;
+  files: FileStore;
+  mailer: Mailer | null;
+  series: SeriesSource | null;
+  /** Only the demo command sets this. No setting can. */
+  demo: { code: string; accounts: { role: Role; name: string; email: string }[] } | null;
+}

@@ -1,0 +1,14 @@
+import type { Viewer } from '../db/viewers';
+
+/** Someone who has proved that she holds an email address. She may not have a profile yet. */
+export interface Caller {
+  email: string;
+  /** Her id at the outside sign-in service, if there is one. */
+  externalId: string | null;
+  viewer: Viewer | null;
+}
+
+export interface Identity {
+  /** Null for a token that is unknown, expired or revoked. */
+  authenticate(token: string): Promise<Caller | null>;
+}

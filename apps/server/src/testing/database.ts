@@ -1,0 +1,42 @@
+import { randomBytes } from 'node:crypto';
+import { createConnection } from 'mysql2/promise';
+import { migrate } from '../db/migrate';
+import { openDatabase } from '../db/open';
+
+/** With this set to a MySQL server's address, the suite runs there and not on SQLite. */
+export const mysqlServerUrl = process.env.TEST_MYSQL_URL;
+
+// Creating tables is slow on MySQL, so a database that a test has finished with is emptied and used again.
+const spares: string[] = [];
+
+async function createMysqlDatabase(serverUrl: string): Promise<string> {
+  const name = `finlit_test_${randomBytes(6).toString('hex')}`;
+  const connection = await createConnection(serverUrl);
+  await connection.query(`create database ${name}`);
+  await connection.end();
+  return new URL(name, serverUrl).href;
+}
+
+/** An empty, migrated database: a MySQL address, or undefined for SQLite in the data folder. */
+export async function prepareDatabase(
+  dataDir: string,
+  serverUrl = mysqlServerUrl,
+): Promise<string | undefined> {
+  const spare = serverUrl === mysqlServerUrl ? spares.pop() : undefined;
+  const databaseUrl = serverUrl && (spare ?? (await createMysqlDatabase(serverUrl)));
+  const db = await openDatabase({ databaseUrl: databaseUrl ?? null, dataDir });
+  if (spare) {
+    const tables = await db.introspection.getTables();
+    await db.transaction().execute(async (tx) => {
+      for (const { name } of tables) await tx.deleteFrom(name as 'jobs').execute();
+    });
+  } else {
+    await migrate(db);
+  }
+  await db.destroy();
+  return databaseUrl;
+}
+
+export function releaseDatabase(databaseUrl: string | undefined): void {
+  if (databaseUrl) spares.push(databaseUrl);
+}
