@@ -1,0 +1,28 @@
+import type { ProblemDetails } from '@finlit/shared/api/types';
+
+/** A request that did not work. Its message is fit to show. A status of 0 means that nothing answered. */
+export class ApiFailure extends Error {
+  readonly status: number;
+  readonly code: string | undefined;
+  readonly fields: Record<string, string>;
+
+  constructor({ status, detail, code, fields = {} }: Omit<ProblemDetails, 'title'>) {
+    super(detail);
+    this.status = status;
+    this.code = code;
+    this.fields = fields;
+  }
+}
+
+export function hasCode(error: unknown, code: string): boolean {
+  return error instanceof ApiFailure && error.code === code;
+}
+
+/** She may no longer see this, or it is gone, so a saved copy must go too. */
+export function isWithdrawn(error: unknown): boolean {
+  return error instanceof ApiFailure && (error.status === 403 || error.status === 404);
+}
+
+export function describeFailure(error: unknown): string {
+  return error instanceof ApiFailure ? error.message : 'Something went wrong. Please try again.';
+}

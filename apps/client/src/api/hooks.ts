@@ -1,0 +1,113 @@
+import type { LooseCall } from '@finlit/shared/api/request';
+import type {
+  CallArguments,
+  CallOf,
+  ItemOf,
+  ListKey,
+  PageOf,
+  ReadKey,
+  ResponseOf,
+  RouteKey,
+} from '@finlit/shared/api/types';
+import { keepPreviousData, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useRef } from 'react';
+import { request } from './client';
+import { isWithdrawn } from './failure';
+
+interface ReadOptions {
+  /** Saves the answer on the device, for a cold start with no network. */
+  keepOffline?: boolean;
+  /** Shows the last answer while a new search or filter loads. */
+  keepPrevious?: boolean;
+  enabled?: boolean;
+  /** How long an answer is fresh enough that another component need not ask again. */
+  staleTime?: number;
+  /** Replaces the usual refresh every 30 seconds. */
+  refetchInterval?: number | false;
+}
+
+export interface Loaded<Data> {
+  /** Saved or fresh. It outlives a failed refresh, unless the server said that she may no longer have it. */
+  data: Data | undefined;
+  error: Error | null;
+  refetch(): Promise<unknown>;
+  /** Set on a list that has more pages. */
+  more?: { load(): void; isLoading: boolean };
+}
+
+type ReadArguments<Key extends RouteKey> =
+  object extends CallOf<Key>
+    ? [call?: CallOf<Key>, options?: ReadOptions]
+    : [call: CallOf<Key>, options?: ReadOptions];
+
+const loosely = request as (key: RouteKey, call: LooseCall) => Promise<unknown>;
+
+function useSharedOptions({ keepOffline, keepPrevious, ...options }: ReadOptions) {
+  return {
+    ...options,
+    ...(keepOffline && { meta: { keepOffline }, gcTime: Number.POSITIVE_INFINITY }),
+    ...(keepPrevious && { placeholderData: keepPreviousData }),
+    // A screen under another stays mounted. It rests, and refreshes when she comes back to it.
+    subscribed: useIsFocused(),
+  };
+}
+
+export function useRead<Key extends ReadKey>(
+  key: Key,
+  ...[call, options = {}]: ReadArguments<Key>
+): Loaded<ResponseOf<Key>> {
+  const values = (call ?? {}) as LooseCall;
+  const { data, error, refetch } = useQuery({
+    ...useSharedOptions(options),
+    queryKey: [key, values],
+    queryFn: () => loosely(key, values),
+  });
+  return { data: isWithdrawn(error) ? undefined : (data as ResponseOf<Key> | undefined), error, refetch };
+}
+
+/** A paged list, as one growing array. */
+export function useList<Key extends ListKey>(
+  key: Key,
+  ...[call, options = {}]: ReadArguments<Key>
+): Loaded<ItemOf<Key>[]> {
+  const values = (call ?? {}) as LooseCall;
+  const { data, error, refetch, hasNextPage, fetchNextPage, isFetchingNextPage } = useInfiniteQuery({
+    ...useSharedOptions(options),
+    queryKey: [key, values, 'pages'],
+    initialPageParam: null as string | null,
+    queryFn: ({ pageParam }) =>
+      loosely(key, { ...values, query: { ...values.query, cursor: pageParam } }) as Promise<
+        PageOf<ItemOf<Key>>
+      >,
+    getNextPageParam: (page) => page.nextCursor,
+  });
+  return {
+    data: isWithdrawn(error) ? undefined : data?.pages.flatMap((page) => page.items),
+    error,
+    refetch,
+    more: hasNextPage ? { load: () => void fetchNextPage(), isLoading: isFetchingNextPage } : undefined,
+  };
+}
+
+// It only has to differ among one person's own requests.
+const newIdempotencyKey = (): string => `${Date.now()}-${Math.random()}`;
+
+/** Gives a function that sends a change and then refreshes whatever is shown. A retry after a failure makes one record. */
+export function useWrite<Key extends RouteKey>(
+  key: Key,
+): (...call: CallArguments<Key>) => Promise<ResponseOf<Key>> {
+  const queryClient = useQueryClient();
+  const idempotencyKey = useRef(newIdempotencyKey());
+  return async (...[call]) => {
+    try {
+      const keyed = key.startsWith('POST') ? { idempotencyKey: idempotencyKey.current } : {};
+      const answer = await loosely(key, { ...keyed, ...(call as LooseCall) });
+      idempotencyKey.current = newIdempotencyKey();
+      return answer as ResponseOf<Key>;
+    } finally {
+      // A refusal often means that the screen was out of date, so it refreshes then too.
+      void queryClient.invalidateQueries();
+    }
+  };
+}

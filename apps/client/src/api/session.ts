@@ -1,0 +1,100 @@
+import { minute, second } from '@finlit/shared/time/units';
+import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import { atom, getDefaultStore } from 'jotai';
+import { credentials } from '#/platform/credentials';
+import { lifecycle } from '#/platform/lifecycle';
+import { wipeSavedFiles } from '#/platform/saved-files';
+import { accountStore, deviceStore } from '#/platform/storage';
+import { hasNetworkAtom } from './connection';
+import { isWithdrawn } from './failure';
+import { keepSavingQueries, restoreQueries } from './saved-queries';
+import { send } from './transport';
+
+/** Each sign-in gets its own caches, so a late reply has nowhere to land once she has left. */
+export interface Session {
+  signedIn: boolean;
+  /** Set when she pressed Sign out, so that the next person does not land on her last screen. */
+  leftByChoice: boolean;
+  queryClient: QueryClient;
+  /** The last answer at each address, to stand in for a 304. */
+  answers: Map<string, { etag: string; data: unknown }>;
+  stopSaving(): void;
+}
+
+/** `leaving` is signed out here, while the server has yet to be told. */
+type SavedStanding = 'signed-in' | 'leaving' | 'signed-out';
+
+/** Null until what was saved has been read. */
+export const sessionAtom = atom<Session | null>(null);
+const store = getDefaultStore();
+
+function createSession(signedIn: boolean, leftByChoice = false): Session {
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        refetchOnReconnect: true,
+        refetchInterval: ({ state }) => (state.error && !isWithdrawn(state.error) ? 5 * second : minute / 2),
+      },
+      mutations: { networkMode: 'always' },
+    },
+  });
+  return {
+    signedIn,
+    leftByChoice,
+    queryClient,
+    answers: new Map(),
+    stopSaving: signedIn ? keepSavingQueries(queryClient) : () => {},
+  };
+}
+
+async function switchTo(session: Session, standing: SavedStanding): Promise<void> {
+  const previous = store.get(sessionAtom);
+  previous?.stopSaving();
+  await Promise.all([deviceStore.set('standing', standing), accountStore.clear(), wipeSavedFiles()]);
+  store.set(sessionAtom, session);
+  previous?.queryClient.clear();
+}
+
+export async function restoreSession(): Promise<void> {
+  lifecycle.watchForeground((isInFront) => focusManager.setFocused(isInFront));
+  lifecycle.watchConnection((isOnline) => {
+    store.set(hasNetworkAtom, isOnline);
+    onlineManager.setOnline(isOnline);
+  });
+  lifecycle.restartOnChangeOf('device:standing');
+
+  const session = createSession((await deviceStore.get<SavedStanding>('standing')) === 'signed-in');
+  // Signed out, the wipe is repeated in case the app was closed in the middle of it.
+  await (session.signedIn
+    ? restoreQueries(session.queryClient)
+    : Promise.all([accountStore.clear(), wipeSavedFiles()]));
+  store.set(sessionAtom, session);
+}
+
+export async function beginSession(token: string | null): Promise<void> {
+  await credentials.save(token);
+  await switchTo(createSession(true), 'signed-in');
+}
+
+let revoking: Promise<void> | null = null;
+
+/** Tells the server of a sign-out that it has not heard of yet. Every other request waits for this. */
+export function finishSigningOut(): Promise<void> {
+  revoking ??= (async () => {
+    if ((await deviceStore.get<SavedStanding>('standing')) !== 'leaving') return;
+    await send('DELETE /auth/session');
+    await credentials.save(null);
+    await deviceStore.set('standing', 'signed-out');
+  })().finally(() => {
+    revoking = null;
+  });
+  return revoking;
+}
+
+/** Wipes the device at once, with or without a connection. */
+export async function endSession({ byChoice }: { byChoice: boolean }): Promise<void> {
+  await switchTo(createSession(false, byChoice), 'leaving');
+  finishSigningOut().catch(() => {});
+}

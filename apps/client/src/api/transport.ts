@@ -1,0 +1,52 @@
+import { type LooseCall, toHttpRequest } from '@finlit/shared/api/request';
+import type { RouteKey } from '@finlit/shared/api/types';
+import { minute, second } from '@finlit/shared/time/units';
+import { getDefaultStore } from 'jotai';
+import { credentials } from '#/platform/credentials';
+import { serverAddress } from '#/platform/server-address';
+import { serverAnsweredAtom } from './connection';
+import { ApiFailure } from './failure';
+
+async function toFailure(response: Response): Promise<ApiFailure> {
+  // A proxy in front of the server answers with a page of its own.
+  const isOurs = response.headers.get('content-type')?.includes('problem+json');
+  return new ApiFailure(
+    isOurs
+      ? await response.json()
+      : { status: response.status, detail: "The server isn't answering. Try again in a moment." },
+  );
+}
+
+/** One HTTP exchange. It throws an ApiFailure for anything but success or 304. */
+export async function send(
+  key: RouteKey,
+  call?: LooseCall,
+  extraHeaders: Record<string, string> = {},
+): Promise<Response> {
+  const { method, path, headers, body } = toHttpRequest(key, call);
+  const store = getDefaultStore();
+  const patience = new AbortController();
+  const timer = setTimeout(() => patience.abort(), call?.file ? 10 * minute : 30 * second);
+  let response: Response;
+  try {
+    const allHeaders = { ...headers, ...extraHeaders, ...(await credentials.headers()) };
+    response = await fetch(serverAddress() + path, {
+      method,
+      body,
+      headers: allHeaders,
+      signal: patience.signal,
+    });
+  } catch {
+    store.set(serverAnsweredAtom, false);
+    throw new ApiFailure({
+      status: 0,
+      code: 'offline',
+      detail: "We can't connect. Check your connection and try again.",
+    });
+  } finally {
+    clearTimeout(timer);
+  }
+  store.set(serverAnsweredAtom, true);
+  if (!response.ok && response.status !== 304) throw await toFailure(response);
+  return response;
+}

@@ -1,0 +1,1 @@
+export { FirstStaffScreen as default } from '#/features/sign-in/first-staff-screen';

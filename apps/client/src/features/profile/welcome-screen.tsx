@@ -1,0 +1,125 @@
+import { roleNames, signUpRoles } from '@finlit/shared/people/roles';
+import type { User } from '@finlit/shared/profile/contract';
+import { firstProfileInput } from '@finlit/shared/profile/inputs';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
+import { describeFailure, hasCode } from '#/api/failure';
+import { useWrite } from '#/api/hooks';
+import { useProfile } from '#/api/me';
+import { endSession, sessionAtom } from '#/api/session';
+import { SchoolField } from '#/features/schools/school-field';
+import { FrontDoor } from '#/features/sign-in/front-door';
+import { needsSetUp, useNext, withNext } from '#/features/sign-in/next';
+import { useSignOut } from '#/features/sign-in/use-sign-out';
+import { deviceTimeZone } from '#/platform/time-zone';
+import { tell } from '#/ui/ask';
+import { Button } from '#/ui/button';
+import { optionsOf } from '#/ui/chips';
+import { ChoiceField } from '#/ui/form/choice-fields';
+import { FormFailure, SubmitButton } from '#/ui/form/form-parts';
+import { TextField } from '#/ui/form/text-field';
+import { useForm } from '#/ui/form/use-form';
+import { Stack } from '#/ui/layout';
+import { QueryView } from '#/ui/query-view';
+import { Text } from '#/ui/text';
+import { BirthMonthField } from './birth-month-field';
+
+function ProfileForm({ imported }: { imported: User | undefined }): ReactNode {
+  // A join link brings its school along.
+  const { schoolId, schoolName } = useLocalSearchParams<{ schoolId?: string; schoolName?: string }>();
+  const save = useWrite('PUT /me');
+  const form = useForm({
+    schema: firstProfileInput,
+    initial: { name: imported?.name ?? '', role: 'student', schoolId, birthMonth: '' },
+    async onSubmit(body) {
+      try {
+        await save({ body });
+      } catch (error) {
+        if (!hasCode(error, 'too-young')) throw error;
+        await endSession({ byChoice: true });
+        tell("We can't sign you up", describeFailure(error));
+      }
+    },
+  });
+  const { role, newSchool } = form.values;
+
+  function typeSchool(): void {
+    form.set('schoolId', null);
+    form.set('newSchool', { name: '', city: '', timeZone: deviceTimeZone() });
+  }
+
+  const school = newSchool ? (
+    <>
+      <TextField {...form.field('newSchool.name')} label="School name" />
+      <TextField
+        {...form.field('newSchool.city')}
+        label="City"
+        hint="Staff will check it and add it to the list."
+      />
+      <Button
+        kind="quiet"
+        compact
+        label="Search the list again"
+        onPress={() => form.set('newSchool', undefined)}
+      />
+    </>
+  ) : (
+    <SchoolField
+      {...form.field('schoolId')}
+      known={schoolId && schoolName ? [{ value: schoolId, label: schoolName }] : []}
+      hint={role === 'student' ? undefined : 'Optional.'}
+      otherwise={{ label: "My school isn't listed", onPress: typeSchool }}
+    />
+  );
+
+  return (
+    <Stack gap="lg">
+      {!imported && (
+        <>
+          <TextField {...form.field('name')} label="Name" kind="name" />
+          <ChoiceField
+            {...form.field('role')}
+            label="I'm joining as"
+            options={optionsOf(roleNames, signUpRoles)}
+          />
+          {school}
+          {role !== 'volunteer' && (
+            <TextField
+              {...form.field('gradYear')}
+              label="Graduation year"
+              kind="number"
+              hint="The year you finish, or finished, high school."
+            />
+          )}
+        </>
+      )}
+      <BirthMonthField {...form.field('birthMonth')} />
+      <Text variant="small" color="muted">
+        Only you and program staff can see your age, school and graduation year.
+      </Text>
+      <FormFailure form={form} />
+      <SubmitButton form={form} label="Finish" />
+    </Stack>
+  );
+}
+
+export function WelcomeScreen(): ReactNode {
+  const next = useNext();
+  const signOut = useSignOut();
+  const session = useAtomValue(sessionAtom);
+  const profile = useProfile({ enabled: session?.signedIn ?? false });
+  const user = profile.data;
+
+  if (!session?.signedIn) return <Redirect href={withNext('/sign-in', next)} />;
+  if (user && !needsSetUp(user)) return <Redirect href={next} />;
+  return (
+    <FrontDoor
+      title={user ? `Welcome, ${user.name}` : 'Tell us about you'}
+      subtitle={user ? 'Your place is ready. Just one question first.' : undefined}
+    >
+      <QueryView query={profile}>{() => <ProfileForm imported={user ?? undefined} />}</QueryView>
+      <Button kind="quiet" compact label="Sign out" onPress={signOut} />
+    </FrontDoor>
+  );
+}

@@ -1,0 +1,62 @@
+import { codeRequestInput, signInInput } from '@finlit/shared/sign-in/inputs';
+import type { ReactNode } from 'react';
+import { toast } from '#/platform/toast';
+import { Button } from '#/ui/button';
+import { FormFailure, SubmitButton } from '#/ui/form/form-parts';
+import { TextField } from '#/ui/form/text-field';
+import { useForm } from '#/ui/form/use-form';
+import { Row, Stack } from '#/ui/layout';
+import type { SignInMethod } from './built-in';
+
+interface Props {
+  method: SignInMethod;
+  email: string;
+}
+
+export function EmailForm({ method, email, onSent }: Props & { onSent(email: string): void }): ReactNode {
+  const form = useForm({
+    schema: codeRequestInput,
+    initial: { email },
+    async onSubmit(values) {
+      await method.sendCode(values.email);
+      onSent(values.email);
+    },
+  });
+  return (
+    <Stack gap="lg">
+      <TextField {...form.field('email')} label="Email" kind="email" autoComplete="email" />
+      <FormFailure form={form} />
+      <SubmitButton form={form} label="Send code" />
+    </Stack>
+  );
+}
+
+export function CodeForm({ method, email, onChangeEmail }: Props & { onChangeEmail(): void }): ReactNode {
+  const form = useForm({
+    schema: signInInput,
+    initial: { email, code: '' },
+    onSubmit: ({ code }) => method.verifyCode(email, code),
+  });
+
+  async function resend(): Promise<void> {
+    await method.sendCode(email);
+    toast('New code sent');
+  }
+  return (
+    <Stack gap="lg">
+      <TextField
+        {...form.field('code')}
+        label="Code"
+        kind="code"
+        hint="It works once, for 10 minutes."
+        autoFocus
+      />
+      <FormFailure form={form} />
+      <SubmitButton form={form} label="Sign in" />
+      <Row wrap justify="space-between">
+        <Button kind="quiet" compact label="Send a new code" onPress={resend} />
+        <Button kind="quiet" compact label="Use another email" onPress={onChangeEmail} />
+      </Row>
+    </Stack>
+  );
+}

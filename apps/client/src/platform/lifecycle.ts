@@ -1,0 +1,21 @@
+import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
+
+export interface Lifecycle {
+  watchConnection(listener: (isOnline: boolean) => void): void;
+  watchForeground(listener: (isInFront: boolean) => void): void;
+  /** Starts afresh when another tab changes a stored key. A phone has one copy of the app. */
+  restartOnChangeOf(storageKey: string): void;
+  setTitle(title: string): void;
+}
+
+// By default NetInfo tests the connection against a third party's server.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+export const lifecycle: Lifecycle = {
+  watchConnection: (listener) =>
+    NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
+  watchForeground: (listener) => AppState.addEventListener('change', (state) => listener(state === 'active')),
+  restartOnChangeOf: () => {},
+  setTitle: () => {},
+};

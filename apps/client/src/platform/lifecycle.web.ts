@@ -1,0 +1,15 @@
+import type { Lifecycle } from './lifecycle';
+
+export const lifecycle: Lifecycle = {
+  watchConnection(listener) {
+    listener(navigator.onLine);
+    for (const name of ['online', 'offline']) window.addEventListener(name, () => listener(navigator.onLine));
+  },
+  watchForeground: (listener) =>
+    document.addEventListener('visibilitychange', () => listener(!document.hidden)),
+  restartOnChangeOf: (storageKey) =>
+    window.addEventListener('storage', ({ key }) => key === storageKey && location.reload()),
+  setTitle(title) {
+    document.title = title;
+  },
+};

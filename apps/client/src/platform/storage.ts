@@ -1,0 +1,31 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+export interface Store {
+  get<Value>(name: string): Promise<Value | null>;
+  set(name: string, value: unknown): Promise<void>;
+  remove(name: string): Promise<void>;
+  /** The values whose names start with a prefix. */
+  all<Value>(prefix: string): Promise<Value[]>;
+  clear(): Promise<void>;
+}
+
+function createStore(scope: string): Store {
+  const keysFrom = async (prefix: string): Promise<string[]> =>
+    (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(scope + prefix));
+  return {
+    get: async (name) => JSON.parse((await AsyncStorage.getItem(scope + name)) ?? 'null'),
+    set: (name, value) => AsyncStorage.setItem(scope + name, JSON.stringify(value)),
+    remove: (name) => AsyncStorage.removeItem(scope + name),
+    all: async (prefix) =>
+      (await AsyncStorage.multiGet(await keysFrom(prefix))).flatMap(([, json]) =>
+        json ? [JSON.parse(json)] : [],
+      ),
+    clear: async () => AsyncStorage.multiRemove(await keysFrom('')),
+  };
+}
+
+/** Belongs to whoever is signed in, and is wiped when she signs out. */
+export const accountStore = createStore('account:');
+
+/** Outlasts signing out, so it must hold nothing about a person. */
+export const deviceStore = createStore('device:');

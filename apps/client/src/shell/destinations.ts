@@ -1,0 +1,37 @@
+import type { Role } from '@finlit/shared/people/roles';
+import Bell from 'lucide-react-native/icons/bell';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Briefcase from 'lucide-react-native/icons/briefcase';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CircleUser from 'lucide-react-native/icons/circle-user';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import House from 'lucide-react-native/icons/house';
+import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
+import Users from 'lucide-react-native/icons/users';
+import type { Glyph } from '#/ui/icon';
+
+export interface Destination {
+  label: string;
+  href: string;
+  icon: Glyph;
+}
+
+export function tabsFor(role: Role): Destination[] {
+  return [
+    { label: 'Home', href: '/', icon: House },
+    { label: 'Schedule', href: '/schedule', icon: CalendarDays },
+    { label: 'Learn', href: '/learn', icon: BookOpen },
+    { label: 'Cohort', href: '/cohort', icon: Users },
+    { label: 'Careers', href: '/careers', icon: Briefcase },
+    ...(role === 'staff' ? [{ label: 'Console', href: '/console', icon: LayoutDashboard }] : []),
+  ];
+}
+
+/** On a phone, these are reached from Home. */
+export function extrasFor(role: Role): Destination[] {
+  return [
+    ...(role === 'student' ? [{ label: 'Programs', href: '/programs', icon: GraduationCap }] : []),
+    { label: 'Notifications', href: '/notifications', icon: Bell },
+    { label: 'Profile', href: '/profile', icon: CircleUser },
+  ];
+}

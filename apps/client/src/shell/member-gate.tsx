@@ -1,0 +1,36 @@
+import { Redirect, usePathname, useUnstableGlobalHref } from 'expo-router';
+import { useAtomValue } from 'jotai';
+import { type ReactNode, useState } from 'react';
+import { MeContext, useProfile } from '#/api/me';
+import { sessionAtom } from '#/api/session';
+import { needsSetUp, withNext } from '#/features/sign-in/next';
+import { QueryView } from '#/ui/query-view';
+import { Screen } from '#/ui/screen';
+
+/** The address is read once, since it changes while the redirect is under way. */
+function Detour({ to, comeBack }: { to: string; comeBack: boolean }): ReactNode {
+  const [next] = useState(useUnstableGlobalHref());
+  return <Redirect href={withNext(to, comeBack ? next : '/')} />;
+}
+
+function ProfileGate({ children }: { children: ReactNode }): ReactNode {
+  const profile = useProfile();
+  const inConsole = usePathname().startsWith('/console');
+  if (profile.data === null || (profile.data && needsSetUp(profile.data)))
+    return <Detour to="/welcome" comeBack />;
+  // A courtesy: it is the server that keeps staff's data from everyone else.
+  if (profile.data && profile.data.role !== 'staff' && inConsole) return <Redirect href="/" />;
+  if (profile.data) return <MeContext value={profile.data}>{children}</MeContext>;
+  return (
+    <Screen title="One moment">
+      <QueryView query={profile}>{() => null}</QueryView>
+    </Screen>
+  );
+}
+
+/** Lets through only a signed-in person with a profile. A saved profile is enough, so the app opens offline. */
+export function MemberGate({ children }: { children: ReactNode }): ReactNode {
+  const session = useAtomValue(sessionAtom);
+  if (!session?.signedIn) return <Detour to="/sign-in" comeBack={!session?.leftByChoice} />;
+  return <ProfileGate>{children}</ProfileGate>;
+}

@@ -1,0 +1,25 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useAtomValue } from 'jotai';
+import { type ReactNode, useEffect } from 'react';
+import { restoreSession, sessionAtom } from '#/api/session';
+import { ToastHost } from '#/platform/toast';
+import { QuestionHost } from '#/ui/dialog';
+import { useColors } from '#/ui/theme';
+
+export function RootLayout(): ReactNode {
+  const session = useAtomValue(sessionAtom);
+  const colors = useColors();
+  useEffect(() => void restoreSession(), []);
+
+  if (!session) return null;
+  return (
+    <QueryClientProvider client={session.queryClient}>
+      <StatusBar style="auto" />
+      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.ground } }} />
+      <QuestionHost />
+      <ToastHost />
+    </QueryClientProvider>
+  );
+}

@@ -1,0 +1,112 @@
+import { usePathname } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useConfig, useMe } from '#/api/me';
+import { consoleGroups } from '#/console/sections';
+import { type Glyph, Icon } from '#/ui/icon';
+import { Row } from '#/ui/layout';
+import { Logo } from '#/ui/logo';
+import { Tap } from '#/ui/tap';
+import { Text } from '#/ui/text';
+import { radius, space, touchTarget, useColors } from '#/ui/theme';
+import { extrasFor, tabsFor } from './destinations';
+
+function SidebarLink({ label, href, icon }: { label: string; href: string; icon?: Glyph }): ReactNode {
+  const colors = useColors();
+  const path = usePathname();
+  const isCurrent = path === href || (href !== '/console' && path.startsWith(`${href}/`));
+  const color = isCurrent ? 'onAccent' : 'onBrand';
+  return (
+    <Tap
+      href={href}
+      aria-current={isCurrent ? 'page' : undefined}
+      highlight={isCurrent ? 'accent' : 'brandRule'}
+      style={{
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.md,
+        minHeight: touchTarget,
+        paddingHorizontal: space.md,
+        borderRadius: radius.control,
+        backgroundColor: isCurrent ? colors.accent : undefined,
+      }}
+    >
+      {icon && <Icon glyph={icon} color={color} />}
+      <Text variant={icon ? 'strong' : 'label'} color={color}>
+        {label}
+      </Text>
+    </Tap>
+  );
+}
+
+function Group({ title, children }: { title?: string; children: ReactNode }): ReactNode {
+  return (
+    <View
+      style={{
+        marginTop: space.sm,
+        paddingTop: space.sm,
+        borderTopWidth: 1,
+        borderColor: useColors().brandRule,
+      }}
+    >
+      {title && (
+        <Text
+          variant="caption"
+          color="onBrandMuted"
+          style={{ paddingHorizontal: space.md, paddingVertical: space.xs }}
+        >
+          {title}
+        </Text>
+      )}
+      {children}
+    </View>
+  );
+}
+
+export function Sidebar(): ReactNode {
+  const { role } = useMe();
+  const insets = useSafeAreaInsets();
+  const inConsole = usePathname().startsWith('/console') && role === 'staff';
+  return (
+    <View
+      role="navigation"
+      aria-label="Main"
+      style={{ width: 244, paddingTop: insets.top, backgroundColor: useColors().brand }}
+    >
+      <ScrollView contentContainerStyle={{ padding: space.md }}>
+        <Row gap="md" style={{ padding: space.md, paddingBottom: space.lg }}>
+          <Logo />
+          <Text variant="label" color="onBrand" numberOfLines={3}>
+            {useConfig().data?.organizationName}
+          </Text>
+        </Row>
+        {inConsole ? (
+          <>
+            <SidebarLink label="Home" href="/" icon={ArrowLeft} />
+            <SidebarLink label="Console" href="/console" />
+            {consoleGroups.map(({ title, sections }) => (
+              <Group key={title} title={title}>
+                {sections.map((link) => (
+                  <SidebarLink key={link.href} {...link} />
+                ))}
+              </Group>
+            ))}
+          </>
+        ) : (
+          <>
+            {tabsFor(role).map((link) => (
+              <SidebarLink key={link.href} {...link} />
+            ))}
+            <Group>
+              {extrasFor(role).map((link) => (
+                <SidebarLink key={link.href} {...link} />
+              ))}
+            </Group>
+          </>
+        )}
+      </ScrollView>
+    </View>
+  );
+}

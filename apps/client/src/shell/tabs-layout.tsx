@@ -1,0 +1,79 @@
+import { usePathname } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useMe } from '#/api/me';
+import { Icon } from '#/ui/icon';
+import { Row } from '#/ui/layout';
+import { Tap } from '#/ui/tap';
+import { Text } from '#/ui/text';
+import { radius, space, useColors, useWide } from '#/ui/theme';
+import { tabsFor } from './destinations';
+
+function TabBar(): ReactNode {
+  const colors = useColors();
+  const path = usePathname();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Row
+      role="navigation"
+      aria-label="Main"
+      gap="none"
+      style={{
+        paddingBottom: bottom,
+        borderTopWidth: 1,
+        borderColor: colors.rule,
+        backgroundColor: colors.ground,
+      }}
+    >
+      {tabsFor(useMe().role).map(({ label, href, icon }) => {
+        const isCurrent = path === href;
+        return (
+          <Tap
+            key={href}
+            href={href}
+            aria-current={isCurrent ? 'page' : undefined}
+            accessibilityState={{ selected: isCurrent }}
+            style={{ flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm }}
+          >
+            <View
+              style={{
+                paddingVertical: space.xs,
+                paddingHorizontal: space.md,
+                borderRadius: radius.control,
+                backgroundColor: isCurrent ? colors.accent : undefined,
+              }}
+            >
+              <Icon glyph={icon} size={22} color={isCurrent ? 'onAccent' : 'muted'} />
+            </View>
+            <Text
+              variant="caption"
+              color={isCurrent ? 'ink' : 'muted'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
+            >
+              {label}
+            </Text>
+          </Tap>
+        );
+      })}
+    </Row>
+  );
+}
+
+export function TabsLayout(): ReactNode {
+  const isWide = useWide();
+  const { role } = useMe();
+  return (
+    <Tabs
+      backBehavior="fullHistory"
+      tabBar={() => (isWide ? null : <TabBar />)}
+      screenOptions={{ headerShown: false }}
+    >
+      {tabsFor(role).map(({ href }) => (
+        <Tabs.Screen key={href} name={href.slice(1) || 'index'} />
+      ))}
+    </Tabs>
+  );
+}

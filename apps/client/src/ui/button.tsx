@@ -1,0 +1,114 @@
+import { type ReactNode, useRef, useState } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useOffline } from '#/api/connection';
+import { describeFailure } from '#/api/failure';
+import { tell } from './ask';
+import { type Glyph, Icon } from './icon';
+import { Tap } from './tap';
+import { Text } from './text';
+import { type Color, radius, space, touchTarget, useColors } from './theme';
+
+const kinds = {
+  primary: { fill: 'primary', text: 'onPrimary' },
+  secondary: { edge: 'border', text: 'ink' },
+  quiet: { text: 'primary' },
+  danger: { edge: 'danger', text: 'danger' },
+  /** The two kinds for a brand panel. */
+  accent: { fill: 'accent', text: 'onAccent' },
+  onBrand: { edge: 'onBrandMuted', text: 'onBrand' },
+} satisfies Record<string, Look>;
+
+interface Look {
+  fill?: Color;
+  edge?: Color;
+  text: Color;
+}
+
+export interface ButtonProps {
+  label: string;
+  /** A fuller name for screen readers, where a list repeats the label: "Approve Ana Núñez". */
+  fullLabel?: string;
+  kind?: keyof typeof kinds;
+  icon?: Glyph;
+  /** Shows the icon alone. */
+  iconOnly?: boolean;
+  href?: string;
+  /** While a promise is pending the button is busy, and if it fails the reason is shown. */
+  onPress?(): unknown;
+  disabled?: boolean;
+  busy?: boolean;
+  /** Disables it while offline. */
+  needsNetwork?: boolean;
+  compact?: boolean;
+}
+
+export function Button({
+  label,
+  fullLabel,
+  kind = 'primary',
+  icon,
+  iconOnly,
+  href,
+  onPress,
+  disabled,
+  busy,
+  needsNetwork,
+  compact,
+}: ButtonProps): ReactNode {
+  const colors = useColors();
+  const isOff = (useOffline() && needsNetwork) || disabled;
+  const [isWorking, setWorking] = useState(false);
+  // State alone would let a quick second tap through before the next render.
+  const isUnderWay = useRef(false);
+  const isBusy = busy || isWorking;
+  const look: Look = isOff ? { fill: kind === 'quiet' ? undefined : 'wash', text: 'muted' } : kinds[kind];
+
+  async function press(): Promise<void> {
+    if (isUnderWay.current || busy) return;
+    const work = onPress?.();
+    if (!(work instanceof Promise)) return;
+    isUnderWay.current = true;
+    setWorking(true);
+    await work.catch((error: unknown) => tell("That didn't work", describeFailure(error)));
+    isUnderWay.current = false;
+    setWorking(false);
+  }
+
+  const sidePadding = compact || kind === 'quiet' ? space.md : space.lg + space.xs;
+  return (
+    <Tap
+      href={href}
+      onPress={() => void press()}
+      disabled={isOff}
+      aria-label={fullLabel ?? label}
+      aria-busy={isBusy}
+      highlight={look.fill || kind === 'onBrand' ? undefined : 'wash'}
+      style={{
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: space.sm,
+        minHeight: compact || iconOnly ? touchTarget : 48,
+        minWidth: touchTarget,
+        maxWidth: '100%',
+        paddingHorizontal: iconOnly ? 0 : sidePadding,
+        paddingVertical: space.xs,
+        borderRadius: radius.control,
+        borderWidth: 1,
+        borderColor: look.edge ? colors[look.edge] : 'transparent',
+        backgroundColor: look.fill && colors[look.fill],
+      }}
+    >
+      {isBusy ? (
+        <ActivityIndicator aria-hidden size={18} color={colors[look.text]} />
+      ) : (
+        icon && <Icon glyph={icon} color={look.text} size={iconOnly ? 22 : 18} />
+      )}
+      {!iconOnly && (
+        <Text variant={compact ? 'label' : 'strong'} color={look.text}>
+          {label}
+        </Text>
+      )}
+    </Tap>
+  );
+}

@@ -1,0 +1,127 @@
+import { atom, useAtom, useAtomValue } from 'jotai';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useEffect, useId } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { questionAtom } from './ask';
+import { Button } from './button';
+import { Row } from './layout';
+import { Text } from './text';
+import { radius, space, useColors, useWide } from './theme';
+
+interface Props {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+  /** Buttons, which stay in view while the content scrolls. */
+  footer?: ReactNode;
+  /** Keeps a steady height, for content that is searched. */
+  tall?: boolean;
+}
+
+function Sheet({ title, onClose, children, footer, tall, above }: Props & { above?: ReactNode }): ReactNode {
+  const colors = useColors();
+  const isWide = useWide();
+  const insets = useSafeAreaInsets();
+  const gutter = isWide ? space.xl : space.lg + space.xs;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={{
+          flex: 1,
+          alignItems: 'center',
+          justifyContent: isWide ? 'center' : 'flex-end',
+          paddingTop: insets.top + space.xl,
+          backgroundColor: colors.scrim,
+        }}
+      >
+        <View
+          aria-modal={process.env.EXPO_OS === 'web' ? undefined : true}
+          style={[
+            {
+              width: '100%',
+              maxWidth: 580,
+              flexShrink: 1,
+              backgroundColor: colors.ground,
+              borderColor: colors.rule,
+              borderWidth: 1,
+              borderTopLeftRadius: radius.panel,
+              borderTopRightRadius: radius.panel,
+            },
+            isWide
+              ? { borderRadius: radius.panel, marginBottom: space.xl }
+              : { paddingBottom: insets.bottom },
+            tall && { height: 640 },
+          ]}
+        >
+          <Row style={{ paddingLeft: gutter, paddingRight: space.sm, paddingTop: space.md }}>
+            <Text variant="lead" level={2} style={{ flex: 1 }}>
+              {title}
+            </Text>
+            <Button kind="quiet" iconOnly icon={X} label="Close" onPress={onClose} />
+          </Row>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ padding: gutter, paddingTop: space.md, gap: space.lg }}
+          >
+            {children}
+          </ScrollView>
+          {footer && (
+            <Row
+              wrap
+              justify="flex-end"
+              style={{
+                paddingHorizontal: gutter,
+                paddingVertical: space.md,
+                borderTopWidth: 1,
+                borderColor: colors.rule,
+              }}
+            >
+              {footer}
+            </Row>
+          )}
+        </View>
+      </KeyboardAvoidingView>
+      {above}
+    </Modal>
+  );
+}
+
+/** A sheet on a phone and a centred box on a wide screen. It is open for as long as it is rendered. */
+export function Dialog(props: Props): ReactNode {
+  return <Sheet {...props} above={<QuestionHost />} />;
+}
+
+const hostsAtom = atom<string[]>([]);
+
+/** Shows the question from `ask`. iOS opens a modal only from the topmost one, so each dialog has a host and the newest serves. */
+export function QuestionHost(): ReactNode {
+  const id = useId();
+  const [hosts, setHosts] = useAtom(hostsAtom);
+  const question = useAtomValue(questionAtom);
+  useEffect(() => {
+    setHosts((others) => [...others, id]);
+    return () => setHosts((all) => all.filter((host) => host !== id));
+  }, [id, setHosts]);
+
+  if (!question || hosts[hosts.length - 1] !== id) return null;
+  const { title, message, action, cancel = 'Cancel', destructive, answer } = question;
+  const footer = (
+    <>
+      {cancel && <Button kind="secondary" label={cancel} onPress={() => answer(false)} />}
+      <Button kind={destructive ? 'danger' : 'primary'} label={action} onPress={() => answer(true)} />
+    </>
+  );
+  return (
+    <Sheet title={title} onClose={() => answer(false)} footer={footer}>
+      <Text>{message}</Text>
+    </Sheet>
+  );
+}

@@ -1,0 +1,84 @@
+import { usePreventRemove } from 'expo-router';
+import { Children, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { askToDiscard } from '../ask';
+import { Button } from '../button';
+import { Dialog } from '../dialog';
+import { Row } from '../layout';
+import { Notice } from '../status';
+import type { FormStatus } from './use-form';
+
+export function FormFailure({ form }: { form: FormStatus }): ReactNode {
+  return form.failure && <Notice status="danger">{form.failure}</Notice>;
+}
+
+export function SubmitButton({ form, label }: { form: FormStatus; label: string }): ReactNode {
+  return (
+    <Button
+      label={form.isStale ? 'Save mine anyway' : label}
+      onPress={() => void form.submit()}
+      busy={form.isSubmitting}
+      needsNetwork
+    />
+  );
+}
+
+/** Short fields that share a line where they fit. */
+export function FieldRow({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Row wrap gap="lg" align="flex-start">
+      {Children.map(
+        children,
+        (child) => child && <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: 150 }}>{child}</View>,
+      )}
+    </Row>
+  );
+}
+
+interface FormDialogProps {
+  title: string;
+  form: FormStatus;
+  submitLabel: string;
+  /** Also call it from `onSubmit`, once the save has worked. */
+  onClose(): void;
+  /** Another button for the footer, such as Delete. */
+  extra?: ReactNode;
+  children: ReactNode;
+}
+
+/** A form in a dialog, which asks before it throws away what she typed. */
+export function FormDialog({
+  title,
+  form,
+  submitLabel,
+  onClose,
+  extra,
+  children,
+}: FormDialogProps): ReactNode {
+  async function close(): Promise<void> {
+    if (!form.isDirty || (await askToDiscard())) onClose();
+  }
+  const footer = (
+    <>
+      {form.failure && (
+        <View style={{ width: '100%' }}>
+          <FormFailure form={form} />
+        </View>
+      )}
+      {extra && <Row grow>{extra}</Row>}
+      <SubmitButton form={form} label={submitLabel} />
+    </>
+  );
+  return (
+    <Dialog title={title} onClose={() => void close()} footer={footer}>
+      {children}
+    </Dialog>
+  );
+}
+
+/** For a form that is a whole screen: asks before she leaves it unsaved. */
+export function useLeaveGuard(form: FormStatus): void {
+  usePreventRemove(form.isDirty && !form.isSubmitting, async ({ repeat }) => {
+    if (await askToDiscard()) repeat();
+  });
+}

@@ -1,0 +1,68 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { describeFailure, hasCode, isWithdrawn } from '#/api/failure';
+import type { Loaded } from '#/api/hooks';
+import { Button } from './button';
+import { EmptyState } from './empty-state';
+import { Row, Stack } from './layout';
+import { Notice } from './status';
+import { radius, space, touchTarget, useColors } from './theme';
+
+export function Skeleton({ rows = 4 }: { rows?: number }): ReactNode {
+  const block = { backgroundColor: useColors().wash, borderRadius: radius.small };
+  return (
+    <Stack role="progressbar" aria-label="Loading" gap="xl" style={{ paddingVertical: space.md }}>
+      {['70%', '50%', '80%', '60%'].slice(0, rows).map((width) => (
+        <Row key={width} gap="lg">
+          <View style={[block, { width: touchTarget, height: touchTarget }]} />
+          <Stack gap="sm" grow>
+            <View style={[block, { height: 14, width: width as `${number}%` }]} />
+            <View style={[block, { height: 12, width: '35%' }]} />
+          </Stack>
+        </Row>
+      ))}
+    </Stack>
+  );
+}
+
+interface Props<Data> {
+  query: Loaded<Data>;
+  /** Shown for a list with nothing in it. */
+  empty?: ReactNode;
+  skeletonRows?: number;
+  children(data: Data): ReactNode;
+}
+
+/** Loading, empty, failed and "Show more", in one place. It prefers what it already has to an error. */
+export function QueryView<Data>({ query, empty, skeletonRows, children }: Props<Data>): ReactNode {
+  const { data, error, refetch, more } = query;
+  const retry = <Button kind="secondary" compact label="Retry" onPress={refetch} />;
+
+  if (data === undefined) {
+    if (!error) return <Skeleton rows={skeletonRows} />;
+    if (isWithdrawn(error))
+      return <EmptyState icon={Lock} title="Not available" message={describeFailure(error)} />;
+    return (
+      <EmptyState icon={CloudOff} title="This didn't load" message={describeFailure(error)} action={retry} />
+    );
+  }
+  const isEmpty = Array.isArray(data) && data.length === 0 && !more && empty !== undefined;
+  return (
+    <>
+      {/* Being offline is announced once, by the screen. */}
+      {error && !hasCode(error, 'offline') && (
+        <Notice status="warning" title="This may be out of date" action={retry}>
+          {describeFailure(error)}
+        </Notice>
+      )}
+      {isEmpty ? empty : children(data)}
+      {more && (
+        <Row justify="center" style={{ paddingTop: space.md }}>
+          <Button kind="secondary" label="Show more" onPress={more.load} busy={more.isLoading} needsNetwork />
+        </Row>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,152 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { router, useIsFocused } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { type ReactNode, useEffect, useState } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOffline } from '#/api/connection';
+import { lifecycle } from '#/platform/lifecycle';
+import { Button } from './button';
+import { Row, Stack } from './layout';
+import { OfflineNotice } from './offline-notice';
+import { Text } from './text';
+import { space, useColors, useWide } from './theme';
+
+const widths = { form: 480, reading: 720, wide: 1120 };
+
+interface Props {
+  title: string;
+  subtitle?: string | null;
+  /** Where Back leads when the screen was opened from a link. Tabs have none. */
+  back?: string;
+  /** Buttons beside the title. */
+  actions?: ReactNode;
+  width?: keyof typeof widths;
+  /** For a viewer that scrolls by itself: the content gets the height that is left. */
+  fill?: boolean;
+  /** Shown over the title. */
+  above?: ReactNode;
+  centered?: boolean;
+  children: ReactNode;
+}
+
+/** Owns the safe area, the keyboard, scrolling, the page title and the offline label. */
+export function Screen({
+  title,
+  subtitle,
+  back,
+  actions,
+  width = 'reading',
+  fill,
+  above,
+  centered,
+  children,
+}: Props): ReactNode {
+  const colors = useColors();
+  const isWide = useWide();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const isOffline = useOffline();
+  const queryClient = useQueryClient();
+  const [isRefreshing, setRefreshing] = useState(false);
+
+  useEffect(() => {
+    if (isFocused) lifecycle.setTitle(title);
+  }, [isFocused, title]);
+
+  async function refresh(): Promise<void> {
+    setRefreshing(true);
+    await queryClient.invalidateQueries();
+    setRefreshing(false);
+  }
+
+  const gutter = isWide ? space.xxl + space.sm : space.lg + space.xs;
+  const headroom = isWide ? space.xxl : space.xl;
+  const frame = {
+    width: '100%',
+    maxWidth: widths[width] + 2 * gutter,
+    alignSelf: 'center',
+    paddingHorizontal: gutter,
+  } as const;
+  const content = (
+    <Stack
+      gap={fill ? 'md' : 'xl'}
+      grow={fill}
+      style={[
+        frame,
+        {
+          paddingTop: back ? space.xs : headroom,
+          paddingBottom: insets.bottom + (fill ? space.sm : space.huge),
+        },
+      ]}
+    >
+      {above}
+      <Row wrap justify="space-between" gap="md">
+        <Stack gap="xs" style={{ flexGrow: 1, flexShrink: 1, flexBasis: 180 }}>
+          <Text variant={fill ? 'heading' : 'title'} level={1}>
+            {title}
+          </Text>
+          {subtitle ? <Text color="muted">{subtitle}</Text> : null}
+        </Stack>
+        {actions && (
+          <Row wrap style={{ maxWidth: '100%' }}>
+            {actions}
+          </Row>
+        )}
+      </Row>
+      {isOffline && isFocused && <OfflineNotice />}
+      {children}
+    </Stack>
+  );
+
+  return (
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      style={{
+        flex: 1,
+        backgroundColor: colors.ground,
+        paddingTop: insets.top,
+        paddingLeft: isWide ? 0 : insets.left,
+        paddingRight: insets.right,
+      }}
+    >
+      {back && (
+        <View
+          style={[
+            frame,
+            {
+              flexDirection: 'row',
+              paddingLeft: gutter - space.md,
+              paddingTop: isWide ? space.md : space.xs,
+            },
+          ]}
+        >
+          <Button kind="quiet" compact icon={ArrowLeft} label="Back" onPress={() => goBack(back)} />
+        </View>
+      )}
+      {fill ? (
+        content
+      ) : (
+        <ScrollView
+          // A page with nothing to press must still scroll by keyboard.
+          tabIndex={process.env.EXPO_OS === 'web' ? 0 : undefined}
+          contentContainerStyle={centered && { flexGrow: 1, justifyContent: 'center' }}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={
+            process.env.EXPO_OS === 'web' ? undefined : (
+              <RefreshControl refreshing={isRefreshing} onRefresh={refresh} />
+            )
+          }
+        >
+          {content}
+        </ScrollView>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+export function goBack(fallback: string): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(fallback);
+}

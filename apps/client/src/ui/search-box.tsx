@@ -1,0 +1,47 @@
+import Search from 'lucide-react-native/icons/search';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { TextInput, View } from 'react-native';
+import { useInputStyle } from './form/field';
+import { Icon } from './icon';
+import { space, useColors } from './theme';
+
+interface Props {
+  label: string;
+  /** Called once she pauses. */
+  onSearch(text: string): void;
+  initial?: string;
+  autoFocus?: boolean;
+}
+
+export function SearchBox({ label, onSearch, initial = '', autoFocus }: Props): ReactNode {
+  const [text, setText] = useState(initial);
+  const pause = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(pause.current), []);
+
+  function change(typed: string): void {
+    setText(typed);
+    clearTimeout(pause.current);
+    pause.current = setTimeout(() => onSearch(typed.trim()), 200);
+  }
+
+  return (
+    <View style={{ justifyContent: 'center' }}>
+      <TextInput
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={useColors().muted}
+        inputMode="search"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus={autoFocus}
+        maxLength={100}
+        value={text}
+        onChangeText={change}
+        style={[useInputStyle(), { paddingLeft: 42 }]}
+      />
+      <View style={{ position: 'absolute', left: space.md, pointerEvents: 'none' }}>
+        <Icon glyph={Search} color="muted" />
+      </View>
+    </View>
+  );
+}

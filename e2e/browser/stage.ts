@@ -1,0 +1,59 @@
+import type { BrowserContextOptions } from 'playwright-core';
+import { expect, onTestFinished } from 'vitest';
+import type { Client } from '../../apps/server/src/testing/client';
+import type { Harness, HarnessOptions } from '../../apps/server/src/testing/harness';
+import { startTestServer } from '../../apps/server/src/testing/test-server';
+import { backstageOf } from '../backstage';
+import type { Backstage } from '../driver';
+import { type BrowserDriver, createBrowserDriver } from './browser-driver';
+import { launchChromium, phone } from './chromium';
+
+export interface Stage {
+  server: Harness;
+  backstage: Backstage;
+  /** A browser of its own, phone-sized unless told otherwise. With a person, it starts signed in as her. */
+  device(person?: Client | null, options?: BrowserContextOptions): Promise<BrowserDriver>;
+}
+
+/** An empty server whose clock starts at the real time, and Chromium. An uncaught error in a page fails the test. */
+export async function startStage(options: HarnessOptions = {}): Promise<Stage> {
+  const server = await startTestServer({ now: Date.now(), ...options });
+  const browser = await launchChromium();
+  const crashes: string[] = [];
+  onTestFinished(async () => {
+    await browser.close();
+    expect(crashes).toEqual([]);
+  });
+
+  return {
+    server,
+    backstage: backstageOf(server),
+    async device(person, contextOptions) {
+      const signedIn = person?.token && {
+        cookies: [
+          {
+            name: 'finlit_session',
+            value: person.token,
+            domain: '127.0.0.1',
+            path: '/api',
+            expires: -1,
+            httpOnly: true,
+            secure: false,
+            sameSite: 'Strict' as const,
+          },
+        ],
+        origins: [{ origin: server.url, localStorage: [{ name: 'device:standing', value: '"signed-in"' }] }],
+      };
+      const context = await browser.newContext({
+        viewport: phone,
+        timezoneId: 'America/New_York',
+        storageState: signedIn || undefined,
+        ...contextOptions,
+      });
+      context.setDefaultTimeout(30_000);
+      const page = await context.newPage();
+      page.on('pageerror', (error) => crashes.push(error.message));
+      return createBrowserDriver(page, server.url);
+    },
+  };
+}
