@@ -1,10 +1,30 @@
-import { type AnyDatabase, createTable, id, moment, text } from './schema';
+import { type AnyDatabase, bit, counter, createTable, id, integer, moment, optional, text } from './schema';
 
 export async function up(db: AnyDatabase): Promise<void> {
+  const mark = { sessionId: id, userId: id, status: text(16), markedById: id, markedAt: moment };
+  await createTable(db, 'attendance', mark, { primary: ['sessionId', 'userId'], indexes: [['userId']] });
   await createTable(
     db,
-    'attendance',
-    { sessionId: id, userId: id, status: text(16), markedById: id, markedAt: moment },
-    { primary: ['sessionId', 'userId'], indexes: [['userId']] },
+    'attendanceMarks',
+    { id, ...mark, receivedAt: moment },
+    { primary: ['sessionId', 'id'], indexes: [['userId', 'sessionId']] },
+  );
+  await createTable(db, 'attendanceThresholds', { id, percent: integer, version: counter });
+  await createTable(
+    db,
+    'certificates',
+    {
+      id,
+      userId: id,
+      programId: id,
+      attended: integer,
+      counted: integer,
+      shareToken: optional(id),
+      showFullName: bit(0),
+      showSchool: bit(0),
+      showAttendance: bit(0),
+      issuedAt: moment,
+    },
+    { unique: [['userId', 'programId'], ['shareToken']], indexes: [['programId']] },
   );
 }

@@ -1,10 +1,34 @@
+import type { Generated } from 'kysely';
+import type { Bit } from '../values';
+
+export interface AttendanceTable {
+  sessionId: string;
+  userId: string;
+  status: 'present' | 'absent' | 'excused';
+  markedById: string;
+  /** When she tapped, which may be long before the mark arrived. */
+  markedAt: number;
+}
+
 export interface AttendanceTables {
   /** The mark that stands for each student at each session. */
-  attendance: {
-    sessionId: string;
+  attendance: AttendanceTable;
+  /** Every mark that has arrived, under the id that its device gave it. */
+  attendanceMarks: AttendanceTable & { id: string; receivedAt: number };
+  /** Its id is the program's. A program without a row has the default threshold. */
+  attendanceThresholds: { id: string; percent: number; version: Generated<number> };
+  /** What it says is fixed when it is issued. */
+  certificates: {
+    id: string;
     userId: string;
-    status: 'present' | 'absent' | 'excused';
-    markedById: string;
-    markedAt: number;
+    programId: string;
+    attended: number;
+    counted: number;
+    /** Null while she shares no link. It is kept readable, so that she can copy the link again. */
+    shareToken: string | null;
+    showFullName: Generated<Bit>;
+    showSchool: Generated<Bit>;
+    showAttendance: Generated<Bit>;
+    issuedAt: number;
   };
 }
