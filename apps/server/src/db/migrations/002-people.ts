@@ -39,8 +39,20 @@ export async function up(db: AnyDatabase): Promise<void> {
     },
     {
       unique: [['email'], ['clerkId']],
-      indexes: [['searchText', 'id'], ['role', 'searchText', 'id'], ['schoolId'], ['verifiedAt']],
+      indexes: [
+        ['searchText', 'id'],
+        ['role', 'searchText', 'id'],
+        ['schoolId', 'searchText', 'id'],
+        ['verifiedAt', 'searchText', 'id'],
+        ['suspendedAt'],
+      ],
     },
+  );
+  await createTable(
+    db,
+    'userWords',
+    { word: text(40), position: text(88), previous: text(40), userId: id },
+    { primary: ['word', 'position'], indexes: [['userId']] },
   );
   await createTable(
     db,

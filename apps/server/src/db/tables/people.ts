@@ -44,6 +44,15 @@ export interface SchoolsTable {
 
 export interface PeopleTables {
   users: UsersTable;
+  /** Each word of a person's name, and her email, so that a search seeks where it would otherwise scan. */
+  userWords: {
+    word: string;
+    /** The start of her name, then her id. It orders the people who share a word. */
+    position: string;
+    /** Her word before this one in sorted order, or ''. By it, a prefix of two of her words finds her once. */
+    previous: string;
+    userId: string;
+  };
   schools: SchoolsTable;
   /** At most one row. */
   organization: { id: string; name: string; timeZone: string; version: Generated<number> };

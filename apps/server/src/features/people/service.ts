@@ -3,15 +3,35 @@ import type { UsersTable } from '../../db/tables/people';
 import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
 import { inBatches, searchColumn } from '../../db/values';
+import { indexPeople } from './search';
+
+// In an insert of several rows, SQLite gives null, not the default, to a column that only some of them name.
+const defaultChoices = {
+  sharePhone: 0,
+  shareEmail: 0,
+  notifyReminders: 1,
+  notifyEnrollment: 1,
+  notifyByEmail: 1,
+} as const;
 
 export type NewUser = Omit<Insertable<UsersTable>, 'id' | 'searchText' | 'createdAt'>;
 
-export async function createUser({ tx, now }: Work, user: NewUser): Promise<string> {
-  const id = newId();
-  await tx
-    .insertInto('users')
-    .values({ ...user, id, searchText: searchColumn(user.name, user.email), createdAt: now })
-    .execute();
+/** Gives their ids, in the same order. Users are added only here, so that each can be searched for. */
+export async function createUsers({ tx, now }: Work, users: readonly NewUser[]): Promise<string[]> {
+  const rows = users.map((user) => ({
+    ...defaultChoices,
+    ...user,
+    id: newId(),
+    searchText: searchColumn(user.name, user.email),
+    createdAt: now,
+  }));
+  for (const batch of inBatches(rows)) await tx.insertInto('users').values(batch).execute();
+  await indexPeople(tx, rows);
+  return rows.map(({ id }) => id);
+}
+
+export async function createUser(work: Work, user: NewUser): Promise<string> {
+  const [id = ''] = await createUsers(work, [user]);
   return id;
 }
 

@@ -1,0 +1,58 @@
+import type { PageOf } from '@finlit/shared/api/types';
+import type { PageQuery } from '@finlit/shared/input/fields';
+import type { PeopleFilters } from '@finlit/shared/people/inputs';
+import type { Role } from '@finlit/shared/people/roles';
+import type { User } from '@finlit/shared/profile/contract';
+import { toSearchText } from '@finlit/shared/text/search';
+import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
+import type { Database, Tables } from '../../db/tables';
+import { matchesSearch } from '../../db/values';
+import { readPage } from '../../http/paging';
+import { selectWordMatches } from './search';
+import { selectUsers, toUser } from './store';
+
+export function matchesFilters({
+  search,
+  role,
+  schoolId,
+  gradYear,
+  standing,
+}: PeopleFilters): Expression<SqlBool> {
+  const eb = expressionBuilder<Tables, 'users'>();
+  const standings = {
+    verified: eb('users.verifiedAt', 'is not', null).and('users.suspendedAt', 'is', null),
+    unverified: eb('users.verifiedAt', 'is', null).and('users.suspendedAt', 'is', null),
+    suspended: eb('users.suspendedAt', '>', 0),
+  };
+  const tests: Expression<SqlBool>[] = [];
+  if (search) tests.push(matchesSearch('users.searchText', search));
+  if (role) tests.push(eb('users.role', 'in', role.split(',') as Role[]));
+  if (schoolId) tests.push(eb('users.schoolId', '=', schoolId));
+  if (gradYear) tests.push(eb('users.gradYear', '=', gradYear));
+  if (standing) tests.push(standings[standing]);
+  return eb.and(tests);
+}
+
+export function listPeople(
+  db: Database,
+  query: PageQuery & PeopleFilters,
+  now: number,
+): Promise<PageOf<User>> {
+  const { search = '' } = query;
+  // A domain such as "@school.org" starts no word, so it is looked for in every address.
+  if (!toSearchText(search) || search.startsWith('@')) {
+    const people = selectUsers(db).where(matchesFilters(query));
+    return readPage(people, query, { by: 'users.searchText', id: 'users.id' }, (row) => toUser(row, now));
+  }
+  const matches = selectWordMatches(db, search)
+    // A cross join keeps SQLite from starting at the users.
+    .crossJoin('users')
+    .leftJoin('schools', 'schools.id', 'users.schoolId')
+    .selectAll('users')
+    .select('schools.name as schoolName')
+    .whereRef('users.id', '=', 'userWords.userId')
+    .where(matchesFilters(query));
+  return readPage(matches, query, { by: 'userWords.word', id: 'userWords.position' }, (row) =>
+    toUser(row, now),
+  );
+}

@@ -1,0 +1,44 @@
+import { toSearchText } from '@finlit/shared/text/search';
+import type { Database, Tables } from '../../db/tables';
+import { inBatches } from '../../db/values';
+
+interface Searchable {
+  id: string;
+  searchText: string;
+}
+
+const wordLength = 40;
+const clip = (text: string, length: number): string => [...text].slice(0, length).join('');
+
+function toWordRows({ id, searchText }: Searchable): Tables['userWords'][] {
+  // A double-barrelled name is found by either half.
+  const words = searchText
+    .split(' ')
+    .flatMap((word) => (word.includes('@') ? word : [word, ...word.split(/[-'’(]/)]));
+  const sorted = [...new Set(words.filter(Boolean).map((word) => clip(word, wordLength)))].sort();
+  const position = clip(searchText, 24) + id;
+  return sorted.map((word, index) => ({ word, position, previous: sorted[index - 1] ?? '', userId: id }));
+}
+
+export async function indexPeople(db: Database, people: readonly Searchable[]): Promise<void> {
+  for (const batch of inBatches(people.flatMap(toWordRows), 2000))
+    await db.insertInto('userWords').values(batch).execute();
+}
+
+export async function unindexPeople(db: Database, userIds: readonly string[]): Promise<void> {
+  for (const batch of inBatches(userIds))
+    await db.deleteFrom('userWords').where('userId', 'in', batch).execute();
+}
+
+/** One row for each person who has a word that starts with the longest typed word, which is likely the rarest. */
+export function selectWordMatches(db: Database, search: string) {
+  const longest = toSearchText(search)
+    .split(' ')
+    .reduce((best, word) => (word.length >= best.length ? word : best));
+  const prefix = clip(longest, wordLength);
+  return db
+    .selectFrom('userWords')
+    .where('userWords.word', '>=', prefix)
+    .where('userWords.word', '<', `${prefix}\u{10FFFF}`)
+    .where('userWords.previous', '<', prefix);
+}
