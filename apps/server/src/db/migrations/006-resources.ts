@@ -28,10 +28,8 @@ export async function up(db: AnyDatabase): Promise<void> {
       createdAt: moment,
     },
     {
-      indexes: [
-        ['sessionId', 'createdAt'],
-        ['createdAt', 'id'],
-      ],
+      indexes: [['sessionId', 'createdAt', 'id'], ['fileKey'], ['createdAt', 'id']],
     },
   );
+  await createTable(db, 'uploads', { id, createdAt: moment });
 }

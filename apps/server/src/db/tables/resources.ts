@@ -18,4 +18,6 @@ export interface ResourcesTable {
 
 export interface ResourceTables {
   resources: ResourcesTable;
+  /** A stored PDF, which resources and lessons refer to by its id. */
+  uploads: { id: string; createdAt: number };
 }

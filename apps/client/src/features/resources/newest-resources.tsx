@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useRead } from '#/api/hooks';
+import { Button } from '#/ui/button';
+import { Section } from '#/ui/list';
+import { QueryView } from '#/ui/query-view';
+import { Text } from '#/ui/text';
+import { space } from '#/ui/theme';
+import { ResourceRow } from './resource-row';
+
+export function NewestResources(): ReactNode {
+  const newest = useRead('GET /resources', { query: { limit: 3 } }, { keepOffline: true });
+  return (
+    <Section
+      title="New resources"
+      action={
+        <Button
+          kind="quiet"
+          compact
+          label="See all"
+          fullLabel="See all resources"
+          href="/learn?view=resources"
+        />
+      }
+    >
+      <QueryView
+        query={{ ...newest, data: newest.data?.items }}
+        skeletonRows={3}
+        empty={
+          <Text color="muted" style={{ paddingVertical: space.lg }}>
+            Guides and videos will appear here as staff add them.
+          </Text>
+        }
+      >
+        {(resources) => resources.map((resource) => <ResourceRow key={resource.id} resource={resource} />)}
+      </QueryView>
+    </Section>
+  );
+}

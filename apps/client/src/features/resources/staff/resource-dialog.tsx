@@ -1,0 +1,93 @@
+import { roleGroupNames, signUpRoles } from '@finlit/shared/people/roles';
+import type { ListedResource } from '@finlit/shared/resources/contract';
+import { type ResourceInput, resourceChanges } from '@finlit/shared/resources/inputs';
+import { guessFileType } from '@finlit/shared/resources/links';
+import { fileTypeNames, topicNames } from '@finlit/shared/resources/names';
+import type { ReactNode } from 'react';
+import { useWrite } from '#/api/hooks';
+import { toast } from '#/platform/toast';
+import { ask } from '#/ui/ask';
+import { Button } from '#/ui/button';
+import { optionsOf } from '#/ui/chips';
+import { ChoiceField, MultiChoiceField } from '#/ui/form/choice-fields';
+import { FormDialog } from '#/ui/form/form-parts';
+import { TextField } from '#/ui/form/text-field';
+import { useForm } from '#/ui/form/use-form';
+import { SourceField } from './source-field';
+
+interface Props {
+  /** Left out for a new one. */
+  resource?: ListedResource;
+  /** Attaches it to this session, with no choice offered. */
+  sessionId?: string;
+  onClose(): void;
+}
+
+export function ResourceDialog({ resource, sessionId, onClose }: Props): ReactNode {
+  const create = useWrite('POST /resources');
+  const update = useWrite('PATCH /resources/:id');
+  const remove = useWrite('DELETE /resources/:id');
+  const form = useForm({
+    schema: resourceChanges,
+    initial: {
+      title: resource?.title ?? '',
+      url: resource && !resource.fileKey ? resource.url : '',
+      fileKey: resource?.fileKey ?? '',
+      fileType: resource && !resource.fileKey ? resource.fileType : undefined,
+      topic: resource?.topic ?? 'general',
+      roles: resource?.roles ?? [...signUpRoles],
+      sessionId: resource?.sessionId ?? sessionId ?? '',
+      version: resource?.version,
+    },
+    async onSubmit(body) {
+      if (resource) await update({ params: { id: resource.id }, body });
+      else await create({ body: body as ResourceInput });
+      toast('Resource saved');
+      onClose();
+    },
+  });
+  const { url, fileType } = form.values;
+
+  async function confirmDelete({ id, title }: ListedResource): Promise<void> {
+    const message = `Nobody will be able to open “${title}” any more. This can't be undone.`;
+    if (
+      !(await ask({ title: 'Delete this resource?', message, action: 'Delete resource', destructive: true }))
+    )
+      return;
+    await remove({ params: { id } });
+    toast('Resource deleted');
+    onClose();
+  }
+
+  return (
+    <FormDialog
+      title={resource ? 'Edit resource' : 'New resource'}
+      form={form}
+      submitLabel="Save resource"
+      onClose={onClose}
+      extra={
+        resource && (
+          <Button kind="danger" label="Delete" onPress={() => confirmDelete(resource)} needsNetwork />
+        )
+      }
+    >
+      <TextField label="Title" {...form.field('title')} />
+      <SourceField url={form.field('url')} fileKey={form.field('fileKey')} />
+      {url ? (
+        <ChoiceField
+          label="Type"
+          options={optionsOf(fileTypeNames)}
+          {...form.field('fileType')}
+          value={fileType ?? guessFileType(url)}
+        />
+      ) : null}
+      <ChoiceField<string> label="Topic" options={optionsOf(topicNames)} {...form.field('topic')} />
+      <MultiChoiceField
+        label="Who can see it"
+        hint="Staff can always see it."
+        options={optionsOf(roleGroupNames)}
+        {...form.field('roles')}
+      />
+    </FormDialog>
+  );
+}

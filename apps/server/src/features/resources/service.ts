@@ -1,0 +1,114 @@
+import type { BulkResult } from '@finlit/shared/api/endpoint';
+import type { Resource } from '@finlit/shared/resources/contract';
+import type { ResourceChanges, ResourceInput, Source } from '@finlit/shared/resources/inputs';
+import { guessFileType } from '@finlit/shared/resources/links';
+import type { FileType } from '@finlit/shared/resources/names';
+import { forUpdate } from '../../db/dialect';
+import { newId } from '../../db/tokens';
+import type { Work } from '../../db/transact';
+import { inBatches, searchColumn, toRoleMask } from '../../db/values';
+import { badFields, found } from '../../http/problem';
+import { updateVersioned } from '../../http/versions';
+import { toResource } from './to-resource';
+import { releaseUploads, settleSource } from './uploads';
+
+function lockResources({ tx }: Work, column: 'id' | 'sessionId', values: string[]) {
+  return forUpdate(
+    tx,
+    tx.selectFrom('resources').selectAll().where(column, 'in', values).orderBy('id'),
+  ).execute();
+}
+
+async function checkSession({ tx }: Work, sessionId: string | null | undefined): Promise<void> {
+  if (!sessionId) return;
+  if (!(await tx.selectFrom('sessions').select('id').where('id', '=', sessionId).executeTakeFirst()))
+    throw badFields({ sessionId: "We couldn't find that session. Choose another." });
+}
+
+function fileTypeOf({ url }: Source, chosen: FileType | undefined): FileType {
+  return url ? (chosen ?? guessFileType(url)) : 'pdf';
+}
+
+export async function createResource(work: Work, input: ResourceInput): Promise<Resource> {
+  const { title, topic = 'general', sessionId = null } = input;
+  const source = await settleSource(work, input);
+  await checkSession(work, sessionId);
+  const row = {
+    ...source,
+    id: newId(),
+    title,
+    topic,
+    sessionId,
+    fileType: fileTypeOf(source, input.fileType),
+    roles: toRoleMask(input.roles),
+    searchText: searchColumn(title, topic),
+    version: 0,
+    createdAt: work.now,
+  };
+  await work.tx.insertInto('resources').values(row).execute();
+  return toResource(row);
+}
+
+export async function updateResource(work: Work, id: string, changes: ResourceChanges): Promise<Resource> {
+  const before = found((await lockResources(work, 'id', [id]))[0], 'resource');
+  const { title = before.title, topic = before.topic, sessionId = before.sessionId } = changes;
+  const source = await settleSource(work, changes, before);
+  await checkSession(work, changes.sessionId);
+  const values = {
+    ...source,
+    title,
+    topic,
+    sessionId,
+    fileType: fileTypeOf(
+      source,
+      changes.fileType ?? (source.url === before.url ? before.fileType : undefined),
+    ),
+    roles: changes.roles ? toRoleMask(changes.roles) : before.roles,
+    searchText: searchColumn(title, topic),
+  };
+  await updateVersioned(work, 'resources', { id, version: changes.version, thing: 'resource' }, values);
+  await releaseUploads(work, [before]);
+  return toResource({ ...before, ...values, version: before.version + 1 });
+}
+
+async function deleteWhere(
+  work: Work,
+  column: 'id' | 'sessionId',
+  values: string[],
+): Promise<{ id: string; title: string }[]> {
+  const rows = await lockResources(work, column, values);
+  await work.tx.deleteFrom('resources').where(column, 'in', values).execute();
+  await releaseUploads(work, rows);
+  return rows;
+}
+
+export async function deleteResource(work: Work, id: string): Promise<void> {
+  found((await deleteWhere(work, 'id', [id]))[0], 'resource');
+}
+
+export async function deleteResources(work: Work, ids: string[]): Promise<BulkResult> {
+  const titles = new Map((await deleteWhere(work, 'id', ids)).map(({ id, title }) => [id, title]));
+  return {
+    results: ids.map((id) => ({
+      id,
+      name: titles.get(id) ?? 'A resource',
+      problem: titles.has(id) ? null : 'It was already deleted.',
+    })),
+  };
+}
+
+/** For sessions that are being deleted. Detaching their resources would show them to every cohort. */
+export async function deleteSessionResources(work: Work, sessionIds: string[]): Promise<void> {
+  for (const batch of inBatches(sessionIds)) await deleteWhere(work, 'sessionId', batch);
+}
+
+/** Maps each session's id to its copy's. The copies share uploaded files with the originals. */
+export async function copySessionResources(work: Work, sessionIdMap: Map<string, string>): Promise<void> {
+  for (const sessionIds of inBatches([...sessionIdMap.keys()])) {
+    const copies = (await lockResources(work, 'sessionId', sessionIds)).flatMap((row) => {
+      const sessionId = sessionIdMap.get(row.sessionId ?? '');
+      return sessionId ? [{ ...row, id: newId(), sessionId, version: 0, createdAt: work.now }] : [];
+    });
+    for (const rows of inBatches(copies)) await work.tx.insertInto('resources').values(rows).execute();
+  }
+}

@@ -1,0 +1,38 @@
+import { apiPrefix } from '@finlit/shared/api/request';
+import type { Resource } from '@finlit/shared/resources/contract';
+import type { Selectable } from 'kysely';
+import type { ResourcesTable } from '../../db/tables/resources';
+import { fromRoleMask } from '../../db/values';
+
+export const resourceColumns = [
+  'resources.id',
+  'resources.title',
+  'resources.url',
+  'resources.fileKey',
+  'resources.fileType',
+  'resources.topic',
+  'resources.roles',
+  'resources.sessionId',
+  'resources.createdAt',
+  'resources.version',
+] as const;
+
+export type ResourceRow = Omit<Selectable<ResourcesTable>, 'searchText'>;
+
+// Every schedule carries dozens of resources, so the sixteen possible lists are made once.
+const rolesByMask = Array.from({ length: 16 }, (_, mask) => fromRoleMask(mask));
+
+export function toResource(row: ResourceRow): Resource {
+  return {
+    id: row.id,
+    title: row.title,
+    url: row.url ?? `${apiPrefix}/resources/${row.id}/file`,
+    fileKey: row.fileKey,
+    fileType: row.fileType,
+    topic: row.topic,
+    roles: rolesByMask[row.roles] ?? [],
+    sessionId: row.sessionId,
+    createdAt: new Date(row.createdAt).toISOString(),
+    version: row.version,
+  };
+}

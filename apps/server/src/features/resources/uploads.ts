@@ -1,0 +1,95 @@
+import type { Source } from '@finlit/shared/resources/inputs';
+import { day, hour } from '@finlit/shared/time/units';
+import { forUpdate } from '../../db/dialect';
+import { newId } from '../../db/tokens';
+import { transact, type Work } from '../../db/transact';
+import { badFields, found } from '../../http/problem';
+import type { Download } from '../../http/route';
+import { enqueue, type Job } from '../../jobs/job';
+import type { Context } from '../../ports/context';
+
+/** A PDF starts with its version and ends with a marker, which a renamed or cut-off file lacks. */
+function isPdf(bytes: Buffer): boolean {
+  return /^%PDF-\d\.\d/.test(bytes.toString('latin1', 0, 8)) && bytes.subarray(-4096).includes('%%EOF');
+}
+
+export async function storeUpload({ db, clock, files }: Context, bytes: Buffer): Promise<string> {
+  if (!isPdf(bytes)) throw badFields({ fileKey: "That file isn't a complete PDF. Choose another." });
+  const id = newId();
+  // The row comes first, so that a crash cannot leave a file that the sweep knows nothing of.
+  await db.insertInto('uploads').values({ id, createdAt: clock.now() }).execute();
+  await files.put(id, bytes);
+  return id;
+}
+
+export async function openUpload({ files }: Context, fileKey: string | null): Promise<Download> {
+  return { content: found(fileKey === null ? null : await files.get(fileKey), 'file') };
+}
+
+/** Attaching and releasing both take this lock, so a file is never removed just as it is attached. */
+async function lockUpload({ tx }: Work, fileKey: string): Promise<boolean> {
+  const upload = tx.selectFrom('uploads').select('id').where('id', '=', fileKey);
+  return (await forUpdate(tx, upload).executeTakeFirst()) !== undefined;
+}
+
+/** Ends with exactly one of a link and a file. Giving one replaces the other. */
+export async function settleSource(
+  work: Work,
+  given: Source,
+  current: Source = {},
+): Promise<Required<Source>> {
+  if (given.url && given.fileKey) throw badFields({ url: 'Give a link or a PDF, not both.' });
+  const url = given.url === undefined && !given.fileKey ? current.url : given.url;
+  const fileKey = given.fileKey === undefined && !given.url ? current.fileKey : given.fileKey;
+  if (!url && !fileKey) throw badFields({ url: 'Paste a link or upload a PDF.' });
+  if (fileKey && !(await lockUpload(work, fileKey)))
+    throw badFields({ fileKey: 'That upload has expired. Upload the PDF again.' });
+  return { url: url ?? null, fileKey: fileKey ?? null };
+}
+
+const removeFile: Job<{ fileKey: string }> = {
+  kind: 'remove-file',
+  queue: 'files',
+  attempts: 10,
+  run: ({ files }, { fileKey }) => files.remove(fileKey),
+};
+
+async function isInUse({ tx }: Work, fileKey: string): Promise<boolean> {
+  for (const table of ['resources', 'lessons'] as const) {
+    const users = tx.selectFrom(table).select('id').where('fileKey', '=', fileKey).limit(1);
+    if (await forUpdate(tx, users).executeTakeFirst()) return true;
+  }
+  return false;
+}
+
+/** Call it after the change. Files that nothing refers to any more are queued for removal. */
+export async function releaseUploads(work: Work, formerUsers: { fileKey: string | null }[]): Promise<void> {
+  for (const fileKey of new Set(formerUsers.map((user) => user.fileKey))) {
+    if (!fileKey || !(await lockUpload(work, fileKey)) || (await isInUse(work, fileKey))) continue;
+    await work.tx.deleteFrom('uploads').where('id', '=', fileKey).execute();
+    await enqueue(work, removeFile, { fileKey });
+  }
+}
+
+/** Removes files that were uploaded for a form that was never saved. */
+const sweepUploads: Job<null> = {
+  kind: 'sweep-uploads',
+  queue: 'files',
+  every: 6 * hour,
+  async run(context) {
+    const { db, clock } = context;
+    const usedBy = (table: 'resources' | 'lessons') =>
+      db.selectFrom(table).select('fileKey').where('fileKey', 'is not', null);
+    const unused = await db
+      .selectFrom('uploads')
+      .select('id as fileKey')
+      .where('createdAt', '<', clock.now() - day)
+      .where('id', 'not in', usedBy('resources'))
+      .where('id', 'not in', usedBy('lessons'))
+      .limit(200)
+      .execute();
+    if (unused.length > 0) await transact(context, (work) => releaseUploads(work, unused));
+  },
+};
+
+export const uploadJobs = [removeFile, sweepUploads];
