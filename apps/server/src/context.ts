@@ -17,6 +17,8 @@ export async function createContext(config: Config, overrides: Partial<Context> 
     log: pino({ level: config.logLevel, base: null }, process.stderr),
     print: console.log,
     identity: createBuiltInIdentity(db, clock),
+    directory: null,
+    push: null,
     files: createFileStore(config),
     mailer: config.smtp && (await import('./adapters/smtp')).createSmtpMailer(config.smtp),
     series: config.fred && createFredSource(config.fred),

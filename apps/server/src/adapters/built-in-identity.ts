@@ -17,8 +17,9 @@ const findSignIn = preparedQuery((db, given: { tokenHash: string; now: number })
 export function createBuiltInIdentity(db: Database, clock: Clock): Identity {
   return {
     async authenticate(token) {
-      const [row] = await findSignIn(db, { tokenHash: hashToken(token), now: clock.now() });
-      return row ? { email: row.signInEmail, externalId: null, viewer: toViewer(row) } : null;
+      const signInHash = hashToken(token);
+      const [row] = await findSignIn(db, { tokenHash: signInHash, now: clock.now() });
+      return row ? { email: row.signInEmail, externalId: null, signInHash, viewer: toViewer(row) } : null;
     },
   };
 }

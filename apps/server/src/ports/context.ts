@@ -3,9 +3,11 @@ import type { Logger } from 'pino';
 import type { Config } from '../config';
 import type { Database } from '../db/tables';
 import type { Clock } from './clock';
+import type { Directory } from './directory';
 import type { FileStore } from './files';
 import type { Identity } from './identity';
 import type { Mailer } from './mailer';
+import type { PushService } from './push';
 import type { SeriesSource } from './series';
 
 /** Everything that routes and jobs depend on. A service that is not set up is null. */
@@ -17,6 +19,9 @@ export interface Context {
   /** Writes a line for the operator to read. Unlike the log, it may hold a code or a link. */
   print(line: string): void;
   identity: Identity;
+  /** Clerk, where people sign in through it. */
+  directory: Directory | null;
+  push: PushService | null;
   files: FileStore;
   mailer: Mailer | null;
   series: SeriesSource | null;

@@ -5,6 +5,8 @@ export interface Caller {
   email: string;
   /** Her id at the outside sign-in service, if there is one. */
   externalId: string | null;
+  /** Tells this sign-in from her others. */
+  signInHash: string;
   viewer: Viewer | null;
 }
 

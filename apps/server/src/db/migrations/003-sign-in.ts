@@ -23,4 +23,16 @@ export async function up(db: AnyDatabase): Promise<void> {
     { primary: ['tokenHash'], indexes: [['email'], ['expiresAt']] },
   );
   await createTable(db, 'setupLinks', { keyHash: id, expiresAt: moment }, { primary: ['keyHash'] });
+  await createTable(
+    db,
+    'retiredClerkIds',
+    { idHash: id, expiresAt: optional(moment) },
+    { primary: ['idHash'], indexes: [['expiresAt']] },
+  );
+  await createTable(
+    db,
+    'clerkMirrors',
+    { clerkId: id, email: text(254), role: text(16) },
+    { primary: ['clerkId'] },
+  );
 }

@@ -1,4 +1,15 @@
-import { type AnyDatabase, createTable, id, longText, moment, optional, text } from './schema';
+import {
+  type AnyDatabase,
+  counter,
+  createTable,
+  id,
+  integer,
+  longText,
+  moment,
+  optional,
+  searchText,
+  text,
+} from './schema';
 
 export async function up(db: AnyDatabase): Promise<void> {
   await createTable(
@@ -18,6 +29,57 @@ export async function up(db: AnyDatabase): Promise<void> {
       readAt: optional(moment),
       sentAt: moment,
     },
-    { unique: [['userId', 'uniqueKey']], indexes: [['userId', 'sentAt', 'id'], ['dispatchedAt']] },
+    { unique: [['userId', 'uniqueKey']], indexes: [['userId', 'sentAt', 'id', 'readAt'], ['dispatchedAt']] },
+  );
+  await createTable(
+    db,
+    'announcements',
+    {
+      id,
+      title: text(200),
+      body: longText,
+      audience: longText,
+      audienceLabel: longText,
+      headCount: integer,
+      reached: counter,
+      lastUserId: id,
+      finishedAt: optional(moment),
+      searchText,
+      createdAt: moment,
+    },
+    { indexes: [['createdAt', 'id']] },
+  );
+  await createTable(
+    db,
+    'devices',
+    { token: text(200), userId: id, signInHash: id, registeredAt: moment },
+    { primary: ['token'], indexes: [['userId']] },
+  );
+  await createTable(
+    db,
+    'deliveries',
+    {
+      id,
+      batchId: id,
+      notificationId: id,
+      userId: id,
+      token: optional(text(200)),
+      ticketId: optional(id),
+      sentAt: optional(moment),
+      createdAt: moment,
+    },
+    { indexes: [['batchId'], ['userId']] },
+  );
+  await createTable(
+    db,
+    'deliveryTallies',
+    { channel: text(16), hourAt: moment, sent: counter, failed: counter, lastFault: optional(text(500)) },
+    { primary: ['channel', 'hourAt'] },
+  );
+  await createTable(
+    db,
+    'unsubscribeLinks',
+    { tokenHash: id, userId: id, createdAt: moment },
+    { primary: ['tokenHash'], indexes: [['userId'], ['createdAt']] },
   );
 }

@@ -1,4 +1,5 @@
 import type { NotificationKind, TargetType } from '@finlit/shared/notifications/targets';
+import type { Generated } from 'kysely';
 
 export interface NotificationsTable {
   id: string;
@@ -18,6 +19,49 @@ export interface NotificationsTable {
   sentAt: number;
 }
 
+export interface AnnouncementsTable {
+  id: string;
+  title: string;
+  body: string;
+  /** As JSON. */
+  audience: string;
+  /** The audience in words, as it was named at the time. */
+  audienceLabel: string;
+  headCount: number;
+  reached: Generated<number>;
+  /** People are told in the order of their ids, and this is how far it has got. */
+  lastUserId: string;
+  finishedAt: number | null;
+  searchText: string;
+  createdAt: number;
+}
+
+/** One push or email that is still under way. The row goes once its outcome is known. */
+export interface DeliveriesTable {
+  id: string;
+  /** One job sends a batch. */
+  batchId: string;
+  notificationId: string;
+  userId: string;
+  /** Null for an email. */
+  token: string | null;
+  /** Set once Expo has taken the push, until its receipt is read. */
+  ticketId: string | null;
+  sentAt: number | null;
+  createdAt: number;
+}
+
 export interface NotificationTables {
   notifications: NotificationsTable;
+  announcements: AnnouncementsTable;
+  devices: { token: string; userId: string; signInHash: string; registeredAt: number };
+  deliveries: DeliveriesTable;
+  deliveryTallies: {
+    channel: 'push' | 'email';
+    hourAt: number;
+    sent: number;
+    failed: number;
+    lastFault: string | null;
+  };
+  unsubscribeLinks: { tokenHash: string; userId: string; createdAt: number };
 }

@@ -1,3 +1,4 @@
+import type { Role } from '@finlit/shared/people/roles';
 import type { Generated } from 'kysely';
 
 export interface SignInTables {
@@ -14,4 +15,8 @@ export interface SignInTables {
   };
   signIns: { tokenHash: string; email: string; createdAt: number; expiresAt: number };
   setupLinks: { keyHash: string; expiresAt: number };
+  /** Clerk's ids that are refused: deleted people (for good), ended sign-ins, and webhooks already handled. */
+  retiredClerkIds: { idHash: string; expiresAt: number | null };
+  /** What Clerk and we last agreed on, which tells on whose side a later change was made. */
+  clerkMirrors: { clerkId: string; email: string; role: Role };
 }

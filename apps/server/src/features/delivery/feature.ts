@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { deliveryRoutes } from './routes';
 
-export const deliveryFeature: Feature = { routes: [] };
+export const deliveryFeature: Feature = { routes: deliveryRoutes };

@@ -1,8 +1,10 @@
 import type { Feature } from '../feature';
+import { deleteAtClerkJob } from './clerk-records';
 import { signInRoutes } from './routes';
-import { forgetAddress } from './service';
+import { forgetCaller } from './service';
 
 export const signInFeature: Feature = {
   routes: signInRoutes,
-  erasePerson: (work, { email }) => forgetAddress(work, email),
+  jobs: [deleteAtClerkJob],
+  erasePerson: (work, { email, clerkId }) => forgetCaller(work, { email, externalId: clerkId }),
 };

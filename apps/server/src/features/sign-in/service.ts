@@ -2,6 +2,8 @@ import { day } from '@finlit/shared/time/units';
 import { hashToken, newToken } from '../../db/tokens';
 import type { Work } from '../../db/transact';
 import { Problem } from '../../http/problem';
+import type { Caller } from '../../ports/identity';
+import { forgetClerkPerson } from './clerk-records';
 
 export const signInLifetime = 90 * day;
 
@@ -29,4 +31,13 @@ export async function endSignIn({ tx }: Work, token: string): Promise<void> {
 export async function forgetAddress({ tx }: Work, email: string): Promise<void> {
   await tx.deleteFrom('signIns').where('email', '=', email).execute();
   await tx.deleteFrom('signInCodes').where('email', '=', email).execute();
+}
+
+/** Leaves no trace of someone's having signed in, here or at Clerk. */
+export async function forgetCaller(
+  work: Work,
+  { email, externalId }: Pick<Caller, 'email' | 'externalId'>,
+): Promise<void> {
+  await forgetAddress(work, email);
+  if (externalId) await forgetClerkPerson(work, externalId);
 }

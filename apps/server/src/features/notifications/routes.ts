@@ -1,0 +1,28 @@
+import { members } from '../../http/access';
+import { readPage } from '../../http/paging';
+import { route } from '../../http/route';
+import { countUnread, markRead, selectNotifications, toNotification } from './store';
+
+export const notificationRoutes = [
+  route('GET /me/notifications', {
+    access: members,
+    handle: ({ db }, { viewer, query }) =>
+      readPage(
+        selectNotifications(db, viewer.id),
+        query,
+        { by: 'sentAt', id: 'id', descending: true },
+        toNotification,
+      ),
+  }),
+
+  route('GET /me/notifications/unread', {
+    access: members,
+    handle: async ({ db }, { viewer }) => ({ count: await countUnread(db, viewer.id) }),
+  }),
+
+  route('POST /me/notifications/read', {
+    access: members,
+    audited: false,
+    handle: (_, { viewer, body, write }) => write((work) => markRead(work, viewer.id, body.ids)),
+  }),
+];
