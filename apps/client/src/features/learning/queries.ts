@@ -1,0 +1,12 @@
+import type { CurriculumModule, LessonSummary } from '@finlit/shared/learning/contract';
+import { lessonLimits } from '@finlit/shared/learning/names';
+import { type Loaded, useList } from '#/api/hooks';
+
+/** The whole curriculum fits one page, and Home, Learn and each lesson share the one saved copy. */
+export function useCurriculum(): Loaded<CurriculumModule[]> {
+  return useList('GET /curriculum', { query: { limit: lessonLimits.modules } }, { keepOffline: true });
+}
+
+export function lessonsIn(modules: CurriculumModule[] | undefined): LessonSummary[] {
+  return modules?.flatMap((module) => module.lessons) ?? [];
+}

@@ -1,0 +1,127 @@
+import type { Direction, LessonChanges, LessonInput } from '@finlit/shared/learning/inputs';
+import { type LessonKind, lessonLimits } from '@finlit/shared/learning/names';
+import { readingMinutes } from '@finlit/shared/learning/rules';
+import type { Source } from '@finlit/shared/resources/inputs';
+import { guessFileType } from '@finlit/shared/resources/links';
+import type { Selectable } from 'kysely';
+import type { LessonsTable } from '../../db/tables/learning';
+import { newId } from '../../db/tokens';
+import type { Work } from '../../db/transact';
+import { searchColumn, toBit } from '../../db/values';
+import { badFields, found } from '../../http/problem';
+import { updateVersioned } from '../../http/versions';
+import { releaseUploads, settleSource } from '../resources/uploads';
+import { lessonsOf, lockModules, moveAmong, type Placed, positionAfter } from './ordering';
+import { replaceQuestions } from './questions';
+
+type LessonRow = Selectable<LessonsTable>;
+
+function impliedKind({ url, fileKey }: Source): LessonKind | undefined {
+  if (fileKey) return 'pdf';
+  if (url) return guessFileType(url) === 'pdf' ? 'pdf' : 'page';
+  return undefined;
+}
+
+/** A written lesson needs text. A PDF needs a link or a file, and a page needs a link. */
+async function settleContent(
+  work: Work,
+  given: LessonChanges,
+  before?: LessonRow,
+): Promise<Pick<LessonRow, 'kind' | 'body' | 'url' | 'fileKey'>> {
+  const kind = given.kind ?? impliedKind(given) ?? before?.kind ?? 'text';
+  const body = given.body ?? before?.body ?? '';
+  if (kind === 'text') {
+    if (!body) throw badFields({ body: 'Lesson text is needed.' });
+    return { kind, body, url: null, fileKey: null };
+  }
+  if (kind === 'pdf') return { kind, body, ...(await settleSource(work, given, before)) };
+  const url = given.url === undefined ? before?.url : given.url;
+  if (!url) throw badFields({ url: 'Link is needed.' });
+  return { kind, body, url, fileKey: null };
+}
+
+async function placeIn(
+  work: Work,
+  modules: Placed[],
+  moduleId: string,
+): Promise<Pick<LessonRow, 'moduleId' | 'position'>> {
+  if (!modules.some(({ id }) => id === moduleId))
+    throw badFields({ moduleId: "We couldn't find that module. Choose another." });
+  const siblings = await lessonsOf(work, moduleId);
+  if (siblings.length >= lessonLimits.lessonsInModule)
+    throw badFields({ moduleId: `A module can hold at most ${lessonLimits.lessonsInModule} lessons.` });
+  return { moduleId, position: positionAfter(siblings) };
+}
+
+async function findLesson({ tx }: Work, id: string): Promise<LessonRow> {
+  return found(await tx.selectFrom('lessons').selectAll().where('id', '=', id).executeTakeFirst(), 'lesson');
+}
+
+export async function createLesson(
+  work: Work,
+  input: LessonInput,
+  starterKey: string | null = null,
+): Promise<string> {
+  const { title, facilitatorNotes = '', facilitatorOnly = false, questions = [] } = input;
+  const modules = await lockModules(work);
+  const content = await settleContent(work, input);
+  const id = newId();
+  await work.tx
+    .insertInto('lessons')
+    .values({
+      ...content,
+      ...(await placeIn(work, modules, input.moduleId)),
+      id,
+      title,
+      facilitatorNotes,
+      facilitatorOnly: toBit(facilitatorOnly),
+      minutes: content.kind === 'text' ? readingMinutes(content.body, questions.length) : null,
+      starterKey,
+      searchText: searchColumn(title),
+      createdAt: work.now,
+    })
+    .execute();
+  await replaceQuestions(work, id, questions);
+  return id;
+}
+
+export async function updateLesson(work: Work, id: string, changes: LessonChanges): Promise<void> {
+  const modules = await lockModules(work);
+  const before = await findLesson(work, id);
+  const { title = before.title, moduleId = before.moduleId, questions, version } = changes;
+  const content = await settleContent(work, changes, before);
+  const asked =
+    questions ??
+    (await work.tx.selectFrom('lessonQuestions').select('id').where('lessonId', '=', id).execute());
+  await updateVersioned(
+    work,
+    'lessons',
+    { id, version, thing: 'lesson' },
+    {
+      ...content,
+      ...(moduleId !== before.moduleId && (await placeIn(work, modules, moduleId))),
+      title,
+      facilitatorNotes: changes.facilitatorNotes,
+      facilitatorOnly: toBit(changes.facilitatorOnly),
+      minutes: content.kind === 'text' ? readingMinutes(content.body, asked.length) : null,
+      searchText: searchColumn(title),
+    },
+  );
+  if (questions) await replaceQuestions(work, id, questions);
+  await releaseUploads(work, [before]);
+}
+
+export async function moveLesson(work: Work, id: string, direction: Direction): Promise<void> {
+  await lockModules(work);
+  const { moduleId } = await findLesson(work, id);
+  await moveAmong(work, 'lesson', await lessonsOf(work, moduleId), id, direction);
+}
+
+export async function deleteLesson(work: Work, id: string): Promise<void> {
+  await lockModules(work);
+  const lesson = await findLesson(work, id);
+  await replaceQuestions(work, id, []);
+  await work.tx.deleteFrom('lessonProgress').where('lessonId', '=', id).execute();
+  await work.tx.deleteFrom('lessons').where('id', '=', id).execute();
+  await releaseUploads(work, [lesson]);
+}

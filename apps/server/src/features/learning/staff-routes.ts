@@ -1,0 +1,90 @@
+import { lessonLimits } from '@finlit/shared/learning/names';
+import { matchesSearch } from '../../db/values';
+import { staff } from '../../http/access';
+import { readPage } from '../../http/paging';
+import { route } from '../../http/route';
+import { updateVersioned } from '../../http/versions';
+import { createLesson, deleteLesson, moveLesson, updateLesson } from './lessons';
+import { createModule, deleteModule, moveModule } from './modules';
+import { addStarter, loadStarter } from './starter';
+import { readCurriculum, readDraft, readModule } from './store';
+
+export const staffRoutes = [
+  route('POST /curriculum/starter', {
+    access: staff,
+    async handle({ config }, { viewer, write }) {
+      const starter = await loadStarter(config.installDir);
+      return write(async (work) => {
+        await addStarter(work, starter);
+        return readCurriculum(work.tx, viewer, { limit: lessonLimits.modules });
+      });
+    },
+  }),
+
+  route('POST /modules', {
+    access: staff,
+    handle: (_, { viewer, body, write }) =>
+      write(async (work) => readModule(work.tx, viewer, await createModule(work, body))),
+  }),
+
+  route('PATCH /modules/:id', {
+    access: staff,
+    handle: (_, { viewer, params: { id }, body: { version, ...changes }, write }) =>
+      write(async (work) => {
+        await updateVersioned(work, 'modules', { id, version, thing: 'module' }, changes);
+        return readModule(work.tx, viewer, id);
+      }),
+  }),
+
+  route('POST /modules/:id/move', {
+    access: staff,
+    handle: (_, { params, body, write }) => write((work) => moveModule(work, params.id, body.direction)),
+  }),
+
+  route('DELETE /modules/:id', {
+    access: staff,
+    handle: (_, { params, write }) => write((work) => deleteModule(work, params.id)),
+  }),
+
+  route('GET /lessons', {
+    access: staff,
+    handle({ db }, { query }) {
+      let lessons = db
+        .selectFrom('lessons')
+        .innerJoin('modules', 'modules.id', 'lessons.moduleId')
+        .select(['lessons.id', 'lessons.title', 'modules.title as moduleTitle']);
+      if (query.search) lessons = lessons.where(matchesSearch('searchText', query.search));
+      return readPage(lessons, query, { by: 'modules.position', id: 'lessons.id' }, (row) => row);
+    },
+  }),
+
+  route('GET /lessons/:id/draft', {
+    access: staff,
+    handle: ({ db }, { viewer, params }) => readDraft(db, viewer, params.id),
+  }),
+
+  route('POST /lessons', {
+    access: staff,
+    handle: (_, { viewer, body, write }) =>
+      write(async (work) => readDraft(work.tx, viewer, await createLesson(work, body))),
+  }),
+
+  route('PATCH /lessons/:id', {
+    access: staff,
+    handle: (_, { viewer, params, body, write }) =>
+      write(async (work) => {
+        await updateLesson(work, params.id, body);
+        return readDraft(work.tx, viewer, params.id);
+      }),
+  }),
+
+  route('POST /lessons/:id/move', {
+    access: staff,
+    handle: (_, { params, body, write }) => write((work) => moveLesson(work, params.id, body.direction)),
+  }),
+
+  route('DELETE /lessons/:id', {
+    access: staff,
+    handle: (_, { params, write }) => write((work) => deleteLesson(work, params.id)),
+  }),
+];

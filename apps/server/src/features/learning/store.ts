@@ -1,0 +1,146 @@
+import { apiPrefix } from '@finlit/shared/api/request';
+import type { PageOf } from '@finlit/shared/api/types';
+import type { PageQuery } from '@finlit/shared/input/fields';
+import type { CurriculumModule, Lesson, LessonDraft, LessonSummary } from '@finlit/shared/learning/contract';
+import { isFacilitator } from '@finlit/shared/learning/rules';
+import type { Selectable } from 'kysely';
+import type { Database } from '../../db/tables';
+import type { ModulesTable } from '../../db/tables/learning';
+import type { Viewer } from '../../db/viewers';
+import { readPage } from '../../http/paging';
+import { found } from '../../http/problem';
+
+/** Every read of a lesson starts here, so `facilitatorOnly` is applied in one place. */
+export function visibleLessons(db: Database, viewer: Viewer) {
+  const lessons = db.selectFrom('lessons');
+  return isFacilitator(viewer.role) ? lessons : lessons.where('lessons.facilitatorOnly', '=', 0);
+}
+
+function selectSummaries(db: Database, viewer: Viewer) {
+  return visibleLessons(db, viewer)
+    .leftJoin('lessonProgress', (join) =>
+      join.onRef('lessonProgress.lessonId', '=', 'lessons.id').on('lessonProgress.userId', '=', viewer.id),
+    )
+    .select([
+      'lessons.id',
+      'lessons.title',
+      'moduleId',
+      'kind',
+      'url',
+      'fileKey',
+      'facilitatorOnly',
+      'minutes',
+    ])
+    .select(['lessons.starterKey', 'openedAt', 'finishedAt']);
+}
+
+type SummaryRow = Awaited<ReturnType<ReturnType<typeof selectSummaries>['execute']>>[number];
+
+function toSummary(row: SummaryRow): LessonSummary {
+  return {
+    id: row.id,
+    title: row.title,
+    kind: row.kind,
+    url: row.url ?? (row.fileKey ? `${apiPrefix}/lessons/${row.id}/file` : `/lessons/${row.id}`),
+    facilitatorOnly: row.facilitatorOnly === 1,
+    minutes: row.minutes,
+    starter: row.starterKey !== null,
+    openedAt: row.openedAt === null ? null : new Date(row.openedAt).toISOString(),
+    finished: row.finishedAt !== null,
+  };
+}
+
+async function withLessons(
+  db: Database,
+  viewer: Viewer,
+  modules: Selectable<ModulesTable>[],
+): Promise<CurriculumModule[]> {
+  if (modules.length === 0) return [];
+  const lessons = await selectSummaries(db, viewer)
+    .where(
+      'moduleId',
+      'in',
+      modules.map(({ id }) => id),
+    )
+    .orderBy('lessons.position')
+    .orderBy('lessons.id')
+    .execute();
+  return modules.map(({ id, position, title, summary, version }) => ({
+    id,
+    order: position,
+    title,
+    summary,
+    version,
+    lessons: lessons.filter((lesson) => lesson.moduleId === id).map(toSummary),
+  }));
+}
+
+/** A module with nothing in it for her is left out, except for staff. */
+export async function readCurriculum(
+  db: Database,
+  viewer: Viewer,
+  query: PageQuery,
+): Promise<PageOf<CurriculumModule>> {
+  let modules = db.selectFrom('modules').selectAll();
+  if (viewer.role !== 'staff')
+    modules = modules.where('id', 'in', visibleLessons(db, viewer).select('moduleId'));
+  const page = await readPage(modules, query, { by: 'position', id: 'id' }, (row) => row);
+  return { ...page, items: await withLessons(db, viewer, page.items) };
+}
+
+export async function readModule(db: Database, viewer: Viewer, id: string): Promise<CurriculumModule> {
+  const modules = await db.selectFrom('modules').selectAll().where('id', '=', id).execute();
+  return found((await withLessons(db, viewer, modules))[0], 'module');
+}
+
+export function parseChoices(stored: string): string[] {
+  return JSON.parse(stored);
+}
+
+/** Everything about a lesson, keys included. It must be cut down before it is sent. */
+async function readWhole(db: Database, viewer: Viewer, id: string) {
+  const row = found(
+    await selectSummaries(db, viewer)
+      .innerJoin('modules', 'modules.id', 'lessons.moduleId')
+      .select(['modules.title as moduleTitle', 'body', 'facilitatorNotes', 'lessons.version'])
+      .where('lessons.id', '=', id)
+      .executeTakeFirst(),
+    'lesson',
+  );
+  const questions = await db
+    .selectFrom('lessonQuestions')
+    .leftJoin('lessonAnswers', (join) =>
+      join.onRef('questionId', '=', 'lessonQuestions.id').on('userId', '=', viewer.id),
+    )
+    .select(['id', 'prompt', 'choices', 'answer', 'explanation', 'choice'])
+    .where('lessonId', '=', id)
+    .orderBy('position')
+    .execute();
+  return {
+    ...row,
+    ...toSummary(row),
+    questions: questions.map((question) => ({ ...question, choices: parseChoices(question.choices) })),
+  };
+}
+
+export async function readLesson(db: Database, viewer: Viewer, id: string): Promise<Lesson> {
+  const lesson = await readWhole(db, viewer, id);
+  return {
+    ...lesson,
+    facilitatorNotes: isFacilitator(viewer.role) ? lesson.facilitatorNotes : null,
+    questions: lesson.questions.map(({ choice, answer, explanation, ...asked }) => ({
+      ...asked,
+      result: choice === null ? null : { choice, answer, explanation },
+    })),
+  };
+}
+
+export async function readDraft(db: Database, viewer: Viewer, id: string): Promise<LessonDraft> {
+  const lesson = await readWhole(db, viewer, id);
+  const { readers } = await db
+    .selectFrom('lessonProgress')
+    .select(db.fn.countAll().as('readers'))
+    .where('lessonId', '=', id)
+    .executeTakeFirstOrThrow();
+  return { ...lesson, readers: Number(readers) };
+}
