@@ -1,3 +1,117 @@
-import type { Endpoints } from '../api/endpoint';
+import { type Static, Type } from '@sinclair/typebox';
+import { Count, Day, type Endpoints, Flag, Id, Instant, Nullable, OneOf, Page, Text } from '../api/endpoint';
+import { CertificateLink } from '../certificates/contract';
+import * as field from '../input/fields';
+import { marksInput, thresholdInput } from './inputs';
+import { markStatuses } from './rules';
 
-export const attendanceContract = {} as const satisfies Endpoints;
+const Mark = Type.Object({ status: OneOf(markStatuses), markedAt: Instant, markedByName: Nullable(Text) });
+export type Mark = Static<typeof Mark>;
+
+/** Its id is the student's. It holds no contact details, so it needs no clearance. */
+export const RosterEntry = Type.Object({
+  id: Id,
+  name: Text,
+  lacksConsent: Flag,
+  mark: Nullable(Mark),
+  /** The latest mark that says otherwise, which the standing one replaced. */
+  replaced: Nullable(Mark),
+});
+export type RosterEntry = Static<typeof RosterEntry>;
+
+export const ClassSession = Type.Object({
+  id: Id,
+  title: Text,
+  startsAt: Instant,
+  timeZone: Text,
+  location: Nullable(Text),
+  cohortName: Nullable(Text),
+  lessonId: Nullable(Id),
+  lessonTitle: Nullable(Text),
+  cancelled: Flag,
+});
+export type ClassSession = Static<typeof ClassSession>;
+
+/** One student's attendance in one program. Its id is her enrollment's, and her certificate's. */
+export const AttendanceRecord = Type.Object({
+  id: Id,
+  userId: Id,
+  name: Text,
+  programId: Id,
+  programTitle: Text,
+  term: Text,
+  schoolName: Text,
+  endDate: Day,
+  attended: Count,
+  counted: Count,
+  missedInARow: Count,
+  threshold: Count,
+  ended: Flag,
+  completed: Flag,
+  drifting: Flag,
+});
+export type AttendanceRecord = Static<typeof AttendanceRecord>;
+
+export const MyRecord = Type.Object({ ...AttendanceRecord.properties, link: Nullable(CertificateLink) });
+export type MyRecord = Static<typeof MyRecord>;
+
+export interface RecordFilters {
+  search?: string;
+  programId?: string;
+  only?: 'drifting' | 'completed';
+}
+
+const Threshold = Type.Object({ percent: Count, version: Count });
+
+export const attendanceContract = {
+  'GET /sessions/:id/attendance': {
+    summary: "Read a session's roster",
+    query: field.pageQuery(),
+    response: Type.Object({ session: ClassSession, ...Page(RosterEntry).properties }),
+  },
+  'POST /sessions/:id/attendance': {
+    summary: 'Mark attendance',
+    body: marksInput,
+    response: Type.Object({ entries: Type.Array(RosterEntry), notOnRoster: Type.Array(Id) }),
+  },
+  'GET /me/classes': {
+    summary: 'List the sessions whose rosters my device should keep',
+    response: Type.Object({ sessionIds: Type.Array(Id) }),
+  },
+  'GET /me/attendance': {
+    summary: 'List my attendance by program',
+    query: field.pageQuery(),
+    response: Page(MyRecord),
+  },
+  'GET /me/attendance/sessions': {
+    summary: 'List my attendance by session',
+    query: field.pageQuery(),
+    response: Page(
+      Type.Object({
+        id: Id,
+        title: Text,
+        day: Day,
+        programTitle: Nullable(Text),
+        status: Nullable(OneOf(markStatuses)),
+      }),
+    ),
+  },
+  'GET /attendance': {
+    summary: "List students' attendance",
+    query: field.pageQuery<RecordFilters>({
+      search: field.search,
+      programId: field.id('Program'),
+      only: field.choice('Only', ['drifting', 'completed']),
+    }),
+    response: Page(AttendanceRecord),
+  },
+  'GET /programs/:id/attendance-threshold': {
+    summary: 'Read the attendance needed for a certificate',
+    response: Threshold,
+  },
+  'PUT /programs/:id/attendance-threshold': {
+    summary: 'Set the attendance needed for a certificate',
+    body: thresholdInput,
+    response: Threshold,
+  },
+} as const satisfies Endpoints;

@@ -1,3 +1,33 @@
-import type { Endpoints } from '../api/endpoint';
+import { type Static, Type } from '@sinclair/typebox';
+import { Count, Day, type Endpoints, Flag, Nullable, Text } from '../api/endpoint';
+import { sharingInput } from './inputs';
 
-export const certificatesContract = {} as const satisfies Endpoints;
+export const CertificateLink = Type.Object({
+  url: Text,
+  showFullName: Flag,
+  showSchool: Flag,
+  showAttendance: Flag,
+});
+export type CertificateLink = Static<typeof CertificateLink>;
+
+const SharedCertificate = Type.Object({
+  organizationName: Text,
+  name: Text,
+  programTitle: Text,
+  term: Text,
+  completedOn: Day,
+  schoolName: Nullable(Text),
+  attendancePercent: Nullable(Count),
+});
+
+/** A certificate's id is that of the enrollment which earned it. */
+export const certificatesContract = {
+  'GET /certificates/:id': { summary: 'Download a certificate', download: 'application/pdf' },
+  'PUT /certificates/:id/link': {
+    summary: 'Share my certificate',
+    body: sharingInput,
+    response: CertificateLink,
+  },
+  'DELETE /certificates/:id/link': { summary: 'Stop sharing my certificate' },
+  'GET /certificate-links/:token': { summary: 'Check a certificate', response: SharedCertificate },
+} as const satisfies Endpoints;

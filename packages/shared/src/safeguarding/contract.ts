@@ -1,3 +1,124 @@
-import type { Endpoints } from '../api/endpoint';
+import { type Static, Type } from '@sinclair/typebox';
+import { Count, Day, type Endpoints, Flag, Id, Instant, Nullable, OneOf, Page, Text } from '../api/endpoint';
+import { MyConsent } from '../consent/contract';
+import * as field from '../input/fields';
+import { type Role, roles } from '../people/roles';
+import { acceptanceInput, backgroundCheckInput, concernInput, concernUpdate, conductInput } from './inputs';
+import { type ConcernStatus, checkStandings, concernStatuses } from './rules';
 
-export const safeguardingContract = {} as const satisfies Endpoints;
+/** Its id is the person's. */
+export const Clearance = Type.Object({
+  id: Id,
+  name: Text,
+  email: Text,
+  role: OneOf(roles),
+  standing: OneOf(checkStandings),
+  clearedOn: Nullable(Day),
+  expiresOn: Nullable(Day),
+  conductAcceptedAt: Nullable(Instant),
+});
+export type Clearance = Static<typeof Clearance>;
+
+const clearanceNeeds = ['check', 'renewal', 'conduct'] as const;
+
+export interface ClearanceFilters {
+  search?: string;
+  /** Volunteers, unless given. */
+  role?: Exclude<Role, 'student'>;
+  needs?: (typeof clearanceNeeds)[number];
+}
+
+export const UncoveredSession = Type.Object({
+  id: Id,
+  title: Text,
+  startsAt: Instant,
+  timeZone: Text,
+  schoolName: Nullable(Text),
+  assigned: Count,
+  cleared: Count,
+});
+export type UncoveredSession = Static<typeof UncoveredSession>;
+
+export const Conduct = Type.Object({ text: Text, version: Count, acceptedAt: Nullable(Instant) });
+export type Conduct = Static<typeof Conduct>;
+
+export const SafetyPrompts = Type.Object({
+  mustAcceptConduct: Flag,
+  /** Null where there is nothing to tell her. */
+  check: Nullable(Type.Object({ standing: OneOf(checkStandings), expiresOn: Nullable(Day) })),
+  consents: Type.Array(MyConsent),
+});
+export type SafetyPrompts = Static<typeof SafetyPrompts>;
+
+export const Concern = Type.Object({
+  id: Id,
+  reporterId: Nullable(Id),
+  reporterName: Nullable(Text),
+  aboutUserId: Nullable(Id),
+  aboutName: Nullable(Text),
+  aboutEmail: Nullable(Text),
+  aboutAccountDeleted: Flag,
+  description: Text,
+  status: OneOf(concernStatuses),
+  createdAt: Instant,
+  closedAt: Nullable(Instant),
+  version: Count,
+});
+export type Concern = Static<typeof Concern>;
+
+const ConcernNote = Type.Object({
+  id: Id,
+  authorName: Nullable(Text),
+  status: Nullable(OneOf(concernStatuses)),
+  text: Nullable(Text),
+  createdAt: Instant,
+});
+
+export const safeguardingContract = {
+  'GET /clearances': {
+    summary: 'List clearances',
+    query: field.pageQuery<ClearanceFilters>({
+      search: field.search,
+      role: field.choice('Role', ['volunteer', 'alumna', 'staff']),
+      needs: field.choice('Needs', clearanceNeeds),
+    }),
+    response: Page(Clearance),
+  },
+  'GET /users/:id/background-check': { summary: "Read a person's clearance", response: Clearance },
+  'PUT /users/:id/background-check': {
+    summary: 'Record a background check',
+    body: backgroundCheckInput,
+    response: Clearance,
+  },
+  'DELETE /users/:id/background-check': { summary: 'Remove a background check' },
+  'GET /uncovered-sessions': {
+    summary: 'List coming sessions with fewer than two cleared adults',
+    query: field.pageQuery(),
+    response: Page(UncoveredSession),
+  },
+  'GET /conduct': { summary: 'Read the code of conduct', response: Conduct },
+  'PUT /conduct': { summary: 'Edit the code of conduct', body: conductInput, response: Conduct },
+  'PUT /me/conduct': { summary: 'Accept the code of conduct', body: acceptanceInput, response: Conduct },
+  'GET /me/safety': { summary: 'Read what safeguarding asks of me', response: SafetyPrompts },
+  'POST /concerns': {
+    summary: 'Report a concern',
+    body: concernInput,
+    response: Type.Object({ id: Id, createdAt: Instant }),
+    creates: true,
+  },
+  'GET /concerns': {
+    summary: 'List concerns',
+    query: field.pageQuery<{ search?: string; status?: ConcernStatus | 'unresolved' }>({
+      search: field.search,
+      status: field.choice('Status', [...concernStatuses, 'unresolved']),
+    }),
+    response: Page(Concern),
+  },
+  'GET /concerns/:id': { summary: 'Read a concern', response: Concern },
+  'GET /concerns/:id/notes': {
+    summary: "List a concern's notes",
+    query: field.pageQuery(),
+    response: Page(ConcernNote),
+  },
+  'PATCH /concerns/:id': { summary: 'Update a concern', body: concernUpdate, response: Concern },
+} as const satisfies Endpoints;

@@ -16,15 +16,11 @@ export async function up(db: AnyDatabase): Promise<void> {
     {
       id,
       userId: id,
-      programId: id,
-      attended: integer,
-      counted: integer,
       shareToken: optional(id),
       showFullName: bit(0),
       showSchool: bit(0),
       showAttendance: bit(0),
-      issuedAt: moment,
     },
-    { unique: [['userId', 'programId'], ['shareToken']], indexes: [['programId']] },
+    { unique: [['shareToken']], indexes: [['userId']] },
   );
 }

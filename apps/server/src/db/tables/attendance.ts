@@ -17,18 +17,14 @@ export interface AttendanceTables {
   attendanceMarks: AttendanceTable & { id: string; receivedAt: number };
   /** Its id is the program's. A program without a row has the default threshold. */
   attendanceThresholds: { id: string; percent: number; version: Generated<number> };
-  /** What it says is fixed when it is issued. */
+  /** How she shares a certificate. Its id is the enrollment's, and the row also records that she has been told of it. */
   certificates: {
     id: string;
     userId: string;
-    programId: string;
-    attended: number;
-    counted: number;
     /** Null while she shares no link. It is kept readable, so that she can copy the link again. */
     shareToken: string | null;
     showFullName: Generated<Bit>;
     showSchool: Generated<Bit>;
     showAttendance: Generated<Bit>;
-    issuedAt: number;
   };
 }

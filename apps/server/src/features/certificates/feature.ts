@@ -1,3 +1,22 @@
 import type { Feature } from '../feature';
+import { announceCertificates } from './jobs';
+import { sharingColumns, toLink } from './links';
+import { certificateRoutes } from './routes';
 
-export const certificatesFeature: Feature = { routes: [] };
+export const certificatesFeature: Feature = {
+  routes: certificateRoutes,
+  jobs: [announceCertificates],
+
+  async erasePerson({ tx }, { id }) {
+    await tx.deleteFrom('certificates').where('userId', '=', id).execute();
+  },
+
+  async exportPerson(db, { id }) {
+    const rows = await db
+      .selectFrom('certificates')
+      .select(sharingColumns)
+      .where('userId', '=', id)
+      .execute();
+    return { certificateLinks: rows.flatMap((row) => toLink(row, '') ?? []) };
+  },
+};

@@ -1,3 +1,40 @@
+import { toInstant } from '@finlit/shared/time/units';
 import type { Feature } from '../feature';
+import { mailGuardian } from './jobs';
+import { selectRequirements } from './requirements';
+import { consentRoutes } from './routes';
 
-export const consentFeature: Feature = { routes: [] };
+export const consentFeature: Feature = {
+  routes: consentRoutes,
+  jobs: [mailGuardian],
+
+  async erasePerson({ tx }, { id }) {
+    const consents = await tx.selectFrom('consents').select('id').where('userId', '=', id).execute();
+    for (const consent of consents)
+      await tx.deleteFrom('consentDecisions').where('consentId', '=', consent.id).execute();
+    await tx.deleteFrom('consents').where('userId', '=', id).execute();
+  },
+
+  async exportPerson(db, { id }) {
+    const rows = await selectRequirements(db)
+      .innerJoin('consents', 'consents.subjectId', 'rule.id')
+      .leftJoin('consentDecisions as decisions', 'decisions.consentId', 'consents.id')
+      .leftJoin('consentTexts', 'consentTexts.id', 'decisions.textId')
+      .select(['consents.guardianEmail', 'decision', 'method', 'guardianName', 'text', 'decisions.createdAt'])
+      .where('consents.userId', '=', id)
+      .execute();
+    return {
+      guardianConsent: rows.map(
+        ({ title, guardianEmail, guardianName, decision, method, text, createdAt }) => ({
+          title,
+          guardianEmail,
+          guardianName,
+          decision,
+          method,
+          text,
+          decidedAt: toInstant(createdAt),
+        }),
+      ),
+    };
+  },
+};

@@ -1,3 +1,38 @@
+import { toInstant } from '@finlit/shared/time/units';
 import type { Feature } from '../feature';
+import { clearanceRoutes } from './clearance-routes';
+import { concernRoutes } from './concern-routes';
+import { readConduct } from './conduct';
+import { warnOfExpiry } from './jobs';
 
-export const safeguardingFeature: Feature = { routes: [] };
+export const safeguardingFeature: Feature = {
+  routes: [...clearanceRoutes, ...concernRoutes],
+  jobs: [warnOfExpiry],
+
+  async erasePerson({ tx }, { id }) {
+    await tx.deleteFrom('backgroundChecks').where('userId', '=', id).execute();
+    await tx.deleteFrom('conductAcceptances').where('userId', '=', id).execute();
+    // Concerns stay. One about her keeps her name, and one that she reported loses it.
+    await tx.updateTable('concerns').set({ aboutUserId: null }).where('aboutUserId', '=', id).execute();
+    await tx.updateTable('concerns').set({ reporterId: null }).where('reporterId', '=', id).execute();
+  },
+
+  async exportPerson(db, { id }) {
+    const check = await db
+      .selectFrom('backgroundChecks')
+      .select(['clearedOn', 'expiresOn'])
+      .where('userId', '=', id)
+      .executeTakeFirst();
+    const reports = await db
+      .selectFrom('concerns')
+      .select('createdAt')
+      .where('reporterId', '=', id)
+      .execute();
+    return {
+      backgroundCheck: check ?? null,
+      codeOfConductAcceptedAt: (await readConduct(db, id)).acceptedAt,
+      // Only staff can read a concern, so she gets the dates alone.
+      concernsReportedAt: reports.map(({ createdAt }) => toInstant(createdAt)),
+    };
+  },
+};

@@ -1,0 +1,64 @@
+// The one definition of attendance and of "completed". Each is an expression for a query that has
+// `enrollments` and `programs` in scope under those names.
+import { defaultThreshold, missesThatMeanDrifting } from '@finlit/shared/attendance/rules';
+import { type RawBuilder, type SqlBool, sql } from 'kysely';
+
+export interface AsOf {
+  now: number;
+  /** In the organization's zone. */
+  today: string;
+}
+
+/** Her marks at the program's sessions that have begun, in whichever of its cohorts. */
+function fromHerMarks(now: number): RawBuilder<unknown> {
+  return sql`from attendance as mark
+    join sessions as markedSession on markedSession.id = mark.sessionId
+    join cohorts as markedCohort on markedCohort.id = markedSession.cohortId
+    where mark.userId = enrollments.userId and markedCohort.programId = enrollments.programId
+    and markedSession.cancelledAt is null and markedSession.startsAt <= ${now}`;
+}
+
+/** Her cohort's finished sessions at which attendance was taken. */
+function fromSessionsTaken(now: number): RawBuilder<unknown> {
+  return sql`from sessions as held
+    where held.cohortId = enrollments.cohortId and held.cancelledAt is null and held.endsAt <= ${now}
+    and exists (select 1 from attendance as anyMark where anyMark.sessionId = held.id)`;
+}
+
+export function sessionsAttended(now: number): RawBuilder<number> {
+  return sql`(select count(*) ${fromHerMarks(now)} and mark.status = 'present')`;
+}
+
+/** The larger of her own marks and her cohort's sessions, so that a change of cohort counts no week twice. */
+export function sessionsCounted(now: number): RawBuilder<number> {
+  const taken = sql`(select count(*) ${fromSessionsTaken(now)})`;
+  return sql`(select case when ${taken} > count(*) then ${taken} else count(*) end
+    - count(case when mark.status = 'excused' then 1 end) ${fromHerMarks(now)})`;
+}
+
+/** Sessions missed without an excuse since she last came. */
+export function missedInARow(now: number): RawBuilder<number> {
+  return sql`(select count(*) ${fromSessionsTaken(now)}
+    and not exists (select 1 from attendance as excuse
+      where excuse.sessionId = held.id and excuse.userId = enrollments.userId and excuse.status = 'excused')
+    and not exists (select 1 ${fromHerMarks(now)} and mark.status = 'present' and markedSession.startsAt >= held.startsAt))`;
+}
+
+export const threshold: RawBuilder<number> = sql`coalesce(
+  (select percent from attendanceThresholds where attendanceThresholds.id = enrollments.programId), ${defaultThreshold})`;
+
+function reachesThreshold(now: number): RawBuilder<SqlBool> {
+  return sql`${sessionsAttended(now)} * 100 >= ${threshold} * ${sessionsCounted(now)}`;
+}
+
+export function hasCompleted({ now, today }: AsOf): RawBuilder<SqlBool> {
+  return sql`(enrollments.status = 'approved' and programs.endDate < ${today}
+    and ${sessionsAttended(now)} > 0 and ${reachesThreshold(now)})`;
+}
+
+/** In a running program, she has missed the last two sessions, or has missed two and is below the threshold. */
+export function isDrifting({ now, today }: AsOf): RawBuilder<SqlBool> {
+  return sql`(programs.endDate >= ${today} and programs.archivedAt is null
+    and ${sessionsCounted(now)} - ${sessionsAttended(now)} >= ${missesThatMeanDrifting}
+    and (not (${reachesThreshold(now)}) or ${missedInARow(now)} >= ${missesThatMeanDrifting}))`;
+}

@@ -1,0 +1,76 @@
+import { dayAt } from '@finlit/shared/time/days';
+import { matchesSearch } from '../../db/values';
+import { members, staff } from '../../http/access';
+import { readPage } from '../../http/paging';
+import { route } from '../../http/route';
+import { sharingColumns, toLink } from '../certificates/links';
+import { hasCompleted, isDrifting } from './measures';
+import { selectOwnSessions } from './own-sessions';
+import { readAsOf, selectRecords, toRecord } from './records';
+import { readThreshold, setThreshold } from './thresholds';
+
+export const recordRoutes = [
+  route('GET /me/attendance', {
+    access: members,
+    async handle({ db, clock, config }, { viewer, query }) {
+      const asOf = await readAsOf(db, clock.now());
+      const records = selectRecords(db, asOf)
+        .leftJoin('certificates', 'certificates.id', 'enrollments.id')
+        .select(sharingColumns)
+        .where('enrollments.userId', '=', viewer.id);
+      return readPage(
+        records,
+        query,
+        { by: 'programs.endDate', id: 'enrollments.id', descending: true },
+        (row) => ({
+          ...toRecord(row, asOf),
+          link: toLink(row, config.publicUrl),
+        }),
+      );
+    },
+  }),
+
+  route('GET /me/attendance/sessions', {
+    access: members,
+    handle: ({ db, clock }, { viewer, query }) =>
+      readPage(
+        selectOwnSessions(db, viewer.id, clock.now()),
+        query,
+        { by: 'sessions.startsAt', id: 'sessions.id', descending: true },
+        (row) => ({
+          ...row,
+          day: dayAt(row.startsAt, row.timeZone),
+        }),
+      ),
+  }),
+
+  route('GET /attendance', {
+    access: staff,
+    async handle({ db, clock }, { query }) {
+      const asOf = await readAsOf(db, clock.now());
+      let records = selectRecords(db, asOf);
+      if (query.programId) records = records.where('enrollments.programId', '=', query.programId);
+      if (query.search) records = records.where(matchesSearch('users.searchText', query.search));
+      if (query.only)
+        records = records.where(query.only === 'drifting' ? isDrifting(asOf) : hasCompleted(asOf));
+      // Across programs the order follows an index, so that only one page of students is worked out.
+      const order = query.programId
+        ? ({ by: 'users.searchText' } as const)
+        : ({ by: 'enrollments.createdAt', descending: true } as const);
+      return readPage(records, query, { ...order, id: 'enrollments.id' }, (row) => toRecord(row, asOf));
+    },
+  }),
+
+  route('GET /programs/:id/attendance-threshold', {
+    access: staff,
+    handle: ({ db }, { params }) => readThreshold(db, params.id),
+  }),
+
+  route('PUT /programs/:id/attendance-threshold', {
+    access: staff,
+    handle(_, { params, body, write, noteForAudit }) {
+      noteForAudit(`${body.percent}%`);
+      return write((work) => setThreshold(work, params.id, body));
+    },
+  }),
+];

@@ -1,0 +1,84 @@
+import { attendancePercent } from '@finlit/shared/attendance/rules';
+import { shortName } from '@finlit/shared/certificates/rules';
+import type { Database } from '../../db/tables';
+import { anyone, members } from '../../http/access';
+import { found, Problem } from '../../http/problem';
+import { route } from '../../http/route';
+import { readOrganization } from '../organization/store';
+import { findCertificate, shareCertificate } from './service';
+
+async function isHers(db: Database, userId: string, id: string): Promise<boolean> {
+  const enrollment = await db
+    .selectFrom('enrollments')
+    .select('userId')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return enrollment?.userId === userId;
+}
+
+export const certificateRoutes = [
+  route('GET /certificates/:id', {
+    access: members,
+    policy: ({ db }, { viewer, params }) => viewer.role === 'staff' || isHers(db, viewer.id, params.id),
+    async handle({ db, clock, config }, { params }) {
+      const certificate = found(
+        await findCertificate(db, params, { now: clock.now(), publicUrl: config.publicUrl }),
+        'certificate',
+      );
+      // The PDF library is large, and most servers go for days without needing it.
+      const { drawCertificate } = await import('./pdf');
+      const content = await drawCertificate(
+        certificate,
+        (await readOrganization(db)).name,
+        config.installDir,
+      );
+      return { content, fileName: 'certificate.pdf' };
+    },
+  }),
+
+  route('PUT /certificates/:id/link', {
+    access: members,
+    policy: ({ db }, { viewer, params }) => isHers(db, viewer.id, params.id),
+    handle: ({ config: { publicUrl } }, { params, body, write }) =>
+      write(async (work) => {
+        const read = async () =>
+          found(await findCertificate(work.tx, params, { now: work.now, publicUrl }), 'certificate');
+        await shareCertificate(work, await read(), body);
+        return found((await read()).link, 'link');
+      }),
+  }),
+
+  route('DELETE /certificates/:id/link', {
+    access: members,
+    policy: ({ db }, { viewer, params }) => isHers(db, viewer.id, params.id),
+    handle: (_, { params, write }) =>
+      write(async ({ tx }) => {
+        await tx.updateTable('certificates').set({ shareToken: null }).where('id', '=', params.id).execute();
+      }),
+  }),
+
+  route('GET /certificate-links/:token', {
+    access: anyone,
+    async handle({ db, clock, config }, { params }) {
+      const certificate = await findCertificate(db, params, {
+        now: clock.now(),
+        publicUrl: config.publicUrl,
+      });
+      if (!certificate?.link)
+        throw new Problem(
+          404,
+          'No certificate is shared at this link. Check the address, or ask her for a new link.',
+        );
+      const { link, name } = certificate;
+      return {
+        organizationName: (await readOrganization(db)).name,
+        name: link.showFullName ? name : shortName(name),
+        programTitle: certificate.programTitle,
+        term: certificate.term,
+        completedOn: certificate.endDate,
+        schoolName: link.showSchool ? certificate.schoolName : null,
+        attendancePercent: link.showAttendance ? attendancePercent(certificate) : null,
+      };
+    },
+  }),
+];

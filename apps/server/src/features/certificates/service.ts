@@ -1,0 +1,47 @@
+import { randomBytes } from 'node:crypto';
+import type { AttendanceRecord } from '@finlit/shared/attendance/contract';
+import type { CertificateLink } from '@finlit/shared/certificates/contract';
+import type { SharingInput } from '@finlit/shared/certificates/inputs';
+import { sql } from 'kysely';
+import { upsert } from '../../db/dialect';
+import type { Database } from '../../db/tables';
+import type { Work } from '../../db/transact';
+import { toBit } from '../../db/values';
+import { readAsOf, selectRecords, toRecord } from '../attendance/records';
+import { sharingColumns, toLink } from './links';
+
+export type Certificate = AttendanceRecord & { link: CertificateLink | null };
+
+/** A certificate exists for as long as the record earns it, so a corrected mark takes effect everywhere at once. */
+export async function findCertificate(
+  db: Database,
+  key: { id: string } | { token: string },
+  { now, publicUrl }: { now: number; publicUrl: string },
+): Promise<Certificate | null> {
+  const asOf = await readAsOf(db, now);
+  const row = await selectRecords(db, asOf)
+    .leftJoin('certificates', 'certificates.id', 'enrollments.id')
+    .select(sharingColumns)
+    .where((eb) => ('id' in key ? eb('enrollments.id', '=', key.id) : eb('shareToken', '=', key.token)))
+    .executeTakeFirst();
+  return row?.completed ? { ...toRecord(row, asOf), link: toLink(row, publicUrl) } : null;
+}
+
+/** A link that is already shared keeps its address. One that was turned off never comes back. */
+export async function shareCertificate(
+  { tx }: Work,
+  { id, userId }: Certificate,
+  choices: SharingInput,
+): Promise<void> {
+  // Short enough to type from paper, and still beyond guessing.
+  const shareToken = randomBytes(12).toString('hex');
+  const shown = {
+    showFullName: toBit(choices.showFullName ?? false),
+    showSchool: toBit(choices.showSchool ?? false),
+    showAttendance: toBit(choices.showAttendance ?? false),
+  };
+  await upsert(tx, tx.insertInto('certificates').values({ id, userId, shareToken, ...shown }), {
+    ...shown,
+    shareToken: sql`coalesce(shareToken, ${shareToken})`,
+  });
+}

@@ -1,0 +1,107 @@
+import type { ConsentRequirement } from '@finlit/shared/consent/contract';
+import type { RequirementInput } from '@finlit/shared/consent/inputs';
+import { toInstant } from '@finlit/shared/time/units';
+import { type InferResult, sql } from 'kysely';
+import { insertUnlessPresent } from '../../db/dialect';
+import type { Database } from '../../db/tables';
+import { newId } from '../../db/tokens';
+import type { Work } from '../../db/transact';
+import { found, notFound } from '../../http/problem';
+import { updateVersioned } from '../../http/versions';
+import { selectStudentsAsked } from './students';
+
+/** Requirements whose program or event still exists, with its title. */
+export function selectRequirements(db: Database) {
+  return db
+    .selectFrom('consentRequirements as rule')
+    .leftJoin('programs', 'programs.id', 'rule.id')
+    .leftJoin('sessions', 'sessions.id', 'rule.id')
+    .select([
+      'rule.id',
+      'rule.kind',
+      'rule.required',
+      'rule.textId',
+      sql<string>`coalesce(programs.title, sessions.title)`.as('title'),
+    ])
+    .where(sql`coalesce(programs.id, sessions.id)`, 'is not', null);
+}
+
+export type Requirement = InferResult<ReturnType<typeof selectRequirements>>[number];
+
+export function findRequirement(db: Database, id: string): Promise<Requirement | undefined> {
+  return selectRequirements(db).where('rule.id', '=', id).executeTakeFirst();
+}
+
+export function selectInFull(db: Database) {
+  return selectRequirements(db)
+    .innerJoin('consentTexts', 'consentTexts.id', 'rule.textId')
+    .leftJoin('schools', 'schools.id', 'programs.schoolId')
+    .select([
+      'rule.version',
+      'consentTexts.text',
+      'programs.term',
+      'schools.name as schoolName',
+      'sessions.startsAt',
+    ]);
+}
+
+/** Adds who has signed and who is missing, in one query for all the rows. */
+export async function withCounts(
+  db: Database,
+  rows: InferResult<ReturnType<typeof selectInFull>>,
+): Promise<ConsentRequirement[]> {
+  if (rows.length === 0) return [];
+  const counts = await selectStudentsAsked(
+    db,
+    rows.map(({ id }) => id),
+  )
+    .select([
+      'asked.subjectId',
+      sql<number>`count(*)`.as('asked'),
+      sql<number>`count(case when consents.status = 'signed' then 1 end)`.as('signed'),
+    ])
+    .groupBy('asked.subjectId')
+    .execute();
+  return rows.map((row) => {
+    const { asked = 0, signed = 0 } = counts.find(({ subjectId }) => subjectId === row.id) ?? {};
+    return {
+      ...row,
+      required: row.required === 1,
+      startsAt: toInstant(row.startsAt),
+      signed,
+      missing: asked - signed,
+    };
+  });
+}
+
+export async function readRequirement(db: Database, id: string): Promise<ConsentRequirement> {
+  const [requirement] = await withCounts(db, await selectInFull(db).where('rule.id', '=', id).execute());
+  return found(requirement, 'consent form');
+}
+
+async function kindOfSubject(db: Database, id: string): Promise<Requirement['kind']> {
+  if (await db.selectFrom('programs').select('id').where('id', '=', id).executeTakeFirst()) return 'program';
+  if (await db.selectFrom('sessions').select('id').where('id', '=', id).executeTakeFirst()) return 'event';
+  throw notFound('program or event');
+}
+
+/** New words get a new row, so that each signature keeps the words that it was given for. */
+export async function setRequirement(
+  work: Work,
+  id: string,
+  { text, required = true, version }: RequirementInput,
+): Promise<ConsentRequirement> {
+  const { tx, now } = work;
+  const kind = await kindOfSubject(tx, id);
+  const before = await selectInFull(tx).where('rule.id', '=', id).executeTakeFirst();
+  const textId = before?.text === text ? before.textId : newId();
+  await insertUnlessPresent(tx, tx.insertInto('consentTexts').values({ id: textId, text, createdAt: now }));
+
+  const values = { textId, required: required ? (1 as const) : (0 as const) };
+  await insertUnlessPresent(
+    tx,
+    tx.insertInto('consentRequirements').values({ ...values, id, kind, createdAt: now }),
+  );
+  await updateVersioned(work, 'consentRequirements', { id, version, thing: 'consent form' }, values);
+  return readRequirement(tx, id);
+}

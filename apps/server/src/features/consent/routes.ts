@@ -1,0 +1,128 @@
+import { toInstant } from '@finlit/shared/time/units';
+import { sql } from 'kysely';
+import { matchesSearch } from '../../db/values';
+import { anyone, members, only, staff } from '../../http/access';
+import { readPage } from '../../http/paging';
+import { route } from '../../http/route';
+import { answerForm, readGuardianForm, withdrawConsent } from './guardian';
+import { findConsents } from './own-consents';
+import { askGuardian, findApplicable, recordPaperForm, remindGuardians } from './requests';
+import { readRequirement, selectInFull, setRequirement, withCounts } from './requirements';
+import { selectStudentConsents, toStudentConsent } from './students';
+
+export const consentRoutes = [
+  route('GET /consent-requirements', {
+    access: staff,
+    async handle({ db }, { query }) {
+      const { search } = query;
+      let forms = selectInFull(db).where('programs.archivedAt', 'is', null);
+      if (search) {
+        forms = forms.where((eb) =>
+          eb.or([
+            matchesSearch('programs.searchText', search),
+            matchesSearch('schools.searchText', search),
+            eb(sql`instr(lower(sessions.title), ${search.toLowerCase()})`, '>', 0),
+          ]),
+        );
+      }
+      const page = await readPage(
+        forms,
+        query,
+        { by: 'rule.createdAt', id: 'rule.id', descending: true },
+        (row) => row,
+      );
+      return { ...page, items: await withCounts(db, page.items) };
+    },
+  }),
+
+  route('GET /consent-requirements/:id', {
+    access: staff,
+    handle: ({ db }, { params }) => readRequirement(db, params.id),
+  }),
+
+  route('PUT /consent-requirements/:id', {
+    access: staff,
+    handle(_, { params, body, write, noteForAudit }) {
+      noteForAudit(body.required === false ? 'not required' : 'required');
+      return write((work) => setRequirement(work, params.id, body));
+    },
+  }),
+
+  route('GET /consent-requirements/:id/students', {
+    access: staff,
+    handle({ db, clock }, { params, query }) {
+      let students = selectStudentConsents(db, params.id);
+      if (query.search) students = students.where(matchesSearch('users.searchText', query.search));
+      if (query.signed !== undefined)
+        students = students.where(sql`coalesce(consents.status, '')`, query.signed ? '=' : '!=', 'signed');
+      return readPage(students, query, { by: 'users.searchText', id: 'users.id' }, (row) =>
+        toStudentConsent(row, clock.now()),
+      );
+    },
+  }),
+
+  route('POST /consent-requirements/:id/reminders', {
+    access: staff,
+    handle: (_, { params, body, write }) => write((work) => remindGuardians(work, params.id, body.userIds)),
+  }),
+
+  route('POST /consents', {
+    access: only('student', 'staff'),
+    policy: async ({ db }, { viewer, body }) =>
+      viewer.role === 'staff' ||
+      ((body.userId ?? viewer.id) === viewer.id &&
+        (await findApplicable(db, body.subjectId, viewer.id)) !== undefined),
+    handle: (_, { viewer, body, write }) => write((work) => askGuardian(work, viewer, body)),
+  }),
+
+  route('POST /consents/paper', {
+    access: staff,
+    handle(_, { body, write, noteForAudit }) {
+      noteForAudit(body.decision);
+      return write((work) => recordPaperForm(work, body));
+    },
+  }),
+
+  route('GET /consents/:id/decisions', {
+    access: staff,
+    handle({ db }, { params, query }) {
+      const decisions = db
+        .selectFrom('consentDecisions as decisions')
+        .innerJoin('consentTexts', 'consentTexts.id', 'decisions.textId')
+        .selectAll('decisions')
+        .select('text')
+        .where('consentId', '=', params.id);
+      return readPage(
+        decisions,
+        query,
+        { by: 'decisions.createdAt', id: 'decisions.id', descending: true },
+        (row) => ({
+          ...row,
+          createdAt: toInstant(row.createdAt),
+        }),
+      );
+    },
+  }),
+
+  route('GET /me/consents', {
+    access: members,
+    handle: async ({ db, clock }, { viewer, query }) => ({
+      consents: viewer.role === 'student' ? await findConsents(db, viewer.id, query, clock.now()) : [],
+    }),
+  }),
+
+  route('GET /consent-links/:token', {
+    access: anyone,
+    handle: ({ db, clock }, { params }) => readGuardianForm(db, params.token, clock.now()),
+  }),
+
+  route('POST /consent-links/:token/answer', {
+    access: anyone,
+    handle: (_, { params, body, write }) => write((work) => answerForm(work, params.token, body)),
+  }),
+
+  route('POST /consent-links/:token/withdrawal', {
+    access: anyone,
+    handle: (_, { params, write }) => write((work) => withdrawConsent(work, params.token)),
+  }),
+];

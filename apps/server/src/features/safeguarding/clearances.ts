@@ -1,0 +1,75 @@
+import type { PageOf } from '@finlit/shared/api/types';
+import type { PageQuery } from '@finlit/shared/input/fields';
+import type { Clearance, ClearanceFilters } from '@finlit/shared/safeguarding/contract';
+import type { BackgroundCheckInput } from '@finlit/shared/safeguarding/inputs';
+import { expiryWarningDays, standingOfCheck } from '@finlit/shared/safeguarding/rules';
+import { addDays, dayAt } from '@finlit/shared/time/days';
+import { toInstant } from '@finlit/shared/time/units';
+import type { InferResult } from 'kysely';
+import { upsert } from '../../db/dialect';
+import type { Database } from '../../db/tables';
+import type { Work } from '../../db/transact';
+import { matchesSearch } from '../../db/values';
+import { readPage } from '../../http/paging';
+import { badFields, conflict, found } from '../../http/problem';
+import { isCleared } from './gates';
+import { readToday } from './today';
+
+function selectClearances(db: Database) {
+  return db
+    .selectFrom('users')
+    .leftJoin('backgroundChecks', 'backgroundChecks.userId', 'users.id')
+    .leftJoin('conductAcceptances', 'conductAcceptances.userId', 'users.id')
+    .select(['users.id', 'name', 'email', 'role', 'clearedOn', 'expiresOn', 'acceptedAt']);
+}
+
+function toClearance(
+  row: InferResult<ReturnType<typeof selectClearances>>[number],
+  today: string,
+): Clearance {
+  return {
+    ...row,
+    standing: standingOfCheck(row.expiresOn, today),
+    conductAcceptedAt: toInstant(row.acceptedAt),
+  };
+}
+
+export async function readClearance(db: Database, userId: string, now: number): Promise<Clearance> {
+  const row = await selectClearances(db).where('users.id', '=', userId).executeTakeFirst();
+  return toClearance(found(row, 'person'), await readToday(db, now));
+}
+
+export async function listClearances(
+  db: Database,
+  query: PageQuery & ClearanceFilters,
+  now: number,
+): Promise<PageOf<Clearance>> {
+  const today = await readToday(db, now);
+  let people = selectClearances(db).where('role', '=', query.role ?? 'volunteer');
+  if (query.search) people = people.where(matchesSearch('searchText', query.search));
+  if (query.needs === 'check') people = people.where((eb) => eb.not(isCleared(eb.ref('users.id'), today)));
+  if (query.needs === 'renewal')
+    people = people.where((eb) => eb.between('expiresOn', today, addDays(today, expiryWarningDays)));
+  if (query.needs === 'conduct') people = people.where('acceptedAt', 'is', null);
+  return readPage(people, query, { by: 'searchText', id: 'users.id' }, (row) => toClearance(row, today));
+}
+
+// The first place where a day begins, so that no caller's own today is refused.
+const earliestZone = 'Etc/GMT-14';
+
+export async function recordCheck(
+  { tx, now }: Work,
+  userId: string,
+  dates: BackgroundCheckInput,
+): Promise<Clearance> {
+  if (dates.clearedOn > dayAt(now, earliestZone))
+    throw badFields({
+      clearedOn: "Cleared on can't be in the future. Record the check once it has come back.",
+    });
+  if (dates.expiresOn < dates.clearedOn)
+    throw badFields({ expiresOn: "Expires on can't be before the day it cleared." });
+  if ((await readClearance(tx, userId, now)).role === 'student')
+    throw conflict('Background checks are for volunteers, alumnae and staff.');
+  await upsert(tx, tx.insertInto('backgroundChecks').values({ ...dates, userId }), dates);
+  return readClearance(tx, userId, now);
+}

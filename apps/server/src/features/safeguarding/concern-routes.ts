@@ -1,0 +1,58 @@
+import { toInstant } from '@finlit/shared/time/units';
+import { matchesSearch } from '../../db/values';
+import { members, staff } from '../../http/access';
+import { readPage } from '../../http/paging';
+import { route } from '../../http/route';
+import { readConcern, reportConcern, selectConcerns, toConcern, updateConcern } from './concerns';
+
+export const concernRoutes = [
+  route('POST /concerns', {
+    access: members,
+    // The log would name the reporter to every staff member, including one whom the concern is about.
+    audited: false,
+    handle: (_, { viewer, body, write }) => write((work) => reportConcern(work, viewer.id, body)),
+  }),
+
+  route('GET /concerns', {
+    access: staff,
+    handle({ db }, { viewer, query }) {
+      let concerns = selectConcerns(db, viewer.id);
+      if (query.status === 'unresolved') concerns = concerns.where('status', 'in', ['open', 'reviewing']);
+      else if (query.status) concerns = concerns.where('status', '=', query.status);
+      if (query.search) concerns = concerns.where(matchesSearch('concerns.searchText', query.search));
+      return readPage(
+        concerns,
+        query,
+        { by: 'concerns.createdAt', id: 'concerns.id', descending: true },
+        toConcern,
+      );
+    },
+  }),
+
+  route('GET /concerns/:id', {
+    access: staff,
+    handle: ({ db }, { viewer, params }) => readConcern(db, viewer.id, params.id),
+  }),
+
+  route('GET /concerns/:id/notes', {
+    access: staff,
+    async handle({ db }, { viewer, params, query }) {
+      const concern = await readConcern(db, viewer.id, params.id);
+      const notes = db
+        .selectFrom('concernNotes as notes')
+        .leftJoin('users', 'users.id', 'notes.authorId')
+        .select(['notes.id', 'notes.status', 'notes.text', 'notes.createdAt', 'users.name as authorName'])
+        .where('concernId', '=', concern.id);
+      return readPage(notes, query, { by: 'notes.createdAt', id: 'notes.id', descending: true }, (note) => ({
+        ...note,
+        createdAt: toInstant(note.createdAt),
+      }));
+    },
+  }),
+
+  route('PATCH /concerns/:id', {
+    access: staff,
+    handle: (_, { viewer, params, body, write }) =>
+      write((work) => updateConcern(work, viewer.id, params.id, body)),
+  }),
+];

@@ -1,0 +1,73 @@
+import type { PageOf } from '@finlit/shared/api/types';
+import type { PageQuery } from '@finlit/shared/input/fields';
+import type { UncoveredSession } from '@finlit/shared/safeguarding/contract';
+import { adultsNeeded, coverHorizonDays } from '@finlit/shared/safeguarding/rules';
+import { addDays, dayAt } from '@finlit/shared/time/days';
+import { day, toInstant } from '@finlit/shared/time/units';
+import { momentAt } from '@finlit/shared/time/wall-clock';
+import { type RawBuilder, type SqlBool, sql } from 'kysely';
+import type { Database } from '../../db/tables';
+import { roleBits } from '../../db/values';
+import { readPage } from '../../http/paging';
+import { readOrganization } from '../organization/store';
+import { isCleared } from './gates';
+
+/** Neither database knows time zones, so the day of a session is looked up among the midnights ahead. */
+function dayOfSession(now: number, timeZone: string): RawBuilder<string> {
+  const today = dayAt(now, timeZone);
+  const branches = Array.from({ length: coverHorizonDays + 2 }, (_, offset) => {
+    const midnight = momentAt(addDays(today, offset + 1), '00:00', timeZone);
+    return sql`when sessions.startsAt < ${midnight} then ${addDays(today, offset)}`;
+  });
+  return sql`case ${sql.join(branches, sql` `)} end`;
+}
+
+/** An adult counts if her check is still current on the day. Volunteers and staff are adults by rule, but an alumna may be 17. */
+function clearedAdults(now: number, timeZone: string): RawBuilder<number> {
+  const today = dayAt(now, timeZone);
+  const eighteenYearsAgo = `${Number(today.slice(0, 4)) - 18}${today.slice(4, 7)}`;
+  return sql`(select count(*) from sessionVolunteers join users on users.id = sessionVolunteers.userId
+    where sessionVolunteers.sessionId = sessions.id and users.suspendedAt is null
+    and (users.role in ('volunteer', 'staff') or (users.role = 'alumna' and users.birthMonth < ${eighteenYearsAgo}))
+    and ${isCleared(sql.ref('users.id'), dayOfSession(now, timeZone))})`;
+}
+
+/** Coming sessions, and events open to students, with too few cleared adults. `timeZone` is the organization's. */
+export function selectUncoveredSessions(db: Database, now: number, timeZone: string) {
+  return db
+    .selectFrom('sessions')
+    .leftJoin('cohorts', 'cohorts.id', 'sessions.cohortId')
+    .leftJoin('programs', 'programs.id', 'cohorts.programId')
+    .where('sessions.startsAt', '>', now)
+    .where('sessions.startsAt', '<', now + coverHorizonDays * day)
+    .where('sessions.cancelledAt', 'is', null)
+    .where('cohorts.archivedAt', 'is', null)
+    .where('programs.archivedAt', 'is', null)
+    .where(sql<SqlBool>`(sessions.kind = 'session' or (sessions.audience & ${roleBits.student}) > 0)`)
+    .where(clearedAdults(now, timeZone), '<', adultsNeeded);
+}
+
+export async function listUncoveredSessions(
+  db: Database,
+  query: PageQuery,
+  now: number,
+): Promise<PageOf<UncoveredSession>> {
+  const { timeZone } = await readOrganization(db);
+  const sessions = selectUncoveredSessions(db, now, timeZone)
+    .leftJoin('schools', 'schools.id', 'programs.schoolId')
+    .select([
+      'sessions.id',
+      'sessions.title',
+      'sessions.startsAt',
+      'sessions.timeZone',
+      'schools.timeZone as schoolZone',
+      'schools.name as schoolName',
+      clearedAdults(now, timeZone).as('cleared'),
+      sql<number>`(select count(*) from sessionVolunteers where sessionId = sessions.id)`.as('assigned'),
+    ]);
+  return readPage(sessions, query, { by: 'sessions.startsAt', id: 'sessions.id' }, (row) => ({
+    ...row,
+    startsAt: toInstant(row.startsAt),
+    timeZone: row.schoolZone ?? row.timeZone ?? timeZone,
+  }));
+}

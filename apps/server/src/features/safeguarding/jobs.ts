@@ -1,0 +1,47 @@
+import { expiryWarningDays } from '@finlit/shared/safeguarding/rules';
+import { addDays } from '@finlit/shared/time/days';
+import { formatDay } from '@finlit/shared/time/format';
+import { minute } from '@finlit/shared/time/units';
+import { transact, type Work } from '../../db/transact';
+import type { Job } from '../../jobs/job';
+import { notify } from '../notifications/notify';
+import { tellStaff } from './tell-staff';
+import { readToday } from './today';
+
+async function warn(work: Work, { userId, expiresOn }: { userId: string; expiresOn: string }): Promise<void> {
+  await work.tx
+    .updateTable('backgroundChecks')
+    .set({ warnedFor: expiresOn })
+    .where('userId', '=', userId)
+    .execute();
+  const about = { targetId: userId, uniqueKey: `check:${userId}:${expiresOn}` };
+  await notify(work, [userId], {
+    ...about,
+    kind: 'announcement',
+    targetType: 'profile',
+    title: 'Your background check expires soon',
+    body: `It is good through ${formatDay(expiresOn)}. Contact program staff to renew it.`,
+  });
+  await tellStaff(work, {
+    ...about,
+    targetType: 'person',
+    title: 'A background check expires soon',
+    body: `It is good through ${formatDay(expiresOn)}. Open this to see whose it is.`,
+  });
+}
+
+export const warnOfExpiry: Job = {
+  kind: 'warn-of-expiring-checks',
+  queue: 'upkeep',
+  every: 10 * minute,
+  async run(context) {
+    const today = await readToday(context.db, context.clock.now());
+    const due = await context.db
+      .selectFrom('backgroundChecks')
+      .select(['userId', 'expiresOn'])
+      .where((eb) => eb.between('expiresOn', today, addDays(today, expiryWarningDays)))
+      .where((eb) => eb('warnedFor', 'is', null).or('warnedFor', '!=', eb.ref('expiresOn')))
+      .execute();
+    for (const check of due) await transact(context, (work) => warn(work, check));
+  },
+};

@@ -1,0 +1,15 @@
+import Joi from 'joi';
+import * as field from '../input/fields';
+
+/** Whatever is left out is not shown. */
+export interface SharingInput {
+  showFullName?: boolean;
+  showSchool?: boolean;
+  showAttendance?: boolean;
+}
+
+export const sharingInput = Joi.object<SharingInput>({
+  showFullName: field.flag('Show my full name'),
+  showSchool: field.flag('Show my school'),
+  showAttendance: field.flag('Show my attendance'),
+});
