@@ -39,3 +39,9 @@ export async function signIn(
   await app.press('Sign in');
   await app.notSee('Enter your code');
 }
+
+export interface Scene {
+  backstage: Backstage;
+  /** A new, signed-out device. */
+  device(): Promise<Driver>;
+}

@@ -1,0 +1,36 @@
+const { join } = require('node:path');
+
+// jest-expo finds the Babel preset and the path aliases from the working folder.
+process.chdir(__dirname);
+process.env.TZ = 'America/New_York';
+
+const phoneTests = join(__dirname, '../../e2e/phone');
+const esModules = 'burnt|lucide-react-native|jotai|marked|uqr|d3-.*|internmap|@clerk|standard-navigation';
+
+function project(platform) {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const { passWithNoTests, maxWorkers, ...settings } = preset;
+  return {
+    ...settings,
+    rootDir: __dirname,
+    roots: [join(__dirname, 'src'), phoneTests],
+    testMatch: ['**/*.test.ts?(x)'],
+    testEnvironment: join(phoneTests, 'environment.cjs'),
+    resolver: 'react-native-reanimated/jest/resolver',
+    setupFilesAfterEnv: [join(phoneTests, 'native-stand-ins.tsx')],
+    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(react-native|@react-native|expo|@expo|${esModules}))`,
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+    moduleNameMapper: { ...preset.moduleNameMapper, '^#/(.*)$': '<rootDir>/src/$1' },
+  };
+}
+
+// The app's refresh timers never end by themselves, hence forceExit.
+module.exports = {
+  forceExit: true,
+  projects: [project('ios'), project('android')],
+  testTimeout: 600_000,
+  maxWorkers: 2,
+};

@@ -1,0 +1,16 @@
+/** What one phone holds between launches of the app. */
+export interface Hardware {
+  storage: Map<string, string>;
+  keychain: Map<string, string>;
+  isOnline: boolean;
+}
+
+export function newHardware(): Hardware {
+  return { storage: new Map(), keychain: new Map(), isOnline: true };
+}
+
+/** The phone on which the app is running now. */
+export const current = {
+  hardware: newHardware(),
+  connectionListeners: new Set<(state: { isConnected: boolean }) => void>(),
+};

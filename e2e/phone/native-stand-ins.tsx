@@ -1,0 +1,44 @@
+// Stand-ins for the native side only. Everything above it is the app's own iOS or Android code.
+import 'react-native-gesture-handler/jestSetup';
+import { current as mockPhone } from './hardware';
+
+const { fetch: nodeFetch, AbortController } = globalThis.nodeNetwork;
+Object.assign(globalThis, {
+  AbortController,
+  fetch: (...call) =>
+    mockPhone.hardware.isOnline
+      ? nodeFetch(...call)
+      : Promise.reject(new TypeError('Network request failed')),
+});
+
+jest.mock('@react-native-async-storage/async-storage', () => {
+  const storage = () => mockPhone.hardware.storage;
+  return {
+    getItem: async (key) => storage().get(key) ?? null,
+    setItem: async (key, value) => void storage().set(key, value),
+    removeItem: async (key) => void storage().delete(key),
+    getAllKeys: async () => [...storage().keys()],
+    multiGet: async (keys) => keys.map((key) => [key, storage().get(key) ?? null]),
+    multiRemove: async (keys) => void keys.map((key) => storage().delete(key)),
+  };
+});
+
+jest.mock('expo-secure-store', () => ({
+  getItemAsync: async (key) => mockPhone.hardware.keychain.get(key) ?? null,
+  setItemAsync: async (key, value) => void mockPhone.hardware.keychain.set(key, value),
+  deleteItemAsync: async (key) => void mockPhone.hardware.keychain.delete(key),
+}));
+
+jest.mock('@react-native-community/netinfo', () => ({
+  configure() {},
+  addEventListener(listener) {
+    mockPhone.connectionListeners.add(listener);
+    listener({ isConnected: mockPhone.hardware.isOnline });
+  },
+}));
+
+jest.mock('burnt', () => ({ toast: jest.fn() }));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('@react-native-community/slider', () => 'Slider');
+jest.mock('react-native-pdf', () => 'Pdf');
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
