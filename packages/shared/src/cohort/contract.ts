@@ -1,3 +1,47 @@
-import type { Endpoints } from '../api/endpoint';
+import { type Static, Type } from '@sinclair/typebox';
+import { Count, type Endpoints, Flag, Id, Nullable, OneOf, Page, Text } from '../api/endpoint';
+import * as field from '../input/fields';
+import { roles } from '../people/roles';
 
-export const cohortContract = {} as const satisfies Endpoints;
+export const CohortMember = Type.Object({
+  /** Her user id. */
+  id: Id,
+  name: Text,
+  role: OneOf(roles),
+  /** The program's school, never her own. */
+  schoolName: Text,
+  email: Nullable(Text),
+  phone: Nullable(Text),
+});
+export type CohortMember = Static<typeof CohortMember>;
+
+export const MyCohort = Type.Object({
+  id: Id,
+  name: Text,
+  programId: Id,
+  programTitle: Text,
+  term: Text,
+  schoolName: Text,
+  past: Flag,
+  /** The program needs her guardian's consent. Until it is given, the list is empty. */
+  needsConsent: Flag,
+  /** She has no current background check, so students' contact details are left out. */
+  needsClearance: Flag,
+  memberCount: Count,
+  /** The first page, so that the screen takes one request. */
+  members: Page(CohortMember),
+});
+export type MyCohort = Static<typeof MyCohort>;
+
+export const cohortContract = {
+  'GET /me/cohorts': {
+    summary: 'List my cohorts, newest first',
+    query: field.pageQuery(),
+    response: Page(MyCohort),
+  },
+  'GET /cohorts/:id/members': {
+    summary: "List a cohort's members",
+    query: field.pageQuery(),
+    response: Page(CohortMember),
+  },
+} as const satisfies Endpoints;

@@ -1,3 +1,25 @@
-import type { Endpoints } from '../api/endpoint';
+import { type Static, Type } from '@sinclair/typebox';
+import { Count, type Endpoints, Flag, Text } from '../api/endpoint';
+import { organizationInput } from './inputs';
 
-export const organizationContract = {} as const satisfies Endpoints;
+export const Organization = Type.Object({ name: Text, timeZone: Text, version: Count });
+export type Organization = Static<typeof Organization>;
+
+export const Overview = Type.Object({
+  waiting: Type.Object({
+    concerns: Count,
+    registrations: Count,
+    people: Count,
+    schools: Count,
+    failedJobs: Count,
+  }),
+  /** The steps from an empty install to the first open program. */
+  setup: Type.Object({ named: Flag, hasSchool: Flag, hasProgram: Flag, hasOpened: Flag }),
+});
+export type Overview = Static<typeof Overview>;
+
+export const organizationContract = {
+  'GET /organization': { summary: 'Read the organization', response: Organization },
+  'PUT /organization': { summary: 'Edit the organization', body: organizationInput, response: Organization },
+  'GET /overview': { summary: 'Count what is waiting for staff', response: Overview },
+} as const satisfies Endpoints;

@@ -1,5 +1,7 @@
+import Joi from 'joi';
 import * as field from '../input/fields';
-import { gradYear } from '../profile/inputs';
+import { birthMonth, employer, gradYear, personName, phone } from '../profile/inputs';
+import { type BulkAction, bulkActions } from './bulk-actions';
 import { type Role, roles } from './roles';
 import { type Standing, standings } from './standings';
 
@@ -22,4 +24,60 @@ export const peopleQuery = field.pageQuery<PeopleFilters>({
   schoolId: field.id('School'),
   gradYear,
   standing: field.choice('Status', standings),
+});
+
+export interface PersonInput {
+  name: string;
+  email: string;
+  role: Role;
+  phone?: string | null;
+  schoolId?: string | null;
+  gradYear?: number | null;
+  employer?: string | null;
+}
+
+const personFields = {
+  name: personName,
+  email: field.email(),
+  role: field.choice('Role', roles),
+  phone: field.clearable(phone),
+  schoolId: field.clearable(field.id('School')),
+  gradYear: field.clearable(gradYear),
+  employer: field.clearable(employer),
+};
+
+export const personInput = Joi.object<PersonInput>(personFields).fork(['name', 'email', 'role'], (schema) =>
+  schema.required(),
+);
+
+export interface PersonChanges extends Partial<PersonInput> {
+  birthMonth?: string;
+  version?: number;
+}
+
+export const personChanges = Joi.object<PersonChanges>({
+  ...personFields,
+  birthMonth,
+  version: field.version,
+});
+
+export interface PeopleBulkInput {
+  action: BulkAction;
+  ids: string[];
+}
+
+export const peopleBulkInput = Joi.object<PeopleBulkInput>({
+  action: field.choice('Action', bulkActions).required(),
+  ids: field.ids('People').min(1).required(),
+});
+
+export interface ClassInput {
+  gradYear: number;
+  /** Every school, where it is left out. */
+  schoolId?: string | null;
+}
+
+export const classInput = Joi.object<ClassInput>({
+  gradYear: gradYear.required(),
+  schoolId: field.clearable(field.id('School')),
 });

@@ -1,7 +1,9 @@
 import { type Static, Type } from '@sinclair/typebox';
 import { Count, type Endpoints, Flag, Id, Instant, Nullable, OneOf, Text } from '../api/endpoint';
 import { roles } from '../people/roles';
-import { firstProfileInput } from './inputs';
+import { codeRequestInput } from '../sign-in/inputs';
+import { emailMoveInput } from './email-move';
+import { firstProfileInput, profileChanges } from './inputs';
 
 /** Everything on a person's record. Only she and staff receive it. */
 export const User = Type.Object({
@@ -31,4 +33,9 @@ export type User = Static<typeof User>;
 export const profileContract = {
   'GET /me': { summary: 'Read my profile', response: User },
   'PUT /me': { summary: 'Set up my profile', body: firstProfileInput, response: User },
+  'PATCH /me': { summary: 'Edit my profile', body: profileChanges, response: User },
+  'DELETE /me': { summary: 'Delete my account' },
+  'GET /me/data': { summary: 'Download my data', download: 'application/json' },
+  'POST /me/email/code': { summary: 'Send a code to my new email address', body: codeRequestInput },
+  'PUT /me/email': { summary: 'Move to a new email address', body: emailMoveInput, response: User },
 } as const satisfies Endpoints;

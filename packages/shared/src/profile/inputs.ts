@@ -9,6 +9,12 @@ export const birthMonth = field.must(
   (value) => /^(19|20)\d\d-(0[1-9]|1[0-2])$/.test(value),
   'Choose the month and type the four-digit year.',
 );
+export const phone = field.must(
+  field.line('Phone', 32),
+  (value) => /^\+?[ ().-]*(\d[ ().-]*){7,15}$/.test(value),
+  '{#label} should look like 212-555-0100.',
+);
+export const employer = field.line('Employer');
 
 export interface FirstProfileInput {
   name: string;
@@ -31,4 +37,28 @@ export const firstProfileInput = Joi.object<FirstProfileInput>({
   }),
   gradYear: field.clearable(gradYear),
   birthMonth: birthMonth.required(),
+});
+
+export interface ProfileChanges {
+  name?: string;
+  phone?: string | null;
+  employer?: string | null;
+  sharePhone?: boolean;
+  shareEmail?: boolean;
+  notifyReminders?: boolean;
+  notifyEnrollment?: boolean;
+  notifyByEmail?: boolean;
+  version?: number;
+}
+
+export const profileChanges = Joi.object<ProfileChanges>({
+  name: personName,
+  phone: field.clearable(phone),
+  employer: field.clearable(employer),
+  sharePhone: field.flag('Share my phone'),
+  shareEmail: field.flag('Share my email'),
+  notifyReminders: field.flag('Session reminders'),
+  notifyEnrollment: field.flag('Enrollment updates'),
+  notifyByEmail: field.flag('Email me'),
+  version: field.version,
 });

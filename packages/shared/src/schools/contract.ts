@@ -1,7 +1,7 @@
 import { type Static, Type } from '@sinclair/typebox';
 import { Count, type Endpoints, Flag, Id, Nullable, Page, Text } from '../api/endpoint';
 import * as field from '../input/fields';
-import { schoolInput } from './inputs';
+import { mergeInput, schoolChanges, schoolInput } from './inputs';
 
 export const School = Type.Object({
   id: Id,
@@ -10,20 +10,36 @@ export const School = Type.Object({
   timeZone: Text,
   externalId: Nullable(Text),
   active: Flag,
+  archived: Flag,
   version: Count,
 });
 export type School = Static<typeof School>;
 
+export const SchoolUsage = Type.Object({ people: Count, programs: Count });
+export type SchoolUsage = Static<typeof SchoolUsage>;
+
 export interface SchoolFilters {
   search?: string;
   active?: boolean;
+  /** For staff: archived schools in place of the others. */
+  archived?: boolean;
 }
 
 export const schoolsContract = {
   'GET /schools': {
     summary: 'List schools',
-    query: field.pageQuery<SchoolFilters>({ search: field.search, active: field.flag('Active') }),
+    query: field.pageQuery<SchoolFilters>({
+      search: field.search,
+      active: field.flag('Active'),
+      archived: field.flag('Archived'),
+    }),
     response: Page(School),
   },
   'POST /schools': { summary: 'Add a school', body: schoolInput, response: School, creates: true },
+  'GET /schools/:id/usage': { summary: "Count a school's people and programs", response: SchoolUsage },
+  'PATCH /schools/:id': { summary: 'Edit a school', body: schoolChanges, response: School },
+  'POST /schools/:id/confirm': { summary: 'Confirm a school', response: School },
+  'POST /schools/:id/merge': { summary: 'Merge a school into another', body: mergeInput, response: School },
+  'DELETE /schools/:id': { summary: 'Delete or archive a school' },
+  'POST /schools/:id/restore': { summary: 'Restore an archived school', response: School },
 } as const satisfies Endpoints;

@@ -8,9 +8,22 @@ export interface SchoolInput {
   externalId?: string | null;
 }
 
-export const schoolInput = Joi.object<SchoolInput>({
-  name: field.line('Name').required(),
-  city: field.line('City', 100).required(),
-  timeZone: field.timeZone().required(),
+const schoolFields = {
+  name: field.line('Name'),
+  city: field.line('City', 100),
+  timeZone: field.timeZone(),
   externalId: field.clearable(field.line('Outside id', 64)),
-});
+};
+
+export const schoolInput = Joi.object<SchoolInput>(schoolFields).fork(
+  ['name', 'city', 'timeZone'],
+  (schema) => schema.required(),
+);
+
+export interface SchoolChanges extends Partial<SchoolInput> {
+  version?: number;
+}
+
+export const schoolChanges = Joi.object<SchoolChanges>({ ...schoolFields, version: field.version });
+
+export const mergeInput = Joi.object<{ intoId: string }>({ intoId: field.id('School to keep').required() });

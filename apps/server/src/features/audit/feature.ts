@@ -1,3 +1,8 @@
+import { staff } from '../../http/access';
+import { route } from '../../http/route';
 import type { Feature } from '../feature';
+import { listEntries } from './store';
 
-export const auditFeature: Feature = { routes: [] };
+export const auditFeature: Feature = {
+  routes: [route('GET /audit', { access: staff, handle: ({ db }, { query }) => listEntries(db, query) })],
+};

@@ -1,3 +1,31 @@
+import { members } from '../../http/access';
+import { found } from '../../http/problem';
+import { route } from '../../http/route';
 import type { Feature } from '../feature';
+import { isListedIn, listMembers, listOwnCohorts, readOutlook } from './store';
 
-export const cohortFeature: Feature = { routes: [] };
+export const cohortFeature: Feature = {
+  routes: [
+    route('GET /me/cohorts', {
+      access: members,
+      async handle({ db, clock }, { viewer, query }) {
+        if (!viewer.verified) return { items: [], nextCursor: null };
+        return listOwnCohorts(db, await readOutlook(db, viewer, clock.now()), query);
+      },
+    }),
+
+    route('GET /cohorts/:id/members', {
+      access: members,
+      policy: ({ db }, { viewer, params }) => viewer.role === 'staff' || isListedIn(db, params.id, viewer.id),
+      async handle({ db, clock }, { viewer, params, query }) {
+        const page = await listMembers(db, params.id, await readOutlook(db, viewer, clock.now()), query);
+        if (page.items.length === 0)
+          found(
+            await db.selectFrom('cohorts').select('id').where('id', '=', params.id).executeTakeFirst(),
+            'cohort',
+          );
+        return page;
+      },
+    }),
+  ],
+};

@@ -1,10 +1,11 @@
+import type { Organization } from '@finlit/shared/organization/contract';
+import type { OrganizationInput } from '@finlit/shared/organization/inputs';
+import { insertUnlessPresent } from '../../db/dialect';
 import type { Database } from '../../db/tables';
+import type { Work } from '../../db/transact';
+import { updateVersioned } from '../../http/versions';
 
-export interface Organization {
-  name: string;
-  timeZone: string;
-  version: number;
-}
+const id = 'organization';
 
 const untilNamed: Organization = {
   name: 'Financial Literacy Program',
@@ -17,4 +18,13 @@ export async function readOrganization(db: Database): Promise<Organization> {
     (await db.selectFrom('organization').select(['name', 'timeZone', 'version']).executeTakeFirst()) ??
     untilNamed
   );
+}
+
+export async function saveOrganization(
+  work: Work,
+  { version, ...changes }: OrganizationInput,
+): Promise<Organization> {
+  await insertUnlessPresent(work.tx, work.tx.insertInto('organization').values({ ...untilNamed, id }));
+  await updateVersioned(work, 'organization', { id, version, thing: 'organization' }, changes);
+  return readOrganization(work.tx);
 }

@@ -1,7 +1,10 @@
 import { staff } from '../../http/access';
+import { readPage } from '../../http/paging';
 import { route } from '../../http/route';
 import type { Feature } from '../feature';
+import { refuseTakenEmail, refuseUnfitDetails } from './guards';
 import { listPeople } from './list';
+import { createUser } from './service';
 import { readUser } from './store';
 
 export const peopleFeature: Feature = {
@@ -11,9 +14,39 @@ export const peopleFeature: Feature = {
       handle: ({ db, clock }, { query }) => listPeople(db, query, clock.now()),
     }),
 
+    route('POST /users', {
+      access: staff,
+      handle: (_, { body, write, noteForAudit }) =>
+        write(async (work) => {
+          await refuseTakenEmail(work, body.email);
+          await refuseUnfitDetails(work, body);
+          noteForAudit(`as ${body.role}`);
+          return readUser(work.tx, await createUser(work, { ...body, verifiedAt: work.now }), work.now);
+        }),
+    }),
+
     route('GET /users/:id', {
       access: staff,
       handle: ({ db, clock }, { params }) => readUser(db, params.id, clock.now()),
+    }),
+
+    route('GET /users/:id/enrollments', {
+      access: staff,
+      handle({ db }, { params, query }) {
+        const enrollments = db
+          .selectFrom('enrollments')
+          .innerJoin('programs', 'programs.id', 'enrollments.programId')
+          .select([
+            'enrollments.id',
+            'programId',
+            'status',
+            'programs.title as programTitle',
+            'programs.term',
+          ])
+          .where('userId', '=', params.id);
+        const order = { by: 'enrollments.createdAt', id: 'enrollments.id', descending: true } as const;
+        return readPage(enrollments, query, order, (row) => row);
+      },
     }),
   ],
 };

@@ -2,8 +2,10 @@ import type { Insertable } from 'kysely';
 import type { UsersTable } from '../../db/tables/people';
 import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
+import { updateMany } from '../../db/update-many';
 import { inBatches, searchColumn } from '../../db/values';
-import { indexPeople } from './search';
+import { updateVersioned } from '../../http/versions';
+import { indexPeople, unindexPeople } from './search';
 
 // In an insert of several rows, SQLite gives null, not the default, to a column that only some of them name.
 const defaultChoices = {
@@ -35,6 +37,47 @@ export async function createUser(work: Work, user: NewUser): Promise<string> {
   return id;
 }
 
+/** Call it after changing people's names or addresses. */
+export async function refreshSearch({ tx }: Work, userIds: readonly string[]): Promise<void> {
+  for (const batch of inBatches(userIds)) {
+    const people = await tx
+      .selectFrom('users')
+      .select(['id', 'name', 'email'])
+      .where('id', 'in', batch)
+      .execute();
+    const rows = people.map(({ id, name, email }) => ({ id, searchText: searchColumn(name, email) }));
+    await updateMany(tx, 'users', rows);
+    await unindexPeople(tx, batch);
+    await indexPeople(tx, rows);
+  }
+}
+
+export async function changeEmail(work: Work, id: string, email: string): Promise<void> {
+  await updateVersioned(work, 'users', { id, version: undefined, thing: 'person' }, { email });
+  await refreshSearch(work, [id]);
+}
+
+export async function stopEmails({ tx }: Work, id: string): Promise<void> {
+  await tx.updateTable('users').set({ notifyByEmail: 0 }).where('id', '=', id).execute();
+}
+
+/** Gives the number who were still students. */
+export async function makeAlumnae({ tx }: Work, userIds: readonly string[]): Promise<number> {
+  const { numUpdatedRows } = await tx
+    .updateTable('users')
+    .set((eb) => ({ role: 'alumna', version: eb('version', '+', 1) }))
+    .where('id', 'in', userIds)
+    .where('role', '=', 'student')
+    .executeTakeFirst();
+  return Number(numUpdatedRows);
+}
+
+/** The last step of deleting an account. */
+export async function removeUser({ tx }: Work, id: string): Promise<void> {
+  await unindexPeople(tx, [id]);
+  await tx.deleteFrom('users').where('id', '=', id).execute();
+}
+
 /** Records that staff have vouched for these people. */
 export async function verifyPeople({ tx, now }: Work, userIds: readonly string[]): Promise<void> {
   for (const batch of inBatches(userIds)) {
@@ -45,6 +88,14 @@ export async function verifyPeople({ tx, now }: Work, userIds: readonly string[]
       .where('verifiedAt', 'is', null)
       .execute();
   }
+}
+
+export async function moveToSchool({ tx }: Work, fromId: string, toId: string): Promise<void> {
+  await tx
+    .updateTable('users')
+    .set((eb) => ({ schoolId: toId, version: eb('version', '+', 1) }))
+    .where('schoolId', '=', fromId)
+    .execute();
 }
 
 /** Adds a staff member, or gives the role to the person who has the address. */

@@ -2,9 +2,21 @@ import { isMinor } from '@finlit/shared/people/age';
 import type { User } from '@finlit/shared/profile/contract';
 import { toInstant } from '@finlit/shared/time/units';
 import type { Selectable } from 'kysely';
+import { forUpdate } from '../../db/dialect';
 import type { Database } from '../../db/tables';
 import type { UsersTable } from '../../db/tables/people';
+import type { Work } from '../../db/transact';
 import { found } from '../../http/problem';
+
+export type UserRow = Selectable<UsersTable>;
+
+/** Reads her newest row and holds it, so that two changes to one person take turns. */
+export async function lockUser({ tx }: Work, id: string): Promise<UserRow> {
+  return found(
+    await forUpdate(tx, tx.selectFrom('users').selectAll().where('id', '=', id)).executeTakeFirst(),
+    'person',
+  );
+}
 
 export function selectUsers(db: Database) {
   return db
@@ -14,7 +26,7 @@ export function selectUsers(db: Database) {
     .select('schools.name as schoolName');
 }
 
-export function toUser(row: Selectable<UsersTable> & { schoolName: string | null }, now: number): User {
+export function toUser(row: UserRow & { schoolName: string | null }, now: number): User {
   return {
     ...row,
     minor: isMinor(row.birthMonth, now),

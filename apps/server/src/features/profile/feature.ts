@@ -1,8 +1,15 @@
-import { signedIn } from '../../http/access';
-import { Problem } from '../../http/problem';
+import { isMinor } from '@finlit/shared/people/age';
+import { toBit } from '../../db/values';
+import { members, signedIn } from '../../http/access';
+import { readToken } from '../../http/credentials';
+import { badFields, Problem } from '../../http/problem';
 import { route } from '../../http/route';
 import type { Feature } from '../feature';
-import { readUser } from '../people/store';
+import { editUser } from '../people/edit-user';
+import { changeEmail } from '../people/service';
+import { lockUser, readUser } from '../people/store';
+import { redeemCode, sendCode } from '../sign-in/codes';
+import { prepareEmailMove, requireCodeDelivery } from './move-email';
 
 export const profileFeature: Feature = {
   routes: [
@@ -11,6 +18,51 @@ export const profileFeature: Feature = {
       async handle({ db, clock }, { viewer }) {
         if (!viewer) throw new Problem(404, 'You have no profile yet.', { code: 'no-profile' });
         return readUser(db, viewer.id, clock.now());
+      },
+    }),
+
+    route('PATCH /me', {
+      access: members,
+      audited: false,
+      handle: (_, { viewer, body, write }) =>
+        write(async (work) => {
+          const user = await lockUser(work, viewer.id);
+          if (body.sharePhone && isMinor(user.birthMonth, work.now))
+            throw badFields({ sharePhone: 'You can share your phone number once you are 18.' });
+          await editUser(work, user, {
+            ...body,
+            sharePhone: toBit(body.sharePhone),
+            shareEmail: toBit(body.shareEmail),
+            notifyReminders: toBit(body.notifyReminders),
+            notifyEnrollment: toBit(body.notifyEnrollment),
+            notifyByEmail: toBit(body.notifyByEmail),
+          });
+          return readUser(work.tx, user.id, work.now);
+        }),
+    }),
+
+    route('POST /me/email/code', {
+      access: members,
+      audited: false,
+      async handle(context, { viewer, body }) {
+        requireCodeDelivery(context);
+        const { email } = await readUser(context.db, viewer.id, context.clock.now());
+        if (body.email === email) throw badFields({ email: 'That is already your address.' });
+        // Whether it is taken is said only once she has shown, with the code, that she can read its mail.
+        await sendCode(context, body.email);
+      },
+    }),
+
+    route('PUT /me/email', {
+      access: members,
+      handle(context, { viewer, body, http }) {
+        requireCodeDelivery(context);
+        return redeemCode(context, body, async (work) => {
+          const user = await lockUser(work, viewer.id);
+          await prepareEmailMove(work, user, body.email, readToken(http.request));
+          await changeEmail(work, user.id, body.email);
+          return readUser(work.tx, user.id, work.now);
+        });
       },
     }),
   ],

@@ -1,10 +1,15 @@
 import { isMinor } from '@finlit/shared/people/age';
 import type { FirstProfileInput } from '@finlit/shared/profile/inputs';
 import type { Work } from '../../db/transact';
-import { badFields, conflict } from '../../http/problem';
+import { badFields, conflict, type Problem } from '../../http/problem';
 import type { Caller } from '../../ports/identity';
 import { createUser } from '../people/service';
 import { createSchool } from '../schools/service';
+import { isListed } from '../schools/store';
+
+export function alreadySetUp(): Problem {
+  return conflict('Your profile is already set up.');
+}
 
 async function chooseSchool(
   work: Work,
@@ -12,15 +17,9 @@ async function chooseSchool(
 ): Promise<string | null> {
   if (newSchool) return (await createSchool(work, newSchool, { active: false })).id;
   if (!schoolId && role !== 'student') return null;
-  const school = await work.tx
-    .selectFrom('schools')
-    .select('id')
-    .where('id', '=', schoolId ?? '')
-    .where('active', '=', 1)
-    .where('archivedAt', 'is', null)
-    .executeTakeFirst();
-  if (!school) throw badFields({ schoolId: 'Choose your school from the list.' });
-  return school.id;
+  if (!schoolId || !(await isListed(work.tx, schoolId)))
+    throw badFields({ schoolId: 'Choose your school from the list.' });
+  return schoolId;
 }
 
 /** Gives her id. An imported person keeps what staff entered, and adds only her birth month. */
@@ -40,7 +39,7 @@ export async function saveFirstProfile(
       .where('id', '=', viewer.id)
       .where('birthMonth', 'is', null)
       .executeTakeFirst();
-    if (numUpdatedRows === 0n) throw conflict('Your profile is already set up.');
+    if (numUpdatedRows === 0n) throw alreadySetUp();
     return viewer.id;
   }
   if (role !== 'volunteer' && !gradYear) throw badFields({ gradYear: 'Graduation year is needed.' });

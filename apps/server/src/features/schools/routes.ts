@@ -2,15 +2,16 @@ import { matchesSearch, toBit } from '../../db/values';
 import { signedIn, staff } from '../../http/access';
 import { readPage } from '../../http/paging';
 import { route } from '../../http/route';
-import { createSchool } from './service';
-import { selectSchools, toSchool } from './store';
+import { confirmSchool, createSchool, editSchool, removeSchool, setArchived } from './service';
+import { countUsage, readSchool, selectSchools, toSchool } from './store';
 
 export const schoolRoutes = [
   route('GET /schools', {
     access: signedIn,
     handle({ db }, { viewer, query }) {
-      let schools = selectSchools(db);
-      if (viewer?.role !== 'staff')
+      const isStaff = viewer?.role === 'staff';
+      let schools = selectSchools(db, { archived: isStaff && query.archived === true });
+      if (!isStaff)
         schools = schools.where((eb) => eb('active', '=', 1).or('id', '=', viewer?.schoolId ?? ''));
       if (query.search) schools = schools.where(matchesSearch('searchText', query.search));
       if (query.active !== undefined) schools = schools.where('active', '=', toBit(query.active));
@@ -21,5 +22,39 @@ export const schoolRoutes = [
   route('POST /schools', {
     access: staff,
     handle: (_, { body, write }) => write((work) => createSchool(work, body)),
+  }),
+
+  route('GET /schools/:id/usage', {
+    access: staff,
+    handle: ({ db }, { params }) => countUsage(db, params.id),
+  }),
+
+  route('PATCH /schools/:id', {
+    access: staff,
+    handle: (_, { params, body, write }) => write((work) => editSchool(work, params.id, body)),
+  }),
+
+  route('POST /schools/:id/confirm', {
+    access: staff,
+    handle: (_, { params, write }) =>
+      write(async (work) => {
+        await confirmSchool(work, params.id);
+        return readSchool(work.tx, params.id);
+      }),
+  }),
+
+  route('DELETE /schools/:id', {
+    access: staff,
+    handle: (_, { params, write, noteForAudit }) =>
+      write(async (work) => noteForAudit(await removeSchool(work, params.id))),
+  }),
+
+  route('POST /schools/:id/restore', {
+    access: staff,
+    handle: (_, { params, write }) =>
+      write(async (work) => {
+        await setArchived(work, params.id, false);
+        return readSchool(work.tx, params.id);
+      }),
   }),
 ];

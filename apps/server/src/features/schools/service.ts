@@ -1,30 +1,102 @@
 import type { School } from '@finlit/shared/schools/contract';
-import type { SchoolInput } from '@finlit/shared/schools/inputs';
+import type { SchoolChanges, SchoolInput } from '@finlit/shared/schools/inputs';
 import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
-import { searchColumn, toBit } from '../../db/values';
-import { readSchool } from './store';
+import { inBatches, searchColumn, toBit } from '../../db/values';
+import { badFields } from '../../http/problem';
+import { updateVersioned } from '../../http/versions';
+import { countUsage, readSchool } from './store';
+
+/** Gives their ids, in the same order. */
+export async function createSchools(
+  { tx, now }: Work,
+  inputs: readonly SchoolInput[],
+  { active } = { active: true },
+): Promise<string[]> {
+  const rows = inputs.map((input) => ({
+    ...input,
+    id: newId(),
+    active: toBit(active),
+    searchText: searchColumn(input.name, input.city),
+    createdAt: now,
+  }));
+  for (const batch of inBatches(rows)) await tx.insertInto('schools').values(batch).execute();
+  return rows.map(({ id }) => id);
+}
+
+async function refuseTakenOutsideId(
+  { tx }: Work,
+  externalId: string | null | undefined,
+  ownId = '',
+): Promise<void> {
+  if (!externalId) return;
+  const holder = await tx
+    .selectFrom('schools')
+    .select(['name', 'archivedAt'])
+    .where('externalId', '=', externalId)
+    .where('id', '!=', ownId)
+    .executeTakeFirst();
+  if (holder) {
+    const archived = holder.archivedAt === null ? '' : ', which is archived,';
+    throw badFields({ externalId: `${holder.name}${archived} already has this id.` });
+  }
+}
 
 export async function createSchool(
-  { tx, now }: Work,
+  work: Work,
   input: SchoolInput,
-  { active } = { active: true },
+  standing = { active: true },
 ): Promise<School> {
-  const id = newId();
-  await tx
-    .insertInto('schools')
-    .values({
-      ...input,
-      id,
-      active: toBit(active),
-      searchText: searchColumn(input.name, input.city),
-      createdAt: now,
-    })
+  await refuseTakenOutsideId(work, input.externalId);
+  const [id = ''] = await createSchools(work, [input], standing);
+  return readSchool(work.tx, id);
+}
+
+export async function editSchool(
+  work: Work,
+  id: string,
+  { version, ...changes }: SchoolChanges,
+): Promise<School> {
+  await refuseTakenOutsideId(work, changes.externalId, id);
+  await updateVersioned(work, 'schools', { id, version, thing: 'school' }, changes);
+  const school = await readSchool(work.tx, id);
+  await work.tx
+    .updateTable('schools')
+    .set({ searchText: searchColumn(school.name, school.city) })
+    .where('id', '=', id)
     .execute();
-  return readSchool(tx, id);
+  return school;
 }
 
 /** Puts a school that someone typed in on the list for everyone. */
 export async function confirmSchool({ tx }: Work, id: string): Promise<void> {
   await tx.updateTable('schools').set({ active: 1 }).where('id', '=', id).where('active', '=', 0).execute();
+}
+
+export function setArchived(work: Work, id: string, isArchived: boolean): Promise<void> {
+  const target = { id, version: undefined, thing: 'school' };
+  return updateVersioned(work, 'schools', target, { archivedAt: isArchived ? work.now : null });
+}
+
+/** A school that has people or programs is archived, so that their records keep its name. */
+export async function removeSchool(work: Work, id: string): Promise<'archived' | 'deleted'> {
+  await setArchived(work, id, true);
+  const { people, programs } = await countUsage(work.tx, id);
+  if (people + programs > 0) return 'archived';
+  await work.tx.deleteFrom('schools').where('id', '=', id).execute();
+  return 'deleted';
+}
+
+/** What she typed for an unlisted school is her own data, until staff confirm it or put someone else there. */
+export async function eraseSuggestedSchool({ tx }: Work, userId: string): Promise<void> {
+  const school = await tx
+    .selectFrom('users')
+    .innerJoin('schools', 'schools.id', 'users.schoolId')
+    .select('schools.id')
+    .where('users.id', '=', userId)
+    .where('schools.active', '=', 0)
+    .executeTakeFirst();
+  if (!school) return;
+  const { people, programs } = await countUsage(tx, school.id);
+  if (people === 1 && programs === 0) await tx.deleteFrom('schools').where('id', '=', school.id).execute();
 }

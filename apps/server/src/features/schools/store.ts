@@ -1,17 +1,41 @@
-import type { School } from '@finlit/shared/schools/contract';
+import type { School, SchoolUsage } from '@finlit/shared/schools/contract';
 import type { Selectable } from 'kysely';
 import type { Database } from '../../db/tables';
 import type { SchoolsTable } from '../../db/tables/people';
 import { found } from '../../http/problem';
 
-export function selectSchools(db: Database) {
-  return db.selectFrom('schools').selectAll().where('archivedAt', 'is', null);
+export function selectSchools(db: Database, { archived } = { archived: false }) {
+  return db
+    .selectFrom('schools')
+    .selectAll()
+    .where('archivedAt', archived ? 'is not' : 'is', null);
 }
 
 export function toSchool(row: Selectable<SchoolsTable>): School {
-  return { ...row, active: row.active === 1 };
+  return { ...row, active: row.active === 1, archived: row.archivedAt !== null };
+}
+
+export function findSchool(db: Database, id: string): Promise<Selectable<SchoolsTable> | undefined> {
+  return selectSchools(db).where('id', '=', id).executeTakeFirst();
 }
 
 export async function readSchool(db: Database, id: string): Promise<School> {
-  return toSchool(found(await selectSchools(db).where('id', '=', id).executeTakeFirst(), 'school'));
+  return toSchool(found(await findSchool(db, id), 'school'));
+}
+
+/** Whether everyone can find it: confirmed, and not archived. */
+export async function isListed(db: Database, id: string): Promise<boolean> {
+  return (await findSchool(db, id))?.active === 1;
+}
+
+export async function countUsage(db: Database, id: string): Promise<SchoolUsage> {
+  const countIn = (table: 'users' | 'programs') =>
+    db.selectFrom(table).select(db.fn.countAll().as('count')).where('schoolId', '=', id);
+  const usage = await db
+    .selectFrom('schools')
+    .select([countIn('users').as('people'), countIn('programs').as('programs')])
+    .where('id', '=', id)
+    .executeTakeFirst();
+  const { people, programs } = found(usage, 'school');
+  return { people: Number(people), programs: Number(programs) };
 }

@@ -1,6 +1,48 @@
-import type { Probes } from '../probe';
+import { inBatches } from '../../db/values';
+import { indexPeople } from '../../features/people/search';
+import type { Bulk, Probes } from '../probe';
+import type { World } from '../world';
+
+const onTheStudent = {
+  allowed: ['staff'],
+  call: ({ student }: World) => ({ params: { id: student.id } }),
+} as const;
 
 export const probes: Probes = {
   'GET /users': { allowed: ['staff'] },
-  'GET /users/:id': { allowed: ['staff'], call: ({ student }) => ({ params: { id: student.id } }) },
+  'POST /users': {
+    allowed: ['staff'],
+    call: () => ({ body: { name: 'Renée Adams', email: 'renee@example.org', role: 'volunteer' } }),
+  },
+  'GET /users/:id': onTheStudent,
+  'GET /users/:id/enrollments': onTheStudent,
+  'PATCH /users/:id': {
+    allowed: ['staff'],
+    call: ({ student }) => ({ params: { id: student.id }, body: { role: 'staff' } }),
+  },
+  'POST /users/:id/verify': onTheStudent,
+  'POST /users/:id/graduate': onTheStudent,
+  'POST /users/:id/suspend': onTheStudent,
+  'POST /users/:id/restore': onTheStudent,
+  'DELETE /users/:id': onTheStudent,
+  'POST /users/bulk': {
+    allowed: ['staff'],
+    call: ({ stranger }) => ({ body: { action: 'verify', ids: [stranger.id] } }),
+  },
+  'GET /graduations/preview': {
+    allowed: ['staff'],
+    call: ({ schoolId }) => ({ query: { gradYear: 2028, schoolId } }),
+  },
+  'POST /graduations': { allowed: ['staff'], call: () => ({ body: { gradYear: 2020 } }) },
 };
+
+/** Makes searchable the people who were written straight to the table. */
+export async function fill({ world }: Bulk): Promise<void> {
+  const { db } = world.server.context;
+  const people = await db
+    .selectFrom('users')
+    .select(['id', 'searchText'])
+    .where('id', 'not in', db.selectFrom('userWords').select('userId'))
+    .execute();
+  for (const batch of inBatches(people, 10_000)) await indexPeople(db, batch);
+}

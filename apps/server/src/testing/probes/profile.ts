@@ -3,6 +3,24 @@ import { memberPersonas } from '../world';
 
 export const probes: Probes = {
   'GET /me': { allowed: memberPersonas },
+  'PATCH /me': { allowed: memberPersonas, call: () => ({ body: { shareEmail: true } }) },
+  'GET /me/data': { allowed: memberPersonas },
+  'DELETE /me': {
+    allowed: ['newcomer', ...memberPersonas],
+    async call({ server }) {
+      await server.add.person('staff');
+      return {};
+    },
+  },
+  'POST /me/email/code': { allowed: memberPersonas, call: () => ({ body: { email: 'new@example.org' } }) },
+  'PUT /me/email': {
+    allowed: memberPersonas,
+    async call({ server }, persona) {
+      const email = `${persona.toLowerCase()}@home.example`;
+      await server.visitor.call('POST /auth/code', { body: { email } });
+      return { body: { email, code: server.lastCodeFor(email) ?? '' } };
+    },
+  },
   'PUT /me': {
     allowed: ['newcomer', ...memberPersonas],
     async call({ server, schoolId }) {

@@ -1,5 +1,10 @@
 import type { Probes } from '../probe';
-import { memberPersonas } from '../world';
+import { memberPersonas, type World } from '../world';
+
+const onTheSchool = {
+  allowed: ['staff'],
+  call: ({ schoolId }: World) => ({ params: { id: schoolId } }),
+} as const;
 
 export const probes: Probes = {
   'GET /schools': { allowed: [...memberPersonas, 'newcomer'] },
@@ -7,4 +12,19 @@ export const probes: Probes = {
     allowed: ['staff'],
     call: () => ({ body: { name: 'Garfield High', city: 'Seattle', timeZone: 'America/Los_Angeles' } }),
   },
+  'GET /schools/:id/usage': onTheSchool,
+  'PATCH /schools/:id': {
+    allowed: ['staff'],
+    call: ({ schoolId }) => ({ params: { id: schoolId }, body: { city: 'Troy' } }),
+  },
+  'POST /schools/:id/confirm': onTheSchool,
+  'POST /schools/:id/merge': {
+    allowed: ['staff'],
+    call: async ({ server, schoolId }) => ({
+      params: { id: await server.add.school() },
+      body: { intoId: schoolId },
+    }),
+  },
+  'DELETE /schools/:id': onTheSchool,
+  'POST /schools/:id/restore': onTheSchool,
 };

@@ -1,0 +1,48 @@
+import type { Overview } from '@finlit/shared/organization/contract';
+import { mostCounted } from '@finlit/shared/organization/waiting';
+import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import type { Database, Tables } from '../../db/tables';
+
+function countUpTo<Table extends keyof Tables>(
+  most: number,
+  rows: SelectQueryBuilder<Tables, Table, object>,
+): RawBuilder<number> {
+  return sql`(select count(*) from ${rows.select(sql.lit(1).as('one')).limit(most)} as counted)`;
+}
+
+export async function readOverview(db: Database): Promise<Overview> {
+  const schools = db.selectFrom('schools').where('archivedAt', 'is', null);
+  const programs = db.selectFrom('programs').where('archivedAt', 'is', null);
+  const unverified = db.selectFrom('users').where('verifiedAt', 'is', null).where('suspendedAt', 'is', null);
+  const pending = db
+    .selectFrom('enrollments')
+    .where('status', '=', 'pending')
+    .where((eb) => eb.exists(programs.select('id').where('id', '=', eb.ref('enrollments.programId'))));
+
+  const { named, confirmedSchools, anyPrograms, openPrograms, enrollments, ...waiting } = await db
+    .selectNoFrom([
+      countUpTo(mostCounted, db.selectFrom('concerns').where('status', 'in', ['open', 'reviewing'])).as(
+        'concerns',
+      ),
+      countUpTo(mostCounted, pending).as('registrations'),
+      countUpTo(mostCounted, unverified).as('people'),
+      countUpTo(mostCounted, schools.where('active', '=', 0)).as('schools'),
+      countUpTo(mostCounted, db.selectFrom('jobs').where('failedAt', 'is not', null)).as('failedJobs'),
+      countUpTo(1, db.selectFrom('organization')).as('named'),
+      countUpTo(1, schools.where('active', '=', 1)).as('confirmedSchools'),
+      countUpTo(1, programs).as('anyPrograms'),
+      countUpTo(1, programs.where('registrationOpen', '=', 1)).as('openPrograms'),
+      countUpTo(1, db.selectFrom('enrollments')).as('enrollments'),
+    ])
+    .executeTakeFirstOrThrow();
+  return {
+    waiting,
+    setup: {
+      named: named > 0,
+      hasSchool: confirmedSchools > 0,
+      hasProgram: anyPrograms > 0,
+      // An enrollment shows that a program was open once, so the checklist does not return between terms.
+      hasOpened: openPrograms + enrollments > 0,
+    },
+  };
+}

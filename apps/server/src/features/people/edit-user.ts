@@ -1,0 +1,31 @@
+import { isMinor } from '@finlit/shared/people/age';
+import type { Updateable } from 'kysely';
+import type { UsersTable } from '../../db/tables/people';
+import type { Work } from '../../db/transact';
+import { updateVersioned } from '../../http/versions';
+import { refreshSearch } from './service';
+import type { UserRow } from './store';
+
+/** Saves changes to a locked row, and keeps what follows from them in step. */
+export async function editUser(
+  work: Work,
+  before: UserRow,
+  { version, ...changes }: Updateable<UsersTable>,
+): Promise<void> {
+  const { id } = before;
+  const {
+    name = before.name,
+    email = before.email,
+    birthMonth = before.birthMonth,
+    phone = before.phone,
+  } = changes;
+  // The choice is switched off, not just overruled, so that her phone does not appear by itself later.
+  const mayNotShare = isMinor(birthMonth, work.now) || (phone === null && before.phone !== null);
+  await updateVersioned(
+    work,
+    'users',
+    { id, version, thing: 'profile' },
+    { ...changes, ...(mayNotShare && { sharePhone: 0 }) },
+  );
+  if (name !== before.name || email !== before.email) await refreshSearch(work, [id]);
+}

@@ -1,0 +1,74 @@
+import { isMinor, isOldEnoughToJoin } from '@finlit/shared/people/age';
+import type { PersonChanges } from '@finlit/shared/people/inputs';
+import { forUpdate } from '../../db/dialect';
+import type { Work } from '../../db/transact';
+import { badFields, conflict } from '../../http/problem';
+import { findSchool } from '../schools/store';
+import type { UserRow } from './store';
+
+/** Locks every staff row, so that two staff members who remove each other at once cannot both succeed. */
+export async function refuseLastStaff({ tx }: Work, user: UserRow): Promise<void> {
+  if (user.role !== 'staff') return;
+  const staff = tx.selectFrom('users').select(['id', 'suspendedAt']).where('role', '=', 'staff');
+  const rows = await forUpdate(tx, staff).execute();
+  if (rows.some(({ id, suspendedAt }) => id !== user.id && suspendedAt === null)) return;
+  throw conflict('This is the only staff account. Make someone else staff first.', 'last-staff');
+}
+
+export async function refuseTakenEmail({ tx }: Work, email: string): Promise<void> {
+  if (await tx.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst())
+    throw badFields({ email: 'Another account already uses this email.' });
+}
+
+/** The rules that span fields. Only what changes is judged, so that an old oddity blocks no other edit. */
+export async function refuseUnfitDetails(
+  { tx, now }: Work,
+  changes: PersonChanges,
+  before?: UserRow,
+): Promise<void> {
+  const { role = before?.role, schoolId = before?.schoolId, birthMonth = before?.birthMonth } = changes;
+  const isNewRole = role !== before?.role;
+  const isNewSchool = schoolId !== before?.schoolId;
+  const isNewBirthMonth = birthMonth !== before?.birthMonth;
+
+  if (role === 'student' && !schoolId && (isNewRole || isNewSchool))
+    throw badFields({ schoolId: 'A student needs a school.' });
+  if (schoolId && isNewSchool && !(await findSchool(tx, schoolId)))
+    throw badFields({ schoolId: 'Choose a school from the list.' });
+  if (!birthMonth) return;
+  if (isNewBirthMonth && !isOldEnoughToJoin(birthMonth, now))
+    throw badFields({
+      birthMonth: 'Nobody under 13 can have an account. If this date is right, delete hers.',
+    });
+  if (role === 'volunteer' && (isNewRole || isNewBirthMonth) && isMinor(birthMonth, now))
+    throw badFields({ [isNewRole ? 'role' : 'birthMonth']: 'Volunteers need to be 18 or over.' });
+}
+
+/** A student's place in a cohort comes only from a seat, and students do not teach. */
+export async function refuseAdultDuties({ tx, now }: Work, userId: string): Promise<void> {
+  const seats = tx
+    .selectFrom('enrollments')
+    .select('programId')
+    .where('userId', '=', userId)
+    .where('status', '=', 'approved');
+  const place = await tx
+    .selectFrom('cohortMembers')
+    .innerJoin('cohorts', 'cohorts.id', 'cohortMembers.cohortId')
+    .select('cohorts.id')
+    .where('userId', '=', userId)
+    .where('cohorts.archivedAt', 'is', null)
+    .where('cohorts.programId', 'not in', seats)
+    .executeTakeFirst();
+  const session = await tx
+    .selectFrom('sessionVolunteers')
+    .innerJoin('sessions', 'sessions.id', 'sessionVolunteers.sessionId')
+    .select('sessions.id')
+    .where('userId', '=', userId)
+    .where('endsAt', '>', now)
+    .where('cancelledAt', 'is', null)
+    .executeTakeFirst();
+  if (place || session)
+    throw badFields({
+      role: 'Take her off her cohorts and the sessions that she teaches before making her a student.',
+    });
+}

@@ -1,0 +1,34 @@
+import type { Work } from '../../db/transact';
+import { badFields, conflict } from '../../http/problem';
+import type { Context } from '../../ports/context';
+import { refuseTakenEmail } from '../people/guards';
+import type { UserRow } from '../people/store';
+import { moveSignIn } from '../sign-in/move-sign-in';
+
+/** Without mail, codes are printed for the operator, which suits only the built-in sign-in on one machine. */
+export function requireCodeDelivery({ config, mailer }: Context): void {
+  if (config.clerk && !mailer)
+    throw conflict(
+      "This server can't send email. Ask program staff to change your address for you.",
+      'no-mail',
+    );
+}
+
+/** What must happen besides saving the new address. `token` is the sign-in of whoever is asking. */
+export async function prepareEmailMove(
+  work: Work,
+  user: UserRow,
+  email: string,
+  token: string | null,
+): Promise<void> {
+  await refuseTakenEmail(work, email);
+  const guardian = await work.tx
+    .selectFrom('consents')
+    .select('id')
+    .where('userId', '=', user.id)
+    .where('guardianEmail', '=', email)
+    .executeTakeFirst();
+  if (guardian)
+    throw badFields({ email: "This is the guardian's address on a consent form. Use a different one." });
+  await moveSignIn(work, user.email, email, token);
+}

@@ -1,0 +1,53 @@
+import { setImmediate as yieldToRequests } from 'node:timers/promises';
+import type { ClassInput } from '@finlit/shared/people/inputs';
+import type { Database } from '../db/tables';
+import { transact, type Work } from '../db/transact';
+import { inBatches } from '../db/values';
+import { notify } from '../features/notifications/notify';
+import { makeAlumnae } from '../features/people/service';
+import type { Context } from '../ports/context';
+import { lockProgramsOf } from './lock-person';
+
+export function selectClass(db: Database, { gradYear, schoolId }: ClassInput) {
+  const students = db.selectFrom('users').where('role', '=', 'student').where('gradYear', '=', gradYear);
+  return schoolId ? students.where('schoolId', '=', schoolId) : students;
+}
+
+/** Makes alumnae of those who are students, and gives their number. Their programs must be locked. */
+export async function graduate(work: Work, userIds: readonly string[]): Promise<number> {
+  const students = await work.tx
+    .selectFrom('users')
+    .select(['id', 'birthMonth'])
+    .where('id', 'in', userIds)
+    .where('role', '=', 'student')
+    .execute();
+  if (students.length === 0) return 0;
+  const ids = students.map(({ id }) => id);
+  // Someone who has never signed in hears from us only when staff send invitations.
+  const joined = students.filter(({ birthMonth }) => birthMonth !== null).map(({ id }) => id);
+  await notify(work, joined, {
+    kind: 'announcement',
+    title: "You're an alumna now",
+    body: 'Congratulations! If you sign in with a school email, change it in Profile before your school closes it.',
+    targetType: 'profile',
+    targetId: 'me',
+  });
+  return makeAlumnae(work, ids);
+}
+
+/** Works in short transactions. If it is cut off, running it again finishes the rest. */
+export async function graduateClass(context: Context, input: ClassInput): Promise<number> {
+  const students = await selectClass(context.db, input).select('id').execute();
+  let count = 0;
+  for (const batch of inBatches(
+    students.map(({ id }) => id),
+    100,
+  )) {
+    count += await transact(context, async (work) => {
+      await lockProgramsOf(work, batch);
+      return graduate(work, batch);
+    });
+    await yieldToRequests();
+  }
+  return count;
+}

@@ -1,0 +1,21 @@
+import type { School } from '@finlit/shared/schools/contract';
+import type { Work } from '../db/transact';
+import { moveToSchool } from '../features/people/service';
+import { movePrograms } from '../features/programs/move-programs';
+import { confirmSchool, editSchool, removeSchool } from '../features/schools/service';
+import { findSchool, readSchool } from '../features/schools/store';
+import { badFields } from '../http/problem';
+
+/** Moves a duplicate's people and programs to the school that is kept, and removes it. */
+export async function mergeSchool(work: Work, id: string, intoId: string): Promise<School> {
+  // These lock the rows that they move, so they come before any read. A refusal below undoes them.
+  await movePrograms(work, id, intoId);
+  await moveToSchool(work, id, intoId);
+  const duplicate = await readSchool(work.tx, id);
+  const kept = await findSchool(work.tx, intoId);
+  if (!kept || id === intoId) throw badFields({ intoId: 'Choose another school from the list.' });
+  await removeSchool(work, id);
+  await confirmSchool(work, intoId);
+  // With the outside id, a later import finds the kept school and does not bring the duplicate back.
+  return editSchool(work, intoId, { externalId: kept.externalId ?? duplicate.externalId });
+}

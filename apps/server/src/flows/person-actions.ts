@@ -1,0 +1,83 @@
+import type { BulkResult } from '@finlit/shared/api/endpoint';
+import type { RouteKey } from '@finlit/shared/api/types';
+import type { BulkAction } from '@finlit/shared/people/bulk-actions';
+import type { PeopleBulkInput } from '@finlit/shared/people/inputs';
+import { transact, type Work } from '../db/transact';
+import { recordAction } from '../features/audit/store';
+import { editUser } from '../features/people/edit-user';
+import { refuseLastStaff } from '../features/people/guards';
+import { verifyPeople } from '../features/people/service';
+import { lockUser } from '../features/people/store';
+import { forgetAddress } from '../features/sign-in/service';
+import { conflict, toProblem } from '../http/problem';
+import type { Context } from '../ports/context';
+import { eraseAccount } from './erase-account';
+import { graduate } from './graduate';
+import { lockPerson } from './lock-person';
+
+interface PersonAction {
+  key: Extract<RouteKey, `${'POST' | 'DELETE'} /users/:id${'' | `/${BulkAction}`}`>;
+  run(work: Work, userId: string, actorId: string): Promise<void>;
+}
+
+/** What staff can do to an account. Each has a route of its own, and can be done to many at once. */
+export const personActions: Record<BulkAction, PersonAction> = {
+  verify: {
+    key: 'POST /users/:id/verify',
+    run: async (work, id) => verifyPeople(work, [(await lockUser(work, id)).id]),
+  },
+  graduate: {
+    key: 'POST /users/:id/graduate',
+    async run(work, id) {
+      await lockPerson(work, id);
+      if ((await graduate(work, [id])) === 0) throw conflict('Only students can graduate.');
+    },
+  },
+  suspend: {
+    key: 'POST /users/:id/suspend',
+    async run(work, id, actorId) {
+      const user = await lockUser(work, id);
+      await refuseLastStaff(work, user);
+      if (id === actorId) throw conflict("You can't suspend your own account.");
+      await editUser(work, user, { suspendedAt: user.suspendedAt ?? work.now });
+      await forgetAddress(work, user.email);
+    },
+  },
+  restore: {
+    key: 'POST /users/:id/restore',
+    run: async (work, id) => editUser(work, await lockUser(work, id), { suspendedAt: null }),
+  },
+  delete: { key: 'DELETE /users/:id', run: eraseAccount },
+};
+
+/** Each person has her own transaction and audit entry, so that one refusal holds up nobody else. */
+export async function actOnPeople(
+  context: Context,
+  { action, ids }: PeopleBulkInput,
+  actorId: string,
+): Promise<BulkResult> {
+  const { key, run } = personActions[action];
+  const people = await context.db.selectFrom('users').select(['id', 'name']).where('id', 'in', ids).execute();
+
+  async function problemWith(id: string): Promise<string | null> {
+    if (action === 'delete' && id === actorId) return 'Delete your own account from Profile.';
+    try {
+      await transact(context, async (work) => {
+        await run(work, id, actorId);
+        await recordAction(work, { actorId, route: key, targetId: id });
+      });
+      return null;
+    } catch (error) {
+      const problem = toProblem(error);
+      if (problem.status >= 500) throw error;
+      return problem.message;
+    }
+  }
+
+  const results: BulkResult['results'] = [];
+  for (const id of ids) {
+    const name = people.find((person) => person.id === id)?.name ?? 'A deleted account';
+    results.push({ id, name, problem: await problemWith(id) });
+  }
+  return { results };
+}

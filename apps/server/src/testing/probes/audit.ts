@@ -1,0 +1,19 @@
+import { minute } from '@finlit/shared/time/units';
+import { newId } from '../../db/tokens';
+import { inBatches } from '../../db/values';
+import type { Bulk, Probes } from '../probe';
+
+export const probes: Probes = { 'GET /audit': { allowed: ['staff'] } };
+
+export async function fill({ world, students }: Bulk): Promise<void> {
+  const { db, clock } = world.server.context;
+  const entries = students.map(({ id }, index) => ({
+    id: newId(),
+    actorId: world.staff.id,
+    route: 'POST /users/:id/verify',
+    action: 'Verify a person',
+    targetId: id,
+    createdAt: clock.now() - index * minute,
+  }));
+  for (const batch of inBatches(entries)) await db.insertInto('auditEntries').values(batch).execute();
+}

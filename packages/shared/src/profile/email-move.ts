@@ -1,0 +1,13 @@
+import Joi from 'joi';
+import * as field from '../input/fields';
+import { sixDigitCode } from '../sign-in/inputs';
+
+export interface EmailMoveInput {
+  email: string;
+  code: string;
+}
+
+export const emailMoveInput = Joi.object<EmailMoveInput>({
+  email: field.email().required(),
+  code: sixDigitCode.required(),
+});
