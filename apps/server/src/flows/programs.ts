@@ -1,3 +1,49 @@
+import { closeEnrollment } from '../features/enrollment/release-seats';
+import { promote } from '../features/enrollment/seats';
 import type { Feature } from '../features/feature';
+import { archiveCohort, readCohort } from '../features/programs/cohorts';
+import { lockPrograms } from '../features/programs/lock';
+import { archiveProgram, editProgram } from '../features/programs/service';
+import { readLiveProgram } from '../features/programs/store';
+import { staff } from '../http/access';
+import { route } from '../http/route';
 
-export const programsFlows: Feature = { routes: [] };
+/** Changes to a program that reach its seats, sessions or resources. */
+export const programsFlows: Feature = {
+  routes: [
+    route('PATCH /programs/:id', {
+      access: staff,
+      handle: (_, { params: { id }, body, write }) =>
+        write(async (work) => {
+          await lockPrograms(work, [id]);
+          const before = await readLiveProgram(work.tx, id, work.now);
+          await editProgram(work, before, body);
+          // Seats that freed after the end were offered to nobody, so a later end date offers them now.
+          const offered = before.ended ? before.seatsLeft : 0;
+          await promote(work, id, offered + (body.capacity ?? before.capacity) - before.capacity);
+          return readLiveProgram(work.tx, id, work.now);
+        }),
+    }),
+
+    route('DELETE /programs/:id', {
+      access: staff,
+      handle: (_, { params: { id }, write }) =>
+        write(async (work) => {
+          await lockPrograms(work, [id]);
+          const program = await readLiveProgram(work.tx, id, work.now);
+          await closeEnrollment(work, program);
+          await archiveProgram(work, id);
+        }),
+    }),
+
+    route('DELETE /cohorts/:id', {
+      access: staff,
+      async handle({ db }, { params, write }) {
+        const cohort = await readCohort(db, params.id);
+        return write(async (work) => {
+          await archiveCohort(work, cohort);
+        });
+      },
+    }),
+  ],
+};

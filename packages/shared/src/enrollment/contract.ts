@@ -1,3 +1,93 @@
-import type { Endpoints } from '../api/endpoint';
+import { type Static, Type } from '@sinclair/typebox';
+import {
+  BulkResult,
+  Count,
+  Day,
+  type Endpoints,
+  Flag,
+  Id,
+  Instant,
+  Nullable,
+  OneOf,
+  Page,
+  Text,
+} from '../api/endpoint';
+import * as field from '../input/fields';
+import { bulkChange, enrollmentChange, registrationInput } from './inputs';
+import { type EnrollmentStatus, enrollmentStatuses } from './statuses';
 
-export const enrollmentContract = {} as const satisfies Endpoints;
+export const Enrollment = Type.Object({
+  id: Id,
+  userId: Id,
+  programId: Id,
+  programTitle: Text,
+  term: Text,
+  startDate: Day,
+  endDate: Day,
+  programEnded: Flag,
+  status: OneOf(enrollmentStatuses),
+  cohortId: Nullable(Id),
+  cohortName: Nullable(Text),
+  /** 1 is next in line. */
+  waitlistPlace: Nullable(Count),
+  createdAt: Instant,
+  updatedAt: Instant,
+  version: Count,
+});
+export type Enrollment = Static<typeof Enrollment>;
+
+/** An enrollment, with what staff need in order to decide on it. */
+export const QueueEntry = Type.Object({
+  ...Enrollment.properties,
+  name: Text,
+  email: Text,
+  gradYear: Nullable(Count),
+  verified: Flag,
+  schoolName: Text,
+  seatsLeft: Count,
+  cohorts: Type.Array(Type.Object({ id: Id, name: Text, studentCount: Count })),
+});
+export type QueueEntry = Static<typeof QueueEntry>;
+
+export interface QueueFilters {
+  status?: EnrollmentStatus;
+  programId?: string;
+  schoolId?: string;
+  userId?: string;
+  search?: string;
+}
+
+export const enrollmentContract = {
+  'GET /me/enrollments': {
+    summary: 'List my enrollments, newest first',
+    query: field.pageQuery<{ programId?: string }>({ programId: field.id('Program') }),
+    response: Page(Enrollment),
+  },
+  'GET /enrollments': {
+    summary: 'List registrations, longest waiting first',
+    query: field.pageQuery<QueueFilters>({
+      status: field.choice('Status', enrollmentStatuses),
+      programId: field.id('Program'),
+      schoolId: field.id('School'),
+      userId: field.id('Student'),
+      search: field.search,
+    }),
+    response: Page(QueueEntry),
+  },
+  'POST /enrollments': {
+    summary: 'Register for a program',
+    body: registrationInput,
+    response: Enrollment,
+    creates: true,
+  },
+  'PATCH /enrollments/:id': {
+    summary: 'Change a registration',
+    body: enrollmentChange,
+    response: Enrollment,
+  },
+  'POST /enrollments/changes': {
+    summary: 'Change several registrations',
+    body: bulkChange,
+    response: BulkResult,
+  },
+} as const satisfies Endpoints;

@@ -33,7 +33,7 @@ export async function up(db: AnyDatabase): Promise<void> {
       version: counter,
       createdAt: moment,
     },
-    { indexes: [['schoolId'], ['startDate', 'id'], ['term']] },
+    { indexes: [['schoolId', 'startDate', 'id'], ['startDate', 'id'], ['term']] },
   );
   await createTable(
     db,
@@ -65,7 +65,9 @@ export async function up(db: AnyDatabase): Promise<void> {
     {
       unique: [['userId', 'programId', 'active']],
       indexes: [
-        ['programId', 'status', 'waitlistOrder'],
+        ['programId', 'status', 'cohortId'],
+        ['programId', 'waitlistOrder'],
+        ['createdAt', 'id'],
         ['status', 'createdAt', 'id'],
       ],
     },

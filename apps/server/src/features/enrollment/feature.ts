@@ -1,3 +1,26 @@
+import { toInstant } from '@finlit/shared/time/units';
 import type { Feature } from '../feature';
+import { releaseSeats } from './release-seats';
+import { enrollmentRoutes } from './routes';
+import { selectEnrollments } from './store';
 
-export const enrollmentFeature: Feature = { routes: [] };
+export const enrollmentFeature: Feature = {
+  routes: enrollmentRoutes,
+  async erasePerson(work, { id }) {
+    await releaseSeats(work, id);
+    await work.tx.deleteFrom('enrollments').where('userId', '=', id).execute();
+  },
+  async exportPerson(db, { id }) {
+    const rows = await selectEnrollments(db).where('enrollments.userId', '=', id).execute();
+    return {
+      enrollments: rows.map(({ programTitle, term, status, cohortName, createdAt, updatedAt }) => ({
+        program: programTitle,
+        term,
+        status,
+        cohort: cohortName,
+        createdAt: toInstant(createdAt),
+        updatedAt: toInstant(updatedAt),
+      })),
+    };
+  },
+};

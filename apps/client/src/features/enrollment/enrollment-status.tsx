@@ -1,0 +1,46 @@
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import type { ReactNode } from 'react';
+import { Button } from '#/ui/button';
+import { EmptyState } from '#/ui/empty-state';
+import { ListRow, Section } from '#/ui/list';
+import { QueryView } from '#/ui/query-view';
+import { useMyEnrollments } from './queries';
+import { explainStanding, StatusBadge } from './standing';
+
+/** For a student's Home: where she stands in programs that are still to finish, or else the way to one. */
+export function EnrollmentStatus(): ReactNode {
+  const enrollments = useMyEnrollments();
+  const current = enrollments.data?.filter(({ programEnded }) => !programEnded);
+  const hasFinishedOne = enrollments.data?.some(({ status }) => status === 'approved');
+  const empty = (
+    <EmptyState
+      icon={GraduationCap}
+      title={
+        hasFinishedOne
+          ? 'Ready for your next program?'
+          : "You're not enrolled yet — find your school's program"
+      }
+      action={<Button label="Find my program" href="/programs" />}
+    />
+  );
+  return (
+    <QueryView query={{ ...enrollments, data: current }} empty={empty} skeletonRows={1}>
+      {(items) => (
+        <Section
+          title={items.length === 1 ? 'Your program' : 'Your programs'}
+          action={<Button kind="quiet" compact label="All programs" href="/programs" />}
+        >
+          {items.map((enrollment) => (
+            <ListRow
+              key={enrollment.id}
+              href={`/programs/${enrollment.programId}`}
+              title={enrollment.programTitle}
+              detail={explainStanding(enrollment)}
+              trailing={<StatusBadge status={enrollment.status} />}
+            />
+          ))}
+        </Section>
+      )}
+    </QueryView>
+  );
+}

@@ -1,0 +1,103 @@
+import type { EnrollmentStatus } from '@finlit/shared/enrollment/statuses';
+import type { Program } from '@finlit/shared/programs/contract';
+import type { Database } from '../../db/tables';
+import { newId } from '../../db/tokens';
+import type { Work } from '../../db/transact';
+import { inBatches } from '../../db/values';
+import { verifyPeople } from '../people/service';
+import { addMembers } from '../programs/members';
+import { readLiveProgram } from '../programs/store';
+import { backOfLine, type Standing, setStanding, shareOut, standingColumns } from './seats';
+
+/** The students' ids, in the order given, by what becomes of them. */
+export interface Placements {
+  approved: string[];
+  /** There was no seat for them, so they join the back of the line. */
+  waitlisted: string[];
+  /** Already approved or in line, or else declined or withdrawn, which a list does not undo. */
+  unchanged: string[];
+}
+
+type Known = Map<string, { id: string; status: EnrollmentStatus }>;
+
+async function readKnown(db: Database, programId: string): Promise<Known> {
+  const rows = await db
+    .selectFrom('enrollments')
+    .select(['id', 'userId', 'status'])
+    .where('programId', '=', programId)
+    .execute();
+  const known: Known = new Map();
+  for (const { userId, ...row } of rows)
+    if (row.status !== 'withdrawn' || !known.has(userId)) known.set(userId, row);
+  return known;
+}
+
+function place(program: Program, known: Known, studentIds: readonly string[]): Placements {
+  // Those already in line have the first claim on free seats.
+  const room = program.seatsLeft - (program.ended ? 0 : program.waitlistCount);
+  const placements: Placements = { approved: [], waitlisted: [], unchanged: [] };
+  for (const userId of new Set(studentIds)) {
+    if ((known.get(userId)?.status ?? 'pending') !== 'pending') placements.unchanged.push(userId);
+    else placements[placements.approved.length < room ? 'approved' : 'waitlisted'].push(userId);
+  }
+  return placements;
+}
+
+/** What `enrollApproved` would do, without doing it. The ids need not exist yet. */
+export async function previewEnrollApproved(
+  db: Database,
+  programId: string,
+  studentIds: readonly string[],
+  now: number,
+): Promise<Placements> {
+  return place(await readLiveProgram(db, programId, now), await readKnown(db, programId), studentIds);
+}
+
+/**
+ * Gives seats to a list of students, in a few statements for each 500, and verifies them. Nobody is notified.
+ * The caller has locked the program, and has checked that they are students.
+ */
+export async function enrollApproved(
+  work: Work,
+  programId: string,
+  studentIds: readonly string[],
+  cohortId?: string | null,
+): Promise<Placements> {
+  const { tx, now } = work;
+  const program = await readLiveProgram(tx, programId, now);
+  const known = await readKnown(tx, programId);
+  const placements = place(program, known, studentIds);
+
+  const created: (Standing & { userId: string })[] = [];
+  for (const share of shareOut(program, placements.approved, cohortId)) {
+    const standing = { status: 'approved', cohortId: share.cohortId } as const;
+    await setStanding(
+      work,
+      share.students.flatMap((userId) => known.get(userId)?.id ?? []),
+      standing,
+    );
+    await addMembers(work, share.cohortId, share.students);
+    for (const userId of share.students) if (!known.has(userId)) created.push({ ...standing, userId });
+  }
+
+  let waitlistOrder = await backOfLine(work, programId);
+  for (const userId of placements.waitlisted) {
+    const standing = { status: 'waitlisted', waitlistOrder: waitlistOrder++ } as const;
+    const request = known.get(userId);
+    if (request) await setStanding(work, [request.id], standing);
+    else created.push({ ...standing, userId });
+  }
+
+  for (const batch of inBatches(created)) {
+    const rows = batch.map((row) => ({
+      ...standingColumns(row, now),
+      id: newId(),
+      userId: row.userId,
+      programId,
+      createdAt: now,
+    }));
+    await tx.insertInto('enrollments').values(rows).execute();
+  }
+  await verifyPeople(work, [...placements.approved, ...placements.waitlisted]);
+  return placements;
+}

@@ -1,0 +1,84 @@
+import type { BulkResult } from '@finlit/shared/api/endpoint';
+import type { PageOf } from '@finlit/shared/api/types';
+import type { QueueEntry, QueueFilters } from '@finlit/shared/enrollment/contract';
+import type { BulkChange } from '@finlit/shared/enrollment/inputs';
+import type { PageQuery } from '@finlit/shared/input/fields';
+import { transact } from '../../db/transact';
+import { matchesSearch } from '../../db/values';
+import { readPage } from '../../http/paging';
+import { notFound, Problem } from '../../http/problem';
+import type { Context } from '../../ports/context';
+import { readSeating } from '../programs/store';
+import { changeEnrollment } from './change';
+import { selectEnrollments, toEnrollment } from './store';
+
+export async function readQueue(
+  { db, clock }: Context,
+  query: PageQuery & QueueFilters,
+): Promise<PageOf<QueueEntry>> {
+  const { status, programId, schoolId, userId, search } = query;
+  let entries = selectEnrollments(db)
+    .innerJoin('users', 'users.id', 'enrollments.userId')
+    .select([
+      'users.name',
+      'users.email',
+      'users.gradYear',
+      'users.verifiedAt',
+      'schools.name as schoolName',
+      'programs.capacity',
+    ])
+    .where('programs.archivedAt', 'is', null);
+  if (status) entries = entries.where('enrollments.status', '=', status);
+  if (programId) entries = entries.where('enrollments.programId', '=', programId);
+  if (schoolId) entries = entries.where('programs.schoolId', '=', schoolId);
+  if (userId) entries = entries.where('enrollments.userId', '=', userId);
+  if (search) entries = entries.where(matchesSearch('users.searchText', search));
+
+  const by = status === 'waitlisted' ? 'enrollments.waitlistOrder' : 'enrollments.createdAt';
+  const page = await readPage(entries, query, { by, id: 'enrollments.id' }, (row) => row);
+  const seatingOf = await readSeating(
+    db,
+    page.items.map((row) => row.programId),
+  );
+  const items = page.items.map((row) => {
+    const { approvedCount, cohorts } = seatingOf(row.programId);
+    const seatsLeft = row.capacity - approvedCount;
+    return {
+      ...row,
+      ...toEnrollment(row, clock.now()),
+      verified: row.verifiedAt !== null,
+      seatsLeft,
+      cohorts,
+    };
+  });
+  return { ...page, items };
+}
+
+/** One short transaction for each, taken in the order in which they have waited, so that the last seats go fairly. */
+export async function changeMany(context: Context, { ids, ...change }: BulkChange): Promise<BulkResult> {
+  const rows = await context.db
+    .selectFrom('enrollments')
+    .innerJoin('users', 'users.id', 'enrollments.userId')
+    .select(['enrollments.id', 'enrollments.programId', 'users.name'])
+    .where('enrollments.id', 'in', ids)
+    .orderBy((eb) => eb('enrollments.waitlistOrder', 'is', null))
+    .orderBy('enrollments.waitlistOrder')
+    .orderBy('enrollments.createdAt')
+    .orderBy('enrollments.id')
+    .execute();
+
+  const results: BulkResult['results'] = [];
+  for (const row of rows) {
+    const problem = await transact(context, (work) => changeEnrollment(work, row, change)).then(
+      () => null,
+      (error: unknown) => {
+        if (error instanceof Problem) return error.message;
+        throw error;
+      },
+    );
+    results.push({ id: row.id, name: row.name, problem });
+  }
+  for (const id of ids.filter((asked) => !rows.some((row) => row.id === asked)))
+    results.push({ id, name: 'Unknown registration', problem: notFound('registration').message });
+  return { results };
+}

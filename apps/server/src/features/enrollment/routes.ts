@@ -1,0 +1,70 @@
+import { forbidden, members, only, staff } from '../../http/access';
+import { readPage } from '../../http/paging';
+import { notFound } from '../../http/problem';
+import { route } from '../../http/route';
+import { readCohort } from '../programs/cohorts';
+import { assignToCohort, removeFromCohort } from './assignment';
+import { changeEnrollment } from './change';
+import { changeMany, readQueue } from './queue';
+import { register } from './register';
+import { readEnrollment, selectEnrollments, toEnrollment } from './store';
+
+export const enrollmentRoutes = [
+  route('GET /me/enrollments', {
+    access: members,
+    handle({ db, clock }, { viewer, query }) {
+      let mine = selectEnrollments(db)
+        .where('enrollments.userId', '=', viewer.id)
+        .where('programs.archivedAt', 'is', null);
+      if (query.programId) mine = mine.where('enrollments.programId', '=', query.programId);
+      // Ids sort by age, and unlike `createdAt` they never tie.
+      const order = { by: 'enrollments.id', id: 'enrollments.id', descending: true } as const;
+      return readPage(mine, query, order, (row) => toEnrollment(row, clock.now()));
+    },
+  }),
+
+  route('GET /enrollments', { access: staff, handle: (context, { query }) => readQueue(context, query) }),
+
+  route('POST /enrollments', {
+    access: only('student'),
+    handle: (_, { viewer, body, write }) => write((work) => register(work, viewer.id, body.programId)),
+  }),
+
+  route('PATCH /enrollments/:id', {
+    access: only('student', 'staff'),
+    async handle({ db, clock }, { viewer, params, body, write, noteForAudit }) {
+      const enrollment = await readEnrollment(db, params.id, clock.now());
+      if (viewer.role !== 'staff') {
+        if (enrollment.userId !== viewer.id) throw notFound('registration');
+        if (body.status !== 'withdrawn') throw forbidden('Only program staff can decide on a registration.');
+      }
+      noteForAudit(body.status);
+      return write((work) => changeEnrollment(work, enrollment, body));
+    },
+  }),
+
+  route('POST /enrollments/changes', {
+    access: staff,
+    async handle(context, { body, noteForAudit }) {
+      const { results } = await changeMany(context, body);
+      noteForAudit(`${results.filter(({ problem }) => !problem).length} of ${results.length} ${body.status}`);
+      return { results };
+    },
+  }),
+
+  route('PUT /cohorts/:id/members/:userId', {
+    access: staff,
+    async handle({ db }, { params, write }) {
+      const cohort = await readCohort(db, params.id);
+      return write((work) => assignToCohort(work, cohort, params.userId));
+    },
+  }),
+
+  route('DELETE /cohorts/:id/members/:userId', {
+    access: staff,
+    async handle({ db }, { params, write }) {
+      const cohort = await readCohort(db, params.id);
+      return write((work) => removeFromCohort(work, cohort, params.userId));
+    },
+  }),
+];

@@ -1,0 +1,84 @@
+import type { Program } from '@finlit/shared/programs/contract';
+import type { ProgramChanges, ProgramInput } from '@finlit/shared/programs/inputs';
+import { countOf } from '@finlit/shared/text/counts';
+import { newId } from '../../db/tokens';
+import type { Work } from '../../db/transact';
+import { searchColumn, toBit } from '../../db/values';
+import { badFields, Problem } from '../../http/problem';
+import { updateVersioned } from '../../http/versions';
+import { confirmSchool } from '../schools/service';
+import { selectSchools } from '../schools/store';
+import { insertCohort } from './cohorts';
+import { readLiveProgram } from './store';
+
+export function checkDates({ startDate, endDate }: { startDate: string; endDate: string }): void {
+  if (endDate < startDate) throw badFields({ endDate: 'End date cannot be before the start date.' });
+}
+
+/** The record's cohorts are in the order of `cohortNames`. */
+export async function createProgram(
+  work: Work,
+  input: ProgramInput,
+  cohortNames: readonly string[] = ['Cohort 1'],
+): Promise<Program> {
+  const { tx, now } = work;
+  checkDates(input);
+  if (!(await selectSchools(tx).where('id', '=', input.schoolId).executeTakeFirst()))
+    throw badFields({ schoolId: 'Choose a school from the list.' });
+  await confirmSchool(work, input.schoolId);
+
+  const id = newId();
+  await tx
+    .insertInto('programs')
+    .values({
+      ...input,
+      id,
+      description: input.description ?? '',
+      registrationOpen: toBit(input.registrationOpen ?? true),
+      searchText: searchColumn(input.title, input.term),
+      createdAt: now,
+    })
+    .execute();
+  for (const name of cohortNames) await insertCohort(work, id, name);
+  return readLiveProgram(tx, id, now);
+}
+
+/** The caller has locked the program and then read it, and fills any seats that this adds. */
+export async function editProgram(
+  work: Work,
+  program: Program,
+  { version, ...changes }: ProgramChanges,
+): Promise<void> {
+  const edited = { ...program, ...changes };
+  checkDates(edited);
+  const approvedCount = program.capacity - program.seatsLeft;
+  if (edited.capacity < approvedCount) {
+    const capacity = `Capacity cannot be below the ${countOf(approvedCount, 'student')} already approved.`;
+    throw new Problem(409, capacity, { code: 'below-approved', fields: { capacity } });
+  }
+  await updateVersioned(
+    work,
+    'programs',
+    { id: program.id, version, thing: 'program' },
+    {
+      ...changes,
+      registrationOpen: toBit(changes.registrationOpen),
+      searchText: searchColumn(edited.title, edited.term),
+    },
+  );
+}
+
+/** Its cohorts go with it. */
+export async function archiveProgram({ tx, now }: Work, id: string): Promise<void> {
+  await tx
+    .updateTable('programs')
+    .set({ archivedAt: now, registrationOpen: 0 })
+    .where('id', '=', id)
+    .execute();
+  await tx
+    .updateTable('cohorts')
+    .set({ archivedAt: now })
+    .where('programId', '=', id)
+    .where('archivedAt', 'is', null)
+    .execute();
+}

@@ -1,0 +1,14 @@
+export const enrollmentStatuses = ['pending', 'approved', 'waitlisted', 'declined', 'withdrawn'] as const;
+export type EnrollmentStatus = (typeof enrollmentStatuses)[number];
+
+export const statusNames: Record<EnrollmentStatus, string> = {
+  pending: 'Pending',
+  approved: 'Approved',
+  waitlisted: 'Waitlisted',
+  declined: 'Declined',
+  withdrawn: 'Withdrawn',
+};
+
+export function isActive(status: EnrollmentStatus): boolean {
+  return status === 'pending' || status === 'approved' || status === 'waitlisted';
+}
