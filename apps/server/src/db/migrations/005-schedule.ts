@@ -1,4 +1,14 @@
-import { type AnyDatabase, counter, createTable, id, longText, moment, optional, text } from './schema';
+import {
+  type AnyDatabase,
+  counter,
+  createTable,
+  id,
+  longText,
+  moment,
+  optional,
+  searchText,
+  text,
+} from './schema';
 
 export async function up(db: AnyDatabase): Promise<void> {
   await createTable(
@@ -18,12 +28,20 @@ export async function up(db: AnyDatabase): Promise<void> {
       location: optional(text(200)),
       videoUrl: optional(text(2000)),
       audience: counter,
+      searchText: { ...searchText, initial: '' },
       scheduledAt: moment,
+      remindedAt: optional(moment),
       cancelledAt: optional(moment),
       version: counter,
       createdAt: moment,
     },
-    { indexes: [['cohortId', 'startsAt'], ['startsAt', 'id'], ['seriesId']] },
+    {
+      indexes: [
+        ['cohortId', 'startsAt', 'id'],
+        ['startsAt', 'id', 'endsAt'],
+        ['seriesId', 'startsAt'],
+      ],
+    },
   );
   await createTable(
     db,
@@ -35,6 +53,12 @@ export async function up(db: AnyDatabase): Promise<void> {
     db,
     'rsvps',
     { sessionId: id, userId: id, createdAt: moment },
-    { primary: ['sessionId', 'userId'], indexes: [['userId']] },
+    { primary: ['sessionId', 'userId'], indexes: [['userId'], ['sessionId', 'createdAt', 'userId']] },
+  );
+  await createTable(
+    db,
+    'calendarFeeds',
+    { userId: id, tokenHash: id, createdAt: moment },
+    { primary: ['userId'], unique: [['tokenHash']] },
   );
 }

@@ -19,7 +19,11 @@ export interface SessionsTable {
   audience: Generated<number>;
   /** When the start was last set. Reminder thresholds that had passed by then are skipped. */
   scheduledAt: number;
+  /** When its people were last reminded of this start. */
+  remindedAt: number | null;
   cancelledAt: number | null;
+  /** Its title. */
+  searchText: Generated<string>;
   version: Generated<number>;
   createdAt: number;
 }
@@ -28,4 +32,5 @@ export interface ScheduleTables {
   sessions: SessionsTable;
   sessionVolunteers: { sessionId: string; userId: string };
   rsvps: { sessionId: string; userId: string; createdAt: number };
+  calendarFeeds: { userId: string; tokenHash: string; createdAt: number };
 }

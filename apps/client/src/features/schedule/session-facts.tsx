@@ -1,0 +1,44 @@
+import type { ScheduleItem } from '@finlit/shared/schedule/contract';
+import { formatDay } from '@finlit/shared/time/format';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Video from 'lucide-react-native/icons/video';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { type Glyph, Icon } from '#/ui/icon';
+import { Row, Stack } from '#/ui/layout';
+import { Text } from '#/ui/text';
+import { dayOf, describeEnd, describePlace, describeStartTime } from './wording';
+
+function Line({ glyph, text, detail }: { glyph: Glyph; text: string; detail?: string | null }): ReactNode {
+  return (
+    <Row gap="md" align="flex-start">
+      <View style={{ paddingTop: 2 }}>
+        <Icon glyph={glyph} color="accent" />
+      </View>
+      <Stack gap="none" grow>
+        <Text color="onBrand">{text}</Text>
+        {detail ? (
+          <Text variant="small" color="onBrandMuted">
+            {detail}
+          </Text>
+        ) : null}
+      </Stack>
+    </Row>
+  );
+}
+
+/** When and where, for a brand panel. */
+export function SessionFacts({ item, inFull }: { item: ScheduleItem; inFull?: boolean }): ReactNode {
+  const place = describePlace(item);
+  return (
+    <Stack gap={inFull ? 'md' : 'sm'}>
+      <Line glyph={CalendarDays} text={formatDay(dayOf(item), 'weekday')} />
+      <Line glyph={Clock} text={describeStartTime(item)} detail={inFull ? describeEnd(item) : null} />
+      {place && (
+        <Line glyph={item.location ? MapPin : Video} text={place} detail={inFull ? item.schoolName : null} />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ScheduleItem } from '@finlit/shared/schedule/contract';
+import { formatTimeLeft } from '@finlit/shared/schedule/rules';
+import { dayAt } from '@finlit/shared/time/days';
+import { formatDay, formatTime, formatZonedTime } from '@finlit/shared/time/format';
+import { deviceTimeZone } from '#/platform/time-zone';
+
+type Timed = Pick<ScheduleItem, 'startsAt' | 'endsAt' | 'timeZone'>;
+
+/** The calendar day on which it starts, where it is held. */
+export function dayOf({ startsAt, timeZone }: Timed): string {
+  return dayAt(startsAt, timeZone);
+}
+
+export function describeStartTime({ startsAt, timeZone }: Timed): string {
+  return formatZonedTime(startsAt, timeZone, deviceTimeZone());
+}
+
+export function describeEnd(item: Timed): string {
+  const lastDay = dayAt(item.endsAt, item.timeZone);
+  const time = formatTime(item.endsAt, item.timeZone);
+  return lastDay === dayOf(item) ? `Ends at ${time}` : `Ends ${formatDay(lastDay, 'short')} at ${time}`;
+}
+
+export function describePlace({
+  location,
+  videoUrl,
+}: Pick<ScheduleItem, 'location' | 'videoUrl'>): string | null {
+  return location ?? (videoUrl ? 'Online' : null);
+}
+
+export function isOver({ endsAt }: Timed, now: number): boolean {
+  return Date.parse(endsAt) <= now;
+}
+
+export function describeCountdown(item: Timed, now: number): string {
+  const left = Date.parse(item.startsAt) - now;
+  if (left > 0) return `Starts in ${formatTimeLeft(left)}`;
+  return isOver(item, now) ? 'This has ended' : 'Happening now';
+}
+
+export function joinDetails(...parts: (string | null | false | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

@@ -1,0 +1,29 @@
+import type { Database } from '../../db/tables';
+import { describeStart } from './notices';
+import { sessionsInPlace } from './store';
+
+const mostShown = 20;
+
+/** A sentence for each time that a volunteer of these sessions is also expected somewhere else. */
+export async function findDoubleBookings(db: Database, sessionIds: string[]): Promise<string[]> {
+  const clashes = await sessionsInPlace(db)
+    .innerJoin('sessionVolunteers as there', 'there.sessionId', 'sessions.id')
+    .innerJoin('sessionVolunteers as here', 'here.userId', 'there.userId')
+    .innerJoin('sessions as own', 'own.id', 'here.sessionId')
+    .innerJoin('users', 'users.id', 'here.userId')
+    .select(['users.name', 'sessions.title', 'sessions.startsAt', 'schools.name as schoolName'])
+    .where('here.sessionId', 'in', sessionIds)
+    .whereRef('sessions.id', '!=', 'own.id')
+    .whereRef('sessions.startsAt', '<', 'own.endsAt')
+    .whereRef('sessions.endsAt', '>', 'own.startsAt')
+    .where('sessions.cancelledAt', 'is', null)
+    .where('own.cancelledAt', 'is', null)
+    .orderBy('own.startsAt')
+    .orderBy('users.name')
+    .limit(mostShown)
+    .execute();
+  return clashes.map((clash) => {
+    const where = clash.schoolName ? ` at ${clash.schoolName}` : '';
+    return `${clash.name} is also booked for “${clash.title}”${where} on ${describeStart(clash)}.`;
+  });
+}

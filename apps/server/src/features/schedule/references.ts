@@ -1,0 +1,62 @@
+import type { Role } from '@finlit/shared/people/roles';
+import type { SessionKind } from '@finlit/shared/schedule/kinds';
+import { durationProblem } from '@finlit/shared/schedule/rules';
+import type { Work } from '../../db/transact';
+import { inBatches, toRoleMask } from '../../db/values';
+import { badFields } from '../../http/problem';
+import { verifyPeople } from '../people/service';
+import { readAssignments, selectCohortPlace } from './store';
+
+export function checkDuration(
+  kind: SessionKind,
+  { startsAt, endsAt }: { startsAt: number; endsAt: number },
+  field = 'endsAt',
+): void {
+  const problem = durationProblem(kind, startsAt, endsAt);
+  if (problem) throw badFields({ [field]: problem });
+}
+
+/** Gives the role mask. */
+export function checkAudience(audience: Role[]): number {
+  if (audience.length === 0) throw badFields({ audience: 'Choose who this event is for.' });
+  return toRoleMask(audience);
+}
+
+/** Gives the zone of the cohort's school. */
+export async function checkCohort({ tx }: Work, cohortId: string): Promise<string> {
+  const place = await selectCohortPlace(tx, cohortId)
+    .where('cohorts.archivedAt', 'is', null)
+    .where('programs.archivedAt', 'is', null)
+    .executeTakeFirst();
+  if (!place) throw badFields({ cohortId: "We couldn't find that cohort. It may have been removed." });
+  return place.timeZone;
+}
+
+export async function checkLesson({ tx }: Work, lessonId: string | null | undefined): Promise<void> {
+  if (!lessonId) return;
+  const lesson = await tx.selectFrom('lessons').select('id').where('id', '=', lessonId).executeTakeFirst();
+  if (!lesson) throw badFields({ lessonId: "We couldn't find that lesson. It may have been removed." });
+}
+
+/** Makes these the volunteers of each session. Assigning someone vouches for her. */
+export async function assignVolunteers(work: Work, sessionIds: string[], userIds: string[]): Promise<void> {
+  const { tx } = work;
+  const assigned = new Set((await readAssignments(tx, sessionIds)).map(({ userId }) => userId));
+  const added = userIds.filter((userId) => !assigned.has(userId));
+  if (added.length > 0) {
+    const eligible = await tx
+      .selectFrom('users')
+      .select('id')
+      .where('id', 'in', added)
+      .where('role', '!=', 'student')
+      .where('suspendedAt', 'is', null)
+      .execute();
+    if (eligible.length < added.length)
+      throw badFields({ volunteerIds: 'Choose volunteers, alumnae or staff whose accounts are active.' });
+    await verifyPeople(work, added);
+  }
+  if (assigned.size > 0)
+    await tx.deleteFrom('sessionVolunteers').where('sessionId', 'in', sessionIds).execute();
+  const rows = sessionIds.flatMap((sessionId) => userIds.map((userId) => ({ sessionId, userId })));
+  for (const batch of inBatches(rows)) await tx.insertInto('sessionVolunteers').values(batch).execute();
+}

@@ -1,0 +1,77 @@
+import { setImmediate } from 'node:timers/promises';
+import { dueReminderOffset, formatTimeLeft, reminderOffsets } from '@finlit/shared/schedule/rules';
+import { second } from '@finlit/shared/time/units';
+import type { Database } from '../../db/tables';
+import { transact, type Work } from '../../db/transact';
+import type { Job } from '../../jobs/job';
+import { notify } from '../notifications/notify';
+import { describeStart } from './notices';
+import { readPeople } from './people';
+import { selectZoned } from './store';
+
+/** It walks the index over the next 24 hours only, however many sessions there are. */
+function findDue(db: Database, now: number) {
+  return db
+    .selectFrom('sessions')
+    .select(['id', 'startsAt', 'scheduledAt'])
+    .where('startsAt', '>', now)
+    .where('startsAt', '<=', now + Math.max(...reminderOffsets))
+    .where('cancelledAt', 'is', null)
+    .where((eb) =>
+      eb.or(
+        reminderOffsets.map((offset) => {
+          const threshold = eb('startsAt', '-', offset);
+          return eb.and([
+            eb('startsAt', '<=', now + offset),
+            eb('scheduledAt', '<=', threshold),
+            eb('remindedAt', 'is', null).or('remindedAt', '<', threshold),
+          ]);
+        }),
+      ),
+    )
+    .orderBy('startsAt')
+    .execute();
+}
+
+/** A threshold is served once, to the people it has then. Someone who joins later waits for the next one. */
+async function remind(work: Work, due: { id: string; startsAt: number; scheduledAt: number }): Promise<void> {
+  const { tx, now } = work;
+  const { id, startsAt } = due;
+  const offset = dueReminderOffset(due, now);
+  if (offset === null) return;
+  // This changes nothing if another scheduler came first, or if staff have just moved or cancelled it.
+  const { numUpdatedRows } = await tx
+    .updateTable('sessions')
+    .set({ remindedAt: now })
+    .where('id', '=', id)
+    .where('startsAt', '=', startsAt)
+    .where('scheduledAt', '=', due.scheduledAt)
+    .where('cancelledAt', 'is', null)
+    .where((eb) => eb('remindedAt', 'is', null).or('remindedAt', '<', startsAt - offset))
+    .executeTakeFirst();
+  if (numUpdatedRows === 0n) return;
+
+  const session = await selectZoned(tx).where('sessions.id', '=', id).executeTakeFirstOrThrow();
+  await notify(work, [...(await readPeople(tx, [id])).keys()], {
+    kind: 'reminder',
+    title: `Reminder: ${session.title}`,
+    body: `Starts in ${formatTimeLeft(startsAt - now)}, on ${describeStart(session)}.`,
+    targetType: 'session',
+    targetId: id,
+    uniqueKey: `reminder:${id}:${startsAt}:${offset}`,
+    expiresAt: startsAt,
+  });
+}
+
+export const sendReminders: Job = {
+  kind: 'session-reminders',
+  queue: 'schedule',
+  every: 10 * second,
+  async run(context) {
+    for (const due of await findDue(context.db, context.clock.now())) {
+      await transact(context, (work) => remind(work, due));
+      // SQLite answers without yielding, and hundreds of sessions can share a start time.
+      await setImmediate();
+    }
+  },
+};

@@ -1,0 +1,3 @@
+// What other features may do to sessions.
+export { cancelCohortSessions } from './cancel';
+export { copySessions } from './copy';

@@ -1,0 +1,59 @@
+import type { Selectable } from 'kysely';
+import type { Database } from '../../db/tables';
+import type { SessionsTable } from '../../db/tables/schedule';
+import { inBatches } from '../../db/values';
+import { found } from '../../http/problem';
+
+/** A session's row, with the zone that it is in whatever its kind. */
+export type ZonedSession = Selectable<SessionsTable> & { zone: string };
+
+/** Sessions with where they are held. A career event has no cohort, program or school. */
+export function sessionsInPlace(db: Database) {
+  return db
+    .selectFrom('sessions')
+    .leftJoin('cohorts', 'cohorts.id', 'sessions.cohortId')
+    .leftJoin('programs', 'programs.id', 'cohorts.programId')
+    .leftJoin('schools', 'schools.id', 'programs.schoolId')
+    .select(({ fn, val }) => fn.coalesce('sessions.timeZone', 'schools.timeZone', val('UTC')).as('zone'));
+}
+
+export function selectZoned(db: Database) {
+  return sessionsInPlace(db).selectAll('sessions');
+}
+
+export async function readZoned(db: Database, id: string): Promise<ZonedSession> {
+  return found(await selectZoned(db).where('sessions.id', '=', id).executeTakeFirst(), 'session');
+}
+
+export function selectCohortPlace(db: Database, cohortId: string) {
+  return db
+    .selectFrom('cohorts')
+    .innerJoin('programs', 'programs.id', 'cohorts.programId')
+    .innerJoin('schools', 'schools.id', 'programs.schoolId')
+    .select(['programs.schoolId', 'schools.timeZone'])
+    .where('cohorts.id', '=', cohortId);
+}
+
+/** The later sessions of its series that are not cancelled. */
+export async function readFollowing(db: Database, session: ZonedSession): Promise<ZonedSession[]> {
+  if (!session.seriesId) return [];
+  return selectZoned(db)
+    .where('seriesId', '=', session.seriesId)
+    .where('startsAt', '>=', session.startsAt)
+    .where('sessions.id', '!=', session.id)
+    .where('cancelledAt', 'is', null)
+    .orderBy('startsAt')
+    .execute();
+}
+
+export async function readAssignments(
+  db: Database,
+  sessionIds: readonly string[],
+): Promise<{ sessionId: string; userId: string }[]> {
+  const assignments = [];
+  for (const batch of inBatches(sessionIds))
+    assignments.push(
+      ...(await db.selectFrom('sessionVolunteers').selectAll().where('sessionId', 'in', batch).execute()),
+    );
+  return assignments;
+}

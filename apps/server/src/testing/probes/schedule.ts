@@ -1,0 +1,52 @@
+import { day, hour, toInstant } from '@finlit/shared/time/units';
+import { inBatches } from '../../db/values';
+import type { Bulk, Probes } from '../probe';
+import { memberPersonas, type World } from '../world';
+
+const everyone = ['student', ...memberPersonas.filter((persona) => persona !== 'student')] as const;
+const theSession = ({ sessionId }: World) => ({ params: { id: sessionId } });
+const theEvent = ({ eventId }: World) => ({ params: { id: eventId } });
+
+export const probes: Probes = {
+  'GET /me/schedule': { allowed: everyone },
+  'GET /sessions': { allowed: ['staff'] },
+  'GET /sessions/:id': { allowed: ['student', 'volunteer', 'alumna', 'staff'], call: theSession },
+  'POST /sessions': {
+    allowed: ['staff'],
+    call({ server, cohortId }) {
+      const start = server.clock.now() + day;
+      const times = { startsAt: toInstant(start), endsAt: toInstant(start + hour) };
+      return { body: { kind: 'session', title: 'Credit scores', cohortId, ...times } };
+    },
+  },
+  'PATCH /sessions/:id': {
+    allowed: ['staff'],
+    call: (world) => ({ ...theSession(world), body: { location: 'Library' } }),
+  },
+  'DELETE /sessions/:id': { allowed: ['staff'], call: theSession },
+  'GET /sessions/:id/cancellation': { allowed: ['staff'], call: theSession },
+  'POST /session-series': {
+    allowed: ['staff'],
+    call: ({ cohortId }) => ({
+      body: {
+        cohortId,
+        title: 'Money club',
+        firstDate: '2027-02-02',
+        lastDate: '2027-03-02',
+        startTime: '15:30',
+        endTime: '16:30',
+      },
+    }),
+  },
+  'PUT /sessions/:id/rsvp': { allowed: everyone, call: theEvent },
+  'DELETE /sessions/:id/rsvp': { allowed: everyone, call: theEvent },
+  'GET /sessions/:id/rsvps': { allowed: ['staff'], call: theEvent },
+};
+
+export async function fill({ world, students }: Bulk): Promise<void> {
+  const { db, clock } = world.server.context;
+  const rows = students
+    .slice(0, 120)
+    .map(({ id }, index) => ({ sessionId: world.eventId, userId: id, createdAt: clock.now() - index }));
+  for (const batch of inBatches(rows)) await db.insertInto('rsvps').values(batch).execute();
+}

@@ -1,0 +1,14 @@
+export const sessionKinds = ['session', 'career_event'] as const;
+export type SessionKind = (typeof sessionKinds)[number];
+
+export const sessionKindNames: Record<SessionKind, string> = {
+  session: 'Session',
+  career_event: 'Career event',
+};
+
+/** What to call one in the middle of a sentence. */
+export const sessionNouns: Record<SessionKind, string> = { session: 'session', career_event: 'event' };
+
+/** Whether a change reaches one session, or the rest of its series too. */
+export const seriesScopes = ['one', 'following'] as const;
+export type SeriesScope = (typeof seriesScopes)[number];
