@@ -1,1 +1,49 @@
-export type CareerTables = Record<never, never>;
+import type { PostingType, Stage } from '@finlit/shared/careers/names';
+import type { Generated } from 'kysely';
+import type { Bit } from '../values';
+
+export interface PostingsTable {
+  id: string;
+  title: string;
+  employer: string;
+  location: string;
+  type: PostingType;
+  /** Null for a rolling deadline. */
+  deadline: string | null;
+  /** The deadline, or a day after all others if it is rolling, so that one index filters and sorts. */
+  listedThrough: string;
+  applyUrl: string;
+  description: string | null;
+  /** Null where the employer does not say. */
+  paid: Bit | null;
+  remote: Generated<Bit>;
+  minGrade: number | null;
+  maxGrade: number | null;
+  minAge: number | null;
+  maxAge: number | null;
+  /** 1 while it is a suggestion that waits for staff. */
+  suggested: Generated<Bit>;
+  suggestedBy: string | null;
+  /** Its title, employer and location. */
+  searchText: string;
+  archivedAt: number | null;
+  version: Generated<number>;
+  createdAt: number;
+}
+
+/** Private to the person. No route shows it to staff, even as a count. */
+export interface SavedPostingsTable {
+  userId: string;
+  postingId: string;
+  stage: Stage;
+  /** Where she was when she saved it, which decides when her morning is. */
+  timeZone: string;
+  /** Null once the reminder is dealt with, or if there is no time for one. */
+  remindAt: number | null;
+  savedAt: number;
+}
+
+export interface CareerTables {
+  postings: PostingsTable;
+  savedPostings: SavedPostingsTable;
+}

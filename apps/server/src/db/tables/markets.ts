@@ -1,1 +1,4 @@
-export type MarketTables = Record<never, never>;
+export interface MarketTables {
+  /** `observations` is JSON, replaced whole because past values get revised. */
+  seriesCache: { seriesId: string; observations: string; fetchedAt: number };
+}
