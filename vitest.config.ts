@@ -17,6 +17,17 @@ export default defineConfig({
       },
       // These need programs beyond Node (MySQL, Mailpit, SeaweedFS), which .ci/run installs.
       { test: { ...patient, name: 'services', include: ['e2e/services/**/*.test.ts'] } },
+      // What ships to phones: the generated native projects, and what Hermes can run.
+      { test: { ...patient, name: 'release', include: ['e2e/release/**/*.test.ts'] } },
+      // Installs the last commit, as a packed file and from git. Each install compiles SQLite.
+      {
+        test: {
+          name: 'package',
+          include: ['e2e/package/**/*.test.ts'],
+          testTimeout: 1_500_000,
+          hookTimeout: 120_000,
+        },
+      },
       { test: { ...patient, name: 'browser', include: ['e2e/browser/**/*.test.ts'], testTimeout: 300_000 } },
     ],
   },

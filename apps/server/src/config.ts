@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import { second } from '@finlit/shared/time/units';
 import Joi from 'joi';
 
 export interface Config {
@@ -13,6 +14,8 @@ export interface Config {
   installDir: string;
   logLevel: string;
   databaseUrl: string | null;
+  /** How long to wait for a MySQL connection, and for each answer, in milliseconds. */
+  databaseTimeout: number;
   smtp: { url: string; from: string } | null;
   clerk: {
     publishableKey: string;
@@ -20,7 +23,7 @@ export interface Config {
     webhookSecret: string | null;
     apiUrl: string | null;
   } | null;
-  expoPush: { accessToken: string | null } | null;
+  expoPush: { accessToken: string | null; url: string } | null;
   fred: { apiKey: string; url: string } | null;
   s3: {
     bucket: string;
@@ -29,7 +32,10 @@ export interface Config {
     accessKeyId: string;
     secretAccessKey: string;
   } | null;
+  phoneApps: { id: string; appleTeamId: string | null; androidFingerprints: string[] | null };
 }
+
+export const defaultDatabaseTimeout = 10 * second;
 
 /** A fault that the operator can mend. It is printed without a stack trace. */
 export class SetupError extends Error {}
@@ -40,6 +46,11 @@ const address = (...scheme: string[]): Joi.StringSchema =>
     .uri({ scheme })
     .messages({ '*': `{#label} must be an address that starts with ${scheme.join(':// or ')}://` });
 
+/** More lenient than `address` about the characters of a password. */
+const parsable: Joi.CustomValidator<string> = (value, helpers) =>
+  URL.canParse(value) ? value : helpers.error('any.invalid');
+const unparsable = '{#label} is not a valid address. In a password, write # as %23, / as %2F and ? as %3F';
+
 const settings = Joi.object({
   PORT: Joi.number().port().empty('').default(3000),
   HOST: setting,
@@ -47,8 +58,19 @@ const settings = Joi.object({
   TRUST_PROXY: Joi.number().integer().min(0).empty('').default(0),
   DATA_DIR: setting.default('data'),
   LOG_LEVEL: setting.valid('silent', 'error', 'warn', 'info', 'debug').default('info'),
-  DATABASE_URL: setting.pattern(/^mysql:\/\//).messages({ '*': 'DATABASE_URL must start with mysql://' }),
-  SMTP_URL: setting.pattern(/^smtps?:\/\//).messages({ '*': 'SMTP_URL must start with smtp:// or smtps://' }),
+  DATABASE_URL: setting
+    .pattern(/^mysql:\/\//)
+    .custom(parsable)
+    .messages({ 'any.invalid': unparsable, '*': 'DATABASE_URL must start with mysql://' }),
+  DATABASE_TIMEOUT: Joi.number()
+    .min(1)
+    .max(3600)
+    .empty('')
+    .default(defaultDatabaseTimeout / second),
+  SMTP_URL: setting
+    .pattern(/^smtps?:\/\//)
+    .custom(parsable)
+    .messages({ 'any.invalid': unparsable, '*': 'SMTP_URL must start with smtp:// or smtps://' }),
   SMTP_FROM: setting,
   CLERK_PUBLISHABLE_KEY: setting,
   CLERK_SECRET_KEY: setting,
@@ -56,6 +78,7 @@ const settings = Joi.object({
   CLERK_API_URL: address('http', 'https'),
   EXPO_PUSH: Joi.boolean().truthy('1', 'on').falsy('0', 'off').empty(''),
   EXPO_ACCESS_TOKEN: setting,
+  EXPO_BASE_URL: address('http', 'https').default('https://exp.host'),
   FRED_API_KEY: setting,
   FRED_API_URL: address('http', 'https').default('https://api.stlouisfed.org'),
   S3_BUCKET: setting,
@@ -63,6 +86,9 @@ const settings = Joi.object({
   S3_REGION: setting.default('us-east-1'),
   S3_ACCESS_KEY_ID: setting,
   S3_SECRET_ACCESS_KEY: setting,
+  APP_ID: setting.default('org.example.finlit'),
+  APPLE_TEAM_ID: setting,
+  ANDROID_CERT_SHA256: setting,
 })
   .and('CLERK_PUBLISHABLE_KEY', 'CLERK_SECRET_KEY')
   .with('CLERK_WEBHOOK_SIGNING_SECRET', 'CLERK_SECRET_KEY')
@@ -98,6 +124,7 @@ export function readConfig(environment: Record<string, string | undefined>, inst
     installDir,
     logLevel: env.LOG_LEVEL,
     databaseUrl: env.DATABASE_URL ?? null,
+    databaseTimeout: env.DATABASE_TIMEOUT * second,
     smtp: env.SMTP_URL
       ? { url: env.SMTP_URL, from: env.SMTP_FROM ?? `no-reply@${publicUrl.hostname}` }
       : null,
@@ -110,7 +137,9 @@ export function readConfig(environment: Record<string, string | undefined>, inst
         }
       : null,
     expoPush:
-      (env.EXPO_PUSH ?? env.EXPO_ACCESS_TOKEN) ? { accessToken: env.EXPO_ACCESS_TOKEN ?? null } : null,
+      (env.EXPO_PUSH ?? env.EXPO_ACCESS_TOKEN)
+        ? { accessToken: env.EXPO_ACCESS_TOKEN ?? null, url: env.EXPO_BASE_URL }
+        : null,
     fred: env.FRED_API_KEY ? { apiKey: env.FRED_API_KEY, url: env.FRED_API_URL } : null,
     s3: env.S3_BUCKET
       ? {
@@ -121,5 +150,10 @@ export function readConfig(environment: Record<string, string | undefined>, inst
           secretAccessKey: env.S3_SECRET_ACCESS_KEY,
         }
       : null,
+    phoneApps: {
+      id: env.APP_ID,
+      appleTeamId: env.APPLE_TEAM_ID ?? null,
+      androidFingerprints: env.ANDROID_CERT_SHA256?.split(/\s*,\s*/) ?? null,
+    },
   };
 }

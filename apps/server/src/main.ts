@@ -1,16 +1,27 @@
 #!/usr/bin/env node
+import { hour } from '@finlit/shared/time/units';
 import { Command } from 'commander';
+import { version } from '../../../package.json';
+import { explainFault } from './commands/explain';
+import { runMigrations } from './commands/migrate';
 import { serve } from './commands/serve';
 import { addStaff } from './commands/staff-add';
-import { readConfig, SetupError } from './config';
+import { type Config, readConfig } from './config';
 import { createContext } from './context';
-import { migrate } from './db/migrate';
 import type { Context } from './ports/context';
 
 const installDir = import.meta.dirname;
 
-async function withContext(task: (context: Context) => Promise<void>): Promise<void> {
-  const context = await createContext(readConfig(process.env, installDir));
+/** Building an index on a large table takes far longer than a request may. */
+const unhurried = { databaseTimeout: hour };
+
+const loadBackups = () => import('./commands/backup/commands');
+
+async function withContext(
+  task: (context: Context) => Promise<void>,
+  changes: Partial<Config> = {},
+): Promise<void> {
+  const context = await createContext({ ...readConfig(process.env, installDir), ...changes });
   try {
     await task(context);
   } finally {
@@ -18,9 +29,9 @@ async function withContext(task: (context: Context) => Promise<void>): Promise<v
   }
 }
 
-const program = new Command('finlit').description(
-  'Financial Literacy Program. Settings are environment variables.',
-);
+const program = new Command('finlit')
+  .description('Financial Literacy Program. Settings are environment variables.')
+  .version(version);
 
 program
   .command('serve')
@@ -45,14 +56,27 @@ program
 program
   .command('migrate')
   .description("bring the database's tables up to this release")
-  .action(() =>
-    withContext(async ({ db, print }) => {
-      const ran = await migrate(db);
-      print(ran.length > 0 ? `Ran ${ran.join(', ')}.` : 'The database is up to date.');
-    }),
+  .option('--record', 'change no table, and record what a PlanetScale deploy request has changed')
+  .action((options: { record?: boolean }) =>
+    withContext((context) => runMigrations(context, options), unhurried),
   );
 
+program
+  .command('backup <file>')
+  .description('save the database and the uploads to one file; the server may keep running')
+  .action((file: string) => withContext(async (context) => (await loadBackups()).backUp(context, file)));
+
+program
+  .command('restore <file>')
+  .description('fill an empty installation from a backup')
+  .action((file: string) => withContext(async (context) => (await loadBackups()).restore(context, file)));
+
+program
+  .command('move-to-mysql')
+  .description("copy DATA_DIR's database to DATABASE_URL, and its uploads to S3 if that is set up")
+  .action(() => withContext(async (context) => (await loadBackups()).moveToMysql(context)));
+
 await program.parseAsync().catch((error: unknown) => {
-  console.error(error instanceof SetupError ? error.message : error);
+  console.error(explainFault(error) ?? error);
   process.exitCode = 1;
 });

@@ -1,4 +1,7 @@
 import type { AddressInfo } from 'node:net';
+import { second } from '@finlit/shared/time/units';
+import type { FastifyInstance } from 'fastify';
+import { type Config, SetupError } from './config';
 import { features } from './features/list';
 import { flows } from './flows/list';
 import { createApp } from './http/app';
@@ -13,6 +16,27 @@ export interface Server {
   stop(): Promise<void>;
 }
 
+const requestGrace = 15 * second;
+
+async function listen(app: FastifyInstance, { port, host }: Config): Promise<void> {
+  await app.listen({ port, host }).catch((error: NodeJS.ErrnoException) => {
+    if (error.code === 'EADDRINUSE')
+      throw new SetupError(`Port ${port} is in use. Stop what is using it, or set PORT to another number.`);
+    if (error.syscall === 'listen' || error.syscall === 'getaddrinfo')
+      throw new SetupError(`Can't listen on ${host}, port ${port} (${error.code}). Check HOST and PORT.`);
+    throw error;
+  });
+}
+
+/** Node closes only the connections that are idle at the start, and would wait on the rest's keep-alive. */
+async function close(app: FastifyInstance): Promise<void> {
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+  const cutOff = setTimeout(() => app.server.closeAllConnections(), requestGrace);
+  await app.close();
+  clearInterval(sweep);
+  clearTimeout(cutOff);
+}
+
 export async function startServer(context: Context): Promise<Server> {
   const { config, db } = context;
   const parts = [...features, ...flows];
@@ -24,7 +48,7 @@ export async function startServer(context: Context): Promise<Server> {
     context,
     parts.flatMap((part) => part.routes),
   );
-  await app.listen({ port: config.port, host: config.host });
+  await listen(app, config);
 
   const { port } = app.server.address() as AddressInfo;
   // PORT=0 asks for any free port, which is known only now.
@@ -33,7 +57,7 @@ export async function startServer(context: Context): Promise<Server> {
     port,
     jobs,
     async stop() {
-      await Promise.all([app.close(), jobs.stop()]);
+      await Promise.all([close(app), jobs.stop()]);
       await db.destroy();
     },
   };

@@ -1,22 +1,32 @@
-import { mkdir, open, rm, writeFile } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { mkdir, open, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
-import type { FileStore } from '../ports/files';
+import { type FileStore, FileStoreFault } from '../ports/files';
+
+function ifMissing<Value>(value: Value): (error: NodeJS.ErrnoException) => Value {
+  return (error) => {
+    if (error.code === 'ENOENT') return value;
+    throw error;
+  };
+}
 
 export function createDiskFileStore(folder: string): FileStore {
   const pathOf = (key: string): string => join(folder, basename(key));
   return {
     async put(key, bytes) {
-      await mkdir(folder, { recursive: true, mode: 0o700 });
-      await writeFile(pathOf(key), bytes, { flush: true });
-    },
-    async get(key) {
+      // A file gets its name only once it is whole, so neither a crash nor a backup sees half of one.
+      const draft = join(folder, `.${randomUUID()}`);
       try {
-        return (await open(pathOf(key))).createReadStream();
-      } catch (error) {
-        if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
-        throw error;
+        await mkdir(folder, { recursive: true, mode: 0o700 });
+        await writeFile(draft, bytes, { flush: true });
+        await rename(draft, pathOf(key));
+      } catch (cause) {
+        await rm(draft, { force: true }).catch(() => {});
+        throw new FileStoreFault(`The disk answered ${(cause as NodeJS.ErrnoException).code}`, { cause });
       }
     },
+    get: (key) => open(pathOf(key)).then((file) => file.createReadStream(), ifMissing(null)),
     remove: (key) => rm(pathOf(key), { force: true }),
+    list: () => readdir(folder).then((names) => names.filter((name) => !name.startsWith('.')), ifMissing([])),
   };
 }

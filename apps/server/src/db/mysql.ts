@@ -1,17 +1,80 @@
-import { second } from '@finlit/shared/time/units';
-import { type Dialect, MysqlDialect } from 'kysely';
-import { createPool } from 'mysql2';
+// mysql2 would wait for ever for a free connection, or for a server that has hung. Here both waits end.
+import type { Socket } from 'node:net';
+import { type Dialect, MysqlDialect, type MysqlPool, type MysqlPoolConnection } from 'kysely';
+import { createPool, type Pool, type PoolConnection, type PoolOptions } from 'mysql2';
 
-export function createMysqlDialect(url: string): Dialect {
-  const isLocal = ['127.0.0.1', 'localhost', '[::1]'].includes(new URL(url).hostname);
-  const pool = createPool({
-    uri: url,
+const loopbackHosts = ['127.0.0.1', 'localhost', '[::1]'];
+
+/** TLS is on except on this computer. `?ssl=true` or `?ssl=false` in the address decides otherwise. */
+export function connectionOptions(address: string): PoolOptions {
+  const url = new URL(address);
+  const asked = url.searchParams.get('ssl');
+  const useTls = asked === null ? !loopbackHosts.includes(url.hostname) : asked !== 'false';
+  // Hosts hand out addresses with other drivers' options, such as `sslaccept`.
+  url.search = '';
+  return {
+    uri: url.href,
     charset: 'utf8mb4',
     // SUM would otherwise come back as text.
     decimalNumbers: true,
+    // Without verifyIdentity, mysql2 takes a valid certificate of any host.
+    ...(useTls ? { ssl: { rejectUnauthorized: true, verifyIdentity: true } } : {}),
+  };
+}
+
+function timedOut(waitingFor: string): Error {
+  return Object.assign(new Error(`Gave up waiting for ${waitingFor}`), { code: 'ETIMEDOUT' });
+}
+
+/** A connection whose query timed out is dropped, which also makes MySQL undo its transaction. */
+function withQueryTimeout(connection: PoolConnection, timeout: number): MysqlPoolConnection {
+  let fault: Error | null = null;
+
+  function query(sql: string, values: string[], done: (error: unknown, result?: unknown) => void): void {
+    if (fault) {
+      done(fault);
+      return;
+    }
+    const timer = setTimeout(() => {
+      fault = timedOut("the database's answer");
+      connection.destroy();
+      (connection as PoolConnection & { stream: Socket }).stream.destroy();
+      done(fault);
+    }, timeout);
+    connection.query(sql, values, (error, result) => {
+      clearTimeout(timer);
+      if (!fault) done(error, result);
+    });
+  }
+  return { query, release: () => connection.release() } as MysqlPoolConnection;
+}
+
+function withTimeouts(pool: Pool, timeout: number): MysqlPool {
+  return {
+    getConnection(done: (error: unknown, connection: MysqlPoolConnection) => void) {
+      let gaveUp = false;
+      const timer = setTimeout(() => {
+        gaveUp = true;
+        done(timedOut('a database connection'), undefined as never);
+      }, timeout);
+      pool.getConnection((error, connection) => {
+        clearTimeout(timer);
+        if (gaveUp) connection?.release();
+        else done(error, connection && withQueryTimeout(connection, timeout));
+      });
+    },
+    // A connection that failed to open has nothing left to close, so its error is of no interest.
+    end: (done) => pool.end(() => done(null)),
+  };
+}
+
+export function createMysqlDialect(url: string, timeout: number): Dialect {
+  const pool = createPool({
+    ...connectionOptions(url),
     connectionLimit: 10,
-    connectTimeout: 5 * second,
-    ...(isLocal ? {} : { ssl: { rejectUnauthorized: true } }),
+    connectTimeout: Math.min(timeout, 5000),
+    // mysql2 would capture a stack for every query, and Kysely already adds one to each error.
+    trace: false,
   });
-  return new MysqlDialect({ pool });
+  return new MysqlDialect({ pool: withTimeouts(pool, timeout) });
 }

@@ -1,7 +1,7 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { Kysely } from 'kysely';
-import type { Config } from '../config';
+import { type Config, defaultDatabaseTimeout } from '../config';
 import { createSqliteDialect } from './sqlite';
 import type { Database, Tables } from './tables';
 
@@ -12,11 +12,25 @@ export function sqlitePath(dataDir: string): string {
 export async function openDatabase({
   databaseUrl,
   dataDir,
-}: Pick<Config, 'databaseUrl' | 'dataDir'>): Promise<Database> {
+  databaseTimeout = defaultDatabaseTimeout,
+}: Pick<Config, 'databaseUrl' | 'dataDir'> & { databaseTimeout?: number }): Promise<Database> {
   if (databaseUrl) {
     const { createMysqlDialect } = await import('./mysql');
-    return new Kysely<Tables>({ dialect: createMysqlDialect(databaseUrl) });
+    return new Kysely<Tables>({ dialect: createMysqlDialect(databaseUrl, databaseTimeout) });
   }
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   return new Kysely<Tables>({ dialect: createSqliteDialect(sqlitePath(dataDir)) });
+}
+
+/** Opens the SQLite database in a folder for as long as the task takes. */
+export async function withSqlite<Result>(
+  dataDir: string,
+  task: (db: Database) => Promise<Result>,
+): Promise<Result> {
+  const db = await openDatabase({ databaseUrl: null, dataDir });
+  try {
+    return await task(db);
+  } finally {
+    await db.destroy();
+  }
 }

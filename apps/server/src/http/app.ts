@@ -1,34 +1,47 @@
+import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import { contract } from '@finlit/shared/api/contract';
 import { apiPrefix } from '@finlit/shared/api/request';
+import { minute } from '@finlit/shared/time/units';
 import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
 import { sql } from 'kysely';
 import type { Context } from '../ports/context';
 import { describeFault } from '../ports/faults';
+import { FileStoreFault } from '../ports/files';
 import { describeApi } from './openapi';
-import { notFound, toProblem } from './problem';
+import { notFound, Problem, toProblem } from './problem';
 import { createWriteLimiter } from './rate-limit';
 import { registerRoute } from './register-route';
+import { logRequests } from './request-log';
 import type { Route } from './route';
 import { serveWebApp } from './web-app';
 
 function sendProblem({ log }: Context, error: unknown, reply: FastifyReply): FastifyReply {
   const { routeOptions, method } = reply.request;
-  const problem = toProblem(error, routeOptions.config?.isUpload);
+  const problem =
+    error instanceof FileStoreFault
+      ? new Problem(503, "We can't reach our files right now. Try again in a moment.", {
+          retryAfterSeconds: 5,
+        })
+      : toProblem(error, routeOptions.config?.isUpload);
   if (problem.status >= 500) {
     // The route's pattern is logged, never its address, which can hold a search or a secret.
     const frames =
-      error instanceof Error ? error.stack?.split('\n').filter((line) => line.startsWith('    at ')) : [];
+      problem.status === 500 && error instanceof Error
+        ? error.stack?.split('\n').filter((line) => line.startsWith('    at '))
+        : [];
     log.error({ method, route: routeOptions.url, fault: describeFault(error), frames }, 'request failed');
   }
   if (problem.extras.retryAfterSeconds) reply.header('retry-after', problem.extras.retryAfterSeconds);
   return reply.code(problem.status).type('application/problem+json').send(JSON.stringify(problem));
 }
 
-function serveApi(api: FastifyInstance, context: Context, routes: Route[]): void {
+async function serveApi(api: FastifyInstance, context: Context, routes: Route[]): Promise<void> {
   const limitWrites = createWriteLimiter(context.clock);
   const isUpload = ({ key }: Route): boolean => 'upload' in contract[key];
 
+  // A compressed request could grow far past the size limits, so only replies are.
+  await api.register(compress, { encodings: ['gzip'], threshold: 4096, globalDecompression: false });
   api.decorateRequest('who', null);
   api.addHook('onRequest', (_, reply, done) => {
     // Browsers must keep no copy: on a shared computer it would outlast signing out.
@@ -57,16 +70,21 @@ function serveApi(api: FastifyInstance, context: Context, routes: Route[]): void
 export async function createApp(context: Context, routes: Route[]): Promise<FastifyInstance> {
   const app = Fastify({
     trustProxy: (_, hop) => hop < context.config.trustedProxies,
+    // Enough for the largest upload on a slow line.
+    requestTimeout: 15 * minute,
+    // Fastify's own refusal is not a problem document, and what has arrived can still be answered.
+    return503OnClosing: false,
     frameworkErrors: (error, _, reply) => void sendProblem(context, error, reply),
   });
   app.setErrorHandler((error, _, reply) => sendProblem(context, error, reply));
+  logRequests(app, context.log);
   await app.register(cookie, { hook: false });
 
   app.get('/healthz', async () => {
     await sql`select 1`.execute(context.db);
     return { status: 'ready' };
   });
-  await app.register(async (api) => serveApi(api, context, routes), { prefix: apiPrefix });
+  await app.register((api) => serveApi(api, context, routes), { prefix: apiPrefix });
   await app.register((web) => serveWebApp(web, context.config));
   return app;
 }

@@ -2,12 +2,16 @@ import { join } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import type { Config } from '../config';
+import { serveAppLinks } from './app-links';
 import { notFound } from './problem';
+import { addSecurityHeaders } from './security-headers';
 
 // These folders' file names hold a hash of their contents.
 const immutablePaths = /^\/(_expo\/static|assets)\//;
 
 export async function serveWebApp(app: FastifyInstance, config: Config): Promise<void> {
+  await addSecurityHeaders(app, config);
+  serveAppLinks(app, config);
   await app.register(fastifyStatic, {
     root: join(config.installDir, 'web'),
     preCompressed: true,

@@ -6,4 +6,9 @@ export interface FileStore {
   get(key: string): Promise<Readable | null>;
   /** Removing a file that is already gone is not a fault. */
   remove(key: string): Promise<void>;
+  /** Every file's key, for backups. */
+  list(): Promise<string[]>;
 }
+
+/** The store is slow, away or refusing. The message is for the operator, and a request gets 503. */
+export class FileStoreFault extends Error {}

@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { pruneOldRows } from './prune';
 
-export const upkeepFeature: Feature = { routes: [] };
+export const upkeepFeature: Feature = { routes: [], jobs: [pruneOldRows] };

@@ -1,0 +1,93 @@
+import { hash } from 'node:crypto';
+import type { Readable } from 'node:stream';
+import {
+  DeleteObjectCommand,
+  GetObjectCommand,
+  ListObjectsV2Command,
+  NoSuchKey,
+  PutObjectCommand,
+  S3Client,
+} from '@aws-sdk/client-s3';
+import { second } from '@finlit/shared/time/units';
+import type { Config } from '../config';
+import { type FileStore, FileStoreFault } from '../ports/files';
+
+/** Keeps our files apart from anything else in the bucket, such as backups. */
+const prefix = 'uploads/';
+
+function toFault(cause: unknown): never {
+  if (cause instanceof FileStoreFault) throw cause;
+  const { name, code, $metadata } = cause as Error & {
+    code?: string;
+    $metadata?: { httpStatusCode?: number };
+  };
+  const status = $metadata?.httpStatusCode;
+  const what = status ? `answered ${status} ${name}` : `did not answer (${code ?? name})`;
+  throw new FileStoreFault(`S3 ${what}`, { cause });
+}
+
+/** A proxy's own page can come with status 200, and must not pass for a saved or a fetched file. */
+function notS3(): FileStoreFault {
+  return new FileStoreFault('S3 answered with something that is not an S3 reply');
+}
+
+/** `patience` is how long the service may stay silent, in milliseconds. */
+export function createS3FileStore(
+  { bucket: Bucket, endpoint, region, accessKeyId, secretAccessKey }: NonNullable<Config['s3']>,
+  patience = 10 * second,
+): FileStore {
+  const client = new S3Client({
+    region,
+    // With these two given, the SDK never searches for credentials or asks a metadata address where it runs.
+    credentials: { accessKeyId, secretAccessKey },
+    defaultsMode: 'standard',
+    ...(endpoint ? { endpoint, forcePathStyle: true } : {}),
+    maxAttempts: 2,
+    requestHandler: { connectionTimeout: patience, socketTimeout: patience },
+    // Not every S3-compatible service takes the newer checksums. All of them check Content-MD5.
+    requestChecksumCalculation: 'WHEN_REQUIRED',
+    responseChecksumValidation: 'WHEN_REQUIRED',
+  });
+  // The socket's time-out alone would let a reply that trickles in go on for ever.
+  const deadline = (): { abortSignal: AbortSignal } => ({ abortSignal: AbortSignal.timeout(6 * patience) });
+
+  async function put(key: string, Body: Uint8Array): Promise<void> {
+    const ContentMD5 = hash('md5', Body as Buffer, 'base64');
+    const command = new PutObjectCommand({ Bucket, Key: prefix + key, Body, ContentMD5 });
+    if (!(await client.send(command, deadline())).ETag) throw notS3();
+  }
+
+  async function get(key: string): Promise<Readable> {
+    // No deadline here: the body flows only as fast as a slow phone takes it.
+    const { Body, ETag } = await client.send(new GetObjectCommand({ Bucket, Key: prefix + key }));
+    const stream = Body as Readable;
+    if (ETag) return stream;
+    stream.destroy();
+    throw notS3();
+  }
+
+  async function remove(key: string): Promise<void> {
+    const reply = await client.send(new DeleteObjectCommand({ Bucket, Key: prefix + key }), deadline());
+    if (reply.$metadata.httpStatusCode !== 204) throw notS3();
+  }
+
+  async function list(): Promise<string[]> {
+    const keys: string[] = [];
+    let ContinuationToken: string | undefined;
+    do {
+      const command = new ListObjectsV2Command({ Bucket, Prefix: prefix, ContinuationToken });
+      const page = await client.send(command, deadline());
+      if (page.IsTruncated === undefined) throw notS3();
+      for (const { Key = '' } of page.Contents ?? []) keys.push(Key.slice(prefix.length));
+      ContinuationToken = page.NextContinuationToken;
+    } while (ContinuationToken);
+    return keys.filter((key) => /^[^/]+$/.test(key));
+  }
+
+  return {
+    put: (key, bytes) => put(key, bytes).catch(toFault),
+    get: (key) => get(key).catch((error: unknown) => (error instanceof NoSuchKey ? null : toFault(error))),
+    remove: (key) => remove(key).catch(toFault),
+    list: () => list().catch(toFault),
+  };
+}

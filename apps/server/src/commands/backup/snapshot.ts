@@ -1,0 +1,88 @@
+// A snapshot is a data folder of its own: SQLite and files on disk, whatever the installation runs on.
+import { buffer } from 'node:stream/consumers';
+import { sql } from 'kysely';
+import { createFileStore } from '../../adapters/file-store';
+import { SetupError } from '../../config';
+import { copyRows, describeSqliteTables, hasRows } from '../../db/copy';
+import { isMysql } from '../../db/dialect';
+import {
+  addToRecord,
+  appliedMigrations,
+  migrate,
+  readRecord,
+  removeFromRecord,
+  unfinishedRestore,
+} from '../../db/migrate';
+import { sqlitePath, withSqlite } from '../../db/open';
+import type { Database } from '../../db/tables';
+import type { Context } from '../../ports/context';
+import type { FileStore } from '../../ports/files';
+import { readyDatabase } from '../serve';
+
+/** A server that was started once and never used has rows in these. */
+const unusedInstallationTables = ['jobs', 'setupLinks', 'signInCodes', 'signIns'];
+
+export function filesIn(dataDir: string): FileStore {
+  return createFileStore({ dataDir, s3: null });
+}
+
+/** Copies the files that are not in `copied`, and adds their keys to it. */
+export async function copyFiles(
+  from: FileStore,
+  to: FileStore,
+  copied = new Set<string>(),
+): Promise<Set<string>> {
+  for (const key of await from.list()) {
+    const stream = copied.has(key) ? null : await from.get(key);
+    if (!stream) continue;
+    await to.put(key, await buffer(stream));
+    copied.add(key);
+  }
+  return copied;
+}
+
+/** Saves every table as it stood at one moment, and holds up nobody's writes. */
+export async function saveRows(db: Database, folder: string): Promise<void> {
+  const last = (await appliedMigrations(db)).at(-1);
+  if (!last) throw new SetupError('There is no data here to copy. Check DATA_DIR and DATABASE_URL.');
+  if (!isMysql(db)) {
+    await sql`vacuum into ${sqlitePath(folder)}`.execute(db);
+    return;
+  }
+  await withSqlite(folder, async (snapshot) => {
+    await migrate(snapshot, last);
+    const tables = await describeSqliteTables(snapshot);
+    await snapshot.transaction().execute((to) =>
+      db
+        .transaction()
+        .setIsolationLevel('repeatable read')
+        .execute((from) => copyRows(from, to, tables)),
+    );
+  });
+}
+
+async function claimEmptyDatabase(context: Context): Promise<void> {
+  const { db } = context;
+  if ((await readRecord(db)).includes(unfinishedRestore)) return;
+  for (const { name } of await db.introspection.getTables()) {
+    if (!unusedInstallationTables.includes(name) && (await hasRows(db, name))) {
+      throw new SetupError(
+        `This database already holds data (in ${name}), so nothing was changed. Use an empty DATA_DIR or an empty MySQL database.`,
+      );
+    }
+  }
+  await readyDatabase(context);
+  await addToRecord(db, unfinishedRestore);
+}
+
+/** Fills an empty installation from a snapshot, which is first brought up to this release. */
+export function loadSnapshot(context: Context, folder: string, files: FileStore | null): Promise<string> {
+  return withSqlite(folder, async (snapshot) => {
+    await migrate(snapshot);
+    await claimEmptyDatabase(context);
+    const copied = files ? await copyFiles(files, context.files) : new Set();
+    const rows = await copyRows(snapshot, context.db, await describeSqliteTables(snapshot));
+    await removeFromRecord(context.db, unfinishedRestore);
+    return `${rows} rows and ${copied.size} files`;
+  });
+}
