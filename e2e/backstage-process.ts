@@ -9,5 +9,5 @@ const backstage = backstageOf(server);
 process.on('message', async ([name, value]: [keyof Backstage, never]) =>
   process.send?.({ answer: await backstage[name](value) }),
 );
-process.once('disconnect', server.stop);
+process.once('disconnect', () => server.stop().finally(() => process.exit()));
 process.send?.({ answer: server.url });

@@ -3,6 +3,7 @@ const { join } = require('node:path');
 // jest-expo finds the Babel preset and the path aliases from the working folder.
 process.chdir(__dirname);
 process.env.TZ = 'America/New_York';
+process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
 
 const phoneTests = join(__dirname, '../../e2e/phone');
 const esModules = 'burnt|lucide-react-native|jotai|marked|uqr|d3-.*|internmap|@clerk|standard-navigation';

@@ -1,7 +1,11 @@
 import { join } from 'node:path';
-import { act, cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { getRouteInfoFromState } from 'expo-router/build/global-state/getRouteInfoFromState';
+import { navigationRef } from 'expo-router/build/global-state/navigationRef';
+import { getMockContext } from 'expo-router/testing-library';
 import { getDefaultStore } from 'jotai';
+import { createElement } from 'react';
 import { sessionAtom } from '#/api/session';
 import type { Driver } from '../driver';
 import { current, newHardware } from './hardware';
@@ -65,11 +69,11 @@ export function createPhoneDriver(): PhoneDriver {
 
   async function launch(): Promise<void> {
     current.hardware = hardware;
-    const app = await renderRouter(routes, { initialUrl: path });
-    jest.useRealTimers();
+    // renderRouter would turn on fake timers, and a real server needs real ones.
+    await render(createElement(ExpoRoot, { context: getMockContext(routes), location: path }));
     running = {
       leave() {
-        path = app.getPathnameWithParams();
+        path = getRouteInfoFromState(navigationRef.getRootState()).pathnameWithParams;
       },
     };
   }
