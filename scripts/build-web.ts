@@ -1,32 +1,73 @@
 import { execSync } from 'node:child_process';
-import { copyFileSync, cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { createHash } from 'node:crypto';
+import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { brotliCompress, gzipSync } from 'node:zlib';
+import { brotliCompress, constants, gzipSync } from 'node:zlib';
+import { build } from 'esbuild';
 
 const output = 'dist/web';
+const listFiles = (pattern: RegExp): string[] =>
+  readdirSync(output, { recursive: true, encoding: 'utf8' })
+    .map((name) => name.replaceAll('\\', '/'))
+    .filter((name) => pattern.test(name))
+    .sort();
 
-execSync('npx expo export --platform web --output-dir dist', {
-  cwd: 'apps/client',
-  stdio: ['ignore', 'ignore', 'inherit'],
-  env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NODE_ENV: 'production' },
-});
-rmSync(output, { recursive: true, force: true });
-cpSync('apps/client/dist', output, { recursive: true });
-
-for (const subset of ['latin', 'latin-ext', 'vietnamese']) {
-  const font = `public-sans-${subset}-wght-normal.woff2`;
-  copyFileSync(`node_modules/@fontsource-variable/public-sans/files/${font}`, join(output, font));
+function exportApp(): void {
+  execSync('npx expo export --platform web --output-dir dist', {
+    cwd: 'apps/client',
+    // Expo's advice to upgrade Node is noise here. If the export fails, its output is in the error.
+    stdio: 'pipe',
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NODE_ENV: 'production' },
+  });
+  rmSync(output, { recursive: true, force: true });
+  cpSync('apps/client/dist', output, { recursive: true });
 }
 
-const textFiles = readdirSync(output, { recursive: true, encoding: 'utf8' }).filter((name) =>
-  /\.(m?js|css|html|svg|webmanifest)$/.test(name),
-);
-await Promise.all(
-  textFiles.map(async (name) => {
-    const path = join(output, name);
-    const bytes = readFileSync(path);
-    writeFileSync(`${path}.gz`, gzipSync(bytes));
-    writeFileSync(`${path}.br`, await promisify(brotliCompress)(bytes));
-  }),
-);
+function copyLibraryFiles(): void {
+  for (const subset of ['latin', 'latin-ext', 'vietnamese']) {
+    const font = `public-sans-${subset}-wght-normal.woff2`;
+    cpSync(`node_modules/@fontsource-variable/public-sans/files/${font}`, join(output, font));
+  }
+  for (const file of ['pdf.min.mjs', 'pdf.worker.min.mjs'])
+    cpSync(`node_modules/pdfjs-dist/legacy/build/${file}`, join(output, 'pdfjs', file));
+  for (const folder of ['standard_fonts', 'wasm'])
+    cpSync(`node_modules/pdfjs-dist/${folder}`, join(output, 'pdfjs', folder), { recursive: true });
+}
+
+async function addServiceWorker(): Promise<void> {
+  const hash = createHash('sha256');
+  for (const name of listFiles(/\.\w+$/)) hash.update(readFileSync(join(output, name)));
+  const release = hash.digest('hex').slice(0, 16);
+  const page = join(output, 'index.html');
+  writeFileSync(
+    page,
+    readFileSync(page, 'utf8').replace('</head>', `<meta name="release" content="${release}" /></head>`),
+  );
+
+  // Clerk and the PDF reader are large and not everyone needs them, so they are saved when first used.
+  const files = listFiles(/^_expo\/.*\.(js|css)$|latin-wght.*\.woff2$/).filter(
+    (name) => !/clerk/i.test(name),
+  );
+  await build({
+    entryPoints: ['apps/client/service-worker/main.ts'],
+    outfile: join(output, 'service-worker.js'),
+    format: 'iife',
+    minify: true,
+    define: { build: JSON.stringify({ release, files: files.map((name) => `/${name}`) }) },
+  });
+}
+
+async function compress(name: string): Promise<void> {
+  const path = join(output, name);
+  const bytes = readFileSync(path);
+  // The best quality is slow, and pays only for what everyone loads.
+  const params = { [constants.BROTLI_PARAM_QUALITY]: name.startsWith('pdfjs/') ? 7 : 11 };
+  writeFileSync(`${path}.gz`, gzipSync(bytes));
+  writeFileSync(`${path}.br`, await promisify(brotliCompress)(bytes, { params }));
+}
+
+exportApp();
+copyLibraryFiles();
+await addServiceWorker();
+await Promise.all(listFiles(/\.(m?js|css|html|svg|webmanifest)$/).map(compress));

@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useAtomValue } from 'jotai';
 import { type ReactNode, useEffect } from 'react';
 import { restoreSession, sessionAtom } from '#/api/session';
+import { watchForUpdates } from '#/home/update-notice';
 import { ToastHost } from '#/platform/toast';
 import { QuestionHost } from '#/ui/dialog';
 import { useColors } from '#/ui/theme';
@@ -11,7 +12,10 @@ import { useColors } from '#/ui/theme';
 export function RootLayout(): ReactNode {
   const session = useAtomValue(sessionAtom);
   const colors = useColors();
-  useEffect(() => void restoreSession(), []);
+  useEffect(() => {
+    void restoreSession();
+    watchForUpdates();
+  }, []);
 
   if (!session) return null;
   return (

@@ -1,0 +1,26 @@
+import type { Releases } from './releases';
+
+// Saving the rest of the app waits until the first screen has had the connection to itself.
+const headStart = 3000;
+
+export const releases: Releases = {
+  watch(onReady) {
+    // Browsers offer service workers only to secure pages.
+    const workers: ServiceWorkerContainer | undefined = navigator.serviceWorker;
+    if (!workers || __DEV__) return;
+    let wasControlled = workers.controller !== null;
+    workers.addEventListener('controllerchange', () => {
+      if (wasControlled) onReady();
+      wasControlled = true;
+    });
+    // Offline, these fail and are tried again the next time that she comes back.
+    const check = (): void =>
+      void workers
+        .register('/service-worker.js')
+        .then((registration) => registration.update())
+        .catch(() => {});
+    setTimeout(check, headStart);
+    document.addEventListener('visibilitychange', () => document.hidden || check());
+  },
+  restart: () => location.reload(),
+};

@@ -1,0 +1,26 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { releases } from '#/platform/releases';
+import { Button } from '#/ui/button';
+import { EmptyState } from '#/ui/empty-state';
+import { Stack } from '#/ui/layout';
+import { space, useColors } from '#/ui/theme';
+
+/** On the web, the usual cause is a screen whose code could not be fetched, which only a reload asks for again. */
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+  function tryAgain(): Promise<void> {
+    releases.restart();
+    return retry();
+  }
+  return (
+    <Stack grow justify="center" style={{ padding: space.xl, backgroundColor: useColors().ground }}>
+      <EmptyState
+        icon={CircleAlert}
+        title="This screen didn't open"
+        message="Check your connection, then try again."
+        action={<Button label="Try again" onPress={tryAgain} />}
+      />
+    </Stack>
+  );
+}
