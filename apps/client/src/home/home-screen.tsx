@@ -1,7 +1,52 @@
+import { dayAt } from '@finlit/shared/time/days';
+import { formatDay } from '@finlit/shared/time/format';
+import CircleUser from 'lucide-react-native/icons/circle-user';
 import type { ReactNode } from 'react';
 import { useMe } from '#/api/me';
+import { EnrollmentStatus } from '#/features/enrollment/enrollment-status';
+import { ContinueLesson } from '#/features/learning/continue-lesson';
+import { NotificationsButton } from '#/features/notifications/notifications-button';
+import { PushPrompt } from '#/features/notifications/push-prompt';
+import { UnverifiedNotice } from '#/features/profile/unverified-notice';
+import { NewestResources } from '#/features/resources/newest-resources';
+import { NextSession } from '#/features/schedule/next-session';
+import { deviceTimeZone } from '#/platform/time-zone';
+import { Button } from '#/ui/button';
+import { Columns, Stack } from '#/ui/layout';
 import { Screen } from '#/ui/screen';
+import { Shortcuts } from './shortcuts';
+import { UpdateNotice } from './update-notice';
 
 export function HomeScreen(): ReactNode {
-  return <Screen title={`Hi, ${useMe().name.split(' ')[0]}`}>{null}</Screen>;
+  const { name, role, verified } = useMe();
+  const isStudent = role === 'student';
+  const actions = (
+    <>
+      <NotificationsButton />
+      <Button kind="quiet" iconOnly icon={CircleUser} label="Profile" href="/profile" />
+    </>
+  );
+  return (
+    <Screen
+      title={`Hi, ${name.split(' ')[0]}`}
+      subtitle={formatDay(dayAt(Date.now(), deviceTimeZone()), 'weekday')}
+      actions={actions}
+      width="wide"
+    >
+      <UpdateNotice />
+      <Columns shares={[6, 5]} gap="xl">
+        <Stack gap="xl">
+          {/* A student with nothing coming is told about her enrollment instead. */}
+          <NextSession none={isStudent ? null : undefined} />
+          {isStudent ? <EnrollmentStatus /> : <UnverifiedNotice />}
+          {verified && <PushPrompt />}
+          <ContinueLesson />
+        </Stack>
+        <Stack gap="xl">
+          <NewestResources />
+          <Shortcuts role={role} />
+        </Stack>
+      </Columns>
+    </Screen>
+  );
 }

@@ -1,21 +1,29 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { usePush } from '#/features/notifications/use-push';
 import { useColors, useWide } from '#/ui/theme';
 import { MemberGate } from './member-gate';
 import { Sidebar } from './sidebar';
 
 export function AppLayout(): ReactNode {
+  return (
+    <MemberGate>
+      <Shell />
+    </MemberGate>
+  );
+}
+
+function Shell(): ReactNode {
+  usePush();
   const colors = useColors();
   const isWide = useWide();
   return (
-    <MemberGate>
-      <View style={{ flex: 1, flexDirection: 'row', backgroundColor: colors.ground }}>
-        {isWide && <Sidebar />}
-        <View style={{ flex: 1, minWidth: 0 }}>
-          <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.ground } }} />
-        </View>
+    <View style={{ flex: 1, flexDirection: 'row', backgroundColor: colors.ground }}>
+      {isWide && <Sidebar />}
+      <View style={{ flex: 1, minWidth: 0 }}>
+        <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.ground } }} />
       </View>
-    </MemberGate>
+    </View>
   );
 }

@@ -1,0 +1,52 @@
+import type { Role } from '@finlit/shared/people/roles';
+import Award from 'lucide-react-native/icons/award';
+import Briefcase from 'lucide-react-native/icons/briefcase';
+import Calculator from 'lucide-react-native/icons/calculator';
+import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
+import type { ReactNode } from 'react';
+import { IconTile, ListRow, Section } from '#/ui/list';
+
+const tools = {
+  icon: Calculator,
+  title: 'Money tools',
+  detail: 'See what saving early or a credit card really does',
+  href: '/learn?view=tools',
+};
+const careers = {
+  icon: Briefcase,
+  title: 'Internships and jobs',
+  detail: 'Find an opening, and track where you are',
+  href: '/careers',
+};
+
+const shortcuts: Record<Role, (typeof tools)[]> = {
+  student: [
+    tools,
+    {
+      icon: Award,
+      title: 'Attendance and certificates',
+      detail: 'See how close you are to yours',
+      href: '/attendance',
+    },
+  ],
+  volunteer: [tools],
+  alumna: [careers, tools],
+  staff: [
+    {
+      icon: LayoutDashboard,
+      title: 'Open the console',
+      detail: 'See what is waiting for staff',
+      href: '/console',
+    },
+  ],
+};
+
+export function Shortcuts({ role }: { role: Role }): ReactNode {
+  return (
+    <Section title="For you">
+      {shortcuts[role].map(({ icon, ...row }) => (
+        <ListRow key={row.href} {...row} leading={<IconTile glyph={icon} />} />
+      ))}
+    </Section>
+  );
+}
