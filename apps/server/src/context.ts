@@ -1,24 +1,31 @@
 import { pino } from 'pino';
 import { createBuiltInIdentity } from './adapters/built-in-identity';
+import { createExpoPush } from './adapters/expo-push';
 import { createFileStore } from './adapters/file-store';
 import { createFredSource } from './adapters/fred';
 import type { Config } from './config';
 import { openDatabase } from './db/open';
+import { createClerkIdentity } from './flows/clerk-identity';
 import type { Context } from './ports/context';
 
 /** Chooses an adapter for each port from the settings. Tests and the demo replace some of them. */
 export async function createContext(config: Config, overrides: Partial<Context> = {}): Promise<Context> {
-  const db = overrides.db ?? (await openDatabase(config));
   const clock = overrides.clock ?? { now: Date.now };
+  const log = overrides.log ?? pino({ level: config.logLevel, base: null }, process.stderr);
+  const directory =
+    config.clerk && (await import('./adapters/clerk')).createClerkDirectory(config, config.clerk, clock);
+  const db = overrides.db ?? (await openDatabase(config));
   return {
     config,
     db,
     clock,
-    log: pino({ level: config.logLevel, base: null }, process.stderr),
+    log,
     print: console.log,
-    identity: createBuiltInIdentity(db, clock),
-    directory: null,
-    push: null,
+    identity: directory
+      ? createClerkIdentity({ db, clock, log }, directory)
+      : createBuiltInIdentity(db, clock),
+    directory,
+    push: config.expoPush && createExpoPush(config.expoPush),
     files: createFileStore(config),
     mailer: config.smtp && (await import('./adapters/smtp')).createSmtpMailer(config.smtp),
     series: config.fred && createFredSource(config.fred),

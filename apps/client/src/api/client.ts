@@ -1,11 +1,42 @@
 import { type LooseCall, toHttpRequest } from '@finlit/shared/api/request';
 import type { CallArguments, ResponseOf, RouteKey } from '@finlit/shared/api/types';
 import { getDefaultStore } from 'jotai';
+import { clerkHeaders, clerkKeyAtom } from './clerk-link';
+import { serverAnsweredAtom } from './connection';
 import { ApiFailure } from './failure';
 import { endSession, finishSigningOut, sessionAtom } from './session';
 import { send } from './transport';
 
 const store = getDefaultStore();
+
+const isRefusedSignIn = (error: unknown): boolean => error instanceof ApiFailure && error.status === 401;
+const signedOutMeanwhile = (): ApiFailure =>
+  new ApiFailure({ status: 0, detail: 'You signed out before this finished.' });
+
+/** Clerk's tokens last a minute, so a first 401 may mean only that this one ran out on the way. */
+async function sendWithClerk(
+  key: RouteKey,
+  call: LooseCall | undefined,
+  headers: Record<string, string>,
+): Promise<Response> {
+  async function attempt(fresh: boolean): Promise<Response> {
+    const proof = await clerkHeaders({ fresh }).catch((error: unknown) => {
+      // Nothing can be fetched without a token, so what is saved is shown as offline.
+      store.set(serverAnsweredAtom, false);
+      throw error;
+    });
+    // The token that came may already be the next person's.
+    if (store.get(sessionAtom) !== session) throw signedOutMeanwhile();
+    return send(key, call, { ...headers, ...proof });
+  }
+  const session = store.get(sessionAtom);
+  try {
+    return await attempt(false);
+  } catch (error) {
+    if (!isRefusedSignIn(error)) throw error;
+    return attempt(true);
+  }
+}
 
 async function exchange<Result>(
   key: RouteKey,
@@ -16,13 +47,16 @@ async function exchange<Result>(
   const session = store.get(sessionAtom);
   const isCurrent = (): boolean => store.get(sessionAtom) === session;
   try {
-    if (!session?.signedIn) await finishSigningOut();
-    const result = await read(await send(key, call, headers));
-    if (!isCurrent()) throw new ApiFailure({ status: 0, detail: 'You signed out before this finished.' });
+    const usesClerk = store.get(clerkKeyAtom) !== null;
+    // A cookie would go with every request. Clerk's token does not, so its outage holds up no public page.
+    if (!session?.signedIn && !usesClerk) await finishSigningOut();
+    const result = await read(
+      await (session?.signedIn && usesClerk ? sendWithClerk : send)(key, call, headers),
+    );
+    if (!isCurrent()) throw signedOutMeanwhile();
     return result;
   } catch (error) {
-    if (error instanceof ApiFailure && error.status === 401 && session?.signedIn && isCurrent())
-      await endSession({ byChoice: false });
+    if (isRefusedSignIn(error) && session?.signedIn && isCurrent()) await endSession({ byChoice: false });
     throw error;
   }
 }

@@ -3,8 +3,10 @@ import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query'
 import { atom, getDefaultStore } from 'jotai';
 import { credentials } from '#/platform/credentials';
 import { lifecycle } from '#/platform/lifecycle';
+import { push } from '#/platform/push';
 import { wipeSavedFiles } from '#/platform/saved-files';
 import { accountStore, deviceStore } from '#/platform/storage';
+import { clerkHeaders, clerkKeyAtom, withClerk } from './clerk-link';
 import { hasNetworkAtom } from './connection';
 import { isWithdrawn } from './failure';
 import { keepSavingQueries, restoreQueries } from './saved-queries';
@@ -62,19 +64,24 @@ export async function restoreSession(): Promise<void> {
   lifecycle.watchConnection((isOnline) => {
     store.set(hasNetworkAtom, isOnline);
     onlineManager.setOnline(isOnline);
+    if (isOnline && store.get(sessionAtom)) finishSigningOut().catch(() => {});
   });
   lifecycle.restartOnChangeOf('device:standing');
 
+  // Saved with the sign-in, so that a first request need not wait to learn how to prove who she is.
+  store.set(clerkKeyAtom, await deviceStore.get<string>('clerk-key'));
   const session = createSession((await deviceStore.get<SavedStanding>('standing')) === 'signed-in');
   // Signed out, the wipe is repeated in case the app was closed in the middle of it.
   await (session.signedIn
     ? restoreQueries(session.queryClient)
     : Promise.all([accountStore.clear(), wipeSavedFiles()]));
   store.set(sessionAtom, session);
+  if (!session.signedIn) finishSigningOut().catch(() => {});
 }
 
 export async function beginSession(token: string | null): Promise<void> {
   await credentials.save(token);
+  await deviceStore.set('clerk-key', store.get(clerkKeyAtom));
   await switchTo(createSession(true), 'signed-in');
 }
 
@@ -84,7 +91,12 @@ let revoking: Promise<void> | null = null;
 export function finishSigningOut(): Promise<void> {
   revoking ??= (async () => {
     if ((await deviceStore.get<SavedStanding>('standing')) !== 'leaving') return;
-    await send('DELETE /auth/session');
+    const token = await deviceStore.get<string>('push-token');
+    if (token) await send('POST /devices/release', { body: { token } });
+    await deviceStore.remove('push-token');
+    const usesClerk = store.get(clerkKeyAtom) !== null;
+    await send('DELETE /auth/session', {}, usesClerk ? await clerkHeaders({ fresh: false }) : {});
+    if (usesClerk) await withClerk((link) => link.signOut());
     await credentials.save(null);
     await deviceStore.set('standing', 'signed-out');
   })().finally(() => {
@@ -96,5 +108,6 @@ export function finishSigningOut(): Promise<void> {
 /** Wipes the device at once, with or without a connection. */
 export async function endSession({ byChoice }: { byChoice: boolean }): Promise<void> {
   await switchTo(createSession(false, byChoice), 'leaving');
+  push.dismissAll().catch(() => {});
   finishSigningOut().catch(() => {});
 }

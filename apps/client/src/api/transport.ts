@@ -17,7 +17,7 @@ async function toFailure(response: Response): Promise<ApiFailure> {
   );
 }
 
-/** One HTTP exchange. It throws an ApiFailure for anything but success or 304. */
+/** One HTTP exchange. It throws an ApiFailure for anything but success or 304. Clerk's token comes in `extraHeaders`. */
 export async function send(
   key: RouteKey,
   call?: LooseCall,
@@ -29,7 +29,7 @@ export async function send(
   const timer = setTimeout(() => patience.abort(), call?.file ? 10 * minute : 30 * second);
   let response: Response;
   try {
-    const allHeaders = { ...headers, ...extraHeaders, ...(await credentials.headers()) };
+    const allHeaders = { ...headers, ...(await credentials.headers()), ...extraHeaders };
     response = await fetch(serverAddress() + path, {
       method,
       body,

@@ -1,7 +1,7 @@
 import { second } from '@finlit/shared/time/units';
 import { createTransport } from 'nodemailer';
 import type { Config } from '../config';
-import type { Mailer } from '../ports/mailer';
+import { type Mailer, MailRefusal } from '../ports/mailer';
 
 export function createSmtpMailer({ url, from }: NonNullable<Config['smtp']>): Mailer {
   const transport = createTransport({
@@ -12,7 +12,14 @@ export function createSmtpMailer({ url, from }: NonNullable<Config['smtp']>): Ma
   });
   return {
     async send({ to, ...mail }) {
-      await transport.sendMail({ ...mail, from, to: { name: '', address: to } });
+      try {
+        await transport.sendMail({ ...mail, from, to: { name: '', address: to } });
+      } catch (error) {
+        const { command, responseCode } = error as { command?: string; responseCode?: number };
+        // 421 is about the whole service, whichever command it answers.
+        if (command !== 'RCPT TO' || !responseCode || responseCode === 421) throw error;
+        throw new MailRefusal(`The mail server refused an address (${responseCode})`, responseCode >= 500);
+      }
     },
     async check() {
       await transport.verify();

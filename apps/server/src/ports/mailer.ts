@@ -11,3 +11,13 @@ export interface Mailer {
   /** Throws if the mail server cannot be reached or refuses our sign-in. */
   check(): Promise<void>;
 }
+
+/** The mail server works, and would not take mail for this address: for now, or for good. */
+export class MailRefusal extends Error {
+  constructor(
+    message: string,
+    readonly isFinal: boolean,
+  ) {
+    super(message);
+  }
+}

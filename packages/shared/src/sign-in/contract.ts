@@ -31,6 +31,8 @@ export const signInContract = {
     response: Type.Object({ token: Nullable(Text) }),
   },
   'DELETE /auth/session': { summary: 'Sign out' },
+  // The signature covers the body's exact bytes, so it is taken unparsed.
+  'POST /webhooks/clerk': { summary: 'Hear of a change at Clerk', upload: 'application/json' },
   'POST /auth/first-staff': {
     summary: 'Become the first staff member',
     body: firstStaffInput,

@@ -1,12 +1,7 @@
+import type { SignInMethod } from '#/api/clerk-link';
 import { request } from '#/api/client';
 import { beginSession } from '#/api/session';
 import { credentials } from '#/platform/credentials';
-
-/** A way of signing in by emailed code. Both steps throw an ApiFailure that is fit to show. */
-export interface SignInMethod {
-  sendCode(email: string): Promise<void>;
-  verifyCode(email: string, code: string): Promise<void>;
-}
 
 export const builtInSignIn: SignInMethod = {
   async sendCode(email) {

@@ -1,12 +1,13 @@
 import { codeRequestInput, signInInput } from '@finlit/shared/sign-in/inputs';
 import type { ReactNode } from 'react';
+import type { SignInMethod } from '#/api/clerk-link';
 import { toast } from '#/platform/toast';
 import { Button } from '#/ui/button';
 import { FormFailure, SubmitButton } from '#/ui/form/form-parts';
 import { TextField } from '#/ui/form/text-field';
 import { useForm } from '#/ui/form/use-form';
 import { Row, Stack } from '#/ui/layout';
-import type { SignInMethod } from './built-in';
+import { ClerkExtras } from './clerk-extras';
 
 interface Props {
   method: SignInMethod;
@@ -27,6 +28,7 @@ export function EmailForm({ method, email, onSent }: Props & { onSent(email: str
       <TextField {...form.field('email')} label="Email" kind="email" autoComplete="email" />
       <FormFailure form={form} />
       <SubmitButton form={form} label="Send code" />
+      <ClerkExtras />
     </Stack>
   );
 }
@@ -53,6 +55,7 @@ export function CodeForm({ method, email, onChangeEmail }: Props & { onChangeEma
       />
       <FormFailure form={form} />
       <SubmitButton form={form} label="Sign in" />
+      <ClerkExtras />
       <Row wrap justify="space-between">
         <Button kind="quiet" compact label="Send a new code" onPress={resend} />
         <Button kind="quiet" compact label="Use another email" onPress={onChangeEmail} />

@@ -1,3 +1,5 @@
 import type { Feature } from '../feature';
+import { announceJob } from './jobs';
+import { announcementRoutes } from './routes';
 
-export const announcementsFeature: Feature = { routes: [] };
+export const announcementsFeature: Feature = { routes: announcementRoutes, jobs: [announceJob] };

@@ -1,4 +1,20 @@
+import { toInstant } from '@finlit/shared/time/units';
 import type { Feature } from '../feature';
+import { dispatchJob } from './dispatch';
+import { emailJob } from './email';
+import { pushJob, receiptsJob } from './push';
 import { deliveryRoutes } from './routes';
 
-export const deliveryFeature: Feature = { routes: deliveryRoutes };
+export const deliveryFeature: Feature = {
+  routes: deliveryRoutes,
+  jobs: [dispatchJob, pushJob, receiptsJob, emailJob],
+  async erasePerson({ tx }, { id }) {
+    for (const table of ['devices', 'deliveries', 'unsubscribeLinks'] as const)
+      await tx.deleteFrom(table).where('userId', '=', id).execute();
+  },
+  // A token lets its holder push to the phone, so it stays out of a file that may be passed around.
+  async exportPerson(db, { id }) {
+    const devices = await db.selectFrom('devices').select('registeredAt').where('userId', '=', id).execute();
+    return { devices: devices.map(({ registeredAt }) => ({ lastSeenAt: toInstant(registeredAt) })) };
+  },
+};

@@ -1,6 +1,9 @@
-import { anyone, members } from '../../http/access';
+import { countOf } from '@finlit/shared/text/counts';
+import { anyone, members, staff } from '../../http/access';
 import { route } from '../../http/route';
 import { registerDevice, releaseDevice } from './devices';
+import { readChannel, readFailedJobs, readQueues, retryJobs } from './health';
+import { unsubscribe } from './unsubscribe';
 
 export const deliveryRoutes = [
   route('POST /me/devices', {
@@ -14,5 +17,35 @@ export const deliveryRoutes = [
     access: anyone,
     audited: false,
     handle: (_, { body, write }) => write((work) => releaseDevice(work, body.token)),
+  }),
+
+  route('POST /unsubscribe/:token', {
+    access: anyone,
+    audited: false,
+    handle: (_, { params, write }) => write((work) => unsubscribe(work, params.token)),
+  }),
+
+  route('GET /delivery/health', {
+    access: staff,
+    handle: async (context) => ({
+      push: { isSetUp: context.push !== null, ...(await readChannel(context, 'push')) },
+      email: { isSetUp: context.mailer !== null, ...(await readChannel(context, 'email')) },
+      queues: await readQueues(context),
+    }),
+  }),
+
+  route('GET /delivery/failed-jobs', {
+    access: staff,
+    handle: ({ db }, { query }) => readFailedJobs(db, query),
+  }),
+
+  route('POST /delivery/retries', {
+    access: staff,
+    handle: (_, { body, write, noteForAudit }) =>
+      write(async (work) => {
+        const retried = await retryJobs(work, body.ids);
+        noteForAudit(countOf(retried, 'job'));
+        return { retried };
+      }),
   }),
 ];

@@ -33,3 +33,14 @@ export async function notify({ tx, now }: Work, userIds: readonly string[], noti
     if (rows.length > 0) await insertUnlessPresent(tx, tx.insertInto('notifications').values(rows));
   }
 }
+
+/** On one line, and never cut in the middle of a character. */
+export function shorten(text: string, length: number): string {
+  const characters = [...text.replace(/\s+/g, ' ')];
+  return characters.length > length
+    ? `${characters
+        .slice(0, length - 1)
+        .join('')
+        .trimEnd()}…`
+    : characters.join('');
+}

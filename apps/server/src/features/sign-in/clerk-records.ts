@@ -1,5 +1,6 @@
 import { day } from '@finlit/shared/time/units';
-import { insertUnlessPresent } from '../../db/dialect';
+import { insertUnlessPresent, upsert } from '../../db/dialect';
+import type { Tables } from '../../db/tables';
 import { hashToken } from '../../db/tokens';
 import type { Work } from '../../db/transact';
 import { enqueue, type Job } from '../../jobs/job';
@@ -29,4 +30,13 @@ export async function forgetClerkPerson(work: Work, clerkId: string): Promise<vo
   await insertUnlessPresent(tx, tx.insertInto('retiredClerkIds').values({ idHash: hashToken(clerkId) }));
   await tx.deleteFrom('clerkMirrors').where('clerkId', '=', clerkId).execute();
   await enqueue(work, deleteAtClerkJob, { clerkId }, { uniqueKey: `${deleteAtClerkJob.kind}:${clerkId}` });
+}
+
+/** `users.clerkId` is sign-in's own column. */
+export async function setClerkId({ tx }: Work, userId: string, clerkId: string | null): Promise<void> {
+  await tx.updateTable('users').set({ clerkId }).where('id', '=', userId).execute();
+}
+
+export async function saveMirror({ tx }: Work, mirror: Tables['clerkMirrors']): Promise<void> {
+  await upsert(tx, tx.insertInto('clerkMirrors').values(mirror), mirror);
 }

@@ -55,9 +55,10 @@ export const signInRoutes = [
   route('DELETE /auth/session', {
     access: anyone,
     audited: false,
-    async handle({ config }, { http, write }) {
+    async handle({ config, identity }, { http, write }) {
       const token = readToken(http.request);
-      if (token) await write((work) => endSignIn(work, token));
+      const caller = token && (await identity.authenticate(token));
+      if (caller) await write((work) => endSignIn(work, caller));
       setTokenCookie(config, http.reply, '', 0);
     },
   }),

@@ -3,7 +3,7 @@ import { hashToken, newToken } from '../../db/tokens';
 import type { Work } from '../../db/transact';
 import { Problem } from '../../http/problem';
 import type { Caller } from '../../ports/identity';
-import { forgetClerkPerson } from './clerk-records';
+import { forgetClerkPerson, retireClerkId } from './clerk-records';
 
 export const signInLifetime = 90 * day;
 
@@ -23,8 +23,9 @@ export async function startSignIn({ tx, now }: Work, email: string): Promise<str
   return token;
 }
 
-export async function endSignIn({ tx }: Work, token: string): Promise<void> {
-  await tx.deleteFrom('signIns').where('tokenHash', '=', hashToken(token)).execute();
+export async function endSignIn(work: Work, { externalId, signInHash }: Caller): Promise<void> {
+  if (externalId) await retireClerkId(work, signInHash);
+  else await work.tx.deleteFrom('signIns').where('tokenHash', '=', signInHash).execute();
 }
 
 /** Ends every sign-in of an address, and drops its code. */

@@ -1,3 +1,5 @@
+import { transact } from '../../db/transact';
+import { createUnsubscribeToken } from '../../features/delivery/unsubscribe';
 import type { Probes } from '../probe';
 import { memberPersonas, personas } from '../world';
 
@@ -6,4 +8,13 @@ const device = () => ({ body: { token: 'ExponentPushToken[probe]' } });
 export const probes: Probes = {
   'POST /me/devices': { allowed: memberPersonas, call: device },
   'POST /devices/release': { allowed: personas, call: device },
+  'POST /unsubscribe/:token': {
+    allowed: personas,
+    call: async ({ server, student }) => ({
+      params: { token: await transact(server.context, (work) => createUnsubscribeToken(work, student.id)) },
+    }),
+  },
+  'GET /delivery/health': { allowed: ['staff'] },
+  'GET /delivery/failed-jobs': { allowed: ['staff'] },
+  'POST /delivery/retries': { allowed: ['staff'], call: () => ({ body: {} }) },
 };

@@ -15,6 +15,8 @@ export const probes: Probes = {
     },
   },
   'DELETE /auth/session': { allowed: personas },
+  // Only Clerk's signature opens it, and no account does.
+  'POST /webhooks/clerk': { allowed: [] },
   'POST /auth/first-staff': {
     allowed: ['newcomer', ...memberPersonas],
     async call({ server }) {

@@ -1,0 +1,85 @@
+import type { SentAnnouncement } from '@finlit/shared/announcements/contract';
+import { countOf } from '@finlit/shared/text/counts';
+import { toInstant } from '@finlit/shared/time/units';
+import type { Selectable } from 'kysely';
+import type { AnnouncementsTable } from '../../db/tables/notifications';
+import { newId } from '../../db/tokens';
+import { matchesSearch, searchColumn } from '../../db/values';
+import { members, staff } from '../../http/access';
+import { readPage } from '../../http/paging';
+import { badFields, found } from '../../http/problem';
+import { route } from '../../http/route';
+import { enqueue } from '../../jobs/job';
+import { describeAudience } from './audience';
+import { announceJob, noticeKey } from './jobs';
+
+function toAnnouncement(row: Selectable<AnnouncementsTable>): SentAnnouncement {
+  const { id, title, body, audienceLabel, headCount, reached, finishedAt, createdAt } = row;
+  return {
+    id,
+    title,
+    body,
+    audienceLabel,
+    headCount,
+    reached,
+    finished: finishedAt !== null,
+    createdAt: toInstant(createdAt),
+  };
+}
+
+export const announcementRoutes = [
+  route('GET /announcements', {
+    access: staff,
+    handle({ db }, { query }) {
+      const all = db.selectFrom('announcements').selectAll();
+      const matching = query.search ? all.where(matchesSearch('searchText', query.search)) : all;
+      return readPage(matching, query, { by: 'createdAt', id: 'id', descending: true }, toAnnouncement);
+    },
+  }),
+
+  route('GET /announcements/:id', {
+    access: members,
+    async handle({ db }, { viewer, params }) {
+      const one = db.selectFrom('announcements').selectAll().where('id', '=', params.id);
+      const herNotice = db
+        .selectFrom('notifications')
+        .select('notifications.id')
+        .where('userId', '=', viewer.id)
+        .where('uniqueKey', '=', noticeKey(params.id));
+      const visible = viewer.role === 'staff' ? one : one.where(({ exists }) => exists(herNotice));
+      return toAnnouncement(found(await visible.executeTakeFirst(), 'announcement'));
+    },
+  }),
+
+  route('POST /announcements/head-count', {
+    access: staff,
+    audited: false,
+    handle: ({ db }, { body }) => describeAudience(db, body),
+  }),
+
+  route('POST /announcements', {
+    access: staff,
+    async handle({ db }, { body: { title, body, audience }, write, noteForAudit }) {
+      const size = await describeAudience(db, audience);
+      if (size.headCount === 0) throw badFields({ audience: 'Nobody is in this audience yet.' });
+      noteForAudit(countOf(size.headCount, 'person', 'people'));
+      return write(async (work) => {
+        const row = {
+          ...size,
+          id: newId(),
+          title,
+          body,
+          audience: JSON.stringify(audience),
+          reached: 0,
+          lastUserId: '',
+          finishedAt: null,
+          searchText: searchColumn(title, size.audienceLabel, body),
+          createdAt: work.now,
+        };
+        await work.tx.insertInto('announcements').values(row).execute();
+        await enqueue(work, announceJob, { id: row.id });
+        return toAnnouncement(row);
+      });
+    },
+  }),
+];

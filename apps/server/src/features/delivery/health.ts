@@ -1,0 +1,111 @@
+import type { PageOf } from '@finlit/shared/api/types';
+import type { ChannelHealth, FailedJob, QueueHealth } from '@finlit/shared/delivery/contract';
+import type { PageQuery } from '@finlit/shared/input/fields';
+import { day, hour, toInstant } from '@finlit/shared/time/units';
+import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
+import { upsert } from '../../db/dialect';
+import type { Database, Tables } from '../../db/tables';
+import type { Work } from '../../db/transact';
+import { readPage } from '../../http/paging';
+import type { Queue } from '../../jobs/job';
+import type { Context } from '../../ports/context';
+
+export type Channel = Tables['deliveryTallies']['channel'];
+
+const queueNames: Record<Queue, string> = {
+  schedule: 'Reminders and waitlists',
+  push: 'Sending pushes',
+  mail: 'Sending emails',
+  bulk: 'Announcements and imports',
+  identity: 'Updating Clerk',
+  markets: 'Fetching market data',
+  files: 'Removing old files',
+  upkeep: 'Housekeeping',
+};
+
+/** Outcomes are kept as totals by the hour, with nothing about whom they were for. */
+export async function tally(
+  { tx, now }: Work,
+  channel: Channel,
+  sent: number,
+  faults: string[],
+): Promise<void> {
+  if (sent + faults.length === 0) return;
+  const row = { channel, hourAt: now - (now % hour), sent, failed: faults.length, lastFault: faults.at(-1) };
+  const { eb } = expressionBuilder<Tables, 'deliveryTallies'>();
+  await upsert(tx, tx.insertInto('deliveryTallies').values(row), {
+    sent: eb('sent', '+', row.sent),
+    failed: eb('failed', '+', row.failed),
+    lastFault: row.lastFault,
+  });
+}
+
+export async function readChannel(
+  { db, clock }: Context,
+  channel: Channel,
+): Promise<Omit<ChannelHealth, 'isSetUp'>> {
+  const hours = await db
+    .selectFrom('deliveryTallies')
+    .selectAll()
+    .where('channel', '=', channel)
+    .where('hourAt', '>', clock.now() - day)
+    .orderBy('hourAt', 'desc')
+    .execute();
+  return {
+    sent: hours.reduce((total, { sent }) => total + sent, 0),
+    failed: hours.reduce((total, { failed }) => total + failed, 0),
+    lastFault: hours.find(({ lastFault }) => lastFault)?.lastFault ?? null,
+  };
+}
+
+export async function readQueues({ db, clock }: Context): Promise<QueueHealth[]> {
+  const rows = await db
+    .selectFrom('jobs')
+    .select((eb) => {
+      const countLive = (test: Expression<SqlBool>) =>
+        eb.fn.count<number>(
+          eb
+            .case()
+            .when(eb.and([eb('failedAt', 'is', null), test]))
+            .then(1)
+            .end(),
+        );
+      return [
+        'queue',
+        countLive(eb('runAt', '<=', clock.now())).as('waiting'),
+        countLive(eb('lastError', 'is not', null)).as('retrying'),
+        eb.fn.count<number>('failedAt').as('failed'),
+        eb.fn.max('lastError').as('lastFault'),
+      ];
+    })
+    .groupBy('queue')
+    .execute();
+  const idle = { waiting: 0, retrying: 0, failed: 0, lastFault: null };
+  return Object.entries(queueNames).map(([queue, name]) => ({
+    name,
+    ...(rows.find((row) => row.queue === queue) ?? idle),
+  }));
+}
+
+export function readFailedJobs(db: Database, query: PageQuery): Promise<PageOf<FailedJob>> {
+  const failed = db
+    .selectFrom('jobs')
+    .select(['id', 'queue', 'attempts', 'lastError', 'failedAt'])
+    .where('failedAt', 'is not', null);
+  return readPage(failed, query, { by: 'failedAt', id: 'id', descending: true }, (row) => ({
+    id: row.id,
+    name: queueNames[row.queue as Queue] ?? row.queue,
+    attempts: row.attempts,
+    fault: row.lastError ?? '',
+    failedAt: toInstant(row.failedAt ?? 0),
+  }));
+}
+
+/** With no ids, all of them. */
+export async function retryJobs({ tx, now }: Work, ids?: string[]): Promise<number> {
+  const failed = tx
+    .updateTable('jobs')
+    .set({ failedAt: null, lastError: null, attempts: 0, runAt: now })
+    .where('failedAt', 'is not', null);
+  return Number((await (ids ? failed.where('id', 'in', ids) : failed).executeTakeFirst()).numUpdatedRows);
+}

@@ -1,0 +1,24 @@
+import { hashToken, newToken } from '../../db/tokens';
+import type { Work } from '../../db/transact';
+import { Problem } from '../../http/problem';
+import { stopEmails } from '../people/service';
+
+/** Tokens are stored hashed, so each email gets its own. */
+export async function createUnsubscribeToken({ tx, now }: Work, userId: string): Promise<string> {
+  const token = newToken();
+  await tx
+    .insertInto('unsubscribeLinks')
+    .values({ tokenHash: hashToken(token), userId, createdAt: now })
+    .execute();
+  return token;
+}
+
+export async function unsubscribe(work: Work, token: string): Promise<void> {
+  const link = await work.tx
+    .selectFrom('unsubscribeLinks')
+    .select('userId')
+    .where('tokenHash', '=', hashToken(token))
+    .executeTakeFirst();
+  if (!link) throw new Problem(404, 'This link no longer works. You can turn emails off in your profile.');
+  await stopEmails(work, link.userId);
+}
