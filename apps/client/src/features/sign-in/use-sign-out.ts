@@ -1,5 +1,31 @@
-import { endSession } from '#/api/session';
+import { countOf } from '@finlit/shared/text/counts';
+import { getDefaultStore } from 'jotai';
+import { countMarks, openOutbox, sendUnsentMarks, unsentMarksAtom } from '#/api/outbox';
+import { endSession, sessionAtom } from '#/api/session';
+import { ask } from '#/ui/ask';
 
+const store = getDefaultStore();
+
+async function signOut(): Promise<void> {
+  await sendUnsentMarks();
+  // The attempt found her sign-in expired. She has been told how to get her marks sent.
+  if (!store.get(sessionAtom)?.signedIn) return;
+  const unsent = countMarks(store.get(unsentMarksAtom));
+  const mayLeave =
+    unsent === 0 ||
+    (await ask({
+      title: `${countOf(unsent, 'attendance mark')} not sent`,
+      message: 'Signing out erases them from this device. Stay signed in, and they will be sent once you are back online.',
+      action: 'Erase and sign out',
+      cancel: 'Stay signed in',
+      destructive: true,
+    }));
+  if (!mayLeave) return;
+  await openOutbox(null);
+  await endSession({ byChoice: true });
+}
+
+/** Sends any unsent attendance first, and asks before erasing what could not be sent. */
 export function useSignOut(): () => Promise<void> {
-  return () => endSession({ byChoice: true });
+  return signOut;
 }

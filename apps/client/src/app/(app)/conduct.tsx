@@ -1,0 +1,1 @@
+export { ConductScreen as default } from '#/features/safeguarding/conduct-screen';

@@ -1,0 +1,1 @@
+export { ConcernScreen as default } from '#/features/safeguarding/staff/concern-screen';

@@ -1,0 +1,1 @@
+export { ConcernsScreen as default } from '#/features/safeguarding/staff/concerns-screen';

@@ -1,0 +1,1 @@
+export { RequirementScreen as default } from '#/features/consent/staff/requirement-screen';

@@ -1,0 +1,1 @@
+export { RequirementsScreen as default } from '#/features/consent/staff/requirements-screen';

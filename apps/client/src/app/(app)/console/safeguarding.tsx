@@ -1,0 +1,1 @@
+export { ClearancesScreen as default } from '#/features/safeguarding/staff/clearances-screen';

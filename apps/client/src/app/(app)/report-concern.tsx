@@ -1,0 +1,1 @@
+export { ReportConcernScreen as default } from '#/features/safeguarding/report-concern-screen';

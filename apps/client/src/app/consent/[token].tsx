@@ -1,0 +1,1 @@
+export { GuardianScreen as default } from '#/features/consent/guardian-screen';

@@ -1,0 +1,95 @@
+import type { MyRecord } from '@finlit/shared/attendance/contract';
+import { attendancePercent, attendanceRateDefinition, markNames } from '@finlit/shared/attendance/rules';
+import { formatDay } from '@finlit/shared/time/format';
+import Award from 'lucide-react-native/icons/award';
+import type { ReactNode } from 'react';
+import { useList } from '#/api/hooks';
+import { CertificateActions } from '#/features/certificates/certificate-actions';
+import { Button } from '#/ui/button';
+import { EmptyState } from '#/ui/empty-state';
+import { BrandPanel, DateBlock, Figure } from '#/ui/figures';
+import { Row, Stack } from '#/ui/layout';
+import { ListRow, Section } from '#/ui/list';
+import { QueryView } from '#/ui/query-view';
+import { Screen } from '#/ui/screen';
+import { Badge, ProgressBar } from '#/ui/status';
+import { Text } from '#/ui/text';
+import { markColors } from './mark-colors';
+
+function describeGoal(record: MyRecord): string {
+  const { threshold, ended, endDate } = record;
+  if (ended) return `A certificate needed ${threshold}% attendance. If a mark looks wrong, tell program staff.`;
+  const goal = `Attend ${threshold}% of sessions to earn a certificate after ${formatDay(endDate)}.`;
+  return (attendancePercent(record) ?? 0) >= threshold ? `You're on track. ${goal}` : goal;
+}
+
+function ProgramRecord({ record, featured }: { record: MyRecord; featured: boolean }): ReactNode {
+  const { programTitle, term, attended, counted, completed } = record;
+  const percent = attendancePercent(record);
+  const figure = percent !== null && (
+    <Figure onBrand={featured} value={`${percent}%`} label={`${attended} of ${counted} sessions attended`} />
+  );
+  if (featured) {
+    return (
+      <BrandPanel>
+        <Stack gap="xs">
+          <Text variant="label" color="accent">Certificate earned · {term}</Text>
+          <Text variant="lead" color="onBrand" level={2}>{programTitle}</Text>
+        </Stack>
+        {figure}
+        <CertificateActions record={record} onBrand />
+      </BrandPanel>
+    );
+  }
+  return (
+    <Section title={programTitle} action={<Badge label={term} />} padded>
+      <Row wrap justify="space-between" align="flex-start">
+        {figure || <Text variant="strong">No attendance has been taken yet.</Text>}
+        {completed && <Badge label="Certificate earned" status="success" />}
+      </Row>
+      {percent !== null && <ProgressBar value={percent / 100} label={`Attendance in ${programTitle}`} />}
+      {completed ? <CertificateActions record={record} /> : <Text color="muted">{describeGoal(record)}</Text>}
+    </Section>
+  );
+}
+
+export function RecordScreen(): ReactNode {
+  const records = useList('GET /me/attendance', {}, { keepOffline: true });
+  const sessions = useList('GET /me/attendance/sessions', {}, { keepOffline: true });
+  const featured = records.data?.find(({ completed }) => completed);
+  const empty = (
+    <EmptyState
+      icon={Award}
+      title="No attendance yet"
+      message="Once you're in a program, your record and your certificate will be here."
+      action={<Button label="See programs" href="/programs" />}
+    />
+  );
+  return (
+    <Screen title="My attendance" back="/">
+      <QueryView query={records} empty={empty}>
+        {(items) => items.map((record) => <ProgramRecord key={record.id} record={record} featured={record === featured} />)}
+      </QueryView>
+      {sessions.data?.length !== 0 && records.data && (
+        <>
+          <Section title="Session by session">
+            <QueryView query={sessions}>
+              {(items) =>
+                items.map(({ id, title, day, programTitle, status }) => (
+                  <ListRow
+                    key={id}
+                    title={title}
+                    detail={programTitle}
+                    leading={<DateBlock day={day} above="monthOnly" />}
+                    trailing={<Badge label={status ? markNames[status] : 'Not marked'} status={status ? markColors[status] : 'neutral'} />}
+                  />
+                ))
+              }
+            </QueryView>
+          </Section>
+          <Text variant="small" color="muted">How it's counted: {attendanceRateDefinition}</Text>
+        </>
+      )}
+    </Screen>
+  );
+}

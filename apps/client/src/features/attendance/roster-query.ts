@@ -1,0 +1,23 @@
+import { limits } from '@finlit/shared/limits';
+import { queryOptions } from '@tanstack/react-query';
+import { request } from '#/api/client';
+import { type Roster, rosterKey } from '#/api/outbox';
+
+/** Every page at once, since there is no "Show more" in a room with no signal. */
+async function readRoster(id: string, cursor?: string): Promise<Roster> {
+  const { session, items, nextCursor } = await request('GET /sessions/:id/attendance', {
+    params: { id },
+    query: { limit: limits.largestPageSize, cursor },
+  });
+  const rest = nextCursor ? (await readRoster(id, nextCursor)).students : [];
+  return { session, students: [...items, ...rest] };
+}
+
+export function rosterQuery(sessionId: string) {
+  return queryOptions({
+    queryKey: rosterKey(sessionId),
+    queryFn: () => readRoster(sessionId),
+    meta: { keepOffline: true },
+    gcTime: Number.POSITIVE_INFINITY,
+  });
+}

@@ -1,0 +1,79 @@
+import type { Mark, RosterEntry } from '@finlit/shared/attendance/contract';
+import { type MarkStatus, markNames, markStatuses } from '@finlit/shared/attendance/rules';
+import { formatMoment } from '@finlit/shared/time/format';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { deviceTimeZone } from '#/platform/time-zone';
+import { Icon } from '#/ui/icon';
+import { Row, Stack } from '#/ui/layout';
+import { Badge } from '#/ui/status';
+import { Tap } from '#/ui/tap';
+import { Text } from '#/ui/text';
+import { radius, space, statusColors, touchTarget, useColors } from '#/ui/theme';
+import { markColors } from './mark-colors';
+
+interface Props {
+  student: RosterEntry;
+  /** Her newest mark on this device, if the server does not have it yet. */
+  unsent: MarkStatus | undefined;
+  disabled: boolean;
+  onMark(status: MarkStatus): void;
+}
+
+function describe({ status, markedAt, markedByName }: Mark): string {
+  return `${markNames[status]} by ${markedByName ?? 'a former volunteer'}, ${formatMoment(markedAt, deviceTimeZone())}`;
+}
+
+export function RosterRow({ student, unsent, disabled, onMark }: Props): ReactNode {
+  const colors = useColors();
+  const { name, mark, replaced, lacksConsent } = student;
+  const shown = unsent ?? mark?.status;
+  return (
+    <Stack gap="xs" style={{ paddingVertical: space.md, borderBottomWidth: 1, borderColor: colors.rule }}>
+      <Row wrap>
+        <Row wrap style={{ flexGrow: 100, flexShrink: 1, flexBasis: 220 }}>
+          <Text variant="strong">{name}</Text>
+          {lacksConsent && <Badge label="No guardian consent" status="danger" />}
+        </Row>
+        <Row role="radiogroup" aria-label={name} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 320 }}>
+          {markStatuses.map((status) => {
+            const isChosen = status === shown;
+            const { text, fill } = statusColors(isChosen ? markColors[status] : 'neutral');
+            return (
+              <Tap
+                key={status}
+                role="radio"
+                aria-label={`${name}: ${markNames[status]}`}
+                aria-checked={isChosen}
+                disabled={disabled}
+                onPress={() => onMark(status)}
+                style={{
+                  flex: 1,
+                  flexDirection: 'row',
+                  alignItems: 'center',
+                  justifyContent: 'center',
+                  gap: space.xs,
+                  minHeight: touchTarget,
+                  borderRadius: radius.control,
+                  borderWidth: 2,
+                  borderColor: colors[isChosen ? text : fill],
+                  backgroundColor: colors[fill],
+                }}
+              >
+                {isChosen && <Icon glyph={Check} color={text} size={16} />}
+                <Text variant="label" color={text}>
+                  {markNames[status]}
+                </Text>
+              </Tap>
+            );
+          })}
+        </Row>
+      </Row>
+      {mark && replaced && !unsent && (
+        <Text variant="small" color="muted">
+          {describe(mark)}, replaced the earlier mark: {describe(replaced)}.
+        </Text>
+      )}
+    </Stack>
+  );
+}

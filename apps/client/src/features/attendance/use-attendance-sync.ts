@@ -1,0 +1,69 @@
+import { countOf } from '@finlit/shared/text/counts';
+import { minute, second } from '@finlit/shared/time/units';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { getDefaultStore, useAtom, useAtomValue } from 'jotai';
+import { useEffect } from 'react';
+import { request } from '#/api/client';
+import { useOffline } from '#/api/connection';
+import { useMe } from '#/api/me';
+import { countMarks, openOutbox, readSavedMarks, refusalAtom, sendUnsentMarks, unsentMarksAtom } from '#/api/outbox';
+import { sessionAtom } from '#/api/session';
+import { tell } from '#/ui/ask';
+import { rosterQuery } from './roster-query';
+
+const store = getDefaultStore();
+
+async function settleMarksAfterLeaving(): Promise<void> {
+  const session = store.get(sessionAtom);
+  if (!session || session.signedIn) return;
+  store.set(unsentMarksAtom, []);
+  if (session.leftByChoice) return openOutbox(null);
+  const waiting = countMarks(await readSavedMarks());
+  if (waiting === 0) return;
+  tell(
+    `${countOf(waiting, 'attendance mark')} not sent yet`,
+    'Your sign-in ended first. Sign in again on this device, with the same email, and they will be sent. If someone else signs in here, they are erased.',
+  );
+}
+
+// Outside the hook, since the shell is gone by the time that she needs telling.
+store.sub(sessionAtom, () => void settleMarksAfterLeaving());
+
+/** Fetches her coming rosters while there is a signal. Saving them is up to the query. */
+function useRostersAhead(enabled: boolean): void {
+  const queryClient = useQueryClient();
+  useQuery({
+    queryKey: ['GET /me/classes'],
+    async queryFn() {
+      const { sessionIds } = await request('GET /me/classes');
+      await Promise.all(sessionIds.map((id) => queryClient.prefetchQuery({ ...rosterQuery(id), staleTime: minute })));
+      return sessionIds;
+    },
+    refetchInterval: 5 * minute,
+    enabled,
+  });
+}
+
+/** For the signed-in shell: sends attendance marks whenever it can, from any screen. */
+export function useAttendanceSync(): void {
+  const me = useMe();
+  const isOffline = useOffline();
+  const hasUnsent = useAtomValue(unsentMarksAtom).length > 0;
+  const [refusal, setRefusal] = useAtom(refusalAtom);
+  useRostersAhead(me.role !== 'student');
+
+  useEffect(() => void openOutbox(me.id), [me.id]);
+
+  useEffect(() => {
+    if (!hasUnsent) return;
+    if (!isOffline) void sendUnsentMarks();
+    const retries = setInterval(sendUnsentMarks, 10 * second);
+    return () => clearInterval(retries);
+  }, [hasUnsent, isOffline]);
+
+  useEffect(() => {
+    if (!refusal) return;
+    tell("Some attendance wasn't saved", refusal);
+    setRefusal(null);
+  }, [refusal, setRefusal]);
+}

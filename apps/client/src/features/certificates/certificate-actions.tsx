@@ -1,0 +1,80 @@
+import type { MyRecord } from '@finlit/shared/attendance/contract';
+import type { SharingInput } from '@finlit/shared/certificates/inputs';
+import { shortName } from '@finlit/shared/certificates/rules';
+import { setStringAsync } from 'expo-clipboard';
+import Copy from 'lucide-react-native/icons/copy';
+import Download from 'lucide-react-native/icons/download';
+import Link from 'lucide-react-native/icons/link';
+import { type ReactNode, useState } from 'react';
+import { useWrite } from '#/api/hooks';
+import { toast } from '#/platform/toast';
+import { ask } from '#/ui/ask';
+import { Button } from '#/ui/button';
+import { Dialog } from '#/ui/dialog';
+import { Toggle } from '#/ui/form/toggles';
+import { Row, Stack } from '#/ui/layout';
+import { Text } from '#/ui/text';
+import { downloadCertificate } from './download';
+
+const choiceLabels = { showFullName: 'Show my full name', showSchool: 'Show my school', showAttendance: 'Show my attendance' };
+const choiceNames = Object.keys(choiceLabels) as (keyof SharingInput)[];
+
+function SharingDialog({ record: { id, name, link }, onClose }: { record: MyRecord; onClose(): void }): ReactNode {
+  const share = useWrite('PUT /certificates/:id/link');
+  const revoke = useWrite('DELETE /certificates/:id/link');
+  const [choices, setChoices] = useState<SharingInput>(Object.fromEntries(choiceNames.map((choice) => [choice, link?.[choice] ?? false])));
+  const isSaved = link !== null && choiceNames.every((choice) => choices[choice] === link[choice]);
+
+  async function save(): Promise<void> {
+    await share({ params: { id }, body: choices });
+    toast(link ? 'Changes saved' : 'Your link is ready');
+  }
+
+  async function turnOff(): Promise<void> {
+    const message = 'It stops working for everyone who has it, also where it is printed on a PDF. You can make a new one.';
+    if (!(await ask({ title: 'Turn off this link?', message, action: 'Turn it off', destructive: true }))) return;
+    await revoke({ params: { id } });
+    toast('Link turned off');
+    onClose();
+  }
+
+  async function copy(): Promise<void> {
+    toast((await setStringAsync(link?.url ?? '')) ? 'Link copied' : 'Select the link to copy it');
+  }
+
+  const footer = (
+    <>
+      {link && <Button kind="danger" label="Turn off link" onPress={turnOff} needsNetwork />}
+      {isSaved ? <Button icon={Copy} label="Copy link" onPress={copy} /> : <Button label={link ? 'Save changes' : 'Make my link'} onPress={save} needsNetwork />}
+    </>
+  );
+  return (
+    <Dialog title="A link for employers" onClose={onClose} footer={footer}>
+      <Text>
+        Anyone with the link sees that “{choices.showFullName ? name : shortName(name)}” completed this program, and when. The rest is up to you.
+      </Text>
+      <Stack gap="xs">
+        {choiceNames.map((choice) => (
+          <Toggle key={choice} label={choiceLabels[choice]} value={choices[choice]} onChange={(isOn) => setChoices({ ...choices, [choice]: isOn })} />
+        ))}
+      </Stack>
+      {link && (
+        <Stack gap="xs">
+          <Text variant="label" color="primary" selectable>{link.url}</Text>
+          <Text variant="small" color="muted">Download your certificate again to have this link printed on it.</Text>
+        </Stack>
+      )}
+    </Dialog>
+  );
+}
+
+export function CertificateActions({ record, onBrand }: { record: MyRecord; onBrand?: boolean }): ReactNode {
+  const [isSharing, setSharing] = useState(false);
+  return (
+    <Row wrap>
+      <Button kind={onBrand ? 'accent' : 'primary'} icon={Download} label="Download certificate" onPress={() => downloadCertificate(record)} needsNetwork />
+      <Button kind={onBrand ? 'onBrand' : 'secondary'} icon={Link} label={record.link ? 'Manage my link' : 'Share a link'} onPress={() => setSharing(true)} />
+      {isSharing && <SharingDialog record={record} onClose={() => setSharing(false)} />}
+    </Row>
+  );
+}

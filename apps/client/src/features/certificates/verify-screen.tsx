@@ -1,0 +1,49 @@
+import { formatDay } from '@finlit/shared/time/format';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useRead } from '#/api/hooks';
+import { BrandPanel, DoubleRule } from '#/ui/figures';
+import { Row, Stack } from '#/ui/layout';
+import { Fact } from '#/ui/list';
+import { Logo } from '#/ui/logo';
+import { QueryView } from '#/ui/query-view';
+import { Screen } from '#/ui/screen';
+import { Notice } from '#/ui/status';
+import { Text } from '#/ui/text';
+
+export function VerifyScreen(): ReactNode {
+  const { token } = useLocalSearchParams<{ token: string }>();
+  const certificate = useRead('GET /certificate-links/:token', { params: { token } });
+  return (
+    <Screen title="Check a certificate">
+      <QueryView query={certificate}>
+        {({ organizationName, name, programTitle, term, completedOn, schoolName, attendancePercent }) => (
+          <>
+            <Notice status="success" title="This certificate is genuine">
+              It matches the records of {organizationName}. She chose which details this page shows.
+            </Notice>
+            <BrandPanel>
+              <Row gap="md">
+                <Logo />
+                <Text variant="strong" color="onBrand">Certificate of completion</Text>
+              </Row>
+              <Stack gap="sm">
+                <Text variant="title" color="onBrand" level={2}>{name}</Text>
+                <DoubleRule onBrand />
+                <Text color="onBrandMuted">completed {programTitle}</Text>
+              </Stack>
+            </BrandPanel>
+            <View>
+              <Fact label="Issued by">{organizationName}</Fact>
+              <Fact label="Term">{term}</Fact>
+              <Fact label="Completed">{formatDay(completedOn)}</Fact>
+              {schoolName && <Fact label="School">{schoolName}</Fact>}
+              {attendancePercent !== null && <Fact label="Attendance">{`${attendancePercent}%`}</Fact>}
+            </View>
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

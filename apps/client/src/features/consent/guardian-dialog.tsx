@@ -1,0 +1,37 @@
+import { type ConsentRequestInput, consentRequestInput } from '@finlit/shared/consent/inputs';
+import { linkLifeDays } from '@finlit/shared/consent/rules';
+import type { ReactNode } from 'react';
+import { useWrite } from '#/api/hooks';
+import { toast } from '#/platform/toast';
+import { FormDialog } from '#/ui/form/form-parts';
+import { TextField } from '#/ui/form/text-field';
+import { useForm } from '#/ui/form/use-form';
+import { Text } from '#/ui/text';
+
+interface Props {
+  initial: ConsentRequestInput;
+  /** Given when staff ask on her behalf. */
+  studentName?: string;
+  onClose(): void;
+}
+
+export function GuardianDialog({ initial, studentName, onClose }: Props): ReactNode {
+  const send = useWrite('POST /consents');
+  const form = useForm({
+    schema: consentRequestInput,
+    initial,
+    async onSubmit(body) {
+      await send({ body });
+      toast('The form is on its way');
+      onClose();
+    },
+  });
+  return (
+    <FormDialog title={studentName ? `Ask the guardian of ${studentName}` : 'Ask your guardian'} form={form} submitLabel="Send the form" onClose={onClose}>
+      <Text>
+        We'll email a link where a parent or guardian can read the form and sign it, with no account. It is good for {linkLifeDays} days, and replaces any earlier link.
+      </Text>
+      <TextField {...form.field('guardianEmail')} label="Guardian's email" kind="email" autoComplete="off" />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,84 @@
+import type { ConsentRequirement } from '@finlit/shared/consent/contract';
+import { type RequirementInput, requirementInput } from '@finlit/shared/consent/inputs';
+import * as field from '@finlit/shared/input/fields';
+import { router } from 'expo-router';
+import type { ObjectSchema } from 'joi';
+import { type ReactNode, useState } from 'react';
+import { hasCode } from '#/api/failure';
+import { useWrite } from '#/api/hooks';
+import { ProgramField } from '#/features/programs/program-field';
+import { SessionField } from '#/features/schedule/session-field';
+import { toast } from '#/platform/toast';
+import { ask } from '#/ui/ask';
+import { Chips, optionsOf } from '#/ui/chips';
+import { FormDialog } from '#/ui/form/form-parts';
+import { TextField } from '#/ui/form/text-field';
+import { Toggle } from '#/ui/form/toggles';
+import { useForm } from '#/ui/form/use-form';
+import { Notice } from '#/ui/status';
+
+const kindNames = { program: 'A program', event: 'An event' };
+const textProps = { label: 'Consent text', lines: 8, placeholder: 'Say what she will do, where, with whom, and what you are asking her guardian to agree to.' };
+
+const newRequirement = requirementInput.append({ id: field.id('A program or event').required() }) as ObjectSchema<RequirementInput & { id: string }>;
+
+export function NewRequirementDialog({ onClose }: { onClose(): void }): ReactNode {
+  const [kind, setKind] = useState<keyof typeof kindNames>('program');
+  const save = useWrite('PUT /consent-requirements/:id');
+  const form = useForm({
+    schema: newRequirement,
+    initial: { text: '' },
+    async onSubmit({ id, text }) {
+      try {
+        // Only a form that has never been saved is at version 0.
+        await save({ params: { id }, body: { text, version: 0 } });
+      } catch (error) {
+        if (!hasCode(error, 'stale')) throw error;
+        const message = 'Signatures so far stay valid, and keep the text that was signed.';
+        if (!(await ask({ title: 'It already has a consent form', message, action: 'Replace its text' }))) return;
+        await save({ params: { id }, body: { text } });
+      }
+      toast('Consent is now required');
+      onClose();
+      router.navigate(`/console/consent/${id}`);
+    },
+  });
+
+  function changeKind(next: keyof typeof kindNames): void {
+    setKind(next);
+    form.set('id', undefined);
+  }
+
+  return (
+    <FormDialog title="Require guardian consent" form={form} submitLabel="Require it" onClose={onClose}>
+      <Chips label="Consent for" options={optionsOf(kindNames)} value={kind} onChange={changeKind} />
+      {kind === 'program' ? <ProgramField {...form.field('id')} /> : <SessionField {...form.field('id')} label="Event" />}
+      <TextField {...form.field('text')} {...textProps} />
+      <Notice>
+        {kind === 'program'
+          ? "Until a guardian signs, a student keeps her seat, but is left out of cohort lists and video links, and is flagged on the volunteer's roster."
+          : "Until a guardian signs, a student can't RSVP or get the video link, and is flagged on the volunteer's roster."}
+      </Notice>
+    </FormDialog>
+  );
+}
+
+export function EditRequirementDialog({ requirement, onClose }: { requirement: ConsentRequirement; onClose(): void }): ReactNode {
+  const { id, text, required, version } = requirement;
+  const save = useWrite('PUT /consent-requirements/:id');
+  const form = useForm({
+    schema: requirementInput,
+    initial: { text, required, version },
+    async onSubmit(body) {
+      await save({ params: { id }, body });
+      toast('Consent form saved');
+      onClose();
+    },
+  });
+  return (
+    <FormDialog title="Edit the consent form" form={form} submitLabel="Save" onClose={onClose}>
+      <TextField {...form.field('text')} {...textProps} hint="Signatures so far stay valid, and keep the text that was signed." />
+      <Toggle {...form.field('required')} label="Consent is required" hint="If you turn this off, every student takes part in full, even where a guardian refused." />
+    </FormDialog>
+  );
+}

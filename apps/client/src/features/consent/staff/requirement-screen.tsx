@@ -1,0 +1,99 @@
+import { useLocalSearchParams } from 'expo-router';
+import FilePen from 'lucide-react-native/icons/file-pen-line';
+import { type ReactNode, useState } from 'react';
+import { type Loaded, useList, useRead } from '#/api/hooks';
+import { usePeopleOptions } from '#/features/people/person-field';
+import { Button } from '#/ui/button';
+import { Chips, type Option, optionsOf } from '#/ui/chips';
+import { EmptyState } from '#/ui/empty-state';
+import { Figure } from '#/ui/figures';
+import { OptionDialog } from '#/ui/form/select-field';
+import { Row, Stack } from '#/ui/layout';
+import { QueryView } from '#/ui/query-view';
+import { Screen } from '#/ui/screen';
+import { SearchBox } from '#/ui/search-box';
+import { Notice } from '#/ui/status';
+import { GuardianDialog } from '../guardian-dialog';
+import { describeSubject } from './names';
+import { EditRequirementDialog } from './requirement-dialogs';
+import { HistoryDialog, PaperFormDialog } from './student-dialogs';
+import { StudentTable, type StudentTask } from './student-table';
+
+const filterNames = { missing: 'Missing', signed: 'Signed', all: 'All' };
+
+const useStudentOptions = (search: string): Loaded<Option[]> => usePeopleOptions(search, ['student']);
+
+function TaskDialog({ subjectId, task, student, onClose }: StudentTask & { subjectId: string; onClose(): void }): ReactNode {
+  if (task === 'history') return <HistoryDialog student={student} onClose={onClose} />;
+  if (task === 'paper') return <PaperFormDialog subjectId={subjectId} student={student} onClose={onClose} />;
+  const initial = { subjectId, userId: student.id, guardianEmail: student.guardianEmail ?? '' };
+  return <GuardianDialog initial={initial} studentName={student.name} onClose={onClose} />;
+}
+
+/** An open event has no list of its own, so staff pick who is coming. */
+function AddStudent({ onOpen }: { onOpen(task: StudentTask): void }): ReactNode {
+  const [task, setTask] = useState<StudentTask['task'] | null>(null);
+  function pick({ value, label }: Option): void {
+    const blank = { consentId: null, guardianEmail: null, requestedAt: null, decidedAt: null };
+    if (task) onOpen({ task, student: { ...blank, id: value, name: label, status: 'missing' } });
+    setTask(null);
+  }
+  return (
+    <Row wrap>
+      <Button kind="secondary" compact label="Email form for another student" onPress={() => setTask('email')} needsNetwork />
+      <Button kind="secondary" compact label="Paper form for another student" onPress={() => setTask('paper')} needsNetwork />
+      {task && <OptionDialog title="Student" options={useStudentOptions} chosen={[]} onPick={pick} onClose={() => setTask(null)} />}
+    </Row>
+  );
+}
+
+export function RequirementScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const [search, setSearch] = useState('');
+  const [filter, setFilter] = useState<keyof typeof filterNames>('missing');
+  const [isEditing, setEditing] = useState(false);
+  const [open, setOpen] = useState<StudentTask | null>(null);
+  const requirement = useRead('GET /consent-requirements/:id', { params: { id } });
+  const query = { search, signed: filter === 'all' ? undefined : filter === 'signed' };
+  const students = useList('GET /consent-requirements/:id/students', { params: { id }, query }, { keepPrevious: true });
+  const { data } = requirement;
+  const empty = (
+    <EmptyState
+      icon={FilePen}
+      title={filter === 'missing' && !search ? 'Nobody is missing a form' : 'No students found'}
+      message="Students appear here once they register, or ask a guardian about an event."
+    />
+  );
+
+  return (
+    <Screen
+      title={data?.title ?? 'Guardian consent'}
+      subtitle={data && `Guardian consent · ${describeSubject(data)}`}
+      width="wide"
+      back="/console/consent"
+      actions={data && <Button kind="secondary" label="Edit form" onPress={() => setEditing(true)} needsNetwork />}
+    >
+      <QueryView query={requirement}>
+        {({ kind, required, signed, missing }) => (
+          <>
+            {!required && <Notice status="neutral" title="Consent is not required at the moment">Edit the form to turn it back on.</Notice>}
+            <Row gap="huge">
+              <Figure value={String(missing)} label="missing" />
+              <Figure value={String(signed)} label="signed" />
+            </Row>
+            {kind === 'event' && required && <AddStudent onOpen={setOpen} />}
+            <Stack>
+              <SearchBox label="Search students" onSearch={setSearch} />
+              <Chips label="Show" options={optionsOf(filterNames)} value={filter} onChange={setFilter} />
+            </Stack>
+            <QueryView query={students} empty={empty}>
+              {(items) => <StudentTable subjectId={id} students={items} onOpen={setOpen} />}
+            </QueryView>
+          </>
+        )}
+      </QueryView>
+      {isEditing && data && <EditRequirementDialog requirement={data} onClose={() => setEditing(false)} />}
+      {open && <TaskDialog {...open} subjectId={id} onClose={() => setOpen(null)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,13 @@
+import { dayAt } from '@finlit/shared/time/days';
+import { formatDay, formatTime } from '@finlit/shared/time/format';
+import { deviceTimeZone } from '#/platform/time-zone';
+
+/** "Oct 6, 2026". Safeguarding records are read years later, so the year is always there. */
+export function formatDayOf(instant: string): string {
+  return formatDay(dayAt(instant, deviceTimeZone()), 'medium');
+}
+
+/** "Oct 6, 2026, 3:30 PM" */
+export function formatWhen(instant: string): string {
+  return `${formatDayOf(instant)}, ${formatTime(instant, deviceTimeZone())}`;
+}

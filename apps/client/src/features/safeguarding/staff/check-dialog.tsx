@@ -1,0 +1,50 @@
+import type { Clearance } from '@finlit/shared/safeguarding/contract';
+import { backgroundCheckInput } from '@finlit/shared/safeguarding/inputs';
+import type { ReactNode } from 'react';
+import { useWrite } from '#/api/hooks';
+import { toast } from '#/platform/toast';
+import { ask } from '#/ui/ask';
+import { Button } from '#/ui/button';
+import { DateField } from '#/ui/form/date-field';
+import { FieldRow, FormDialog } from '#/ui/form/form-parts';
+import { useForm } from '#/ui/form/use-form';
+import { Text } from '#/ui/text';
+
+export function CheckDialog({ clearance, onClose }: { clearance: Clearance; onClose(): void }): ReactNode {
+  const { id, name, clearedOn, expiresOn } = clearance;
+  const save = useWrite('PUT /users/:id/background-check');
+  const remove = useWrite('DELETE /users/:id/background-check');
+  const form = useForm({
+    schema: backgroundCheckInput,
+    initial: { clearedOn: clearedOn ?? '', expiresOn: expiresOn ?? '' },
+    async onSubmit(body) {
+      await save({ params: { id }, body });
+      toast('Background check saved');
+      onClose();
+    },
+  });
+
+  async function removeCheck(): Promise<void> {
+    const message = `${name} will no longer count as a cleared adult, or see students' contact details.`;
+    if (!(await ask({ title: 'Remove this check?', message, action: 'Remove check', destructive: true }))) return;
+    await remove({ params: { id } });
+    toast('Background check removed');
+    onClose();
+  }
+
+  return (
+    <FormDialog
+      title={`Background check for ${name}`}
+      form={form}
+      submitLabel="Save"
+      onClose={onClose}
+      extra={expiresOn && <Button kind="danger" label="Remove" onPress={removeCheck} needsNetwork />}
+    >
+      <Text color="muted">Only the dates are kept here. Keep the report itself with your provider.</Text>
+      <FieldRow>
+        <DateField {...form.field('clearedOn')} label="Cleared on" />
+        <DateField {...form.field('expiresOn')} label="Expires on" />
+      </FieldRow>
+    </FormDialog>
+  );
+}

@@ -1,0 +1,73 @@
+import { roleGroupNames } from '@finlit/shared/people/roles';
+import type { UncoveredSession } from '@finlit/shared/safeguarding/contract';
+import { adultsNeeded, coverHorizonDays } from '@finlit/shared/safeguarding/rules';
+import { countOf } from '@finlit/shared/text/counts';
+import { dayAt } from '@finlit/shared/time/days';
+import { formatZonedTime } from '@finlit/shared/time/format';
+import { router, useLocalSearchParams } from 'expo-router';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { type Loaded, useList } from '#/api/hooks';
+import { deviceTimeZone } from '#/platform/time-zone';
+import { Button } from '#/ui/button';
+import { optionsOf, Segments } from '#/ui/chips';
+import { EmptyState } from '#/ui/empty-state';
+import { DateBlock } from '#/ui/figures';
+import { ListRow } from '#/ui/list';
+import { QueryView } from '#/ui/query-view';
+import { Screen } from '#/ui/screen';
+import { Badge, Notice } from '#/ui/status';
+import { Text } from '#/ui/text';
+import { ClearanceList } from './clearance-list';
+
+const { student: _, ...adultNames } = roleGroupNames;
+const viewNames = { ...adultNames, cover: 'Adult cover' };
+type ViewName = keyof typeof viewNames;
+
+function CoverList({ sessions }: { sessions: Loaded<UncoveredSession[]> }): ReactNode {
+  return (
+    <>
+      <Text color="muted">
+        Sessions and student events in the next {coverHorizonDays} days with fewer than two cleared adults. An adult counts if her check is still good on the day.
+      </Text>
+      <QueryView query={sessions} empty={<EmptyState icon={ShieldCheck} title="No session is short of cleared adults" />}>
+        {(items) => (
+          <View>
+            {items.map(({ id, title, startsAt, timeZone, schoolName, assigned, cleared }) => (
+              <ListRow
+                key={id}
+                href={`/sessions/${id}`}
+                title={title}
+                detail={[formatZonedTime(startsAt, timeZone, deviceTimeZone()), schoolName, `${assigned} assigned`].filter(Boolean).join(' · ')}
+                leading={<DateBlock day={dayAt(startsAt, timeZone)} above="monthOnly" />}
+                trailing={<Badge label={`${cleared} of ${adultsNeeded} cleared`} status={cleared === 0 ? 'danger' : 'warning'} />}
+              />
+            ))}
+          </View>
+        )}
+      </QueryView>
+    </>
+  );
+}
+
+export function ClearancesScreen(): ReactNode {
+  const params = useLocalSearchParams<{ view?: ViewName }>();
+  const view = params.view && params.view in viewNames ? params.view : 'volunteer';
+  const uncovered = useList('GET /uncovered-sessions');
+  const count = uncovered.data?.length ?? 0;
+  const show = (next: ViewName): void => router.setParams({ view: next });
+  return (
+    <Screen title="Clearances" width="wide" back="/console" actions={<Button kind="secondary" compact label="Code of conduct" href="/conduct" />}>
+      <Segments label="Clearances" options={optionsOf(viewNames)} value={view} onChange={show} />
+      {view !== 'cover' && count > 0 && (
+        <Notice
+          status="warning"
+          title={`${uncovered.more ? 'Over ' : ''}${countOf(count, 'coming session')} with fewer than two cleared adults`}
+          action={<Button kind="secondary" compact label="See the sessions" onPress={() => show('cover')} />}
+        />
+      )}
+      {view === 'cover' ? <CoverList sessions={uncovered} /> : <ClearanceList key={view} role={view} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,93 @@
+import type { Concern } from '@finlit/shared/safeguarding/contract';
+import { concernUpdate } from '@finlit/shared/safeguarding/inputs';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useList, useRead, useWrite } from '#/api/hooks';
+import { toast } from '#/platform/toast';
+import { Button } from '#/ui/button';
+import { optionsOf } from '#/ui/chips';
+import { ChoiceField } from '#/ui/form/choice-fields';
+import { FormDialog } from '#/ui/form/form-parts';
+import { TextField } from '#/ui/form/text-field';
+import { useForm } from '#/ui/form/use-form';
+import { Columns, Stack } from '#/ui/layout';
+import { Avatar, ListRow, Section } from '#/ui/list';
+import { QueryView } from '#/ui/query-view';
+import { Screen } from '#/ui/screen';
+import { Text } from '#/ui/text';
+import { formatWhen } from '../format-when';
+import { ConcernBadge, concernStatusNames } from './badges';
+
+function UpdateDialog({ concern: { id, status, version }, onClose }: { concern: Concern; onClose(): void }): ReactNode {
+  const save = useWrite('PATCH /concerns/:id');
+  const form = useForm({
+    schema: concernUpdate,
+    initial: { status: status === 'open' ? 'reviewing' : status, note: '', version },
+    async onSubmit(body) {
+      await save({ params: { id }, body });
+      toast('Concern updated');
+      onClose();
+    },
+  });
+  return (
+    <FormDialog title="Update this concern" form={form} submitLabel="Save" onClose={onClose}>
+      <ChoiceField {...form.field('status')} label="Status" options={optionsOf(concernStatusNames)} />
+      <TextField {...form.field('note')} label="Note" lines={5} hint="What was done, and what comes next. Notes can't be edited later." />
+    </FormDialog>
+  );
+}
+
+function Party({ id, name, detail }: { id: string | null; name: string; detail: string }): ReactNode {
+  return <ListRow title={name} detail={detail} leading={<Avatar name={name} />} href={id ? `/console/people/${id}` : undefined} />;
+}
+
+export function ConcernScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const concern = useRead('GET /concerns/:id', { params: { id } });
+  const notes = useList('GET /concerns/:id/notes', { params: { id } });
+  const [isUpdating, setUpdating] = useState(false);
+  const { data } = concern;
+  return (
+    <Screen
+      title="Concern"
+      subtitle={data && `Reported ${formatWhen(data.createdAt)}`}
+      width="wide"
+      back="/console/concerns"
+      actions={data && <Button label="Add a note or close" onPress={() => setUpdating(true)} needsNetwork />}
+    >
+      <QueryView query={concern}>
+        {({ description, status, aboutUserId, aboutName, aboutEmail, aboutAccountDeleted, reporterId, reporterName }) => (
+          <Columns shares={[3, 2]}>
+            <Stack gap="xl">
+              <Section title="What happened" action={<ConcernBadge status={status} />} padded>
+                <Text selectable>{description}</Text>
+              </Section>
+              <Section title="What staff did">
+                <QueryView query={notes} skeletonRows={1} empty={<ListRow title="Nothing yet" detail="Add a note once you have looked into it." />}>
+                  {(items) =>
+                    items.map((note) => (
+                      <ListRow
+                        key={note.id}
+                        title={note.authorName ?? 'A former staff member'}
+                        detail={formatWhen(note.createdAt) + (note.status ? ` · Moved to “${concernStatusNames[note.status]}”` : '')}
+                      >
+                        {note.text && <Text selectable>{note.text}</Text>}
+                      </ListRow>
+                    ))
+                  }
+                </QueryView>
+              </Section>
+            </Stack>
+            <Section title="People">
+              {aboutName && (
+                <Party id={aboutUserId} name={aboutName} detail={aboutAccountDeleted ? `It is about this deleted account: ${aboutEmail}` : 'It is about this person'} />
+              )}
+              <Party id={reporterId} name={reporterName ?? 'Deleted account'} detail="Reported it" />
+            </Section>
+          </Columns>
+        )}
+      </QueryView>
+      {isUpdating && data && <UpdateDialog concern={data} onClose={() => setUpdating(false)} />}
+    </Screen>
+  );
+}
