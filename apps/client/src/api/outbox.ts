@@ -53,26 +53,39 @@ export async function openOutbox(ownerId: string | null): Promise<void> {
   const saved = await readSavedMarks();
   store.set(unsentMarksAtom, (held) => {
     const hers = [...saved, ...held].filter((unsent) => unsent.ownerId === ownerId);
-    return [...new Map(hers.map((unsent) => [unsent.mark.id, unsent])).values()].sort((a, b) => (a.mark.id < b.mark.id ? -1 : 1));
+    return [...new Map(hers.map((unsent) => [unsent.mark.id, unsent])).values()].sort((a, b) =>
+      a.mark.id < b.mark.id ? -1 : 1,
+    );
   });
   await forget(saved.filter((unsent) => unsent.ownerId !== ownerId));
 }
 
-export async function queueMark(ownerId: string, sessionId: string, values: Omit<MarkInput, 'id' | 'markedAt'>): Promise<void> {
+export async function queueMark(
+  ownerId: string,
+  sessionId: string,
+  values: Omit<MarkInput, 'id' | 'markedAt'>,
+): Promise<void> {
   const id = `${Date.now()}-${Math.random().toString(36).slice(2)}`;
   const unsent = { ownerId, sessionId, mark: { ...values, id, markedAt: new Date().toISOString() } };
   store.set(unsentMarksAtom, (others) => [...others, unsent]);
   await deviceStore.set(prefix + id, unsent);
 }
 
-async function showOnRoster(sessionId: string, { entries }: ResponseOf<'POST /sessions/:id/attendance'>): Promise<void> {
+async function showOnRoster(
+  sessionId: string,
+  { entries }: ResponseOf<'POST /sessions/:id/attendance'>,
+): Promise<void> {
   const queryClient = store.get(sessionAtom)?.queryClient;
   const queryKey = rosterKey(sessionId);
   // A refresh that began before the marks arrived would put the old ones back.
   if (queryClient?.getQueryData(queryKey)) await queryClient.cancelQueries({ queryKey });
   queryClient?.setQueryData<Roster>(
     queryKey,
-    (roster) => roster && { ...roster, students: roster.students.map((old) => entries.find(({ id }) => id === old.id) ?? old) },
+    (roster) =>
+      roster && {
+        ...roster,
+        students: roster.students.map((old) => entries.find(({ id }) => id === old.id) ?? old),
+      },
   );
 }
 
@@ -88,7 +101,11 @@ async function sendBatch({ ownerId, sessionId }: UnsentMark): Promise<boolean> {
       body: { marks: batch.map(({ mark }) => mark), sentAt: new Date().toISOString(), markedById: ownerId },
     });
     await showOnRoster(sessionId, answer);
-    if (answer.notOnRoster.length > 0) store.set(refusalAtom, 'You marked someone who is no longer on the roster. The other marks were saved.');
+    if (answer.notOnRoster.length > 0)
+      store.set(
+        refusalAtom,
+        'You marked someone who is no longer on the roster. The other marks were saved.',
+      );
   } catch (error) {
     if (!finalRefusals.some((code) => hasCode(error, code))) return false;
     store.set(refusalAtom, describeFailure(error));

@@ -18,7 +18,8 @@ import { markColors } from './mark-colors';
 
 function describeGoal(record: MyRecord): string {
   const { threshold, ended, endDate } = record;
-  if (ended) return `A certificate needed ${threshold}% attendance. If a mark looks wrong, tell program staff.`;
+  if (ended)
+    return `A certificate needed ${threshold}% attendance. If a mark looks wrong, tell program staff.`;
   const goal = `Attend ${threshold}% of sessions to earn a certificate after ${formatDay(endDate)}.`;
   return (attendancePercent(record) ?? 0) >= threshold ? `You're on track. ${goal}` : goal;
 }
@@ -33,8 +34,12 @@ function ProgramRecord({ record, featured }: { record: MyRecord; featured: boole
     return (
       <BrandPanel>
         <Stack gap="xs">
-          <Text variant="label" color="accent">Certificate earned · {term}</Text>
-          <Text variant="lead" color="onBrand" level={2}>{programTitle}</Text>
+          <Text variant="label" color="accent">
+            Certificate earned · {term}
+          </Text>
+          <Text variant="lead" color="onBrand" level={2}>
+            {programTitle}
+          </Text>
         </Stack>
         {figure}
         <CertificateActions record={record} onBrand />
@@ -68,7 +73,11 @@ export function RecordScreen(): ReactNode {
   return (
     <Screen title="My attendance" back="/">
       <QueryView query={records} empty={empty}>
-        {(items) => items.map((record) => <ProgramRecord key={record.id} record={record} featured={record === featured} />)}
+        {(items) =>
+          items.map((record) => (
+            <ProgramRecord key={record.id} record={record} featured={record === featured} />
+          ))
+        }
       </QueryView>
       {sessions.data?.length !== 0 && records.data && (
         <>
@@ -81,13 +90,20 @@ export function RecordScreen(): ReactNode {
                     title={title}
                     detail={programTitle}
                     leading={<DateBlock day={day} above="monthOnly" />}
-                    trailing={<Badge label={status ? markNames[status] : 'Not marked'} status={status ? markColors[status] : 'neutral'} />}
+                    trailing={
+                      <Badge
+                        label={status ? markNames[status] : 'Not marked'}
+                        status={status ? markColors[status] : 'neutral'}
+                      />
+                    }
                   />
                 ))
               }
             </QueryView>
           </Section>
-          <Text variant="small" color="muted">How it's counted: {attendanceRateDefinition}</Text>
+          <Text variant="small" color="muted">
+            How it's counted: {attendanceRateDefinition}
+          </Text>
         </>
       )}
     </Screen>

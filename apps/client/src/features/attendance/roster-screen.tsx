@@ -35,15 +35,20 @@ function Register({ session, students }: Roster): ReactNode {
   const me = useMe();
   const unsent = useAtomValue(unsentMarksAtom).filter(({ sessionId }) => sessionId === session.id);
   const unsentStatuses = new Map(unsent.map(({ mark }) => [mark.userId, mark.status]));
-  const statusOf = ({ id, mark }: RosterEntry): MarkStatus | undefined => unsentStatuses.get(id) ?? mark?.status;
+  const statusOf = ({ id, mark }: RosterEntry): MarkStatus | undefined =>
+    unsentStatuses.get(id) ?? mark?.status;
   const unmarked = students.filter((student) => !statusOf(student));
   const present = students.filter((student) => statusOf(student) === 'present');
   const withoutConsent = students.filter(({ lacksConsent }) => lacksConsent).length;
 
   async function mark(chosen: RosterEntry[], status: MarkStatus): Promise<void> {
     await Promise.all(
-      chosen.map(({ id, mark }) => queueMark(me.id, session.id, { userId: id, status, replacesMarkAt: mark?.markedAt })),
-    ).catch(() => tell('This device is out of space', 'Keep the app open until it says that all marks are sent.'));
+      chosen.map(({ id, mark }) =>
+        queueMark(me.id, session.id, { userId: id, status, replacesMarkAt: mark?.markedAt }),
+      ),
+    ).catch(() =>
+      tell('This device is out of space', 'Keep the app open until it says that all marks are sent.'),
+    );
     void sendUnsentMarks();
   }
 
@@ -52,16 +57,29 @@ function Register({ session, students }: Roster): ReactNode {
       <BrandPanel>
         <Row wrap justify="space-between" align="flex-end" gap="lg">
           <Figure onBrand value={`${present.length} of ${students.length}`} label="present" />
-          {session.lessonId && <Button kind="accent" icon={BookOpen} label="Open the lesson" href={`/lessons/${session.lessonId}`} />}
+          {session.lessonId && (
+            <Button
+              kind="accent"
+              icon={BookOpen}
+              label="Open the lesson"
+              href={`/lessons/${session.lessonId}`}
+            />
+          )}
         </Row>
         <Stack gap="none">
-          {session.lessonTitle && <Text variant="strong" color="onBrand">Lesson: {session.lessonTitle}</Text>}
+          {session.lessonTitle && (
+            <Text variant="strong" color="onBrand">
+              Lesson: {session.lessonTitle}
+            </Text>
+          )}
           <Text variant="small" color="onBrandMuted" aria-live="polite">
             {describeSaving(countMarks(unsent), unmarked.length < students.length)}
           </Text>
         </Stack>
       </BrandPanel>
-      {session.cancelled && <Notice status="warning" title="This session was cancelled, so it has no attendance." />}
+      {session.cancelled && (
+        <Notice status="warning" title="This session was cancelled, so it has no attendance." />
+      )}
       {withoutConsent > 0 && (
         <Notice status="warning" title={`${countOf(withoutConsent, 'student')} without guardian consent`}>
           They are flagged below. Check with program staff before they take part.
@@ -82,7 +100,11 @@ function Register({ session, students }: Roster): ReactNode {
         }
       >
         {students.length === 0 && (
-          <EmptyState icon={Users} title="Nobody is on this roster yet" message="Students appear here once they are approved, or have an RSVP." />
+          <EmptyState
+            icon={Users}
+            title="Nobody is on this roster yet"
+            message="Students appear here once they are approved, or have an RSVP."
+          />
         )}
         {students.map((student) => (
           <RosterRow
@@ -96,7 +118,8 @@ function Register({ session, students }: Roster): ReactNode {
       </Section>
       {students.length > 0 && (
         <Text variant="small" color="muted">
-          Marks count once the session has started, and anyone left unmarked counts as absent. If two people mark the same student, the later tap stands.
+          Marks count once the session has started, and anyone left unmarked counts as absent. If two people
+          mark the same student, the later tap stands.
         </Text>
       )}
     </>
@@ -113,7 +136,11 @@ export function RosterScreen(): ReactNode {
   const { data, error, refetch } = useQuery({ ...rosterQuery(id), subscribed: useIsFocused() });
   const roster = isWithdrawn(error) ? undefined : data;
   return (
-    <Screen title={roster?.session.title ?? 'Attendance'} subtitle={roster && describeSession(roster.session)} back={`/sessions/${id}`}>
+    <Screen
+      title={roster?.session.title ?? 'Attendance'}
+      subtitle={roster && describeSession(roster.session)}
+      back={`/sessions/${id}`}
+    >
       <QueryView query={{ data: roster, error, refetch }}>{(loaded) => <Register {...loaded} />}</QueryView>
     </Screen>
   );

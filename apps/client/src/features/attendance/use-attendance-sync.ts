@@ -6,7 +6,14 @@ import { useEffect } from 'react';
 import { request } from '#/api/client';
 import { useOffline } from '#/api/connection';
 import { useMe } from '#/api/me';
-import { countMarks, openOutbox, readSavedMarks, refusalAtom, sendUnsentMarks, unsentMarksAtom } from '#/api/outbox';
+import {
+  countMarks,
+  openOutbox,
+  readSavedMarks,
+  refusalAtom,
+  sendUnsentMarks,
+  unsentMarksAtom,
+} from '#/api/outbox';
 import { sessionAtom } from '#/api/session';
 import { tell } from '#/ui/ask';
 import { rosterQuery } from './roster-query';
@@ -36,7 +43,9 @@ function useRostersAhead(enabled: boolean): void {
     queryKey: ['GET /me/classes'],
     async queryFn() {
       const { sessionIds } = await request('GET /me/classes');
-      await Promise.all(sessionIds.map((id) => queryClient.prefetchQuery({ ...rosterQuery(id), staleTime: minute })));
+      await Promise.all(
+        sessionIds.map((id) => queryClient.prefetchQuery({ ...rosterQuery(id), staleTime: minute })),
+      );
       return sessionIds;
     },
     refetchInterval: 5 * minute,

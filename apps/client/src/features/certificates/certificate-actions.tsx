@@ -16,13 +16,25 @@ import { Row, Stack } from '#/ui/layout';
 import { Text } from '#/ui/text';
 import { downloadCertificate } from './download';
 
-const choiceLabels = { showFullName: 'Show my full name', showSchool: 'Show my school', showAttendance: 'Show my attendance' };
+const choiceLabels = {
+  showFullName: 'Show my full name',
+  showSchool: 'Show my school',
+  showAttendance: 'Show my attendance',
+};
 const choiceNames = Object.keys(choiceLabels) as (keyof SharingInput)[];
 
-function SharingDialog({ record: { id, name, link }, onClose }: { record: MyRecord; onClose(): void }): ReactNode {
+function SharingDialog({
+  record: { id, name, link },
+  onClose,
+}: {
+  record: MyRecord;
+  onClose(): void;
+}): ReactNode {
   const share = useWrite('PUT /certificates/:id/link');
   const revoke = useWrite('DELETE /certificates/:id/link');
-  const [choices, setChoices] = useState<SharingInput>(Object.fromEntries(choiceNames.map((choice) => [choice, link?.[choice] ?? false])));
+  const [choices, setChoices] = useState<SharingInput>(
+    Object.fromEntries(choiceNames.map((choice) => [choice, link?.[choice] ?? false])),
+  );
   const isSaved = link !== null && choiceNames.every((choice) => choices[choice] === link[choice]);
 
   async function save(): Promise<void> {
@@ -31,8 +43,10 @@ function SharingDialog({ record: { id, name, link }, onClose }: { record: MyReco
   }
 
   async function turnOff(): Promise<void> {
-    const message = 'It stops working for everyone who has it, also where it is printed on a PDF. You can make a new one.';
-    if (!(await ask({ title: 'Turn off this link?', message, action: 'Turn it off', destructive: true }))) return;
+    const message =
+      'It stops working for everyone who has it, also where it is printed on a PDF. You can make a new one.';
+    if (!(await ask({ title: 'Turn off this link?', message, action: 'Turn it off', destructive: true })))
+      return;
     await revoke({ params: { id } });
     toast('Link turned off');
     onClose();
@@ -45,23 +59,37 @@ function SharingDialog({ record: { id, name, link }, onClose }: { record: MyReco
   const footer = (
     <>
       {link && <Button kind="danger" label="Turn off link" onPress={turnOff} needsNetwork />}
-      {isSaved ? <Button icon={Copy} label="Copy link" onPress={copy} /> : <Button label={link ? 'Save changes' : 'Make my link'} onPress={save} needsNetwork />}
+      {isSaved ? (
+        <Button icon={Copy} label="Copy link" onPress={copy} />
+      ) : (
+        <Button label={link ? 'Save changes' : 'Make my link'} onPress={save} needsNetwork />
+      )}
     </>
   );
   return (
     <Dialog title="A link for employers" onClose={onClose} footer={footer}>
       <Text>
-        Anyone with the link sees that “{choices.showFullName ? name : shortName(name)}” completed this program, and when. The rest is up to you.
+        Anyone with the link sees that “{choices.showFullName ? name : shortName(name)}” completed this
+        program, and when. The rest is up to you.
       </Text>
       <Stack gap="xs">
         {choiceNames.map((choice) => (
-          <Toggle key={choice} label={choiceLabels[choice]} value={choices[choice]} onChange={(isOn) => setChoices({ ...choices, [choice]: isOn })} />
+          <Toggle
+            key={choice}
+            label={choiceLabels[choice]}
+            value={choices[choice]}
+            onChange={(isOn) => setChoices({ ...choices, [choice]: isOn })}
+          />
         ))}
       </Stack>
       {link && (
         <Stack gap="xs">
-          <Text variant="label" color="primary" selectable>{link.url}</Text>
-          <Text variant="small" color="muted">Download your certificate again to have this link printed on it.</Text>
+          <Text variant="label" color="primary" selectable>
+            {link.url}
+          </Text>
+          <Text variant="small" color="muted">
+            Download your certificate again to have this link printed on it.
+          </Text>
         </Stack>
       )}
     </Dialog>
@@ -72,8 +100,19 @@ export function CertificateActions({ record, onBrand }: { record: MyRecord; onBr
   const [isSharing, setSharing] = useState(false);
   return (
     <Row wrap>
-      <Button kind={onBrand ? 'accent' : 'primary'} icon={Download} label="Download certificate" onPress={() => downloadCertificate(record)} needsNetwork />
-      <Button kind={onBrand ? 'onBrand' : 'secondary'} icon={Link} label={record.link ? 'Manage my link' : 'Share a link'} onPress={() => setSharing(true)} />
+      <Button
+        kind={onBrand ? 'accent' : 'primary'}
+        icon={Download}
+        label="Download certificate"
+        onPress={() => downloadCertificate(record)}
+        needsNetwork
+      />
+      <Button
+        kind={onBrand ? 'onBrand' : 'secondary'}
+        icon={Link}
+        label={record.link ? 'Manage my link' : 'Share a link'}
+        onPress={() => setSharing(true)}
+      />
       {isSharing && <SharingDialog record={record} onClose={() => setSharing(false)} />}
     </Row>
   );

@@ -26,10 +26,14 @@ export function VerifyScreen(): ReactNode {
             <BrandPanel>
               <Row gap="md">
                 <Logo />
-                <Text variant="strong" color="onBrand">Certificate of completion</Text>
+                <Text variant="strong" color="onBrand">
+                  Certificate of completion
+                </Text>
               </Row>
               <Stack gap="sm">
-                <Text variant="title" color="onBrand" level={2}>{name}</Text>
+                <Text variant="title" color="onBrand" level={2}>
+                  {name}
+                </Text>
                 <DoubleRule onBrand />
                 <Text color="onBrandMuted">completed {programTitle}</Text>
               </Stack>

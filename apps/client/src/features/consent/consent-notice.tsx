@@ -7,7 +7,11 @@ import { ConsentState } from './consent-state';
 /** A student's consent for a program, or for a session and its program. It shows nothing where none is required. */
 export function ConsentNotice({ programId, sessionId }: ConsentScope): ReactNode {
   const enabled = useMe().role === 'student';
-  const { data } = useRead('GET /me/consents', { query: { programId, sessionId } }, { enabled, keepOffline: true });
+  const { data } = useRead(
+    'GET /me/consents',
+    { query: { programId, sessionId } },
+    { enabled, keepOffline: true },
+  );
   // On a session's page, a signature for the whole program is old news.
   return data?.consents
     .filter(({ status, subjectId }) => status !== 'signed' || subjectId === (sessionId ?? programId))

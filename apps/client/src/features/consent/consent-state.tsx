@@ -31,14 +31,27 @@ export function ConsentState({ consent }: { consent: MyConsent }): ReactNode {
   const { status, subjectId, guardianEmail } = consent;
   const tone = status === 'requested' ? 'info' : 'warning';
   const action = studentMayAsk(status) && (
-    <Button kind="secondary" compact label={guardianEmail ? 'Send it again' : 'Ask my guardian'} onPress={() => setAsking(true)} needsNetwork />
+    <Button
+      kind="secondary"
+      compact
+      label={guardianEmail ? 'Send it again' : 'Ask my guardian'}
+      onPress={() => setAsking(true)}
+      needsNetwork
+    />
   );
   return (
     <>
       <Notice status={status === 'signed' ? 'success' : tone} title={titles[status]} action={action}>
         {explain(consent)}
       </Notice>
-      <Suspense>{isAsking && <GuardianDialog initial={{ subjectId, guardianEmail: guardianEmail ?? '' }} onClose={() => setAsking(false)} />}</Suspense>
+      <Suspense>
+        {isAsking && (
+          <GuardianDialog
+            initial={{ subjectId, guardianEmail: guardianEmail ?? '' }}
+            onClose={() => setAsking(false)}
+          />
+        )}
+      </Suspense>
     </>
   );
 }

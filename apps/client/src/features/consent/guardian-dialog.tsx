@@ -27,9 +27,15 @@ export function GuardianDialog({ initial, studentName, onClose }: Props): ReactN
     },
   });
   return (
-    <FormDialog title={studentName ? `Ask the guardian of ${studentName}` : 'Ask your guardian'} form={form} submitLabel="Send the form" onClose={onClose}>
+    <FormDialog
+      title={studentName ? `Ask the guardian of ${studentName}` : 'Ask your guardian'}
+      form={form}
+      submitLabel="Send the form"
+      onClose={onClose}
+    >
       <Text>
-        We'll email a link where a parent or guardian can read the form and sign it, with no account. It is good for {linkLifeDays} days, and replaces any earlier link.
+        We'll email a link where a parent or guardian can read the form and sign it, with no account. It is
+        good for {linkLifeDays} days, and replaces any earlier link.
       </Text>
       <TextField {...form.field('guardianEmail')} label="Guardian's email" kind="email" autoComplete="off" />
     </FormDialog>

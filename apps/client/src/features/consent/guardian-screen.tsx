@@ -55,12 +55,16 @@ function Outcome({ token, consent: { status, guardianName, decidedAt, studentNam
 
   async function askToWithdraw(): Promise<void> {
     const message = `We will tell ${studentName} and program staff. To give consent again, you will need a new form from staff.`;
-    if (await ask({ title: 'Withdraw your consent?', message, action: 'Withdraw', destructive: true })) await withdraw({ params: { token } });
+    if (await ask({ title: 'Withdraw your consent?', message, action: 'Withdraw', destructive: true }))
+      await withdraw({ params: { token } });
   }
 
   if (status !== 'signed') {
     return (
-      <Notice status="neutral" title={status === 'refused' ? 'You did not give consent' : 'You withdrew your consent'}>
+      <Notice
+        status="neutral"
+        title={status === 'refused' ? 'You did not give consent' : 'You withdrew your consent'}
+      >
         {signature} If you change your mind, ask program staff for a new form.
       </Notice>
     );
@@ -80,7 +84,11 @@ function Outcome({ token, consent: { status, guardianName, decidedAt, studentNam
 export function GuardianScreen(): ReactNode {
   const { token } = useLocalSearchParams<{ token: string }>();
   // The words must not change under her while she reads. If they have, her answer is refused and they are fetched again.
-  const form = useRead('GET /consent-links/:token', { params: { token } }, { refetchInterval: false, staleTime: Number.POSITIVE_INFINITY });
+  const form = useRead(
+    'GET /consent-links/:token',
+    { params: { token } },
+    { refetchInterval: false, staleTime: Number.POSITIVE_INFINITY },
+  );
   return (
     <Screen title="Guardian consent">
       <QueryView query={form}>
@@ -89,10 +97,14 @@ export function GuardianScreen(): ReactNode {
             <BrandPanel>
               <Row gap="md">
                 <Logo />
-                <Text variant="strong" color="onBrand">{consent.organizationName}</Text>
+                <Text variant="strong" color="onBrand">
+                  {consent.organizationName}
+                </Text>
               </Row>
               <Stack gap="sm">
-                <Text variant="lead" color="onBrand">{consent.studentName}</Text>
+                <Text variant="lead" color="onBrand">
+                  {consent.studentName}
+                </Text>
                 <DoubleRule onBrand />
                 <Text color="onBrandMuted">{consent.title}</Text>
               </Stack>
@@ -101,7 +113,11 @@ export function GuardianScreen(): ReactNode {
               <Text selectable>{consent.text}</Text>
             </Section>
             <Section title="Your answer" padded>
-              {consent.status === 'requested' ? <AnswerForm token={token} consent={consent} /> : <Outcome token={token} consent={consent} />}
+              {consent.status === 'requested' ? (
+                <AnswerForm token={token} consent={consent} />
+              ) : (
+                <Outcome token={token} consent={consent} />
+              )}
             </Section>
           </>
         )}

@@ -18,7 +18,13 @@ import { Text } from '#/ui/text';
 import { space, useColors } from '#/ui/theme';
 import { formatDayOf } from './format-when';
 
-function EditDialog({ conduct: { text, version }, onClose }: { conduct: Conduct; onClose(): void }): ReactNode {
+function EditDialog({
+  conduct: { text, version },
+  onClose,
+}: {
+  conduct: Conduct;
+  onClose(): void;
+}): ReactNode {
   const save = useWrite('PUT /conduct');
   const form = useForm({
     schema: conductInput,
@@ -31,8 +37,17 @@ function EditDialog({ conduct: { text, version }, onClose }: { conduct: Conduct;
   });
   return (
     <FormDialog title="Edit the code of conduct" form={form} submitLabel="Save" onClose={onClose}>
-      <TextField {...form.field('text')} label="Code of conduct" lines={12} hint="Leave a blank line between points." />
-      <Checkbox {...form.field('askAgain')} label="Ask everyone to accept it again" hint="This clears the record of who has accepted it." />
+      <TextField
+        {...form.field('text')}
+        label="Code of conduct"
+        lines={12}
+        hint="Leave a blank line between points."
+      />
+      <Checkbox
+        {...form.field('askAgain')}
+        label="Ask everyone to accept it again"
+        hint="This clears the record of who has accepted it."
+      />
     </FormDialog>
   );
 }
@@ -43,8 +58,15 @@ function Points({ text }: { text: string }): ReactNode {
   return (
     <View style={{ borderTopWidth: 2, borderColor: colors.ink }}>
       {points.map(({ words, number }) => (
-        <Row key={number} gap="lg" align="flex-start" style={{ paddingVertical: space.lg, borderBottomWidth: 1, borderColor: colors.rule }}>
-          <Text variant="lead" color="primary" tabular style={{ minWidth: 28, flexShrink: 0 }}>{number}</Text>
+        <Row
+          key={number}
+          gap="lg"
+          align="flex-start"
+          style={{ paddingVertical: space.lg, borderBottomWidth: 1, borderColor: colors.rule }}
+        >
+          <Text variant="lead" color="primary" tabular style={{ minWidth: 28, flexShrink: 0 }}>
+            {number}
+          </Text>
           <Text style={{ flex: 1 }}>{words}</Text>
         </Row>
       ))}
@@ -68,15 +90,23 @@ export function ConductScreen(): ReactNode {
       title="Code of conduct"
       subtitle="What every adult in the program promises."
       back="/"
-      actions={role === 'staff' && <Button kind="secondary" compact label="Edit" onPress={() => setEditing(true)} needsNetwork />}
+      actions={
+        role === 'staff' && (
+          <Button kind="secondary" compact label="Edit" onPress={() => setEditing(true)} needsNetwork />
+        )
+      }
     >
       <QueryView query={conduct}>
         {(loaded) => (
           <>
-            {loaded.acceptedAt && <Notice status="success" title={`You accepted this on ${formatDayOf(loaded.acceptedAt)}`} />}
+            {loaded.acceptedAt && (
+              <Notice status="success" title={`You accepted this on ${formatDayOf(loaded.acceptedAt)}`} />
+            )}
             <Points text={loaded.text} />
             <Row wrap>
-              {role !== 'student' && !loaded.acceptedAt && <Button label="I accept" onPress={() => agree(loaded.version)} needsNetwork />}
+              {role !== 'student' && !loaded.acceptedAt && (
+                <Button label="I accept" onPress={() => agree(loaded.version)} needsNetwork />
+              )}
               <Button kind="quiet" label="Report a concern" href="/report-concern" />
             </Row>
             {isEditing && <EditDialog conduct={loaded} onClose={() => setEditing(false)} />}

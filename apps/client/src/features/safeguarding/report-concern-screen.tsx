@@ -33,9 +33,15 @@ function ConcernForm({ onSent }: { onSent(): void }): ReactNode {
       ) : (
         <TextField {...form.field('aboutName')} label="Who is it about?" hint="Optional." />
       )}
-      <TextField {...form.field('description')} label="What happened?" lines={6} hint="Use your own words. Say when and where, if you can." />
+      <TextField
+        {...form.field('description')}
+        label="What happened?"
+        lines={6}
+        hint="Use your own words. Say when and where, if you can."
+      />
       <Text variant="small" color="muted">
-        Only program staff can read this. They will see your name, so that they can check on you. The app tells nobody else.
+        Only program staff can read this. They will see your name, so that they can check on you. The app
+        tells nobody else.
       </Text>
       <FormFailure form={form} />
       <SubmitButton form={form} label="Send to staff" />
@@ -46,7 +52,11 @@ function ConcernForm({ onSent }: { onSent(): void }): ReactNode {
 export function ReportConcernScreen(): ReactNode {
   const [isSent, setSent] = useState(false);
   return (
-    <Screen title="Report a concern" subtitle="If something doesn't feel right, tell us. You don't need to be sure." back="/profile">
+    <Screen
+      title="Report a concern"
+      subtitle="If something doesn't feel right, tell us. You don't need to be sure."
+      back="/profile"
+    >
       <Notice status="warning" title="If someone is in danger now, call 911">
         Staff may not see this right away. You can also call or text 988 at any hour.
       </Notice>

@@ -16,7 +16,10 @@ function CheckNotice({ standing, expiresOn }: NonNullable<Prompts['check']>): Re
     );
   }
   return (
-    <Notice status={expiresOn ? 'warning' : 'info'} title={expiresOn ? 'Your background check has expired' : 'You need a background check'}>
+    <Notice
+      status={expiresOn ? 'warning' : 'info'}
+      title={expiresOn ? 'Your background check has expired' : 'You need a background check'}
+    >
       Until staff record a current one, you and students can't see each other's contact details.
     </Notice>
   );
@@ -32,7 +35,10 @@ export function SafetyPrompts(): ReactNode {
         <ConsentState key={consent.subjectId} consent={consent} />
       ))}
       {data.mustAcceptConduct && (
-        <Notice title="Please accept the code of conduct" action={<Button kind="secondary" compact label="Read the code" href="/conduct" />}>
+        <Notice
+          title="Please accept the code of conduct"
+          action={<Button kind="secondary" compact label="Read the code" href="/conduct" />}
+        >
           It takes two minutes, and everyone who works with students agrees to it.
         </Notice>
       )}

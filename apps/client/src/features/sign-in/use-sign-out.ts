@@ -15,7 +15,8 @@ async function signOut(): Promise<void> {
     unsent === 0 ||
     (await ask({
       title: `${countOf(unsent, 'attendance mark')} not sent`,
-      message: 'Signing out erases them from this device. Stay signed in, and they will be sent once you are back online.',
+      message:
+        'Signing out erases them from this device. Stay signed in, and they will be sent once you are back online.',
       action: 'Erase and sign out',
       cancel: 'Stay signed in',
       destructive: true,

@@ -25,10 +25,14 @@ type View = keyof typeof viewNames;
 const whenEmpty: Record<View, { title: string; message: string }> = {
   drifting: {
     title: 'Nobody is drifting away',
-    message: 'A student appears here when she misses two sessions in a row, or has missed two and is below the threshold.',
+    message:
+      'A student appears here when she misses two sessions in a row, or has missed two and is below the threshold.',
   },
   all: { title: 'No students found', message: 'Approved students appear here, with their attendance.' },
-  completed: { title: 'No certificates yet', message: 'Students who meet the threshold appear here the day after their program ends.' },
+  completed: {
+    title: 'No certificates yet',
+    message: 'Students who meet the threshold appear here the day after their program ends.',
+  },
 };
 
 function Standing({ completed, drifting, ended, counted, attended, threshold }: AttendanceRecord): ReactNode {
@@ -37,7 +41,11 @@ function Standing({ completed, drifting, ended, counted, attended, threshold }: 
   if (counted === 0) return <Badge label="Not taken" />;
   if (ended) return <Badge label="Not completed" />;
   const isOnTrack = (attendancePercent({ attended, counted }) ?? 0) >= threshold;
-  return isOnTrack ? <Badge label="On track" status="info" /> : <Badge label="Below threshold" status="warning" />;
+  return isOnTrack ? (
+    <Badge label="On track" status="info" />
+  ) : (
+    <Badge label="Below threshold" status="warning" />
+  );
 }
 
 function describeRate(record: AttendanceRecord): string {
@@ -49,25 +57,55 @@ export function AttendanceScreen(): ReactNode {
   const { programId } = params;
   const view = params.view && params.view in viewNames ? params.view : 'drifting';
   const [search, setSearch] = useState('');
-  const records = useList('GET /attendance', { query: { search, programId, only: view === 'all' ? undefined : view } }, { keepPrevious: true });
+  const records = useList(
+    'GET /attendance',
+    { query: { search, programId, only: view === 'all' ? undefined : view } },
+    { keepPrevious: true },
+  );
   const download = (record: AttendanceRecord): ReactNode =>
     record.completed && (
-      <Button kind="quiet" compact icon={Download} label="Certificate" fullLabel={`Download the certificate of ${record.name}`} onPress={() => downloadCertificate(record)} needsNetwork />
+      <Button
+        kind="quiet"
+        compact
+        icon={Download}
+        label="Certificate"
+        fullLabel={`Download the certificate of ${record.name}`}
+        onPress={() => downloadCertificate(record)}
+        needsNetwork
+      />
     );
 
   return (
-    <Screen title="Attendance" subtitle="Choose a program to set what its certificate needs." width="wide" back="/console">
-      <Segments label="Students to show" options={optionsOf(viewNames)} value={view} onChange={(next) => router.setParams({ view: next })} />
+    <Screen
+      title="Attendance"
+      subtitle="Choose a program to set what its certificate needs."
+      width="wide"
+      back="/console"
+    >
+      <Segments
+        label="Students to show"
+        options={optionsOf(viewNames)}
+        value={view}
+        onChange={(next) => router.setParams({ view: next })}
+      />
       <Row wrap gap="lg" align="flex-end">
         <Stack style={{ flexGrow: 1, flexBasis: 260, flexShrink: 1 }}>
-          <ProgramField value={programId} onChange={(id) => router.setParams({ programId: id })} placeholder="All programs" otherwise={{ label: 'All programs', onPress: () => router.setParams({ programId: undefined }) }} />
+          <ProgramField
+            value={programId}
+            onChange={(id) => router.setParams({ programId: id })}
+            placeholder="All programs"
+            otherwise={{ label: 'All programs', onPress: () => router.setParams({ programId: undefined }) }}
+          />
         </Stack>
         <Stack style={{ flexGrow: 1, flexBasis: 260, flexShrink: 1 }}>
           <SearchBox label="Search students" onSearch={setSearch} />
         </Stack>
       </Row>
       {programId && <ThresholdNotice programId={programId} />}
-      <QueryView query={records} empty={<EmptyState icon={ClipboardCheck} {...whenEmpty[search ? 'all' : view]} />}>
+      <QueryView
+        query={records}
+        empty={<EmptyState icon={ClipboardCheck} {...whenEmpty[search ? 'all' : view]} />}
+      >
         {(items) => (
           <DataTable
             label="Attendance"
@@ -89,7 +127,9 @@ export function AttendanceScreen(): ReactNode {
           />
         )}
       </QueryView>
-      <Text variant="small" color="muted">How it's counted: {attendanceRateDefinition}</Text>
+      <Text variant="small" color="muted">
+        How it's counted: {attendanceRateDefinition}
+      </Text>
     </Screen>
   );
 }

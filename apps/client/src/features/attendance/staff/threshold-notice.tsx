@@ -47,9 +47,19 @@ export function ThresholdNotice({ programId }: { programId: string }): ReactNode
       <Notice
         icon={Award}
         title={`A certificate needs ${data.percent}% attendance`}
-        action={<Button kind="secondary" compact label="Change threshold" onPress={() => setEditing(true)} needsNetwork />}
+        action={
+          <Button
+            kind="secondary"
+            compact
+            label="Change threshold"
+            onPress={() => setEditing(true)}
+            needsNetwork
+          />
+        }
       />
-      {isEditing && <ThresholdDialog programId={programId} initial={data} onClose={() => setEditing(false)} />}
+      {isEditing && (
+        <ThresholdDialog programId={programId} initial={data} onClose={() => setEditing(false)} />
+      )}
     </>
   );
 }

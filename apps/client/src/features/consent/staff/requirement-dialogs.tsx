@@ -18,9 +18,15 @@ import { useForm } from '#/ui/form/use-form';
 import { Notice } from '#/ui/status';
 
 const kindNames = { program: 'A program', event: 'An event' };
-const textProps = { label: 'Consent text', lines: 8, placeholder: 'Say what she will do, where, with whom, and what you are asking her guardian to agree to.' };
+const textProps = {
+  label: 'Consent text',
+  lines: 8,
+  placeholder: 'Say what she will do, where, with whom, and what you are asking her guardian to agree to.',
+};
 
-const newRequirement = requirementInput.append({ id: field.id('A program or event').required() }) as ObjectSchema<RequirementInput & { id: string }>;
+const newRequirement = requirementInput.append({
+  id: field.id('A program or event').required(),
+}) as ObjectSchema<RequirementInput & { id: string }>;
 
 export function NewRequirementDialog({ onClose }: { onClose(): void }): ReactNode {
   const [kind, setKind] = useState<keyof typeof kindNames>('program');
@@ -35,7 +41,8 @@ export function NewRequirementDialog({ onClose }: { onClose(): void }): ReactNod
       } catch (error) {
         if (!hasCode(error, 'stale')) throw error;
         const message = 'Signatures so far stay valid, and keep the text that was signed.';
-        if (!(await ask({ title: 'It already has a consent form', message, action: 'Replace its text' }))) return;
+        if (!(await ask({ title: 'It already has a consent form', message, action: 'Replace its text' })))
+          return;
         await save({ params: { id }, body: { text } });
       }
       toast('Consent is now required');
@@ -52,7 +59,11 @@ export function NewRequirementDialog({ onClose }: { onClose(): void }): ReactNod
   return (
     <FormDialog title="Require guardian consent" form={form} submitLabel="Require it" onClose={onClose}>
       <Chips label="Consent for" options={optionsOf(kindNames)} value={kind} onChange={changeKind} />
-      {kind === 'program' ? <ProgramField {...form.field('id')} /> : <SessionField {...form.field('id')} label="Event" />}
+      {kind === 'program' ? (
+        <ProgramField {...form.field('id')} />
+      ) : (
+        <SessionField {...form.field('id')} label="Event" />
+      )}
       <TextField {...form.field('text')} {...textProps} />
       <Notice>
         {kind === 'program'
@@ -63,7 +74,13 @@ export function NewRequirementDialog({ onClose }: { onClose(): void }): ReactNod
   );
 }
 
-export function EditRequirementDialog({ requirement, onClose }: { requirement: ConsentRequirement; onClose(): void }): ReactNode {
+export function EditRequirementDialog({
+  requirement,
+  onClose,
+}: {
+  requirement: ConsentRequirement;
+  onClose(): void;
+}): ReactNode {
   const { id, text, required, version } = requirement;
   const save = useWrite('PUT /consent-requirements/:id');
   const form = useForm({
@@ -77,8 +94,16 @@ export function EditRequirementDialog({ requirement, onClose }: { requirement: C
   });
   return (
     <FormDialog title="Edit the consent form" form={form} submitLabel="Save" onClose={onClose}>
-      <TextField {...form.field('text')} {...textProps} hint="Signatures so far stay valid, and keep the text that was signed." />
-      <Toggle {...form.field('required')} label="Consent is required" hint="If you turn this off, every student takes part in full, even where a guardian refused." />
+      <TextField
+        {...form.field('text')}
+        {...textProps}
+        hint="Signatures so far stay valid, and keep the text that was signed."
+      />
+      <Toggle
+        {...form.field('required')}
+        label="Consent is required"
+        hint="If you turn this off, every student takes part in full, even where a guardian refused."
+      />
     </FormDialog>
   );
 }

@@ -23,7 +23,12 @@ const filterNames = { missing: 'Missing', signed: 'Signed', all: 'All' };
 
 const useStudentOptions = (search: string): Loaded<Option[]> => usePeopleOptions(search, ['student']);
 
-function TaskDialog({ subjectId, task, student, onClose }: StudentTask & { subjectId: string; onClose(): void }): ReactNode {
+function TaskDialog({
+  subjectId,
+  task,
+  student,
+  onClose,
+}: StudentTask & { subjectId: string; onClose(): void }): ReactNode {
   if (task === 'history') return <HistoryDialog student={student} onClose={onClose} />;
   if (task === 'paper') return <PaperFormDialog subjectId={subjectId} student={student} onClose={onClose} />;
   const initial = { subjectId, userId: student.id, guardianEmail: student.guardianEmail ?? '' };
@@ -40,9 +45,29 @@ function AddStudent({ onOpen }: { onOpen(task: StudentTask): void }): ReactNode 
   }
   return (
     <Row wrap>
-      <Button kind="secondary" compact label="Email form for another student" onPress={() => setTask('email')} needsNetwork />
-      <Button kind="secondary" compact label="Paper form for another student" onPress={() => setTask('paper')} needsNetwork />
-      {task && <OptionDialog title="Student" options={useStudentOptions} chosen={[]} onPick={pick} onClose={() => setTask(null)} />}
+      <Button
+        kind="secondary"
+        compact
+        label="Email form for another student"
+        onPress={() => setTask('email')}
+        needsNetwork
+      />
+      <Button
+        kind="secondary"
+        compact
+        label="Paper form for another student"
+        onPress={() => setTask('paper')}
+        needsNetwork
+      />
+      {task && (
+        <OptionDialog
+          title="Student"
+          options={useStudentOptions}
+          chosen={[]}
+          onPick={pick}
+          onClose={() => setTask(null)}
+        />
+      )}
     </Row>
   );
 }
@@ -55,7 +80,11 @@ export function RequirementScreen(): ReactNode {
   const [open, setOpen] = useState<StudentTask | null>(null);
   const requirement = useRead('GET /consent-requirements/:id', { params: { id } });
   const query = { search, signed: filter === 'all' ? undefined : filter === 'signed' };
-  const students = useList('GET /consent-requirements/:id/students', { params: { id }, query }, { keepPrevious: true });
+  const students = useList(
+    'GET /consent-requirements/:id/students',
+    { params: { id }, query },
+    { keepPrevious: true },
+  );
   const { data } = requirement;
   const empty = (
     <EmptyState
@@ -71,12 +100,18 @@ export function RequirementScreen(): ReactNode {
       subtitle={data && `Guardian consent · ${describeSubject(data)}`}
       width="wide"
       back="/console/consent"
-      actions={data && <Button kind="secondary" label="Edit form" onPress={() => setEditing(true)} needsNetwork />}
+      actions={
+        data && <Button kind="secondary" label="Edit form" onPress={() => setEditing(true)} needsNetwork />
+      }
     >
       <QueryView query={requirement}>
         {({ kind, required, signed, missing }) => (
           <>
-            {!required && <Notice status="neutral" title="Consent is not required at the moment">Edit the form to turn it back on.</Notice>}
+            {!required && (
+              <Notice status="neutral" title="Consent is not required at the moment">
+                Edit the form to turn it back on.
+              </Notice>
+            )}
             <Row gap="huge">
               <Figure value={String(missing)} label="missing" />
               <Figure value={String(signed)} label="signed" />
@@ -84,7 +119,12 @@ export function RequirementScreen(): ReactNode {
             {kind === 'event' && required && <AddStudent onOpen={setOpen} />}
             <Stack>
               <SearchBox label="Search students" onSearch={setSearch} />
-              <Chips label="Show" options={optionsOf(filterNames)} value={filter} onChange={setFilter} />
+              <Chips<keyof typeof filterNames>
+                label="Show"
+                options={optionsOf(filterNames)}
+                value={filter}
+                onChange={setFilter}
+              />
             </Stack>
             <QueryView query={students} empty={empty}>
               {(items) => <StudentTable subjectId={id} students={items} onOpen={setOpen} />}

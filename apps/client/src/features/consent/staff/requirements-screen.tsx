@@ -24,21 +24,36 @@ export function RequirementsScreen(): ReactNode {
     />
   );
   return (
-    <Screen title="Guardian consent" width="wide" back="/console" actions={<Button icon={Plus} label="Require consent" onPress={() => setAdding(true)} needsNetwork />}>
+    <Screen
+      title="Guardian consent"
+      width="wide"
+      back="/console"
+      actions={<Button icon={Plus} label="Require consent" onPress={() => setAdding(true)} needsNetwork />}
+    >
       <SearchBox label="Search programs and events" onSearch={setSearch} />
       <QueryView query={forms} empty={empty}>
         {(items) => (
           <DataTable
             label="Consent forms"
             items={items}
-            lead={{ title: 'Program or event', share: 3, name: ({ title }) => title, detail: describeSubject, href: ({ id }) => `/console/consent/${id}` }}
+            lead={{
+              title: 'Program or event',
+              share: 3,
+              name: ({ title }) => title,
+              detail: describeSubject,
+              href: ({ id }) => `/console/consent/${id}`,
+            }}
             columns={[
               { title: 'Signed', cell: ({ signed, missing }) => `${signed} of ${signed + missing}` },
               {
                 title: 'Status',
                 cell({ required, missing }) {
                   if (!required) return <Badge label="Not required" />;
-                  return missing > 0 ? <Badge label={`${missing} missing`} status="warning" /> : <Badge label="None missing" status="success" />;
+                  return missing > 0 ? (
+                    <Badge label={`${missing} missing`} status="warning" />
+                  ) : (
+                    <Badge label="None missing" status="success" />
+                  );
                 },
               },
             ]}

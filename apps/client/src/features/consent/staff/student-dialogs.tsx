@@ -1,5 +1,5 @@
 import type { StudentConsent } from '@finlit/shared/consent/contract';
-import { paperFormInput } from '@finlit/shared/consent/inputs';
+import { type PaperFormInput, paperFormInput } from '@finlit/shared/consent/inputs';
 import { consentDecisions } from '@finlit/shared/consent/rules';
 import type { ReactNode } from 'react';
 import { useList, useWrite } from '#/api/hooks';
@@ -23,9 +23,14 @@ interface Props {
 
 export function PaperFormDialog({ subjectId, student, onClose }: Props & { subjectId: string }): ReactNode {
   const save = useWrite('POST /consents/paper');
-  const form = useForm({
+  const form = useForm<PaperFormInput>({
     schema: paperFormInput,
-    initial: { subjectId, userId: student.id, decision: student.status === 'signed' ? 'withdrawn' : 'signed', guardianName: '' },
+    initial: {
+      subjectId,
+      userId: student.id,
+      decision: student.status === 'signed' ? 'withdrawn' : 'signed',
+      guardianName: '',
+    },
     async onSubmit(body) {
       await save({ body });
       toast('Paper form recorded');
@@ -33,9 +38,22 @@ export function PaperFormDialog({ subjectId, student, onClose }: Props & { subje
     },
   });
   return (
-    <FormDialog title={`Paper form for ${student.name}`} form={form} submitLabel="Record form" onClose={onClose}>
-      <ChoiceField {...form.field('decision')} label="Guardian's answer" options={optionsOf(consentNames, consentDecisions)} />
-      <TextField {...form.field('guardianName')} label="Guardian's full name" hint="Keep the paper on file. Any emailed link stops working." />
+    <FormDialog
+      title={`Paper form for ${student.name}`}
+      form={form}
+      submitLabel="Record form"
+      onClose={onClose}
+    >
+      <ChoiceField
+        {...form.field('decision')}
+        label="Guardian's answer"
+        options={optionsOf(consentNames, consentDecisions)}
+      />
+      <TextField
+        {...form.field('guardianName')}
+        label="Guardian's full name"
+        hint="Keep the paper on file. Any emailed link stops working."
+      />
     </FormDialog>
   );
 }
@@ -44,12 +62,17 @@ export function HistoryDialog({ student, onClose }: Props): ReactNode {
   const decisions = useList('GET /consents/:id/decisions', { params: { id: student.consentId ?? '' } });
   return (
     <Dialog title={`Consent record for ${student.name}`} onClose={onClose}>
-      <QueryView query={decisions} skeletonRows={2} empty={<Text color="muted">No guardian has answered yet.</Text>}>
+      <QueryView
+        query={decisions}
+        skeletonRows={2}
+        empty={<Text color="muted">No guardian has answered yet.</Text>}
+      >
         {(items) =>
           items.map(({ id, decision, method, guardianName, guardianEmail, text, createdAt }) => (
             <Section key={id} title={`${consentNames[decision]} by ${guardianName}`} padded>
               <Text variant="small" color="muted">
-                {formatWhen(createdAt)} · {method === 'paper' ? 'On paper, recorded by staff' : `By the link sent to ${guardianEmail}`}
+                {formatWhen(createdAt)} ·{' '}
+                {method === 'paper' ? 'On paper, recorded by staff' : `By the link sent to ${guardianEmail}`}
               </Text>
               {decision !== 'withdrawn' && <Text selectable>{text}</Text>}
             </Section>

@@ -27,13 +27,22 @@ export function StudentTable({ subjectId, students, onOpen }: Props): ReactNode 
   const userIds = selected.filter((id) => students.some((student) => student.id === id));
 
   async function remindSelected(): Promise<void> {
-    setResult(await remind({ params: { id: subjectId }, body: { userIds: userIds.slice(0, limits.bulkItems) } }));
+    setResult(
+      await remind({ params: { id: subjectId }, body: { userIds: userIds.slice(0, limits.bulkItems) } }),
+    );
     setSelected(userIds.slice(limits.bulkItems));
   }
 
   function actionsFor(student: StudentConsent): ReactNode {
     const button = (task: StudentTask['task'], label: string): ReactNode => (
-      <Button kind="secondary" compact label={label} fullLabel={`${label} for ${student.name}`} onPress={() => onOpen({ task, student })} needsNetwork />
+      <Button
+        kind="secondary"
+        compact
+        label={label}
+        fullLabel={`${label} for ${student.name}`}
+        onPress={() => onOpen({ task, student })}
+        needsNetwork
+      />
     );
     return (
       <>
@@ -52,9 +61,16 @@ export function StudentTable({ subjectId, students, onOpen }: Props): ReactNode 
         label="Students"
         items={students}
         selection={{ ids: userIds, onChange: setSelected }}
-        lead={{ title: 'Student', name: ({ name }) => name, onPress: (student) => onOpen({ task: 'history', student }) }}
+        lead={{
+          title: 'Student',
+          name: ({ name }) => name,
+          onPress: (student) => onOpen({ task: 'history', student }),
+        }}
         columns={[
-          { title: 'Consent', cell: ({ status }) => <Badge label={consentNames[status]} status={consentColors[status]} /> },
+          {
+            title: 'Consent',
+            cell: ({ status }) => <Badge label={consentNames[status]} status={consentColors[status]} />,
+          },
           { title: 'Guardian', share: 2, cell: ({ guardianEmail }) => guardianEmail ?? '' },
         ]}
         actions={{ width: 230, cell: actionsFor }}

@@ -14,8 +14,16 @@ export function CheckBadge({ standing }: { standing: CheckStanding }): ReactNode
   return <Badge {...checkLooks[standing]} />;
 }
 
-export const concernStatusNames: Record<ConcernStatus, string> = { open: 'New', reviewing: 'In review', closed: 'Closed' };
-const concernColors: Record<ConcernStatus, Status> = { open: 'danger', reviewing: 'warning', closed: 'neutral' };
+export const concernStatusNames: Record<ConcernStatus, string> = {
+  open: 'New',
+  reviewing: 'In review',
+  closed: 'Closed',
+};
+const concernColors: Record<ConcernStatus, Status> = {
+  open: 'danger',
+  reviewing: 'warning',
+  closed: 'neutral',
+};
 
 export function ConcernBadge({ status }: { status: ConcernStatus }): ReactNode {
   return <Badge label={concernStatusNames[status]} status={concernColors[status]} />;

@@ -26,7 +26,8 @@ export function CheckDialog({ clearance, onClose }: { clearance: Clearance; onCl
 
   async function removeCheck(): Promise<void> {
     const message = `${name} will no longer count as a cleared adult, or see students' contact details.`;
-    if (!(await ask({ title: 'Remove this check?', message, action: 'Remove check', destructive: true }))) return;
+    if (!(await ask({ title: 'Remove this check?', message, action: 'Remove check', destructive: true })))
+      return;
     await remove({ params: { id } });
     toast('Background check removed');
     onClose();

@@ -21,40 +21,71 @@ export function ClearanceList({ role }: { role: NonNullable<ClearanceFilters['ro
   const [search, setSearch] = useState('');
   const [needs, setNeeds] = useState<keyof typeof needNames>('all');
   const [editing, setEditing] = useState<Clearance | null>(null);
-  const people = useList('GET /clearances', { query: { role, search, needs: needs === 'all' ? undefined : needs } }, { keepPrevious: true });
+  const people = useList(
+    'GET /clearances',
+    { query: { role, search, needs: needs === 'all' ? undefined : needs } },
+    { keepPrevious: true },
+  );
   const group = roleGroupNames[role].toLowerCase();
   const empty =
     search || needs !== 'all' ? (
       <EmptyState icon={ShieldCheck} title="Nobody matches" message="Try another filter or search." />
     ) : (
-      <EmptyState icon={ShieldCheck} title={`No ${group} yet`} message="They appear here once they sign up or are imported." />
+      <EmptyState
+        icon={ShieldCheck}
+        title={`No ${group} yet`}
+        message="They appear here once they sign up or are imported."
+      />
     );
 
   return (
     <>
       <Stack>
         <SearchBox label={`Search ${group}`} onSearch={setSearch} />
-        <Chips label="Show" options={optionsOf(needNames)} value={needs} onChange={setNeeds} />
+        <Chips<keyof typeof needNames>
+          label="Show"
+          options={optionsOf(needNames)}
+          value={needs}
+          onChange={setNeeds}
+        />
       </Stack>
       <QueryView query={people} empty={empty}>
         {(items) => (
           <DataTable
             label="Clearances"
             items={items}
-            lead={{ title: 'Name', name: ({ name }) => name, detail: ({ email }) => email, href: ({ id }) => `/console/people/${id}` }}
+            lead={{
+              title: 'Name',
+              name: ({ name }) => name,
+              detail: ({ email }) => email,
+              href: ({ id }) => `/console/people/${id}`,
+            }}
             columns={[
               { title: 'Background check', cell: ({ standing }) => <CheckBadge standing={standing} /> },
-              { title: 'Good through', cell: ({ expiresOn }) => (expiresOn ? formatDay(expiresOn, 'medium') : '') },
+              {
+                title: 'Good through',
+                cell: ({ expiresOn }) => (expiresOn ? formatDay(expiresOn, 'medium') : ''),
+              },
               {
                 title: 'Code of conduct',
-                cell: ({ conductAcceptedAt }) => (conductAcceptedAt ? formatDayOf(conductAcceptedAt) : 'Not accepted'),
+                cell: ({ conductAcceptedAt }) =>
+                  conductAcceptedAt ? formatDayOf(conductAcceptedAt) : 'Not accepted',
               },
             ]}
             actions={{
               width: 130,
               cell(person) {
                 const label = person.expiresOn ? 'Update check' : 'Record check';
-                return <Button kind="secondary" compact label={label} fullLabel={`${label} for ${person.name}`} onPress={() => setEditing(person)} needsNetwork />;
+                return (
+                  <Button
+                    kind="secondary"
+                    compact
+                    label={label}
+                    fullLabel={`${label} for ${person.name}`}
+                    onPress={() => setEditing(person)}
+                    needsNetwork
+                  />
+                );
               },
             }}
           />

@@ -18,16 +18,32 @@ export function ClearancePanel({ userId }: { userId: string }): ReactNode {
   return (
     <Section
       title="Clearance"
-      action={data && <Button kind="quiet" compact label={data.expiresOn ? 'Update check' : 'Record check'} onPress={() => setEditing(true)} needsNetwork />}
+      action={
+        data && (
+          <Button
+            kind="quiet"
+            compact
+            label={data.expiresOn ? 'Update check' : 'Record check'}
+            onPress={() => setEditing(true)}
+            needsNetwork
+          />
+        )
+      }
     >
       <QueryView query={clearance} skeletonRows={2}>
         {({ standing, clearedOn, expiresOn, conductAcceptedAt }) => (
           <>
             <Fact label="Background check">
               <CheckBadge standing={standing} />
-              {clearedOn && expiresOn && <Text>{formatDay(clearedOn, 'medium')} through {formatDay(expiresOn, 'medium')}</Text>}
+              {clearedOn && expiresOn && (
+                <Text>
+                  {formatDay(clearedOn, 'medium')} through {formatDay(expiresOn, 'medium')}
+                </Text>
+              )}
             </Fact>
-            <Fact label="Code of conduct">{conductAcceptedAt ? `Accepted ${formatDayOf(conductAcceptedAt)}` : 'Not accepted yet'}</Fact>
+            <Fact label="Code of conduct">
+              {conductAcceptedAt ? `Accepted ${formatDayOf(conductAcceptedAt)}` : 'Not accepted yet'}
+            </Fact>
           </>
         )}
       </QueryView>

@@ -29,9 +29,13 @@ function CoverList({ sessions }: { sessions: Loaded<UncoveredSession[]> }): Reac
   return (
     <>
       <Text color="muted">
-        Sessions and student events in the next {coverHorizonDays} days with fewer than two cleared adults. An adult counts if her check is still good on the day.
+        Sessions and student events in the next {coverHorizonDays} days with fewer than two cleared adults. An
+        adult counts if her check is still good on the day.
       </Text>
-      <QueryView query={sessions} empty={<EmptyState icon={ShieldCheck} title="No session is short of cleared adults" />}>
+      <QueryView
+        query={sessions}
+        empty={<EmptyState icon={ShieldCheck} title="No session is short of cleared adults" />}
+      >
         {(items) => (
           <View>
             {items.map(({ id, title, startsAt, timeZone, schoolName, assigned, cleared }) => (
@@ -39,9 +43,20 @@ function CoverList({ sessions }: { sessions: Loaded<UncoveredSession[]> }): Reac
                 key={id}
                 href={`/sessions/${id}`}
                 title={title}
-                detail={[formatZonedTime(startsAt, timeZone, deviceTimeZone()), schoolName, `${assigned} assigned`].filter(Boolean).join(' · ')}
+                detail={[
+                  formatZonedTime(startsAt, timeZone, deviceTimeZone()),
+                  schoolName,
+                  `${assigned} assigned`,
+                ]
+                  .filter(Boolean)
+                  .join(' · ')}
                 leading={<DateBlock day={dayAt(startsAt, timeZone)} above="monthOnly" />}
-                trailing={<Badge label={`${cleared} of ${adultsNeeded} cleared`} status={cleared === 0 ? 'danger' : 'warning'} />}
+                trailing={
+                  <Badge
+                    label={`${cleared} of ${adultsNeeded} cleared`}
+                    status={cleared === 0 ? 'danger' : 'warning'}
+                  />
+                }
               />
             ))}
           </View>
@@ -58,7 +73,12 @@ export function ClearancesScreen(): ReactNode {
   const count = uncovered.data?.length ?? 0;
   const show = (next: ViewName): void => router.setParams({ view: next });
   return (
-    <Screen title="Clearances" width="wide" back="/console" actions={<Button kind="secondary" compact label="Code of conduct" href="/conduct" />}>
+    <Screen
+      title="Clearances"
+      width="wide"
+      back="/console"
+      actions={<Button kind="secondary" compact label="Code of conduct" href="/conduct" />}
+    >
       <Segments label="Clearances" options={optionsOf(viewNames)} value={view} onChange={show} />
       {view !== 'cover' && count > 0 && (
         <Notice

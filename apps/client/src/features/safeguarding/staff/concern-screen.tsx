@@ -18,7 +18,13 @@ import { Text } from '#/ui/text';
 import { formatWhen } from '../format-when';
 import { ConcernBadge, concernStatusNames } from './badges';
 
-function UpdateDialog({ concern: { id, status, version }, onClose }: { concern: Concern; onClose(): void }): ReactNode {
+function UpdateDialog({
+  concern: { id, status, version },
+  onClose,
+}: {
+  concern: Concern;
+  onClose(): void;
+}): ReactNode {
   const save = useWrite('PATCH /concerns/:id');
   const form = useForm({
     schema: concernUpdate,
@@ -32,13 +38,25 @@ function UpdateDialog({ concern: { id, status, version }, onClose }: { concern: 
   return (
     <FormDialog title="Update this concern" form={form} submitLabel="Save" onClose={onClose}>
       <ChoiceField {...form.field('status')} label="Status" options={optionsOf(concernStatusNames)} />
-      <TextField {...form.field('note')} label="Note" lines={5} hint="What was done, and what comes next. Notes can't be edited later." />
+      <TextField
+        {...form.field('note')}
+        label="Note"
+        lines={5}
+        hint="What was done, and what comes next. Notes can't be edited later."
+      />
     </FormDialog>
   );
 }
 
 function Party({ id, name, detail }: { id: string | null; name: string; detail: string }): ReactNode {
-  return <ListRow title={name} detail={detail} leading={<Avatar name={name} />} href={id ? `/console/people/${id}` : undefined} />;
+  return (
+    <ListRow
+      title={name}
+      detail={detail}
+      leading={<Avatar name={name} />}
+      href={id ? `/console/people/${id}` : undefined}
+    />
+  );
 }
 
 export function ConcernScreen(): ReactNode {
@@ -56,20 +74,36 @@ export function ConcernScreen(): ReactNode {
       actions={data && <Button label="Add a note or close" onPress={() => setUpdating(true)} needsNetwork />}
     >
       <QueryView query={concern}>
-        {({ description, status, aboutUserId, aboutName, aboutEmail, aboutAccountDeleted, reporterId, reporterName }) => (
+        {({
+          description,
+          status,
+          aboutUserId,
+          aboutName,
+          aboutEmail,
+          aboutAccountDeleted,
+          reporterId,
+          reporterName,
+        }) => (
           <Columns shares={[3, 2]}>
             <Stack gap="xl">
               <Section title="What happened" action={<ConcernBadge status={status} />} padded>
                 <Text selectable>{description}</Text>
               </Section>
               <Section title="What staff did">
-                <QueryView query={notes} skeletonRows={1} empty={<ListRow title="Nothing yet" detail="Add a note once you have looked into it." />}>
+                <QueryView
+                  query={notes}
+                  skeletonRows={1}
+                  empty={<ListRow title="Nothing yet" detail="Add a note once you have looked into it." />}
+                >
                   {(items) =>
                     items.map((note) => (
                       <ListRow
                         key={note.id}
                         title={note.authorName ?? 'A former staff member'}
-                        detail={formatWhen(note.createdAt) + (note.status ? ` · Moved to “${concernStatusNames[note.status]}”` : '')}
+                        detail={
+                          formatWhen(note.createdAt) +
+                          (note.status ? ` · Moved to “${concernStatusNames[note.status]}”` : '')
+                        }
                       >
                         {note.text && <Text selectable>{note.text}</Text>}
                       </ListRow>
@@ -80,7 +114,15 @@ export function ConcernScreen(): ReactNode {
             </Stack>
             <Section title="People">
               {aboutName && (
-                <Party id={aboutUserId} name={aboutName} detail={aboutAccountDeleted ? `It is about this deleted account: ${aboutEmail}` : 'It is about this person'} />
+                <Party
+                  id={aboutUserId}
+                  name={aboutName}
+                  detail={
+                    aboutAccountDeleted
+                      ? `It is about this deleted account: ${aboutEmail}`
+                      : 'It is about this person'
+                  }
+                />
               )}
               <Party id={reporterId} name={reporterName ?? 'Deleted account'} detail="Reported it" />
             </Section>

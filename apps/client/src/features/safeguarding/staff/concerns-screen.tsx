@@ -16,7 +16,11 @@ const filterNames = { unresolved: 'Still open', closed: 'Closed', all: 'All' };
 export function ConcernsScreen(): ReactNode {
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<keyof typeof filterNames>('unresolved');
-  const concerns = useList('GET /concerns', { query: { search, status: filter === 'all' ? undefined : filter } }, { keepPrevious: true });
+  const concerns = useList(
+    'GET /concerns',
+    { query: { search, status: filter === 'all' ? undefined : filter } },
+    { keepPrevious: true },
+  );
   const empty = (
     <EmptyState
       icon={ShieldCheck}
@@ -28,7 +32,12 @@ export function ConcernsScreen(): ReactNode {
     <Screen title="Concerns" subtitle="Only staff can read these." width="wide" back="/console">
       <Stack>
         <SearchBox label="Search concerns" onSearch={setSearch} />
-        <Chips label="Show" options={optionsOf(filterNames)} value={filter} onChange={setFilter} />
+        <Chips<keyof typeof filterNames>
+          label="Show"
+          options={optionsOf(filterNames)}
+          value={filter}
+          onChange={setFilter}
+        />
       </Stack>
       <QueryView query={concerns} empty={empty}>
         {(items) => (
