@@ -100,7 +100,9 @@ const settings = Joi.object({
   })
   .prefs({ allowUnknown: true, abortEarly: false, errors: { wrap: { label: false, array: false } } });
 
-const loopbackHosts = ['127.0.0.1', 'localhost', '::1'];
+export function isLoopback(host: string): boolean {
+  return ['127.0.0.1', 'localhost', '::1', '[::1]'].includes(host);
+}
 
 export function readConfig(environment: Record<string, string | undefined>, installDir: string): Config {
   const { value: env, error } = settings.validate({ ...environment });
@@ -108,7 +110,7 @@ export function readConfig(environment: Record<string, string | undefined>, inst
 
   const printsCodes = !env.SMTP_URL && !env.CLERK_SECRET_KEY;
   const host: string = env.HOST ?? (printsCodes ? '127.0.0.1' : '0.0.0.0');
-  if (printsCodes && !loopbackHosts.includes(host)) {
+  if (printsCodes && !isLoopback(host)) {
     throw new SetupError(
       `Sign-in codes are only printed here, so HOST cannot be ${host}. Set SMTP_URL or Clerk's keys first.`,
     );

@@ -2,6 +2,7 @@
 import { hour } from '@finlit/shared/time/units';
 import { Command } from 'commander';
 import { version } from '../../../package.json';
+import { runDoctor } from './commands/doctor';
 import { explainFault } from './commands/explain';
 import { runMigrations } from './commands/migrate';
 import { serve } from './commands/serve';
@@ -75,6 +76,11 @@ program
   .command('move-to-mysql')
   .description("copy DATA_DIR's database to DATABASE_URL, and its uploads to S3 if that is set up")
   .action(() => withContext(async (context) => (await loadBackups()).moveToMysql(context)));
+
+program
+  .command('doctor')
+  .description('check each configured service, and say what to fix')
+  .action(() => withContext(runDoctor));
 
 await program.parseAsync().catch((error: unknown) => {
   console.error(explainFault(error) ?? error);

@@ -2,14 +2,13 @@
 import type { Socket } from 'node:net';
 import { type Dialect, MysqlDialect, type MysqlPool, type MysqlPoolConnection } from 'kysely';
 import { createPool, type Pool, type PoolConnection, type PoolOptions } from 'mysql2';
-
-const loopbackHosts = ['127.0.0.1', 'localhost', '[::1]'];
+import { isLoopback } from '../config';
 
 /** TLS is on except on this computer. `?ssl=true` or `?ssl=false` in the address decides otherwise. */
 export function connectionOptions(address: string): PoolOptions {
   const url = new URL(address);
   const asked = url.searchParams.get('ssl');
-  const useTls = asked === null ? !loopbackHosts.includes(url.hostname) : asked !== 'false';
+  const useTls = asked === null ? !isLoopback(url.hostname) : asked !== 'false';
   // Hosts hand out addresses with other drivers' options, such as `sslaccept`.
   url.search = '';
   return {

@@ -1,0 +1,129 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
+import { addDays, dayAt } from '@finlit/shared/time/days';
+import { minute } from '@finlit/shared/time/units';
+import { isLoopback, SetupError } from '../config';
+import { pendingMigrations } from '../db/migrate';
+import { newId } from '../db/tokens';
+import type { Context } from '../ports/context';
+import { describeFault } from '../ports/faults';
+import { explainFault } from './explain';
+
+interface Finding {
+  state: 'ok' | 'off' | 'note' | 'FIX';
+  says: string;
+}
+
+const ok = (says: string): Finding => ({ state: 'ok', says });
+const off = (says: string): Finding => ({ state: 'off', says });
+const note = (says: string): Finding => ({ state: 'note', says });
+const fix = (says: string): Finding => ({ state: 'FIX', says });
+
+/** Null where the service answered as it should. */
+function faultOf(call: Promise<unknown>, advice: string): Promise<Finding | null> {
+  return call.then(
+    () => null,
+    (error: unknown) => fix(`${describeFault(error).replace(/\.$/, '')}. ${advice}`),
+  );
+}
+
+async function checkDatabase({ db, config, clock }: Context): Promise<Finding> {
+  const name = config.databaseUrl ? 'MySQL' : `SQLite in ${config.dataDir}`;
+  if ((await pendingMigrations(db)).length > 0) {
+    return config.databaseUrl
+      ? fix('It is behind this release. Run "finlit migrate".')
+      : note(`${name}. Its tables will be brought up to date when the server starts.`);
+  }
+  if (!(await db.selectFrom('users').select('id').where('role', '=', 'staff').limit(1).executeTakeFirst()))
+    return note(`${name}. There is no staff member yet: run "finlit staff add EMAIL --name NAME".`);
+
+  const jobs = db.selectFrom('jobs').select('id').limit(1);
+  if (await jobs.where('failedAt', 'is not', null).executeTakeFirst())
+    return note(`${name}. Some jobs have failed: the console's delivery page lists them.`);
+  if (await jobs.where('runAt', '<', clock.now() - 10 * minute).executeTakeFirst())
+    return note(`${name}. Jobs such as reminders are overdue. They run only while a server does.`);
+  return ok(`${name}, up to date.`);
+}
+
+async function checkFiles({ files, config: { s3, databaseUrl } }: Context): Promise<Finding> {
+  const key = `doctor-${newId()}`;
+  await files.put(key, Buffer.from(key));
+  try {
+    const stream = await files.get(key);
+    if (!stream || (await text(stream)) !== key || !(await files.list()).includes(key))
+      return fix('A saved file did not come back. Check S3_ENDPOINT and S3_BUCKET.');
+  } finally {
+    await files.remove(key);
+  }
+  if (s3) return ok(`The bucket ${s3.bucket} saves, lists, returns and deletes.`);
+  return databaseUrl
+    ? note('Uploads are on this disk, where other servers cannot see them. Set up S3 before adding one.')
+    : ok('Uploads are on this disk.');
+}
+
+async function checkAddress({ config: { host, publicUrl } }: Context): Promise<Finding> {
+  if (publicUrl.startsWith('https:')) return ok(publicUrl);
+  if (isLoopback(host)) return ok(`${publicUrl}, for this computer only.`);
+  return fix(
+    'Other computers can connect, so put an https proxy in front and set PUBLIC_URL to its address.',
+  );
+}
+
+async function checkWebApp({ config }: Context): Promise<Finding> {
+  return existsSync(join(config.installDir, 'web/index.html'))
+    ? ok('Built.')
+    : note('Not built yet. "npm start" or "npm run build" builds it.');
+}
+
+async function checkEmail({ mailer, config }: Context): Promise<Finding> {
+  if (!mailer) return off(`Set SMTP_URL to send email.${config.clerk ? '' : ' Sign-in codes are printed.'}`);
+  const fault = await faultOf(mailer.check(), 'Check the host, port, user and password in SMTP_URL.');
+  return fault ?? ok(`The mail server answers. Mail is from ${config.smtp?.from}.`);
+}
+
+async function checkClerk({ directory, config: { clerk } }: Context): Promise<Finding> {
+  if (!directory || !clerk) return off('Built-in sign-in is in use.');
+  if (clerk.publishableKey.includes('_live_') !== clerk.secretKey.includes('_live_'))
+    return fix('One key is for production and the other for development. Copy both from one instance.');
+  const fault = await faultOf(directory.check(), 'Check CLERK_SECRET_KEY.');
+  if (fault) return fault;
+  return clerk.webhookSecret
+    ? ok('Clerk accepts the secret key.')
+    : note("Set CLERK_WEBHOOK_SIGNING_SECRET, or changes made in Clerk's dashboard will not arrive.");
+}
+
+async function checkPush({ push }: Context): Promise<Finding> {
+  if (!push) return off('Set EXPO_ACCESS_TOKEN to send push notifications.');
+  return (await faultOf(push.check(), 'Check EXPO_ACCESS_TOKEN.')) ?? ok('Expo answers.');
+}
+
+async function checkFred({ series, clock }: Context): Promise<Finding> {
+  if (!series) return off("Market data needs FRED_API_KEY. Read FRED's terms on storage first.");
+  const since = addDays(dayAt(clock.now(), 'UTC'), -180);
+  return (await faultOf(series.fetch('UNRATE', since), 'Check FRED_API_KEY.')) ?? ok('FRED accepts the key.');
+}
+
+const checks = {
+  Database: checkDatabase,
+  Files: checkFiles,
+  Address: checkAddress,
+  'Web app': checkWebApp,
+  Email: checkEmail,
+  Clerk: checkClerk,
+  Push: checkPush,
+  FRED: checkFred,
+};
+
+/** Asks each configured service for something harmless. It sends nobody a message. */
+export async function runDoctor(context: Context): Promise<void> {
+  const findings = await Promise.all(
+    Object.entries(checks).map(async ([name, check]) => ({
+      name,
+      ...(await check(context).catch((error: unknown) => fix(explainFault(error) ?? describeFault(error)))),
+    })),
+  );
+  for (const { state, name, says } of findings) context.print(`${state.padEnd(5)}${name.padEnd(10)}${says}`);
+  const faulty = findings.filter(({ state }) => state === 'FIX').map(({ name }) => name);
+  if (faulty.length > 0) throw new SetupError(`To fix: ${faulty.join(', ')}.`);
+}
