@@ -1,0 +1,24 @@
+import type { Probes } from '../probe';
+import { earnCertificate } from '../safety';
+import { personas, type World } from '../world';
+
+const hers = async (world: World) => ({ params: { id: await earnCertificate(world, world.student.id) } });
+
+export const probes: Probes = {
+  'GET /certificates/:id': { allowed: ['student', 'staff'], call: hers },
+  'PUT /certificates/:id/link': {
+    allowed: ['student'],
+    call: async (world) => ({ ...(await hers(world)), body: {} }),
+  },
+  'DELETE /certificates/:id/link': { allowed: ['student'], call: hers },
+  'GET /certificate-links/:token': {
+    allowed: personas,
+    async call(world) {
+      const { url } = await world.student.call('PUT /certificates/:id/link', {
+        ...(await hers(world)),
+        body: {},
+      });
+      return { params: { token: url.split('/verify/')[1] ?? '' } };
+    },
+  },
+};

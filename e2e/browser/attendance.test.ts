@@ -1,0 +1,94 @@
+import { hour } from '@finlit/shared/time/units';
+import { expect, test } from 'vitest';
+import { signIn } from '../driver';
+import { startStage } from './stage';
+
+async function startClass() {
+  const stage = await startStage();
+  const { add, clock, context } = stage.server;
+  const program = await add.program(await add.school());
+  const renee = await add.person('volunteer', { name: 'Renée Adams' });
+  const anita = await add.person('volunteer', { name: 'Anita Desai' });
+  for (const name of ['Ana Núñez', 'Zoe Kim'])
+    await add.seat(program, (await add.person('student', { name })).id);
+  const sessionId = await add.session(program.cohortId, { startsAt: clock.now() - hour / 2 }, [
+    renee.id,
+    anita.id,
+  ]);
+  return {
+    ...stage,
+    renee,
+    anita,
+    path: `/sessions/${sessionId}/attendance`,
+    marksReceived: () => context.db.selectFrom('attendanceMarks').selectAll().execute(),
+    async arriveWithNoSignal(volunteer) {
+      const app = await stage.device(volunteer);
+      await app.open(this.path);
+      await app.see('0 of 2');
+      await app.setOffline(true);
+      return app;
+    },
+  };
+}
+
+test('marks made offline on two devices end in one state, which the roster explains', async () => {
+  const room = await startClass();
+  const first = await room.arriveWithNoSignal(room.renee);
+  const second = await room.arriveWithNoSignal(room.anita);
+  await first.press('Ana Núñez: Absent');
+  await first.press('Zoe Kim: Present');
+  await first.see('2 marks saved on this device');
+  await second.press('Ana Núñez: Present');
+
+  // The later tap arrives first, and must not be overwritten by the earlier one.
+  room.server.clock.set(Date.now());
+  for (const app of [second, first]) {
+    await app.setOffline(false);
+    await app.see('All marks sent');
+  }
+  await second.page.reload();
+  for (const app of [first, second]) {
+    await app.see('2 of 2');
+    await app.see('Present by Anita Desai');
+    await app.see('Absent by Renée Adams');
+  }
+  expect(await room.marksReceived()).toHaveLength(3);
+});
+
+test.each([
+  ['are sent when she signs in again', 'renee', 1],
+  ['never reach another account', 'anita', 0],
+])('marks left by an expired sign-in %s', async (_, next, received) => {
+  const room = await startClass();
+  const app = await room.arriveWithNoSignal(room.renee);
+  await app.press('Zoe Kim: Present');
+  await room.renee.call('DELETE /auth/session');
+  await app.setOffline(false);
+  await app.see('1 attendance mark not sent yet');
+  await app.press('OK');
+
+  await signIn(app, room.backstage, room[next].email);
+  await app.see(`${received} of 2`);
+  await app.page.waitForFunction(() => !Object.keys(localStorage).some((key) => key.includes('outbox')));
+  expect(await room.marksReceived()).toHaveLength(received);
+});
+
+test('a roster she has never opened is there with no signal, and she is asked before sign-out erases her marks', async () => {
+  const room = await startClass();
+  const app = await room.device(room.renee);
+  await app.open('/profile');
+  await app.page.waitForFunction(() => Object.keys(localStorage).some((key) => key.includes('roster')));
+  await app.page.route('**/api/**', (route) => route.abort());
+  await app.open(room.path);
+  await app.press('Mark all present');
+  await app.see('2 marks saved on this device');
+
+  await app.open('/profile');
+  await app.press('Sign out');
+  await app.see('2 attendance marks not sent');
+  await app.press('Erase and sign out');
+  await app.see('Sign in or join');
+  expect(
+    await app.page.evaluate(() => Object.keys(localStorage).filter((key) => /outbox|roster/.test(key))),
+  ).toEqual([]);
+});

@@ -1,0 +1,44 @@
+import { test } from 'vitest';
+import { createWorld } from '../../apps/server/src/testing/world';
+import { startStage } from './stage';
+
+test('staff require consent, a student asks, and her guardian signs and later withdraws', async () => {
+  const { server, device } = await startStage();
+  const world = await createWorld(server);
+  const [staff, student, guardian] = await Promise.all([
+    device(world.staff),
+    device(world.student),
+    device(),
+  ]);
+
+  await staff.open('/console/consent');
+  await staff.press('Require consent');
+  await staff.choose('Program', 'Money Basics · Lincoln High');
+  await staff.type('Consent text', 'She may take part.');
+  await staff.press('Require it');
+  await staff.see('Not asked yet');
+
+  await student.open(`/programs/${world.programId}`);
+  await student.press('Ask my guardian');
+  await student.type("Guardian's email", world.student.email);
+  await student.press('Send the form');
+  await student.see("It can't be the student's own.");
+  await student.type("Guardian's email", 'rosa@example.org');
+  await student.press('Send the form');
+  await student.see('Waiting for your guardian');
+
+  await server.drain();
+  await guardian.open(server.printed.at(-1).split(server.url)[1]);
+  await guardian.see('She may take part.');
+  await guardian.press('I give consent');
+  await guardian.type('Your full name', 'Rosa Núñez');
+  await guardian.press('Send my answer');
+  await guardian.press('Withdraw consent');
+  await guardian.press('Withdraw');
+  await guardian.see('You withdrew your consent');
+
+  await staff.page.reload();
+  await staff.press(world.student.name);
+  await staff.see('Withdrawn by Rosa Núñez');
+  await staff.see('She may take part.');
+});
