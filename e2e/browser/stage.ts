@@ -7,6 +7,7 @@ import { backstageOf } from '../backstage';
 import type { Backstage } from '../driver';
 import { type BrowserDriver, createBrowserDriver } from './browser-driver';
 import { launchChromium, phone } from './chromium';
+import { signedInState } from './signed-in';
 
 export interface Stage {
   server: Harness;
@@ -29,25 +30,11 @@ export async function startStage(options: HarnessOptions = {}): Promise<Stage> {
     server,
     backstage: backstageOf(server),
     async device(person, contextOptions) {
-      const signedIn = person?.token && {
-        cookies: [
-          {
-            name: 'finlit_session',
-            value: person.token,
-            domain: '127.0.0.1',
-            path: '/api',
-            expires: -1,
-            httpOnly: true,
-            secure: false,
-            sameSite: 'Strict' as const,
-          },
-        ],
-        origins: [{ origin: server.url, localStorage: [{ name: 'device:standing', value: '"signed-in"' }] }],
-      };
       const context = await browser.newContext({
         viewport: phone,
         timezoneId: 'America/New_York',
-        storageState: signedIn || undefined,
+        storageState: person?.token ? signedInState(server.url, person.token) : undefined,
+        serviceWorkers: 'block',
         ...contextOptions,
       });
       context.setDefaultTimeout(30_000);

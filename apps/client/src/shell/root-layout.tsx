@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useAtomValue } from 'jotai';
 import { type ReactNode, useEffect } from 'react';
 import { restoreSession, sessionAtom } from '#/api/session';
+import { IdentityHost } from '#/features/sign-in/identity-host';
 import { watchForUpdates } from '#/home/update-notice';
 import { ToastHost } from '#/platform/toast';
 import { QuestionHost } from '#/ui/dialog';
@@ -24,6 +25,7 @@ export function RootLayout(): ReactNode {
       <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.ground } }} />
       <QuestionHost />
       <ToastHost />
+      <IdentityHost />
     </QueryClientProvider>
   );
 }

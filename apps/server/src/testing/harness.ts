@@ -22,6 +22,7 @@ export interface HarnessOptions {
   /** The clock's first reading. */
   now?: string | number;
   env?: Record<string, string>;
+  installDir?: string;
   overrides?: Partial<Context>;
 }
 
@@ -73,7 +74,7 @@ export async function startHarness(options: HarnessOptions = {}): Promise<Harnes
   };
   const clock = createTestClock(options.now ?? '2027-01-11T15:00:00Z');
   const printed: string[] = [];
-  const context = await createContext(readConfig(env, installDir), {
+  const context = await createContext(readConfig(env, options.installDir ?? installDir), {
     clock,
     print: (line) => printed.push(line),
     ...options.overrides,
