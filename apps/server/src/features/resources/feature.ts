@@ -1,3 +1,5 @@
 import type { Feature } from '../feature';
+import { resourceRoutes } from './routes';
+import { uploadJobs } from './uploads';
 
-export const resourcesFeature: Feature = { routes: [] };
+export const resourcesFeature: Feature = { routes: resourceRoutes, jobs: uploadJobs };

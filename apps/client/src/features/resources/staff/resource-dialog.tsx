@@ -13,6 +13,7 @@ import { ChoiceField, MultiChoiceField } from '#/ui/form/choice-fields';
 import { FormDialog } from '#/ui/form/form-parts';
 import { TextField } from '#/ui/form/text-field';
 import { useForm } from '#/ui/form/use-form';
+import { SessionField } from '../../schedule/session-field';
 import { SourceField } from './source-field';
 
 interface Props {
@@ -88,6 +89,19 @@ export function ResourceDialog({ resource, sessionId, onClose }: Props): ReactNo
         options={optionsOf(roleGroupNames)}
         {...form.field('roles')}
       />
+      {!sessionId && (
+        <SessionField
+          hint="Optional. With a session, only people who can see that session get it."
+          placeholder="None"
+          known={
+            resource?.sessionId
+              ? [{ value: resource.sessionId, label: resource.sessionTitle ?? 'A session' }]
+              : []
+          }
+          otherwise={{ label: 'No session', onPress: () => form.set('sessionId', '') }}
+          {...form.field('sessionId')}
+        />
+      )}
     </FormDialog>
   );
 }

@@ -1,0 +1,52 @@
+import { limits } from '@finlit/shared/limits';
+import { getDefaultStore } from 'jotai';
+import { requestFile } from '#/api/client';
+import { sessionAtom } from '#/api/session';
+import { type PdfSource, type SavedPdf, savedPdf } from '#/platform/saved-pdfs';
+
+/** A resource or a lesson that is a PDF, a page or a video. */
+export interface Material {
+  owner: 'resources' | 'lessons';
+  id: string;
+  title: string;
+  url: string;
+  fileKey: string | null;
+  isPdf: boolean;
+}
+
+function savedCopyOf({ id, fileKey }: Material): Promise<SavedPdf> {
+  return savedPdf(fileKey ?? id);
+}
+
+async function fetchLinked(url: string): Promise<Uint8Array<ArrayBuffer>> {
+  const response = await fetch(url, { credentials: 'omit' });
+  const isTooBig = Number(response.headers.get('content-length')) > limits.uploadBytes;
+  // A Wi-Fi sign-in page must not replace a good copy.
+  const isPage = response.headers.get('content-type')?.includes('html');
+  if (!response.ok || isTooBig || isPage) throw new Error('The link did not give a PDF that fits');
+  return new Uint8Array(await response.arrayBuffer());
+}
+
+/** An upload never changes, so its saved copy is used first. A link's is used when the site cannot be reached. */
+export async function loadPdf(material: Material): Promise<PdfSource> {
+  const { owner, id, url, fileKey } = material;
+  const store = getDefaultStore();
+  const session = store.get(sessionAtom);
+  const copy = await savedCopyOf(material);
+  const saved = await copy.find();
+  if (saved && fileKey) return saved;
+  try {
+    const bytes = await (fileKey
+      ? requestFile(`GET /${owner}/:id/file`, { params: { id } })
+      : fetchLinked(url));
+    if (store.get(sessionAtom) !== session) throw new Error('She signed out during the download');
+    return await copy.save(bytes);
+  } catch (error) {
+    if (saved) return saved;
+    throw error;
+  }
+}
+
+export async function forgetPdf(material: Material): Promise<void> {
+  await (await savedCopyOf(material)).forget();
+}

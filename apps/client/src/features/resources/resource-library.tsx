@@ -1,0 +1,67 @@
+import { topicNames } from '@finlit/shared/resources/names';
+import { toSearchText } from '@finlit/shared/text/search';
+import Library from 'lucide-react-native/icons/library';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { useOffline } from '#/api/connection';
+import { useList } from '#/api/hooks';
+import { Chips, optionsOf } from '#/ui/chips';
+import { EmptyState } from '#/ui/empty-state';
+import { Stack } from '#/ui/layout';
+import { QueryView } from '#/ui/query-view';
+import { SearchBox } from '#/ui/search-box';
+import { ResourceRow } from './resource-row';
+
+export const topicFilters = [{ value: '', label: 'All' }, ...optionsOf(topicNames)];
+
+export const noMatches = (
+  <EmptyState icon={SearchX} title="Nothing matches" message="Try fewer words or another topic." />
+);
+
+export function ResourceLibrary(): ReactNode {
+  const [search, setSearch] = useState('');
+  const [topic, setTopic] = useState('');
+  const isFiltered = search !== '' || topic !== '';
+  const asksServer = !useOffline() && isFiltered;
+  const all = useList('GET /resources', {}, { keepOffline: true });
+  const matching = useList('GET /resources', { query: { search, topic } }, { enabled: asksServer });
+
+  // The saved list answers while she is offline, and until the server does.
+  const words = toSearchText(search).split(' ');
+  const saved = all.data?.filter(
+    (item) =>
+      (!topic || item.topic === topic) &&
+      words.every((word) => toSearchText(item.title, item.topic).includes(word)),
+  );
+  const shown = asksServer ? { ...matching, data: matching.data ?? saved } : { ...all, data: saved };
+
+  return (
+    <Stack>
+      <SearchBox label="Search resources" onSearch={setSearch} />
+      <Chips label="Topic" options={topicFilters} value={topic} onChange={setTopic} />
+      <QueryView
+        query={shown}
+        empty={
+          isFiltered ? (
+            noMatches
+          ) : (
+            <EmptyState
+              icon={Library}
+              title="No resources yet"
+              message="Guides, worksheets and videos will appear here as staff add them."
+            />
+          )
+        }
+      >
+        {(resources) => (
+          <View>
+            {resources.map((resource) => (
+              <ResourceRow key={resource.id} resource={resource} />
+            ))}
+          </View>
+        )}
+      </QueryView>
+    </Stack>
+  );
+}

@@ -1,0 +1,25 @@
+import { siteOf } from '@finlit/shared/resources/links';
+import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
+import Pdf from 'react-native-pdf';
+import type { PdfSource } from './saved-pdfs';
+
+export interface PdfViewProps {
+  source: PdfSource;
+  title: string;
+  onError(): void;
+}
+
+export function PdfView({ source, title, onError }: PdfViewProps): ReactNode {
+  return (
+    <Pdf
+      source={{ uri: String(source) }}
+      accessibilityLabel={title}
+      trustAllCerts={false}
+      fitPolicy={0}
+      onError={onError}
+      onPressLink={(url) => siteOf(url) && void Linking.openURL(url)}
+      style={{ flex: 1, backgroundColor: 'transparent' }}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import { File } from 'expo-file-system';
+import { savedFilesFolder } from './saved-files';
+
+/** A file's address on a phone, and its bytes on the web. */
+export type PdfSource = string | Uint8Array<ArrayBuffer>;
+
+/** Get it before a download starts. If saved files are wiped meanwhile, `save` keeps nothing. */
+export interface SavedPdf {
+  find(): Promise<PdfSource | null>;
+  save(bytes: Uint8Array<ArrayBuffer>): Promise<PdfSource>;
+  forget(): Promise<void>;
+}
+
+export async function savedPdf(name: string): Promise<SavedPdf> {
+  const folder = savedFilesFolder();
+  if (!folder.exists) folder.create({ intermediates: true });
+  const file = new File(folder, `${name}.pdf`);
+  return {
+    find: async () => (file.exists ? file.uri : null),
+    async save(bytes) {
+      if (!folder.exists) throw new Error('Saved files were wiped during the download');
+      file.create({ overwrite: true });
+      await file.write(bytes);
+      return file.uri;
+    },
+    async forget() {
+      if (file.exists) file.delete();
+    },
+  };
+}

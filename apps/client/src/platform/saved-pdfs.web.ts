@@ -1,0 +1,22 @@
+import { savedFilesCache } from './saved-files.web';
+import type { SavedPdf } from './saved-pdfs';
+
+export async function savedPdf(name: string): Promise<SavedPdf> {
+  // A cache that is deleted while it is held open is cut loose, so a late write lands nowhere.
+  const cache = await globalThis.caches?.open(savedFilesCache).catch(() => undefined);
+  const address = `/saved/${name}.pdf`;
+  return {
+    async find() {
+      const saved = await cache?.match(address);
+      return saved ? new Uint8Array(await saved.arrayBuffer()) : null;
+    },
+    async save(bytes) {
+      // With a full disk she can still read it now.
+      await cache?.put(address, new Response(bytes)).catch(() => {});
+      return bytes;
+    },
+    async forget() {
+      await cache?.delete(address);
+    },
+  };
+}

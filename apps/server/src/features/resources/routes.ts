@@ -1,0 +1,51 @@
+import { members, staff } from '../../http/access';
+import { route } from '../../http/route';
+import { createResource, deleteResource, deleteResources, updateResource } from './service';
+import { listResources, readResource } from './store';
+import { openUpload, storeUpload } from './uploads';
+
+export const resourceRoutes = [
+  route('GET /resources', {
+    access: members,
+    handle: ({ db }, { viewer, query }) => listResources(db, viewer, query),
+  }),
+
+  route('GET /resources/:id', {
+    access: members,
+    handle: ({ db }, { viewer, params }) => readResource(db, viewer, params.id),
+  }),
+
+  route('GET /resources/:id/file', {
+    access: members,
+    handle: async (context, { viewer, params }) =>
+      openUpload(context, (await readResource(context.db, viewer, params.id)).fileKey),
+  }),
+
+  route('POST /resources', {
+    access: staff,
+    handle: (_, { body, write }) => write((work) => createResource(work, body)),
+  }),
+
+  route('PATCH /resources/:id', {
+    access: staff,
+    handle: (_, { params, body, write }) => write((work) => updateResource(work, params.id, body)),
+  }),
+
+  route('DELETE /resources/:id', {
+    access: staff,
+    handle: (_, { params, write }) => write((work) => deleteResource(work, params.id)),
+  }),
+
+  route('POST /resources/delete', {
+    access: staff,
+    handle(_, { body, write, noteForAudit }) {
+      noteForAudit(`${body.ids.length} chosen`);
+      return write((work) => deleteResources(work, body.ids));
+    },
+  }),
+
+  route('POST /uploads', {
+    access: staff,
+    handle: async (context, { body }) => ({ fileKey: await storeUpload(context, body) }),
+  }),
+];

@@ -1,0 +1,85 @@
+import type { PageOf } from '@finlit/shared/api/types';
+import type { PageQuery } from '@finlit/shared/input/fields';
+import { limits } from '@finlit/shared/limits';
+import type { ListedResource, Resource, ResourceFilters } from '@finlit/shared/resources/contract';
+import { type SqlBool, sql } from 'kysely';
+import type { Database } from '../../db/tables';
+import { matchesSearch, roleBits } from '../../db/values';
+import type { Viewer } from '../../db/viewers';
+import { encodeCursor, readPage } from '../../http/paging';
+import { found } from '../../http/problem';
+import { canSeeSession } from '../schedule/visibility';
+import { type ResourceRow, resourceColumns, toResource } from './to-resource';
+
+const isFor = (role: Viewer['role']) => sql<SqlBool>`(resources.roles & ${roleBits[role]}) <> 0`;
+
+/** Every read starts here: a resource needs her role and, if it is attached, her right to see the session. */
+function visibleResources(db: Database, viewer: Viewer) {
+  const resources = db
+    .selectFrom('resources')
+    .leftJoin('sessions', 'sessions.id', 'resources.sessionId')
+    .select([...resourceColumns, 'sessions.title as sessionTitle']);
+  if (viewer.role === 'staff') return resources;
+  return resources
+    .where(isFor(viewer.role))
+    .where((eb) => eb.or([eb('resources.sessionId', 'is', null), canSeeSession(viewer)]));
+}
+
+export async function readResource(db: Database, viewer: Viewer, id: string): Promise<Resource> {
+  return toResource(
+    found(await visibleResources(db, viewer).where('resources.id', '=', id).executeTakeFirst(), 'resource'),
+  );
+}
+
+/** The few sessions that could be hers, each found by an index. `canSeeSession` still decides. */
+function sessionsNear(db: Database, viewer: Viewer) {
+  return db
+    .selectFrom('cohortMembers')
+    .innerJoin('sessions', 'sessions.cohortId', 'cohortMembers.cohortId')
+    .select('sessions.id')
+    .where('cohortMembers.userId', '=', viewer.id)
+    .union(db.selectFrom('sessionVolunteers').select('sessionId as id').where('userId', '=', viewer.id))
+    .union(db.selectFrom('sessions').select('id').where('cohortId', 'is', null));
+}
+
+function toListed(row: ResourceRow & { sessionTitle: string | null }): ListedResource {
+  return { ...toResource(row), sessionTitle: row.sessionTitle };
+}
+
+function mergePages(pages: PageOf<ListedResource>[], limit: number): PageOf<ListedResource> {
+  const all = pages
+    .flatMap(({ items }) => items)
+    .sort((a, b) => (a.createdAt + a.id < b.createdAt + b.id ? 1 : -1));
+  const items = all.slice(0, limit);
+  const last = all.length > limit || pages.some(({ nextCursor }) => nextCursor) ? items.at(-1) : undefined;
+  return { items, nextCursor: last ? encodeCursor([Date.parse(last.createdAt), last.id]) : null };
+}
+
+export async function listResources(
+  db: Database,
+  viewer: Viewer,
+  query: PageQuery & ResourceFilters,
+): Promise<PageOf<ListedResource>> {
+  let resources = visibleResources(db, viewer);
+  if (query.search) resources = resources.where(matchesSearch('resources.searchText', query.search));
+  if (query.topic) resources = resources.where('resources.topic', '=', query.topic);
+  if (query.role) resources = resources.where(isFor(query.role));
+  if (query.sessionId) resources = resources.where('resources.sessionId', '=', query.sessionId);
+  if (query.attached !== undefined)
+    resources = resources.where('resources.sessionId', query.attached ? 'is not' : 'is', null);
+
+  const read = (part: typeof resources): Promise<PageOf<ListedResource>> =>
+    readPage(part, query, { by: 'resources.createdAt', id: 'resources.id', descending: true }, toListed);
+  if (viewer.role === 'staff' || query.sessionId || query.attached === false) return read(resources);
+
+  // As one query, this would walk past every other cohort's resources to find hers.
+  const library = await read(resources.where('resources.sessionId', 'is', null));
+  const attached = await read(
+    resources.where(
+      'resources.sessionId',
+      'in',
+      db.selectFrom(sessionsNear(db, viewer).as('near')).select('near.id'),
+    ),
+  );
+  return mergePages([library, attached], query.limit ?? limits.defaultPageSize);
+}
