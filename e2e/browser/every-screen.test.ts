@@ -1,9 +1,10 @@
 // Walks the demo by its links, as each role, and checks every screen that it finds.
 import { readdirSync } from 'node:fs';
 import AxeBuilder from '@axe-core/playwright';
+import type { Browser } from 'playwright-core';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createClient } from '../../apps/server/src/testing/client';
-import { startServerProcess } from '../../apps/server/src/testing/server-process';
+import { type ServerProcess, startServerProcess } from '../../apps/server/src/testing/server-process';
 import { laptop, launchChromium, phone } from './chromium';
 import { signedInState } from './signed-in';
 
@@ -21,8 +22,8 @@ const zoomed = [
   { width: 320, height: 640 },
 ];
 const visited = new Set();
-let demo;
-let browser;
+let demo: ServerProcess;
+let browser: Browser;
 
 beforeAll(async () => {
   [demo, browser] = await Promise.all([startServerProcess({}, 'demo'), launchChromium()]);

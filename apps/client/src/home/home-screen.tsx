@@ -9,6 +9,7 @@ import { NotificationsButton } from '#/features/notifications/notifications-butt
 import { PushPrompt } from '#/features/notifications/push-prompt';
 import { UnverifiedNotice } from '#/features/profile/unverified-notice';
 import { NewestResources } from '#/features/resources/newest-resources';
+import { SafetyPrompts } from '#/features/safeguarding/safety-prompts';
 import { NextSession } from '#/features/schedule/next-session';
 import { deviceTimeZone } from '#/platform/time-zone';
 import { Button } from '#/ui/button';
@@ -39,6 +40,7 @@ export function HomeScreen(): ReactNode {
           {/* A student with nothing coming is told about her enrollment instead. */}
           <NextSession none={isStudent ? null : undefined} />
           {isStudent ? <EnrollmentStatus /> : <UnverifiedNotice />}
+          <SafetyPrompts />
           {verified && <PushPrompt />}
           <ContinueLesson />
         </Stack>

@@ -27,5 +27,5 @@ function createStore(scope: string): Store {
 /** Belongs to whoever is signed in, and is wiped when she signs out. */
 export const accountStore = createStore('account:');
 
-/** Outlasts signing out, so it must hold nothing about a person. */
+/** Outlasts a sign-in, so it holds no names or details: only flags, the push token, and the ids of unsent work. */
 export const deviceStore = createStore('device:');

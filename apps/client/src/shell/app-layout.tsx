@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAttendanceSync } from '#/features/attendance/use-attendance-sync';
 import { usePush } from '#/features/notifications/use-push';
 import { useColors, useWide } from '#/ui/theme';
 import { MemberGate } from './member-gate';
@@ -16,6 +17,7 @@ export function AppLayout(): ReactNode {
 
 function Shell(): ReactNode {
   usePush();
+  useAttendanceSync();
   const colors = useColors();
   const isWide = useWide();
   return (

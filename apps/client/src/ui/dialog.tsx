@@ -68,6 +68,7 @@ function Sheet({ title, onClose, children, footer, tall, above }: Props & { abov
             <Button kind="quiet" iconOnly icon={X} label="Close" onPress={onClose} />
           </Row>
           <ScrollView
+            testID="scroll"
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{ padding: gutter, paddingTop: space.md, gap: space.lg }}
           >

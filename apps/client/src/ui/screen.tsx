@@ -132,6 +132,7 @@ export function Screen({
           // A page with nothing to press must still scroll by keyboard.
           tabIndex={process.env.EXPO_OS === 'web' ? 0 : undefined}
           contentContainerStyle={centered && { flexGrow: 1, justifyContent: 'center' }}
+          testID="scroll"
           keyboardShouldPersistTaps="handled"
           refreshControl={
             process.env.EXPO_OS === 'web' ? undefined : (

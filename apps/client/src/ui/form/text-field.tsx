@@ -45,6 +45,7 @@ export function TextField({
         {...props}
         aria-label={label}
         aria-invalid={error !== undefined}
+        testID={`${label} field`}
         value={String(value ?? '')}
         onChangeText={onChange}
         onSubmitEditing={isBox ? undefined : onSubmit}
