@@ -1,4 +1,5 @@
 import { type Static, Type } from '@sinclair/typebox';
+import Joi from 'joi';
 import { Count, type Endpoints, Flag, Id, Instant, Nullable, OneOf, Page, Text } from '../api/endpoint';
 import * as field from '../input/fields';
 import { roles } from '../people/roles';
@@ -108,6 +109,10 @@ export const scheduleContract = {
     response: Session,
   },
   'DELETE /sessions/:id': { summary: 'Cancel a session or event', query: scopeQuery },
+  'POST /sessions/cancel': {
+    summary: 'Cancel several sessions or events',
+    body: Joi.object<{ ids: string[] }>({ ids: field.ids('Sessions').min(1).required() }),
+  },
   'GET /sessions/:id/cancellation': {
     summary: 'Count what cancelling a session affects',
     query: scopeQuery,

@@ -1,5 +1,6 @@
-import type { ScheduleItem } from '@finlit/shared/schedule/contract';
-import { type Loaded, useList } from '#/api/hooks';
+import type { ScheduleItem, Session } from '@finlit/shared/schedule/contract';
+import { isWithdrawn } from '#/api/failure';
+import { type Loaded, useList, useRead } from '#/api/hooks';
 
 /** What is coming, soonest first. Home, Schedule and a session's screen share this one saved list. */
 export function useSchedule({ enabled } = { enabled: true }): Loaded<ScheduleItem[]> {
@@ -8,4 +9,16 @@ export function useSchedule({ enabled } = { enabled: true }): Loaded<ScheduleIte
 
 export function usePastSchedule({ enabled } = { enabled: true }): Loaded<ScheduleItem[]> {
   return useList('GET /me/schedule', { query: { when: 'past' } }, { keepOffline: true, enabled });
+}
+
+export type OpenedSession = ScheduleItem & Partial<Session>;
+
+/** The saved schedule stands in until the server answers, so a session opens offline the first time too. */
+export function useSession(id: string): Loaded<OpenedSession> {
+  const own = useRead('GET /sessions/:id', { params: { id } }, { keepOffline: true });
+  const coming = useSchedule({ enabled: false }).data ?? [];
+  const past = usePastSchedule({ enabled: false }).data ?? [];
+  if (isWithdrawn(own.error)) return own;
+  const listed = [...coming, ...past].find((item) => item.id === id);
+  return { ...own, data: own.data ?? listed };
 }

@@ -1,3 +1,9 @@
 import type { Feature } from '../feature';
+import { calendarRoutes } from './routes';
+import { readFeedStatus, revokeFeed } from './service';
 
-export const calendarFeature: Feature = { routes: [] };
+export const calendarFeature: Feature = {
+  routes: calendarRoutes,
+  erasePerson: (work, { id }) => revokeFeed(work, id),
+  exportPerson: async (db, { id }) => ({ calendarFeed: await readFeedStatus(db, id) }),
+};

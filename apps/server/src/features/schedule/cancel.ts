@@ -3,6 +3,7 @@ import { forUpdate } from '../../db/dialect';
 import type { Database } from '../../db/tables';
 import type { Work } from '../../db/transact';
 import { inBatches } from '../../db/values';
+import { badFields } from '../../http/problem';
 import { tellOfCancellations } from './notices';
 import { readPeople } from './people';
 import { readFollowing, readZoned, selectZoned, type ZonedSession } from './store';
@@ -42,6 +43,13 @@ async function cancel(work: Work, sessions: readonly ZonedSession[]): Promise<vo
 
 export async function cancelSession(work: Work, id: string, scope?: SeriesScope): Promise<void> {
   await cancel(work, await readInScope(work.tx, id, scope));
+}
+
+export async function cancelSessions(work: Work, ids: string[]): Promise<void> {
+  const sessions = await selectZoned(work.tx).where('sessions.id', 'in', ids).execute();
+  if (sessions.length < ids.length)
+    throw badFields({ ids: "We couldn't find one of those sessions, so none was cancelled." });
+  await cancel(work, sessions);
 }
 
 /** Cancels what has yet to start, with one notice for each person. Call it while the cohorts still have their members. */

@@ -43,11 +43,13 @@ export function isGoing(userId: string): RawBuilder<number> {
   return sql`exists (select 1 from rsvps where rsvps.sessionId = sessions.id and rsvps.userId = ${userId})`;
 }
 
-/** Consent holds back only the link, so a session without one is not asked about. */
+export function lacksConsent(userId: string, programId: RawBuilder<unknown>): RawBuilder<number> {
+  return sql`(${lacksProgramConsent(userId, programId)} or ${lacksEventConsent(userId, sql.ref('sessions.id'))})`;
+}
+
+/** In a list, consent holds back only the link, so a session without one is not asked about. */
 export function lacksConsentForLink(userId: string, programId: RawBuilder<unknown>): RawBuilder<number> {
-  return sql`case when sessions.videoUrl is null then 0
-    when ${lacksProgramConsent(userId, programId)} or ${lacksEventConsent(userId, sql.ref('sessions.id'))} then 1
-    else 0 end`;
+  return sql`case when sessions.videoUrl is null then 0 else ${lacksConsent(userId, programId)} end`;
 }
 
 /** A prepared query for each number of ids, since `in (…)` has a marker for each. */

@@ -10,7 +10,7 @@ import type { Viewer } from '../../db/viewers';
 import { readPage } from '../../http/paging';
 import { found } from '../../http/problem';
 import { findDoubleBookings } from './double-bookings';
-import { isGoing, itemColumns, lacksConsentForLink, toItems, toScheduleItems } from './items';
+import { isGoing, itemColumns, lacksConsent, toItems, toScheduleItems } from './items';
 import { isStillInvited } from './people';
 import { sessionsInPlace } from './store';
 import { isMeantFor } from './visibility';
@@ -30,7 +30,7 @@ export function selectRecords(db: Database) {
 export function selectHers(db: Database, viewer: Viewer) {
   return selectRecords(db)
     .select(isGoing(viewer.id).as('going'))
-    .select(lacksConsentForLink(viewer.id, sql.ref('cohorts.programId')).as('lacksConsent'))
+    .select(lacksConsent(viewer.id, sql.ref('cohorts.programId')).as('lacksConsent'))
     .where(isMeantFor(viewer));
 }
 

@@ -1,7 +1,7 @@
 import { countOf } from '@finlit/shared/text/counts';
 import { members, staff } from '../../http/access';
 import { route } from '../../http/route';
-import { cancelSession, countCancellation } from './cancel';
+import { cancelSession, cancelSessions, countCancellation } from './cancel';
 import { createSeries, createSession } from './create';
 import { findDoubleBookings } from './double-bookings';
 import { editSession } from './edit';
@@ -46,6 +46,14 @@ export const scheduleRoutes = [
     handle(_, { params, query, write, noteForAudit }) {
       if (query.scope === 'following') noteForAudit('and the rest of its series');
       return write((work) => cancelSession(work, params.id, query.scope));
+    },
+  }),
+
+  route('POST /sessions/cancel', {
+    access: staff,
+    handle(_, { body, write, noteForAudit }) {
+      noteForAudit(countOf(body.ids.length, 'session'));
+      return write((work) => cancelSessions(work, body.ids));
     },
   }),
 

@@ -24,6 +24,10 @@ export const probes: Probes = {
     call: (world) => ({ ...theSession(world), body: { location: 'Library' } }),
   },
   'DELETE /sessions/:id': { allowed: ['staff'], call: theSession },
+  'POST /sessions/cancel': {
+    allowed: ['staff'],
+    call: ({ sessionId, eventId }) => ({ body: { ids: [sessionId, eventId] } }),
+  },
   'GET /sessions/:id/cancellation': { allowed: ['staff'], call: theSession },
   'POST /session-series': {
     allowed: ['staff'],

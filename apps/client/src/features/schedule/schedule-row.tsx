@@ -1,0 +1,41 @@
+import type { ScheduleItem } from '@finlit/shared/schedule/contract';
+import { countOf } from '@finlit/shared/text/counts';
+import type { ReactNode } from 'react';
+import { useMe } from '#/api/me';
+import { DateBlock } from '#/ui/figures';
+import { Row } from '#/ui/layout';
+import { ListRow } from '#/ui/list';
+import { Badge } from '#/ui/status';
+import { Text } from '#/ui/text';
+import { space } from '#/ui/theme';
+import { KindBadge } from './kind-badge';
+import { dayOf, describePlace, describeStartTime, isOver, joinDetails } from './wording';
+
+export function ScheduleRow({ item, now }: { item: ScheduleItem; now: number }): ReactNode {
+  const me = useMe();
+  const hasEnded = isOver(item, now);
+  return (
+    <ListRow
+      href={`/sessions/${item.id}`}
+      leading={<DateBlock day={dayOf(item)} />}
+      title={item.title}
+      detail={joinDetails(
+        describeStartTime(item),
+        me.role !== 'student' && item.schoolName,
+        describePlace(item),
+      )}
+    >
+      <Row wrap style={{ marginTop: space.xs }}>
+        <KindBadge kind={item.kind} />
+        {!hasEnded && Date.parse(item.startsAt) <= now && <Badge label="Happening now" status="warning" />}
+        {!hasEnded && item.going && <Badge label="You're going" status="success" />}
+        {!hasEnded && item.volunteerIds.includes(me.id) && <Badge label="You're teaching" status="success" />}
+        {item.resources.length > 0 && (
+          <Text variant="caption" color="muted">
+            {countOf(item.resources.length, 'resource')}
+          </Text>
+        )}
+      </Row>
+    </ListRow>
+  );
+}

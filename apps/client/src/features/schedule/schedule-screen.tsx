@@ -1,0 +1,107 @@
+import type { Role } from '@finlit/shared/people/roles';
+import { dayAt } from '@finlit/shared/time/days';
+import { router, useLocalSearchParams } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
+import type { ReactNode } from 'react';
+import { useMe } from '#/api/me';
+import { deviceTimeZone } from '#/platform/time-zone';
+import { Button } from '#/ui/button';
+import { optionsOf, Segments } from '#/ui/chips';
+import { EmptyState } from '#/ui/empty-state';
+import { Section } from '#/ui/list';
+import { QueryView } from '#/ui/query-view';
+import { Screen } from '#/ui/screen';
+import { Text } from '#/ui/text';
+import { usePastSchedule, useSchedule } from './queries';
+import { ScheduleRow } from './schedule-row';
+import { useNow } from './use-now';
+import { groupByWeek } from './weeks';
+
+const views = optionsOf({ coming: 'Coming up', past: 'Past' });
+
+const nextSteps: Record<Role, { message: string; link?: { label: string; href: string } }> = {
+  student: {
+    message: "Once you're approved for a program, its sessions will show here, along with career events.",
+    link: { label: 'See programs', href: '/programs' },
+  },
+  volunteer: { message: 'When staff add you to a cohort or a session, it will show here.' },
+  alumna: {
+    message: 'Career events for alumnae will show here.',
+    link: { label: 'Browse careers', href: '/careers' },
+  },
+  staff: {
+    message: 'Every session and career event will show here.',
+    link: { label: 'Add sessions', href: '/console/sessions' },
+  },
+};
+
+function NothingComing(): ReactNode {
+  const { message, link } = nextSteps[useMe().role];
+  return (
+    <EmptyState
+      icon={CalendarDays}
+      title="No sessions scheduled yet."
+      message={message}
+      action={link && <Button kind="secondary" {...link} />}
+    />
+  );
+}
+
+const nothingPast = (
+  <EmptyState
+    icon={CalendarDays}
+    title="Nothing has happened yet"
+    message="After a session ends, you can find it and its resources here."
+  />
+);
+
+export function ScheduleScreen(): ReactNode {
+  const isPast = useLocalSearchParams<{ when?: string }>().when === 'past';
+  const coming = useSchedule({ enabled: !isPast });
+  const past = usePastSchedule({ enabled: isPast });
+  const now = useNow();
+  return (
+    <Screen
+      title="Schedule"
+      actions={
+        <Button
+          kind="secondary"
+          compact
+          icon={CalendarSync}
+          label="Sync"
+          fullLabel="Sync with your calendar"
+          href="/calendar"
+        />
+      }
+    >
+      <Segments
+        label="Which sessions"
+        options={views}
+        value={isPast ? 'past' : 'coming'}
+        onChange={(when) => router.setParams({ when })}
+      />
+      <QueryView query={isPast ? past : coming} empty={isPast ? nothingPast : <NothingComing />}>
+        {(items) =>
+          groupByWeek(items, dayAt(now, deviceTimeZone())).map((week) => (
+            <Section
+              key={week.monday}
+              title={week.title}
+              action={
+                week.dates && (
+                  <Text variant="small" color="muted">
+                    {week.dates}
+                  </Text>
+                )
+              }
+            >
+              {week.items.map((item) => (
+                <ScheduleRow key={item.id} item={item} now={now} />
+              ))}
+            </Section>
+          ))
+        }
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ScheduleItem } from '@finlit/shared/schedule/contract';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Video from 'lucide-react-native/icons/video';
+import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
+import { useMe } from '#/api/me';
+import { AddToCalendar } from '#/features/calendar/add-to-calendar';
+import { Button } from '#/ui/button';
+import { BrandPanel } from '#/ui/figures';
+import { Row } from '#/ui/layout';
+import { Text } from '#/ui/text';
+import { SessionFacts } from './session-facts';
+import { describeCountdown, isOver } from './wording';
+
+/** When and where it is, and what she can do about it. */
+export function SessionPanel({ item, now }: { item: ScheduleItem; now: number }): ReactNode {
+  const me = useMe();
+  const isAhead = !isOver(item, now);
+  const videoUrl = isAhead ? item.videoUrl : null;
+  const takesAttendance =
+    me.role === 'staff' ||
+    item.volunteerIds.includes(me.id) ||
+    (me.role === 'volunteer' && me.verified && item.kind === 'session');
+  return (
+    <BrandPanel>
+      <Text variant="lead" color="onBrand" tabular>
+        {describeCountdown(item, now)}
+      </Text>
+      <SessionFacts item={item} inFull />
+      {(isAhead || takesAttendance) && (
+        <Row wrap>
+          {takesAttendance && (
+            <Button
+              kind="accent"
+              icon={ClipboardCheck}
+              label="Take attendance"
+              href={`/sessions/${item.id}/attendance`}
+            />
+          )}
+          {videoUrl && (
+            <Button
+              kind={takesAttendance ? 'onBrand' : 'accent'}
+              icon={Video}
+              label="Join by video"
+              onPress={() => Linking.openURL(videoUrl)}
+            />
+          )}
+          {isAhead && <AddToCalendar item={item} kind={takesAttendance || videoUrl ? 'onBrand' : 'accent'} />}
+        </Row>
+      )}
+    </BrandPanel>
+  );
+}

@@ -1,0 +1,83 @@
+import type { Cohort } from '@finlit/shared/programs/contract';
+import type { SessionSummary } from '@finlit/shared/schedule/contract';
+import type { SessionDetails } from '@finlit/shared/schedule/inputs';
+import type { ReactNode } from 'react';
+import { type Loaded, useRead } from '#/api/hooks';
+import { usePeopleOptions } from '#/features/people/person-field';
+import { toast } from '#/platform/toast';
+import { tell } from '#/ui/ask';
+import type { Option } from '#/ui/chips';
+import { DateField } from '#/ui/form/date-field';
+import type { Binding } from '#/ui/form/field';
+import { FieldRow } from '#/ui/form/form-parts';
+import { MultiSelectField } from '#/ui/form/select-field';
+import { TextField } from '#/ui/form/text-field';
+import { timeZoneName } from '#/ui/form/time-zone-field';
+import { Stack } from '#/ui/layout';
+import { Text } from '#/ui/text';
+
+export function useCohort(cohortId: string | null | undefined): Cohort | undefined {
+  return useRead('GET /cohorts/:id', { params: { id: cohortId ?? '' } }, { enabled: Boolean(cohortId) }).data;
+}
+
+function useVolunteerOptions(search: string): Loaded<Option[]> {
+  return usePeopleOptions(search, ['volunteer', 'alumna', 'staff']);
+}
+
+export function TimeFields({
+  start,
+  end,
+  zone,
+}: {
+  start: Binding<string>;
+  end: Binding<string>;
+  zone: string | null | undefined;
+}): ReactNode {
+  return (
+    <Stack gap="xs">
+      <FieldRow>
+        <DateField {...start} label="Start time" mode="time" />
+        <DateField {...end} label="End time" mode="time" />
+      </FieldRow>
+      <Text variant="small" color="muted">
+        {zone ? `Times are in ${timeZoneName(zone)}.` : "Times are in the school's time zone."}
+      </Text>
+    </Stack>
+  );
+}
+
+interface DetailProps {
+  text(name: Exclude<keyof SessionDetails, 'title' | 'volunteerIds'>): Binding<string>;
+  volunteers: Binding<string[]>;
+  session?: SessionSummary;
+}
+
+/** The optional fields that a session, an event and a series share. */
+export function DetailFields({ text, volunteers, session }: DetailProps): ReactNode {
+  const known = session?.volunteerIds.map((value, index) => ({
+    value,
+    label: session.volunteerNames[index] ?? '',
+  }));
+  return (
+    <>
+      <FieldRow>
+        <TextField {...text('location')} label="Place" hint="Optional." />
+        <TextField {...text('videoUrl')} label="Video link" kind="link" hint="Optional." />
+      </FieldRow>
+      <MultiSelectField
+        {...volunteers}
+        label="Volunteers"
+        placeholder="Nobody yet"
+        options={useVolunteerOptions}
+        known={known}
+      />
+      <TextField {...text('description')} label="Description" lines={3} hint="Optional." />
+    </>
+  );
+}
+
+/** A double-booking does not stop a save, since staff may be about to fix the other session. */
+export function reportSaved(message: string, warnings: string[]): void {
+  toast(message);
+  if (warnings.length > 0) tell('Saved, but a volunteer is double-booked', warnings.join('\n\n'));
+}

@@ -1,0 +1,111 @@
+import { roleGroupNames, signUpRoles } from '@finlit/shared/people/roles';
+import type { Session, SessionSummary } from '@finlit/shared/schedule/contract';
+import { type SessionKind, sessionKindNames, sessionNouns } from '@finlit/shared/schedule/kinds';
+import { type ReactNode, useState } from 'react';
+import { request } from '#/api/client';
+import { useRead, useWrite } from '#/api/hooks';
+import { LessonField } from '#/features/learning/lesson-field';
+import { CohortField, cohortOption } from '#/features/programs/cohort-field';
+import { optionsOf } from '#/ui/chips';
+import { MultiChoiceField } from '#/ui/form/choice-fields';
+import { DateField } from '#/ui/form/date-field';
+import { FieldRow, FormDialog } from '#/ui/form/form-parts';
+import { TextField } from '#/ui/form/text-field';
+import { TimeZoneField } from '#/ui/form/time-zone-field';
+import { useForm } from '#/ui/form/use-form';
+import { DetailFields, reportSaved, TimeFields, useCohort } from './form-fields';
+import { ScopeField } from './scope-field';
+import { changesBetween, type SessionValues, sessionValues, toInput, valuesOf } from './session-values';
+
+interface Props {
+  kind: SessionKind;
+  /** The one to edit. Without it, the dialog adds one. */
+  session?: SessionSummary;
+  cohortId?: string;
+  onClose(): void;
+}
+
+async function readZone({ cohortId, timeZone }: SessionValues): Promise<string> {
+  if (timeZone) return timeZone;
+  const place = cohortId
+    ? request('GET /cohorts/:id', { params: { id: cohortId } })
+    : request('GET /organization');
+  return (await place).timeZone;
+}
+
+export function SessionDialog({ kind, cohortId, onClose, ...props }: Props): ReactNode {
+  // Her changes are measured against the session as it was when she began.
+  const [session] = useState(props.session);
+  const isEvent = kind === 'career_event';
+  const create = useWrite('POST /sessions');
+  const update = useWrite('PATCH /sessions/:id');
+
+  async function save(values: SessionValues): Promise<Session> {
+    const input = toInput(values, await readZone(values));
+    if (!session) return create({ body: input });
+    const changes = changesBetween(toInput(valuesOf(session), session.timeZone), input);
+    return update({
+      params: { id: session.id },
+      query: { scope: values.scope },
+      body: { ...changes, version: values.version },
+    });
+  }
+
+  const form = useForm<SessionValues>({
+    schema: sessionValues,
+    initial: session
+      ? valuesOf(session)
+      : { kind, cohortId: isEvent ? null : cohortId, title: '', audience: [] },
+    async onSubmit(values) {
+      const { warnings } = await save(values);
+      onClose();
+      reportSaved(`${sessionKindNames[kind]} ${session ? 'saved' : 'added'}`, warnings);
+    },
+  });
+  const cohort = useCohort(form.values.cohortId);
+  const organization = useRead('GET /organization', {}, { enabled: isEvent }).data;
+  const zone = form.values.timeZone ?? (isEvent ? organization : cohort)?.timeZone;
+
+  return (
+    <FormDialog
+      title={`${session ? 'Edit' : 'New'} ${sessionKindNames[kind].toLowerCase()}`}
+      form={form}
+      submitLabel={`Save ${sessionNouns[kind]}`}
+      onClose={onClose}
+    >
+      {session?.seriesId && (
+        <ScopeField
+          {...form.field('scope')}
+          hint="Later sessions take only what you change here, apart from the lesson."
+        />
+      )}
+      {!isEvent && !session && (
+        <CohortField {...form.field('cohortId')} known={cohort && [cohortOption(cohort)]} />
+      )}
+      <TextField {...form.field('title')} label="Title" />
+      {isEvent && (
+        <MultiChoiceField
+          {...form.field('audience')}
+          label="Audience"
+          options={optionsOf(roleGroupNames, signUpRoles)}
+        />
+      )}
+      <FieldRow>
+        <DateField {...form.field('date')} label="Date" />
+        {(isEvent || (session && valuesOf(session).endDate)) && (
+          <DateField {...form.field('endDate')} label="End date" hint="Only if it ends on a later day." />
+        )}
+      </FieldRow>
+      <TimeFields start={form.field('startTime')} end={form.field('endTime')} zone={zone} />
+      {isEvent && <TimeZoneField {...form.field('timeZone')} value={zone} />}
+      <DetailFields text={form.field} volunteers={form.field('volunteerIds')} session={session} />
+      {!isEvent && (
+        <LessonField
+          {...form.field('lessonId')}
+          hint="Optional. Volunteers get it beside their roster."
+          otherwise={{ label: 'No lesson', onPress: () => form.set('lessonId', null) }}
+        />
+      )}
+    </FormDialog>
+  );
+}

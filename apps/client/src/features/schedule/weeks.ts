@@ -1,0 +1,33 @@
+import type { ScheduleItem } from '@finlit/shared/schedule/contract';
+import { addDays, daysBetween, mondayOf } from '@finlit/shared/time/days';
+import { formatDay } from '@finlit/shared/time/format';
+import { dayOf } from './wording';
+
+export interface Week {
+  monday: string;
+  title: string;
+  /** Its dates, where the title does not give them. */
+  dates: string | null;
+  items: ScheduleItem[];
+}
+
+const nearWeeks: Record<number, string> = { [-7]: 'Last week', 0: 'This week', 7: 'Next week' };
+
+function nameWeek(monday: string, today: string): Pick<Week, 'title' | 'dates'> {
+  const sunday = addDays(monday, 6);
+  const lastStyle = sunday.slice(0, 4) === today.slice(0, 4) ? 'short' : 'medium';
+  const dates = `${formatDay(monday, 'short')} – ${formatDay(sunday, lastStyle)}`;
+  const name = nearWeeks[daysBetween(mondayOf(today), monday)];
+  return name ? { title: name, dates } : { title: dates, dates: null };
+}
+
+export function groupByWeek(items: ScheduleItem[], today: string): Week[] {
+  const weeks = new Map<string, Week>();
+  for (const item of items) {
+    const monday = mondayOf(dayOf(item));
+    const week = weeks.get(monday) ?? { monday, ...nameWeek(monday, today), items: [] };
+    week.items.push(item);
+    weeks.set(monday, week);
+  }
+  return [...weeks.values()];
+}
