@@ -22,7 +22,7 @@ import { Text } from '#/ui/text';
 import { ClearanceList } from './clearance-list';
 
 const { student: _, ...adultNames } = roleGroupNames;
-const viewNames = { ...adultNames, cover: 'Adult cover' };
+const viewNames = { ...adultNames, cover: 'Cover' };
 type ViewName = keyof typeof viewNames;
 
 function CoverList({ sessions }: { sessions: Loaded<UncoveredSession[]> }): ReactNode {
@@ -51,13 +51,12 @@ function CoverList({ sessions }: { sessions: Loaded<UncoveredSession[]> }): Reac
                   .filter(Boolean)
                   .join(' · ')}
                 leading={<DateBlock day={dayAt(startsAt, timeZone)} above="monthOnly" />}
-                trailing={
-                  <Badge
-                    label={`${cleared} of ${adultsNeeded} cleared`}
-                    status={cleared === 0 ? 'danger' : 'warning'}
-                  />
-                }
-              />
+              >
+                <Badge
+                  label={`${cleared} of ${adultsNeeded} cleared`}
+                  status={cleared === 0 ? 'danger' : 'warning'}
+                />
+              </ListRow>
             ))}
           </View>
         )}

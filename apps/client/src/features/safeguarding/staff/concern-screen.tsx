@@ -71,7 +71,15 @@ export function ConcernScreen(): ReactNode {
       subtitle={data && `Reported ${formatWhen(data.createdAt)}`}
       width="wide"
       back="/console/concerns"
-      actions={data && <Button label="Add a note or close" onPress={() => setUpdating(true)} needsNetwork />}
+      actions={
+        data && (
+          <Button
+            label={data.status === 'closed' ? 'Add a note or reopen' : 'Add a note or close'}
+            onPress={() => setUpdating(true)}
+            needsNetwork
+          />
+        )
+      }
     >
       <QueryView query={concern}>
         {({

@@ -48,7 +48,8 @@ export function ConcernsScreen(): ReactNode {
               title: 'Concern',
               share: 3,
               name: ({ aboutName }) => (aboutName ? `About ${aboutName}` : 'General concern'),
-              detail: ({ description }) => description.replace(/\s+/g, ' ').replace(/^(.{100}).+/u, '$1…'),
+              detail: ({ description }) =>
+                description.replace(/\s+/g, ' ').replace(/^(.{90}\S{0,20}).+/u, '$1…'),
               href: ({ id }) => `/console/concerns/${id}`,
             }}
             columns={[
