@@ -1,25 +1,80 @@
-import { second } from '@finlit/shared/time/units';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { isDay } from '@finlit/shared/time/days';
+import { hour, minute, second } from '@finlit/shared/time/units';
+import Joi from 'joi';
 import type { Config } from '../config';
+import { RetryLater } from '../jobs/job';
 import type { SeriesSource } from '../ports/series';
 
-export function createFredSource({ apiKey, url }: NonNullable<Config['fred']>): SeriesSource {
+interface Pace {
+  timeout: number;
+  /** Waits between one request and the next. */
+  pause(): Promise<unknown>;
+}
+
+// FRED allows two requests a second.
+const usualPace: Pace = { timeout: 20 * second, pause: () => sleep(600) };
+const missing = '.';
+
+const replySchema = Joi.object<{ observations: { date: string; value: string }[] }>({
+  observations: Joi.array()
+    .max(10_000)
+    .required()
+    .items(
+      Joi.object({
+        date: Joi.string()
+          .required()
+          .custom((date: string, helpers) => (isDay(date) ? date : helpers.error('any.invalid'))),
+        value: Joi.string()
+          .required()
+          .pattern(/^-?\d{1,12}(\.\d+)?$/)
+          .allow(missing),
+      }),
+    )
+    .unique('date'),
+})
+  .required()
+  .prefs({ allowUnknown: true });
+
+function refusal(response: Response, seriesId: string): Error {
+  const message = `FRED answered ${response.status} for ${seriesId}`;
+  if (response.status === 400) return new Error(`${message}. Check FRED_API_KEY.`);
+  if (response.status !== 429) return new Error(message);
+  const asked = Number(response.headers.get('retry-after')) * second;
+  return new RetryLater(message, asked > 0 ? Math.min(asked, hour) : minute);
+}
+
+/** The key travels in the address, so no error thrown here quotes the address, the reply or another error. */
+export function createFredSource(
+  { apiKey, url }: NonNullable<Config['fred']>,
+  { timeout, pause }: Pace = usualPace,
+): SeriesSource {
+  let hasAsked = false;
   return {
     async fetch(seriesId, since) {
+      if (hasAsked) await pause();
+      hasAsked = true;
       const query = new URLSearchParams({
         series_id: seriesId,
         api_key: apiKey,
         file_type: 'json',
         observation_start: since,
       });
-      const response = await fetch(`${url}/fred/series/observations?${query}`, {
-        signal: AbortSignal.timeout(20 * second),
+      const response = await fetch(`${url.replace(/\/+$/, '')}/fred/series/observations?${query}`, {
+        signal: AbortSignal.timeout(timeout),
+        redirect: 'error',
+      }).catch(() => {
+        throw new Error(`FRED did not answer for ${seriesId}`);
       });
-      // The address holds the key, so it stays out of the message.
-      if (!response.ok) throw new Error(`FRED answered ${response.status} for ${seriesId}`);
-      const { observations } = (await response.json()) as { observations: { date: string; value: string }[] };
-      return observations
-        .filter(({ value }) => value !== '.')
-        .map(({ date, value }) => ({ date, value: Number(value) }));
+      const body: unknown = await response.json().catch(() => undefined);
+      if (!response.ok) throw refusal(response, seriesId);
+
+      const reply = replySchema.validate(body);
+      if (reply.error) throw new Error(`FRED's reply for ${seriesId} could not be read`);
+      return reply.value.observations
+        .filter(({ value }) => value !== missing)
+        .map(({ date, value }) => ({ date, value: Number(value) }))
+        .sort((one, other) => one.date.localeCompare(other.date));
     },
   };
 }

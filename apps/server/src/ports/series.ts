@@ -1,9 +1,8 @@
-export interface Observation {
-  date: string;
-  value: number;
-}
+import type { Observation } from '@finlit/shared/markets/readings';
 
 export interface SeriesSource {
-  /** Oldest first, without the dates that have no value. */
+  /** Its numbers are made up, and must be labelled so. */
+  isSample?: true;
+  /** Oldest first, without the dates that have no value. Throws RetryLater when asked to slow down. */
   fetch(seriesId: string, since: string): Promise<Observation[]>;
 }

@@ -1,0 +1,140 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '#/ui/button';
+import { BarChart } from '#/ui/charts/bar-chart';
+import { LineChart, LineChartTable } from '#/ui/charts/line-chart';
+import { BrandPanel, Figure } from '#/ui/figures';
+import { Columns, Row, Stack } from '#/ui/layout';
+import { Notice } from '#/ui/status';
+import { Text } from '#/ui/text';
+import { space, useColors, useWide } from '#/ui/theme';
+import type { Calculator, Outcome } from './calculator';
+import { DialField } from './dial-field';
+
+function Facts({ facts }: Pick<Outcome, 'facts'>): ReactNode {
+  const colors = useColors();
+  return (
+    <View style={{ borderTopWidth: 2, borderColor: colors.ink }}>
+      {facts.map(([label, value]) => (
+        <Row
+          key={label}
+          accessible
+          justify="space-between"
+          style={{ paddingVertical: space.md, borderBottomWidth: 1, borderColor: colors.rule }}
+        >
+          <Text color="muted">{label}</Text>
+          <Text variant="strong" tabular style={{ flexShrink: 0 }}>
+            {value}
+          </Text>
+        </Row>
+      ))}
+    </View>
+  );
+}
+
+function Assumptions({ assumptions }: Pick<Calculator, 'assumptions'>): ReactNode {
+  return (
+    <Stack gap="sm">
+      <Text variant="label">What this assumes</Text>
+      {[...assumptions, 'This is for learning. It is not financial advice.'].map((assumption) => (
+        <Text key={assumption} variant="small" color="muted">
+          {assumption}
+        </Text>
+      ))}
+    </Stack>
+  );
+}
+
+interface Props {
+  calculator: Calculator;
+  /** It has the screen to itself, so it takes the oxblood panel and the full width. */
+  standalone: boolean;
+}
+
+export function CalculatorView({ calculator, standalone }: Props): ReactNode {
+  const isSideBySide = useWide() && standalone;
+  const [changed, setChanged] = useState<Record<string, number>>({});
+  const dials = Object.entries(calculator.dials);
+  const values = Object.fromEntries(dials.map(([name, { initial }]) => [name, changed[name] ?? initial]));
+  const { figure, caption, takeaway, isImpossible, chart, facts } = calculator.work(values);
+
+  const headline = (
+    <View aria-live="polite">
+      {standalone ? (
+        <BrandPanel>
+          <Figure onBrand value={figure} label={caption} />
+        </BrandPanel>
+      ) : (
+        <Figure value={figure} label={caption} />
+      )}
+    </View>
+  );
+  const picture =
+    'bars' in chart ? <BarChart {...chart} /> : <LineChart {...chart} height={isSideBySide ? 260 : 140} />;
+  const lesson = (
+    <Notice
+      status={isImpossible ? 'warning' : 'info'}
+      title={isImpossible ? "This plan doesn't work" : undefined}
+    >
+      {takeaway}
+    </Notice>
+  );
+  const controls = (
+    <Stack gap="xs">
+      {dials.map(([name, dial]) => (
+        <DialField
+          key={name}
+          dial={dial}
+          value={values[name] ?? dial.initial}
+          onChange={(value) => setChanged((others) => ({ ...others, [name]: value }))}
+        />
+      ))}
+      <Row style={{ marginLeft: -space.md }}>
+        <Button
+          kind="quiet"
+          compact
+          icon={RotateCcw}
+          label="Start over"
+          disabled={Object.keys(changed).length === 0}
+          onPress={() => setChanged({})}
+        />
+      </Row>
+    </Stack>
+  );
+  const numbers = (
+    <Stack gap="xs">
+      <Facts facts={facts} />
+      {'lines' in chart && <LineChartTable {...chart} />}
+    </Stack>
+  );
+  const assumptions = <Assumptions assumptions={calculator.assumptions} />;
+
+  if (isSideBySide) {
+    return (
+      <Columns shares={[3, 2]} gap="huge">
+        <Stack gap="xl">
+          {headline}
+          {picture}
+          {lesson}
+          {numbers}
+        </Stack>
+        <Stack gap="lg">
+          {controls}
+          {assumptions}
+        </Stack>
+      </Columns>
+    );
+  }
+  // The sentence changes length as she slides, so it sits below the sliders, where it cannot move them.
+  return (
+    <Stack gap="lg">
+      {headline}
+      {picture}
+      {controls}
+      {lesson}
+      {numbers}
+      {assumptions}
+    </Stack>
+  );
+}

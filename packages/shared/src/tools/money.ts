@@ -1,0 +1,36 @@
+// Money is whole cents, and a rate is basis points (5.25% is 525), so no figure passes through a binary fraction.
+export type Cents = number;
+export type BasisPoints = number;
+
+export const wholeInBasisPoints = 10_000;
+
+export const toCents = (dollars: number): Cents => Math.round(dollars * 100);
+export const toBasisPoints = (percent: number): BasisPoints => Math.round(percent * 100);
+
+/** To the nearest whole number, with a half going up. For amounts that are not negative. */
+export function divideAndRound(top: bigint, bottom: bigint): number {
+  return Number((top + top + bottom) / (bottom + bottom));
+}
+
+/** A yearly rate's share of an amount, for one of the year's equal periods. */
+export function shareOf(amount: Cents, rate: BasisPoints, periodsPerYear = 1): Cents {
+  return divideAndRound(BigInt(amount) * BigInt(rate), BigInt(wholeInBasisPoints * periodsPerYear));
+}
+
+export function percentChange(from: number, to: number): number {
+  return (to / from - 1) * 100;
+}
+
+/** "$1,234.50" */
+export function formatMoney(amount: Cents): string {
+  const size = Math.abs(amount);
+  const dollars = Math.floor(size / 100).toLocaleString('en-US');
+  return `${amount < 0 ? '−' : ''}$${dollars}.${String(size % 100).padStart(2, '0')}`;
+}
+
+/** "$950", "$12.5K" or "$1.2M", for a chart's axis. */
+export function formatRoundMoney(amount: Cents): string {
+  const dollars = amount / 100;
+  if (dollars >= 1_000_000) return `$${Number((dollars / 1_000_000).toFixed(2))}M`;
+  return dollars >= 1000 ? `$${Number((dollars / 1000).toFixed(2))}K` : `$${dollars}`;
+}
