@@ -1,3 +1,4 @@
+import { countOf } from '@finlit/shared/text/counts';
 import { closeEnrollment } from '../features/enrollment/release-seats';
 import { promote } from '../features/enrollment/seats';
 import type { Feature } from '../features/feature';
@@ -5,8 +6,10 @@ import { archiveCohort, readCohort } from '../features/programs/cohorts';
 import { lockPrograms } from '../features/programs/lock';
 import { archiveProgram, editProgram } from '../features/programs/service';
 import { readLiveProgram } from '../features/programs/store';
+import { cancelCohortSessions } from '../features/schedule/cancel';
 import { staff } from '../http/access';
 import { route } from '../http/route';
+import { copyProgram } from './copy-program';
 
 /** Changes to a program that reach its seats, sessions or resources. */
 export const programsFlows: Feature = {
@@ -32,8 +35,21 @@ export const programsFlows: Feature = {
           await lockPrograms(work, [id]);
           const program = await readLiveProgram(work.tx, id, work.now);
           await closeEnrollment(work, program);
+          await cancelCohortSessions(
+            work,
+            program.cohorts.map((cohort) => cohort.id),
+          );
           await archiveProgram(work, id);
         }),
+    }),
+
+    route('POST /programs/:id/copies', {
+      access: staff,
+      async handle(context, { params, body, noteForAudit }) {
+        const { results } = await copyProgram(context, params.id, body);
+        noteForAudit(countOf(results.filter(({ problem }) => !problem).length, 'school'));
+        return { results };
+      },
     }),
 
     route('DELETE /cohorts/:id', {
@@ -41,6 +57,8 @@ export const programsFlows: Feature = {
       async handle({ db }, { params, write }) {
         const cohort = await readCohort(db, params.id);
         return write(async (work) => {
+          await lockPrograms(work, [cohort.programId]);
+          await cancelCohortSessions(work, [cohort.id]);
           await archiveCohort(work, cohort);
         });
       },

@@ -3,10 +3,10 @@ import type { PageOf } from '@finlit/shared/api/types';
 import type { QueueEntry, QueueFilters } from '@finlit/shared/enrollment/contract';
 import type { BulkChange } from '@finlit/shared/enrollment/inputs';
 import type { PageQuery } from '@finlit/shared/input/fields';
-import { transact } from '../../db/transact';
 import { matchesSearch } from '../../db/values';
+import { eachInTransaction } from '../../http/bulk';
 import { readPage } from '../../http/paging';
-import { notFound, Problem } from '../../http/problem';
+import { notFound } from '../../http/problem';
 import type { Context } from '../../ports/context';
 import { readSeating } from '../programs/store';
 import { changeEnrollment } from './change';
@@ -67,17 +67,9 @@ export async function changeMany(context: Context, { ids, ...change }: BulkChang
     .orderBy('enrollments.id')
     .execute();
 
-  const results: BulkResult['results'] = [];
-  for (const row of rows) {
-    const problem = await transact(context, (work) => changeEnrollment(work, row, change)).then(
-      () => null,
-      (error: unknown) => {
-        if (error instanceof Problem) return error.message;
-        throw error;
-      },
-    );
-    results.push({ id: row.id, name: row.name, problem });
-  }
+  const { results } = await eachInTransaction(context, rows, (work, row) =>
+    changeEnrollment(work, row, change),
+  );
   for (const id of ids.filter((asked) => !rows.some((row) => row.id === asked)))
     results.push({ id, name: 'Unknown registration', problem: notFound('registration').message });
   return { results };

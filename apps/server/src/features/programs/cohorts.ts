@@ -70,9 +70,8 @@ export async function renameCohort(
   return readCohort(work.tx, id);
 }
 
-/** Its students are not moved for it, since a delete must not show them another cohort's people. */
+/** The caller has locked its program. Students are never moved for it: a delete must not show them another cohort. */
 export async function archiveCohort(work: Work, { id, programId }: Cohort): Promise<void> {
-  await lockPrograms(work, [programId]);
   const { cohorts } = await readLiveProgram(work.tx, programId, work.now);
   const { studentCount } = found(
     cohorts.find((cohort) => cohort.id === id),

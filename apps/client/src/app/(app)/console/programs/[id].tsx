@@ -1,0 +1,1 @@
+export { ManageProgramScreen as default } from '#/features/programs/staff/manage-program-screen';

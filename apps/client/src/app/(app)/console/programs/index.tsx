@@ -1,0 +1,1 @@
+export { ProgramsTableScreen as default } from '#/features/programs/staff/programs-table-screen';

@@ -1,0 +1,104 @@
+import type { QueueEntry } from '@finlit/shared/enrollment/contract';
+import type { EnrollmentStatus } from '@finlit/shared/enrollment/statuses';
+import { dayAt } from '@finlit/shared/time/days';
+import { formatDay } from '@finlit/shared/time/format';
+import type { ReactNode } from 'react';
+import { deviceTimeZone } from '#/platform/time-zone';
+import { BulkBar } from '#/ui/bulk';
+import { Button, type ButtonProps } from '#/ui/button';
+import { type Column, DataTable } from '#/ui/data-table';
+import { Stack } from '#/ui/layout';
+import { Badge } from '#/ui/status';
+import { Text } from '#/ui/text';
+import { type Decision, decisionsFor } from './decisions';
+import type { Deciding } from './use-decide';
+
+const dayOf = (moment: string): string => formatDay(dayAt(moment, deviceTimeZone()), 'short');
+
+const program: Column<QueueEntry> = {
+  title: 'Program',
+  share: 2,
+  cell: ({ programTitle, schoolName }) => (
+    <Stack gap="none" style={{ width: '100%' }}>
+      <Text variant="label">{programTitle}</Text>
+      <Text variant="small" color="muted">
+        {schoolName}
+      </Text>
+    </Stack>
+  ),
+};
+const seats: Column<QueueEntry> = {
+  title: 'Seats left',
+  share: 0.8,
+  cell: ({ seatsLeft }) => (seatsLeft > 0 ? seatsLeft : <Badge label="Full" status="warning" />),
+};
+const changed: Column<QueueEntry> = { title: 'Since', share: 0.7, cell: ({ updatedAt }) => dayOf(updatedAt) };
+
+const layouts: Record<EnrollmentStatus, { columns: Column<QueueEntry>[]; actionsWidth: number }> = {
+  pending: { columns: [program, seats, changed], actionsWidth: 268 },
+  waitlisted: {
+    columns: [program, { title: 'Place', share: 0.6, cell: ({ waitlistPlace }) => waitlistPlace }, seats],
+    actionsWidth: 180,
+  },
+  approved: {
+    columns: [program, { title: 'Cohort', cell: ({ cohortName }) => cohortName }, changed],
+    actionsWidth: 170,
+  },
+  declined: { columns: [program, seats, changed], actionsWidth: 100 },
+  withdrawn: { columns: [program, changed], actionsWidth: 0 },
+};
+
+function kindOf({ status, isMove }: Decision): ButtonProps['kind'] {
+  return status === 'approved' && !isMove ? 'primary' : 'secondary';
+}
+
+interface Props {
+  status: EnrollmentStatus;
+  entries: QueueEntry[];
+  selection: { ids: string[]; onChange(ids: string[]): void };
+  decide: Deciding['decide'];
+}
+
+export function QueueTable({ status, entries, selection, decide }: Props): ReactNode {
+  const { columns, actionsWidth } = layouts[status];
+  const selected = entries.filter(({ id }) => selection.ids.includes(id));
+
+  const buttons = (subjects: QueueEntry[], name: string): ReactNode =>
+    decisionsFor(subjects).map((decision) => (
+      <Button
+        key={decision.label}
+        compact
+        kind={kindOf(decision)}
+        label={decision.label}
+        fullLabel={`${decision.label} ${name}`}
+        disabled={kindOf(decision) === 'primary' && subjects.every(({ seatsLeft }) => seatsLeft === 0)}
+        onPress={() => decide(decision, subjects)}
+        needsNetwork
+      />
+    ));
+
+  return (
+    <Stack gap="sm">
+      <BulkBar count={selected.length}>{buttons(selected, 'selected')}</BulkBar>
+      <DataTable<QueueEntry>
+        label="Registrations"
+        items={entries}
+        lead={{
+          title: 'Student',
+          share: 2.3,
+          name: ({ name }) => name,
+          detail: ({ email, gradYear, verified }) =>
+            [email, gradYear && `Class of ${gradYear}`, !verified && 'Not verified']
+              .filter(Boolean)
+              .join(' · '),
+          href: ({ userId }) => `/console/people/${userId}`,
+        }}
+        columns={columns}
+        {...(actionsWidth > 0 && {
+          selection,
+          actions: { width: actionsWidth, cell: (entry) => buttons([entry], entry.name) },
+        })}
+      />
+    </Stack>
+  );
+}

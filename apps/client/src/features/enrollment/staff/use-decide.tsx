@@ -1,0 +1,89 @@
+import type { BulkResult } from '@finlit/shared/api/endpoint';
+import type { QueueEntry } from '@finlit/shared/enrollment/contract';
+import { limits } from '@finlit/shared/limits';
+import { countOf } from '@finlit/shared/text/counts';
+import { type ReactNode, useState } from 'react';
+import { useWrite } from '#/api/hooks';
+import { toast } from '#/platform/toast';
+import { ask } from '#/ui/ask';
+import { BulkResultDialog } from '#/ui/bulk';
+import type { Option } from '#/ui/chips';
+import { OptionDialog } from '#/ui/form/select-field';
+import { cohortChoices, type Decision } from './decisions';
+
+const smallest: Option = { value: '', label: 'Smallest cohort', detail: 'Keeps the cohorts even' };
+
+interface CohortQuestion {
+  title: string;
+  options: Option[];
+  answer(option: Option | null): void;
+}
+
+export interface Deciding {
+  decide(decision: Decision, entries: QueueEntry[]): Promise<void>;
+  dialogs: ReactNode;
+}
+
+/** Carries out a decision on one registration or on many, after any question that it raises. */
+export function useDecide(onBulkDone: () => void): Deciding {
+  const changeOne = useWrite('PATCH /enrollments/:id');
+  const changeMany = useWrite('POST /enrollments/changes');
+  const [question, setQuestion] = useState<CohortQuestion>();
+  const [result, setResult] = useState<BulkResult>();
+
+  async function askForCohort(
+    title: string,
+    { isMove }: Decision,
+    entries: QueueEntry[],
+  ): Promise<Option | null> {
+    const cohorts = cohortChoices(entries).map(({ id, name, studentCount }) => ({
+      value: id,
+      label: name,
+      detail: countOf(studentCount, 'student'),
+    }));
+    if (cohorts.length === 0) return smallest;
+    const options = isMove ? cohorts : [smallest, ...cohorts];
+    const option = await new Promise<Option | null>((answer) => setQuestion({ title, options, answer }));
+    setQuestion(undefined);
+    return option;
+  }
+
+  async function decide(decision: Decision, entries: QueueEntry[]): Promise<void> {
+    const { label, status, warning, done } = decision;
+    const only = entries.length === 1 ? entries[0] : undefined;
+    const title = `${label} ${only?.name ?? countOf(entries.length, 'student')}`;
+    if (warning && !(await ask({ title: `${title}?`, message: warning, action: label, destructive: true })))
+      return;
+    const cohort = status === 'approved' ? await askForCohort(`${title} into`, decision, entries) : smallest;
+    if (!cohort) return;
+
+    const change = { status, cohortId: cohort.value };
+    if (only) {
+      await changeOne({ params: { id: only.id }, body: { ...change, version: only.version } });
+      return toast(`${only.name} ${done}`);
+    }
+    const results: BulkResult['results'] = [];
+    for (let start = 0; start < entries.length; start += limits.bulkItems) {
+      const ids = entries.slice(start, start + limits.bulkItems).map(({ id }) => id);
+      results.push(...(await changeMany({ body: { ...change, ids } })).results);
+    }
+    setResult({ results });
+    onBulkDone();
+  }
+
+  const dialogs = (
+    <>
+      {question && (
+        <OptionDialog
+          title={question.title}
+          options={question.options}
+          chosen={[]}
+          onPick={question.answer}
+          onClose={() => question.answer(null)}
+        />
+      )}
+      {result && <BulkResultDialog result={result} onClose={() => setResult(undefined)} />}
+    </>
+  );
+  return { decide, dialogs };
+}

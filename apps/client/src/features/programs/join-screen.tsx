@@ -1,0 +1,70 @@
+import type { Invitation } from '@finlit/shared/programs/contract';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useRead } from '#/api/hooks';
+import { useProfile } from '#/api/me';
+import { sessionAtom } from '#/api/session';
+import { FrontDoor } from '#/features/sign-in/front-door';
+import { needsSetUp, withNext } from '#/features/sign-in/next';
+import { Button } from '#/ui/button';
+import { Fact } from '#/ui/list';
+import { QueryView } from '#/ui/query-view';
+import { Notice } from '#/ui/status';
+import { Text } from '#/ui/text';
+import { formatDates } from './wording';
+
+/** Sends someone who has signed in to her next step: her profile with the school filled in, or the program. */
+function Onward({ invitation: { id, schoolId, schoolName } }: { invitation: Invitation }): ReactNode {
+  const next = `/programs/${id}`;
+  return (
+    <QueryView query={useProfile()} skeletonRows={1}>
+      {(me) => {
+        if (!me)
+          return (
+            <Redirect
+              href={`${withNext('/welcome', next)}&${new URLSearchParams({ schoolId, schoolName })}`}
+            />
+          );
+        if (needsSetUp(me) || me.schoolId === schoolId || me.role === 'staff')
+          return <Redirect href={next} />;
+        return (
+          <Notice
+            title={`This program is for students at ${schoolName}`}
+            action={<Button kind="secondary" compact label="Go to Home" href="/" />}
+          >
+            If that is your school, ask program staff to correct your profile.
+          </Notice>
+        );
+      }}
+    </QueryView>
+  );
+}
+
+export function JoinScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useRead('GET /join/:id', { params: { id } });
+  const isSignedIn = useAtomValue(sessionAtom)?.signedIn;
+  return (
+    <FrontDoor pitch title={query.data?.title ?? 'Join a program'} subtitle={query.data?.schoolName}>
+      <QueryView query={query}>
+        {(invitation) => (
+          <>
+            {invitation.description !== '' && <Text>{invitation.description}</Text>}
+            <View>
+              <Fact label="Term">{invitation.term}</Fact>
+              <Fact label="Dates">{formatDates(invitation)}</Fact>
+            </View>
+            {isSignedIn ? (
+              <Onward invitation={invitation} />
+            ) : (
+              <Button label="Get started" href={withNext('/sign-in', `/join/${id}`)} />
+            )}
+          </>
+        )}
+      </QueryView>
+      {query.error && !query.data && <Button kind="secondary" label="Go to Home" href="/" />}
+    </FrontDoor>
+  );
+}

@@ -1,0 +1,56 @@
+import { countOf } from '@finlit/shared/text/counts';
+import { formatDay } from '@finlit/shared/time/format';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useRead } from '#/api/hooks';
+import { useMe } from '#/api/me';
+import { ConsentNotice } from '#/features/consent/consent-notice';
+import { useMyEnrollments } from '#/features/enrollment/queries';
+import { RegistrationPanel, WithdrawButton } from '#/features/enrollment/registration-panel';
+import { Button } from '#/ui/button';
+import { Fact, Section } from '#/ui/list';
+import { QueryView } from '#/ui/query-view';
+import { Screen } from '#/ui/screen';
+import { Text } from '#/ui/text';
+
+export function ProgramScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { role } = useMe();
+  const query = useRead('GET /programs/:id', { params: { id } }, { keepOffline: true });
+  const enrollments = useMyEnrollments();
+  const mine = enrollments.data?.find(({ programId }) => programId === id);
+
+  return (
+    <Screen
+      title={query.data?.title ?? 'Program'}
+      subtitle={query.data && `${query.data.schoolName} · ${query.data.term}`}
+      back="/programs"
+      actions={
+        role === 'staff' && (
+          <Button kind="secondary" compact label="Manage" href={`/console/programs/${id}`} />
+        )
+      }
+    >
+      <QueryView query={query}>
+        {(program) => (
+          <>
+            <QueryView query={enrollments} skeletonRows={1}>
+              {() => <RegistrationPanel program={program} mine={mine} />}
+            </QueryView>
+            <ConsentNotice programId={id} />
+            {program.description !== '' && <Text>{program.description}</Text>}
+            <Section title="Details">
+              <Fact label="Starts">{formatDay(program.startDate)}</Fact>
+              <Fact label="Ends">{formatDay(program.endDate)}</Fact>
+              <Fact label="Sessions">
+                {program.sessionCount === 0 ? 'None scheduled yet' : countOf(program.sessionCount, 'session')}
+              </Fact>
+              <Fact label="Class size">{`Up to ${countOf(program.capacity, 'student')}`}</Fact>
+            </Section>
+            {mine && <WithdrawButton enrollment={mine} />}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,73 @@
+import type { Program } from '@finlit/shared/programs/contract';
+import { cohortInput } from '@finlit/shared/programs/inputs';
+import { countOf } from '@finlit/shared/text/counts';
+import type { ReactNode } from 'react';
+import { useWrite } from '#/api/hooks';
+import { toast } from '#/platform/toast';
+import { ask, tell } from '#/ui/ask';
+import { Button } from '#/ui/button';
+import { FormDialog } from '#/ui/form/form-parts';
+import { TextField } from '#/ui/form/text-field';
+import { useForm } from '#/ui/form/use-form';
+
+export type CohortSummary = Program['cohorts'][number];
+
+interface Props {
+  program: Program;
+  /** Left out to add one. */
+  cohort?: CohortSummary;
+  onClose(): void;
+}
+
+export function CohortDialog({ program, cohort, onClose }: Props): ReactNode {
+  const add = useWrite('POST /programs/:id/cohorts');
+  const rename = useWrite('PATCH /cohorts/:id');
+  const remove = useWrite('DELETE /cohorts/:id');
+  const form = useForm({
+    schema: cohortInput,
+    initial: { name: cohort?.name ?? `Cohort ${program.cohorts.length + 1}`, version: cohort?.version },
+    async onSubmit(body) {
+      await (cohort
+        ? rename({ params: { id: cohort.id }, body })
+        : add({ params: { id: program.id }, body }));
+      toast('Cohort saved');
+      onClose();
+    },
+  });
+
+  async function archive({ id, name, studentCount }: CohortSummary): Promise<void> {
+    if (studentCount > 0)
+      return tell(
+        'It still has students',
+        `Move its ${countOf(studentCount, 'student')} to another cohort first.`,
+      );
+    const agreed = await ask({
+      title: `Archive ${name}?`,
+      message:
+        'Its coming sessions are cancelled, and its volunteers and graduates stop seeing it. Past attendance is kept. This cannot be undone.',
+      action: 'Archive cohort',
+      destructive: true,
+    });
+    if (!agreed) return;
+    await remove({ params: { id } });
+    toast('Cohort archived');
+    onClose();
+  }
+
+  return (
+    <FormDialog
+      title={cohort ? 'Edit cohort' : 'Add cohort'}
+      form={form}
+      submitLabel="Save cohort"
+      onClose={onClose}
+      extra={
+        cohort &&
+        program.cohorts.length > 1 && (
+          <Button kind="danger" label="Archive" onPress={() => archive(cohort)} needsNetwork />
+        )
+      }
+    >
+      <TextField {...form.field('name')} label="Name" hint="Students see this name." autoFocus />
+    </FormDialog>
+  );
+}

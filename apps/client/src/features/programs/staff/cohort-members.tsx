@@ -1,0 +1,159 @@
+import { roleNames } from '@finlit/shared/people/roles';
+import type { Program, ProgramMember } from '@finlit/shared/programs/contract';
+import { countOf } from '@finlit/shared/text/counts';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { describeFailure } from '#/api/failure';
+import { type Loaded, useList, useWrite } from '#/api/hooks';
+import { usePeopleOptions } from '#/features/people/person-field';
+import { toast } from '#/platform/toast';
+import { ask, tell } from '#/ui/ask';
+import { Button } from '#/ui/button';
+import type { Option } from '#/ui/chips';
+import { OptionDialog } from '#/ui/form/select-field';
+import { Row } from '#/ui/layout';
+import { Avatar, ListRow } from '#/ui/list';
+import { QueryView } from '#/ui/query-view';
+import { SearchBox } from '#/ui/search-box';
+import { Badge } from '#/ui/status';
+import { Text } from '#/ui/text';
+import type { CohortSummary } from './cohort-dialog';
+
+const useAdultOptions = (search: string): Loaded<Option[]> =>
+  usePeopleOptions(search, ['volunteer', 'alumna']);
+
+/** Above this many students, a search is quicker than reading down the list. */
+const shortList = 20;
+
+export function CohortMembers({
+  program,
+  cohort,
+  onEdit,
+}: {
+  program: Program;
+  cohort: CohortSummary;
+  onEdit(): void;
+}): ReactNode {
+  const [search, setSearch] = useState('');
+  const [isAdding, setAdding] = useState(false);
+  const [moving, setMoving] = useState<ProgramMember>();
+  const members = useList(
+    'GET /cohorts/:id/people',
+    { params: { id: cohort.id }, query: { search } },
+    { keepPrevious: search !== '' },
+  );
+  const put = useWrite('PUT /cohorts/:id/members/:userId');
+  const remove = useWrite('DELETE /cohorts/:id/members/:userId');
+  const otherCohorts = program.cohorts
+    .filter(({ id }) => id !== cohort.id)
+    .map(({ id, name, studentCount }) => ({
+      value: id,
+      label: name,
+      detail: countOf(studentCount, 'student'),
+    }));
+
+  function place(id: string, userId: string, done: string): void {
+    setAdding(false);
+    setMoving(undefined);
+    put({ params: { id, userId } }).then(
+      ({ name }) => toast(`${name} ${done}`),
+      (error: unknown) => tell("That didn't work", describeFailure(error)),
+    );
+  }
+
+  async function takeOut({ id, name, role }: ProgramMember): Promise<void> {
+    const message =
+      role === 'student'
+        ? 'She loses her seat in the program and is told. The seat goes to the next student in line.'
+        : "She will no longer see this cohort's list. Sessions that she teaches stay hers until you change them.";
+    if (!(await ask({ title: `Remove ${name}?`, message, action: 'Remove', destructive: true }))) return;
+    await remove({ params: { id: cohort.id, userId: id } });
+    toast(`${name} removed`);
+  }
+
+  const row = (member: ProgramMember): ReactNode => (
+    <ListRow
+      key={member.id}
+      href={`/console/people/${member.id}`}
+      leading={<Avatar name={member.name} />}
+      title={member.name}
+      detail={roleNames[member.role]}
+      trailing={!member.verified && <Badge label="Not verified" status="warning" />}
+      actions={
+        <>
+          {member.role === 'student' && otherCohorts.length > 0 && (
+            <Button
+              kind="quiet"
+              iconOnly
+              icon={ArrowRightLeft}
+              label={`Move ${member.name}`}
+              onPress={() => setMoving(member)}
+              needsNetwork
+            />
+          )}
+          <Button
+            kind="quiet"
+            iconOnly
+            icon={UserMinus}
+            label={`Remove ${member.name}`}
+            onPress={() => takeOut(member)}
+            needsNetwork
+          />
+        </>
+      }
+    />
+  );
+
+  return (
+    <>
+      <Row wrap>
+        <Text variant="strong" style={{ flexGrow: 1 }}>
+          {cohort.name} · {countOf(cohort.studentCount, 'student')}
+        </Text>
+        <Button kind="quiet" compact label="Edit cohort" onPress={onEdit} />
+        <Button
+          kind="secondary"
+          compact
+          icon={UserPlus}
+          label="Add volunteer or alumna"
+          onPress={() => setAdding(true)}
+          needsNetwork
+        />
+      </Row>
+      {cohort.studentCount > shortList && <SearchBox label="Search this cohort" onSearch={setSearch} />}
+      <QueryView
+        query={members}
+        empty={
+          <Text color="muted">
+            {search
+              ? 'Nobody matches.'
+              : 'Nobody is here yet. Students join when you approve their registrations.'}
+          </Text>
+        }
+      >
+        {(items) => <View>{items.map(row)}</View>}
+      </QueryView>
+      {isAdding && (
+        <OptionDialog
+          title={`Add to ${cohort.name}`}
+          options={useAdultOptions}
+          chosen={members.data?.map(({ id }) => id) ?? []}
+          onPick={({ value }) => place(cohort.id, value, 'added')}
+          onClose={() => setAdding(false)}
+        />
+      )}
+      {moving && (
+        <OptionDialog
+          title={`Move ${moving.name} to`}
+          options={otherCohorts}
+          chosen={[]}
+          onPick={({ value }) => place(value, moving.id, 'moved')}
+          onClose={() => setMoving(undefined)}
+        />
+      )}
+    </>
+  );
+}

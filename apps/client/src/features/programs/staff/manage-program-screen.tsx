@@ -1,0 +1,153 @@
+import type { ProgramDetail } from '@finlit/shared/programs/contract';
+import { countOf, formatCount } from '@finlit/shared/text/counts';
+import { useLocalSearchParams } from 'expo-router';
+import Copy from 'lucide-react-native/icons/copy';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { type ReactNode, useState } from 'react';
+import { useRead, useWrite } from '#/api/hooks';
+import { toast } from '#/platform/toast';
+import { ask } from '#/ui/ask';
+import { Button } from '#/ui/button';
+import { BrandPanel, Figure } from '#/ui/figures';
+import { Columns, Row, Stack } from '#/ui/layout';
+import { Fact, Section } from '#/ui/list';
+import { QueryView } from '#/ui/query-view';
+import { goBack, Screen } from '#/ui/screen';
+import { Badge, Notice } from '#/ui/status';
+import { availability, formatDates } from '../wording';
+import { CohortsSection } from './cohorts-section';
+import { CopyDialog } from './copy-dialog';
+import { JoinLink } from './join-link';
+import { EditProgramDialog } from './program-dialogs';
+
+interface Props {
+  program: ProgramDetail;
+}
+
+function Totals({ program }: Props): ReactNode {
+  const { id, capacity, seatsLeft, pendingCount, waitlistCount } = program;
+  const waiting = pendingCount === 0 && waitlistCount > 0 ? 'waitlisted' : 'pending';
+  return (
+    <BrandPanel>
+      <Row wrap gap="xl" justify="space-between">
+        <Row wrap gap="xl" style={{ flexShrink: 1 }}>
+          <Figure
+            onBrand
+            value={formatCount(capacity - seatsLeft)}
+            label={`of ${countOf(capacity, 'seat')}`}
+          />
+          <Figure onBrand value={formatCount(pendingCount)} label="pending" />
+          <Figure onBrand value={formatCount(waitlistCount)} label="waitlisted" />
+        </Row>
+        <Row wrap style={{ flexShrink: 1 }}>
+          <Button
+            kind="accent"
+            label="Registrations"
+            fullLabel="Registrations for this program"
+            href={`/console/queue?programId=${id}&status=${waiting}`}
+          />
+          <Button kind="onBrand" label="Sessions" href={`/console/sessions?programId=${id}`} />
+          <Button
+            kind="onBrand"
+            label="Attendance"
+            fullLabel="Attendance in this program"
+            href={`/console/attendance?programId=${id}&view=all`}
+          />
+        </Row>
+      </Row>
+    </BrandPanel>
+  );
+}
+
+function Details({ program }: Props): ReactNode {
+  return (
+    <Section title="Details">
+      <Fact label="Status">
+        <Badge {...availability(program)} />
+      </Fact>
+      <Fact label="Dates">{formatDates(program)}</Fact>
+      <Fact label="Sessions">
+        {program.sessionCount === 0 ? 'None yet' : formatCount(program.sessionCount)}
+      </Fact>
+      {program.description !== '' && <Fact label="About">{program.description}</Fact>}
+    </Section>
+  );
+}
+
+function ArchiveButton({ program }: Props): ReactNode {
+  const { id, title, ended, capacity, seatsLeft, pendingCount, waitlistCount } = program;
+  const remove = useWrite('DELETE /programs/:id');
+
+  async function archive(): Promise<void> {
+    const students = countOf(capacity - seatsLeft + pendingCount + waitlistCount, 'student');
+    const effect = ended
+      ? 'Its members will stop seeing their cohort.'
+      : `Its coming sessions are cancelled, and the ${students} in it or waiting for it will be told.`;
+    const message = `${effect} Past attendance is kept. This cannot be undone.`;
+    if (!(await ask({ title: `Archive ${title}?`, message, action: 'Archive program', destructive: true })))
+      return;
+    await remove({ params: { id } });
+    toast('Program archived');
+    goBack('/console/programs');
+  }
+
+  return (
+    <Row>
+      <Button kind="danger" compact label="Archive program" onPress={archive} needsNetwork />
+    </Row>
+  );
+}
+
+function Overview({ program }: Props): ReactNode {
+  if (program.archived) {
+    return (
+      <>
+        <Notice status="neutral" title="This program is archived">
+          It is kept for the record, and can no longer be changed.
+        </Notice>
+        <Details program={program} />
+      </>
+    );
+  }
+  return (
+    <>
+      <Totals program={program} />
+      <Columns shares={[3, 2]}>
+        <CohortsSection program={program} />
+        <Stack gap="xl">
+          <Details program={program} />
+          <JoinLink program={program} />
+          <ArchiveButton program={program} />
+        </Stack>
+      </Columns>
+    </>
+  );
+}
+
+export function ManageProgramScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useRead('GET /programs/:id', { params: { id } });
+  const [dialog, setDialog] = useState<'edit' | 'copy'>();
+  const program = query.data;
+  const close = (): void => setDialog(undefined);
+
+  const actions = program && !program.archived && (
+    <>
+      <Button kind="secondary" compact icon={Copy} label="Copy" onPress={() => setDialog('copy')} />
+      <Button kind="secondary" compact icon={Pencil} label="Edit" onPress={() => setDialog('edit')} />
+    </>
+  );
+  return (
+    <Screen
+      title={program?.title ?? 'Program'}
+      subtitle={program && `${program.schoolName} · ${program.term}`}
+      width="wide"
+      back="/console/programs"
+      actions={actions}
+    >
+      <QueryView query={query}>{(loaded) => <Overview program={loaded} />}</QueryView>
+      {program && dialog === 'edit' && <EditProgramDialog program={program} onClose={close} />}
+      {program && dialog === 'copy' && <CopyDialog program={program} onClose={close} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,90 @@
+import type { Program } from '@finlit/shared/programs/contract';
+import { type ProgramDetails, programChanges, programInput } from '@finlit/shared/programs/inputs';
+import { countOf } from '@finlit/shared/text/counts';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useWrite } from '#/api/hooks';
+import { SchoolField } from '#/features/schools/school-field';
+import { toast } from '#/platform/toast';
+import { DateField } from '#/ui/form/date-field';
+import { FieldRow, FormDialog } from '#/ui/form/form-parts';
+import { TextField } from '#/ui/form/text-field';
+import { Toggle } from '#/ui/form/toggles';
+import { type Form, useForm } from '#/ui/form/use-form';
+
+function DetailFields({
+  field,
+  capacityHint,
+}: Pick<Form<Partial<ProgramDetails>>, 'field'> & { capacityHint?: string }): ReactNode {
+  return (
+    <>
+      <TextField {...field('title')} label="Title" />
+      <FieldRow>
+        <TextField {...field('term')} label="Term" placeholder="Such as Fall 2027" />
+        <TextField {...field('capacity')} label="Capacity" kind="number" hint={capacityHint} />
+      </FieldRow>
+      <FieldRow>
+        <DateField {...field('startDate')} label="Start date" />
+        <DateField {...field('endDate')} label="End date" />
+      </FieldRow>
+      <Toggle
+        {...field('registrationOpen')}
+        label="Registration open"
+        hint="Students at the school can register."
+      />
+      <TextField
+        {...field('description')}
+        label="Description"
+        lines={3}
+        hint="Optional. Anyone with the join link can read it."
+      />
+    </>
+  );
+}
+
+export function AddProgramDialog({ onClose }: { onClose(): void }): ReactNode {
+  const add = useWrite('POST /programs');
+  const form = useForm({
+    schema: programInput,
+    initial: { title: '', term: '', description: '', registrationOpen: true },
+    async onSubmit(body) {
+      const { id } = await add({ body });
+      toast('Program added');
+      onClose();
+      router.push(`/console/programs/${id}`);
+    },
+  });
+  return (
+    <FormDialog title="Add program" form={form} submitLabel="Save program" onClose={onClose}>
+      <SchoolField {...form.field('schoolId')} />
+      <DetailFields field={form.field} />
+    </FormDialog>
+  );
+}
+
+export function EditProgramDialog({ program, onClose }: { program: Program; onClose(): void }): ReactNode {
+  const { id, title, term, description, capacity, registrationOpen, startDate, endDate, version } = program;
+  const save = useWrite('PATCH /programs/:id');
+  const form = useForm({
+    schema: programChanges,
+    initial: { title, term, description, capacity, registrationOpen, startDate, endDate, version },
+    async onSubmit(body) {
+      await save({ params: { id }, body });
+      toast('Program saved');
+      onClose();
+    },
+  });
+  const isAnyoneWaiting = program.waitlistCount > 0 && !program.ended;
+  return (
+    <FormDialog title="Edit program" form={form} submitLabel="Save program" onClose={onClose}>
+      <DetailFields
+        field={form.field}
+        capacityHint={
+          isAnyoneWaiting
+            ? `New seats go to the ${countOf(program.waitlistCount, 'student')} in line.`
+            : undefined
+        }
+      />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,24 @@
+import type { Program } from '@finlit/shared/programs/contract';
+import { countOf } from '@finlit/shared/text/counts';
+import { formatDay } from '@finlit/shared/time/format';
+import type { Status } from '#/ui/theme';
+
+/** "Oct 6 – Dec 15, 2026" */
+export function formatDates({ startDate, endDate }: Pick<Program, 'startDate' | 'endDate'>): string {
+  if (startDate === endDate) return formatDay(endDate, 'medium');
+  const inOneYear = startDate.slice(0, 4) === endDate.slice(0, 4);
+  return `${formatDay(startDate, inOneYear ? 'short' : 'medium')} – ${formatDay(endDate, 'medium')}`;
+}
+
+export function formatSeatsLeft(seatsLeft: number): string {
+  return seatsLeft === 0 ? 'No seats left' : `${countOf(seatsLeft, 'seat')} left`;
+}
+
+export function availability({ archived, ended, registrationOpen }: Program): {
+  label: string;
+  status: Status;
+} {
+  if (archived) return { label: 'Archived', status: 'neutral' };
+  if (ended) return { label: 'Ended', status: 'neutral' };
+  return registrationOpen ? { label: 'Open', status: 'success' } : { label: 'Closed', status: 'neutral' };
+}

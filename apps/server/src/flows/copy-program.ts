@@ -1,0 +1,121 @@
+import type { BulkResult } from '@finlit/shared/api/endpoint';
+import { limits } from '@finlit/shared/limits';
+import type { Program } from '@finlit/shared/programs/contract';
+import type { CopyInput, ProgramDetails } from '@finlit/shared/programs/inputs';
+import { formatCount } from '@finlit/shared/text/counts';
+import { addDays, daysBetween, isDay } from '@finlit/shared/time/days';
+import type { Database } from '../db/tables';
+import type { Work } from '../db/transact';
+import { searchColumn } from '../db/values';
+import { readThreshold, setThreshold } from '../features/attendance/thresholds';
+import { copyConsentRequirement } from '../features/consent/copy-requirement';
+import { lockPrograms } from '../features/programs/lock';
+import { checkDates, createProgram } from '../features/programs/service';
+import { readLiveProgram } from '../features/programs/store';
+import { copySessionResources } from '../features/resources/service';
+import { copySessions } from '../features/schedule/copy';
+import { selectSchools } from '../features/schools/store';
+import { eachInTransaction } from '../http/bulk';
+import { badFields, conflict } from '../http/problem';
+import type { Context } from '../ports/context';
+
+const alreadyThere = 'This school already has a program with that title in that term.';
+
+function selectSchoolsWith(db: Database, { title, term }: ProgramDetails) {
+  return db
+    .selectFrom('programs')
+    .select('schoolId')
+    .where('searchText', '=', searchColumn(title, term))
+    .where('archivedAt', 'is', null);
+}
+
+async function hasProgram(db: Database, schoolId: string, details: ProgramDetails): Promise<boolean> {
+  return (
+    (await selectSchoolsWith(db, details).where('schoolId', '=', schoolId).executeTakeFirst()) !== undefined
+  );
+}
+
+function detailsOfCopy(original: Program, input: CopyInput): ProgramDetails {
+  const startDate = input.startDate ?? original.startDate;
+  const details = {
+    title: input.title ?? original.title,
+    term: input.term ?? original.term,
+    description: original.description,
+    capacity: original.capacity,
+    registrationOpen: input.registrationOpen ?? original.registrationOpen,
+    startDate,
+    endDate: input.endDate ?? addDays(startDate, daysBetween(original.startDate, original.endDate)),
+  };
+  if (!isDay(details.endDate)) throw badFields({ startDate: 'Start date is too far ahead.' });
+  checkDates(details);
+  return details;
+}
+
+async function findSchools(
+  db: Database,
+  original: Program,
+  details: ProgramDetails,
+  { allSchools, schoolIds }: CopyInput,
+): Promise<{ id: string; name: string }[]> {
+  const schools = selectSchools(db).orderBy('searchText');
+  if (!allSchools) {
+    if (!schoolIds && (await hasProgram(db, original.schoolId, details)))
+      throw badFields({ term: alreadyThere });
+    const wanted = schoolIds ?? [original.schoolId];
+    const chosen = await schools.where('id', 'in', wanted).execute();
+    if (chosen.length < wanted.length) throw badFields({ schoolIds: 'Choose schools from the list.' });
+    return chosen;
+  }
+
+  if (schoolIds) throw badFields({ schoolIds: 'Choose either some schools or all of them.' });
+  const lacking = await schools
+    .where('active', '=', 1)
+    .where('id', 'not in', selectSchoolsWith(db, details))
+    .limit(limits.bulkItems + 1)
+    .execute();
+  if (lacking.length === 0) throw badFields({ term: 'Every school already has this program in that term.' });
+  if (lacking.length > limits.bulkItems) {
+    const limit = formatCount(limits.bulkItems);
+    throw badFields({
+      allSchools: `A program can be copied to at most ${limit} schools at once. Choose the schools instead.`,
+    });
+  }
+  return lacking;
+}
+
+async function copyTo(
+  work: Work,
+  original: Program,
+  schoolId: string,
+  details: ProgramDetails,
+): Promise<void> {
+  // Two copies of one program take turns, so the second sees what the first made.
+  await lockPrograms(work, [original.id]);
+  if (await hasProgram(work.tx, schoolId, details)) throw conflict(alreadyThere);
+  const copy = await createProgram(
+    work,
+    { ...details, schoolId },
+    original.cohorts.map(({ name }) => name),
+  );
+  const shiftDays = daysBetween(original.startDate, details.startDate);
+  for (const [index, { id: toCohortId }] of copy.cohorts.entries()) {
+    const fromCohortId = original.cohorts[index]?.id;
+    if (fromCohortId)
+      await copySessionResources(work, await copySessions(work, { fromCohortId, toCohortId, shiftDays }));
+  }
+  await copyConsentRequirement(work, original.id, copy.id);
+  const { percent } = await readThreshold(work.tx, original.id);
+  await setThreshold(work, copy.id, { percent });
+}
+
+/** Each school's copy is whole or absent, in a transaction of its own. Asking again makes only those that are missing. */
+export async function copyProgram(
+  context: Context,
+  programId: string,
+  input: CopyInput,
+): Promise<BulkResult> {
+  const original = await readLiveProgram(context.db, programId, context.clock.now());
+  const details = detailsOfCopy(original, input);
+  const schools = await findSchools(context.db, original, details, input);
+  return eachInTransaction(context, schools, (work, school) => copyTo(work, original, school.id, details));
+}

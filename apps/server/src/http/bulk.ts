@@ -1,0 +1,27 @@
+import { setImmediate as letOthersIn } from 'node:timers/promises';
+import type { BulkResult } from '@finlit/shared/api/endpoint';
+import { transact, type Work } from '../db/transact';
+import type { Context } from '../ports/context';
+import { Problem } from './problem';
+
+/** Gives each row a short transaction of its own, so that one refusal holds up nobody else. */
+export async function eachInTransaction<Row extends { id: string; name: string }>(
+  context: Context,
+  rows: readonly Row[],
+  task: (work: Work, row: Row) => Promise<unknown>,
+): Promise<BulkResult> {
+  const results: BulkResult['results'] = [];
+  for (const row of rows) {
+    let problem: string | null = null;
+    try {
+      await transact(context, (work) => task(work, row));
+    } catch (error) {
+      if (!(error instanceof Problem)) throw error;
+      problem = error.message;
+    }
+    results.push({ id: row.id, name: row.name, problem });
+    // SQLite answers without ever giving up the thread.
+    await letOthersIn();
+  }
+  return { results };
+}
