@@ -1,3 +1,134 @@
-import type { Endpoints } from '../api/endpoint';
+import { type Static, Type } from '@sinclair/typebox';
+import Joi from 'joi';
+import {
+  BulkResult,
+  Count,
+  Day,
+  type Endpoints,
+  Flag,
+  Id,
+  Instant,
+  Nullable,
+  OneOf,
+  Page,
+  Text,
+} from '../api/endpoint';
+import * as field from '../input/fields';
+import { postingChanges, postingInput } from './inputs';
+import {
+  type PostingStanding,
+  type PostingType,
+  postingStandings,
+  postingTypes,
+  type Stage,
+  stages,
+} from './names';
 
-export const careersContract = {} as const satisfies Endpoints;
+export const Posting = Type.Object({
+  id: Id,
+  title: Text,
+  employer: Text,
+  location: Text,
+  type: OneOf(postingTypes),
+  /** Null for a rolling deadline. */
+  deadline: Nullable(Day),
+  /** Null once staff have removed the posting, which they may have done because the link was unsafe. */
+  applyUrl: Nullable(Text),
+  description: Nullable(Text),
+  paid: Nullable(Flag),
+  remote: Flag,
+  minGrade: Nullable(Count),
+  maxGrade: Nullable(Count),
+  minAge: Nullable(Count),
+  maxAge: Nullable(Count),
+  /** It waits for staff to publish it. */
+  suggested: Flag,
+  removed: Flag,
+  version: Count,
+  createdAt: Instant,
+});
+export type Posting = Static<typeof Posting>;
+
+/** A posting with the reader's own standing toward it. */
+export const PostingForMe = Type.Object({
+  ...Posting.properties,
+  openToMe: Flag,
+  stage: Nullable(OneOf(stages)),
+  remindAt: Nullable(Instant),
+});
+export type PostingForMe = Static<typeof PostingForMe>;
+
+export const ManagedPosting = Type.Object({ ...Posting.properties, suggestedByName: Nullable(Text) });
+export type ManagedPosting = Static<typeof ManagedPosting>;
+
+export interface PostingFilters {
+  /** The reader's. The default is the organization's. */
+  timeZone?: string;
+  search?: string;
+  type?: PostingType;
+}
+
+export interface SeekerFilters extends PostingFilters {
+  paid?: boolean;
+  remote?: boolean;
+  openToMe?: boolean;
+}
+
+const filters = {
+  timeZone: field.timeZone(),
+  search: field.search,
+  type: field.choice('Type', postingTypes),
+};
+const selection = Joi.object<{ ids: string[] }>({ ids: field.ids('Postings').min(1).required() });
+
+export const careersContract = {
+  'GET /postings': {
+    summary: 'List open postings, with the nearest deadline first',
+    query: field.pageQuery<SeekerFilters>({
+      ...filters,
+      paid: field.flag('Paid'),
+      remote: field.flag('Remote'),
+      openToMe: field.flag('Open to me'),
+    }),
+    response: Page(PostingForMe),
+  },
+  'GET /postings/:id': { summary: 'Read a posting', response: PostingForMe },
+  'GET /managed-postings': {
+    summary: 'List open, past or suggested postings for staff',
+    query: field.pageQuery<PostingFilters & { standing?: PostingStanding }>({
+      ...filters,
+      standing: field.choice('Standing', postingStandings),
+    }),
+    response: Page(ManagedPosting),
+  },
+  'POST /postings': { summary: 'Add a posting', body: postingInput, response: Posting, creates: true },
+  'PATCH /postings/:id': { summary: 'Edit a posting', body: postingChanges, response: Posting },
+  'DELETE /postings/:id': { summary: 'Delete a posting' },
+  'POST /postings/delete': { summary: 'Delete several postings', body: selection, response: BulkResult },
+  'POST /postings/:id/publish': { summary: 'Publish a suggested posting', response: Posting },
+  'POST /me/suggested-postings': {
+    summary: 'Suggest a posting',
+    body: postingInput,
+    response: Posting,
+    creates: true,
+  },
+  'GET /me/suggested-postings': {
+    summary: 'List my suggested postings',
+    query: field.pageQuery(),
+    response: Page(Posting),
+  },
+  'GET /me/saved-postings': {
+    summary: 'List my saved postings',
+    query: field.pageQuery(),
+    response: Page(PostingForMe),
+  },
+  'PUT /me/saved-postings/:id': {
+    summary: 'Save a posting, or record how far I have got',
+    body: Joi.object<{ stage?: Stage; timeZone?: string }>({
+      stage: field.choice('Stage', stages),
+      timeZone: field.timeZone(),
+    }),
+    response: PostingForMe,
+  },
+  'DELETE /me/saved-postings/:id': { summary: 'Take a posting off my list' },
+} as const satisfies Endpoints;

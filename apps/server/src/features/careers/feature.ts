@@ -1,3 +1,32 @@
+import { toInstant } from '@finlit/shared/time/units';
 import type { Feature } from '../feature';
+import { deadlineRemindersJob } from './reminders';
+import { careerRoutes } from './routes';
+import { staffCareerRoutes } from './staff-routes';
+import { selectSaved } from './store';
 
-export const careersFeature: Feature = { routes: [] };
+export const careersFeature: Feature = {
+  routes: [...careerRoutes, ...staffCareerRoutes],
+  jobs: [deadlineRemindersJob],
+
+  async erasePerson({ tx }, { id }) {
+    await tx.deleteFrom('savedPostings').where('userId', '=', id).execute();
+    await tx.deleteFrom('postings').where('suggestedBy', '=', id).where('suggested', '=', 1).execute();
+    // What staff have published is the organization's, and others may be tracking it.
+    await tx.updateTable('postings').set({ suggestedBy: null }).where('suggestedBy', '=', id).execute();
+  },
+
+  async exportPerson(db, { id }) {
+    const saved = await selectSaved(db, id)
+      .select(['title', 'employer', 'deadline', 'stage', 'savedAt'])
+      .execute();
+    return {
+      savedPostings: saved.map((row) => ({ ...row, savedAt: toInstant(row.savedAt) })),
+      suggestedPostings: await db
+        .selectFrom('postings')
+        .select(['title', 'employer', 'location', 'deadline', 'applyUrl', 'description'])
+        .where('suggestedBy', '=', id)
+        .execute(),
+    };
+  },
+};

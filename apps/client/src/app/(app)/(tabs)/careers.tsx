@@ -1,0 +1,1 @@
+export { CareersScreen as default } from '#/features/careers/careers-screen';

@@ -1,0 +1,1 @@
+export { PostingsScreen as default } from '#/features/careers/staff/postings-screen';

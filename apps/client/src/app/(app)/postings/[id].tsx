@@ -1,0 +1,1 @@
+export { PostingScreen as default } from '#/features/careers/posting-screen';

@@ -1,0 +1,90 @@
+import type { PostingForMe } from '@finlit/shared/careers/contract';
+import { postingTypeNames } from '@finlit/shared/careers/names';
+import { describeDue, describeEligibility, isPastDeadline } from '@finlit/shared/careers/rules';
+import { formatDay } from '@finlit/shared/time/format';
+import { useLocalSearchParams } from 'expo-router';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
+import { useRead } from '#/api/hooks';
+import { Button } from '#/ui/button';
+import { BrandPanel, Figure } from '#/ui/figures';
+import { Row } from '#/ui/layout';
+import { Fact, Section } from '#/ui/list';
+import { QueryView } from '#/ui/query-view';
+import { Screen } from '#/ui/screen';
+import { Badge, Notice } from '#/ui/status';
+import { Text } from '#/ui/text';
+import { describePay, today } from './posting-parts';
+import { Progress } from './progress';
+import { SaveButton } from './save-button';
+
+function headline({ deadline, removed }: PostingForMe): { value: string; label: string } {
+  if (removed) return { value: 'Removed', label: 'Staff have taken this posting down.' };
+  if (deadline === null) return { value: 'Rolling', label: 'There is no set deadline, so sooner is better.' };
+  if (isPastDeadline(deadline, today()))
+    return { value: 'Closed', label: `The deadline was ${formatDay(deadline)}.` };
+  return {
+    value: formatDay(deadline, 'short'),
+    label: `Applications close ${describeDue(deadline, today())}.`,
+  };
+}
+
+function Details({ posting }: { posting: PostingForMe }): ReactNode {
+  const { applyUrl, deadline, description, location, openToMe, remote, stage, suggested, type } = posting;
+  const eligibility = describeEligibility(posting);
+  return (
+    <>
+      {suggested && <Notice status="warning">This suggestion is waiting for staff to publish it.</Notice>}
+      <BrandPanel>
+        <Figure onBrand {...headline(posting)} />
+        <Row wrap>
+          <Button
+            kind="accent"
+            icon={ExternalLink}
+            label="Apply"
+            needsNetwork
+            disabled={!applyUrl || isPastDeadline(deadline, today())}
+            onPress={() => applyUrl && Linking.openURL(applyUrl)}
+          />
+          {!suggested && <SaveButton posting={posting} kind="onBrand" />}
+        </Row>
+      </BrandPanel>
+      {stage && <Progress {...posting} stage={stage} />}
+      <Section title="Details">
+        <Fact label="Type">{postingTypeNames[type]}</Fact>
+        <Fact label="Location">{remote ? `${location} (remote)` : location}</Fact>
+        <Fact label="Pay">{describePay(posting) ?? 'Not stated'}</Fact>
+        <Fact label="Open to">
+          <Text>{eligibility.join(' · ') || 'Any grade or age'}</Text>
+          {eligibility.length > 0 && (
+            <Badge
+              label={openToMe ? 'Fits your grade and age' : 'Outside your grade or age'}
+              status={openToMe ? 'success' : 'warning'}
+            />
+          )}
+        </Fact>
+        {applyUrl && <Fact label="Apply at">{applyUrl.split(/[/?#\\]/)[2]}</Fact>}
+      </Section>
+      {description && (
+        <Section title="About the role" padded>
+          <Text selectable>{description}</Text>
+        </Section>
+      )}
+      <Notice status="neutral" icon={ShieldCheck}>
+        A real employer never asks you to pay to apply. If anything feels wrong, tell program staff.
+      </Notice>
+    </>
+  );
+}
+
+export function PostingScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useRead('GET /postings/:id', { params: { id } }, { keepOffline: true });
+  return (
+    <Screen title={query.data?.title ?? 'Posting'} subtitle={query.data?.employer} back="/careers">
+      <QueryView query={query}>{(posting) => <Details posting={posting} />}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,121 @@
+import type { ManagedPosting } from '@finlit/shared/careers/contract';
+import { postingTypeNames } from '@finlit/shared/careers/names';
+import { describeEligibility } from '@finlit/shared/careers/rules';
+import { limits } from '@finlit/shared/limits';
+import { countOf } from '@finlit/shared/text/counts';
+import { formatDay } from '@finlit/shared/time/format';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useState } from 'react';
+import { useWrite } from '#/api/hooks';
+import { toast } from '#/platform/toast';
+import { ask } from '#/ui/ask';
+import { BulkBar } from '#/ui/bulk';
+import { Button } from '#/ui/button';
+import { type Column, DataTable } from '#/ui/data-table';
+import { Stack } from '#/ui/layout';
+import { describePay } from '../posting-parts';
+
+const deadline: Column<ManagedPosting> = {
+  title: 'Deadline',
+  cell: (posting) => (posting.deadline ? formatDay(posting.deadline, 'medium') : 'Rolling'),
+};
+const publishedColumns: Column<ManagedPosting>[] = [
+  {
+    title: 'Type',
+    cell: (posting) => [postingTypeNames[posting.type], describePay(posting)].filter(Boolean).join(' · '),
+  },
+  {
+    title: 'Open to',
+    wideOnly: true,
+    cell: (posting) => describeEligibility(posting).join(' · ') || 'Anyone',
+  },
+  deadline,
+];
+const suggestedColumns: Column<ManagedPosting>[] = [
+  { title: 'Suggested by', cell: ({ suggestedByName }) => suggestedByName ?? '' },
+  deadline,
+];
+
+interface Props {
+  postings: ManagedPosting[];
+  areSuggestions?: boolean;
+  onEdit(posting: ManagedPosting): void;
+}
+
+export function PostingsTable({ postings, areSuggestions, onEdit }: Props): ReactNode {
+  const [ticked, setTicked] = useState<string[]>([]);
+  // A row that a search has hidden must not be deleted unseen.
+  const selected = postings.filter(({ id }) => ticked.includes(id));
+  const deleteMany = useWrite('POST /postings/delete');
+  const publishOne = useWrite('POST /postings/:id/publish');
+
+  async function remove(chosen: ManagedPosting[]): Promise<void> {
+    const what = chosen.length === 1 ? `"${chosen[0]?.title}"` : countOf(chosen.length, 'posting');
+    const message = areSuggestions
+      ? 'A deleted suggestion is never listed, and leaves the list of the person who sent it.'
+      : 'A deleted posting leaves Careers, and its reminders stop. Anyone who saved it keeps its title in her list, without the link.';
+    if (!(await ask({ title: `Delete ${what}?`, message, action: 'Delete', destructive: true }))) return;
+    await deleteMany({ body: { ids: chosen.map(({ id }) => id) } });
+    toast(`${countOf(chosen.length, 'posting')} deleted`);
+  }
+
+  async function publish(id: string): Promise<void> {
+    await publishOne({ params: { id } });
+    toast('Published');
+  }
+
+  const actions = (posting: ManagedPosting): ReactNode => (
+    <>
+      {areSuggestions && (
+        <Button
+          compact
+          label="Publish"
+          fullLabel={`Publish ${posting.title}`}
+          needsNetwork
+          onPress={() => publish(posting.id)}
+        />
+      )}
+      <Button
+        kind="quiet"
+        iconOnly
+        icon={Pencil}
+        label={`Edit ${posting.title}`}
+        needsNetwork
+        onPress={() => onEdit(posting)}
+      />
+      <Button
+        kind="quiet"
+        iconOnly
+        icon={Trash}
+        label={`Delete ${posting.title}`}
+        needsNetwork
+        onPress={() => remove([posting])}
+      />
+    </>
+  );
+  return (
+    <Stack gap="sm">
+      <BulkBar count={selected.length}>
+        <Button kind="danger" compact label="Delete selected" needsNetwork onPress={() => remove(selected)} />
+      </BulkBar>
+      <DataTable
+        label={areSuggestions ? 'Suggested postings' : 'Postings'}
+        items={postings}
+        lead={{
+          title: 'Posting',
+          name: ({ title }) => title,
+          detail: ({ employer, location }) => `${employer} · ${location}`,
+          href: ({ id }) => `/postings/${id}`,
+        }}
+        columns={areSuggestions ? suggestedColumns : publishedColumns}
+        actions={{ width: areSuggestions ? 200 : 100, cell: actions }}
+        selection={
+          areSuggestions
+            ? undefined
+            : { ids: ticked, onChange: (ids) => setTicked(ids.slice(0, limits.bulkItems)) }
+        }
+      />
+    </Stack>
+  );
+}

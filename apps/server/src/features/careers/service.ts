@@ -1,0 +1,142 @@
+import type { Posting } from '@finlit/shared/careers/contract';
+import type { PostingChanges, PostingInput } from '@finlit/shared/careers/inputs';
+import { mostWaitingSuggestions } from '@finlit/shared/careers/names';
+import { backwardRanges, type Eligibility } from '@finlit/shared/careers/rules';
+import { type Insertable, sql } from 'kysely';
+import type { PostingsTable } from '../../db/tables/careers';
+import { newId } from '../../db/tokens';
+import type { Work } from '../../db/transact';
+import { inBatches, searchColumn, toBit } from '../../db/values';
+import { badFields, conflict } from '../../http/problem';
+import { updateVersioned } from '../../http/versions';
+import { notify } from '../notifications/notify';
+import { rescheduleReminders } from './reminders';
+import { readPostingRow, selectPostings, toPosting } from './store';
+
+const afterEveryDeadline = '9999-12-31';
+
+function checkRanges(posting: Partial<Eligibility>): void {
+  const problems = backwardRanges(posting);
+  if (Object.keys(problems).length > 0) throw badFields(problems);
+}
+
+/** Every column that follows from what staff type. Fields that are left out take their defaults. */
+function toColumns(input: PostingInput): Omit<Insertable<PostingsTable>, 'id' | 'createdAt'> {
+  checkRanges(input);
+  const {
+    title,
+    employer,
+    location,
+    type,
+    applyUrl,
+    deadline = null,
+    description = null,
+    paid = null,
+    remote = false,
+  } = input;
+  const { minGrade = null, maxGrade = null, minAge = null, maxAge = null } = input;
+  return {
+    ...{
+      title,
+      employer,
+      location,
+      type,
+      applyUrl,
+      deadline,
+      description,
+      minGrade,
+      maxGrade,
+      minAge,
+      maxAge,
+    },
+    paid: paid === null ? null : toBit(paid),
+    remote: toBit(remote),
+    listedThrough: deadline ?? afterEveryDeadline,
+    searchText: searchColumn(title, employer, location),
+  };
+}
+
+/** Adds any number of postings in a few statements, and gives their ids in order. With `suggestedBy`, they wait for staff. */
+export async function createPostings(
+  { tx, now }: Work,
+  inputs: readonly PostingInput[],
+  suggestedBy: string | null = null,
+): Promise<string[]> {
+  const rows = inputs.map((input) => ({
+    ...toColumns(input),
+    id: newId(),
+    suggested: toBit(suggestedBy !== null),
+    suggestedBy,
+    createdAt: now,
+  }));
+  for (const batch of inBatches(rows)) await tx.insertInto('postings').values(batch).execute();
+  return rows.map(({ id }) => id);
+}
+
+export async function createPosting(work: Work, input: PostingInput, suggestedBy?: string): Promise<Posting> {
+  const [id = ''] = await createPostings(work, [input], suggestedBy);
+  return toPosting(await readPostingRow(work.tx, id));
+}
+
+export async function suggestPosting(work: Work, userId: string, input: PostingInput): Promise<Posting> {
+  const waiting = await selectPostings(work.tx)
+    .where('suggestedBy', '=', userId)
+    .where('suggested', '=', 1)
+    .execute();
+  if (waiting.length >= mostWaitingSuggestions)
+    throw conflict(
+      `You can have at most ${mostWaitingSuggestions} suggestions waiting. Try again once staff have looked at them.`,
+    );
+  return createPosting(work, input, userId);
+}
+
+export async function updatePosting(
+  work: Work,
+  id: string,
+  { version, ...changes }: PostingChanges,
+): Promise<Posting> {
+  // This takes the row's lock, so the changes are merged with its newest state.
+  await updateVersioned(work, 'postings', { id, version, thing: 'posting' }, {});
+  const before = await readPostingRow(work.tx, id);
+  const given = Object.fromEntries(Object.entries(changes).filter(([, value]) => value !== undefined));
+  const after = toColumns({ ...toPosting(before), applyUrl: before.applyUrl, ...given });
+  await work.tx.updateTable('postings').set(after).where('id', '=', id).execute();
+  if (after.deadline !== before.deadline) await rescheduleReminders(work, id, after.deadline ?? null);
+  return toPosting(await readPostingRow(work.tx, id));
+}
+
+/** Publishing twice changes nothing. */
+export async function publishPosting(work: Work, id: string): Promise<Posting> {
+  const { numUpdatedRows } = await work.tx
+    .updateTable('postings')
+    .set({ suggested: 0 })
+    .where('id', '=', id)
+    .where('suggested', '=', 1)
+    .executeTakeFirst();
+  const row = await readPostingRow(work.tx, id);
+  if (numUpdatedRows > 0 && row.suggestedBy) {
+    await notify(work, [row.suggestedBy], {
+      kind: 'announcement',
+      title: 'Your suggestion was published',
+      body: `${row.title} at ${row.employer} is now in Careers. Thank you!`,
+      targetType: 'posting',
+      targetId: id,
+    });
+  }
+  return toPosting(row);
+}
+
+/** Archives them whether or not anyone saved them, so that staff cannot tell which. Gives those that it found. */
+export async function deletePostings(
+  { tx, now }: Work,
+  ids: readonly string[],
+): Promise<{ id: string; title: string }[]> {
+  const rows = await selectPostings(tx).where('id', 'in', ids).execute();
+  await tx
+    .updateTable('postings')
+    .set({ archivedAt: now, version: sql`version + 1` })
+    .where('id', 'in', ids)
+    .where('archivedAt', 'is', null)
+    .execute();
+  return rows;
+}

@@ -1,0 +1,77 @@
+import { countOf } from '@finlit/shared/text/counts';
+import { toBit } from '../../db/values';
+import { staff } from '../../http/access';
+import { readPage } from '../../http/paging';
+import { found } from '../../http/problem';
+import { route } from '../../http/route';
+import { createPosting, deletePostings, publishPosting, updatePosting } from './service';
+import { matchesFilters, todayFor, toPosting } from './store';
+
+export const staffCareerRoutes = [
+  route('GET /managed-postings', {
+    access: staff,
+    async handle({ db, clock }, { query }) {
+      const { standing = 'open' } = query;
+      const today = await todayFor(db, query, clock.now());
+      const postings = db
+        .selectFrom('postings')
+        .leftJoin('users', 'users.id', 'suggestedBy')
+        .selectAll('postings')
+        .select('users.name as suggestedByName')
+        .where('suggested', '=', toBit(standing === 'suggested'))
+        .where(matchesFilters(query))
+        .$if(standing !== 'suggested', (all) =>
+          all.where('listedThrough', standing === 'past' ? '<' : '>=', today),
+        );
+      return readPage(
+        postings,
+        query,
+        { by: 'listedThrough', id: 'postings.id', descending: standing === 'past' },
+        (row) => ({
+          ...toPosting(row),
+          suggestedByName: row.suggestedByName,
+        }),
+      );
+    },
+  }),
+
+  route('POST /postings', {
+    access: staff,
+    handle: (_, { body, write }) => write((work) => createPosting(work, body)),
+  }),
+
+  route('PATCH /postings/:id', {
+    access: staff,
+    handle: (_, { params, body, write }) => write((work) => updatePosting(work, params.id, body)),
+  }),
+
+  route('POST /postings/:id/publish', {
+    access: staff,
+    handle: (_, { params, write }) => write((work) => publishPosting(work, params.id)),
+  }),
+
+  route('DELETE /postings/:id', {
+    access: staff,
+    handle: (_, { params, write }) =>
+      write(async (work) => {
+        const [deleted] = await deletePostings(work, [params.id]);
+        found(deleted, 'posting');
+      }),
+  }),
+
+  route('POST /postings/delete', {
+    access: staff,
+    handle: (_, { body, write, noteForAudit }) =>
+      write(async (work) => {
+        const titles = new Map((await deletePostings(work, body.ids)).map(({ id, title }) => [id, title]));
+        noteForAudit(countOf(titles.size, 'posting'));
+        return {
+          results: body.ids.map((id) => ({
+            id,
+            name: titles.get(id) ?? 'A posting',
+            problem: titles.has(id) ? null : 'It was already deleted.',
+          })),
+        };
+      }),
+  }),
+];

@@ -1,0 +1,102 @@
+import type { Posting, PostingFilters, PostingForMe, SeekerFilters } from '@finlit/shared/careers/contract';
+import type { Stage } from '@finlit/shared/careers/names';
+import { type Applicant, isOpenTo, toApplicant } from '@finlit/shared/careers/rules';
+import { dayAt } from '@finlit/shared/time/days';
+import { toInstant } from '@finlit/shared/time/units';
+import { type RawBuilder, type Selectable, type SqlBool, sql } from 'kysely';
+import type { Database } from '../../db/tables';
+import type { PostingsTable } from '../../db/tables/careers';
+import { matchesSearch, toBit } from '../../db/values';
+import { found } from '../../http/problem';
+import { readOrganization } from '../organization/store';
+
+export type PostingRow = Selectable<PostingsTable>;
+
+export function toPosting(row: PostingRow): Posting {
+  const removed = row.archivedAt !== null;
+  return {
+    ...row,
+    ...(removed && { applyUrl: null, description: null }),
+    paid: row.paid === null ? null : row.paid === 1,
+    remote: row.remote === 1,
+    suggested: row.suggested === 1,
+    removed,
+    createdAt: toInstant(row.createdAt),
+  };
+}
+
+export function toPostingFor(
+  applicant: Applicant,
+  row: PostingRow & { stage: Stage | null; remindAt: number | null },
+): PostingForMe {
+  return {
+    ...toPosting(row),
+    openToMe: isOpenTo(applicant, row),
+    stage: row.stage,
+    remindAt: row.stage === 'saved' && row.archivedAt === null ? toInstant(row.remindAt) : null,
+  };
+}
+
+/** Those that have not been deleted, suggestions included. */
+export function selectPostings(db: Database) {
+  return db.selectFrom('postings').selectAll('postings').where('archivedAt', 'is', null);
+}
+
+export async function readPostingRow(db: Database, id: string): Promise<PostingRow> {
+  return found(await selectPostings(db).where('id', '=', id).executeTakeFirst(), 'posting');
+}
+
+/** Every posting, each with one person's own tracking of it. */
+export function selectWithTracking(db: Database, userId: string) {
+  return db
+    .selectFrom('postings')
+    .leftJoin('savedPostings', (join) =>
+      join.onRef('postingId', '=', 'postings.id').on('userId', '=', userId),
+    )
+    .selectAll('postings')
+    .select(['stage', 'remindAt']);
+}
+
+export function selectSaved(db: Database, userId: string) {
+  return db
+    .selectFrom('savedPostings')
+    .innerJoin('postings', 'postings.id', 'postingId')
+    .where('userId', '=', userId);
+}
+
+export async function readApplicant(db: Database, userId: string, now: number): Promise<Applicant> {
+  const profile = await db
+    .selectFrom('users')
+    .select(['role', 'gradYear', 'birthMonth'])
+    .where('id', '=', userId)
+    .executeTakeFirst();
+  return toApplicant(found(profile, 'account'), now);
+}
+
+export async function zoneOrDefault(db: Database, timeZone: string | undefined): Promise<string> {
+  return timeZone ?? (await readOrganization(db)).timeZone;
+}
+
+export async function todayFor(db: Database, { timeZone }: PostingFilters, now: number): Promise<string> {
+  return dayAt(now, await zoneOrDefault(db, timeZone));
+}
+
+/** The filters as one condition. With an applicant, it keeps what `isOpenTo` would. */
+export function matchesFilters(
+  { search, type, paid, remote }: SeekerFilters,
+  applicant?: Applicant,
+): RawBuilder<SqlBool> {
+  const within = (value: number | null | undefined, min: string, max: string): RawBuilder<unknown> | false =>
+    typeof value === 'number' &&
+    sql`${value} between coalesce(${sql.ref(min)}, ${value}) and coalesce(${sql.ref(max)}, ${value})`;
+  const tests = [
+    sql`postings.${sql.ref('archivedAt')} is null`,
+    search && matchesSearch('postings.searchText', search),
+    type && sql`postings.type = ${type}`,
+    paid !== undefined && sql`paid = ${toBit(paid)}`,
+    remote !== undefined && sql`remote = ${toBit(remote)}`,
+    within(applicant?.grade, 'minGrade', 'maxGrade'),
+    within(applicant?.age, 'minAge', 'maxAge'),
+  ];
+  return sql`(${sql.join(tests.filter(Boolean), sql` and `)})`;
+}
