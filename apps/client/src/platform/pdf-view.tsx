@@ -10,11 +10,10 @@ export interface PdfViewProps {
   onError(): void;
 }
 
-export function PdfView({ source, title, onError }: PdfViewProps): ReactNode {
+export function PdfView({ source, onError }: PdfViewProps): ReactNode {
   return (
     <Pdf
       source={{ uri: String(source) }}
-      accessibilityLabel={title}
       trustAllCerts={false}
       fitPolicy={0}
       onError={onError}

@@ -72,7 +72,7 @@ export function ResourcesScreen(): ReactNode {
         <SearchBox label="Search resources" onSearch={setSearch} />
         <FieldRow>
           <SelectField label="Topic" options={topicFilters} value={topic} onChange={setTopic} />
-          <SelectField label="Role" options={roleFilters} value={role} onChange={setRole} />
+          <SelectField<SignUpRole | ''> label="Role" options={roleFilters} value={role} onChange={setRole} />
           <SelectField label="Place" options={placeFilters} value={place} onChange={setPlace} />
         </FieldRow>
       </Stack>
