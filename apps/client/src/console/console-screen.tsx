@@ -1,18 +1,45 @@
 import type { ReactNode } from 'react';
+import { useRead } from '#/api/hooks';
+import { useConfig } from '#/api/me';
+import { RecentActivity } from '#/features/audit/staff/recent-activity';
+import { Columns, Stack } from '#/ui/layout';
 import { ListRow, Section } from '#/ui/list';
+import { QueryView } from '#/ui/query-view';
 import { Screen } from '#/ui/screen';
+import { useWide } from '#/ui/theme';
+import { Checklist } from './checklist';
 import { consoleGroups } from './sections';
+import { Waiting } from './waiting';
+
+function SectionList(): ReactNode {
+  return consoleGroups.map(({ title, sections }) => (
+    <Section key={title} title={title}>
+      {sections.map(({ label, detail, href }) => (
+        <ListRow key={href} title={label} detail={detail} href={href} />
+      ))}
+    </Section>
+  ));
+}
 
 export function ConsoleScreen(): ReactNode {
+  const overview = useRead('GET /overview');
+  const isWide = useWide();
   return (
-    <Screen title="Console">
-      {consoleGroups.map(({ title, sections }) => (
-        <Section key={title} title={title}>
-          {sections.map(({ label, detail, href }) => (
-            <ListRow key={href} title={label} detail={detail} href={href} />
-          ))}
-        </Section>
-      ))}
+    <Screen title="Console" subtitle={useConfig().data?.organizationName} width="wide">
+      <Columns shares={[3, 2]}>
+        <Stack gap="xl">
+          <QueryView query={overview}>
+            {({ setup, waiting }) => (
+              <>
+                {!setup.hasOpened && <Checklist setup={setup} />}
+                <Waiting counts={waiting} isLeading={setup.hasOpened} />
+              </>
+            )}
+          </QueryView>
+        </Stack>
+        {/* On a wide screen, the sidebar lists the sections. */}
+        <Stack gap="xl">{isWide ? <RecentActivity title="Recent activity" /> : <SectionList />}</Stack>
+      </Columns>
     </Screen>
   );
 }

@@ -1,18 +1,20 @@
 import type { PersonChanges } from '@finlit/shared/people/inputs';
 import type { Role } from '@finlit/shared/people/roles';
 import type { Work } from '../db/transact';
+import { releaseSeats } from '../features/enrollment/release-seats';
 import { editUser } from '../features/people/edit-user';
-import { refuseAdultDuties, refuseLastStaff, refuseUnfitDetails } from '../features/people/guards';
+import { refuseLastStaff, refuseUnfitDetails, refuseWhileTeaching } from '../features/people/guards';
 import { verifyPeople } from '../features/people/service';
 import type { UserRow } from '../features/people/store';
 import { prepareEmailMove } from '../features/profile/move-email';
+import { removeMember } from '../features/programs/members';
 import { badFields } from '../http/problem';
 import { graduate } from './graduate';
 import { lockPerson } from './lock-person';
 
 interface Actor {
   id: string;
-  token: string | null;
+  signInHash: string;
 }
 
 const detailNames = {
@@ -35,12 +37,33 @@ function describeChanges(before: UserRow, changes: PersonChanges): string {
   return [...role, ...fields].join(', ');
 }
 
+/** A student's place in a cohort comes only from a seat. */
+async function leaveUnseatedCohorts(work: Work, userId: string): Promise<void> {
+  const seats = work.tx
+    .selectFrom('enrollments')
+    .select('cohortId')
+    .where('userId', '=', userId)
+    .where('status', '=', 'approved');
+  const seated = (await seats.execute()).map(({ cohortId }) => cohortId);
+  const places = await work.tx
+    .selectFrom('cohortMembers')
+    .select('cohortId')
+    .where('userId', '=', userId)
+    .execute();
+  for (const { cohortId } of places)
+    if (!seated.includes(cohortId)) await removeMember(work, cohortId, userId);
+}
+
 async function changeRole(work: Work, user: UserRow, role: Role, actor: Actor): Promise<void> {
   await refuseLastStaff(work, user);
   if (user.id === actor.id) throw badFields({ role: 'Ask another staff member to change your role.' });
-  if (role === 'student') await refuseAdultDuties(work, user.id);
+  if (role === 'student') {
+    await refuseWhileTeaching(work, user.id);
+    await leaveUnseatedCohorts(work, user.id);
+  }
   if (role === 'staff') await verifyPeople(work, [user.id]);
-  if (user.role === 'student' && role === 'alumna') await graduate(work, [user.id]);
+  if (user.role === 'student')
+    await (role === 'alumna' ? graduate(work, [user.id]) : releaseSeats(work, user.id));
   await editUser(work, user, { role });
 }
 
@@ -54,7 +77,7 @@ export async function editPerson(
   const before = await lockPerson(work, id);
   const { role = before.role, ...details } = changes;
   if (details.email && details.email !== before.email)
-    await prepareEmailMove(work, before, details.email, actor.token);
+    await prepareEmailMove(work, before, details.email, actor.signInHash);
   await editUser(work, before, details);
   if (role !== before.role) await changeRole(work, before, role, actor);
   await refuseUnfitDetails(work, changes, before);

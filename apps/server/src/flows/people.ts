@@ -2,11 +2,11 @@ import { countOf } from '@finlit/shared/text/counts';
 import type { Feature } from '../features/feature';
 import { readUser } from '../features/people/store';
 import { staff } from '../http/access';
-import { readToken } from '../http/credentials';
+
 import { badFields } from '../http/problem';
 import { route } from '../http/route';
 import { editPerson } from './edit-person';
-import { graduateClass, selectClass } from './graduate';
+import { countClass, graduateClass } from './graduate';
 import { mergeSchool } from './merge-schools';
 import { actOnPeople, personActions } from './person-actions';
 
@@ -15,10 +15,10 @@ export const peopleFlows: Feature = {
   routes: [
     route('PATCH /users/:id', {
       access: staff,
-      handle: (_, { viewer, params, body, http, write, noteForAudit }) =>
+      handle: (_, { viewer, caller, params, body, write, noteForAudit }) =>
         write(async (work) => {
           noteForAudit(
-            await editPerson(work, params.id, body, { id: viewer.id, token: readToken(http.request) }),
+            await editPerson(work, params.id, body, { id: viewer.id, signInHash: caller.signInHash }),
           );
           return readUser(work.tx, params.id, work.now);
         }),
@@ -39,8 +39,7 @@ export const peopleFlows: Feature = {
 
     route('GET /graduations/preview', {
       access: staff,
-      handle: ({ db }, { query }) =>
-        selectClass(db, query).select(db.fn.countAll<number>().as('count')).executeTakeFirstOrThrow(),
+      handle: ({ db, clock }, { query }) => countClass(db, query, clock.now()),
     }),
 
     route('POST /graduations', {

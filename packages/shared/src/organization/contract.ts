@@ -11,6 +11,7 @@ export const Overview = Type.Object({
     registrations: Count,
     people: Count,
     schools: Count,
+    postings: Count,
     failedJobs: Count,
   }),
   /** The steps from an empty install to the first open program. */

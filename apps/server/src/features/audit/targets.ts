@@ -11,6 +11,7 @@ const sources: [kind: Target['kind'], table: keyof Tables, nameColumn: string][]
   ['cohort', 'cohorts', 'name'],
   ['session', 'sessions', 'title'],
   ['resource', 'resources', 'title'],
+  ['posting', 'postings', 'title'],
 ];
 
 /** Ids are unique across tables, so each is simply looked for in all of them. An enrollment stands for its student. */

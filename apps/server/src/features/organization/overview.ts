@@ -27,6 +27,10 @@ export async function readOverview(db: Database): Promise<Overview> {
       countUpTo(mostCounted, pending).as('registrations'),
       countUpTo(mostCounted, unverified).as('people'),
       countUpTo(mostCounted, schools.where('active', '=', 0)).as('schools'),
+      countUpTo(
+        mostCounted,
+        db.selectFrom('postings').where('suggested', '=', 1).where('archivedAt', 'is', null),
+      ).as('postings'),
       countUpTo(mostCounted, db.selectFrom('jobs').where('failedAt', 'is not', null)).as('failedJobs'),
       countUpTo(1, db.selectFrom('organization')).as('named'),
       countUpTo(1, schools.where('active', '=', 1)).as('confirmedSchools'),

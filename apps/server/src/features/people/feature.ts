@@ -1,5 +1,5 @@
 import { staff } from '../../http/access';
-import { readPage } from '../../http/paging';
+
 import { route } from '../../http/route';
 import type { Feature } from '../feature';
 import { refuseTakenEmail, refuseUnfitDetails } from './guards';
@@ -28,25 +28,6 @@ export const peopleFeature: Feature = {
     route('GET /users/:id', {
       access: staff,
       handle: ({ db, clock }, { params }) => readUser(db, params.id, clock.now()),
-    }),
-
-    route('GET /users/:id/enrollments', {
-      access: staff,
-      handle({ db }, { params, query }) {
-        const enrollments = db
-          .selectFrom('enrollments')
-          .innerJoin('programs', 'programs.id', 'enrollments.programId')
-          .select([
-            'enrollments.id',
-            'programId',
-            'status',
-            'programs.title as programTitle',
-            'programs.term',
-          ])
-          .where('userId', '=', params.id);
-        const order = { by: 'enrollments.createdAt', id: 'enrollments.id', descending: true } as const;
-        return readPage(enrollments, query, order, (row) => row);
-      },
     }),
   ],
 };

@@ -44,21 +44,7 @@ export async function refuseUnfitDetails(
     throw badFields({ [isNewRole ? 'role' : 'birthMonth']: 'Volunteers need to be 18 or over.' });
 }
 
-/** A student's place in a cohort comes only from a seat, and students do not teach. */
-export async function refuseAdultDuties({ tx, now }: Work, userId: string): Promise<void> {
-  const seats = tx
-    .selectFrom('enrollments')
-    .select('programId')
-    .where('userId', '=', userId)
-    .where('status', '=', 'approved');
-  const place = await tx
-    .selectFrom('cohortMembers')
-    .innerJoin('cohorts', 'cohorts.id', 'cohortMembers.cohortId')
-    .select('cohorts.id')
-    .where('userId', '=', userId)
-    .where('cohorts.archivedAt', 'is', null)
-    .where('cohorts.programId', 'not in', seats)
-    .executeTakeFirst();
+export async function refuseWhileTeaching({ tx, now }: Work, userId: string): Promise<void> {
   const session = await tx
     .selectFrom('sessionVolunteers')
     .innerJoin('sessions', 'sessions.id', 'sessionVolunteers.sessionId')
@@ -67,8 +53,6 @@ export async function refuseAdultDuties({ tx, now }: Work, userId: string): Prom
     .where('endsAt', '>', now)
     .where('cancelledAt', 'is', null)
     .executeTakeFirst();
-  if (place || session)
-    throw badFields({
-      role: 'Take her off her cohorts and the sessions that she teaches before making her a student.',
-    });
+  if (session)
+    throw badFields({ role: 'Take her off the sessions that she teaches before making her a student.' });
 }

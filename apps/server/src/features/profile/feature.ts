@@ -1,7 +1,7 @@
 import { isMinor } from '@finlit/shared/people/age';
 import { toBit } from '../../db/values';
 import { members, signedIn } from '../../http/access';
-import { readToken } from '../../http/credentials';
+
 import { badFields, Problem } from '../../http/problem';
 import { route } from '../../http/route';
 import type { Feature } from '../feature';
@@ -55,11 +55,11 @@ export const profileFeature: Feature = {
 
     route('PUT /me/email', {
       access: members,
-      handle(context, { viewer, body, http }) {
+      handle(context, { viewer, caller, body }) {
         requireCodeDelivery(context);
         return redeemCode(context, body, async (work) => {
           const user = await lockUser(work, viewer.id);
-          await prepareEmailMove(work, user, body.email, readToken(http.request));
+          await prepareEmailMove(work, user, body.email, caller.signInHash);
           await changeEmail(work, user.id, body.email);
           return readUser(work.tx, user.id, work.now);
         });

@@ -14,12 +14,12 @@ export function requireCodeDelivery({ config, mailer }: Context): void {
     );
 }
 
-/** What must happen besides saving the new address. `token` is the sign-in of whoever is asking. */
+/** What must happen besides saving the new address. `signInHash` is that of whoever is asking. */
 export async function prepareEmailMove(
   work: Work,
   user: UserRow,
   email: string,
-  token: string | null,
+  signInHash: string,
 ): Promise<void> {
   await refuseTakenEmail(work, email);
   const guardian = await work.tx
@@ -30,5 +30,5 @@ export async function prepareEmailMove(
     .executeTakeFirst();
   if (guardian)
     throw badFields({ email: "This is the guardian's address on a consent form. Use a different one." });
-  await moveSignIn(work, user.email, email, token);
+  await moveSignIn(work, user.email, email, signInHash);
 }

@@ -1,0 +1,1 @@
+export { CohortScreen as default } from '#/features/cohort/cohort-screen';

@@ -1,0 +1,127 @@
+import type { Overview } from '@finlit/shared/organization/contract';
+import { mostCounted } from '@finlit/shared/organization/waiting';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { Button } from '#/ui/button';
+import { EmptyState } from '#/ui/empty-state';
+import { BrandPanel, Figure } from '#/ui/figures';
+import { Row } from '#/ui/layout';
+import { ListRow, Section } from '#/ui/list';
+import { Text } from '#/ui/text';
+
+type Counts = Overview['waiting'];
+
+interface Task {
+  kind: keyof Counts;
+  titles: [one: string, many: string];
+  detail: string;
+  action: string;
+  href: string;
+}
+
+/** The most pressing first. */
+const tasks: Task[] = [
+  {
+    kind: 'concerns',
+    titles: ['Open concern', 'Open concerns'],
+    detail: 'Reported, and not closed yet.',
+    action: 'Read concerns',
+    href: '/console/concerns',
+  },
+  {
+    kind: 'registrations',
+    titles: ['Registration to answer', 'Registrations to answer'],
+    detail: 'Approve, waitlist or decline.',
+    action: 'Open the queue',
+    href: '/console/queue',
+  },
+  {
+    kind: 'people',
+    titles: ['Person to verify', 'People to verify'],
+    detail: 'Until then, they see no cohort list or video link.',
+    action: 'See who is waiting',
+    href: '/console/people?standing=unverified',
+  },
+  {
+    kind: 'schools',
+    titles: ['School to confirm', 'Schools to confirm'],
+    detail: 'Typed in at sign-up. Confirm or merge.',
+    action: 'Check schools',
+    href: '/console/schools?view=unconfirmed',
+  },
+  {
+    kind: 'postings',
+    titles: ['Suggested posting', 'Suggested postings'],
+    detail: 'From alumnae and volunteers. Publish or decline.',
+    action: 'Review postings',
+    href: '/console/postings?view=suggested',
+  },
+  {
+    kind: 'failedJobs',
+    titles: ['Failed job', 'Failed jobs'],
+    detail: 'Background work that did not finish, such as an email.',
+    action: 'See what failed',
+    href: '/console/delivery',
+  },
+];
+
+export function Waiting({ counts, isLeading }: { counts: Counts; isLeading: boolean }): ReactNode {
+  const due = tasks
+    .filter(({ kind }) => counts[kind] > 0)
+    .map((task) => {
+      const count = counts[task.kind];
+      return {
+        ...task,
+        title: task.titles[count === 1 ? 0 : 1],
+        figure: `${count}${count < mostCounted ? '' : '+'}`,
+      };
+    });
+  const first = isLeading ? due[0] : undefined;
+  const rest = due.filter((task) => task !== first);
+
+  if (isLeading && !first) {
+    return (
+      <Section title="Waiting for you">
+        <EmptyState
+          icon={CircleCheck}
+          title="You're all caught up"
+          message="New registrations, people to verify and concerns will show up here."
+        />
+      </Section>
+    );
+  }
+  return (
+    <>
+      {first && (
+        <BrandPanel>
+          <Row wrap gap="lg" justify="space-between" align="flex-end">
+            <Figure onBrand value={first.figure} label={first.title} />
+            <Button kind="accent" label={first.action} href={first.href} />
+          </Row>
+        </BrandPanel>
+      )}
+      {rest.length > 0 && (
+        <Section title={first ? 'Also waiting' : 'Waiting for you'}>
+          {rest.map(({ kind, title, detail, href, figure }) => (
+            <ListRow
+              key={kind}
+              title={title}
+              detail={detail}
+              href={href}
+              leading={
+                <Text
+                  variant="title"
+                  color="primary"
+                  tabular
+                  style={{ minWidth: 44, textAlign: 'center', flexShrink: 0 }}
+                >
+                  {figure}
+                </Text>
+              }
+            />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useList } from '#/api/hooks';
+import { Button } from '#/ui/button';
+import { ListRow, Section } from '#/ui/list';
+import { QueryView } from '#/ui/query-view';
+import { Text } from '#/ui/text';
+import { space } from '#/ui/theme';
+import { actorOf, whenOf } from './entry-words';
+
+/** The newest entries of the audit log, or those about one record. */
+export function RecentActivity({ title, targetId }: { title: string; targetId?: string }): ReactNode {
+  const entries = useList('GET /audit', { query: { targetId, limit: 6 } });
+  const href = `/console/audit${targetId ? `?targetId=${encodeURIComponent(targetId)}` : ''}`;
+  return (
+    <Section
+      title={title}
+      action={<Button kind="quiet" compact label="See all" fullLabel="See all activity" href={href} />}
+    >
+      <QueryView
+        query={{ ...entries, more: undefined }}
+        skeletonRows={2}
+        empty={
+          <Text color="muted" style={{ paddingVertical: space.lg }}>
+            Changes that staff make will be listed here.
+          </Text>
+        }
+      >
+        {(items) =>
+          items.map((entry) => (
+            <ListRow
+              key={entry.id}
+              title={entry.action}
+              detail={[!targetId && entry.target?.name, entry.detail].filter(Boolean).join(' · ')}
+            >
+              <Text variant="small" color="muted">
+                {actorOf(entry)} · {whenOf(entry)}
+              </Text>
+            </ListRow>
+          ))
+        }
+      </QueryView>
+    </Section>
+  );
+}

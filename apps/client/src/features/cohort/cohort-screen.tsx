@@ -1,0 +1,66 @@
+import type { MyCohort } from '@finlit/shared/cohort/contract';
+import { router, useLocalSearchParams } from 'expo-router';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { useList } from '#/api/hooks';
+import { useMe } from '#/api/me';
+import { UnverifiedNotice } from '#/features/profile/unverified-notice';
+import { Button } from '#/ui/button';
+import { EmptyState } from '#/ui/empty-state';
+import { SelectField } from '#/ui/form/select-field';
+import { QueryView } from '#/ui/query-view';
+import { Screen } from '#/ui/screen';
+import { CohortView } from './cohort-view';
+import { AnyCohort } from './staff/any-cohort';
+
+function Cohorts({ cohorts }: { cohorts: MyCohort[] }): ReactNode {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const shown = cohorts.find((cohort) => cohort.id === id) ?? cohorts[0];
+  const options = cohorts.map(({ id, name, programTitle, term, schoolName, past }) => ({
+    value: id,
+    label: `${schoolName}, ${term}`,
+    detail: [programTitle, name, past && 'Finished'].filter(Boolean).join(' · '),
+  }));
+  return (
+    <>
+      {cohorts.length > 1 && (
+        <SelectField
+          label="Your cohorts"
+          options={options}
+          value={shown?.id}
+          onChange={(id) => router.setParams({ id })}
+        />
+      )}
+      {shown && <CohortView key={shown.id} cohort={shown} />}
+    </>
+  );
+}
+
+function OwnCohorts(): ReactNode {
+  const isStudent = useMe().role === 'student';
+  const cohorts = useList('GET /me/cohorts', {}, { keepOffline: true });
+  const empty = (
+    <EmptyState
+      icon={Users}
+      title="No cohort yet"
+      message={
+        isStudent
+          ? "Once you're approved for a program, you'll find your classmates and volunteers here."
+          : 'Once staff add you to a cohort, you will find its members here.'
+      }
+      action={isStudent && <Button label="See programs" href="/programs" />}
+    />
+  );
+  return (
+    <>
+      <UnverifiedNotice />
+      <QueryView query={cohorts} empty={empty}>
+        {(items) => <Cohorts cohorts={items} />}
+      </QueryView>
+    </>
+  );
+}
+
+export function CohortScreen(): ReactNode {
+  return <Screen title="Cohort">{useMe().role === 'staff' ? <AnyCohort /> : <OwnCohorts />}</Screen>;
+}

@@ -1,0 +1,106 @@
+import { mailLink, phoneLink } from '@finlit/shared/cohort/contact-links';
+import type { CohortMember } from '@finlit/shared/cohort/contract';
+import { type Role, roleGroupNames, roleNames } from '@finlit/shared/people/roles';
+import Flag from 'lucide-react-native/icons/flag';
+import Mail from 'lucide-react-native/icons/mail';
+import Phone from 'lucide-react-native/icons/phone';
+import { type ReactNode, useState } from 'react';
+import { Linking, View } from 'react-native';
+import { useMe } from '#/api/me';
+import { Button } from '#/ui/button';
+import { Dialog } from '#/ui/dialog';
+import { Row } from '#/ui/layout';
+import { Avatar, Fact, ListRow, Section } from '#/ui/list';
+import { Badge } from '#/ui/status';
+import { Text } from '#/ui/text';
+
+const groups: Role[] = ['volunteer', 'staff', 'student', 'alumna'];
+
+function ContactButtons({ member: { name, email, phone } }: { member: CohortMember }): ReactNode {
+  return (
+    <Row gap="none">
+      {phone && (
+        <Button
+          kind="quiet"
+          iconOnly
+          icon={Phone}
+          label={`Call ${name}`}
+          onPress={() => Linking.openURL(phoneLink(phone))}
+        />
+      )}
+      {email && (
+        <Button
+          kind="quiet"
+          iconOnly
+          icon={Mail}
+          label={`Email ${name}`}
+          onPress={() => Linking.openURL(mailLink(email))}
+        />
+      )}
+    </Row>
+  );
+}
+
+function MemberDialog({ member, onClose }: { member: CohortMember; onClose(): void }): ReactNode {
+  const { id, name, role, schoolName, email, phone } = member;
+  const report = `/report-concern?userId=${encodeURIComponent(id)}&name=${encodeURIComponent(name)}`;
+  const footer = (
+    <>
+      <Row grow>
+        <Button kind="quiet" compact icon={Flag} label="Report a concern" href={report} onPress={onClose} />
+      </Row>
+      <ContactButtons member={member} />
+    </>
+  );
+  return (
+    <Dialog title={name} onClose={onClose} footer={footer}>
+      <View>
+        <Fact label="Role">{roleNames[role]}</Fact>
+        <Fact label="Program at">{schoolName}</Fact>
+        <Fact label="Email">
+          <Text selectable>{email ?? 'Not shared'}</Text>
+        </Fact>
+        <Fact label="Phone">
+          <Text selectable>{phone ?? 'Not shared'}</Text>
+        </Fact>
+      </View>
+    </Dialog>
+  );
+}
+
+export function MemberList({ members }: { members: CohortMember[] }): ReactNode {
+  const me = useMe();
+  const [openId, setOpenId] = useState<string | null>(null);
+  const opened = members.find(({ id }) => id === openId);
+
+  function row(member: CohortMember): ReactNode {
+    const { id, name, email, phone } = member;
+    const words = {
+      title: name,
+      detail: [email, phone].filter(Boolean).join('\n'),
+      leading: <Avatar name={name} />,
+    };
+    if (id === me.id)
+      return <ListRow key={id} {...words} trailing={<Badge label="You" status="info" />} href="/profile" />;
+    const opens = me.role === 'staff' ? { href: `/console/people/${id}` } : { onPress: () => setOpenId(id) };
+    return <ListRow key={id} {...words} {...opens} actions={<ContactButtons member={member} />} />;
+  }
+
+  return (
+    <>
+      {groups.map((role) => {
+        const people = members
+          .filter((member) => member.role === role)
+          .sort((a, b) => a.name.localeCompare(b.name));
+        return (
+          people.length > 0 && (
+            <Section key={role} title={roleGroupNames[role]}>
+              {people.map(row)}
+            </Section>
+          )
+        );
+      })}
+      {opened && <MemberDialog member={opened} onClose={() => setOpenId(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,107 @@
+import {
+  type PersonChanges,
+  type PersonInput,
+  personChanges,
+  personInput,
+} from '@finlit/shared/people/inputs';
+import { type Role, roleNames } from '@finlit/shared/people/roles';
+import type { User } from '@finlit/shared/profile/contract';
+import type { ReactNode } from 'react';
+import { useWrite } from '#/api/hooks';
+import { useMe } from '#/api/me';
+import { BirthMonthField } from '#/features/profile/birth-month-field';
+import { SchoolField } from '#/features/schools/school-field';
+import { toast } from '#/platform/toast';
+import { optionsOf } from '#/ui/chips';
+import { ChoiceField } from '#/ui/form/choice-fields';
+import { FieldRow, FormDialog } from '#/ui/form/form-parts';
+import { TextField } from '#/ui/form/text-field';
+import { useForm } from '#/ui/form/use-form';
+import { Notice } from '#/ui/status';
+import { actionWords } from './action-words';
+
+function describeRoleChange(from: Role | undefined, to: Role | undefined): string | undefined {
+  if (from === to) return undefined;
+  if (to === 'staff')
+    return "Staff can see and change everyone's records, including students' ages and concerns.";
+  if (from === 'student')
+    return to === 'alumna' ? actionWords.graduate.effect : 'She gives up her seats and waitlist places.';
+  if (from === 'staff') return 'She loses the console at once.';
+  return from && to === 'student' ? 'She leaves any cohort where she holds no seat.' : undefined;
+}
+
+function valuesOf({
+  name,
+  email,
+  role,
+  phone,
+  schoolId,
+  gradYear,
+  employer,
+  birthMonth,
+  version,
+}: User): PersonChanges {
+  return {
+    name,
+    email,
+    role,
+    phone,
+    schoolId,
+    gradYear,
+    employer,
+    birthMonth: birthMonth ?? undefined,
+    version,
+  };
+}
+
+/** Adds a person, or edits the one given. */
+export function PersonDialog({ person, onClose }: { person?: User; onClose(): void }): ReactNode {
+  const isSelf = useMe().id === person?.id;
+  const add = useWrite('POST /users');
+  const edit = useWrite('PATCH /users/:id');
+  const form = useForm<PersonChanges>({
+    schema: person ? personChanges : personInput,
+    initial: person ? valuesOf(person) : { name: '', email: '', role: 'student' },
+    async onSubmit(body) {
+      await (person ? edit({ params: { id: person.id }, body }) : add({ body: body as PersonInput }));
+      toast(person ? 'Changes saved' : 'Person added');
+      onClose();
+    },
+  });
+  const { role } = form.values;
+  const warning = describeRoleChange(person?.role, role);
+  const wentToSchool = role === 'student' || role === 'alumna';
+
+  return (
+    <FormDialog
+      title={person ? 'Edit person' : 'Add a person'}
+      form={form}
+      submitLabel="Save"
+      onClose={onClose}
+    >
+      <TextField {...form.field('name')} label="Name" kind="name" autoComplete="off" autoFocus={!person} />
+      <TextField
+        {...form.field('email')}
+        label="Email"
+        kind="email"
+        hint={
+          person ? 'A new address signs out the old one.' : 'She signs in with it, and counts as verified.'
+        }
+      />
+      {!isSelf && <ChoiceField {...form.field('role')} label="Role" options={optionsOf(roleNames)} />}
+      {warning && <Notice status="warning">{warning}</Notice>}
+      {wentToSchool && (
+        <FieldRow>
+          <SchoolField
+            {...form.field('schoolId')}
+            known={person?.schoolId ? [{ value: person.schoolId, label: person.schoolName ?? '' }] : []}
+          />
+          <TextField {...form.field('gradYear')} label="Graduation year" kind="number" />
+        </FieldRow>
+      )}
+      {role === 'volunteer' && <TextField {...form.field('employer')} label="Employer" />}
+      <TextField {...form.field('phone')} label="Phone" kind="phone" autoComplete="off" hint="Optional." />
+      {person && <BirthMonthField {...form.field('birthMonth')} />}
+    </FormDialog>
+  );
+}

@@ -1,0 +1,117 @@
+import { roleNames } from '@finlit/shared/people/roles';
+import type { User } from '@finlit/shared/profile/contract';
+import { dayAt } from '@finlit/shared/time/days';
+import { formatDay } from '@finlit/shared/time/format';
+import { useLocalSearchParams } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { type ReactNode, useState } from 'react';
+import { useList, useRead } from '#/api/hooks';
+import { useMe } from '#/api/me';
+import { RecentActivity } from '#/features/audit/staff/recent-activity';
+import { StatusBadge } from '#/features/enrollment/standing';
+import { PersonFacts } from '#/features/profile/person-facts';
+import { ClearancePanel } from '#/features/safeguarding/staff/clearance-panel';
+import { deviceTimeZone } from '#/platform/time-zone';
+import { Button } from '#/ui/button';
+import { Columns, Stack } from '#/ui/layout';
+import { Fact, ListRow, Section } from '#/ui/list';
+import { QueryView } from '#/ui/query-view';
+import { Screen } from '#/ui/screen';
+import { Notice } from '#/ui/status';
+import { AccountActions, ActionButton } from './person-actions';
+import { PersonDialog } from './person-dialog';
+import { StandingBadge } from './standing-badge';
+
+function StandingNotice({ person }: { person: User }): ReactNode {
+  if (person.suspended) {
+    return (
+      <Notice
+        status="warning"
+        title="This account is suspended"
+        action={<ActionButton action="restore" person={person} />}
+      >
+        She can't sign in, and is left out of cohort lists.
+      </Notice>
+    );
+  }
+  if (person.verified) return null;
+  return (
+    <Notice
+      title="Waiting to be verified"
+      action={<ActionButton kind="primary" action="verify" person={person} />}
+    >
+      Anyone can type any name and role. Verify her once you know that she is who she says.
+    </Notice>
+  );
+}
+
+function Enrollments({ id }: { id: string }): ReactNode {
+  const enrollments = useList('GET /enrollments', { query: { userId: id } });
+  if (enrollments.data?.length === 0) return null;
+  return (
+    <Section title="Programs">
+      <QueryView query={enrollments} skeletonRows={1}>
+        {(items) =>
+          items.map(({ id, programId, programTitle, term, cohortName, status }) => (
+            <ListRow
+              key={id}
+              title={programTitle}
+              detail={cohortName ? `${term} · ${cohortName}` : term}
+              href={`/console/programs/${programId}`}
+              trailing={<StatusBadge status={status} />}
+            />
+          ))
+        }
+      </QueryView>
+    </Section>
+  );
+}
+
+function PersonRecord({ person }: { person: User }): ReactNode {
+  const isSelf = useMe().id === person.id;
+  return (
+    <>
+      <StandingNotice person={person} />
+      <Columns>
+        <Stack gap="xl">
+          <Section title="Details">
+            <Fact label="Status">
+              <StandingBadge person={person} />
+            </Fact>
+            <PersonFacts person={person} />
+            <Fact label="Added">{formatDay(dayAt(person.createdAt, deviceTimeZone()))}</Fact>
+          </Section>
+          <Enrollments id={person.id} />
+        </Stack>
+        <Stack gap="xl">
+          {person.role !== 'student' && <ClearancePanel userId={person.id} />}
+          {!isSelf && <AccountActions person={person} />}
+          <RecentActivity title="Changes by staff" targetId={person.id} />
+        </Stack>
+      </Columns>
+    </>
+  );
+}
+
+export function PersonScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useRead('GET /users/:id', { params: { id } });
+  const [isEditing, setEditing] = useState(false);
+  const person = query.data;
+  return (
+    <Screen
+      title={person?.name ?? 'Person'}
+      subtitle={person && roleNames[person.role]}
+      back="/console/people"
+      width="wide"
+      actions={
+        person && (
+          <Button kind="secondary" icon={Pencil} label="Edit" needsNetwork onPress={() => setEditing(true)} />
+        )
+      }
+    >
+      <QueryView query={query}>{(loaded) => <PersonRecord person={loaded} />}</QueryView>
+      {isEditing && person && <PersonDialog person={person} onClose={() => setEditing(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import type { User } from '@finlit/shared/profile/contract';
+import { useQueryClient } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
+import { useOffline } from '#/api/connection';
+import { describeFailure } from '#/api/failure';
+import { useWrite } from '#/api/hooks';
+import { profileKey, useMe } from '#/api/me';
+import { PushSettings } from '#/features/notifications/push-settings';
+import { toast } from '#/platform/toast';
+import { Toggle } from '#/ui/form/toggles';
+import { Section } from '#/ui/list';
+
+interface Props {
+  name: Extract<keyof User, `share${string}` | `notify${string}`>;
+  label: string;
+  hint: string;
+  disabled?: boolean;
+}
+
+/** Saves as soon as it is switched, and switches back if that fails. */
+function Choice({ name, disabled, ...words }: Props): ReactNode {
+  const saved = useMe()[name];
+  const save = useWrite('PATCH /me');
+  const queryClient = useQueryClient();
+  const isOffline = useOffline();
+  const [wanted, setWanted] = useState<boolean | null>(null);
+  const [error, setError] = useState<string>();
+
+  async function change(value: boolean): Promise<void> {
+    if (wanted !== null) return;
+    setWanted(value);
+    setError(undefined);
+    try {
+      queryClient.setQueryData(profileKey, await save({ body: { [name]: value } }));
+      toast('Saved');
+    } catch (failure) {
+      setError(describeFailure(failure));
+    }
+    setWanted(null);
+  }
+  return (
+    <Toggle
+      {...words}
+      value={wanted ?? saved}
+      onChange={change}
+      error={error}
+      disabled={disabled || isOffline}
+    />
+  );
+}
+
+function phoneHint({ minor, phone }: User): string {
+  if (minor) return "Phone numbers can't be shared under 18.";
+  return phone ? 'People in your cohorts can call you.' : 'Add a phone number first.';
+}
+
+export function SharingChoices(): ReactNode {
+  const me = useMe();
+  return (
+    <Section title="What your cohort sees" padded>
+      <Choice name="shareEmail" label="Share my email" hint="People in your cohorts can write to you." />
+      <Choice
+        name="sharePhone"
+        label="Share my phone"
+        hint={phoneHint(me)}
+        disabled={!me.sharePhone && (me.minor || !me.phone)}
+      />
+    </Section>
+  );
+}
+
+export function NotificationChoices(): ReactNode {
+  return (
+    <Section title="Notifications" padded>
+      <PushSettings />
+      <Choice name="notifyReminders" label="Session reminders" hint="A day before, and an hour before." />
+      {useMe().role === 'student' && (
+        <Choice name="notifyEnrollment" label="Enrollment updates" hint="When your status changes." />
+      )}
+      <Choice name="notifyByEmail" label="Email me" hint="When we can't send them to your phone." />
+    </Section>
+  );
+}

@@ -1,0 +1,19 @@
+import type { User } from '@finlit/shared/profile/contract';
+import { formatDay } from '@finlit/shared/time/format';
+import type { ReactNode } from 'react';
+import { Fact } from '#/ui/list';
+
+/** What is on a person's record, as she and staff see it. */
+export function PersonFacts({ person }: { person: User }): ReactNode {
+  const { email, phone, role, employer, schoolName, gradYear, birthMonth } = person;
+  return (
+    <>
+      <Fact label="Email">{email}</Fact>
+      <Fact label="Phone">{phone ?? 'Not given'}</Fact>
+      {role === 'volunteer' && <Fact label="Employer">{employer ?? 'Not given'}</Fact>}
+      {schoolName && <Fact label="School">{schoolName}</Fact>}
+      {gradYear && <Fact label="Class of">{String(gradYear)}</Fact>}
+      {birthMonth && <Fact label="Born">{formatDay(`${birthMonth}-01`, 'month')}</Fact>}
+    </>
+  );
+}

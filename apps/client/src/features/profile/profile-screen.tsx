@@ -1,0 +1,134 @@
+import { type Role, roleNames } from '@finlit/shared/people/roles';
+import Award from 'lucide-react-native/icons/award';
+import Download from 'lucide-react-native/icons/download';
+import Flag from 'lucide-react-native/icons/flag';
+import Handshake from 'lucide-react-native/icons/handshake';
+import Lock from 'lucide-react-native/icons/lock';
+import LogOut from 'lucide-react-native/icons/log-out';
+import { type ReactNode, useState } from 'react';
+import { requestFile } from '#/api/client';
+import { useMe } from '#/api/me';
+import { useSignOut } from '#/features/sign-in/use-sign-out';
+import { saveFile } from '#/platform/save-file';
+import { Button } from '#/ui/button';
+import { BrandPanel } from '#/ui/figures';
+import type { Glyph } from '#/ui/icon';
+import { Row, Stack } from '#/ui/layout';
+import { Avatar, IconTile, ListRow, Section } from '#/ui/list';
+import { Screen } from '#/ui/screen';
+import { Text } from '#/ui/text';
+import { space } from '#/ui/theme';
+import { NotificationChoices, SharingChoices } from './choices';
+import { DeleteAccountButton } from './delete-account-button';
+import { DetailsDialog } from './details-dialog';
+import { EmailDialog } from './email-dialog';
+import { PersonFacts } from './person-facts';
+
+const links: { title: string; detail: string; href: string; icon: Glyph; roles?: Role[] }[] = [
+  {
+    title: 'Attendance and certificates',
+    detail: 'Your own record',
+    href: '/attendance',
+    icon: Award,
+    roles: ['student', 'alumna'],
+  },
+  {
+    title: 'Code of conduct',
+    detail: 'How adults work with students',
+    href: '/conduct',
+    icon: Handshake,
+    roles: ['volunteer', 'alumna'],
+  },
+  {
+    title: 'Report a concern',
+    detail: 'Only program staff can read it',
+    href: '/report-concern',
+    icon: Flag,
+  },
+  { title: 'Privacy', detail: 'What we keep, and who sees it', href: '/privacy', icon: Lock },
+];
+
+async function downloadData(): Promise<void> {
+  await saveFile({
+    name: 'my-data.json',
+    mediaType: 'application/json',
+    content: await requestFile('GET /me/data'),
+  });
+}
+
+export function ProfileScreen(): ReactNode {
+  const me = useMe();
+  const signOut = useSignOut();
+  const [dialog, setDialog] = useState<'details' | 'email' | null>(null);
+  const close = (): void => setDialog(null);
+  return (
+    <Screen
+      title="Profile"
+      back="/"
+      actions={<Button kind="secondary" compact icon={LogOut} label="Sign out" onPress={signOut} />}
+    >
+      <BrandPanel>
+        <Row gap="lg">
+          <Avatar name={me.name} />
+          <Stack gap="none" grow>
+            <Text variant="lead" color="onBrand">
+              {me.name}
+            </Text>
+            <Text color="onBrandMuted">
+              {roleNames[me.role]} · {me.verified ? 'Verified' : 'Not verified yet'}
+            </Text>
+          </Stack>
+        </Row>
+        <Row wrap>
+          <Button
+            kind="accent"
+            compact
+            label="Edit details"
+            needsNetwork
+            onPress={() => setDialog('details')}
+          />
+          <Button
+            kind="onBrand"
+            compact
+            label="Change email"
+            needsNetwork
+            onPress={() => setDialog('email')}
+          />
+        </Row>
+      </BrandPanel>
+      {me.role !== 'staff' && <SharingChoices />}
+      <NotificationChoices />
+      <Section title="Your details">
+        <PersonFacts person={me} />
+      </Section>
+      <Section title="More">
+        {links
+          .filter(({ roles }) => roles?.includes(me.role) ?? true)
+          .map(({ title, detail, href, icon }) => (
+            <ListRow
+              key={href}
+              title={title}
+              detail={detail}
+              href={href}
+              leading={<IconTile glyph={icon} />}
+            />
+          ))}
+      </Section>
+      <Section title="Your data">
+        <Row wrap style={{ paddingTop: space.lg }}>
+          <Button
+            kind="secondary"
+            compact
+            icon={Download}
+            label="Download my data"
+            needsNetwork
+            onPress={downloadData}
+          />
+          <DeleteAccountButton />
+        </Row>
+      </Section>
+      {dialog === 'details' && <DetailsDialog onClose={close} />}
+      {dialog === 'email' && <EmailDialog onClose={close} />}
+    </Screen>
+  );
+}

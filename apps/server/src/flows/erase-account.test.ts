@@ -1,0 +1,116 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, test } from 'vitest';
+import { startTestServer } from '../testing/test-server';
+import { createWorld } from '../testing/world';
+import { holders } from './erase-account';
+import { flows } from './list';
+
+const name = 'Xiomara Quetzal';
+const email = 'xq77@example.org';
+const phone = '212-555-0177';
+const details = ['xiomara', 'quetzal', email, phone];
+
+/** Every table and stored file that holds any of the words, whatever has been added since this was written. */
+async function placesHolding({ context: { db }, env }, words) {
+  const contents = [];
+  for (const table of await db.introspection.getTables())
+    contents.push([table.name, JSON.stringify(await db.selectFrom(table.name).selectAll().execute())]);
+  for (const entry of readdirSync(env.DATA_DIR, { recursive: true, withFileTypes: true })) {
+    const isDatabase = /\.(db|sqlite)/.test(entry.name);
+    if (entry.isFile() && !isDatabase)
+      contents.push([entry.name, readFileSync(join(entry.parentPath, entry.name), 'utf8')]);
+  }
+  return contents
+    .filter(([, text]) => words.some((word) => text.toLowerCase().includes(word)))
+    .map(([place]) => place)
+    .sort();
+}
+
+async function signUp(server, values) {
+  const her = await server.signIn(email);
+  const body = { name, role: 'student', gradYear: 2029, birthMonth: '2010-05', ...values };
+  const { id } = await her.call('PUT /me', { body });
+  await her.call('PATCH /me', { body: { phone, shareEmail: true }, idempotencyKey: 'hers' });
+  return { ...her, id };
+}
+
+test.each(['she', 'staff'])(
+  'once %s deleted her account, nothing holds her details and her seat is passed on',
+  async (who) => {
+    const { server, staff, student, stranger, schoolId } = await createWorld(await startTestServer());
+    const { programId, cohortId } = await server.add.program(schoolId, { capacity: 1 });
+    const her = await signUp(server, { schoolId });
+    const params = { id: her.id };
+    const { id } = await her.call('POST /enrollments', { body: { programId } });
+    await staff.call('PATCH /enrollments/:id', { params: { id }, body: { status: 'approved' } });
+    await staff.call('PATCH /users/:id', { params, body: { gradYear: 2030 }, idempotencyKey: 'theirs' });
+    await stranger.call('POST /enrollments', { body: { programId } });
+    await her.call('POST /concerns', {
+      body: { description: 'Something felt wrong.', aboutUserId: student.id },
+    });
+    await server.add.session(cohortId, { startsAt: server.clock.now() + 25 * 3_600_000 });
+    await server.passTime(3_600_000);
+    expect(await placesHolding(server, details)).toEqual(
+      expect.arrayContaining(['idempotencyKeys', 'users']),
+    );
+
+    await (who === 'she' ? her.call('DELETE /me') : staff.call('DELETE /users/:id', { params }));
+    await server.drain();
+
+    expect(await placesHolding(server, details)).toEqual([]);
+    expect(await placesHolding(server, [her.id])).toEqual(['auditEntries']);
+    expect((await her.send('GET /me')).status).toBe(401);
+    expect((await stranger.call('GET /me/enrollments')).items).toMatchObject([{ status: 'approved' }]);
+  },
+);
+
+test('a school that only she suggested goes with her', async () => {
+  const server = await startTestServer();
+  const her = await signUp(server, {
+    newSchool: { name: 'Quetzal home school', city: 'Troy', timeZone: 'UTC' },
+  });
+  await her.call('DELETE /me');
+  expect(await placesHolding(server, details)).toEqual([]);
+});
+
+test('a concern about her is all that keeps her name', async () => {
+  const { server, staff, schoolId } = await createWorld(await startTestServer());
+  const her = await signUp(server, { schoolId });
+  await staff.call('POST /concerns', { body: { description: 'A worry.', aboutUserId: her.id } });
+  await her.call('DELETE /me');
+  expect(await placesHolding(server, details)).toEqual(['concerns']);
+});
+
+test.each(['new', 'imported'])('nothing is kept of a %s child who is under 13', async (kind) => {
+  const server = await startTestServer();
+  const schoolId = await server.add.school();
+  if (kind === 'imported') {
+    const { id } = await server.add.person('student', { name, email, schoolId, birthMonth: null });
+    await server.add.seat(await server.add.program(schoolId), id);
+  }
+  const child = await server.signIn(email);
+  const body = { name, role: 'student', schoolId, gradYear: 2032, birthMonth: '2014-01' };
+  expect((await child.send('PUT /me', { body })).body.code).toBe('too-young');
+
+  expect(await placesHolding(server, [...details, '2014-01'])).toEqual([]);
+  expect(await server.context.db.selectFrom('enrollments').select('id').execute()).toEqual([]);
+  expect((await child.send('GET /me')).status).toBe(401);
+});
+
+test('erasing an imported child queues her deletion at Clerk', async () => {
+  const server = await startTestServer();
+  const child = await server.add.person('student', { birthMonth: null, clerkId: 'user_child' });
+  await child.send('PUT /me', { body: { name, role: 'student', birthMonth: '2015-01' } });
+  const jobs = await server.context.db
+    .selectFrom('jobs')
+    .select('payload')
+    .where('queue', '=', 'identity')
+    .execute();
+  expect(JSON.stringify(jobs)).toContain('user_child');
+});
+
+test('no flow that holds something about a person is left out of deletion', () => {
+  const missed = flows.filter((flow) => (flow.erasePerson || flow.exportPerson) && !holders.includes(flow));
+  expect(missed).toEqual([]);
+});
