@@ -28,7 +28,7 @@ export const probes: Probes = {
   'DELETE /programs/:id': { allowed: ['staff'], call: program },
   'POST /programs/:id/copies': {
     allowed: ['staff'],
-    call: (world) => ({ ...program(world), body: { allSchools: true } }),
+    call: (world) => ({ ...program(world), body: { allSchools: true, term: 'Fall 2027' } }),
   },
   'GET /join/:id': { allowed: personas, call: program },
   'GET /cohorts': { allowed: ['staff'] },
