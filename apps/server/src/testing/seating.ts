@@ -29,7 +29,7 @@ export async function setUpSeating(server: Harness, values: Partial<Insertable<P
     /** A new student who has registered, and on whom staff may have decided. */
     async applicant(status?: EnrollmentStatus): Promise<TestPerson & { enrollmentId: string }> {
       const student = await newStudent();
-      const enrollmentId = (await register(student)).body.id;
+      const { id: enrollmentId } = await student.call('POST /enrollments', { body: { programId } });
       if (status) expect((await decide(enrollmentId, status)).status).toBe(200);
       return { ...student, enrollmentId };
     },
