@@ -1,30 +1,48 @@
 import { ClerkProvider, useAuth, useClerk, useSignIn, useSignUp } from '@clerk/expo';
 import { tokenCache } from '@clerk/expo/token-cache';
+import { second } from '@finlit/shared/time/units';
 import { useAtomValue, useSetAtom } from 'jotai';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { clerkLinkAtom, clerkMissesAtom } from '#/api/clerk-link';
 import { emailCodeSteps } from './clerk-steps';
 
+const longestLoad = 30 * second;
+
+async function getToken(clerk: ReturnType<typeof useClerk>, fresh: boolean): Promise<string | null> {
+  // Loaded during an outage, the library may not know of her sign-in. Only Clerk's own answer can end it.
+  if (!clerk.session && clerk.status === 'degraded') {
+    const [session] = (await clerk.client.reload()).signedInSessions;
+    if (session) await clerk.setActive({ session });
+  }
+  return (await clerk.session?.getToken({ skipCache: fresh })) ?? null;
+}
+
 function Link({ onFailure }: { onFailure(): void }): ReactNode {
   const clerk = useClerk();
   const { isLoaded } = useAuth();
   const setLink = useSetAtom(clerkLinkAtom);
-  const attempts = { signIn: useSignIn().signIn, signUp: useSignUp().signUp };
-  const latest = useRef(attempts);
-  latest.current = attempts;
+  const current = { signIn: useSignIn().signIn, signUp: useSignUp().signUp, onFailure };
+  const latest = useRef(current);
+  latest.current = current;
 
   useEffect(() => {
-    // "Degraded" means that Clerk did not answer, so its having no session proves nothing.
-    const watch = (status: string): void => void (['error', 'degraded'].includes(status) && onFailure());
+    if (isLoaded) return;
+    const timer = setTimeout(() => latest.current.onFailure(), longestLoad);
+    const watch = (status: string): void => {
+      if (status === 'error') latest.current.onFailure();
+    };
     clerk.on('status', watch, { notify: true });
-    return () => clerk.off('status', watch);
-  }, [clerk, onFailure]);
+    return () => {
+      clearTimeout(timer);
+      clerk.off('status', watch);
+    };
+  }, [clerk, isLoaded]);
 
   useEffect(() => {
-    if (!isLoaded || clerk.status !== 'ready') return;
+    if (!isLoaded) return;
     setLink({
       ...emailCodeSteps(() => latest.current),
-      getToken: async ({ fresh }) => (await clerk.session?.getToken({ skipCache: fresh })) ?? null,
+      getToken: ({ fresh }) => getToken(clerk, fresh),
       // With no callback, Clerk would send the browser to an address of its own choosing.
       signOut: () => clerk.signOut(() => {}),
     });

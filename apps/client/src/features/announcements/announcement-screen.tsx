@@ -1,0 +1,31 @@
+import { formatMoment } from '@finlit/shared/time/format';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useRead } from '#/api/hooks';
+import { deviceTimeZone } from '#/platform/time-zone';
+import { DoubleRule } from '#/ui/figures';
+import { QueryView } from '#/ui/query-view';
+import { Screen } from '#/ui/screen';
+import { Text } from '#/ui/text';
+
+export function AnnouncementScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const announcement = useRead('GET /announcements/:id', { params: { id } }, { keepOffline: true });
+  const { data } = announcement;
+  return (
+    <Screen
+      title={data?.title ?? 'Announcement'}
+      subtitle={data && `From program staff · ${formatMoment(data.createdAt, deviceTimeZone())}`}
+      back="/notifications"
+    >
+      <QueryView query={announcement} skeletonRows={2}>
+        {({ body }) => (
+          <>
+            <DoubleRule />
+            <Text selectable>{body}</Text>
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import { expect, test } from 'vitest';
+import { startClerk } from '../../apps/server/src/testing/stand-ins/clerk';
+import { signIn } from '../driver';
+import { clerkCode, serveClerkFrontend } from './clerk-frontend';
+import { startStage } from './stage';
+
+const codes = { codeFor: async () => clerkCode };
+
+async function start() {
+  const clerk = await startClerk();
+  const { server, device } = await startStage({ env: clerk.env });
+  const app = await device(null, { serviceWorkers: 'block' });
+  const frontend = await serveClerkFrontend(app.page.context(), clerk, server.clock.now);
+  return { server, clerk, app, frontend };
+}
+
+async function startSignedIn() {
+  const stage = await start();
+  const { add } = stage.server;
+  const program = await add.program(await add.school());
+  const ana = await add.person('student', { name: 'Ana Núñez' });
+  await add.seat(program, ana.id);
+  await add.session(program.cohortId);
+  stage.clerk.addUser(ana.email);
+  await stage.app.open('/schedule');
+  await signIn(stage.app, codes, ana.email);
+  await stage.app.see('Your first budget');
+  return stage;
+}
+
+test('a newcomer gets in through an outage, a crowded network and a wrong code, and signs out', async () => {
+  const { app, frontend } = await start();
+  frontend.state = 'unreachable';
+  await app.open('/');
+  await app.type('Email', 'ana@example.org');
+  await app.press('Send code');
+  await app.see("Can't reach sign-in, try again");
+
+  Object.assign(frontend, { state: 'up', crowd: 1 });
+  await app.press('Send code');
+  await app.see("You're in line");
+  await app.see('Enter your code');
+  await app.type('Code', '111111');
+  await app.press('Sign in');
+  await app.see("That code isn't right");
+  await app.type('Code', clerkCode);
+  await app.press('Sign in');
+  await app.see('Tell us about you');
+
+  await app.press('Sign out');
+  await app.see('Sign in or join');
+  await expect.poll(() => frontend.signedIn, { timeout: 30_000 }).toBeNull();
+});
+
+test('with a sign-in library that never loads, a saved schedule shows, under its offline label', async () => {
+  const { app, frontend } = await startSignedIn();
+  frontend.state = 'stuck';
+  await app.page.reload({ waitUntil: 'commit' });
+  await app.see('Your first budget');
+  await app.see('Offline — last updated');
+});
+
+test("neither Clerk's outage nor one refused token signs her out, but an ended sign-in does", async () => {
+  const { app, frontend } = await startSignedIn();
+  frontend.state = 'api-down';
+  await app.page.context().clearCookies();
+  await app.page.reload();
+  await app.see('Offline — last updated');
+  await app.see('Your first budget');
+  frontend.state = 'up';
+  await app.notSee('Offline');
+
+  const expired = {
+    status: 401,
+    contentType: 'application/problem+json',
+    json: { status: 401, detail: 'Please sign in.' },
+  };
+  await app.page.route('**/api/v1/me/notifications*', (route) => route.fulfill(expired), { times: 1 });
+  await app.open('/notifications');
+  await app.see('Nothing yet');
+
+  frontend.signedIn = null;
+  await app.page.reload();
+  await app.see('Sign in or join');
+});
