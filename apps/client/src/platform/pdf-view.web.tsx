@@ -86,7 +86,12 @@ export function PdfView({ source, title, onError }: PdfViewProps): ReactNode {
     let isWanted = true;
     // The worker takes over the bytes that it is given, so it gets a copy.
     const task = loadPdfjs().then(({ getDocument }) =>
-      getDocument({ data: source.slice(0), isEvalSupported: false, wasmUrl: '/pdfjs/wasm/' }),
+      getDocument({
+        data: source.slice(0),
+        isEvalSupported: false,
+        wasmUrl: '/pdfjs/wasm/',
+        standardFontDataUrl: '/pdfjs/standard_fonts/',
+      }),
     );
     task
       .then(({ promise }) => promise)

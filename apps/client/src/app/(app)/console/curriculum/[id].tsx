@@ -1,0 +1,1 @@
+export { LessonEditorScreen as default } from '#/features/learning/staff/lesson-editor-screen';

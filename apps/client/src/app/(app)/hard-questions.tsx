@@ -1,0 +1,1 @@
+export { HardQuestionsScreen as default } from '#/features/learning/hard-questions-screen';

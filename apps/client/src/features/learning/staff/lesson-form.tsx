@@ -1,0 +1,137 @@
+import type { LessonDraft } from '@finlit/shared/learning/contract';
+import { type LessonChanges, type LessonInput, lessonChanges } from '@finlit/shared/learning/inputs';
+import { lessonKindNames } from '@finlit/shared/learning/names';
+import { countOf } from '@finlit/shared/text/counts';
+import { type ReactNode, useEffect } from 'react';
+import { useWrite } from '#/api/hooks';
+import { toast } from '#/platform/toast';
+import { ask } from '#/ui/ask';
+import { Button } from '#/ui/button';
+import { optionsOf } from '#/ui/chips';
+import { ChoiceField } from '#/ui/form/choice-fields';
+import { FieldRow, FormFailure, SubmitButton, useLeaveGuard } from '#/ui/form/form-parts';
+import { SelectField } from '#/ui/form/select-field';
+import { TextField } from '#/ui/form/text-field';
+import { Toggle } from '#/ui/form/toggles';
+import { useForm } from '#/ui/form/use-form';
+import { Columns, Row, Stack } from '#/ui/layout';
+import { goBack } from '#/ui/screen';
+import { SourceField } from '../../resources/staff/source-field';
+import { useCurriculum } from '../queries';
+import { MarkdownField } from './markdown-field';
+import { QuestionsField } from './questions-field';
+
+export const curriculumPath = '/console/curriculum';
+
+function startingValues(draft: LessonDraft | undefined, moduleId = ''): LessonChanges {
+  const blank = {
+    title: '',
+    kind: 'text',
+    url: '',
+    fileKey: '',
+    body: '',
+    facilitatorNotes: '',
+    facilitatorOnly: false,
+  } as const;
+  if (!draft) return { ...blank, moduleId, questions: [] };
+  const { title, kind, url, fileKey, body, facilitatorNotes, facilitatorOnly, questions, version } = draft;
+  const source = { url: kind === 'text' || fileKey ? '' : url, fileKey: fileKey ?? '' };
+  return {
+    ...source,
+    moduleId: draft.moduleId,
+    title,
+    kind,
+    body,
+    facilitatorNotes,
+    facilitatorOnly,
+    questions,
+    version,
+  };
+}
+
+interface Props {
+  /** Left out for a new lesson. */
+  draft?: LessonDraft;
+  moduleId?: string;
+  /** A newer draft has arrived and nothing has been typed, so the form can start again from it. */
+  onOutdated(): void;
+}
+
+export function LessonForm({ draft, moduleId, onOutdated }: Props): ReactNode {
+  const create = useWrite('POST /lessons');
+  const update = useWrite('PATCH /lessons/:id');
+  const remove = useWrite('DELETE /lessons/:id');
+  const modules = (useCurriculum().data ?? []).map(({ id, title }) => ({ value: id, label: title }));
+  const form = useForm({
+    schema: lessonChanges,
+    initial: startingValues(draft, moduleId),
+    async onSubmit(body) {
+      await (draft ? update({ params: { id: draft.id }, body }) : create({ body: body as LessonInput }));
+      toast('Lesson saved');
+      goBack(curriculumPath);
+    },
+  });
+  useLeaveGuard(form);
+  const { kind, version } = form.values;
+  const isOutdated = version !== draft?.version && !form.isDirty;
+  useEffect(() => {
+    if (isOutdated) onOutdated();
+  }, [isOutdated, onOutdated]);
+
+  async function confirmDelete({ id, title, readers }: LessonDraft): Promise<void> {
+    const lost =
+      readers > 0
+        ? `This also deletes the progress and answers of ${countOf(readers, 'person', 'people')}.`
+        : 'Nobody has opened it.';
+    const message = `${lost} Sessions that use it will have no lesson. It can't be undone.`;
+    if (!(await ask({ title: `Delete “${title}”?`, message, action: 'Delete lesson', destructive: true })))
+      return;
+    await remove({ params: { id } });
+    toast('Lesson deleted');
+    goBack(curriculumPath);
+  }
+
+  return (
+    <Stack gap="xl">
+      <FieldRow>
+        <TextField label="Title" {...form.field('title')} />
+        <SelectField label="Module" options={modules} {...form.field('moduleId')} />
+      </FieldRow>
+      <Columns shares={[3, 2]}>
+        <Stack gap="xl">
+          <ChoiceField label="Format" options={optionsOf(lessonKindNames)} {...form.field('kind')} />
+          {kind === 'text' && (
+            <MarkdownField
+              label="Lesson text"
+              hint="Markdown: ## Heading, **bold**, - list, > tip, [words](https://…) and tables."
+              lines={18}
+              offersTools
+              {...form.field('body')}
+            />
+          )}
+          {kind === 'pdf' && <SourceField url={form.field('url')} fileKey={form.field('fileKey')} />}
+          {kind === 'page' && <TextField label="Link" kind="link" {...form.field('url')} />}
+        </Stack>
+        <Stack gap="xl">
+          <Toggle
+            label="For facilitators only"
+            hint="Hides the whole lesson from students and alumnae."
+            {...form.field('facilitatorOnly')}
+          />
+          <MarkdownField
+            label="Facilitator notes"
+            hint="Only volunteers and staff see these."
+            lines={10}
+            {...form.field('facilitatorNotes')}
+          />
+        </Stack>
+      </Columns>
+      <QuestionsField {...form.field('questions')} />
+      <FormFailure form={form} />
+      <Row wrap justify="space-between">
+        <SubmitButton form={form} label="Save lesson" />
+        {draft && <Button kind="danger" label="Delete" onPress={() => confirmDelete(draft)} needsNetwork />}
+      </Row>
+    </Stack>
+  );
+}

@@ -1,0 +1,54 @@
+import type { CurriculumModule } from '@finlit/shared/learning/contract';
+import { type ModuleInput, moduleChanges } from '@finlit/shared/learning/inputs';
+import { countOf } from '@finlit/shared/text/counts';
+import type { ReactNode } from 'react';
+import { useWrite } from '#/api/hooks';
+import { toast } from '#/platform/toast';
+import { ask } from '#/ui/ask';
+import { Button } from '#/ui/button';
+import { FormDialog } from '#/ui/form/form-parts';
+import { TextField } from '#/ui/form/text-field';
+import { useForm } from '#/ui/form/use-form';
+
+export function ModuleDialog({ module, onClose }: { module?: CurriculumModule; onClose(): void }): ReactNode {
+  const create = useWrite('POST /modules');
+  const update = useWrite('PATCH /modules/:id');
+  const remove = useWrite('DELETE /modules/:id');
+  const form = useForm({
+    schema: moduleChanges,
+    initial: { title: module?.title ?? '', summary: module?.summary ?? '', version: module?.version },
+    async onSubmit(body) {
+      await (module ? update({ params: { id: module.id }, body }) : create({ body: body as ModuleInput }));
+      toast('Module saved');
+      onClose();
+    },
+  });
+
+  async function confirmDelete({ id, title, lessons }: CurriculumModule): Promise<void> {
+    const message =
+      lessons.length === 0
+        ? 'It has no lessons.'
+        : `This also deletes its ${countOf(lessons.length, 'lesson')}, with everyone's progress and answers. It can't be undone.`;
+    if (!(await ask({ title: `Delete “${title}”?`, message, action: 'Delete module', destructive: true })))
+      return;
+    await remove({ params: { id } });
+    toast('Module deleted');
+    onClose();
+  }
+
+  const deleteButton = module && (
+    <Button kind="danger" label="Delete" onPress={() => confirmDelete(module)} needsNetwork />
+  );
+  return (
+    <FormDialog
+      title={module ? 'Edit module' : 'New module'}
+      form={form}
+      submitLabel="Save module"
+      onClose={onClose}
+      extra={deleteButton}
+    >
+      <TextField label="Title" {...form.field('title')} />
+      <TextField label="Summary" hint="Optional. One line on what it covers." {...form.field('summary')} />
+    </FormDialog>
+  );
+}
