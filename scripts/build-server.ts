@@ -25,6 +25,8 @@ await build({
   target: 'node20',
   // The root package lists what cannot be bundled: native code, and libraries that read their own files.
   external: Object.keys(dependencies),
+  // A dynamic import of CommonJS gives only a default export once it is split off, so take yaml's ES modules.
+  alias: { yaml: './node_modules/yaml/browser/index.js' },
   banner: {
     js: "import { createRequire as makeRequire } from 'node:module'; const require = makeRequire(import.meta.url);",
   },

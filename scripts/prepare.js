@@ -32,7 +32,7 @@ const steps = {
     says: 'Building the web app. This takes about a minute.',
     inputs: [
       ...commonInputs,
-      ...['src', 'public', 'assets', 'app.config.ts'].map((name) => `apps/client/${name}`),
+      ...['src', 'public', 'assets', 'service-worker', 'app.config.ts'].map((name) => `apps/client/${name}`),
       'scripts/build-web.ts',
     ],
     output: 'dist/web/index.html',

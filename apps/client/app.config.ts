@@ -86,7 +86,10 @@ const config: ExpoConfig = {
     'expo-router',
     ['@clerk/expo', { appleSignIn: false }],
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: brand }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: brand, defaultChannel: 'default' },
+    ],
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: brand }],
     [
       'expo-calendar',

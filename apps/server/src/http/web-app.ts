@@ -21,6 +21,7 @@ export async function serveWebApp(app: FastifyInstance, config: Config): Promise
 
   app.get('/*', (request, reply) => {
     const path = `/${(request.params as { '*': string })['*']}`;
+    if (/^\/api(\/|$)/.test(path)) throw notFound('address');
     // An address with no file extension is a screen, which the app's own router finds.
     const file = /\.\w+$/.test(path) ? path : '/index.html';
     return reply

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { mkdir, rename } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { countOf } from '@finlit/shared/text/counts';
 import { SetupError } from '../../config';
 import { sqlitePath, withSqlite } from '../../db/open';
 import type { Context } from '../../ports/context';
@@ -20,7 +21,7 @@ export async function backUp({ db, files, print }: Context, archive: string): Pr
     await packFolder(folder, draft);
     await rename(draft, archive);
     print(
-      `Saved the database and ${copied.size} files to ${archive}. It holds personal data: keep it private.`,
+      `Saved the database and ${countOf(copied.size, 'file')} to ${archive}. It holds personal data: keep it private.`,
     );
   }, dirname(archive));
 }

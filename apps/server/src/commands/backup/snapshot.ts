@@ -1,5 +1,6 @@
 // A snapshot is a data folder of its own: SQLite and files on disk, whatever the installation runs on.
 import { buffer } from 'node:stream/consumers';
+import { countOf } from '@finlit/shared/text/counts';
 import { sql } from 'kysely';
 import { createFileStore } from '../../adapters/file-store';
 import { SetupError } from '../../config';
@@ -83,6 +84,6 @@ export function loadSnapshot(context: Context, folder: string, files: FileStore 
     const copied = files ? await copyFiles(files, context.files) : new Set();
     const rows = await copyRows(snapshot, context.db, await describeSqliteTables(snapshot));
     await removeFromRecord(context.db, unfinishedRestore);
-    return `${rows} rows and ${copied.size} files`;
+    return `${countOf(rows, 'row')} and ${countOf(copied.size, 'file')}`;
   });
 }

@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { day, hour } from '@finlit/shared/time/units';
-import { type SqlBool, sql } from 'kysely';
+import { type RawBuilder, type SqlBool, sql } from 'kysely';
 import type { Database, Tables } from '../../db/tables';
 import type { Job } from '../../jobs/job';
 
@@ -11,24 +11,35 @@ type Retention = {
     /** A row goes once this moment is `keep` old. It stays while the moment is null. */
     since: keyof Tables[Table] & string;
     keep: number;
+    only?: RawBuilder<SqlBool>;
   };
 }[keyof Tables];
 
 const retentions: Retention[] = [
-  // The row outlives its code by a day, because it holds the day's count of wrong codes.
-  { table: 'signInCodes', key: 'email', since: 'expiresAt', keep: day },
+  // The row outlives its code, because it holds the day's count of wrong codes.
+  { table: 'signInCodes', key: 'email', since: 'expiresAt', keep: 2 * day },
   { table: 'signIns', key: 'tokenHash', since: 'expiresAt', keep: 0 },
   { table: 'setupLinks', key: 'keyHash', since: 'expiresAt', keep: 0 },
   { table: 'idempotencyKeys', key: 'keyHash', since: 'createdAt', keep: 7 * day },
-  { table: 'jobs', key: 'id', since: 'failedAt', keep: 30 * day },
+  // A person's deletion at Clerk is still owed, however long ago it failed.
+  { table: 'jobs', key: 'id', since: 'failedAt', keep: 30 * day, only: sql`kind <> 'clerk.delete-person'` },
   { table: 'notifications', key: 'id', since: 'dispatchedAt', keep: 365 * day },
+  { table: 'retiredClerkIds', key: 'idHash', since: 'expiresAt', keep: 0 },
+  { table: 'deliveries', key: 'id', since: 'createdAt', keep: 7 * day },
+  { table: 'deliveryTallies', key: 'hourAt', since: 'hourAt', keep: 30 * day },
+  { table: 'unsubscribeLinks', key: 'tokenHash', since: 'createdAt', keep: 180 * day },
+  { table: 'devices', key: 'token', since: 'registeredAt', keep: 180 * day },
 ];
 
 const batchSize = 500;
 
 /** In small steps, so that no lock is held long and requests get their turn. */
-async function prune(db: Database, { table, key, since, keep }: Retention, now: number): Promise<void> {
-  const isOld = sql<SqlBool>`${sql.ref(since)} < ${now - keep}`;
+async function prune(
+  db: Database,
+  { table, key, since, keep, only = sql`true` }: Retention,
+  now: number,
+): Promise<void> {
+  const isOld = sql<SqlBool>`${sql.ref(since)} < ${now - keep} and ${only}`;
   while (true) {
     const rows = await db
       .selectFrom(table)

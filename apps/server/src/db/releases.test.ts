@@ -1,0 +1,60 @@
+// Each fixture is a backup that a release made. Once that release is out, it is never made again.
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, test } from 'vitest';
+import { version } from '../../../../package.json';
+import { unpackFolder } from '../commands/backup/archive';
+import { emptyInstallation, finlit, serveForTest, testFolder } from '../testing/command';
+import { openInstallation, readContents, readTables } from '../testing/installation';
+import { createRows } from '../testing/rows';
+import { migrate } from './migrate';
+import { withSqlite } from './open';
+import type { Database } from './tables';
+
+const folder = join(import.meta.dirname, '../../fixtures');
+const fixtures = readdirSync(folder);
+
+async function unpack(name: string): Promise<string> {
+  const dataDir = testFolder();
+  await unpackFolder(join(folder, name), dataDir);
+  return dataDir;
+}
+
+test('this release has a fixture (npm run fixture)', () => {
+  expect(fixtures).toContain(`${version}.tar.gz`);
+});
+
+test.each(fixtures)('%s has a row in every table, and migrating it keeps every value', async (name) => {
+  await withSqlite(await unpack(name), async (db) => {
+    const before = await readTables(db);
+    await migrate(db);
+    const after = await readTables(db);
+    expect(Object.keys(before).filter((table) => before[table].length === 0)).toEqual([]);
+    for (const [table, rows] of Object.entries(before)) {
+      const oldColumns = Object.keys(JSON.parse(rows[0]));
+      const kept = after[table].map((row) => JSON.stringify(JSON.parse(row), oldColumns));
+      expect(kept.sort(), table).toEqual(rows);
+    }
+  });
+});
+
+test.each(fixtures)('%s, migrated, has the tables of a new installation', async (name) => {
+  const migratedTables = async (db: Database) => migrate(db).then(() => db.introspection.getTables());
+  expect(
+    await withSqlite(await unpack(name), migratedTables),
+    'A released migration was edited. Add a new one, or before the release run: npm run fixture',
+  ).toEqual(await withSqlite(testFolder(), migratedTables));
+});
+
+test.each(fixtures)('%s restores whole, and is served', async (name) => {
+  const original = await openInstallation({ DATA_DIR: await unpack(name) });
+  await migrate(original.db);
+  const env = await emptyInstallation();
+  expect(await finlit(env, 'restore', join(folder, name))).toMatchObject({ ok: true });
+  const restored = await openInstallation(env);
+  expect(await readContents(restored)).toEqual(await readContents(original));
+
+  const staff = await createRows(restored, (await serveForTest(env)).url).person('staff');
+  for (const key of ['GET /schools', 'GET /programs', 'GET /users'] as const)
+    expect((await staff.call(key)).items.length, key).toBeGreaterThan(0);
+});
