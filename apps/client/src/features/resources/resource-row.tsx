@@ -13,7 +13,9 @@ import { Text } from '#/ui/text';
 const glyphs: Record<FileType, Glyph> = { pdf: FileText, link: Globe, video: CirclePlay };
 
 interface Props {
-  resource: Resource & { sessionTitle?: string | null };
+  resource: Pick<Resource, 'id' | 'title' | 'url' | 'fileKey' | 'fileType' | 'topic'> & {
+    sessionTitle?: string | null;
+  };
   actions?: ReactNode;
   /** More lines under the detail. */
   children?: ReactNode;

@@ -6,13 +6,14 @@ import { route } from '../../http/route';
 import { updateVersioned } from '../../http/versions';
 import { createLesson, deleteLesson, moveLesson, updateLesson } from './lessons';
 import { createModule, deleteModule, moveModule } from './modules';
-import { addStarter, loadStarter } from './starter';
 import { readCurriculum, readDraft, readModule } from './store';
 
 export const staffRoutes = [
   route('POST /curriculum/starter', {
     access: staff,
     async handle({ config }, { viewer, write }) {
+      // The YAML parser is needed about once in an installation's life, so it is not loaded at start-up.
+      const { addStarter, loadStarter } = await import('./starter');
       const starter = await loadStarter(config.installDir);
       return write(async (work) => {
         await addStarter(work, starter);

@@ -1,6 +1,7 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { ModuleInput, QuestionInput } from '@finlit/shared/learning/inputs';
+import { parse } from 'yaml';
 import type { Work } from '../../db/transact';
 import { createLesson } from './lessons';
 import { createModule } from './modules';
@@ -22,7 +23,6 @@ export interface StarterModule extends ModuleInput {
 
 /** One file for each module, in the order of their names. */
 export async function loadStarter(installDir: string): Promise<StarterModule[]> {
-  const { parse } = await import('yaml');
   const folder = join(installDir, 'content', 'starter');
   const names = (await readdir(folder)).filter((name) => name.endsWith('.yaml')).sort();
   return Promise.all(names.map(async (name) => parse(await readFile(join(folder, name), 'utf8'))));

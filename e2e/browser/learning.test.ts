@@ -1,0 +1,105 @@
+import { expect, test } from 'vitest';
+import { samplePdf } from '../../apps/server/src/testing/pdf';
+import { startStage } from './stage';
+
+test('staff write a lesson, and a student reads it, answers and finishes', async () => {
+  const { server, device } = await startStage();
+  const staff = await device(await server.add.person('staff'));
+  await staff.open('/console/curriculum');
+  await staff.press('Add module');
+  await staff.type('Title', 'Saving');
+  await staff.press('Save module');
+  await staff.press('Add lesson to Saving');
+  await staff.see('New lesson');
+  await staff.type('Title', 'Why prices rise');
+  await staff.type(
+    'Lesson text',
+    'Prices **creep** up.\n\n<script>alert(1)</script>\n\n[Win](javascript:alert(1))',
+  );
+  await staff.type('Facilitator notes', 'Bring an old receipt.');
+  await staff.press('Add a money tool');
+  await staff.press('Inflation and savings');
+  await staff.press('Preview');
+  await staff.see('Prices creep up.');
+  await staff.press('Add question');
+  await staff.type('Question', 'What does inflation do to cash?');
+  await staff.type('Choice A', 'Grows it');
+  await staff.type('Choice B', 'Shrinks what it buys');
+  await staff.press('Remove choice C');
+  await staff.type('Explanation', 'The same dollars buy less.');
+  await staff.press('Done');
+  await staff.see('Mark which choice is right.');
+  await staff.press('B');
+  await staff.press('Done');
+  await staff.press('Save lesson');
+  await staff.see('Lesson saved');
+  await staff.press('Add starter curriculum');
+  await staff.see('Starter lessons are model-written');
+
+  const student = await device(await server.add.person('student'));
+  await student.open('/learn');
+  await student.press('Start lesson');
+  await student.see('<script>alert(1)</script>');
+  await student.see('[Win](javascript:alert(1))');
+  await student.see('Inflation and savings');
+  await student.notSee('Facilitator notes');
+  await student.press('Grows it');
+  await student.press('Check answer 1');
+  await student.see('The same dollars buy less.');
+  await student.press('Finish lesson');
+  await student.see('0 of 1');
+  await student.press('Next lesson');
+  await student.see('Gross and net');
+  await student.press('Back');
+  await student.see('1 of 15 done');
+
+  await student.setOffline(true);
+  await student.press('Where did my paycheck go?');
+  await student.see('Gross and net');
+  await student.seeDisabled('Finish lesson');
+});
+
+test('an uploaded PDF is drawn and stays readable offline, and a broken one says so', async () => {
+  const { server, device } = await startStage();
+  const coordinator = await server.add.person('staff');
+  const staff = await device(coordinator);
+  async function upload(buffer) {
+    const [chooser] = await Promise.all([
+      staff.page.waitForEvent('filechooser'),
+      staff.press('Upload a PDF'),
+    ]);
+    await chooser.setFiles({ name: 'sheet.pdf', mimeType: 'application/pdf', buffer });
+  }
+  await staff.open('/console/resources');
+  await staff.press('Add resource');
+  await staff.type('Title', 'Worksheet');
+  await upload(Buffer.from('A renamed text file'));
+  await staff.see("That file isn't a complete PDF.");
+  await upload(Buffer.from(samplePdf));
+  await staff.see('Uploaded sheet.pdf');
+  await staff.press('Save resource');
+  await staff.see('Resource saved');
+  const { fileKey } = await coordinator.call('POST /uploads', {
+    file: Buffer.from('%PDF-1.7 damaged %%EOF'),
+  });
+  await coordinator.call('POST /resources', { body: { title: 'Damaged', fileKey, roles: ['student'] } });
+
+  const student = await device(await server.add.person('student'));
+  await student.open('/learn?view=resources');
+  await student.press('Damaged');
+  await student.see("We couldn't show this PDF");
+  await student.see('Open in browser');
+  await student.press('Back');
+  await student.press('Worksheet');
+  await student.see('What do I take home?');
+
+  await student.page.evaluate(() => navigator.serviceWorker.ready);
+  await student.setOffline(true);
+  await student.page.reload();
+  await student.see('What do I take home?');
+
+  await student.open('/profile');
+  await student.press('Sign out');
+  await student.see('Send code');
+  expect(await student.page.evaluate(() => caches.has('saved-files'))).toBe(false);
+});

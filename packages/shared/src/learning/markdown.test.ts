@@ -1,0 +1,93 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { parseMarkdown, toolMarker } from './markdown';
+
+function spansIn(value) {
+  if (Array.isArray(value)) return value.flatMap(spansIn);
+  if (typeof value !== 'object' || value === null) return [];
+  return 'text' in value ? [value] : Object.values(value).flatMap(spansIn);
+}
+
+test.each([
+  '<script>alert(1)</script>',
+  '<img src=x onerror=alert(1)>',
+  'Hello <b onclick="steal()">there</b>',
+  '<iframe src="/console"></iframe>',
+  '[press](javascript:alert(1))',
+  '[press](JaVaScRiPt:alert(1))',
+  '[press](data:text/html,hello)',
+  '[press](//example.org)',
+  '[press](/console)',
+  '[press](https://bank.example@other.example/)',
+  '![picture](file:///etc/hosts)',
+  '<javascript:alert(1)>',
+])('%s is shown as it was typed', (source) => {
+  const spans = spansIn(parseMarkdown(source));
+  expect(spans.map(({ text }) => text).join('')).toBe(source);
+  expect(spans.filter(({ href }) => href)).toEqual([]);
+});
+
+test('emphasis, links, lists and tables keep their shape', () => {
+  const source = '## Pay & tax\n\n3. **Net _pay_** at [IRS](https://irs.gov)\n\n| A |\n| - |\n| $1 < $2 |';
+  expect(parseMarkdown(source)).toEqual([
+    { kind: 'heading', minor: false, spans: [{ text: 'Pay & tax' }] },
+    {
+      kind: 'list',
+      start: 3,
+      items: [
+        [
+          {
+            kind: 'paragraph',
+            spans: [
+              { text: 'Net ', bold: true },
+              { text: 'pay', bold: true, italic: true },
+              { text: ' at ' },
+              { text: 'IRS', href: 'https://irs.gov' },
+            ],
+          },
+        ],
+      ],
+    },
+    { kind: 'table', header: [[{ text: 'A' }]], rows: [[[{ text: '$1 < $2' }]]] },
+  ]);
+});
+
+test('a marker places a tool only on a line of its own', () => {
+  const marker = toolMarker('inflation');
+  expect(parseMarkdown(`${marker}\n\nType ${marker}`).map(({ kind }) => kind)).toEqual(['tool', 'paragraph']);
+});
+
+test('a picture becomes a link, and endless nesting becomes text', () => {
+  expect(spansIn(parseMarkdown('![Chart](https://example.org/a.png)'))).toEqual([
+    { text: 'Chart', href: 'https://example.org/a.png' },
+  ]);
+  expect(parseMarkdown(`${'> '.repeat(5000)}deep`)).toMatchObject([{ kind: 'paragraph' }]);
+});
+
+test('no mix of markup yields a link that is not http(s)', () => {
+  const pieces = [
+    '[a](',
+    ')',
+    '![',
+    '](',
+    '<',
+    '>',
+    'javascript:',
+    'https://a.org',
+    '[a]: ',
+    '[a]',
+    '\n',
+    '\n\n',
+    '**',
+    '- ',
+    '`',
+    'x@y.org',
+    ' ',
+  ];
+  fc.assert(
+    fc.property(fc.array(fc.constantFrom(...pieces), { maxLength: 20 }), (parts) =>
+      spansIn(parseMarkdown(parts.join(''))).every(({ href }) => !href || /^https?:\/\//i.test(href)),
+    ),
+    { seed: 7, numRuns: 500 },
+  );
+});
