@@ -18,7 +18,7 @@ test('staff require consent, a student asks, and her guardian signs and later wi
   await staff.press('Require it');
   await staff.see('Not asked yet');
 
-  await student.open(`/programs/${world.programId}`);
+  await student.open('/');
   await student.press('Ask my guardian');
   await student.type("Guardian's email", world.student.email);
   await student.press('Send the form');

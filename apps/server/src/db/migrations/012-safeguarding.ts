@@ -44,7 +44,7 @@ export async function up(db: AnyDatabase): Promise<void> {
       linkExpiresAt: optional(moment),
       decidedAt: optional(moment),
     },
-    { unique: [['userId', 'subjectId'], ['tokenHash']], indexes: [['subjectId']] },
+    { unique: [['userId', 'subjectId'], ['tokenHash']], indexes: [['subjectId', 'status', 'userId']] },
   );
   await createTable(
     db,

@@ -2,13 +2,17 @@ import { type AnyDatabase, bit, counter, createTable, id, integer, moment, optio
 
 export async function up(db: AnyDatabase): Promise<void> {
   const mark = { sessionId: id, userId: id, status: text(16), markedById: id, markedAt: moment };
-  await createTable(db, 'attendance', mark, { primary: ['sessionId', 'userId'], indexes: [['userId']] });
+  await createTable(db, 'attendance', mark, {
+    primary: ['sessionId', 'userId'],
+    indexes: [['userId', 'status', 'sessionId']],
+  });
   await createTable(
     db,
     'attendanceMarks',
     { id, ...mark, receivedAt: moment },
     { primary: ['sessionId', 'id'], indexes: [['userId', 'sessionId']] },
   );
+  await createTable(db, 'attendanceWatch', { id, programId: id }, { indexes: [['programId']] });
   await createTable(db, 'attendanceThresholds', { id, percent: integer, version: counter });
   await createTable(
     db,

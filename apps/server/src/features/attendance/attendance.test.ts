@@ -165,3 +165,13 @@ test("a volunteer's device keeps only her own coming rosters", async () => {
   expect(await volunteer.call('GET /me/classes')).toEqual({ sessionIds: [sessionId] });
   expect(await alumna.call('GET /me/classes')).toEqual({ sessionIds: [] });
 });
+
+test('excusing her absences takes her off the drifting list', async () => {
+  const { student, staff, history, send } = await start();
+  const drifting = async () => (await staff.call('GET /attendance', { query: { only: 'drifting' } })).items;
+  await history('PAA');
+  expect(await drifting()).toHaveLength(1);
+  const [latest] = (await student.call('GET /me/attendance/sessions')).items;
+  await send(staff, latest.id, [{ userId: student.id, status: 'excused' }]);
+  expect(await drifting()).toEqual([]);
+});

@@ -6,6 +6,7 @@ import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
 import { conflict } from '../../http/problem';
 import { readClass, selectRoster, toEntries } from './roster';
+import { refreshWatchList } from './watch-list';
 
 /** Works the standing marks out again from all that have arrived, so that the order of arrival never matters. */
 async function settle({ tx }: Work, sessionId: string, userIds: string[]): Promise<void> {
@@ -65,6 +66,8 @@ export async function recordMarks(
   if (rows.length > 0) {
     await insertUnlessPresent(tx, tx.insertInto('attendanceMarks').values(rows));
     await settle(work, sessionId, onRoster);
+    if (session.programId && session.cohortId)
+      await refreshWatchList(work, session.programId, session.cohortId);
   }
   return {
     entries: await toEntries(tx, sessionId, await roster.execute()),

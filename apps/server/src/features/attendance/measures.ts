@@ -21,7 +21,8 @@ function fromHerMarks(now: number): RawBuilder<unknown> {
 /** Her cohort's finished sessions at which attendance was taken. */
 function fromSessionsTaken(now: number): RawBuilder<unknown> {
   return sql`from sessions as held
-    where held.cohortId = enrollments.cohortId and held.cancelledAt is null and held.endsAt <= ${now}
+    where held.cohortId = enrollments.cohortId and held.startsAt <= ${now}
+    and held.cancelledAt is null and held.endsAt <= ${now}
     and exists (select 1 from attendance as anyMark where anyMark.sessionId = held.id)`;
 }
 
@@ -56,9 +57,13 @@ export function hasCompleted({ now, today }: AsOf): RawBuilder<SqlBool> {
     and ${sessionsAttended(now)} > 0 and ${reachesThreshold(now)})`;
 }
 
+export function hasMissedSeveral(now: number): RawBuilder<SqlBool> {
+  return sql`(${sessionsCounted(now)} - ${sessionsAttended(now)} >= ${missesThatMeanDrifting})`;
+}
+
 /** In a running program, she has missed the last two sessions, or has missed two and is below the threshold. */
 export function isDrifting({ now, today }: AsOf): RawBuilder<SqlBool> {
   return sql`(programs.endDate >= ${today} and programs.archivedAt is null
-    and ${sessionsCounted(now)} - ${sessionsAttended(now)} >= ${missesThatMeanDrifting}
+    and ${hasMissedSeveral(now)}
     and (not (${reachesThreshold(now)}) or ${missedInARow(now)} >= ${missesThatMeanDrifting}))`;
 }

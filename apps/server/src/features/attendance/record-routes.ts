@@ -1,3 +1,4 @@
+import type { AttendanceRecord } from '@finlit/shared/attendance/contract';
 import { dayAt } from '@finlit/shared/time/days';
 import { matchesSearch } from '../../db/values';
 import { members, staff } from '../../http/access';
@@ -6,7 +7,7 @@ import { route } from '../../http/route';
 import { sharingColumns, toLink } from '../certificates/links';
 import { hasCompleted, isDrifting } from './measures';
 import { selectOwnSessions } from './own-sessions';
-import { readAsOf, selectRecords, toRecord } from './records';
+import { type RecordRow, readAsOf, selectRecords, toRecord } from './records';
 import { readThreshold, setThreshold } from './thresholds';
 
 export const recordRoutes = [
@@ -53,11 +54,24 @@ export const recordRoutes = [
       if (query.search) records = records.where(matchesSearch('users.searchText', query.search));
       if (query.only)
         records = records.where(query.only === 'drifting' ? isDrifting(asOf) : hasCompleted(asOf));
+      const toItem = (row: RecordRow): AttendanceRecord => toRecord(row, asOf);
+      if (query.programId)
+        return readPage(records, query, { by: 'users.searchText', id: 'enrollments.id' }, toItem);
       // Across programs the order follows an index, so that only one page of students is worked out.
-      const order = query.programId
-        ? ({ by: 'users.searchText' } as const)
-        : ({ by: 'enrollments.createdAt', descending: true } as const);
-      return readPage(records, query, { ...order, id: 'enrollments.id' }, (row) => toRecord(row, asOf));
+      if (query.only !== 'drifting')
+        return readPage(
+          records,
+          query,
+          { by: 'enrollments.createdAt', id: 'enrollments.id', descending: true },
+          toItem,
+        );
+      const watched = records.innerJoin('attendanceWatch', 'attendanceWatch.id', 'enrollments.id');
+      return readPage(
+        watched,
+        query,
+        { by: 'attendanceWatch.id', id: 'attendanceWatch.id', descending: true },
+        toItem,
+      );
     },
   }),
 

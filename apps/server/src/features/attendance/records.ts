@@ -1,5 +1,5 @@
 import type { AttendanceRecord } from '@finlit/shared/attendance/contract';
-import type { InferResult } from 'kysely';
+import { type InferResult, type SqlBool, sql } from 'kysely';
 import type { Database } from '../../db/tables';
 import { readToday } from '../safeguarding/today';
 import {
@@ -15,6 +15,9 @@ import {
 export async function readAsOf(db: Database, now: number): Promise<AsOf> {
   return { now, today: await readToday(db, now) };
 }
+
+// Wrapped so that SQLite does not pick the index on status, which would walk every approved student.
+const isApproved = sql<SqlBool>`coalesce(enrollments.status, '') = 'approved'`;
 
 /** One row for each approved student in each program. */
 export function selectRecords(db: Database, asOf: AsOf) {
@@ -39,13 +42,12 @@ export function selectRecords(db: Database, asOf: AsOf) {
       hasCompleted(asOf).as('completed'),
       isDrifting(asOf).as('drifting'),
     ])
-    .where('enrollments.status', '=', 'approved');
+    .where(isApproved);
 }
 
-export function toRecord(
-  row: InferResult<ReturnType<typeof selectRecords>>[number],
-  { today }: AsOf,
-): AttendanceRecord {
+export type RecordRow = InferResult<ReturnType<typeof selectRecords>>[number];
+
+export function toRecord(row: RecordRow, { today }: AsOf): AttendanceRecord {
   return {
     ...row,
     ended: row.endDate < today,

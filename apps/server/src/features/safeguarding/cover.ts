@@ -6,6 +6,7 @@ import { addDays, dayAt } from '@finlit/shared/time/days';
 import { day, toInstant } from '@finlit/shared/time/units';
 import { momentAt } from '@finlit/shared/time/wall-clock';
 import { type RawBuilder, type SqlBool, sql } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import type { Database } from '../../db/tables';
 import { roleBits } from '../../db/values';
 import { readPage } from '../../http/paging';
@@ -13,14 +14,19 @@ import { readOrganization } from '../organization/store';
 import { isCleared } from './gates';
 
 /** Neither database knows time zones, so the day of a session is looked up among the midnights ahead. */
-function dayOfSession(now: number, timeZone: string): RawBuilder<string> {
-  const today = dayAt(now, timeZone);
+function buildDayLookup(today: string, timeZone: string): RawBuilder<string> {
   const branches = Array.from({ length: coverHorizonDays + 2 }, (_, offset) => {
     const midnight = momentAt(addDays(today, offset + 1), '00:00', timeZone);
-    return sql`when sessions.startsAt < ${midnight} then ${addDays(today, offset)}`;
+    return `when sessions.startsAt < ${midnight} then '${addDays(today, offset)}'`;
   });
-  return sql`case ${sql.join(branches, sql` `)} end`;
+  return sql.raw(`case ${branches.join(' ')} end`);
 }
+
+// Building it costs more than the query, and it changes only once a day.
+const dayLookups = new LRUCache<string, RawBuilder<string>>({
+  max: 4,
+  memoMethod: (key) => buildDayLookup(key.slice(0, 10), key.slice(10)),
+});
 
 /** An adult counts if her check is still current on the day. Volunteers and staff are adults by rule, but an alumna may be 17. */
 function clearedAdults(now: number, timeZone: string): RawBuilder<number> {
@@ -29,7 +35,7 @@ function clearedAdults(now: number, timeZone: string): RawBuilder<number> {
   return sql`(select count(*) from sessionVolunteers join users on users.id = sessionVolunteers.userId
     where sessionVolunteers.sessionId = sessions.id and users.suspendedAt is null
     and (users.role in ('volunteer', 'staff') or (users.role = 'alumna' and users.birthMonth < ${eighteenYearsAgo}))
-    and ${isCleared(sql.ref('users.id'), dayOfSession(now, timeZone))})`;
+    and ${isCleared(sql.ref('users.id'), dayLookups.memo(today + timeZone))})`;
 }
 
 /** Coming sessions, and events open to students, with too few cleared adults. `timeZone` is the organization's. */

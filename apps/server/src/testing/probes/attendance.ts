@@ -1,5 +1,8 @@
+import { day } from '@finlit/shared/time/units';
 import { sql } from 'kysely';
+import { transact } from '../../db/transact';
 import { inBatches } from '../../db/values';
+import { refreshWatchList } from '../../features/attendance/watch-list';
 import type { Bulk, Probes } from '../probe';
 import { memberPersonas } from '../world';
 
@@ -29,10 +32,21 @@ export const probes: Probes = {
   },
 };
 
-/** Marks every past session. By the random last digits of ids, one student in eight misses half of them. */
-export async function fill({ world, cohorts }: Bulk): Promise<void> {
+/** Marks every past session. By the random last digits of ids, one student in eight misses most of them. */
+export async function fill({ world, cohorts, sessions }: Bulk): Promise<void> {
   const { db, clock } = world.server.context;
-  const status = sql`case when substr(enrollments.userId, -1) < '2' and substr(sessions.id, -1) < '8' then 'absent' else 'present' end`;
+  // One running cohort in ten is four sessions in, so that there are drifting students to list.
+  const running = new Set(
+    sessions.filter(({ startsAt }) => startsAt > clock.now()).map(({ cohortId }) => cohortId),
+  );
+  const underWay = cohorts
+    .filter(({ id }) => running.has(id) && id !== world.cohortId)
+    .filter((_, index) => index % 10 === 0);
+  for (const { id } of underWay)
+    for (const daysAgo of [2, 3, 4, 5])
+      await world.server.add.session(id, { startsAt: clock.now() - daysAgo * day });
+
+  const status = sql`case when substr(enrollments.userId, -1) < '2' and substr(sessions.id, -1) < 'c' then 'absent' else 'present' end`;
   for (const programIds of inBatches([...new Set(cohorts.map(({ programId }) => programId))], 100)) {
     const marks = db
       .selectFrom('enrollments')
@@ -53,4 +67,6 @@ export async function fill({ world, cohorts }: Bulk): Promise<void> {
       .expression(marks)
       .execute();
   }
+  for (const { id, programId } of underWay)
+    await transact(world.server.context, (work) => refreshWatchList(work, programId, id));
 }

@@ -4,9 +4,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Download from 'lucide-react-native/icons/download';
 import { type ReactNode, useState } from 'react';
-import { useList } from '#/api/hooks';
+import { useList, useRead } from '#/api/hooks';
 import { downloadCertificate } from '#/features/certificates/download';
-import { ProgramField } from '#/features/programs/program-field';
+import { ProgramField, programOption } from '#/features/programs/program-field';
 import { Button } from '#/ui/button';
 import { optionsOf, Segments } from '#/ui/chips';
 import { DataTable } from '#/ui/data-table';
@@ -62,6 +62,11 @@ export function AttendanceScreen(): ReactNode {
     { query: { search, programId, only: view === 'all' ? undefined : view } },
     { keepPrevious: true },
   );
+  const program = useRead(
+    'GET /programs/:id',
+    { params: { id: programId ?? '' } },
+    { enabled: Boolean(programId) },
+  ).data;
   const download = (record: AttendanceRecord): ReactNode =>
     record.completed && (
       <Button
@@ -92,6 +97,7 @@ export function AttendanceScreen(): ReactNode {
         <Stack style={{ flexGrow: 1, flexBasis: 260, flexShrink: 1 }}>
           <ProgramField
             value={programId}
+            known={program ? [programOption(program)] : []}
             onChange={(id) => router.setParams({ programId: id })}
             placeholder="All programs"
             otherwise={{ label: 'All programs', onPress: () => router.setParams({ programId: undefined }) }}
@@ -120,7 +126,7 @@ export function AttendanceScreen(): ReactNode {
             columns={[
               { title: 'Term', wideOnly: true, cell: ({ term }) => term },
               { title: 'Attended', cell: describeRate },
-              { title: 'Missed in a row', cell: ({ missedInARow }) => missedInARow },
+              { title: 'Missed in a row', cell: ({ missedInARow }) => missedInARow || '' },
               { title: 'Standing', cell: (record) => <Standing {...record} /> },
             ]}
             actions={view === 'completed' ? { width: 140, cell: download } : undefined}
