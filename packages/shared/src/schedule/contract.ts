@@ -28,7 +28,7 @@ const sessionFields = {
 
 export const ScheduleItem = Type.Object({
   ...sessionFields,
-  resources: Type.Array(Resource),
+  resources: Type.Array(Type.Pick(Resource, ['id', 'title', 'url', 'fileKey', 'fileType', 'topic'])),
   /** She has RSVPed. */
   going: Flag,
   /** Why details that it has were left out for her. */

@@ -1,13 +1,12 @@
 import type { ScheduleItem } from '@finlit/shared/schedule/contract';
 import type { SessionKind } from '@finlit/shared/schedule/kinds';
 import { toInstant } from '@finlit/shared/time/units';
-import { type Compilable, type RawBuilder, sql } from 'kysely';
-import { preparedQuery } from '../../db/prepared';
+import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../db/tables';
-import { fromRoleMask, roleBits } from '../../db/values';
+import { fromRoleMask } from '../../db/values';
 import type { Viewer } from '../../db/viewers';
 import { lacksEventConsent, lacksProgramConsent } from '../consent/gates';
-import { resourceColumns, toResource } from '../resources/to-resource';
+import { attachVolunteers } from './attachments';
 
 export const itemColumns = [
   'sessions.id',
@@ -52,41 +51,6 @@ export function lacksConsentForLink(userId: string, programId: RawBuilder<unknow
   return sql`case when sessions.videoUrl is null then 0 else ${lacksConsent(userId, programId)} end`;
 }
 
-/** A prepared query for each number of ids, since `in (…)` has a marker for each. */
-export function preparedForIds<Row>(
-  build: (db: Database, ids: string[]) => Compilable<Row>,
-): (db: Database, ids: readonly string[]) => Promise<Row[]> {
-  const byCount: ((db: Database, given: Record<number, string>) => Promise<Row[]>)[] = [];
-  return async (db, ids) => {
-    const { length } = ids;
-    if (length === 0) return [];
-    byCount[length] ??= preparedQuery((builder, markers: Record<number, string>) =>
-      build(
-        builder,
-        Array.from({ length }, (_, index) => markers[index] ?? ''),
-      ),
-    );
-    return byCount[length](db, ids);
-  };
-}
-
-const readVolunteers = preparedForIds((db, ids) =>
-  db
-    .selectFrom('sessionVolunteers')
-    .innerJoin('users', 'users.id', 'sessionVolunteers.userId')
-    .select(['sessionId', 'userId', 'name'])
-    .where('sessionId', 'in', ids),
-);
-
-const readResources = preparedForIds((db, ids) =>
-  db
-    .selectFrom('resources')
-    .select(resourceColumns)
-    .where('sessionId', 'in', ids)
-    .orderBy('sessionId')
-    .orderBy('createdAt'),
-);
-
 function toItem(row: ItemRow, isVerified: boolean): ScheduleItem {
   const kind: SessionKind = row.cohortId === null ? 'career_event' : 'session';
   const item: ScheduleItem = {
@@ -122,33 +86,7 @@ export async function toItems(
   rows: readonly ItemRow[],
 ): Promise<ScheduleItem[]> {
   const isVerified = viewer.verified || viewer.role === 'staff';
-  const items = new Map(rows.map((row) => [row.id, toItem(row, isVerified)]));
-  for (const { sessionId, userId, name } of await readVolunteers(db, [...items.keys()])) {
-    const item = items.get(sessionId);
-    if (!item || (item.kind === 'session' && !isVerified)) continue;
-    item.volunteerIds.push(userId);
-    item.volunteerNames.push(name);
-  }
-  return [...items.values()];
-}
-
-/** The same, with the resources that are for her role. */
-export async function toScheduleItems(
-  db: Database,
-  viewer: Viewer,
-  rows: readonly ItemRow[],
-): Promise<ScheduleItem[]> {
-  const [items, resources] = await Promise.all([
-    toItems(db, viewer, rows),
-    readResources(
-      db,
-      rows.map(({ id }) => id),
-    ),
-  ]);
-  const byId = new Map(items.map((item) => [item.id, item]));
-  for (const resource of resources) {
-    if (viewer.role === 'staff' || resource.roles & roleBits[viewer.role])
-      byId.get(resource.sessionId ?? '')?.resources.push(toResource(resource));
-  }
+  const items = rows.map((row) => toItem(row, isVerified));
+  await attachVolunteers(db, isVerified ? items : items.filter(({ kind }) => kind === 'career_event'));
   return items;
 }

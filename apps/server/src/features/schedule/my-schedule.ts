@@ -3,17 +3,19 @@
 import type { PageOf } from '@finlit/shared/api/types';
 import type { PageQuery } from '@finlit/shared/input/fields';
 import { limits } from '@finlit/shared/limits';
-import { type Role, roles } from '@finlit/shared/people/roles';
+import type { Role } from '@finlit/shared/people/roles';
 import type { ScheduleItem } from '@finlit/shared/schedule/contract';
 import { longestDuration } from '@finlit/shared/schedule/rules';
 import { type SelectQueryBuilder, type SqlBool, sql } from 'kysely';
 import { preparedQuery } from '../../db/prepared';
 import type { Database } from '../../db/tables';
-import { roleBits, toRoleMask } from '../../db/values';
+
 import type { Viewer } from '../../db/viewers';
 import { decodeCursor, encodeCursor } from '../../http/paging';
-import { type ItemRow, isGoing, itemColumns, lacksConsentForLink, toScheduleItems } from './items';
+import { attachResources } from './attachments';
+import { type ItemRow, isGoing, itemColumns, lacksConsentForLink, toItems } from './items';
 import { sessionsInPlace } from './store';
+import { maskSeenBy } from './visibility';
 
 type When = 'coming' | 'past';
 
@@ -89,8 +91,6 @@ const ofEveryCohort = source(longestDuration.session, (db) =>
     .where('sessions.kind', '=', 'session'),
 );
 
-const everyRole = toRoleMask(roles);
-
 const sources: Record<Role, Source[]> = {
   student: [ofHerCohorts, forHerRole],
   volunteer: [ofHerCohorts, forHerRole, thatSheTeaches],
@@ -106,7 +106,7 @@ export async function readSchedule(
   { when = 'coming', limit = limits.defaultPageSize, cursor }: PageQuery & { when?: When },
 ): Promise<PageOf<ScheduleItem>> {
   const [lastStart, fromId = ''] = cursor ? decodeCursor(cursor) : [];
-  const roleMask = viewer.role === 'staff' ? everyRole : roleBits[viewer.role];
+  const roleMask = maskSeenBy(viewer.role);
   const found = await Promise.all(
     sources[viewer.role].map(({ lookBack, read }) => {
       const firstStart = when === 'coming' ? now - lookBack : now;
@@ -121,8 +121,7 @@ export async function readSchedule(
     .sort((a, b) => sign * (a.startsAt - b.startsAt || Number(a.id > b.id) - Number(a.id < b.id)))
     .filter((row, index, all) => row.id !== all[index - 1]?.id);
   const last = rows.length > limit ? rows[limit - 1] : undefined;
-  return {
-    items: await toScheduleItems(db, viewer, rows.slice(0, limit)),
-    nextCursor: last ? encodeCursor([last.startsAt, last.id]) : null,
-  };
+  const items = await toItems(db, viewer, rows.slice(0, limit));
+  await attachResources(db, items, viewer.role);
+  return { items, nextCursor: last ? encodeCursor([last.startsAt, last.id]) : null };
 }

@@ -9,8 +9,9 @@ import { matchesSearch } from '../../db/values';
 import type { Viewer } from '../../db/viewers';
 import { readPage } from '../../http/paging';
 import { found } from '../../http/problem';
+import { attachResources } from './attachments';
 import { findDoubleBookings } from './double-bookings';
-import { isGoing, itemColumns, lacksConsent, toItems, toScheduleItems } from './items';
+import { isGoing, itemColumns, lacksConsent, toItems } from './items';
 import { isStillInvited } from './people';
 import { sessionsInPlace } from './store';
 import { isMeantFor } from './visibility';
@@ -66,10 +67,10 @@ export async function readSession(
   changedIds = [id],
 ): Promise<Session> {
   const row = found(await selectHers(db, viewer).where('sessions.id', '=', id).executeTakeFirst(), 'session');
-  const read = row.cancelledAt === null || viewer.role === 'staff' ? toScheduleItems : toItems;
-  const [item] = await read(db, viewer, [row]);
+  const items = await toItems(db, viewer, [row]);
+  if (row.cancelledAt === null || viewer.role === 'staff') await attachResources(db, items, viewer.role);
   const warnings = viewer.role === 'staff' ? await findDoubleBookings(db, changedIds) : [];
-  return { ...found(item, 'session'), ...recordFields(row), warnings };
+  return { ...found(items[0], 'session'), ...recordFields(row), warnings };
 }
 
 export async function listSessions(
