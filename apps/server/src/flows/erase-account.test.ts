@@ -82,7 +82,7 @@ test('a concern about her is all that keeps her name', async () => {
   expect(await placesHolding(server, details)).toEqual(['concerns']);
 });
 
-test.each(['new', 'imported'])('nothing is kept of a %s child who is under 13', async (kind) => {
+test.each(['new', 'imported'])('nothing is kept of a child under 13 who is %s', async (kind) => {
   const server = await startTestServer();
   const schoolId = await server.add.school();
   if (kind === 'imported') {

@@ -15,11 +15,13 @@ import { AnyCohort } from './staff/any-cohort';
 
 function Cohorts({ cohorts }: { cohorts: MyCohort[] }): ReactNode {
   const { id } = useLocalSearchParams<{ id?: string }>();
-  const shown = cohorts.find((cohort) => cohort.id === id) ?? cohorts[0];
+  // The list is newest first, so the last one that is not past is the one that ends next.
+  const current = cohorts.filter(({ past }) => !past).pop();
+  const shown = cohorts.find((cohort) => cohort.id === id) ?? current ?? cohorts[0];
   const options = cohorts.map(({ id, name, programTitle, term, schoolName, past }) => ({
     value: id,
-    label: `${schoolName}, ${term}`,
-    detail: [programTitle, name, past && 'Finished'].filter(Boolean).join(' · '),
+    label: `${programTitle}, ${term}`,
+    detail: [schoolName, name, past && 'Finished'].filter(Boolean).join(' · '),
   }));
   return (
     <>

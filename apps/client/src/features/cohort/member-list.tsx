@@ -56,7 +56,7 @@ function MemberDialog({ member, onClose }: { member: CohortMember; onClose(): vo
     <Dialog title={name} onClose={onClose} footer={footer}>
       <View>
         <Fact label="Role">{roleNames[role]}</Fact>
-        <Fact label="Program at">{schoolName}</Fact>
+        <Fact label="School">{schoolName}</Fact>
         <Fact label="Email">
           <Text selectable>{email ?? 'Not shared'}</Text>
         </Fact>
@@ -83,7 +83,14 @@ export function MemberList({ members }: { members: CohortMember[] }): ReactNode 
     if (id === me.id)
       return <ListRow key={id} {...words} trailing={<Badge label="You" status="info" />} href="/profile" />;
     const opens = me.role === 'staff' ? { href: `/console/people/${id}` } : { onPress: () => setOpenId(id) };
-    return <ListRow key={id} {...words} {...opens} actions={<ContactButtons member={member} />} />;
+    return (
+      <ListRow
+        key={id}
+        {...words}
+        {...opens}
+        actions={(email || phone) && <ContactButtons member={member} />}
+      />
+    );
   }
 
   return (
@@ -100,6 +107,11 @@ export function MemberList({ members }: { members: CohortMember[] }): ReactNode 
           )
         );
       })}
+      {me.role !== 'staff' && members.length > 1 && (
+        <Text variant="small" color="muted">
+          Worried about someone? Open their name to report a concern. Only program staff can read it.
+        </Text>
+      )}
       {opened && <MemberDialog member={opened} onClose={() => setOpenId(null)} />}
     </>
   );

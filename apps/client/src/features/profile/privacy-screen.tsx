@@ -35,7 +35,7 @@ const seenBy: Terms = [
   ],
   [
     'Program staff',
-    'Your profile, enrollments, attendance and safety records. They do not see which postings you track. They see survey answers only as totals, and groups of under ten are hidden.',
+    'Your profile, enrollments, attendance and safety records. They do not see which postings you track. Survey answers about race, ethnicity, major and field reach them only as totals, and groups of under ten are hidden.',
   ],
   [
     'Services that run the app',

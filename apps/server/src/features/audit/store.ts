@@ -53,7 +53,15 @@ export async function listEntries(
     .selectAll('auditEntries')
     .select('actor.name as actorName');
   if (query.actorId) entries = entries.where('actorId', '=', query.actorId);
-  if (query.targetId) entries = entries.where('targetId', '=', query.targetId);
+  if (query.targetId) {
+    // What was done to a person includes what was done to her enrollments.
+    const enrollments = await db
+      .selectFrom('enrollments')
+      .select('id')
+      .where('userId', '=', query.targetId)
+      .execute();
+    entries = entries.where('targetId', 'in', [query.targetId, ...enrollments.map(({ id }) => id)]);
+  }
   for (const word of toSearchText(query.search).split(' ').filter(Boolean).slice(0, mostSearchWords))
     entries = entries.where(mentions(db, word));
 

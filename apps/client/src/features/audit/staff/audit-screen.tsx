@@ -54,7 +54,7 @@ export function AuditScreen(): ReactNode {
       width="wide"
     >
       <SearchBox
-        label="Search by action, person, school or program"
+        label="Search by action or name"
         initial={search}
         onSearch={(text) => router.setParams({ search: text || undefined })}
       />

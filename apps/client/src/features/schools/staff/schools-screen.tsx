@@ -15,6 +15,7 @@ import { QueryView } from '#/ui/query-view';
 import { Screen } from '#/ui/screen';
 import { SearchBox } from '#/ui/search-box';
 import { Badge } from '#/ui/status';
+import { useWide } from '#/ui/theme';
 import { MergeDialog } from './merge-dialog';
 import { SchoolDialog } from './school-dialog';
 
@@ -51,6 +52,7 @@ const columns: Column<School>[] = [
 function SchoolActions({ school, onMerge }: { school: School; onMerge(): void }): ReactNode {
   const confirm = useWrite('POST /schools/:id/confirm');
   const restore = useWrite('POST /schools/:id/restore');
+  const isWide = useWide();
   const params = { id: school.id };
   const button = (
     label: string,
@@ -71,7 +73,7 @@ function SchoolActions({ school, onMerge }: { school: School; onMerge(): void })
   return (
     <>
       {!school.active && button('Confirm', () => confirm({ params }).then(() => toast('School confirmed')))}
-      {button('Merge', onMerge, 'quiet')}
+      {button('Merge', onMerge, isWide ? 'quiet' : 'secondary')}
     </>
   );
 }
