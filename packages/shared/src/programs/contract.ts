@@ -2,7 +2,7 @@ import { type Static, Type } from '@sinclair/typebox';
 import { BulkResult, Count, Day, type Endpoints, Flag, Id, OneOf, Page, Text } from '../api/endpoint';
 import * as field from '../input/fields';
 import { roles } from '../people/roles';
-import { cohortInput, copyInput, programChanges, programInput } from './inputs';
+import { cohortInput, copyInput, programChanges, programInput, registrationSwitch } from './inputs';
 import { type ProgramPeriod, programPeriods } from './rules';
 
 const place = { schoolId: Id, schoolName: Text, timeZone: Text };
@@ -88,6 +88,11 @@ export const programsContract = {
   'PATCH /programs/:id': { summary: 'Edit a program', body: programChanges, response: Program },
   'DELETE /programs/:id': { summary: 'Archive a program' },
   'POST /programs/:id/copies': { summary: 'Copy a program', body: copyInput, response: BulkResult },
+  'POST /programs/registration': {
+    summary: 'Open or close registration for several programs',
+    body: registrationSwitch,
+    response: BulkResult,
+  },
   'GET /join/:id': { summary: "Read a program's join link", response: Invitation },
 
   'GET /cohorts': {

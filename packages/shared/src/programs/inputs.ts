@@ -39,6 +39,11 @@ export const programInput = Joi.object<ProgramInput>({ ...details, schoolId: fie
 
 export const programChanges = Joi.object<ProgramChanges>({ ...details, version: field.version });
 
+export const registrationSwitch = Joi.object<{ ids: string[]; registrationOpen: boolean }>({
+  ids: field.ids('Programs').min(1).required(),
+  registrationOpen: details.registrationOpen.required(),
+});
+
 export interface CohortInput {
   name: string;
   version?: number;

@@ -26,9 +26,10 @@ function ProgramRow({ program, mine }: { program: Program; mine: Enrollment | un
       detail={`${program.term} · ${formatDates(program)}`}
     >
       <Row wrap style={{ marginTop: space.xs }}>
-        {mine && <StatusBadge status={mine.status} />}
-        <Badge {...availability(program)} />
-        {!program.ended && <Text variant="label">{formatSeatsLeft(program.seatsLeft)}</Text>}
+        {mine && !program.ended ? <StatusBadge status={mine.status} /> : <Badge {...availability(program)} />}
+        {!program.ended && mine?.status !== 'approved' && (
+          <Text variant="label">{formatSeatsLeft(program.seatsLeft)}</Text>
+        )}
       </Row>
     </ListRow>
   );

@@ -7,6 +7,7 @@ import { inBatches } from '../../db/values';
 import { verifyPeople } from '../people/service';
 import { addMembers } from '../programs/members';
 import { readLiveProgram } from '../programs/store';
+import { tellStudents } from './notices';
 import { backOfLine, type Standing, setStanding, shareOut, standingColumns } from './seats';
 
 /** The students' ids, in the order given, by what becomes of them. */
@@ -54,7 +55,8 @@ export async function previewEnrollApproved(
 }
 
 /**
- * Gives seats to a list of students, in a few statements for each 500, and verifies them. Nobody is notified.
+ * Gives seats to a list of students, in a few statements for each 500, and verifies them.
+ * Only those who had registered themselves are told: the rest hear when staff send invitations.
  * The caller has locked the program, and has checked that they are students.
  */
 export async function enrollApproved(
@@ -99,5 +101,12 @@ export async function enrollApproved(
     await tx.insertInto('enrollments').values(rows).execute();
   }
   await verifyPeople(work, [...placements.approved, ...placements.waitlisted]);
+  for (const news of ['approved', 'waitlisted'] as const)
+    await tellStudents(
+      work,
+      placements[news].filter((userId) => known.has(userId)),
+      program,
+      news,
+    );
   return placements;
 }

@@ -180,9 +180,10 @@ test('a class that graduates keeps its cohort, and its seats pass over its own m
 });
 
 test('a list of students fills only the seats that nobody is in line for, and can be repeated', async () => {
-  const { programId, applicant, newStudent, underLock, standingOf, expectSoundSeats } = await setUp({
-    capacity: 3,
-  });
+  const { programId, applicant, newStudent, underLock, standingOf, noticesOf, expectSoundSeats } =
+    await setUp({
+      capacity: 3,
+    });
   const [inLine, declined, pending] = [
     await applicant('waitlisted'),
     await applicant('declined'),
@@ -198,5 +199,6 @@ test('a list of students fills only the seats that nobody is in line for, and ca
   });
   expect((await standingOf(overflows)).waitlistPlace).toBe(2);
   expect(await enroll()).toEqual({ approved: [], waitlisted: [], unchanged: ids });
+  expect([await noticesOf(pending), await noticesOf(fits)]).toEqual([['Approved: Money Basics'], []]);
   await expectSoundSeats();
 });

@@ -60,6 +60,14 @@ test('a stale edit is refused, and a change of seats does not make one stale', a
   expect((await edit()).body.code).toBe('stale');
 });
 
+test('registration closes for several programs at once, with a result for each', async () => {
+  const { staff, programId, newStudent, register } = await setUp();
+  const body = { ids: [programId, 'missing'], registrationOpen: false };
+  const { results } = await staff.call('POST /programs/registration', { body });
+  expect(results.map(({ problem }) => problem)).toEqual([null, expect.stringContaining("couldn't find")]);
+  expect((await register(await newStudent())).body.code).toBe('closed');
+});
+
 test('the join link shows a visitor nothing about seats or people', async () => {
   const { server, params } = await setUp();
   expect(Object.keys(await server.visitor.call('GET /join/:id', { params })).sort()).toEqual(

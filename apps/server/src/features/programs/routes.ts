@@ -8,7 +8,7 @@ import { found, notFound } from '../../http/problem';
 import { route } from '../../http/route';
 import { addCohort, readCohort, renameCohort, selectCohorts } from './cohorts';
 import { selectMembers, toMember } from './members';
-import { createProgram } from './service';
+import { createProgram, switchRegistration } from './service';
 import {
   countSessions,
   findProgram,
@@ -58,6 +58,14 @@ export const programRoutes = [
   route('POST /programs', {
     access: staff,
     handle: (_, { body, write }) => write((work) => createProgram(work, body)),
+  }),
+
+  route('POST /programs/registration', {
+    access: staff,
+    handle(context, { body: { ids, registrationOpen }, noteForAudit }) {
+      noteForAudit(`${ids.length} ${registrationOpen ? 'opened' : 'closed'}`);
+      return switchRegistration(context, ids, registrationOpen);
+    },
   }),
 
   route('GET /programs/:id', {

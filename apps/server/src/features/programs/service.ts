@@ -1,15 +1,19 @@
+import type { BulkResult } from '@finlit/shared/api/endpoint';
 import type { Program } from '@finlit/shared/programs/contract';
 import type { ProgramChanges, ProgramInput } from '@finlit/shared/programs/inputs';
 import { countOf } from '@finlit/shared/text/counts';
 import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
 import { searchColumn, toBit } from '../../db/values';
+import { eachInTransaction } from '../../http/bulk';
 import { badFields, Problem } from '../../http/problem';
 import { updateVersioned } from '../../http/versions';
+import type { Context } from '../../ports/context';
 import { confirmSchool } from '../schools/service';
 import { selectSchools } from '../schools/store';
 import { insertCohort } from './cohorts';
-import { readLiveProgram } from './store';
+import { lockPrograms } from './lock';
+import { readLiveProgram, selectPrograms } from './store';
 
 export function checkDates({ startDate, endDate }: { startDate: string; endDate: string }): void {
   if (endDate < startDate) throw badFields({ endDate: 'End date cannot be before the start date.' });
@@ -66,6 +70,22 @@ export async function editProgram(
       searchText: searchColumn(edited.title, edited.term),
     },
   );
+}
+
+export async function switchRegistration(
+  context: Context,
+  ids: readonly string[],
+  registrationOpen: boolean,
+): Promise<BulkResult> {
+  const programs = await selectPrograms(context.db).where('programs.id', 'in', ids).execute();
+  const rows = ids.map((id) => {
+    const program = programs.find((row) => row.id === id);
+    return { id, name: program ? `${program.title} · ${program.schoolName}` : 'Unknown program' };
+  });
+  return eachInTransaction(context, rows, async (work, { id }) => {
+    await lockPrograms(work, [id]);
+    await editProgram(work, await readLiveProgram(work.tx, id, work.now), { registrationOpen });
+  });
 }
 
 /** Its cohorts go with it. */

@@ -30,6 +30,10 @@ export const probes: Probes = {
     allowed: ['staff'],
     call: (world) => ({ ...program(world), body: { allSchools: true, term: 'Fall 2027' } }),
   },
+  'POST /programs/registration': {
+    allowed: ['staff'],
+    call: ({ programId }) => ({ body: { ids: [programId], registrationOpen: false } }),
+  },
   'GET /join/:id': { allowed: personas, call: program },
   'GET /cohorts': { allowed: ['staff'] },
   'GET /cohorts/:id': { allowed: ['staff'], call: cohort },

@@ -13,6 +13,7 @@ import { Row } from '#/ui/layout';
 import { QueryView } from '#/ui/query-view';
 import { Screen } from '#/ui/screen';
 import { SearchBox } from '#/ui/search-box';
+import { useWide } from '#/ui/theme';
 import { QueueTable } from './queue-table';
 import { useDecide } from './use-decide';
 
@@ -53,6 +54,9 @@ export function QueueScreen(): ReactNode {
     { enabled: Boolean(programId) },
   ).data;
 
+  // A phone has room for four tabs, and there is nothing to do about a withdrawal.
+  const shownTabs = useWide() || status === 'withdrawn' ? tabs : tabs.slice(0, 4);
+
   function show(changes: typeof params): void {
     setSelectedIds([]);
     router.setParams(changes);
@@ -65,7 +69,12 @@ export function QueueScreen(): ReactNode {
   );
   return (
     <Screen title="Registrations" width="wide" back="/console">
-      <Segments label="Status" options={tabs} value={status} onChange={(value) => show({ status: value })} />
+      <Segments
+        label="Status"
+        options={shownTabs}
+        value={status}
+        onChange={(value) => show({ status: value })}
+      />
       <Row wrap gap="md" align="flex-end">
         <View style={[filterBox, { flexBasis: 260 }]}>
           <SearchBox label="Search by name or email" onSearch={setSearch} />

@@ -48,6 +48,11 @@ const layouts: Record<EnrollmentStatus, { columns: Column<QueueEntry>[]; actions
   withdrawn: { columns: [program, changed], actionsWidth: 0 },
 };
 
+function describeStudent({ email, gradYear, verified }: QueueEntry): string {
+  const standing = [gradYear && `Class of ${gradYear}`, !verified && 'Not verified'].filter(Boolean);
+  return `${email}\n${standing.join(' · ')}`.trim();
+}
+
 function kindOf({ status, isMove }: Decision): ButtonProps['kind'] {
   return status === 'approved' && !isMove ? 'primary' : 'secondary';
 }
@@ -87,10 +92,7 @@ export function QueueTable({ status, entries, selection, decide }: Props): React
           title: 'Student',
           share: 2.3,
           name: ({ name }) => name,
-          detail: ({ email, gradYear, verified }) =>
-            [email, gradYear && `Class of ${gradYear}`, !verified && 'Not verified']
-              .filter(Boolean)
-              .join(' · '),
+          detail: describeStudent,
           href: ({ userId }) => `/console/people/${userId}`,
         }}
         columns={columns}

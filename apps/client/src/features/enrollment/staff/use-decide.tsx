@@ -1,9 +1,9 @@
 import type { BulkResult } from '@finlit/shared/api/endpoint';
 import type { QueueEntry } from '@finlit/shared/enrollment/contract';
-import { limits } from '@finlit/shared/limits';
 import { countOf } from '@finlit/shared/text/counts';
 import { type ReactNode, useState } from 'react';
 import { useWrite } from '#/api/hooks';
+import { sendInParts } from '#/api/send-in-parts';
 import { toast } from '#/platform/toast';
 import { ask } from '#/ui/ask';
 import { BulkResultDialog } from '#/ui/bulk';
@@ -62,12 +62,7 @@ export function useDecide(onBulkDone: () => void): Deciding {
       await changeOne({ params: { id: only.id }, body: { ...change, version: only.version } });
       return toast(`${only.name} ${done}`);
     }
-    const results: BulkResult['results'] = [];
-    for (let start = 0; start < entries.length; start += limits.bulkItems) {
-      const ids = entries.slice(start, start + limits.bulkItems).map(({ id }) => id);
-      results.push(...(await changeMany({ body: { ...change, ids } })).results);
-    }
-    setResult({ results });
+    setResult(await sendInParts(entries, (ids) => changeMany({ body: { ...change, ids } })));
     onBulkDone();
   }
 

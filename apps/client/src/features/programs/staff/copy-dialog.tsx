@@ -19,7 +19,7 @@ import { useForm } from '#/ui/form/use-form';
 import { Notice } from '#/ui/status';
 import { Text } from '#/ui/text';
 
-const reachNames = { same: 'This school', all: 'All schools', some: 'Choose schools' };
+const reachNames = { same: 'This school', all: 'All schools', some: 'Choose…' };
 type Reach = keyof typeof reachNames;
 
 const reachHints: Record<Reach, string | undefined> = {

@@ -6,14 +6,13 @@ import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { useConfig } from '#/api/me';
-import { printPage } from '#/platform/print';
 import { toast } from '#/platform/toast';
 import { Button } from '#/ui/button';
 import { Row, Stack } from '#/ui/layout';
 import { Section } from '#/ui/list';
 import { QueryView } from '#/ui/query-view';
 import { Text } from '#/ui/text';
-import { drawQrCode, paperColors, posterHtml } from './poster';
+import { drawQrCode, joinLinkOf, paperColors, printPosters } from './poster';
 
 /** Dark on light in either theme, as not every scanner reads the reverse. */
 function QrCode({ link }: { link: string }): ReactNode {
@@ -37,8 +36,8 @@ export function JoinLink({ program }: { program: Program }): ReactNode {
   return (
     <Section title="Join link" padded>
       <QueryView query={useConfig()} skeletonRows={1}>
-        {({ publicUrl, organizationName }) => {
-          const link = `${publicUrl}/join/${program.id}`;
+        {(config) => {
+          const link = joinLinkOf(program, config);
           return (
             <>
               <Row gap="lg">
@@ -65,7 +64,7 @@ export function JoinLink({ program }: { program: Program }): ReactNode {
                   compact
                   icon={Printer}
                   label="Print poster"
-                  onPress={() => printPage(posterHtml(program, link, organizationName))}
+                  onPress={() => printPosters([program], config)}
                 />
               </Row>
             </>

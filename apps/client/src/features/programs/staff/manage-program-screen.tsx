@@ -115,8 +115,8 @@ function Overview({ program }: Props): ReactNode {
       <Columns shares={[3, 2]}>
         <CohortsSection program={program} />
         <Stack gap="xl">
+          {!program.ended && <JoinLink program={program} />}
           <Details program={program} />
-          <JoinLink program={program} />
           <ArchiveButton program={program} />
         </Stack>
       </Columns>

@@ -1,5 +1,7 @@
 import type { Invitation } from '@finlit/shared/programs/contract';
+import type { PublicConfig } from '@finlit/shared/sign-in/contract';
 import { encode } from 'uqr';
+import { printPage } from '#/platform/print';
 import { formatDates } from '../wording';
 
 /** Paper has no dark theme. */
@@ -14,25 +16,37 @@ export function drawQrCode(text: string): { size: number; path: string } {
 
 const asText = (text: string): string => text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
 
-/** One sheet, on Letter or A4. It has no filled ground, which school printers would leave out. */
-export function posterHtml(program: Invitation, link: string, organizationName: string): string {
+type Config = Pick<PublicConfig, 'publicUrl' | 'organizationName'>;
+
+export function joinLinkOf({ id }: Invitation, { publicUrl }: Config): string {
+  return `${publicUrl}/join/${id}`;
+}
+
+// Nothing has a filled ground, which school printers would leave out.
+const { ink, muted, primary } = paperColors;
+const styles = `
+  @page { margin: 16mm }
+  body { margin: 0; color: ${ink}; font: 15pt/1.3 "Public Sans", system-ui, sans-serif; overflow-wrap: anywhere }
+  section + section { break-before: page }
+  header { padding-bottom: 3mm; border-bottom: 1mm solid ${ink}; font-weight: 600 }
+  h1 { margin: 10mm 0 6mm; color: ${primary}; font-size: 50pt; line-height: 1; letter-spacing: -1.5pt; font-weight: 800 }
+  h2 { margin: 6mm 0 2mm; font-size: 28pt; line-height: 1.1; font-weight: 800 }
+  hr { width: 28mm; margin: 0; border: 0; border-top: 3mm double ${primary} }
+  p { margin: 0 }
+  figure { margin: 6mm 0 0; text-align: center; break-inside: avoid }
+  svg { width: 105mm }
+  strong { display: block; font-size: 20pt; font-weight: 800 }
+  small { color: ${muted}; font-size: 11pt }
+  .wordy { font-size: 12pt }
+  .wordy h2 { font-size: 16pt }
+  .wordy svg { width: 80mm }`;
+
+function sheet(program: Invitation, config: Config): string {
+  const link = joinLinkOf(program, config);
   const { size, path } = drawQrCode(link);
-  const { ink, muted, primary } = paperColors;
   const isWordy = program.title.length + program.schoolName.length > 70;
-  return `<!doctype html><html lang="en"><head><meta charset="utf-8"><title>${asText(program.title)}</title><style>
-    @page { margin: 16mm }
-    body { margin: 0; color: ${ink}; font: 15pt/1.3 "Public Sans", system-ui, sans-serif; overflow-wrap: anywhere }
-    header { padding-bottom: 3mm; border-bottom: 1mm solid ${ink}; font-weight: 600 }
-    h1 { margin: 10mm 0 6mm; color: ${primary}; font-size: 50pt; line-height: 1; letter-spacing: -1.5pt; font-weight: 800 }
-    h2 { margin: 6mm 0 2mm; font-size: ${isWordy ? 16 : 28}pt; line-height: 1.1; font-weight: 800 }
-    hr { width: 28mm; margin: 0; border: 0; border-top: 3mm double ${primary} }
-    p { margin: 0 }
-    figure { margin: 6mm 0 0; text-align: center; break-inside: avoid }
-    svg { width: ${isWordy ? 80 : 105}mm }
-    strong { display: block; font-size: 20pt; font-weight: 800 }
-    small { color: ${muted}; font-size: 11pt }
-  </style></head><body>
-    <header>${asText(organizationName)}</header>
+  return `<section class="${isWordy ? 'wordy' : ''}">
+    <header>${asText(config.organizationName)}</header>
     <h1>Finance has<br>a seat for you.</h1><hr>
     <h2>${asText(program.title)}</h2>
     <p>${asText(program.schoolName)}</p>
@@ -41,5 +55,13 @@ export function posterHtml(program: Invitation, link: string, organizationName: 
       <svg viewBox="0 0 ${size} ${size}" shape-rendering="crispEdges" role="img" aria-label="QR code"><path d="${path}"/></svg>
       <figcaption><strong>Scan to register</strong><small>${asText(link)}</small></figcaption>
     </figure>
-  </body></html>`;
+  </section>`;
+}
+
+/** One sheet for each program, on Letter or A4. */
+export function printPosters(programs: readonly Invitation[], config: Config): Promise<void> {
+  const sheets = programs.map((program) => sheet(program, config)).join('');
+  return printPage(
+    `<!doctype html><html lang="en"><meta charset="utf-8"><title>Join posters</title><style>${styles}</style><body>${sheets}</body></html>`,
+  );
 }

@@ -20,7 +20,7 @@ function DetailFields({
     <>
       <TextField {...field('title')} label="Title" />
       <FieldRow>
-        <TextField {...field('term')} label="Term" placeholder="Such as Fall 2027" />
+        <TextField {...field('term')} label="Term" placeholder="Season and year" />
         <TextField {...field('capacity')} label="Capacity" kind="number" hint={capacityHint} />
       </FieldRow>
       <FieldRow>

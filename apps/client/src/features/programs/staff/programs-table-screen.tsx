@@ -11,11 +11,13 @@ import { Button } from '#/ui/button';
 import { optionsOf, Segments } from '#/ui/chips';
 import { type Column, DataTable } from '#/ui/data-table';
 import { EmptyState } from '#/ui/empty-state';
+import { Stack } from '#/ui/layout';
 import { QueryView } from '#/ui/query-view';
 import { Screen } from '#/ui/screen';
 import { SearchBox } from '#/ui/search-box';
 import { Badge } from '#/ui/status';
 import { availability, formatDates } from '../wording';
+import { ProgramActions } from './program-actions';
 import { AddProgramDialog } from './program-dialogs';
 
 const periods = optionsOf<ProgramPeriod>({ current: 'Now and next', past: 'Ended', archived: 'Archived' });
@@ -33,15 +35,12 @@ const columns: Column<Program>[] = [
 ];
 
 export function ProgramsTableScreen(): ReactNode {
-  const params = useLocalSearchParams<{ period?: string; add?: string; schoolId?: string }>();
+  const params = useLocalSearchParams<{ period?: string; add?: string }>();
   const period = periods.find(({ value }) => value === params.period)?.value ?? 'current';
   const [search, setSearch] = useState('');
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const [isAdding, setAdding] = useState(params.add !== undefined);
-  const programs = useList(
-    'GET /programs',
-    { query: { period, search, schoolId: params.schoolId } },
-    { keepPrevious: true },
-  );
+  const programs = useList('GET /programs', { query: { period, search } }, { keepPrevious: true });
 
   const empty =
     search || period !== 'current' ? (
@@ -69,18 +68,22 @@ export function ProgramsTableScreen(): ReactNode {
       <SearchBox label="Search by title, term or school" onSearch={setSearch} />
       <QueryView query={programs} empty={empty}>
         {(items) => (
-          <DataTable
-            label="Programs"
-            items={items}
-            lead={{
-              title: 'Program',
-              share: 2.4,
-              name: ({ title }) => title,
-              detail: ({ schoolName }) => schoolName,
-              href: ({ id }) => `/console/programs/${id}`,
-            }}
-            columns={columns}
-          />
+          <Stack gap="sm">
+            <ProgramActions programs={items.filter(({ id }) => selectedIds.includes(id))} />
+            <DataTable
+              label="Programs"
+              items={items}
+              lead={{
+                title: 'Program',
+                share: 2.4,
+                name: ({ title }) => title,
+                detail: ({ schoolName }) => schoolName,
+                href: ({ id }) => `/console/programs/${id}`,
+              }}
+              columns={columns}
+              selection={period === 'current' ? { ids: selectedIds, onChange: setSelectedIds } : undefined}
+            />
+          </Stack>
         )}
       </QueryView>
       {isAdding && <AddProgramDialog onClose={() => setAdding(false)} />}
