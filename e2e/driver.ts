@@ -13,6 +13,7 @@ export interface Driver {
   see(text: string): Promise<void>;
   /** Waits until none does. Check first that the screen has loaded. */
   notSee(text: string): Promise<void>;
+  notSeeControl(name: string): Promise<void>;
   seeDisabled(name: string): Promise<void>;
   setOffline(isOffline: boolean): Promise<void>;
 }

@@ -58,6 +58,7 @@ export function createBrowserDriver(page: Page, url: string): BrowserDriver {
     see: (text) => attempt(`see "${text}"`, () => words(text).first().waitFor()),
     notSee: (text) =>
       attempt(`stop seeing "${text}"`, () => words(text).first().waitFor({ state: 'detached' })),
+    notSeeControl: (name) => attempt(`see "${name}" go`, () => control(name).waitFor({ state: 'detached' })),
     seeDisabled: (name) =>
       attempt(`find "${name}" disabled`, () =>
         control(name).and(page.locator('[aria-disabled=true]')).waitFor(),

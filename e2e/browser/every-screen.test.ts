@@ -1,17 +1,14 @@
 // Walks the demo by its links, as each role, and checks every screen that it finds.
-import { readdirSync } from 'node:fs';
 import AxeBuilder from '@axe-core/playwright';
 import type { Browser } from 'playwright-core';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createClient } from '../../apps/server/src/testing/client';
 import { type ServerProcess, startServerProcess } from '../../apps/server/src/testing/server-process';
+import { listRoutes } from '../routes';
 import { laptop, launchChromium, phone } from './chromium';
 import { signedInState } from './signed-in';
 
-const routes = readdirSync('apps/client/src/app', { recursive: true })
-  .filter((file) => file.endsWith('.tsx') && !/_layout|\+/.test(file))
-  .map((file) => `/${file}`.replace(/\/\(\w+\)|\/index|\.tsx/g, '') || '/')
-  .sort((a, b) => Number(a.includes('[')) - Number(b.includes('[')));
+const routes = listRoutes();
 const routeOf = (path) =>
   routes.find((route) => new RegExp(`^${route.replace(/\[\w+\]/g, '[^/]+')}$`).test(path.split('?')[0]));
 

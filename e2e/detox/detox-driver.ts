@@ -85,6 +85,10 @@ export function createDetoxDriver(backstage: Backstage, gate: Gate): Driver {
       await takeUp();
       await waitFor(holding(text)).not.toBeVisible().withTimeout(patience);
     },
+    notSeeControl: (name) =>
+      waitFor(element(by.label(name)))
+        .not.toExist()
+        .withTimeout(patience),
     async seeDisabled(name) {
       const attributes = await (await find(by.label(name))).getAttributes();
       assert.equal('enabled' in attributes && attributes.enabled, false);

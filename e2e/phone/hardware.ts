@@ -3,10 +3,19 @@ export interface Hardware {
   storage: Map<string, string>;
   keychain: Map<string, string>;
   isOnline: boolean;
+  notificationPermission: 'unasked' | 'granted' | 'denied';
+  /** The data of a notification whose tap starts the app. */
+  tapped: object | null;
 }
 
 export function newHardware(): Hardware {
-  return { storage: new Map(), keychain: new Map(), isOnline: true };
+  return {
+    storage: new Map(),
+    keychain: new Map(),
+    isOnline: true,
+    notificationPermission: 'unasked',
+    tapped: null,
+  };
 }
 
 /** The phone on which the app is running now. */

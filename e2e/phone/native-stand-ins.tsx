@@ -42,3 +42,38 @@ jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('@react-native-community/slider', () => 'Slider');
 jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+
+jest.mock('expo-notifications', () => {
+  const subscribe = () => ({ remove() {} });
+  return {
+    AndroidImportance: { HIGH: 6 },
+    setNotificationChannelAsync: async () => null,
+    async getPermissionsAsync() {
+      const { notificationPermission } = mockPhone.hardware;
+      return {
+        granted: notificationPermission === 'granted',
+        canAskAgain: notificationPermission === 'unasked',
+      };
+    },
+    async requestPermissionsAsync() {
+      mockPhone.hardware.notificationPermission = 'granted';
+    },
+    getExpoPushTokenAsync: async () => ({ data: 'ExponentPushToken[this-phone]' }),
+    getLastNotificationResponse() {
+      const data = mockPhone.hardware.tapped;
+      return data && { notification: { request: { content: { data } } } };
+    },
+    clearLastNotificationResponse() {
+      mockPhone.hardware.tapped = null;
+    },
+    addNotificationResponseReceivedListener: subscribe,
+    addNotificationReceivedListener: subscribe,
+    addPushTokenListener: subscribe,
+    dismissAllNotificationsAsync: async () => {},
+  };
+});
+
+// Replies from a real server arrive when they will, so updates outside act() are expected.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

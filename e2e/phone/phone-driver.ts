@@ -125,6 +125,8 @@ export function createPhoneDriver(): PhoneDriver {
       look(`stop seeing "${text}"`, () =>
         expect(screen.queryAllByText(text, { exact: false })).toHaveLength(0),
       ),
+    notSeeControl: (name) =>
+      look(`see "${name}" go`, () => expect(screen.queryAllByLabelText(name)).toHaveLength(0)),
     seeDisabled: (name) =>
       look(`find "${name}" disabled`, () => expect(isDisabled(findControl(name))).toBe(true)),
     async setOffline(isOffline) {

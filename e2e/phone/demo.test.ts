@@ -1,0 +1,113 @@
+// What only a phone does, and every screen on the phone code, against the demo's data.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { join } from 'node:path';
+import { screen, waitFor } from '@testing-library/react-native';
+import { request } from '#/api/client';
+import { listRoutes } from '../routes';
+import { createPhoneDriver, quitApp } from './phone-driver';
+
+const demo = spawn(process.execPath, [join(__dirname, '../../dist/finlit.js'), 'demo'], {
+  env: { ...process.env, PORT: '0' },
+  stdio: ['ignore', 'pipe', 'inherit'],
+});
+
+beforeAll(async () => {
+  const [line] = await once(demo.stdout, 'data');
+  process.env.EXPO_PUBLIC_API_URL = `http://127.0.0.1:${String(line).match(/:(\d+)/)[1]}`;
+});
+afterEach(quitApp);
+afterAll(() => void demo.kill());
+
+async function signInAs(role, phone = createPhoneDriver()) {
+  await phone.open('/');
+  await phone.press(role);
+  await phone.see('Hi, ');
+  return phone;
+}
+
+const firstId = async (key) => (await request(key)).items[0].id;
+
+async function visitAll(phone, paths) {
+  for (const path of paths) {
+    await phone.open(path);
+    await waitFor(
+      () => {
+        expect(screen.getAllByRole('heading').length).toBeGreaterThan(0);
+        expect(screen.queryAllByLabelText('Loading')).toHaveLength(0);
+      },
+      { timeout: 30_000, onTimeout: () => new Error(`${path} did not finish loading`) },
+    );
+    const failures = screen.queryAllByText(/didn't open|didn't load|Not available|Page not found/);
+    expect({ path, failures: failures.length }).toEqual({ path, failures: 0 });
+  }
+}
+
+test("a student's screens open", async () => {
+  const phone = await signInAs('Student');
+  await visitAll(phone, [
+    ...listRoutes().filter((route) => !/\[|^\/console/.test(route)),
+    '/learn?view=resources',
+    '/learn?view=tools',
+    '/tools/credit-card',
+    `/sessions/${await firstId('GET /me/schedule')}`,
+    `/programs/${await firstId('GET /programs')}`,
+    `/join/${await firstId('GET /programs')}`,
+    `/postings/${await firstId('GET /postings')}`,
+    `/resources/${await firstId('GET /resources')}`,
+  ]);
+});
+
+test("staff's screens open", async () => {
+  const phone = await signInAs('Staff');
+  const session = (await request('GET /me/schedule')).items.find(({ kind }) => kind === 'session');
+  await visitAll(phone, [
+    ...listRoutes().filter((route) => route.startsWith('/console') && !route.includes('[')),
+    `/console/programs/${await firstId('GET /programs')}`,
+    `/console/people/${await firstId('GET /users')}`,
+    `/sessions/${session.id}/attendance`,
+  ]);
+});
+
+test('with notifications denied, the list still fills and Profile points to the settings', async () => {
+  const phone = createPhoneDriver();
+  phone.hardware.notificationPermission = 'denied';
+  await signInAs('Student', phone);
+  await phone.press('Profile');
+  await phone.see('Open settings');
+  await phone.open('/notifications');
+  await phone.see('Approved: ');
+});
+
+test('permission is asked only once she says yes, and a tap opens its item from a cold start', async () => {
+  const phone = await signInAs('Student');
+  await phone.see('Never miss a session');
+  expect(phone.hardware.notificationPermission).toBe('unasked');
+  await phone.press('Turn on notifications');
+  await phone.notSee('Never miss a session');
+  expect(phone.hardware.notificationPermission).toBe('granted');
+
+  const targetId = await firstId('GET /me/schedule');
+  await quitApp();
+  phone.hardware.tapped = { targetType: 'session', targetId };
+  await phone.open('/');
+  await phone.see('Add to calendar');
+});
+
+test('a cold start with no network shows her schedule, and signing out then wipes the phone', async () => {
+  const phone = await signInAs('Student');
+  const [{ title }] = (await request('GET /me/schedule')).items;
+  await phone.see('Next session');
+  await phone.setOffline(true);
+  await phone.open('/schedule');
+  await phone.see(title);
+  await phone.see('Offline — last updated');
+
+  await phone.open('/profile');
+  await phone.press('Sign out');
+  await phone.see('Sign in or join');
+  expect([...phone.hardware.storage.keys()].filter((key) => key.startsWith('account:'))).toEqual([]);
+  await phone.setOffline(false);
+  await phone.open('/');
+  await waitFor(() => expect(phone.hardware.keychain.size).toBe(0), { timeout: 30_000 });
+});
