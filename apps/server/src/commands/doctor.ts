@@ -40,7 +40,7 @@ async function checkDatabase({ db, config, clock }: Context): Promise<Finding> {
 
   const jobs = db.selectFrom('jobs').select('id').limit(1);
   if (await jobs.where('failedAt', 'is not', null).executeTakeFirst())
-    return note(`${name}. Some jobs have failed: the console's delivery page lists them.`);
+    return note(`${name}. Some jobs have failed: see Console, Delivery health.`);
   if (await jobs.where('runAt', '<', clock.now() - 10 * minute).executeTakeFirst())
     return note(`${name}. Jobs such as reminders are overdue. They run only while a server does.`);
   return ok(`${name}, up to date.`);

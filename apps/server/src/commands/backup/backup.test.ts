@@ -4,7 +4,7 @@ import { gunzipSync, gzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
 import { addToRecord, unfinishedRestore } from '../../db/migrate';
 import { expectBackupUnderLoad } from '../../testing/backup-under-load';
-import { emptyInstallation, finlit, testFolder } from '../../testing/command';
+import { emptyInstallation, finlit, serveForTest, testFolder } from '../../testing/command';
 import { openInstallation, pdfHolding, readContents } from '../../testing/installation';
 import { startTestServer } from '../../testing/test-server';
 import { createWorld } from '../../testing/world';
@@ -32,7 +32,9 @@ test('a restore gives back every row and file, across pages of a two-column key'
   expect(statSync(archive).mode & 0o077).toBe(0);
   expect(readdirSync(dirname(archive))).toEqual(['backup.tar.gz']);
 
+  // Starting a server once does not make an installation hold data.
   const target = await emptyInstallation();
+  await (await serveForTest(target)).stop();
   expect(await finlit(target, 'restore', archive)).toMatchObject({ ok: true });
   expect(await readContents(await openInstallation(target))).toEqual(await readContents(server.context));
 });
