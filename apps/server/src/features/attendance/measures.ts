@@ -64,6 +64,6 @@ export function hasMissedSeveral(now: number): RawBuilder<SqlBool> {
 /** In a running program, she has missed the last two sessions, or has missed two and is below the threshold. */
 export function isDrifting({ now, today }: AsOf): RawBuilder<SqlBool> {
   return sql`(programs.endDate >= ${today} and programs.archivedAt is null
-    and ${hasMissedSeveral(now)}
-    and (not (${reachesThreshold(now)}) or ${missedInARow(now)} >= ${missesThatMeanDrifting}))`;
+    and (${missedInARow(now)} >= ${missesThatMeanDrifting}
+      or (${hasMissedSeveral(now)} and not (${reachesThreshold(now)}))))`;
 }

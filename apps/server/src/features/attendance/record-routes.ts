@@ -5,7 +5,6 @@ import { members, staff } from '../../http/access';
 import { readPage } from '../../http/paging';
 import { route } from '../../http/route';
 import { sharingColumns, toLink } from '../certificates/links';
-import { hasCompleted, isDrifting } from './measures';
 import { selectOwnSessions } from './own-sessions';
 import { type RecordRow, readAsOf, selectRecords, toRecord } from './records';
 import { readThreshold, setThreshold } from './thresholds';
@@ -49,11 +48,9 @@ export const recordRoutes = [
     access: staff,
     async handle({ db, clock }, { query }) {
       const asOf = await readAsOf(db, clock.now());
-      let records = selectRecords(db, asOf);
+      let records = selectRecords(db, asOf, query.only);
       if (query.programId) records = records.where('enrollments.programId', '=', query.programId);
       if (query.search) records = records.where(matchesSearch('users.searchText', query.search));
-      if (query.only)
-        records = records.where(query.only === 'drifting' ? isDrifting(asOf) : hasCompleted(asOf));
       const toItem = (row: RecordRow): AttendanceRecord => toRecord(row, asOf);
       if (query.programId)
         return readPage(records, query, { by: 'users.searchText', id: 'enrollments.id' }, toItem);

@@ -1,4 +1,4 @@
-import type { AttendanceRecord } from '@finlit/shared/attendance/contract';
+import type { AttendanceRecord, RecordFilters } from '@finlit/shared/attendance/contract';
 import { type InferResult, type SqlBool, sql } from 'kysely';
 import type { Database } from '../../db/tables';
 import { readToday } from '../safeguarding/today';
@@ -20,7 +20,10 @@ export async function readAsOf(db: Database, now: number): Promise<AsOf> {
 const isApproved = sql<SqlBool>`coalesce(enrollments.status, '') = 'approved'`;
 
 /** One row for each approved student in each program. */
-export function selectRecords(db: Database, asOf: AsOf) {
+export function selectRecords(db: Database, asOf: AsOf, only?: RecordFilters['only']) {
+  const tests = { completed: hasCompleted(asOf), drifting: isDrifting(asOf) };
+  // What the rows are filtered by need not be worked out a second time.
+  const flags = { ...tests, ...(only && { [only]: sql<SqlBool>`1` }) };
   return db
     .selectFrom('enrollments')
     .innerJoin('programs', 'programs.id', 'enrollments.programId')
@@ -39,10 +42,10 @@ export function selectRecords(db: Database, asOf: AsOf) {
       sessionsCounted(asOf.now).as('counted'),
       missedInARow(asOf.now).as('missedInARow'),
       threshold.as('threshold'),
-      hasCompleted(asOf).as('completed'),
-      isDrifting(asOf).as('drifting'),
+      flags.completed.as('completed'),
+      flags.drifting.as('drifting'),
     ])
-    .where(isApproved);
+    .where(only ? sql<SqlBool>`${isApproved} and ${tests[only]}` : isApproved);
 }
 
 export type RecordRow = InferResult<ReturnType<typeof selectRecords>>[number];
