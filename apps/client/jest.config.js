@@ -17,6 +17,7 @@ function project(platform) {
     roots: [join(__dirname, 'src'), phoneTests],
     testMatch: ['**/*.test.ts?(x)'],
     testEnvironment: join(phoneTests, 'environment.cjs'),
+    testEnvironmentOptions: { ...preset.testEnvironmentOptions, globalsCleanup: 'off' },
     resolver: 'react-native-reanimated/jest/resolver',
     setupFilesAfterEnv: [join(phoneTests, 'native-stand-ins.tsx')],
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },

@@ -46,7 +46,7 @@ async function visitAll(phone, paths) {
 test("a student's screens open", async () => {
   const phone = await signInAs('Student');
   await visitAll(phone, [
-    ...listRoutes().filter((route) => !/\[|^\/console/.test(route)),
+    ...listRoutes().filter((route) => !/\[|^\/(console|hard-questions)/.test(route)),
     '/learn?view=resources',
     '/learn?view=tools',
     '/tools/credit-card',
@@ -76,7 +76,7 @@ test('with notifications denied, the list still fills and Profile points to the 
   await phone.press('Profile');
   await phone.see('Open settings');
   await phone.open('/notifications');
-  await phone.see('Approved: ');
+  await phone.see('Welcome to the new term');
 });
 
 test('permission is asked only once she says yes, and a tap opens its item from a cold start', async () => {

@@ -73,7 +73,8 @@ export function createPhoneDriver(): PhoneDriver {
     await render(createElement(ExpoRoot, { context: getMockContext(routes), location: path }));
     running = {
       leave() {
-        path = getRouteInfoFromState(navigationRef.getRootState()).pathnameWithParams;
+        if (navigationRef.isReady())
+          path = getRouteInfoFromState(navigationRef.getRootState()).pathnameWithParams;
       },
     };
   }

@@ -9,6 +9,7 @@ import {
   type DatabaseConnection,
   type Dialect,
   type Driver,
+  type LimitNode,
   type QueryResult,
   SqliteAdapter,
   SqliteIntrospector,
@@ -18,9 +19,39 @@ import { LRUCache } from 'lru-cache';
 
 const longestWait = 20 * second;
 
+type Run = (parameters: readonly unknown[]) => QueryResult<unknown>;
+
+function toRun(statement: Sqlite.Statement): Run {
+  if (!statement.reader)
+    return (parameters) => ({ rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) });
+  // The native module takes twice as long to make an object as an array, so the objects are made here.
+  const names = statement
+    .raw()
+    .columns()
+    .map(({ name }) => name);
+  const blank: Record<string, unknown> = Object.fromEntries(names.map((name) => [name, null]));
+  return (parameters) => ({
+    rows: (statement.all(parameters) as unknown[][]).map((values) => {
+      const row = { ...blank };
+      for (let index = 0; index < names.length; index++) {
+        if (values[index] !== null) row[names[index] as string] = values[index];
+      }
+      return row;
+    }),
+  });
+}
+
+/** SQLite plans a statement again each time that a bare LIMIT is bound, but not when it is an expression. */
+class Compiler extends SqliteQueryCompiler {
+  protected override visitLimit(node: LimitNode): void {
+    super.visitLimit(node);
+    this.append(' + 0');
+  }
+}
+
 class Handle {
   readonly database: Sqlite.Database;
-  private readonly statements = new LRUCache<string, Sqlite.Statement>({
+  private readonly statements = new LRUCache<string, Run>({
     maxSize: 400_000,
     sizeCalculation: (_, sql) => sql.length,
   });
@@ -34,10 +65,12 @@ class Handle {
   }
 
   run<Row>({ sql, parameters }: CompiledQuery): QueryResult<Row> {
-    const statement = this.statements.get(sql) ?? this.database.prepare(sql);
-    this.statements.set(sql, statement);
-    if (statement.reader) return { rows: statement.all(parameters) as Row[] };
-    return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+    let run = this.statements.get(sql);
+    if (!run) {
+      run = toRun(this.database.prepare(sql));
+      this.statements.set(sql, run);
+    }
+    return run(parameters) as QueryResult<Row>;
   }
 }
 
@@ -147,7 +180,7 @@ export function createSqliteDialect(path: string): Dialect {
   return {
     createDriver: () => createDriver(path),
     createAdapter: () => new TransactionalAdapter(),
-    createQueryCompiler: () => new SqliteQueryCompiler(),
+    createQueryCompiler: () => new Compiler(),
     createIntrospector: (db) => new SqliteIntrospector(db),
   };
 }
