@@ -60,7 +60,8 @@ export function MarketCard(): ReactNode {
   );
 
   function content(): ReactNode {
-    if (data && data.readings.length > 0) return <Series {...data} />;
+    if (data && data.readings.length > 0)
+      return <Series {...data} isStale={data.isStale || error !== null} />;
     if (!data && !error) return <Skeleton rows={3} />;
     return (
       <EmptyState

@@ -72,7 +72,7 @@ export function MarketChart({ topic, history }: { topic: Topic; history: Reading
   return (
     <Stack>
       <Text variant="strong">{topic.measure}</Text>
-      <Row wrap gap="xxl" style={{ rowGap: space.md }}>
+      <Row wrap gap="lg" style={{ rowGap: space.md }}>
         {lineNames.map((name, line) => (
           <Figure
             key={name}

@@ -4,13 +4,39 @@ import { View } from 'react-native';
 import { Button } from '#/ui/button';
 import { BarChart } from '#/ui/charts/bar-chart';
 import { LineChart, LineChartTable } from '#/ui/charts/line-chart';
-import { BrandPanel, Figure } from '#/ui/figures';
+import { BrandPanel, DoubleRule } from '#/ui/figures';
 import { Columns, Row, Stack } from '#/ui/layout';
 import { Notice } from '#/ui/status';
 import { Text } from '#/ui/text';
-import { space, useColors, useWide } from '#/ui/theme';
+import { space, typeScale, useColors, useWide } from '#/ui/theme';
 import type { Calculator, Outcome } from './calculator';
 import { DialField } from './dial-field';
+
+/** A long figure is set smaller on a phone. If it wrapped, the sliders would move under her thumb. */
+function Headline({
+  figure,
+  caption,
+  onBrand,
+}: Pick<Outcome, 'figure' | 'caption'> & { onBrand: boolean }): ReactNode {
+  const fits = useWide() || figure.length <= 9;
+  const words = (
+    <Stack gap="xs" aria-live="polite">
+      <Text
+        variant={fits ? 'figure' : 'title'}
+        color={onBrand ? 'onBrand' : 'ink'}
+        tabular
+        style={{ lineHeight: typeScale.figure.lineHeight }}
+      >
+        {figure}
+      </Text>
+      <DoubleRule onBrand={onBrand} />
+      <Text variant="small" color={onBrand ? 'onBrandMuted' : 'muted'}>
+        {caption}
+      </Text>
+    </Stack>
+  );
+  return onBrand ? <BrandPanel>{words}</BrandPanel> : words;
+}
 
 function Facts({ facts }: Pick<Outcome, 'facts'>): ReactNode {
   const colors = useColors();
@@ -59,17 +85,7 @@ export function CalculatorView({ calculator, standalone }: Props): ReactNode {
   const values = Object.fromEntries(dials.map(([name, { initial }]) => [name, changed[name] ?? initial]));
   const { figure, caption, takeaway, isImpossible, chart, facts } = calculator.work(values);
 
-  const headline = (
-    <View aria-live="polite">
-      {standalone ? (
-        <BrandPanel>
-          <Figure onBrand value={figure} label={caption} />
-        </BrandPanel>
-      ) : (
-        <Figure value={figure} label={caption} />
-      )}
-    </View>
-  );
+  const headline = <Headline figure={figure} caption={caption} onBrand={standalone} />;
   const picture =
     'bars' in chart ? <BarChart {...chart} /> : <LineChart {...chart} height={isSideBySide ? 260 : 140} />;
   const lesson = (

@@ -22,11 +22,11 @@ export function usePens(): (index: number) => Pen {
   return (index) => others[index - 1] ?? { stroke: colors.primary };
 }
 
-export function Legend({ entries }: { entries: { name: string; value?: string }[] }): ReactNode {
+export function Legend({ entries }: { entries: { name: string }[] }): ReactNode {
   const pen = usePens();
   return (
     <Row wrap gap="xs" style={{ columnGap: space.lg }}>
-      {entries.map(({ name, value }, index) => (
+      {entries.map(({ name }, index) => (
         <Row key={name} style={{ maxWidth: '100%' }}>
           <View aria-hidden>
             <Svg width={20} height={4}>
@@ -35,7 +35,6 @@ export function Legend({ entries }: { entries: { name: string; value?: string }[
           </View>
           <Text variant="small" color="muted">
             {name}
-            {value && <Text variant="label" tabular>{` ${value}`}</Text>}
           </Text>
         </Row>
       ))}

@@ -26,18 +26,13 @@ function timeTaken({ installments: { length } }: Repayment): string {
 }
 
 function balanceChart(debt: Debt, plans: [name: string, plan: Repayment][]): LineChartData {
-  const isLong = plans.some(([, { installments }]) => installments.length > 96);
-  const monthsApart = isLong ? 12 : 1;
-  const balances = ({ installments }: Repayment): number[] => [
-    debt.balance,
-    ...installments
-      .filter((_, index) => (index + 1) % monthsApart === 0 || index === installments.length - 1)
-      .map(({ balance }) => balance),
-  ];
   return moneyLines(
     'What you still owe',
-    isLong ? 'Year' : 'Month',
-    plans.map(([name, plan]) => [name, balances(plan)]),
+    'Month',
+    plans.map(([name, { installments }]) => [
+      name,
+      [debt.balance, ...installments.map(({ balance }) => balance)],
+    ]),
   );
 }
 
@@ -82,7 +77,7 @@ export const creditCard = calculator({
     const firstMinimum = minimum.installments[0]?.payment ?? 0;
     return {
       figure: countOf(plan.installments.length, 'month'),
-      caption: `to pay it off, with ${formatMoney(plan.totalInterest)} in interest`,
+      caption: `and ${formatMoney(plan.totalInterest)} in interest`,
       takeaway:
         payment < firstMinimum
           ? `That is below the first minimum payment of ${formatMoney(firstMinimum)}, so a real card would add late fees too.`

@@ -1,7 +1,7 @@
 import { countOf } from '@finlit/shared/text/counts';
 import { finalBalance, growByYear } from '@finlit/shared/tools/growth';
 import { type Cents, formatMoney, toBasisPoints, toCents } from '@finlit/shared/tools/money';
-import { type Calculator, calculator, count, dollars, percent } from '../calculator';
+import { calculator, count, dollars, percent } from '../calculator';
 import { moneyLines } from './money-lines';
 
 const retirementAge = 65;
@@ -95,7 +95,7 @@ export const costOfFees = calculator({
   },
 });
 
-export const oneDeposit: Calculator = calculator({
+export const oneDeposit = calculator({
   name: 'One deposit',
   dials: {
     amount: dollars('Deposit', 365, [5, 5000, 5]),

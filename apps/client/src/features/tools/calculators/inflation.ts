@@ -23,6 +23,7 @@ export const inflation = calculator({
   },
   assumptions: [
     'Inflation and interest stay the same, and both compound once a year. In real life they change.',
+    "Buying power is what your balance would buy at today's prices.",
     'You add nothing and take nothing out. Taxes are left out.',
   ],
   work({ prices, interest, saved, years }) {
@@ -33,7 +34,7 @@ export const inflation = calculator({
     const cashBuys = growByYear({ ...plan, rate: 0, inflation });
     return {
       figure: formatMoney(finalBalance(buys)),
-      caption: `what it buys in ${countOf(years, 'year')}, at today's prices`,
+      caption: `of buying power in ${countOf(years, 'year')}`,
       takeaway: verdict(percentChange(plan.start, finalBalance(buys))),
       chart: moneyLines('Your savings, and what they buy', 'Year', [
         ['What it buys', buys],

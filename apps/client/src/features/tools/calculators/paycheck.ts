@@ -32,7 +32,7 @@ export const firstPaycheck = calculator({
     const isImpossible = isOverBudget(shares);
     return {
       figure: formatMoney(pay.takeHome),
-      caption: `to take home, from ${formatMoney(pay.gross)} earned in two weeks`,
+      caption: 'to take home every two weeks',
       takeaway: isImpossible
         ? `Savings and needs add up to more than 100%, which is ${formatMoney(-budget.wants)} more than you have. Lower one of them.`
         : `Saving ${formatMoney(budget.savings)} from each paycheck gives you ${formatMoney(budget.savings * paychecksPerYear)} in a year.`,
