@@ -30,6 +30,8 @@ async function startSignedIn() {
 
 test('a newcomer gets in through an outage, a crowded network and a wrong code, and signs out', async () => {
   const { app, frontend } = await start();
+  // Clerk's loader leaves a rejection unhandled when its script cannot be fetched.
+  app.page.removeAllListeners('pageerror');
   frontend.state = 'unreachable';
   await app.open('/');
   await app.type('Email', 'ana@example.org');

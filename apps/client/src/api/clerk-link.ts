@@ -18,8 +18,9 @@ export interface ClerkLink extends SignInMethod {
 /** Clerk's publishable key, where this device signs in through Clerk. Setting it loads the library. */
 export const clerkKeyAtom = atom<string | null>(null);
 export const clerkLinkAtom = atom<ClerkLink | null>(null);
-/** Counts the times that the library was waited for in vain. Each is a cue to load it afresh. */
-export const clerkMissesAtom = atom(0);
+const clerkWaitersAtom = atom(0);
+/** Something is waiting for the library, which is the cue to load it afresh after a failure. */
+export const clerkIsAwaitedAtom = atom((get) => get(clerkWaitersAtom) > 0);
 
 const store = getDefaultStore();
 
@@ -27,36 +28,37 @@ export function signInIsDown(): ApiFailure {
   return new ApiFailure({ status: 0, code: 'offline', detail: "Can't reach sign-in, try again" });
 }
 
-/** Gives up if the library does not load, or the task does not finish, within `patience`. */
-export async function withClerk<Result>(
-  task: (link: ClerkLink) => Promise<Result>,
-  patience = 6 * second,
-): Promise<Result> {
+function within<Value>(limit: number, work: Promise<Value>): Promise<Value> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(signInIsDown()), limit);
+    work.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
+function awaitLink(limit: number): Promise<ClerkLink> {
   let stopWatching = (): void => {};
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const within = <Value>(limit: number, work: Promise<Value>): Promise<Value> => {
-    clearTimeout(timer);
-    const silence = new Promise<never>((_, reject) => {
-      timer = setTimeout(reject, limit);
-    });
-    return Promise.race([work, silence]);
-  };
   const loaded = new Promise<ClerkLink>((resolve) => {
-    const look = (): void => {
+    stopWatching = store.sub(clerkLinkAtom, () => {
       const link = store.get(clerkLinkAtom);
       if (link) resolve(link);
-    };
-    stopWatching = store.sub(clerkLinkAtom, look);
-    look();
+    });
   });
-  try {
-    return await within(patience, task(await within(6 * second, loaded)));
-  } catch (error) {
-    if (!store.get(clerkLinkAtom)) store.set(clerkMissesAtom, (misses) => misses + 1);
-    throw error instanceof ApiFailure ? error : signInIsDown();
-  } finally {
-    clearTimeout(timer);
+  store.set(clerkWaitersAtom, (count) => count + 1);
+  return within(limit, loaded).finally(() => {
     stopWatching();
+    store.set(clerkWaitersAtom, (count) => count - 1);
+  });
+}
+
+/** Gives up if the library does not load, or the task does not finish, in time. */
+export async function withClerk<Result>(
+  task: (link: ClerkLink) => Promise<Result>,
+  patience = { load: 6 * second, task: 6 * second },
+): Promise<Result> {
+  try {
+    return await within(patience.task, task(store.get(clerkLinkAtom) ?? (await awaitLink(patience.load))));
+  } catch (error) {
+    throw error instanceof ApiFailure ? error : signInIsDown();
   }
 }
 

@@ -3,7 +3,7 @@ import { tokenCache } from '@clerk/expo/token-cache';
 import { second } from '@finlit/shared/time/units';
 import { useAtomValue, useSetAtom } from 'jotai';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { clerkLinkAtom, clerkMissesAtom } from '#/api/clerk-link';
+import { clerkIsAwaitedAtom, clerkLinkAtom } from '#/api/clerk-link';
 import { emailCodeSteps } from './clerk-steps';
 
 const longestLoad = 30 * second;
@@ -52,11 +52,17 @@ function Link({ onFailure }: { onFailure(): void }): ReactNode {
   return null;
 }
 
-/** Clerk's library does not try again once it has failed to load, so it is started afresh when it is next missed. */
+/** Clerk's library does not try again once it has failed to load, so it is started afresh when it is next needed. */
 export function ClerkBridge({ publishableKey }: { publishableKey: string }): ReactNode {
-  const misses = useAtomValue(clerkMissesAtom);
-  const [failedAtMiss, setFailedAtMiss] = useState<number | null>(null);
-  if (failedAtMiss === misses) return null;
+  const isAwaited = useAtomValue(clerkIsAwaitedAtom);
+  const [hasFailed, setFailed] = useState(false);
+  useEffect(() => {
+    if (!hasFailed || !isAwaited) return;
+    const timer = setTimeout(() => setFailed(false), second);
+    return () => clearTimeout(timer);
+  }, [hasFailed, isAwaited]);
+
+  if (hasFailed) return null;
   return (
     <ClerkProvider
       publishableKey={publishableKey}
@@ -64,7 +70,7 @@ export function ClerkBridge({ publishableKey }: { publishableKey: string }): Rea
       prefetchUI={false}
       telemetry={false}
     >
-      <Link onFailure={() => setFailedAtMiss(misses)} />
+      <Link onFailure={() => setFailed(true)} />
     </ClerkProvider>
   );
 }

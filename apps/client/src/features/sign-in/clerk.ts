@@ -17,7 +17,7 @@ async function inTurn(step: (link: ClerkLink) => Promise<void>): Promise<void> {
     while (Date.now() < giveUpAt) {
       try {
         // The check for bots may ask her to tick a box, so a step is given time.
-        return await withClerk(step, minute);
+        return await withClerk(step, { load: 12 * second, task: minute });
       } catch (error) {
         if (!(error instanceof ApiFailure && error.status === 429)) throw error;
       }
