@@ -1,6 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
+import { Demo } from '../demo/sample';
+import { sampleSeries } from '../demo/sample-series';
+import { seeds } from '../demo/seeds/list';
 import { startTestServer } from '../testing/test-server';
 import { createWorld } from '../testing/world';
 import { holders } from './erase-account';
@@ -64,6 +67,21 @@ test.each(['she', 'staff'])(
     expect((await stranger.call('GET /me/enrollments')).items).toMatchObject([{ status: 'approved' }]);
   },
 );
+
+test('of people with records in every feature, only what a concern says is left', async () => {
+  const clockShift = { milliseconds: 0 };
+  const clock = { now: () => Date.now() + clockShift.milliseconds };
+  const server = await startTestServer({ overrides: { clock, series: sampleSeries } });
+  const demo = new Demo(server.context, clockShift, server.drain);
+  for (const seed of seeds) await seed(demo);
+  const leavers = ['student', 'volunteer', 'alumna'].map((role) => demo.the(role));
+  const words = leavers.flatMap((person) => [person.name.toLowerCase(), person.email]);
+  for (const person of leavers) await person.call('DELETE /me');
+  await server.drain();
+
+  const places = await placesHolding(server, words);
+  expect(places.filter((place) => !place.startsWith('concern'))).toEqual([]);
+}, 60_000);
 
 test('a school that only she suggested goes with her', async () => {
   const server = await startTestServer();

@@ -44,7 +44,7 @@ export async function up(db: AnyDatabase): Promise<void> {
         ['role', 'searchText', 'id'],
         ['schoolId', 'searchText', 'id'],
         ['verifiedAt', 'searchText', 'id'],
-        ['suspendedAt'],
+        ['gradYear', 'role', 'schoolId'],
       ],
     },
   );

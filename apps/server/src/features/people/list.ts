@@ -22,7 +22,12 @@ export function matchesFilters({
   const standings = {
     verified: eb('users.verifiedAt', 'is not', null).and('users.suspendedAt', 'is', null),
     unverified: eb('users.verifiedAt', 'is', null).and('users.suspendedAt', 'is', null),
-    suspended: eb('users.suspendedAt', '>', 0),
+    // They are few, so one pass over the table beats walking everyone in name order.
+    suspended: eb(
+      'users.id',
+      'in',
+      eb.selectFrom('users as paused').select('paused.id').where('paused.suspendedAt', 'is not', null),
+    ),
   };
   const tests: Expression<SqlBool>[] = [];
   if (search) tests.push(matchesSearch('users.searchText', search));
