@@ -1,7 +1,9 @@
 import type { Scene } from '../driver';
 import { acceptanceChecks } from './acceptance';
+import { learnAndSave } from './learning';
 
 /** Each starts from an empty database, and runs in the browser and on the iOS and Android code. */
 export const journeys: Record<string, (scene: Scene) => Promise<void>> = {
   'the twelve acceptance checks': acceptanceChecks,
+  'a student finishes a lesson, uses a tool and saves a posting': learnAndSave,
 };
