@@ -19,6 +19,7 @@ async function startClass() {
     ...stage,
     renee,
     anita,
+    sessionId,
     path: `/sessions/${sessionId}/attendance`,
     marksReceived: () => context.db.selectFrom('attendanceMarks').selectAll().execute(),
     async arriveWithNoSignal(volunteer) {
@@ -73,15 +74,24 @@ test.each([
   expect(await room.marksReceived()).toHaveLength(received);
 });
 
-test('a roster she has never opened is there with no signal, and she is asked before sign-out erases her marks', async () => {
+test('a roster and a lesson that she has never opened are there with no signal, and she is asked before sign-out erases her marks', async () => {
   const room = await startClass();
+  const staff = await room.server.add.person('staff');
+  await staff.call('POST /curriculum/starter');
+  const [{ lessons }] = (await staff.call('GET /curriculum')).items;
+  await staff.call('PATCH /sessions/:id', {
+    params: { id: room.sessionId },
+    body: { lessonId: lessons[0].id },
+  });
   const app = await room.device(room.renee);
   await app.open('/profile');
-  await app.page.waitForFunction(() => Object.keys(localStorage).some((key) => key.includes('roster')));
+  await app.page.waitForFunction(() => Object.keys(localStorage).some((key) => key.includes('/lessons/')));
   await app.page.route('**/api/**', (route) => route.abort());
   await app.open(room.path);
   await app.press('Mark all present');
   await app.see('2 marks saved on this device');
+  await app.press('Open the lesson');
+  await app.page.getByRole('heading', { level: 1, name: lessons[0].title }).waitFor();
 
   await app.open('/profile');
   await app.press('Sign out');

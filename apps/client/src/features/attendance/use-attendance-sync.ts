@@ -1,6 +1,6 @@
 import { countOf } from '@finlit/shared/text/counts';
-import { minute, second } from '@finlit/shared/time/units';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { hour, minute, second } from '@finlit/shared/time/units';
+import { type QueryClient, useQuery, useQueryClient } from '@tanstack/react-query';
 import { getDefaultStore, useAtom, useAtomValue } from 'jotai';
 import { useEffect } from 'react';
 import { request } from '#/api/client';
@@ -36,16 +36,30 @@ async function settleMarksAfterLeaving(): Promise<void> {
 // Outside the hook, since the shell is gone by the time that she needs telling.
 store.sub(sessionAtom, () => void settleMarksAfterLeaving());
 
-/** Fetches her coming rosters while there is a signal. Saving them is up to the query. */
+async function keepClass(queryClient: QueryClient, sessionId: string): Promise<void> {
+  const roster = rosterQuery(sessionId);
+  await queryClient.prefetchQuery({ ...roster, staleTime: minute });
+  const id = queryClient.getQueryData(roster.queryKey)?.session.lessonId;
+  if (!id) return;
+  // Under the key that the lesson's own screen reads.
+  const call = { params: { id } };
+  await queryClient.prefetchQuery({
+    queryKey: ['GET /lessons/:id', call],
+    queryFn: () => request('GET /lessons/:id', call),
+    meta: roster.meta,
+    gcTime: roster.gcTime,
+    staleTime: hour,
+  });
+}
+
+/** Fetches her coming rosters and their lessons while there is a signal. Saving them is up to the query. */
 function useRostersAhead(enabled: boolean): void {
   const queryClient = useQueryClient();
   useQuery({
     queryKey: ['GET /me/classes'],
     async queryFn() {
       const { sessionIds } = await request('GET /me/classes');
-      await Promise.all(
-        sessionIds.map((id) => queryClient.prefetchQuery({ ...rosterQuery(id), staleTime: minute })),
-      );
+      await Promise.all(sessionIds.map((id) => keepClass(queryClient, id)));
       return sessionIds;
     },
     refetchInterval: 5 * minute,
