@@ -1,8 +1,10 @@
 import type { Notification } from '@finlit/shared/notifications/contract';
-import { type NotificationKind, targetPath } from '@finlit/shared/notifications/targets';
+import { type TargetType, targetPath } from '@finlit/shared/notifications/targets';
 import { formatMoment } from '@finlit/shared/time/format';
-import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Award from 'lucide-react-native/icons/award';
 import Bell from 'lucide-react-native/icons/bell';
+import Briefcase from 'lucide-react-native/icons/briefcase';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import type { ReactNode } from 'react';
@@ -17,22 +19,39 @@ import { IconTile, ListRow, Section } from '#/ui/list';
 import { QueryView } from '#/ui/query-view';
 import { Screen } from '#/ui/screen';
 import { Text } from '#/ui/text';
-import { radius, useColors } from '#/ui/theme';
+import { radius, space, useColors } from '#/ui/theme';
 
-const glyphs: Record<NotificationKind, Glyph> = {
-  reminder: AlarmClock,
-  enrollment: ClipboardCheck,
+const glyphs: Partial<Record<TargetType, Glyph>> = {
+  session: CalendarClock,
+  program: ClipboardCheck,
+  posting: Briefcase,
   announcement: Megaphone,
+  certificate: Award,
 };
 
-function UnreadDot(): ReactNode {
-  const fill = useColors().primary;
+function Tile({ targetType, isUnread }: { targetType: TargetType; isUnread: boolean }): ReactNode {
+  const colors = useColors();
   return (
-    <View
-      role="img"
-      aria-label="Unread"
-      style={{ width: 10, height: 10, borderRadius: radius.round, backgroundColor: fill }}
-    />
+    <View style={{ alignSelf: 'flex-start' }}>
+      <IconTile glyph={glyphs[targetType] ?? Bell} />
+      {isUnread && (
+        <View
+          role="img"
+          aria-label="Unread"
+          style={{
+            position: 'absolute',
+            top: -space.xs,
+            right: -space.xs,
+            width: space.lg,
+            height: space.lg,
+            borderRadius: radius.round,
+            borderWidth: 2,
+            borderColor: colors.ground,
+            backgroundColor: colors.primary,
+          }}
+        />
+      )}
+    </View>
   );
 }
 
@@ -46,26 +65,18 @@ function Inbox({ notifications }: { notifications: Notification[] }): ReactNode 
     toast('All marked as read');
   }
 
-  const toRow = ({
-    id,
-    kind,
-    title,
-    body,
-    targetType,
-    targetId,
-    readAt,
-    sentAt,
-  }: Notification): ReactNode => (
+  const toRow = ({ id, title, body, targetType, targetId, readAt, sentAt }: Notification): ReactNode => (
     <ListRow
       key={id}
       title={title}
-      detail={body}
-      leading={<IconTile glyph={glyphs[kind]} />}
-      trailing={!readAt && <UnreadDot />}
+      leading={<Tile targetType={targetType} isUnread={!readAt} />}
       href={targetPath(targetType, targetId)}
       // Offline the item still opens, and simply stays unread.
       onPress={readAt ? undefined : () => void markRead({ body: { ids: [id] } }).catch(() => {})}
     >
+      <Text variant="small" color="muted" numberOfLines={targetType === 'announcement' ? 2 : undefined}>
+        {body}
+      </Text>
       <Text variant="caption" color="muted">
         {formatMoment(sentAt, deviceTimeZone())}
       </Text>

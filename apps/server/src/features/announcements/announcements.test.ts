@@ -15,8 +15,12 @@ test('each audience reaches exactly the people that its head count promised', as
     [{}, 'Everyone', [...memberPersonas]],
     [{ roles: ['alumna', 'volunteer'] }, 'Volunteers, Alumnae', ['volunteer', 'alumna']],
     [{ schoolIds: [schoolId] }, 'Everyone · Lincoln High', ['stranger', 'student', 'volunteer', 'alumna']],
-    [{ programIds: [programId], roles: ['student'] }, 'Students · Money Basics', ['student']],
-    [{ cohortIds: [cohortId] }, 'Everyone · Cohort 1', ['student', 'volunteer', 'alumna']],
+    [{ programIds: [programId], roles: ['student'] }, 'Students · Money Basics at Lincoln High', ['student']],
+    [
+      { cohortIds: [cohortId] },
+      'Everyone · Money Basics (Cohort 1) at Lincoln High',
+      ['student', 'volunteer', 'alumna'],
+    ],
   ];
   // In a cohort, but nobody has vouched for her.
   await server.add.member(cohortId, world.stranger.id);

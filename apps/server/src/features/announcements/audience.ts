@@ -35,27 +35,46 @@ export function selectAudience(db: Database, { roles: chosen, schoolIds, program
   });
 }
 
-const places = [
-  { field: 'schoolIds', table: 'schools', name: 'name' },
-  { field: 'programIds', table: 'programs', name: 'title' },
-  { field: 'cohortIds', table: 'cohorts', name: 'name' },
-] as const;
+/** Programs and cohorts share names from school to school, so each is named with its school. */
+async function namePlaces(db: Database, { schoolIds, programIds, cohortIds }: Audience): Promise<string[]> {
+  const programs = db
+    .selectFrom('programs')
+    .innerJoin('schools', 'schools.id', 'programs.schoolId')
+    .select(['programs.title', 'schools.name as school']);
+  const cohorts = programs.innerJoin('cohorts', 'cohorts.programId', 'programs.id').select('cohorts.name');
 
-async function namePlaces(db: Database, audience: Audience): Promise<string[]> {
-  const names: string[] = [];
-  for (const { field, table, name } of places) {
-    const ids = audience[field];
-    if (!ids) continue;
-    const rows = await db
-      .selectFrom(table)
-      .select(`${name} as name`)
-      .where('id', 'in', ids)
-      .orderBy('id')
-      .execute();
-    if (rows.length < ids.length)
-      throw badFields({ [`audience.${field}`]: `One of these ${table} no longer exists.` });
-    names.push(...rows.map((row) => row.name));
+  async function nameEach<Row>(
+    field: keyof Audience,
+    ids: string[] | undefined,
+    find: (ids: string[]) => { execute(): Promise<Row[]> },
+    name: (row: Row) => string,
+  ): Promise<string[]> {
+    const rows = ids ? await find(ids).execute() : [];
+    if (ids && rows.length < ids.length)
+      throw badFields({ [`audience.${field}`]: 'One of these no longer exists.' });
+    return rows.map(name).sort();
   }
+
+  const names = [
+    ...(await nameEach(
+      'schoolIds',
+      schoolIds,
+      (ids) => db.selectFrom('schools').select('name').where('id', 'in', ids),
+      (row) => row.name,
+    )),
+    ...(await nameEach(
+      'programIds',
+      programIds,
+      (ids) => programs.where('programs.id', 'in', ids),
+      (row) => `${row.title} at ${row.school}`,
+    )),
+    ...(await nameEach(
+      'cohortIds',
+      cohortIds,
+      (ids) => cohorts.where('cohorts.id', 'in', ids),
+      (row) => `${row.title} (${row.name}) at ${row.school}`,
+    )),
+  ];
   return names.length > 3 ? [...names.slice(0, 2), `${names.length - 2} more`] : names;
 }
 

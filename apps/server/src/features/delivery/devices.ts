@@ -25,7 +25,11 @@ export async function registerDevice(
 }
 
 /** With `unlessSince`, a registration newer than that moment stands: the app has been installed again. */
-export async function releaseDevice({ tx, now }: Work, token: string, unlessSince = now): Promise<void> {
+export async function releaseDevice(
+  { tx }: Work,
+  token: string,
+  unlessSince = Number.MAX_SAFE_INTEGER,
+): Promise<void> {
   await tx
     .deleteFrom('devices')
     .where('token', '=', token)

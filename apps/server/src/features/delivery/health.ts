@@ -58,7 +58,8 @@ export async function readChannel(
   };
 }
 
-export async function readQueues({ db, clock }: Context): Promise<QueueHealth[]> {
+export async function readQueues(context: Context): Promise<QueueHealth[]> {
+  const { db, clock, push, mailer, directory, series } = context;
   const rows = await db
     .selectFrom('jobs')
     .select((eb) => {
@@ -81,10 +82,17 @@ export async function readQueues({ db, clock }: Context): Promise<QueueHealth[]>
     .groupBy('queue')
     .execute();
   const idle = { waiting: 0, retrying: 0, failed: 0, lastFault: null };
-  return Object.entries(queueNames).map(([queue, name]) => ({
-    name,
-    ...(rows.find((row) => row.queue === queue) ?? idle),
-  }));
+  const services: Record<string, object | null> = {
+    push,
+    mail: mailer,
+    identity: directory,
+    markets: series,
+  };
+  return Object.entries(queueNames).flatMap(([queue, name]) => {
+    const counts = rows.find((row) => row.queue === queue) ?? idle;
+    // A service that is not set up would otherwise look as if it were working.
+    return services[queue] === null && !counts.lastFault ? [] : [{ name, ...counts }];
+  });
 }
 
 export function readFailedJobs(db: Database, query: PageQuery): Promise<PageOf<FailedJob>> {
