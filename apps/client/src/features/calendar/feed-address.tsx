@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { toast } from '#/platform/toast';
 import { Button } from '#/ui/button';
-import { Row } from '#/ui/layout';
+import { ButtonGroup } from '#/ui/button-group';
 import { Section } from '#/ui/list';
 import { Text } from '#/ui/text';
 import { radius, space, useColors } from '#/ui/theme';
@@ -28,7 +28,7 @@ export function FeedAddress({ url }: { url: string }): ReactNode {
       >
         {url}
       </Text>
-      <Row wrap>
+      <ButtonGroup>
         <Button icon={Copy} label="Copy address" onPress={copy} />
         <Button
           kind="secondary"
@@ -44,7 +44,7 @@ export function FeedAddress({ url }: { url: string }): ReactNode {
             onPress={() => Linking.openURL(webcal)}
           />
         )}
-      </Row>
+      </ButtonGroup>
       <Text variant="small" color="muted">
         Add it now: we show it only once. In any other calendar, choose “Subscribe” or “From URL” and paste
         it.

@@ -1,4 +1,5 @@
 import type { ScheduleItem, Session } from '@finlit/shared/schedule/contract';
+import { useQueryClient } from '@tanstack/react-query';
 import { isWithdrawn } from '#/api/failure';
 import { type Loaded, useList, useRead } from '#/api/hooks';
 
@@ -13,12 +14,16 @@ export function usePastSchedule({ enabled } = { enabled: true }): Loaded<Schedul
 
 export type OpenedSession = ScheduleItem & Partial<Session>;
 
-/** The saved schedule stands in until the server answers, so a session opens offline the first time too. */
+/** The saved schedule stands in until the server answers, so a session opens offline, as last seen, even the first time. */
 export function useSession(id: string): Loaded<OpenedSession> {
   const own = useRead('GET /sessions/:id', { params: { id } }, { keepOffline: true });
   const coming = useSchedule({ enabled: false }).data ?? [];
   const past = usePastSchedule({ enabled: false }).data ?? [];
+  const cache = useQueryClient().getQueryCache();
   if (isWithdrawn(own.error)) return own;
   const listed = [...coming, ...past].find((item) => item.id === id);
-  return { ...own, data: own.data ?? listed };
+  const savedAt = (...queryKey: unknown[]): number =>
+    Math.max(0, ...cache.findAll({ queryKey }).map(({ state }) => state.dataUpdatedAt));
+  const listIsNewer = savedAt('GET /me/schedule') > savedAt('GET /sessions/:id', { params: { id } });
+  return { ...own, data: listed && listIsNewer ? { ...own.data, ...listed } : own.data };
 }

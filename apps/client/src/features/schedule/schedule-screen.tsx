@@ -5,6 +5,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import type { ReactNode } from 'react';
 import { useMe } from '#/api/me';
+import { UnverifiedNotice } from '#/features/profile/unverified-notice';
 import { deviceTimeZone } from '#/platform/time-zone';
 import { Button } from '#/ui/button';
 import { optionsOf, Segments } from '#/ui/chips';
@@ -81,6 +82,7 @@ export function ScheduleScreen(): ReactNode {
         value={isPast ? 'past' : 'coming'}
         onChange={(when) => router.setParams({ when })}
       />
+      {coming.data?.some(({ withheld }) => withheld === 'unverified') && <UnverifiedNotice />}
       <QueryView query={isPast ? past : coming} empty={isPast ? nothingPast : <NothingComing />}>
         {(items) =>
           groupByWeek(items, dayAt(now, deviceTimeZone())).map((week) => (

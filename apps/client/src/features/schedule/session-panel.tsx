@@ -6,8 +6,8 @@ import { Linking } from 'react-native';
 import { useMe } from '#/api/me';
 import { AddToCalendar } from '#/features/calendar/add-to-calendar';
 import { Button } from '#/ui/button';
+import { ButtonGroup } from '#/ui/button-group';
 import { BrandPanel } from '#/ui/figures';
-import { Row } from '#/ui/layout';
 import { Text } from '#/ui/text';
 import { SessionFacts } from './session-facts';
 import { describeCountdown, isOver } from './wording';
@@ -28,7 +28,7 @@ export function SessionPanel({ item, now }: { item: ScheduleItem; now: number })
       </Text>
       <SessionFacts item={item} inFull />
       {(isAhead || takesAttendance) && (
-        <Row wrap>
+        <ButtonGroup>
           {takesAttendance && (
             <Button
               kind="accent"
@@ -46,7 +46,7 @@ export function SessionPanel({ item, now }: { item: ScheduleItem; now: number })
             />
           )}
           {isAhead && <AddToCalendar item={item} kind={takesAttendance || videoUrl ? 'onBrand' : 'accent'} />}
-        </Row>
+        </ButtonGroup>
       )}
     </BrandPanel>
   );

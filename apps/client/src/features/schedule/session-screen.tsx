@@ -1,15 +1,14 @@
-import type { ScheduleItem, Session } from '@finlit/shared/schedule/contract';
+import type { LessonSummary } from '@finlit/shared/learning/contract';
+import type { Session } from '@finlit/shared/schedule/contract';
 import { sessionKindNames } from '@finlit/shared/schedule/kinds';
 import { formatDay } from '@finlit/shared/time/format';
 import { useLocalSearchParams } from 'expo-router';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import { lazy, type ReactNode, Suspense } from 'react';
 import { useMe } from '#/api/me';
 import { ConsentNotice } from '#/features/consent/consent-notice';
+import { lessonsIn, useCurriculum } from '#/features/learning/queries';
 import { UnverifiedNotice } from '#/features/profile/unverified-notice';
-import { ResourceRow } from '#/features/resources/resource-row';
 import { Button } from '#/ui/button';
-import { Avatar, IconTile, ListRow, Section } from '#/ui/list';
 import { QueryView, Skeleton } from '#/ui/query-view';
 import { Screen } from '#/ui/screen';
 import { Notice } from '#/ui/status';
@@ -17,6 +16,7 @@ import { Text } from '#/ui/text';
 import { type OpenedSession, useSession } from './queries';
 import { Rsvp } from './rsvp';
 import { SessionPanel } from './session-panel';
+import { Lesson, Resources, Volunteers } from './session-sections';
 import { useNow } from './use-now';
 import { dayOf, describeStartTime, isOver, joinDetails } from './wording';
 
@@ -28,34 +28,9 @@ function isWhole(session: OpenedSession): session is Session {
   return session.version !== undefined;
 }
 
-function Volunteers({ item }: { item: ScheduleItem }): ReactNode {
-  if (item.volunteerIds.length === 0) return null;
-  return (
-    <Section title="Volunteers">
-      {item.volunteerNames.map((name, index) => (
-        <ListRow key={item.volunteerIds[index]} leading={<Avatar name={name} />} title={name} />
-      ))}
-    </Section>
-  );
-}
-
-function Resources({ item }: { item: ScheduleItem }): ReactNode {
-  const isEmpty = item.resources.length === 0;
-  if (isEmpty && item.kind === 'career_event') return null;
-  return (
-    <Section title="Resources" padded={isEmpty}>
-      {isEmpty && <Text color="muted">Nothing is attached to this session yet.</Text>}
-      {item.resources.map((resource) => (
-        <ResourceRow key={resource.id} resource={resource} />
-      ))}
-    </Section>
-  );
-}
-
-function Details({ session }: { session: OpenedSession }): ReactNode {
+function Details({ session, lessons }: { session: OpenedSession; lessons: LessonSummary[] }): ReactNode {
   const now = useNow();
-  const { role } = useMe();
-  const isStaff = role === 'staff';
+  const isStaff = useMe().role === 'staff';
   if (session.cancelledAt) {
     return (
       <Notice
@@ -76,20 +51,11 @@ function Details({ session }: { session: OpenedSession }): ReactNode {
         </Notice>
       ) : null}
       {session.withheld === 'unverified' && <UnverifiedNotice />}
-      {role === 'student' && <ConsentNotice sessionId={session.id} />}
+
       {session.description && <Text>{session.description}</Text>}
       {session.kind === 'career_event' && !isStaff && !isOver(session, now) && <Rsvp event={session} />}
-      {session.lessonId && (
-        <Section title="Lesson">
-          <ListRow
-            leading={<IconTile glyph={BookOpen} />}
-            title="Open the lesson"
-            detail="Read ahead, or go over it afterwards."
-            href={`/lessons/${session.lessonId}`}
-          />
-        </Section>
-      )}
-      <Volunteers item={session} />
+      <Lesson item={session} lessons={lessons} />
+
       {isStaff && isWhole(session) ? (
         <Suspense fallback={<Skeleton rows={1} />}>
           <StaffSections session={session} />
@@ -97,6 +63,7 @@ function Details({ session }: { session: OpenedSession }): ReactNode {
       ) : (
         <Resources item={session} />
       )}
+      <Volunteers item={session} />
     </>
   );
 }
@@ -104,6 +71,7 @@ function Details({ session }: { session: OpenedSession }): ReactNode {
 export function SessionScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useSession(id);
+  const lessons = lessonsIn(useCurriculum().data);
   const session = query.data;
   const canEdit = useMe().role === 'staff' && session && isWhole(session) && !session.cancelledAt;
   return (
@@ -121,7 +89,8 @@ export function SessionScreen(): ReactNode {
         )
       }
     >
-      <QueryView query={query}>{(loaded) => <Details session={loaded} />}</QueryView>
+      {!session?.cancelledAt && <ConsentNotice sessionId={id} />}
+      <QueryView query={query}>{(loaded) => <Details session={loaded} lessons={lessons} />}</QueryView>
     </Screen>
   );
 }

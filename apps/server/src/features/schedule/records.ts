@@ -88,7 +88,14 @@ export async function listSessions(
   if (kind === 'session') sessions = sessions.where('kind', '=', kind);
   if (cohortId) sessions = sessions.where('cohortId', '=', cohortId);
   if (programId) sessions = sessions.where('cohorts.programId', '=', programId);
-  if (schoolId) sessions = sessions.where('programs.schoolId', '=', schoolId);
+  if (schoolId) {
+    const itsCohorts = db
+      .selectFrom('cohorts')
+      .innerJoin('programs', 'programs.id', 'cohorts.programId')
+      .select('cohorts.id')
+      .where('programs.schoolId', '=', schoolId);
+    sessions = sessions.where('sessions.cohortId', 'in', itsCohorts);
+  }
   if (search)
     sessions = sessions.where((eb) =>
       eb.or(['sessions', 'programs', 'schools'].map((table) => matchesSearch(`${table}.searchText`, search))),

@@ -25,7 +25,7 @@ test("each person sees her cohort's sessions, what she teaches and her role's ev
 });
 
 test('what is under way is coming, and what has ended is past, latest first', async () => {
-  const { staff, ana, addSession, addEvent, timesIn } = await start();
+  const { schoolId, staff, ana, addSession, addEvent, timesIn } = await start();
   await addSession(-7 * day, { title: 'Last week' });
   await addSession(-hour, { title: 'Just ended' });
   await addSession(-30 * minute, { title: 'Under way' });
@@ -36,6 +36,7 @@ test('what is under way is coming, and what has ended is past, latest first', as
     expect(await read({})).toEqual(['Conference', 'Under way']);
     expect(await read({ when: 'past' })).toEqual(['Just ended', 'Last week']);
   }
+  expect(await listed({ schoolId })).toEqual(['Under way']);
   expect(await listed({ search: 'WAY' })).toEqual(['Under way']);
   expect(await listed({ search: 'lincoln', when: 'past' })).toHaveLength(2);
   expect(await listed({ kind: 'career_event', when: 'all' })).toEqual(['Conference']);

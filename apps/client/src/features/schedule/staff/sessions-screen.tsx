@@ -15,6 +15,7 @@ import { Columns, Stack } from '#/ui/layout';
 import { QueryView } from '#/ui/query-view';
 import { Screen } from '#/ui/screen';
 import { SearchBox } from '#/ui/search-box';
+import { useWide } from '#/ui/theme';
 import { SeriesDialog } from './series-dialog';
 import { SessionDialog } from './session-dialog';
 import { SessionsTable } from './sessions-table';
@@ -80,6 +81,7 @@ export function SessionsScreen(): ReactNode {
   const sessions = useList('GET /sessions', { query: { ...filters, when } }, { keepPrevious: true });
   const cohorts = useList('GET /cohorts', { query: { programId } }, { enabled: Boolean(programId) }).data;
   const suggestedCohortId = cohortId ?? (cohorts?.length === 1 ? cohorts[0]?.id : undefined);
+  const isWide = useWide();
   const close = (): void => setParams({ add: undefined });
   const opens = (form: Params['add']) => ({
     compact: true,
@@ -106,9 +108,19 @@ export function SessionsScreen(): ReactNode {
       back="/console"
       actions={
         <>
-          <Button kind="secondary" icon={Plus} label="Add event" {...opens('career_event')} />
-          <Button kind="secondary" icon={Repeat} label="Add series" {...opens('series')} />
-          <Button icon={Plus} label="Add session" {...opens('session')} />
+          <Button
+            kind="secondary"
+            icon={isWide ? Plus : undefined}
+            label="Add event"
+            {...opens('career_event')}
+          />
+          <Button
+            kind="secondary"
+            icon={isWide ? Repeat : undefined}
+            label="Add series"
+            {...opens('series')}
+          />
+          <Button icon={isWide ? Plus : undefined} label="Add session" {...opens('session')} />
         </>
       }
     >
