@@ -36,6 +36,13 @@ const tasks: Task[] = [
     href: '/console/queue',
   },
   {
+    kind: 'uncoveredSessions',
+    titles: ['Session short of adults', 'Sessions short of adults'],
+    detail: 'Coming up with fewer than two cleared adults.',
+    action: 'See sessions',
+    href: '/console/safeguarding?view=cover',
+  },
+  {
     kind: 'people',
     titles: ['Person to verify', 'People to verify'],
     detail: 'Until then, they see no cohort list or video link.',

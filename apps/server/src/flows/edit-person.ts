@@ -43,7 +43,7 @@ async function leaveUnseatedCohorts(work: Work, userId: string): Promise<void> {
     .selectFrom('enrollments')
     .select('cohortId')
     .where('userId', '=', userId)
-    .where('status', '=', 'approved');
+    .where('active', '=', 1);
   const seated = (await seats.execute()).map(({ cohortId }) => cohortId);
   const places = await work.tx
     .selectFrom('cohortMembers')

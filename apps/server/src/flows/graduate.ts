@@ -18,13 +18,16 @@ function selectClass(db: Database, { gradYear, schoolId }: ClassInput) {
 }
 
 function selectOwnEnrollments(db: Database, status: 'approved' | 'waitlisted') {
-  return db
-    .selectFrom('enrollments')
-    .innerJoin('programs', 'programs.id', 'enrollments.programId')
-    .select('enrollments.id')
-    .where('enrollments.userId', '=', sql.ref<string>('users.id'))
-    .where('enrollments.status', '=', status)
-    .where('programs.archivedAt', 'is', null);
+  return (
+    db
+      .selectFrom('enrollments')
+      .innerJoin('programs', 'programs.id', 'enrollments.programId')
+      .select('enrollments.id')
+      .where('enrollments.userId', '=', sql.ref<string>('users.id'))
+      // Wrapped, so that SQLite seeks by her id and does not walk everyone who has this status.
+      .where(sql`coalesce(enrollments.status, '')`, '=', status)
+      .where('programs.archivedAt', 'is', null)
+  );
 }
 
 export async function countClass(

@@ -9,6 +9,7 @@ export const Overview = Type.Object({
   waiting: Type.Object({
     concerns: Count,
     registrations: Count,
+    uncoveredSessions: Count,
     people: Count,
     schools: Count,
     postings: Count,

@@ -45,6 +45,8 @@ export async function up(db: AnyDatabase): Promise<void> {
         ['schoolId', 'searchText', 'id'],
         ['verifiedAt', 'searchText', 'id'],
         ['gradYear', 'role', 'schoolId'],
+        // Led by the id, or SQLite would take it for every query about people who are not suspended.
+        ['id', 'suspendedAt'],
       ],
     },
   );

@@ -13,6 +13,9 @@ export const organizationFeature: Feature = {
       handle: (_, { body, write }) => write((work) => saveOrganization(work, body)),
     }),
 
-    route('GET /overview', { access: staff, handle: ({ db }) => readOverview(db) }),
+    route('GET /overview', {
+      access: staff,
+      handle: ({ db, clock }, { viewer }) => readOverview(db, viewer.id, clock.now()),
+    }),
   ],
 };

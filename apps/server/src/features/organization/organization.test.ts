@@ -30,6 +30,7 @@ test('the console counts what is waiting for staff', async () => {
   expect((await staff.call('GET /overview')).waiting).toEqual({
     concerns: 1,
     registrations: 1,
+    uncoveredSessions: 2,
     people: 1,
     schools: 1,
     postings: 0,

@@ -1,16 +1,20 @@
 import type { Overview } from '@finlit/shared/organization/contract';
 import { mostCounted } from '@finlit/shared/organization/waiting';
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
-import type { Database, Tables } from '../../db/tables';
+import type { Database } from '../../db/tables';
+import { selectConcerns } from '../safeguarding/concerns';
+import { selectUncoveredSessions } from '../safeguarding/cover';
+import { readOrganization } from './store';
 
-function countUpTo<Table extends keyof Tables>(
+function countUpTo<DB, Table extends keyof DB, Row>(
   most: number,
-  rows: SelectQueryBuilder<Tables, Table, object>,
+  rows: SelectQueryBuilder<DB, Table, Row>,
 ): RawBuilder<number> {
-  return sql`(select count(*) from ${rows.select(sql.lit(1).as('one')).limit(most)} as counted)`;
+  return sql`(select count(*) from ${rows.clearSelect().select(sql.lit(1).as('one')).limit(most)} as counted)`;
 }
 
-export async function readOverview(db: Database): Promise<Overview> {
+export async function readOverview(db: Database, viewerId: string, now: number): Promise<Overview> {
+  const { timeZone } = await readOrganization(db);
   const schools = db.selectFrom('schools').where('archivedAt', 'is', null);
   const programs = db.selectFrom('programs').where('archivedAt', 'is', null);
   const unverified = db.selectFrom('users').where('verifiedAt', 'is', null).where('suspendedAt', 'is', null);
@@ -21,10 +25,11 @@ export async function readOverview(db: Database): Promise<Overview> {
 
   const { named, confirmedSchools, anyPrograms, openPrograms, enrollments, ...waiting } = await db
     .selectNoFrom([
-      countUpTo(mostCounted, db.selectFrom('concerns').where('status', 'in', ['open', 'reviewing'])).as(
+      countUpTo(mostCounted, selectConcerns(db, viewerId).where('status', 'in', ['open', 'reviewing'])).as(
         'concerns',
       ),
       countUpTo(mostCounted, pending).as('registrations'),
+      countUpTo(mostCounted, selectUncoveredSessions(db, now, timeZone)).as('uncoveredSessions'),
       countUpTo(mostCounted, unverified).as('people'),
       countUpTo(mostCounted, schools.where('active', '=', 0)).as('schools'),
       countUpTo(

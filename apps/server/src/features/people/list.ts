@@ -22,7 +22,7 @@ export function matchesFilters({
   const standings = {
     verified: eb('users.verifiedAt', 'is not', null).and('users.suspendedAt', 'is', null),
     unverified: eb('users.verifiedAt', 'is', null).and('users.suspendedAt', 'is', null),
-    // They are few, so one pass over the table beats walking everyone in name order.
+    // They are few, so one pass over a narrow index beats walking everyone in name order.
     suspended: eb(
       'users.id',
       'in',
