@@ -34,7 +34,7 @@ export async function readQueue(
   if (userId) entries = entries.where('enrollments.userId', '=', userId);
   if (search) entries = entries.where(matchesSearch('users.searchText', search));
 
-  const by = status === 'waitlisted' ? 'enrollments.waitlistOrder' : 'enrollments.createdAt';
+  const by = status === 'waitlisted' && programId ? 'enrollments.waitlistOrder' : 'enrollments.createdAt';
   const page = await readPage(entries, query, { by, id: 'enrollments.id' }, (row) => row);
   const seatingOf = await readSeating(
     db,

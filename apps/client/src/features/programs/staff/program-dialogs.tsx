@@ -1,6 +1,5 @@
 import type { Program } from '@finlit/shared/programs/contract';
 import { type ProgramDetails, programChanges, programInput } from '@finlit/shared/programs/inputs';
-import { countOf } from '@finlit/shared/text/counts';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWrite } from '#/api/hooks';
@@ -79,11 +78,7 @@ export function EditProgramDialog({ program, onClose }: { program: Program; onCl
     <FormDialog title="Edit program" form={form} submitLabel="Save program" onClose={onClose}>
       <DetailFields
         field={form.field}
-        capacityHint={
-          isAnyoneWaiting
-            ? `New seats go to the ${countOf(program.waitlistCount, 'student')} in line.`
-            : undefined
-        }
+        capacityHint={isAnyoneWaiting ? 'New seats go to the waitlist first.' : undefined}
       />
     </FormDialog>
   );
