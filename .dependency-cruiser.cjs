@@ -29,7 +29,7 @@ module.exports = {
       { path: `${server}/(features|flows|commands|demo)` },
     ),
     forbid('product-never-imports-tests', { pathNot: '/testing/' }, { path: '/testing/' }),
-    forbid('nothing-imports-routes', { path: client }, { path: `${client}/app/` }),
+    forbid('nothing-imports-routes', { path: client, pathNot: 'entry\\.web' }, { path: `${client}/app/` }),
     forbid(
       'features-sit-below-screens',
       { path: `${client}/features` },
