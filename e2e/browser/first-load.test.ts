@@ -23,7 +23,7 @@ test('a filled Home takes at most 320 kB of JavaScript, compressed and cacheable
   expect(code.match(/LineChartProvider|markedjs|string\.alphanum/)).toBeNull();
 });
 
-test('each student screen asks for everything in one round, and unchanged data answers 304', async () => {
+test('each student screen asks for everything in one round', async () => {
   const { server, device } = await startStage();
   const { student, sessionId, programId } = await createWorld(server);
   const paths = [
@@ -58,12 +58,17 @@ test('each student screen asks for everything in one round, and unchanged data a
       later.filter((url) => !firstRound.includes(url)),
       path,
     ).toEqual([]);
-
-    if (path === '/schedule') {
-      const again = page.waitForResponse(/me\/schedule/);
-      await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange', { bubbles: true })));
-      expect((await again).status()).toBe(304);
-    }
     await page.context().close();
   }
+});
+
+test('unchanged data answers 304, and stays on the screen', async () => {
+  const { server, device } = await startStage();
+  const app = await device((await createWorld(server)).student);
+  await app.open('/');
+  await app.see('Next session');
+  const again = app.page.waitForResponse(/me\/schedule/);
+  await app.press('Schedule');
+  expect((await again).status()).toBe(304);
+  await app.see('Your first budget');
 });
