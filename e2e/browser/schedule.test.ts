@@ -33,6 +33,12 @@ test("staff plan and change a series in the school's zone, and a student in anot
   await desk.see('Session saved');
   expect(await noticesOf(ana)).toMatchObject([{ body: expect.stringContaining('2 later sessions') }]);
 
+  await desk.press('Money club');
+  await desk.press('Cancel session');
+  await desk.see("We'll tell 2 people.");
+  await desk.press('Yes, cancel');
+  await desk.see('It will not take place.');
+
   const app = await device(ana, inChicago);
   await app.open('/schedule');
   await app.see('3:30 PM ET (2:30 PM your time) · Library');

@@ -35,41 +35,17 @@ export const sessionValues = Joi.object<SessionValues>({
 });
 
 export function valuesOf(session: SessionSummary): SessionValues {
-  const {
-    kind,
-    cohortId,
-    lessonId,
-    title,
-    description,
-    location,
-    videoUrl,
-    volunteerIds,
-    audience,
-    timeZone,
-    version,
-  } = session;
-  const start = wallClockAt(session.startsAt, timeZone);
-  const end = wallClockAt(session.endsAt, timeZone);
-  return {
-    ...{
-      kind,
-      cohortId,
-      lessonId,
-      title,
-      description,
-      location,
-      videoUrl,
-      volunteerIds,
-      audience,
-      timeZone,
-      version,
-    },
+  const start = wallClockAt(session.startsAt, session.timeZone);
+  const end = wallClockAt(session.endsAt, session.timeZone);
+  const typed = {
     date: start.day,
     endDate: end.day === start.day ? null : end.day,
     startTime: start.time,
     endTime: end.time,
     scope: 'one',
   };
+  // Stripping leaves just the form's fields, even where a stored value would now be refused.
+  return sessionValues.validate({ ...session, ...typed }, { stripUnknown: true, abortEarly: false }).value;
 }
 
 export function toInput(values: SessionValues, zone: string): SessionInput {
