@@ -76,7 +76,11 @@ export function SessionDialog({ kind, cohortId, onClose, ...props }: Props): Rea
       {session?.seriesId && (
         <ScopeField
           {...form.field('scope')}
-          hint="Later sessions take only what you change here, apart from the lesson."
+          hint={
+            form.values.scope === 'following'
+              ? 'Later sessions take only what you change here. They keep their own lessons.'
+              : undefined
+          }
         />
       )}
       {!isEvent && !session && (
