@@ -33,6 +33,13 @@ test('staff write a lesson, and a student reads it, answers and finishes', async
   await staff.press('Done');
   await staff.press('Save lesson');
   await staff.see('Lesson saved');
+  await staff.press('Why prices rise');
+  await staff.see('Right answer: Shrinks what it buys');
+  await staff.type('Title', 'Why prices go up');
+  await staff.press('Back');
+  await staff.press('Keep editing');
+  await staff.press('Save lesson');
+  await staff.see('Why prices go up');
   await staff.press('Add starter curriculum');
   await staff.see('Starter lessons are model-written');
 
@@ -84,8 +91,9 @@ test('an uploaded PDF is drawn and stays readable offline, and a broken one says
   });
   await coordinator.call('POST /resources', { body: { title: 'Damaged', fileKey, roles: ['student'] } });
 
-  const student = await device(await server.add.person('student'));
+  const student = await device(await server.add.person('student'), { serviceWorkers: 'allow' });
   await student.open('/learn?view=resources');
+  await student.page.waitForFunction(() => navigator.serviceWorker.controller !== null);
   await student.press('Damaged');
   await student.see("We couldn't show this PDF");
   await student.see('Open in browser');
@@ -93,7 +101,6 @@ test('an uploaded PDF is drawn and stays readable offline, and a broken one says
   await student.press('Worksheet');
   await student.see('What do I take home?');
 
-  await student.page.evaluate(() => navigator.serviceWorker.ready);
   await student.setOffline(true);
   await student.page.reload();
   await student.see('What do I take home?');

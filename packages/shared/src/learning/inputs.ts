@@ -30,7 +30,7 @@ const markTheAnswer = 'Mark which choice is right.';
 
 export const questionInput = Joi.object<QuestionInput>({
   id: field.id('Id'),
-  prompt: field.line('Question', 500).required(),
+  prompt: field.paragraphs('Question', 500).required(),
   choices: Joi.array()
     .items(field.line('Each choice'))
     .min(2)

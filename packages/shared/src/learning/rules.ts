@@ -6,7 +6,8 @@ export function isFacilitator(role: Role): boolean {
   return role === 'volunteer' || role === 'staff';
 }
 
-const wordsInMinute = 150;
+// A studying pace, with stops to follow a sum.
+const wordsInMinute = 130;
 const questionsInMinute = 2;
 
 export function readingMinutes(body: string, questionCount: number): number {

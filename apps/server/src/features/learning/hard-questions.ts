@@ -39,12 +39,16 @@ export async function findHardQuestions(
   cohortId: string,
   lessonId?: string,
 ): Promise<HardQuestion[]> {
+  // With a join, SQLite would start from every student in the program.
   const students = db
     .selectFrom('cohortMembers')
-    .innerJoin('users', 'users.id', 'cohortMembers.userId')
-    .select('users.id')
+    .select('cohortMembers.userId')
     .where('cohortId', '=', cohortId)
-    .where('users.role', '=', 'student');
+    .where(
+      (eb) => eb.selectFrom('users').select('role').whereRef('users.id', '=', 'cohortMembers.userId'),
+      '=',
+      'student',
+    );
   const tallies = db
     .selectFrom('lessonAnswers')
     .select(['questionId', 'choice', db.fn.countAll().as('students')])

@@ -8,12 +8,12 @@ import { toast } from '#/platform/toast';
 import { Button } from '#/ui/button';
 import { EmptyState } from '#/ui/empty-state';
 import { Row } from '#/ui/layout';
-import { ListRow, Section } from '#/ui/list';
+import { IconTile, ListRow, Section } from '#/ui/list';
 import { QueryView } from '#/ui/query-view';
 import { Screen } from '#/ui/screen';
 import { Text } from '#/ui/text';
 import { space } from '#/ui/theme';
-import { describeLesson } from '../lesson-row';
+import { describeLesson, lessonGlyphs } from '../lesson-row';
 import { lessonsIn, useCurriculum } from '../queries';
 import { ModuleDialog } from './module-dialog';
 import { MoveButtons } from './move-buttons';
@@ -49,6 +49,7 @@ function ModuleSection({ module: { id, title, lessons }, index, count, onEdit }:
           key={lesson.id}
           title={lesson.title}
           detail={lesson.starter ? `${describeLesson(lesson)} · Model-written` : describeLesson(lesson)}
+          leading={<IconTile glyph={lessonGlyphs[lesson.kind]} />}
           href={`/console/curriculum/${lesson.id}`}
           actions={
             <MoveButtons

@@ -9,7 +9,7 @@ import { ask } from '#/ui/ask';
 import { Button } from '#/ui/button';
 import { optionsOf } from '#/ui/chips';
 import { ChoiceField } from '#/ui/form/choice-fields';
-import { FieldRow, FormFailure, SubmitButton, useLeaveGuard } from '#/ui/form/form-parts';
+import { FormFailure, SubmitButton, useLeaveGuard } from '#/ui/form/form-parts';
 import { SelectField } from '#/ui/form/select-field';
 import { TextField } from '#/ui/form/text-field';
 import { Toggle } from '#/ui/form/toggles';
@@ -93,11 +93,11 @@ export function LessonForm({ draft, moduleId, onOutdated }: Props): ReactNode {
 
   return (
     <Stack gap="xl">
-      <FieldRow>
+      <Columns shares={[3, 2]} gap="xl">
         <TextField label="Title" {...form.field('title')} />
         <SelectField label="Module" options={modules} {...form.field('moduleId')} />
-      </FieldRow>
-      <Columns shares={[3, 2]}>
+      </Columns>
+      <Columns shares={[3, 2]} gap="xl">
         <Stack gap="xl">
           <ChoiceField label="Format" options={optionsOf(lessonKindNames)} {...form.field('kind')} />
           {kind === 'text' && (
@@ -121,7 +121,7 @@ export function LessonForm({ draft, moduleId, onOutdated }: Props): ReactNode {
           <MarkdownField
             label="Facilitator notes"
             hint="Only volunteers and staff see these."
-            lines={10}
+            lines={18}
             {...form.field('facilitatorNotes')}
           />
         </Stack>

@@ -44,9 +44,9 @@ export function QuestionDialog({ question, onDone, onClose }: Props): ReactNode 
       onClose={onClose}
       extra={question && <Button kind="danger" label="Remove question" onPress={() => onDone(null)} />}
     >
-      <TextField label="Question" {...form.field('prompt')} />
+      <TextField label="Question" lines={2} {...form.field('prompt')} />
       <Field
-        label="Choices"
+        label={`Give 2 to ${lessonLimits.choices} choices`}
         error={choicesField.error}
         hint={question?.id && 'Changing the choices or the right answer clears the answers given so far.'}
       >
