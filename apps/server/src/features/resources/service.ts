@@ -71,23 +71,19 @@ export async function updateResource(work: Work, id: string, changes: ResourceCh
   return toResource({ ...before, ...values, version: before.version + 1 });
 }
 
-async function deleteWhere(
-  work: Work,
-  column: 'id' | 'sessionId',
-  values: string[],
-): Promise<{ id: string; title: string }[]> {
-  const rows = await lockResources(work, column, values);
-  await work.tx.deleteFrom('resources').where(column, 'in', values).execute();
+async function remove(work: Work, ids: string[]): Promise<{ id: string; title: string }[]> {
+  const rows = await lockResources(work, 'id', ids);
+  await work.tx.deleteFrom('resources').where('id', 'in', ids).execute();
   await releaseUploads(work, rows);
   return rows;
 }
 
 export async function deleteResource(work: Work, id: string): Promise<void> {
-  found((await deleteWhere(work, 'id', [id]))[0], 'resource');
+  found((await remove(work, [id]))[0], 'resource');
 }
 
 export async function deleteResources(work: Work, ids: string[]): Promise<BulkResult> {
-  const titles = new Map((await deleteWhere(work, 'id', ids)).map(({ id, title }) => [id, title]));
+  const titles = new Map((await remove(work, ids)).map(({ id, title }) => [id, title]));
   return {
     results: ids.map((id) => ({
       id,
@@ -95,11 +91,6 @@ export async function deleteResources(work: Work, ids: string[]): Promise<BulkRe
       problem: titles.has(id) ? null : 'It was already deleted.',
     })),
   };
-}
-
-/** For sessions that are being deleted. Detaching their resources would show them to every cohort. */
-export async function deleteSessionResources(work: Work, sessionIds: string[]): Promise<void> {
-  for (const batch of inBatches(sessionIds)) await deleteWhere(work, 'sessionId', batch);
 }
 
 /** Maps each session's id to its copy's. The copies share uploaded files with the originals. */
