@@ -34,7 +34,7 @@ export function Questions({ lesson }: { lesson: Lesson }): ReactNode {
       <Text variant="small" color="muted">
         {isOffline
           ? 'You can check your answers once you are back online.'
-          : "This isn't graded. Volunteers see only totals for the cohort, never your answers."}
+          : "This isn't graded. Volunteers see totals for the cohort, with no names."}
       </Text>
       {lesson.questions.map((question, index) => (
         <QuestionCard
