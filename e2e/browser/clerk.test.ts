@@ -85,3 +85,17 @@ test("neither Clerk's outage nor one refused token signs her out, but an ended s
   await app.page.reload();
   await app.see('Sign in or join');
 });
+
+test('a suspended person is told why she cannot sign in', async () => {
+  const { app, server, clerk, frontend } = await start();
+  const { email } = await server.add.person('student');
+  await server.context.db.updateTable('users').set({ suspendedAt: 1 }).execute();
+  clerk.addUser(email);
+  await app.open('/');
+  await app.type('Email', email);
+  await app.press('Send code');
+  await app.type('Code', clerkCode);
+  await app.press('Sign in');
+  await app.see('This account is paused.');
+  expect(frontend.signedIn).toBeNull();
+});

@@ -16,13 +16,14 @@ export function UnsubscribeScreen(): ReactNode {
 
   if (isDone) {
     return (
-      <FrontDoor title="You're unsubscribed" subtitle="You can turn emails back on in your profile.">
+      <FrontDoor pitch title="You're unsubscribed" subtitle="You can turn emails back on in your profile.">
         <Button kind="secondary" label="Open the app" href="/" />
       </FrontDoor>
     );
   }
   return (
     <FrontDoor
+      pitch
       title="Stop these emails?"
       subtitle="Reminders and news will still show up in the app. Sign-in codes will still come by email."
     >

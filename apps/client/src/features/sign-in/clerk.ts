@@ -1,8 +1,9 @@
 import { minute, second } from '@finlit/shared/time/units';
 import { atom, getDefaultStore } from 'jotai';
-import { type ClerkLink, type SignInMethod, withClerk } from '#/api/clerk-link';
-import { ApiFailure } from '#/api/failure';
+import { type ClerkLink, clerkHeaders, type SignInMethod, withClerk } from '#/api/clerk-link';
+import { ApiFailure, hasCode } from '#/api/failure';
 import { beginSession, finishSigningOut } from '#/api/session';
+import { send } from '#/api/transport';
 
 /** True while she waits for a turn that Clerk has put off. */
 export const waitingInLineAtom = atom(false);
@@ -34,6 +35,17 @@ async function inTurn(step: (link: ClerkLink) => Promise<void>): Promise<void> {
   }
 }
 
+/** Clerk knows nothing of suspensions. Without this she would be let in, then signed out with no reason given. */
+async function refuseIfSuspended(): Promise<void> {
+  try {
+    await send('GET /me', {}, await clerkHeaders({ fresh: false }));
+  } catch (error) {
+    if (!hasCode(error, 'suspended')) return;
+    await withClerk((link) => link.signOut());
+    throw error;
+  }
+}
+
 export const clerkSignIn: SignInMethod = {
   async sendCode(email) {
     await finishSigningOut();
@@ -45,6 +57,7 @@ export const clerkSignIn: SignInMethod = {
   },
   async verifyCode(email, code) {
     await inTurn((link) => link.verifyCode(email, code));
+    await refuseIfSuspended();
     await beginSession(null);
   },
 };
