@@ -13,6 +13,8 @@ const listFiles = (pattern: RegExp): string[] =>
     .filter((name) => pattern.test(name))
     .sort();
 
+const toPath = (name: string): string => `/${name}`;
+
 function exportApp(): void {
   execSync('npx expo export --platform web --output-dir dist', {
     cwd: 'apps/client',
@@ -54,7 +56,13 @@ async function addServiceWorker(): Promise<void> {
     outfile: join(output, 'service-worker.js'),
     format: 'iife',
     minify: true,
-    define: { build: JSON.stringify({ release, files: files.map((name) => `/${name}`) }) },
+    define: {
+      build: JSON.stringify({
+        release,
+        files: files.map(toPath),
+        pdfReader: listFiles(/^pdfjs\/.*\.\w+$/).map(toPath),
+      }),
+    },
   });
 }
 

@@ -21,9 +21,12 @@ const zoomed = [
 const visited = new Set();
 let demo: ServerProcess;
 let browser: Browser;
+const tokens = {};
 
 beforeAll(async () => {
   [demo, browser] = await Promise.all([startServerProcess({}, 'demo'), launchChromium()]);
+  for (const role of ['student', 'volunteer', 'alumna', 'staff', 'newcomer'])
+    tokens[role] = await tokenFor(role);
 });
 afterAll(() => Promise.all([browser.close(), demo.stop()]));
 
@@ -96,7 +99,7 @@ async function inspect(page, name) {
 }
 
 async function walk(role, starts, follows) {
-  const storageState = role ? signedInState(demo.url, await tokenFor(role)) : undefined;
+  const storageState = role ? signedInState(demo.url, tokens[role]) : undefined;
   const context = await browser.newContext({ viewport: laptop, serviceWorkers: 'block', storageState });
   const page = await context.newPage();
   const faults = [];
@@ -133,7 +136,11 @@ const under = (paths) => (link) => paths.some((path) => path !== '/console' && l
 
 test.concurrent.for([
   ['student', ['/', '/learn', '/learn?view=resources', '/learn?view=tools'], () => true],
-  ['volunteer', ['/', '/conduct'], (link) => /^\/(sessions|cohort|profile)/.test(link)],
+  [
+    'volunteer',
+    ['/', '/conduct', '/hard-questions', '/postings/suggest'],
+    (link) => /^\/(sessions|cohort|profile)/.test(link),
+  ],
   ['alumna', ['/', '/careers'], () => false],
   ['staff', halves[0], under(halves[0])],
   ['staff', halves[1], under(halves[1])],
@@ -146,6 +153,21 @@ test.concurrent.for([
     expect(await walk(role, starts, follows)).toEqual([]);
   },
 );
+
+test('nor does a page that a link from outside opens', { timeout: 900_000 }, async () => {
+  const student = createClient(demo.url, tokens.student);
+  const { items } = await student.call('GET /me/enrollments');
+  const { id } = items.find(({ programEnded }) => programEnded);
+  const { url } = await student.call('PUT /certificates/:id/link', { params: { id }, body: {} });
+  const consentLine = demo.printed.find((line) => line.includes('/consent/'));
+  const paths = [
+    new URL(url).pathname,
+    consentLine.slice(consentLine.indexOf('/consent/')),
+    `/join/${items.find(({ programEnded }) => !programEnded).programId}`,
+    '/unsubscribe/old',
+  ];
+  expect(await walk(null, paths, () => false)).toEqual([]);
+});
 
 test('the walk missed no screen', () => {
   expect(routes.filter((route) => !visited.has(route))).toEqual([]);

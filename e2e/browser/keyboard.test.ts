@@ -15,7 +15,9 @@ function byKeyboard(app) {
       );
       return (
         isControl &&
-        (label === name || label.startsWith(`${name}: `) || element.innerText.split('\n').includes(name))
+        (label === name ||
+          label.startsWith(`${name}: `) ||
+          [...element.querySelectorAll('*')].some((part) => part.textContent === name))
       );
     }, name);
 

@@ -4,14 +4,20 @@ export {};
 
 declare const self: ServiceWorkerGlobalScope;
 /** Filled in by the build. `release` also appears in that build's index.html. */
-declare const build: { release: string; files: string[] };
+declare const build: { release: string; files: string[]; pdfReader: string[] };
 
 const cachePrefix = 'app-';
 const cacheName = cachePrefix + build.release;
 
+/** Where she has saved PDFs, the new release must be able to show them offline too. */
+async function pdfReaderFilesInUse(): Promise<string[]> {
+  const isInUse = await Promise.all(build.pdfReader.map((file) => caches.match(file, { ignoreVary: true })));
+  return build.pdfReader.filter((_, index) => isInUse[index]);
+}
+
 async function install(): Promise<void> {
   const cache = await caches.open(cacheName);
-  await cache.addAll(build.files);
+  await cache.addAll([...build.files, ...(await pdfReaderFilesInUse())]);
   if (!(await savePage(cache))) throw new Error('The server has moved on to another release');
   await self.skipWaiting();
 }

@@ -1,4 +1,5 @@
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, useWindowDimensions } from 'react-native';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, huge: 48 } as const;
 export type Space = keyof typeof space;
@@ -80,8 +81,22 @@ const dark: Colors = {
   dangerWash: '#41190F',
 };
 
+// Every word on a screen asks for its colours, so they share one listener. The web's useColorScheme
+// adds one for each, and misses a change that comes between a component's render and its effect.
+const schemeListeners = new Set<() => void>();
+let scheme = Appearance.getColorScheme();
+Appearance.addChangeListener(({ colorScheme }) => {
+  scheme = colorScheme;
+  for (const listener of schemeListeners) listener();
+});
+
+function watchScheme(listener: () => void): () => void {
+  schemeListeners.add(listener);
+  return () => schemeListeners.delete(listener);
+}
+
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? dark : light;
+  return useSyncExternalStore(watchScheme, () => (scheme === 'dark' ? dark : light));
 }
 
 export type Status = 'neutral' | 'info' | 'success' | 'warning' | 'danger';
