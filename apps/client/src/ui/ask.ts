@@ -1,9 +1,10 @@
 import { atom, getDefaultStore } from 'jotai';
+import type { ReactNode } from 'react';
 
 export interface Question {
   title: string;
   /** What the action affects. */
-  message: string;
+  message: ReactNode;
   /** The action's own verb, such as "Delete program". */
   action: string;
   /** Null leaves only the action. */
@@ -26,7 +27,7 @@ export function ask(question: Question): Promise<boolean> {
   });
 }
 
-export function tell(title: string, message: string): void {
+export function tell(title: string, message: ReactNode): void {
   void ask({ title, message, action: 'OK', cancel: null });
 }
 

@@ -1,59 +1,82 @@
 import type { BulkResult } from '@finlit/shared/api/endpoint';
 import { formatCount } from '@finlit/shared/text/counts';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
+import type { Loaded } from '#/api/hooks';
+import { tell } from './ask';
 import { Button } from './button';
-import { Dialog } from './dialog';
 import { Row } from './layout';
 import { ListRow } from './list';
 import { Badge } from './status';
 import { Text } from './text';
 import { radius, space, useColors } from './theme';
 
+const floating = { position: 'sticky', bottom: space.md, zIndex: 1 } as unknown as ViewStyle;
+
+interface Props {
+  count: number;
+  /** Set when every row on the screen is selected and the list goes on. */
+  rest?: Loaded<unknown>['more'];
+  children: ReactNode;
+}
+
 /** The actions for a table's selected rows. */
-export function BulkBar({ count, children }: { count: number; children: ReactNode }): ReactNode {
+export function BulkBar({ count, rest, children }: Props): ReactNode {
   const colors = useColors();
-  if (count === 0) return null;
   return (
     <Row
       wrap
-      style={{
-        padding: space.sm,
-        paddingLeft: space.lg,
-        borderRadius: radius.control,
-        backgroundColor: colors.infoWash,
-      }}
+      style={[
+        {
+          padding: space.sm,
+          borderRadius: radius.control,
+          borderWidth: 1,
+          borderColor: colors.info,
+          backgroundColor: colors.infoWash,
+        },
+        process.env.EXPO_OS === 'web' && floating,
+      ]}
     >
-      <Text variant="label" color="info" style={{ flexGrow: 1 }}>
-        {formatCount(count)} selected
-      </Text>
-      {children}
+      <Row wrap gap="xs" style={{ flexGrow: 1, flexShrink: 1, paddingLeft: space.sm }}>
+        <Text variant="label" color="info">
+          {rest ? `The first ${formatCount(count)}` : formatCount(count)} selected
+        </Text>
+        {rest && (
+          <Button
+            kind="quiet"
+            compact
+            label="Select more"
+            onPress={rest.load}
+            busy={rest.isLoading}
+            needsNetwork
+          />
+        )}
+      </Row>
+      <Row wrap style={{ maxWidth: '100%' }}>
+        {children}
+      </Row>
     </Row>
   );
 }
 
-/** What a bulk action did to each row, with the problems first. */
-export function BulkResultDialog({ result, onClose }: { result: BulkResult; onClose(): void }): ReactNode {
-  const failed = result.results.filter(({ problem }) => problem);
-  const done = result.results.filter(({ problem }) => !problem);
-  return (
-    <Dialog
-      title={`${formatCount(done.length)} of ${formatCount(result.results.length)} done`}
-      onClose={onClose}
-      footer={<Button label="OK" onPress={onClose} />}
-    >
-      <View>
-        {[...failed, ...done].map(({ id, name, problem }) => (
-          <ListRow
-            key={id}
-            title={name}
-            detail={problem}
-            trailing={
-              <Badge label={problem ? 'Not changed' : 'Done'} status={problem ? 'warning' : 'success'} />
-            }
-          />
-        ))}
-      </View>
-    </Dialog>
+/** Tells her what a bulk action did to each row, with the problems first. */
+export function reportResults({ results }: BulkResult): void {
+  const failed = results.filter(({ problem }) => problem);
+  const done = results.filter(({ problem }) => !problem);
+  tell(
+    `${formatCount(done.length)} of ${formatCount(results.length)} done`,
+    // A long list with nothing to press must still scroll by keyboard.
+    <View tabIndex={process.env.EXPO_OS === 'web' ? 0 : undefined}>
+      {[...failed, ...done].map(({ id, name, problem }) => (
+        <ListRow
+          key={id}
+          title={name}
+          detail={problem}
+          trailing={
+            <Badge label={problem ? 'Not changed' : 'Done'} status={problem ? 'warning' : 'success'} />
+          }
+        />
+      ))}
+    </View>,
   );
 }

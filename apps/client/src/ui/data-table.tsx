@@ -15,7 +15,7 @@ export interface Column<Item> {
   wideOnly?: boolean;
 }
 
-interface Props<Item> {
+export interface TableProps<Item> {
   label: string;
   items: Item[];
   /** The first column. It names the row and opens it. */
@@ -47,7 +47,7 @@ function Cell({ children, prefix }: { children: ReactNode; prefix?: string }): R
   );
 }
 
-function Lead<Item>({ lead, item }: Pick<Props<Item>, 'lead'> & { item: Item }): ReactNode {
+function Lead<Item>({ lead, item }: Pick<TableProps<Item>, 'lead'> & { item: Item }): ReactNode {
   const { href, onPress } = lead;
   const detail = lead.detail?.(item);
   const style = { minHeight: touchTarget, justifyContent: 'center' } as const;
@@ -79,7 +79,7 @@ export function DataTable<Item extends { id: string }>({
   columns,
   actions,
   selection,
-}: Props<Item>): ReactNode {
+}: TableProps<Item>): ReactNode {
   const colors = useColors();
   const isWide = useWide();
   const chosen = new Set(selection?.ids);

@@ -122,7 +122,7 @@ export function QuestionHost(): ReactNode {
   );
   return (
     <Sheet title={title} onClose={() => answer(false)} footer={footer}>
-      <Text>{message}</Text>
+      {typeof message === 'string' ? <Text>{message}</Text> : message}
     </Sheet>
   );
 }

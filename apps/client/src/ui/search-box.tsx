@@ -9,19 +9,29 @@ interface Props {
   label: string;
   /** Called once she pauses. */
   onSearch(text: string): void;
-  initial?: string;
+  /** The search in force, where something else can change it too. */
+  value?: string;
   autoFocus?: boolean;
 }
 
-export function SearchBox({ label, onSearch, initial = '', autoFocus }: Props): ReactNode {
-  const [text, setText] = useState(initial);
+export function SearchBox({ label, onSearch, value = '', autoFocus }: Props): ReactNode {
+  const [text, setText] = useState(value);
+  const lastSent = useRef(value);
   const pause = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => () => clearTimeout(pause.current), []);
+  useEffect(() => {
+    // Her own search comes back late, and must not wipe what she has typed since.
+    if (value !== lastSent.current) setText(value);
+    lastSent.current = value;
+  }, [value]);
 
   function change(typed: string): void {
     setText(typed);
     clearTimeout(pause.current);
-    pause.current = setTimeout(() => onSearch(typed.trim()), 200);
+    pause.current = setTimeout(() => {
+      lastSent.current = typed.trim();
+      onSearch(typed.trim());
+    }, 200);
   }
 
   return (

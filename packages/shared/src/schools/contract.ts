@@ -36,6 +36,7 @@ export const schoolsContract = {
     response: Page(School),
   },
   'POST /schools': { summary: 'Add a school', body: schoolInput, response: School, creates: true },
+  'GET /schools/:id': { summary: 'Read a school', response: School },
   'GET /schools/:id/usage': { summary: "Count a school's people and programs", response: SchoolUsage },
   'PATCH /schools/:id': { summary: 'Edit a school', body: schoolChanges, response: School },
   'POST /schools/:id/confirm': { summary: 'Confirm a school', response: School },

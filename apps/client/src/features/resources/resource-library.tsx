@@ -15,9 +15,9 @@ import { QueryView } from '#/ui/query-view';
 import { SearchBox } from '#/ui/search-box';
 import { ResourceRow } from './resource-row';
 
-export const topicFilters = [{ value: '', label: 'All' }, ...optionsOf(topicNames)];
+const topicFilters = [{ value: '', label: 'All' }, ...optionsOf(topicNames)];
 
-export const noMatches = (
+const noMatches = (
   <EmptyState icon={SearchX} title="Nothing matches" message="Try fewer words or another topic." />
 );
 

@@ -24,6 +24,11 @@ export const schoolRoutes = [
     handle: (_, { body, write }) => write((work) => createSchool(work, body)),
   }),
 
+  route('GET /schools/:id', {
+    access: staff,
+    handle: ({ db }, { params }) => readSchool(db, params.id),
+  }),
+
   route('GET /schools/:id/usage', {
     access: staff,
     handle: ({ db }, { params }) => countUsage(db, params.id),

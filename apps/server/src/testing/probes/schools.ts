@@ -12,6 +12,7 @@ export const probes: Probes = {
     allowed: ['staff'],
     call: () => ({ body: { name: 'Garfield High', city: 'Seattle', timeZone: 'America/Los_Angeles' } }),
   },
+  'GET /schools/:id': onTheSchool,
   'GET /schools/:id/usage': onTheSchool,
   'PATCH /schools/:id': {
     allowed: ['staff'],

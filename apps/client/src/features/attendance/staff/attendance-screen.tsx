@@ -1,20 +1,18 @@
 import type { AttendanceRecord } from '@finlit/shared/attendance/contract';
 import { attendancePercent, attendanceRateDefinition } from '@finlit/shared/attendance/rules';
-import { router, useLocalSearchParams } from 'expo-router';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Download from 'lucide-react-native/icons/download';
-import { type ReactNode, useState } from 'react';
-import { useList, useRead } from '#/api/hooks';
+import type { ReactNode } from 'react';
+import { useList } from '#/api/hooks';
 import { downloadCertificate } from '#/features/certificates/download';
-import { ProgramField, programOption } from '#/features/programs/program-field';
+import { ProgramFilter } from '#/features/programs/staff/program-filter';
+import { useFilters, useTabs } from '#/ui/address';
 import { Button } from '#/ui/button';
-import { optionsOf, Segments } from '#/ui/chips';
-import { DataTable } from '#/ui/data-table';
+import { Segments } from '#/ui/chips';
 import { EmptyState } from '#/ui/empty-state';
-import { Row, Stack } from '#/ui/layout';
-import { QueryView } from '#/ui/query-view';
+import { FilterBar } from '#/ui/filter-bar';
+import { QueryTable } from '#/ui/query-table';
 import { Screen } from '#/ui/screen';
-import { SearchBox } from '#/ui/search-box';
 import { Badge } from '#/ui/status';
 import { Text } from '#/ui/text';
 import { ThresholdNotice } from './threshold-notice';
@@ -28,7 +26,7 @@ const whenEmpty: Record<View, { title: string; message: string }> = {
     message:
       'A student appears here when she misses two sessions in a row, or has missed two and is below the threshold.',
   },
-  all: { title: 'No students found', message: 'Approved students appear here, with their attendance.' },
+  all: { title: 'No students yet', message: 'Approved students appear here, with their attendance.' },
   completed: {
     title: 'No certificates yet',
     message: 'Students who meet the threshold appear here the day after their program ends.',
@@ -53,20 +51,12 @@ function describeRate(record: AttendanceRecord): string {
 }
 
 export function AttendanceScreen(): ReactNode {
-  const params = useLocalSearchParams<{ view?: View; programId?: string }>();
-  const { programId } = params;
-  const view = params.view && params.view in viewNames ? params.view : 'drifting';
-  const [search, setSearch] = useState('');
-  const records = useList(
-    'GET /attendance',
-    { query: { search, programId, only: view === 'all' ? undefined : view } },
-    { keepPrevious: true },
-  );
-  const program = useRead(
-    'GET /programs/:id',
-    { params: { id: programId ?? '' } },
-    { enabled: Boolean(programId) },
-  ).data;
+  const tabs = useTabs('view', viewNames);
+  const view = tabs.value;
+  const filters = useFilters({ search: 'text', programId: 'text' });
+  const { search, programId } = filters.values;
+  const query = { ...filters.values, only: view === 'all' ? undefined : view };
+  const records = useList('GET /attendance', { query }, { keepPrevious: true });
   const download = (record: AttendanceRecord): ReactNode =>
     record.completed && (
       <Button
@@ -87,52 +77,31 @@ export function AttendanceScreen(): ReactNode {
       width="wide"
       back="/console"
     >
-      <Segments
-        label="Students to show"
-        options={optionsOf(viewNames)}
-        value={view}
-        onChange={(next) => router.setParams({ view: next })}
-      />
-      <Row wrap gap="lg" align="flex-end">
-        <Stack style={{ flexGrow: 1, flexBasis: 260, flexShrink: 1 }}>
-          <ProgramField
-            value={programId}
-            known={program ? [programOption(program)] : []}
-            onChange={(id) => router.setParams({ programId: id })}
-            placeholder="All programs"
-            otherwise={{ label: 'All programs', onPress: () => router.setParams({ programId: undefined }) }}
-          />
-        </Stack>
-        <Stack style={{ flexGrow: 1, flexBasis: 260, flexShrink: 1 }}>
-          <SearchBox label="Search students" onSearch={setSearch} />
-        </Stack>
-      </Row>
+      <Segments label="Which students" {...tabs} />
+      <FilterBar filters={filters} searchLabel="Search students">
+        <ProgramFilter {...filters.field('programId')} />
+      </FilterBar>
       {programId && <ThresholdNotice programId={programId} />}
-      <QueryView
+      <QueryTable
+        label="Attendance"
         query={records}
-        empty={<EmptyState icon={ClipboardCheck} {...whenEmpty[search ? 'all' : view]} />}
-      >
-        {(items) => (
-          <DataTable
-            label="Attendance"
-            items={items}
-            lead={{
-              title: 'Student',
-              share: 2.6,
-              name: ({ name }) => name,
-              detail: ({ programTitle, schoolName }) => `${programTitle} · ${schoolName}`,
-              href: ({ userId }) => `/console/people/${userId}`,
-            }}
-            columns={[
-              { title: 'Term', wideOnly: true, cell: ({ term }) => term },
-              { title: 'Attended', cell: describeRate },
-              { title: 'Missed in a row', cell: ({ missedInARow }) => missedInARow || '' },
-              { title: 'Standing', cell: (record) => <Standing {...record} /> },
-            ]}
-            actions={view === 'completed' ? { width: 140, cell: download } : undefined}
-          />
-        )}
-      </QueryView>
+        isFiltered={search !== undefined}
+        empty={<EmptyState icon={ClipboardCheck} {...whenEmpty[view]} />}
+        lead={{
+          title: 'Student',
+          share: 2.6,
+          name: ({ name }) => name,
+          detail: ({ programTitle, schoolName }) => `${programTitle} · ${schoolName}`,
+          href: ({ userId }) => `/console/people/${userId}`,
+        }}
+        columns={[
+          { title: 'Term', wideOnly: true, cell: ({ term }) => term },
+          { title: 'Attended', cell: describeRate },
+          { title: 'Missed in a row', cell: ({ missedInARow }) => missedInARow || '' },
+          { title: 'Standing', cell: (record) => <Standing {...record} /> },
+        ]}
+        actions={view === 'completed' ? { width: 140, cell: download } : undefined}
+      />
       <Text variant="small" color="muted">
         How it's counted: {attendanceRateDefinition}
       </Text>

@@ -1,14 +1,13 @@
 import type { AuditEntry } from '@finlit/shared/audit/contract';
-import { router, useLocalSearchParams } from 'expo-router';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactNode } from 'react';
 import { useList } from '#/api/hooks';
-import { Button } from '#/ui/button';
-import { type Column, DataTable } from '#/ui/data-table';
+import { useFilters } from '#/ui/address';
+import type { Column } from '#/ui/data-table';
 import { EmptyState } from '#/ui/empty-state';
-import { QueryView } from '#/ui/query-view';
+import { FilterBar } from '#/ui/filter-bar';
+import { QueryTable } from '#/ui/query-table';
 import { Screen } from '#/ui/screen';
-import { SearchBox } from '#/ui/search-box';
 import { Notice } from '#/ui/status';
 import { Tap } from '#/ui/tap';
 import { Text } from '#/ui/text';
@@ -43,9 +42,9 @@ const columns: Column<AuditEntry>[] = [
 ];
 
 export function AuditScreen(): ReactNode {
-  const { search, targetId } = useLocalSearchParams<{ search?: string; targetId?: string }>();
-  const entries = useList('GET /audit', { query: { search, targetId } }, { keepPrevious: true });
-  const showAll = (): void => router.setParams({ targetId: undefined });
+  const filters = useFilters({ search: 'text', targetId: 'text' });
+  const query = filters.values;
+  const entries = useList('GET /audit', { query }, { keepPrevious: true });
   return (
     <Screen
       title="Audit log"
@@ -53,35 +52,24 @@ export function AuditScreen(): ReactNode {
       back="/console"
       width="wide"
     >
-      <SearchBox
-        label="Search by action or name"
-        initial={search}
-        onSearch={(text) => router.setParams({ search: text || undefined })}
-      />
-      {targetId && (
-        <Notice action={<Button kind="secondary" compact label="Show everything" onPress={showAll} />}>
-          These entries are about one record.
-        </Notice>
+      <FilterBar filters={filters} searchLabel="Search by action or name" />
+      {query.targetId && (
+        <Notice>These entries are about one record. Clear the filter to see them all.</Notice>
       )}
-      <QueryView
+      <QueryTable
+        label="Audit log"
         query={entries}
+        isFiltered={query.search !== undefined}
         empty={
           <EmptyState
             icon={ScrollText}
-            title={search ? 'Nothing matches' : 'Nothing is logged yet'}
-            message={search ? 'Try fewer words.' : 'Changes that staff make will be listed here.'}
+            title="Nothing is logged yet"
+            message="Changes that staff make will be listed here."
           />
         }
-      >
-        {(items) => (
-          <DataTable
-            label="Audit log"
-            items={items}
-            lead={{ title: 'Action', name: ({ action }) => action, detail: ({ detail }) => detail }}
-            columns={columns}
-          />
-        )}
-      </QueryView>
+        lead={{ title: 'Action', name: ({ action }) => action, detail: ({ detail }) => detail }}
+        columns={columns}
+      />
     </Screen>
   );
 }

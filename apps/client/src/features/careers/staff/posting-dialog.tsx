@@ -32,7 +32,7 @@ export function PostingDialog({ posting, onClose }: { posting?: Posting; onClose
   });
   return (
     <FormDialog
-      title={posting ? 'Edit posting' : 'New posting'}
+      title={posting ? 'Edit posting' : 'Add a posting'}
       form={form}
       submitLabel="Save posting"
       onClose={onClose}

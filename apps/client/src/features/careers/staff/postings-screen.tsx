@@ -1,20 +1,17 @@
 import type { Posting } from '@finlit/shared/careers/contract';
 import type { PostingType } from '@finlit/shared/careers/names';
-import { router, useLocalSearchParams } from 'expo-router';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useList } from '#/api/hooks';
 import { deviceTimeZone } from '#/platform/time-zone';
+import { useFilters, useTabs } from '#/ui/address';
 import { Button } from '#/ui/button';
 import { optionsOf, Segments } from '#/ui/chips';
 import { EmptyState } from '#/ui/empty-state';
-import { Columns, Stack } from '#/ui/layout';
-import { QueryView } from '#/ui/query-view';
+import { FilterBar, FilterMenu } from '#/ui/filter-bar';
 import { Screen } from '#/ui/screen';
-import { SearchBox } from '#/ui/search-box';
 import { Notice } from '#/ui/status';
-import { TypeFilter } from '../type-filter';
 import { PostingDialog } from './posting-dialog';
 import { PostingsTable } from './postings-table';
 
@@ -29,21 +26,16 @@ const emptyWords = {
   },
   past: { title: 'No past postings', message: 'A posting moves here after its deadline day.' },
 };
-const noMatch = { title: 'Nothing matches', message: 'Try other words, or another type.' };
+const typeNames: Record<PostingType, string> = { internship: 'Internships', job: 'Jobs' };
 
 export function PostingsScreen(): ReactNode {
-  const { view } = useLocalSearchParams<{ view?: string }>();
-  const standing = view === 'past' || view === 'suggested' ? view : 'open';
-  const [search, setSearch] = useState('');
-  const [type, setType] = useState<PostingType>();
-  const [editing, setEditing] = useState<{ posting?: Posting } | null>(null);
-  const postings = useList(
-    'GET /managed-postings',
-    { query: { standing, search, type, timeZone: deviceTimeZone() } },
-    { keepPrevious: search !== '' },
-  );
   const waiting = useList('GET /managed-postings', { query: { standing: 'suggested' } });
   const waitingCount = waiting.data?.length ? ` (${waiting.data.length}${waiting.more ? '+' : ''})` : '';
+  const tabs = useTabs('view', { open: 'Open', suggested: `Suggested${waitingCount}`, past: 'Past' });
+  const filters = useFilters({ search: 'text', type: typeNames });
+  const query = { ...filters.values, standing: tabs.value, timeZone: deviceTimeZone() };
+  const postings = useList('GET /managed-postings', { query }, { keepPrevious: filters.isActive });
+  const [editing, setEditing] = useState<{ posting?: Posting } | null>(null);
 
   return (
     <Screen
@@ -52,33 +44,19 @@ export function PostingsScreen(): ReactNode {
       back="/console"
       actions={<Button icon={Plus} label="Add posting" needsNetwork onPress={() => setEditing({})} />}
     >
-      <Segments
-        label="Postings"
-        options={optionsOf({ open: 'Open', suggested: `Suggested${waitingCount}`, past: 'Past' })}
-        value={standing}
-        onChange={(next) => router.setParams({ view: next })}
+      <Segments label="Which postings" {...tabs} />
+      <FilterBar filters={filters} searchLabel="Search postings">
+        <FilterMenu {...filters.field('type')} label="Type" options={optionsOf(typeNames)} />
+      </FilterBar>
+      {tabs.value === 'suggested' && waitingCount !== '' && (
+        <Notice>Open each one and check its link before you publish it.</Notice>
+      )}
+      <PostingsTable
+        postings={postings}
+        isFiltered={filters.isActive}
+        empty={<EmptyState icon={Briefcase} {...emptyWords[tabs.value]} />}
+        onEdit={(posting) => setEditing({ posting })}
       />
-      <Stack gap="lg">
-        <Columns gap="md">
-          <SearchBox label="Search postings" onSearch={setSearch} />
-          <TypeFilter value={type} onChange={setType} />
-        </Columns>
-        {standing === 'suggested' && waitingCount !== '' && (
-          <Notice>Open each one and check its link before you publish it.</Notice>
-        )}
-        <QueryView
-          query={postings}
-          empty={<EmptyState icon={Briefcase} {...(search || type ? noMatch : emptyWords[standing])} />}
-        >
-          {(items) => (
-            <PostingsTable
-              postings={items}
-              areSuggestions={items[0]?.suggested}
-              onEdit={(posting) => setEditing({ posting })}
-            />
-          )}
-        </QueryView>
-      </Stack>
       {editing && <PostingDialog {...editing} onClose={() => setEditing(null)} />}
     </Screen>
   );

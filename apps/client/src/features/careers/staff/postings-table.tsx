@@ -1,19 +1,18 @@
 import type { ManagedPosting } from '@finlit/shared/careers/contract';
 import { postingTypeNames } from '@finlit/shared/careers/names';
 import { describeEligibility } from '@finlit/shared/careers/rules';
-import { limits } from '@finlit/shared/limits';
 import { countOf } from '@finlit/shared/text/counts';
 import { formatDay } from '@finlit/shared/time/format';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useState } from 'react';
-import { useWrite } from '#/api/hooks';
+import type { ReactNode } from 'react';
+import { type Loaded, useWrite } from '#/api/hooks';
+import { idsInParts } from '#/api/send-in-parts';
 import { toast } from '#/platform/toast';
 import { ask } from '#/ui/ask';
-import { BulkBar } from '#/ui/bulk';
 import { Button } from '#/ui/button';
-import { type Column, DataTable } from '#/ui/data-table';
-import { Stack } from '#/ui/layout';
+import type { Column } from '#/ui/data-table';
+import { QueryTable, type Selected } from '#/ui/query-table';
 import { describePay } from '../posting-parts';
 
 const deadline: Column<ManagedPosting> = {
@@ -38,15 +37,14 @@ const suggestedColumns: Column<ManagedPosting>[] = [
 ];
 
 interface Props {
-  postings: ManagedPosting[];
-  areSuggestions?: boolean;
+  postings: Loaded<ManagedPosting[]>;
+  empty: ReactNode;
+  isFiltered: boolean;
   onEdit(posting: ManagedPosting): void;
 }
 
-export function PostingsTable({ postings, areSuggestions, onEdit }: Props): ReactNode {
-  const [ticked, setTicked] = useState<string[]>([]);
-  // A row that a search has hidden must not be deleted unseen.
-  const selected = postings.filter(({ id }) => ticked.includes(id));
+export function PostingsTable({ postings, onEdit, ...whenEmpty }: Props): ReactNode {
+  const areSuggestions = postings.data?.[0]?.suggested;
   const deleteMany = useWrite('POST /postings/delete');
   const publishOne = useWrite('POST /postings/:id/publish');
 
@@ -56,7 +54,7 @@ export function PostingsTable({ postings, areSuggestions, onEdit }: Props): Reac
       ? 'A deleted suggestion is never listed, and leaves the list of the person who sent it.'
       : 'A deleted posting leaves Careers, and its reminders stop. Anyone who saved it keeps its title in her list, without the link.';
     if (!(await ask({ title: `Delete ${what}?`, message, action: 'Delete', destructive: true }))) return;
-    await deleteMany({ body: { ids: chosen.map(({ id }) => id) } });
+    for (const ids of idsInParts(chosen)) await deleteMany({ body: { ids } });
     toast(`${countOf(chosen.length, 'posting')} deleted`);
   }
 
@@ -94,28 +92,23 @@ export function PostingsTable({ postings, areSuggestions, onEdit }: Props): Reac
       />
     </>
   );
+  const deleteButton = ({ selected }: Selected<ManagedPosting>): ReactNode => (
+    <Button kind="danger" compact label="Delete selected" needsNetwork onPress={() => remove(selected)} />
+  );
   return (
-    <Stack gap="sm">
-      <BulkBar count={selected.length}>
-        <Button kind="danger" compact label="Delete selected" needsNetwork onPress={() => remove(selected)} />
-      </BulkBar>
-      <DataTable
-        label={areSuggestions ? 'Suggested postings' : 'Postings'}
-        items={postings}
-        lead={{
-          title: 'Posting',
-          name: ({ title }) => title,
-          detail: ({ employer, location }) => `${employer} · ${location}`,
-          href: ({ id }) => `/postings/${id}`,
-        }}
-        columns={areSuggestions ? suggestedColumns : publishedColumns}
-        actions={{ width: areSuggestions ? 200 : 100, cell: actions }}
-        selection={
-          areSuggestions
-            ? undefined
-            : { ids: ticked, onChange: (ids) => setTicked(ids.slice(0, limits.bulkItems)) }
-        }
-      />
-    </Stack>
+    <QueryTable
+      label={areSuggestions ? 'Suggested postings' : 'Postings'}
+      query={postings}
+      {...whenEmpty}
+      lead={{
+        title: 'Posting',
+        name: ({ title }) => title,
+        detail: ({ employer, location }) => `${employer} · ${location}`,
+        href: ({ id }) => `/postings/${id}`,
+      }}
+      columns={areSuggestions ? suggestedColumns : publishedColumns}
+      actions={{ width: areSuggestions ? 200 : 100, cell: actions }}
+      bulkActions={areSuggestions ? undefined : deleteButton}
+    />
   );
 }

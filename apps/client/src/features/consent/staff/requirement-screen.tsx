@@ -1,25 +1,20 @@
 import { useLocalSearchParams } from 'expo-router';
-import FilePen from 'lucide-react-native/icons/file-pen-line';
 import { type ReactNode, useState } from 'react';
-import { type Loaded, useList, useRead } from '#/api/hooks';
+import { type Loaded, useRead } from '#/api/hooks';
 import { usePeopleOptions } from '#/features/people/person-field';
 import { Button } from '#/ui/button';
-import { Chips, type Option, optionsOf } from '#/ui/chips';
-import { EmptyState } from '#/ui/empty-state';
+import type { Option } from '#/ui/chips';
 import { Figure } from '#/ui/figures';
 import { OptionDialog } from '#/ui/form/select-field';
-import { Row, Stack } from '#/ui/layout';
+import { Row } from '#/ui/layout';
 import { QueryView } from '#/ui/query-view';
 import { Screen } from '#/ui/screen';
-import { SearchBox } from '#/ui/search-box';
 import { Notice } from '#/ui/status';
 import { GuardianDialog } from '../guardian-dialog';
 import { describeSubject } from './names';
 import { EditRequirementDialog } from './requirement-dialogs';
 import { HistoryDialog, PaperFormDialog } from './student-dialogs';
 import { StudentTable, type StudentTask } from './student-table';
-
-const filterNames = { missing: 'Missing', signed: 'Signed', all: 'All' };
 
 const useStudentOptions = (search: string): Loaded<Option[]> => usePeopleOptions(search, ['student']);
 
@@ -74,25 +69,10 @@ function AddStudent({ onOpen }: { onOpen(task: StudentTask): void }): ReactNode 
 
 export function RequirementScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const [search, setSearch] = useState('');
-  const [filter, setFilter] = useState<keyof typeof filterNames>('missing');
   const [isEditing, setEditing] = useState(false);
   const [open, setOpen] = useState<StudentTask | null>(null);
   const requirement = useRead('GET /consent-requirements/:id', { params: { id } });
-  const query = { search, signed: filter === 'all' ? undefined : filter === 'signed' };
-  const students = useList(
-    'GET /consent-requirements/:id/students',
-    { params: { id }, query },
-    { keepPrevious: true },
-  );
   const { data } = requirement;
-  const empty = (
-    <EmptyState
-      icon={FilePen}
-      title={filter === 'missing' && !search ? 'Nobody is missing a form' : 'No students found'}
-      message="Students appear here once they register, or ask a guardian about an event."
-    />
-  );
 
   return (
     <Screen
@@ -117,18 +97,7 @@ export function RequirementScreen(): ReactNode {
               <Figure value={String(signed)} label="signed" />
             </Row>
             {kind === 'event' && required && <AddStudent onOpen={setOpen} />}
-            <Stack>
-              <SearchBox label="Search students" onSearch={setSearch} />
-              <Chips<keyof typeof filterNames>
-                label="Show"
-                options={optionsOf(filterNames)}
-                value={filter}
-                onChange={setFilter}
-              />
-            </Stack>
-            <QueryView query={students} empty={empty}>
-              {(items) => <StudentTable subjectId={id} students={items} onOpen={setOpen} />}
-            </QueryView>
+            <StudentTable subjectId={id} onOpen={setOpen} />
           </>
         )}
       </QueryView>

@@ -2,24 +2,24 @@ import FilePen from 'lucide-react-native/icons/file-pen-line';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useList } from '#/api/hooks';
+import { useFilters } from '#/ui/address';
 import { Button } from '#/ui/button';
-import { DataTable } from '#/ui/data-table';
 import { EmptyState } from '#/ui/empty-state';
-import { QueryView } from '#/ui/query-view';
+import { FilterBar } from '#/ui/filter-bar';
+import { QueryTable } from '#/ui/query-table';
 import { Screen } from '#/ui/screen';
-import { SearchBox } from '#/ui/search-box';
 import { Badge } from '#/ui/status';
 import { describeSubject } from './names';
 import { NewRequirementDialog } from './requirement-dialogs';
 
 export function RequirementsScreen(): ReactNode {
-  const [search, setSearch] = useState('');
+  const filters = useFilters({ search: 'text' });
   const [isAdding, setAdding] = useState(false);
-  const forms = useList('GET /consent-requirements', { query: { search } }, { keepPrevious: true });
+  const forms = useList('GET /consent-requirements', { query: filters.values }, { keepPrevious: true });
   const empty = (
     <EmptyState
       icon={FilePen}
-      title={search ? 'No forms match' : 'Nothing needs consent yet'}
+      title="Nothing needs consent yet"
       message="Consent is off until you require it for a program, or for an event such as a field trip."
     />
   );
@@ -30,36 +30,34 @@ export function RequirementsScreen(): ReactNode {
       back="/console"
       actions={<Button icon={Plus} label="Require consent" onPress={() => setAdding(true)} needsNetwork />}
     >
-      <SearchBox label="Search programs and events" onSearch={setSearch} />
-      <QueryView query={forms} empty={empty}>
-        {(items) => (
-          <DataTable
-            label="Consent forms"
-            items={items}
-            lead={{
-              title: 'Program or event',
-              share: 3,
-              name: ({ title }) => title,
-              detail: describeSubject,
-              href: ({ id }) => `/console/consent/${id}`,
-            }}
-            columns={[
-              { title: 'Signed', cell: ({ signed, missing }) => `${signed} of ${signed + missing}` },
-              {
-                title: 'Status',
-                cell({ required, missing }) {
-                  if (!required) return <Badge label="Not required" />;
-                  return missing > 0 ? (
-                    <Badge label={`${missing} missing`} status="warning" />
-                  ) : (
-                    <Badge label="None missing" status="success" />
-                  );
-                },
-              },
-            ]}
-          />
-        )}
-      </QueryView>
+      <FilterBar filters={filters} searchLabel="Search programs and events" />
+      <QueryTable
+        label="Consent forms"
+        query={forms}
+        isFiltered={filters.isActive}
+        empty={empty}
+        lead={{
+          title: 'Program or event',
+          share: 3,
+          name: ({ title }) => title,
+          detail: describeSubject,
+          href: ({ id }) => `/console/consent/${id}`,
+        }}
+        columns={[
+          { title: 'Signed', cell: ({ signed, missing }) => `${signed} of ${signed + missing}` },
+          {
+            title: 'Status',
+            cell({ required, missing }) {
+              if (!required) return <Badge label="Not required" />;
+              return missing > 0 ? (
+                <Badge label={`${missing} missing`} status="warning" />
+              ) : (
+                <Badge label="None missing" status="success" />
+              );
+            },
+          },
+        ]}
+      />
       {isAdding && <NewRequirementDialog onClose={() => setAdding(false)} />}
     </Screen>
   );

@@ -1,11 +1,15 @@
-import type { BulkResult } from '@finlit/shared/api/endpoint';
 import type { StudentConsent } from '@finlit/shared/consent/contract';
-import { limits } from '@finlit/shared/limits';
-import { type ReactNode, useState } from 'react';
-import { useWrite } from '#/api/hooks';
-import { BulkBar, BulkResultDialog } from '#/ui/bulk';
+import FilePen from 'lucide-react-native/icons/file-pen-line';
+import type { ReactNode } from 'react';
+import { useList, useWrite } from '#/api/hooks';
+import { sendInParts } from '#/api/send-in-parts';
+import { useFilters, useTabs } from '#/ui/address';
+import { reportResults } from '#/ui/bulk';
 import { Button } from '#/ui/button';
-import { DataTable } from '#/ui/data-table';
+import { Segments } from '#/ui/chips';
+import { EmptyState } from '#/ui/empty-state';
+import { FilterBar } from '#/ui/filter-bar';
+import { QueryTable, type Selected } from '#/ui/query-table';
 import { Badge } from '#/ui/status';
 import { consentColors, consentNames } from './names';
 
@@ -14,23 +18,34 @@ export interface StudentTask {
   student: StudentConsent;
 }
 
+const tabNames = { missing: 'Missing', signed: 'Signed', all: 'All' };
+
+const emptyTitles: Record<keyof typeof tabNames, string> = {
+  missing: 'Nobody is missing a form',
+  signed: 'No guardian has signed yet',
+  all: 'No students yet',
+};
+
 interface Props {
   subjectId: string;
-  students: StudentConsent[];
   onOpen(task: StudentTask): void;
 }
 
-export function StudentTable({ subjectId, students, onOpen }: Props): ReactNode {
-  const [selected, setSelected] = useState<string[]>([]);
-  const [result, setResult] = useState<BulkResult | null>(null);
+export function StudentTable({ subjectId, onOpen }: Props): ReactNode {
+  const tabs = useTabs('view', tabNames);
+  const filters = useFilters({ search: 'text' });
+  const params = { id: subjectId };
+  const query = { ...filters.values, signed: tabs.value === 'all' ? undefined : tabs.value === 'signed' };
+  const students = useList(
+    'GET /consent-requirements/:id/students',
+    { params, query },
+    { keepPrevious: true },
+  );
   const remind = useWrite('POST /consent-requirements/:id/reminders');
-  const userIds = selected.filter((id) => students.some((student) => student.id === id));
 
-  async function remindSelected(): Promise<void> {
-    setResult(
-      await remind({ params: { id: subjectId }, body: { userIds: userIds.slice(0, limits.bulkItems) } }),
-    );
-    setSelected(userIds.slice(limits.bulkItems));
+  async function remindAll({ selected, clear }: Selected<StudentConsent>): Promise<void> {
+    reportResults(await sendInParts(selected, (userIds) => remind({ params, body: { userIds } })));
+    clear();
   }
 
   function actionsFor(student: StudentConsent): ReactNode {
@@ -54,13 +69,22 @@ export function StudentTable({ subjectId, students, onOpen }: Props): ReactNode 
 
   return (
     <>
-      <BulkBar count={userIds.length}>
-        <Button compact label="Email guardians again" onPress={remindSelected} needsNetwork />
-      </BulkBar>
-      <DataTable
+      <Segments label="Which students" {...tabs} />
+      <FilterBar filters={filters} searchLabel="Search students" />
+      <QueryTable
         label="Students"
-        items={students}
-        selection={{ ids: userIds, onChange: setSelected }}
+        query={students}
+        isFiltered={filters.isActive}
+        empty={
+          <EmptyState
+            icon={FilePen}
+            title={emptyTitles[tabs.value]}
+            message="Students appear here once they register, or ask a guardian about an event."
+          />
+        }
+        bulkActions={(selection) => (
+          <Button compact label="Email guardians again" onPress={() => remindAll(selection)} needsNetwork />
+        )}
         lead={{
           title: 'Student',
           name: ({ name }) => name,
@@ -75,7 +99,6 @@ export function StudentTable({ subjectId, students, onOpen }: Props): ReactNode 
         ]}
         actions={{ width: 230, cell: actionsFor }}
       />
-      {result && <BulkResultDialog result={result} onClose={() => setResult(null)} />}
     </>
   );
 }

@@ -2,16 +2,19 @@ import type { QueueEntry } from '@finlit/shared/enrollment/contract';
 import type { EnrollmentStatus } from '@finlit/shared/enrollment/statuses';
 import { dayAt } from '@finlit/shared/time/days';
 import { formatDay } from '@finlit/shared/time/format';
+import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactNode } from 'react';
+import type { Loaded } from '#/api/hooks';
 import { deviceTimeZone } from '#/platform/time-zone';
-import { BulkBar } from '#/ui/bulk';
 import { Button, type ButtonProps } from '#/ui/button';
-import { type Column, DataTable } from '#/ui/data-table';
+import type { Column } from '#/ui/data-table';
+import { EmptyState } from '#/ui/empty-state';
 import { Stack } from '#/ui/layout';
+import { QueryTable } from '#/ui/query-table';
 import { Badge } from '#/ui/status';
 import { Text } from '#/ui/text';
 import { type Decision, decisionsFor } from './decisions';
-import type { Deciding } from './use-decide';
+import { useDecide } from './use-decide';
 
 const dayOf = (moment: string): string => formatDay(dayAt(moment, deviceTimeZone()), 'short');
 
@@ -48,6 +51,20 @@ const layouts: Record<EnrollmentStatus, { columns: Column<QueueEntry>[]; actions
   withdrawn: { columns: [program, changed], actionsWidth: 0 },
 };
 
+const emptyWords: Record<EnrollmentStatus, { title: string; message: string }> = {
+  pending: {
+    title: 'Nobody is waiting for you',
+    message: "New registrations land here. Share a program's join link to bring students in.",
+  },
+  waitlisted: {
+    title: 'Nobody is in line',
+    message: 'When a seat frees, the first student in line gets it at once.',
+  },
+  approved: { title: 'Nobody has a seat yet', message: 'Approve a pending registration to give her one.' },
+  declined: { title: 'Nobody was declined', message: 'Registrations that you decline can be reopened here.' },
+  withdrawn: { title: 'Nobody has withdrawn', message: 'Students who leave a program are listed here.' },
+};
+
 function describeStudent({ email, gradYear, verified }: QueueEntry): string {
   const standing = [gradYear && `Class of ${gradYear}`, !verified && 'Not verified'].filter(Boolean);
   return `${email}\n${standing.join(' · ')}`.trim();
@@ -59,14 +76,13 @@ function kindOf({ status, isMove }: Decision): ButtonProps['kind'] {
 
 interface Props {
   status: EnrollmentStatus;
-  entries: QueueEntry[];
-  selection: { ids: string[]; onChange(ids: string[]): void };
-  decide: Deciding['decide'];
+  entries: Loaded<QueueEntry[]>;
+  isFiltered: boolean;
 }
 
-export function QueueTable({ status, entries, selection, decide }: Props): ReactNode {
+export function QueueTable({ status, entries, isFiltered }: Props): ReactNode {
   const { columns, actionsWidth } = layouts[status];
-  const selected = entries.filter(({ id }) => selection.ids.includes(id));
+  const { decide, dialog } = useDecide();
 
   const buttons = (subjects: QueueEntry[], name: string): ReactNode =>
     decisionsFor(subjects).map((decision) => (
@@ -83,11 +99,12 @@ export function QueueTable({ status, entries, selection, decide }: Props): React
     ));
 
   return (
-    <Stack gap="sm">
-      <BulkBar count={selected.length}>{buttons(selected, 'selected')}</BulkBar>
-      <DataTable<QueueEntry>
+    <>
+      <QueryTable<QueueEntry>
         label="Registrations"
-        items={entries}
+        query={entries}
+        isFiltered={isFiltered}
+        empty={<EmptyState icon={Inbox} {...emptyWords[status]} />}
         lead={{
           title: 'Student',
           share: 2.3,
@@ -97,10 +114,11 @@ export function QueueTable({ status, entries, selection, decide }: Props): React
         }}
         columns={columns}
         {...(actionsWidth > 0 && {
-          selection,
+          bulkActions: ({ selected }) => buttons(selected, 'selected'),
           actions: { width: actionsWidth, cell: (entry) => buttons([entry], entry.name) },
         })}
       />
-    </Stack>
+      {dialog}
+    </>
   );
 }

@@ -1,4 +1,3 @@
-import type { BulkResult } from '@finlit/shared/api/endpoint';
 import type { QueueEntry } from '@finlit/shared/enrollment/contract';
 import { countOf } from '@finlit/shared/text/counts';
 import { type ReactNode, useState } from 'react';
@@ -6,7 +5,7 @@ import { useWrite } from '#/api/hooks';
 import { sendInParts } from '#/api/send-in-parts';
 import { toast } from '#/platform/toast';
 import { ask } from '#/ui/ask';
-import { BulkResultDialog } from '#/ui/bulk';
+import { reportResults } from '#/ui/bulk';
 import type { Option } from '#/ui/chips';
 import { OptionDialog } from '#/ui/form/select-field';
 import { cohortChoices, type Decision } from './decisions';
@@ -19,17 +18,16 @@ interface CohortQuestion {
   answer(option: Option | null): void;
 }
 
-export interface Deciding {
+interface Deciding {
   decide(decision: Decision, entries: QueueEntry[]): Promise<void>;
-  dialogs: ReactNode;
+  dialog: ReactNode;
 }
 
 /** Carries out a decision on one registration or on many, after any question that it raises. */
-export function useDecide(onBulkDone: () => void): Deciding {
+export function useDecide(): Deciding {
   const changeOne = useWrite('PATCH /enrollments/:id');
   const changeMany = useWrite('POST /enrollments/changes');
   const [question, setQuestion] = useState<CohortQuestion>();
-  const [result, setResult] = useState<BulkResult>();
 
   async function askForCohort(
     title: string,
@@ -62,23 +60,17 @@ export function useDecide(onBulkDone: () => void): Deciding {
       await changeOne({ params: { id: only.id }, body: { ...change, version: only.version } });
       return toast(`${only.name} ${done}`);
     }
-    setResult(await sendInParts(entries, (ids) => changeMany({ body: { ...change, ids } })));
-    onBulkDone();
+    reportResults(await sendInParts(entries, (ids) => changeMany({ body: { ...change, ids } })));
   }
 
-  const dialogs = (
-    <>
-      {question && (
-        <OptionDialog
-          title={question.title}
-          options={question.options}
-          chosen={[]}
-          onPick={question.answer}
-          onClose={() => question.answer(null)}
-        />
-      )}
-      {result && <BulkResultDialog result={result} onClose={() => setResult(undefined)} />}
-    </>
+  const dialog = question && (
+    <OptionDialog
+      title={question.title}
+      options={question.options}
+      chosen={[]}
+      onPick={question.answer}
+      onClose={() => question.answer(null)}
+    />
   );
-  return { decide, dialogs };
+  return { decide, dialog };
 }

@@ -41,7 +41,7 @@ export function ModuleDialog({ module, onClose }: { module?: CurriculumModule; o
   );
   return (
     <FormDialog
-      title={module ? 'Edit module' : 'New module'}
+      title={module ? 'Edit module' : 'Add a module'}
       form={form}
       submitLabel="Save module"
       onClose={onClose}

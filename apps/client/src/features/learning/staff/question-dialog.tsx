@@ -38,7 +38,7 @@ export function QuestionDialog({ question, onDone, onClose }: Props): ReactNode 
 
   return (
     <FormDialog
-      title={question ? 'Edit question' : 'New question'}
+      title={question ? 'Edit question' : 'Add a question'}
       form={form}
       submitLabel="Done"
       onClose={onClose}

@@ -10,6 +10,7 @@ import { type Form, useForm } from '#/ui/form/use-form';
 import { Row, Stack } from '#/ui/layout';
 import { QueryView } from '#/ui/query-view';
 import { Screen } from '#/ui/screen';
+import { NextStep } from './next-step';
 
 function OrganizationForm({ organization }: { organization: Organization }): ReactNode {
   const save = useWrite('PUT /organization');
@@ -49,6 +50,7 @@ export function OrganizationScreen(): ReactNode {
       <QueryView query={useRead('GET /organization')} skeletonRows={2}>
         {(organization) => <OrganizationForm organization={organization} />}
       </QueryView>
+      <NextStep after="named" />
     </Screen>
   );
 }

@@ -1,20 +1,20 @@
-import type { BulkResult } from '@finlit/shared/api/endpoint';
-import { roleNames } from '@finlit/shared/people/roles';
+import { roleGroupNames, roleNames } from '@finlit/shared/people/roles';
 import type { User } from '@finlit/shared/profile/contract';
-import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useState } from 'react';
 import { useList } from '#/api/hooks';
-import { BulkResultDialog } from '#/ui/bulk';
+import { SchoolFilter } from '#/features/schools/staff/school-filter';
+import { useFilters, useTabs } from '#/ui/address';
 import { Button } from '#/ui/button';
-import { type Column, DataTable } from '#/ui/data-table';
+import { optionsOf, Segments } from '#/ui/chips';
+import type { Column } from '#/ui/data-table';
 import { EmptyState } from '#/ui/empty-state';
-import { QueryView } from '#/ui/query-view';
+import { FilterBar, FilterMenu } from '#/ui/filter-bar';
+import { QueryTable } from '#/ui/query-table';
 import { Screen } from '#/ui/screen';
 import { GraduateDialog } from './graduate-dialog';
-import { PeopleBulkBar } from './people-bulk-bar';
-import { type Filters, PeopleFilterBar } from './people-filters';
+import { PeopleActions } from './people-actions';
 import { PersonDialog } from './person-dialog';
 import { StandingBadge } from './standing-badge';
 
@@ -25,22 +25,22 @@ const columns: Column<User>[] = [
   { title: 'Status', share: 0.9, cell: (person) => <StandingBadge person={person} /> },
 ];
 
-export function PeopleScreen(): ReactNode {
-  const { search, role, schoolId, standing } = useLocalSearchParams<Filters>();
-  const filters = { search, role, schoolId, standing };
-  const people = useList('GET /users', { query: filters }, { keepPrevious: true });
-  const [ids, setIds] = useState<string[]>([]);
-  const [dialog, setDialog] = useState<'add' | 'graduate' | null>(null);
-  const [result, setResult] = useState<BulkResult | null>(null);
+const tabNames = { all: 'All', unverified: 'To verify', verified: 'Verified', suspended: 'Suspended' };
 
-  function filter(changes: Filters): void {
-    setIds([]);
-    router.setParams(changes);
-  }
-  function finishBulk(outcome: BulkResult): void {
-    setIds([]);
-    setResult(outcome);
-  }
+const nobody = { title: 'Nobody is here', message: 'Add a person, or import a spreadsheet of them.' };
+const emptyWords: Record<keyof typeof tabNames, typeof nobody> = {
+  all: nobody,
+  unverified: { title: 'Nobody is waiting', message: 'People who sign up wait here until you verify them.' },
+  verified: nobody,
+  suspended: { title: 'Nobody is suspended', message: 'An account that you suspend can be restored here.' },
+};
+
+export function PeopleScreen(): ReactNode {
+  const tabs = useTabs('standing', tabNames);
+  const filters = useFilters({ search: 'text', role: roleGroupNames, schoolId: 'text' });
+  const query = { ...filters.values, standing: tabs.value === 'all' ? undefined : tabs.value };
+  const people = useList('GET /users', { query }, { keepPrevious: true });
+  const [dialog, setDialog] = useState<'add' | 'graduate' | null>(null);
 
   const actions = (
     <>
@@ -48,44 +48,30 @@ export function PeopleScreen(): ReactNode {
       <Button icon={Plus} label="Add person" needsNetwork onPress={() => setDialog('add')} />
     </>
   );
-  const empty =
-    standing === 'unverified' && !search ? (
-      <EmptyState
-        icon={Users}
-        title="Nobody is waiting"
-        message="People who sign up wait here until you verify them."
-      />
-    ) : (
-      <EmptyState
-        icon={Users}
-        title="Nobody matches"
-        message="Try the start of a name or an email, or fewer filters."
-      />
-    );
   return (
     <Screen title="People" back="/console" width="wide" actions={actions}>
-      <PeopleFilterBar filters={filters} schoolName={people.data?.[0]?.schoolName} onChange={filter} />
-      <PeopleBulkBar people={people.data?.filter(({ id }) => ids.includes(id)) ?? []} onDone={finishBulk} />
-      <QueryView query={people} empty={empty}>
-        {(items) => (
-          <DataTable
-            label="People"
-            items={items}
-            lead={{
-              title: 'Name',
-              share: 2.2,
-              name: ({ name }) => name,
-              detail: ({ email }) => email,
-              href: ({ id }) => `/console/people/${id}`,
-            }}
-            columns={columns}
-            selection={{ ids, onChange: setIds }}
-          />
-        )}
-      </QueryView>
+      <Segments label="Which people" {...tabs} />
+      <FilterBar filters={filters} searchLabel="Search by name or email">
+        <FilterMenu {...filters.field('role')} label="Role" options={optionsOf(roleGroupNames)} />
+        <SchoolFilter {...filters.field('schoolId')} />
+      </FilterBar>
+      <QueryTable
+        label="People"
+        query={people}
+        isFiltered={filters.isActive}
+        empty={<EmptyState icon={Users} {...emptyWords[tabs.value]} />}
+        lead={{
+          title: 'Name',
+          share: 2.2,
+          name: ({ name }) => name,
+          detail: ({ email }) => email,
+          href: ({ id }) => `/console/people/${id}`,
+        }}
+        columns={columns}
+        bulkActions={(selection) => <PeopleActions {...selection} />}
+      />
       {dialog === 'add' && <PersonDialog onClose={() => setDialog(null)} />}
       {dialog === 'graduate' && <GraduateDialog onClose={() => setDialog(null)} />}
-      {result && <BulkResultDialog result={result} onClose={() => setResult(null)} />}
     </Screen>
   );
 }

@@ -64,7 +64,7 @@ export function PersonDialog({ person, onClose }: { person?: User; onClose(): vo
     initial: person ? valuesOf(person) : { name: '', email: '', role: 'student' },
     async onSubmit(body) {
       await (person ? edit({ params: { id: person.id }, body }) : add({ body: body as PersonInput }));
-      toast(person ? 'Changes saved' : 'Person added');
+      toast(person ? 'Person saved' : 'Person added');
       onClose();
     },
   });

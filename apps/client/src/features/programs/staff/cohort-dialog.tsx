@@ -30,7 +30,7 @@ export function CohortDialog({ program, cohort, onClose }: Props): ReactNode {
       await (cohort
         ? rename({ params: { id: cohort.id }, body })
         : add({ params: { id: program.id }, body }));
-      toast('Cohort saved');
+      toast(cohort ? 'Cohort saved' : 'Cohort added');
       onClose();
     },
   });
@@ -44,7 +44,7 @@ export function CohortDialog({ program, cohort, onClose }: Props): ReactNode {
     const agreed = await ask({
       title: `Archive ${name}?`,
       message:
-        'Its coming sessions are cancelled, and its volunteers and graduates stop seeing it. Past attendance is kept. This cannot be undone.',
+        "Its coming sessions are cancelled, and its volunteers and graduates stop seeing it. Past attendance is kept. This can't be undone.",
       action: 'Archive cohort',
       destructive: true,
     });
@@ -56,7 +56,7 @@ export function CohortDialog({ program, cohort, onClose }: Props): ReactNode {
 
   return (
     <FormDialog
-      title={cohort ? 'Edit cohort' : 'Add cohort'}
+      title={cohort ? 'Edit cohort' : 'Add a cohort'}
       form={form}
       submitLabel="Save cohort"
       onClose={onClose}

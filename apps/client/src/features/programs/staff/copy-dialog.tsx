@@ -1,4 +1,3 @@
-import type { BulkResult } from '@finlit/shared/api/endpoint';
 import type { Program } from '@finlit/shared/programs/contract';
 import { copyInput } from '@finlit/shared/programs/inputs';
 import { countOf } from '@finlit/shared/text/counts';
@@ -7,7 +6,7 @@ import { formatDay } from '@finlit/shared/time/format';
 import { type ReactNode, useState } from 'react';
 import { useWrite } from '#/api/hooks';
 import { useSchoolOptions } from '#/features/schools/school-field';
-import { BulkResultDialog } from '#/ui/bulk';
+import { reportResults } from '#/ui/bulk';
 import { optionsOf } from '#/ui/chips';
 import { ChoiceField } from '#/ui/form/choice-fields';
 import { DateField } from '#/ui/form/date-field';
@@ -48,11 +47,14 @@ export function CopyDialog({ program, onClose }: { program: Program; onClose(): 
   const { id, title, term, startDate, endDate } = program;
   const copy = useWrite('POST /programs/:id/copies');
   const [reach, setReach] = useState<Reach>('same');
-  const [result, setResult] = useState<BulkResult>();
   const form = useForm({
     schema: copyInput,
     initial: { title, term, startDate, endDate, registrationOpen: true },
-    onSubmit: async (body) => setResult(await copy({ params: { id }, body })),
+    async onSubmit(body) {
+      const result = await copy({ params: { id }, body });
+      onClose();
+      reportResults(result);
+    },
   });
 
   function changeReach(chosen: Reach): void {
@@ -65,7 +67,6 @@ export function CopyDialog({ program, onClose }: { program: Program; onClose(): 
     if (isDay(day)) form.set('endDate', addDays(day, daysBetween(startDate, endDate)));
   }
 
-  if (result) return <BulkResultDialog result={result} onClose={onClose} />;
   return (
     <FormDialog title="Copy this program" form={form} submitLabel="Copy program" onClose={onClose}>
       <Text color="muted">

@@ -1,52 +1,42 @@
-import type { BulkResult } from '@finlit/shared/api/endpoint';
 import type { Program } from '@finlit/shared/programs/contract';
 import Printer from 'lucide-react-native/icons/printer';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useWrite } from '#/api/hooks';
 import { useConfig } from '#/api/me';
 import { sendInParts } from '#/api/send-in-parts';
-import { BulkBar, BulkResultDialog } from '#/ui/bulk';
+import { reportResults } from '#/ui/bulk';
 import { Button } from '#/ui/button';
+import type { Selected } from '#/ui/query-table';
 import { printPosters } from './poster';
 
-/** What can be done to the programs that are selected in the table. */
-export function ProgramActions({ programs }: { programs: Program[] }): ReactNode {
+/** The selection stays, since opening registration is often followed by printing the posters. */
+export function ProgramActions({ selected }: Selected<Program>): ReactNode {
   const config = useConfig().data;
   const send = useWrite('POST /programs/registration');
-  const [result, setResult] = useState<BulkResult>();
 
   async function setOpen(registrationOpen: boolean): Promise<void> {
-    setResult(await sendInParts(programs, (ids) => send({ body: { ids, registrationOpen } })));
+    reportResults(await sendInParts(selected, (ids) => send({ body: { ids, registrationOpen } })));
   }
 
   return (
     <>
-      <BulkBar count={programs.length}>
+      <Button kind="secondary" compact label="Open registration" onPress={() => setOpen(true)} needsNetwork />
+      <Button
+        kind="secondary"
+        compact
+        label="Close registration"
+        onPress={() => setOpen(false)}
+        needsNetwork
+      />
+      {config && (
         <Button
           kind="secondary"
           compact
-          label="Open registration"
-          onPress={() => setOpen(true)}
-          needsNetwork
+          icon={Printer}
+          label="Print posters"
+          onPress={() => printPosters(selected, config)}
         />
-        <Button
-          kind="secondary"
-          compact
-          label="Close registration"
-          onPress={() => setOpen(false)}
-          needsNetwork
-        />
-        {config && (
-          <Button
-            kind="secondary"
-            compact
-            icon={Printer}
-            label="Print posters"
-            onPress={() => printPosters(programs, config)}
-          />
-        )}
-      </BulkBar>
-      {result && <BulkResultDialog result={result} onClose={() => setResult(undefined)} />}
+      )}
     </>
   );
 }

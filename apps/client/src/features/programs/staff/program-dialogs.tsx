@@ -54,7 +54,7 @@ export function AddProgramDialog({ onClose }: { onClose(): void }): ReactNode {
     },
   });
   return (
-    <FormDialog title="Add program" form={form} submitLabel="Save program" onClose={onClose}>
+    <FormDialog title="Add a program" form={form} submitLabel="Save program" onClose={onClose}>
       <SchoolField {...form.field('schoolId')} />
       <DetailFields field={form.field} />
     </FormDialog>

@@ -1,26 +1,37 @@
 import type { Program } from '@finlit/shared/programs/contract';
 import type { ProgramPeriod } from '@finlit/shared/programs/rules';
 import { formatCount } from '@finlit/shared/text/counts';
-import { router, useLocalSearchParams } from 'expo-router';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Plus from 'lucide-react-native/icons/plus';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { useList } from '#/api/hooks';
+import { useFilters, useTabs } from '#/ui/address';
 import { Button } from '#/ui/button';
-import { optionsOf, Segments } from '#/ui/chips';
-import { type Column, DataTable } from '#/ui/data-table';
+import { Segments } from '#/ui/chips';
+import type { Column } from '#/ui/data-table';
 import { EmptyState } from '#/ui/empty-state';
-import { Stack } from '#/ui/layout';
-import { QueryView } from '#/ui/query-view';
+import { FilterBar } from '#/ui/filter-bar';
+import { QueryTable } from '#/ui/query-table';
 import { Screen } from '#/ui/screen';
-import { SearchBox } from '#/ui/search-box';
 import { Badge } from '#/ui/status';
 import { availability, formatDates } from '../wording';
 import { ProgramActions } from './program-actions';
 import { AddProgramDialog } from './program-dialogs';
 
-const periods = optionsOf<ProgramPeriod>({ current: 'Now and next', past: 'Ended', archived: 'Archived' });
+const periodNames: Record<ProgramPeriod, string> = {
+  current: 'Now and next',
+  past: 'Ended',
+  archived: 'Archived',
+};
+
+const emptyWords: Record<ProgramPeriod, { title: string; message: string }> = {
+  current: {
+    title: 'No programs this term',
+    message: 'Add one at a school and give it sessions. Then copy it to your other schools in one step.',
+  },
+  past: { title: 'No program has ended', message: 'A program moves here after its last day.' },
+  archived: { title: 'No archived programs', message: 'A program that you archive is kept here.' },
+};
 
 const columns: Column<Program>[] = [
   { title: 'Registration', cell: (program) => <Badge {...availability(program)} /> },
@@ -35,57 +46,36 @@ const columns: Column<Program>[] = [
 ];
 
 export function ProgramsTableScreen(): ReactNode {
-  const params = useLocalSearchParams<{ period?: string; add?: string }>();
-  const period = periods.find(({ value }) => value === params.period)?.value ?? 'current';
-  const [search, setSearch] = useState('');
-  const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const [isAdding, setAdding] = useState(params.add !== undefined);
-  const programs = useList('GET /programs', { query: { period, search } }, { keepPrevious: true });
+  const tabs = useTabs('period', periodNames);
+  const filters = useFilters({ search: 'text' });
+  const query = { ...filters.values, period: tabs.value };
+  const programs = useList('GET /programs', { query }, { keepPrevious: true });
+  const [isAdding, setAdding] = useState(false);
 
-  const empty =
-    search || period !== 'current' ? (
-      <EmptyState icon={SearchX} title="No programs here" message="Try other words, or another tab." />
-    ) : (
-      <EmptyState
-        icon={GraduationCap}
-        title="No programs this term"
-        message="Add one at a school and give it sessions. Then copy it to your other schools in one step."
-      />
-    );
   return (
     <Screen
       title="Programs"
       width="wide"
       back="/console"
-      actions={<Button icon={Plus} label="Add program" onPress={() => setAdding(true)} />}
+      actions={<Button icon={Plus} label="Add program" onPress={() => setAdding(true)} needsNetwork />}
     >
-      <Segments
-        label="Which programs"
-        options={periods}
-        value={period}
-        onChange={(value) => router.setParams({ period: value })}
+      <Segments label="Which programs" {...tabs} />
+      <FilterBar filters={filters} searchLabel="Search by title, term or school" />
+      <QueryTable
+        label="Programs"
+        query={programs}
+        isFiltered={filters.isActive}
+        empty={<EmptyState icon={GraduationCap} {...emptyWords[tabs.value]} />}
+        lead={{
+          title: 'Program',
+          share: 2.4,
+          name: ({ title }) => title,
+          detail: ({ schoolName }) => schoolName,
+          href: ({ id }) => `/console/programs/${id}`,
+        }}
+        columns={columns}
+        bulkActions={tabs.value === 'current' ? (selection) => <ProgramActions {...selection} /> : undefined}
       />
-      <SearchBox label="Search by title, term or school" onSearch={setSearch} />
-      <QueryView query={programs} empty={empty}>
-        {(items) => (
-          <Stack gap="sm">
-            <ProgramActions programs={items.filter(({ id }) => selectedIds.includes(id))} />
-            <DataTable
-              label="Programs"
-              items={items}
-              lead={{
-                title: 'Program',
-                share: 2.4,
-                name: ({ title }) => title,
-                detail: ({ schoolName }) => schoolName,
-                href: ({ id }) => `/console/programs/${id}`,
-              }}
-              columns={columns}
-              selection={period === 'current' ? { ids: selectedIds, onChange: setSelectedIds } : undefined}
-            />
-          </Stack>
-        )}
-      </QueryView>
       {isAdding && <AddProgramDialog onClose={() => setAdding(false)} />}
     </Screen>
   );

@@ -62,7 +62,7 @@ export function ResourceDialog({ resource, sessionId, onClose }: Props): ReactNo
 
   return (
     <FormDialog
-      title={resource ? 'Edit resource' : 'New resource'}
+      title={resource ? 'Edit resource' : 'Add a resource'}
       form={form}
       submitLabel="Save resource"
       onClose={onClose}

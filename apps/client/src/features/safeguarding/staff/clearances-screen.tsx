@@ -4,14 +4,14 @@ import { adultsNeeded, coverHorizonDays } from '@finlit/shared/safeguarding/rule
 import { countOf } from '@finlit/shared/text/counts';
 import { dayAt } from '@finlit/shared/time/days';
 import { formatZonedTime } from '@finlit/shared/time/format';
-import { router, useLocalSearchParams } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { type Loaded, useList } from '#/api/hooks';
 import { deviceTimeZone } from '#/platform/time-zone';
+import { useTabs } from '#/ui/address';
 import { Button } from '#/ui/button';
-import { optionsOf, Segments } from '#/ui/chips';
+import { Segments } from '#/ui/chips';
 import { EmptyState } from '#/ui/empty-state';
 import { DateBlock } from '#/ui/figures';
 import { ListRow } from '#/ui/list';
@@ -21,9 +21,8 @@ import { Badge, Notice } from '#/ui/status';
 import { Text } from '#/ui/text';
 import { ClearanceList } from './clearance-list';
 
-const { student: _, ...adultNames } = roleGroupNames;
-const viewNames = { ...adultNames, cover: 'Cover' };
-type ViewName = keyof typeof viewNames;
+const { volunteer, alumna, staff } = roleGroupNames;
+const viewNames = { volunteer, alumna, staff, cover: 'Cover' };
 
 function CoverList({ sessions }: { sessions: Loaded<UncoveredSession[]> }): ReactNode {
   return (
@@ -66,24 +65,30 @@ function CoverList({ sessions }: { sessions: Loaded<UncoveredSession[]> }): Reac
 }
 
 export function ClearancesScreen(): ReactNode {
-  const params = useLocalSearchParams<{ view?: ViewName }>();
-  const view = params.view && params.view in viewNames ? params.view : 'volunteer';
+  const tabs = useTabs('view', viewNames);
+  const view = tabs.value;
   const uncovered = useList('GET /uncovered-sessions');
   const count = uncovered.data?.length ?? 0;
-  const show = (next: ViewName): void => router.setParams({ view: next });
   return (
     <Screen
       title="Clearances"
       width="wide"
       back="/console"
-      actions={<Button kind="secondary" compact label="Code of conduct" href="/conduct" />}
+      actions={<Button kind="secondary" label="Code of conduct" href="/conduct" />}
     >
-      <Segments label="Clearances" options={optionsOf(viewNames)} value={view} onChange={show} />
+      <Segments label="Clearances" {...tabs} />
       {view !== 'cover' && count > 0 && (
         <Notice
           status="warning"
           title={`${uncovered.more ? 'Over ' : ''}${countOf(count, 'coming session')} with fewer than two cleared adults`}
-          action={<Button kind="secondary" compact label="See the sessions" onPress={() => show('cover')} />}
+          action={
+            <Button
+              kind="secondary"
+              compact
+              label="See the sessions"
+              onPress={() => tabs.onChange('cover')}
+            />
+          }
         />
       )}
       {view === 'cover' ? <CoverList sessions={uncovered} /> : <ClearanceList key={view} role={view} />}

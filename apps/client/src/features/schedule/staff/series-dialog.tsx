@@ -52,7 +52,7 @@ export function SeriesDialog({ cohortId, onClose }: { cohortId?: string; onClose
   });
   const cohort = useCohort(form.values.cohortId);
   return (
-    <FormDialog title="New series" form={form} submitLabel="Save series" onClose={onClose}>
+    <FormDialog title="Add a series" form={form} submitLabel="Save series" onClose={onClose}>
       <CohortField
         {...form.field('cohortId')}
         known={cohort && [cohortOption(cohort)]}

@@ -68,7 +68,7 @@ export function SessionDialog({ kind, cohortId, onClose, ...props }: Props): Rea
 
   return (
     <FormDialog
-      title={`${session ? 'Edit' : 'New'} ${sessionKindNames[kind].toLowerCase()}`}
+      title={`${session ? 'Edit' : 'Add a'} ${sessionKindNames[kind].toLowerCase()}`}
       form={form}
       submitLabel={`Save ${sessionNouns[kind]}`}
       onClose={onClose}

@@ -3,13 +3,14 @@ import type { SessionSummary } from '@finlit/shared/schedule/contract';
 import { countOf, formatCount } from '@finlit/shared/text/counts';
 import { formatDay } from '@finlit/shared/time/format';
 import { type ReactNode, useState } from 'react';
-import { useWrite } from '#/api/hooks';
+import { type Loaded, useWrite } from '#/api/hooks';
+import { idsInParts } from '#/api/send-in-parts';
 import { toast } from '#/platform/toast';
 import { ask } from '#/ui/ask';
-import { BulkBar } from '#/ui/bulk';
 import { Button } from '#/ui/button';
-import { type Column, DataTable } from '#/ui/data-table';
+import type { Column } from '#/ui/data-table';
 import { Stack } from '#/ui/layout';
+import { QueryTable, type Selected } from '#/ui/query-table';
 import { Text } from '#/ui/text';
 import { KindBadge } from '../kind-badge';
 import { dayOf, describePlace, describeStartTime, joinDetails } from '../wording';
@@ -48,17 +49,20 @@ const columns: Column<SessionSummary>[] = [
   },
 ];
 
-export function SessionsTable({ sessions }: { sessions: SessionSummary[] }): ReactNode {
-  const [editing, setEditing] = useState<SessionSummary>();
-  const [picked, setPicked] = useState<string[]>([]);
-  const cancel = useWrite('POST /sessions/cancel');
-  const isEditable = sessions.every(({ cancelledAt }) => cancelledAt === null);
-  // A filter or a search may have hidden some since she picked them.
-  const ids = picked.filter((id) => sessions.some((session) => session.id === id));
+interface Props {
+  sessions: Loaded<SessionSummary[]>;
+  empty: ReactNode;
+  isFiltered: boolean;
+}
 
-  async function cancelPicked(): Promise<void> {
+export function SessionsTable({ sessions, ...whenEmpty }: Props): ReactNode {
+  const [editing, setEditing] = useState<SessionSummary>();
+  const cancel = useWrite('POST /sessions/cancel');
+  const isEditable = sessions.data?.every(({ cancelledAt }) => cancelledAt === null);
+
+  async function cancelAll(selected: SessionSummary[]): Promise<void> {
     const agreed = await ask({
-      title: `Cancel ${countOf(ids.length, 'session or event', 'sessions and events')}?`,
+      title: `Cancel ${countOf(selected.length, 'session or event', 'sessions and events')}?`,
       message:
         "They will leave every schedule, along with anything attached. Each person who was coming gets one notice. This can't be undone.",
       action: 'Yes, cancel',
@@ -66,8 +70,7 @@ export function SessionsTable({ sessions }: { sessions: SessionSummary[] }): Rea
       destructive: true,
     });
     if (!agreed) return;
-    await cancel({ body: { ids } });
-    setPicked([]);
+    for (const ids of idsInParts(selected)) await cancel({ body: { ids } });
     toast('Cancelled');
   }
 
@@ -82,14 +85,16 @@ export function SessionsTable({ sessions }: { sessions: SessionSummary[] }): Rea
     />
   );
 
+  const cancelButton = ({ selected }: Selected<SessionSummary>): ReactNode => (
+    <Button kind="danger" compact label="Cancel selected" onPress={() => cancelAll(selected)} needsNetwork />
+  );
+
   return (
     <>
-      <BulkBar count={ids.length}>
-        <Button kind="danger" compact label="Cancel selected" onPress={cancelPicked} needsNetwork />
-      </BulkBar>
-      <DataTable
+      <QueryTable
         label="Sessions and events"
-        items={sessions}
+        query={sessions}
+        {...whenEmpty}
         lead={{
           title: 'Title',
           share: 2.6,
@@ -99,7 +104,7 @@ export function SessionsTable({ sessions }: { sessions: SessionSummary[] }): Rea
         }}
         columns={columns}
         actions={isEditable ? { width: 64, cell: edit } : undefined}
-        selection={isEditable ? { ids, onChange: setPicked } : undefined}
+        bulkActions={isEditable ? cancelButton : undefined}
       />
       {editing && (
         <SessionDialog kind={editing.kind} session={editing} onClose={() => setEditing(undefined)} />

@@ -1,19 +1,19 @@
 import type { School } from '@finlit/shared/schools/contract';
-import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import SchoolIcon from 'lucide-react-native/icons/school';
 import { type ReactNode, useState } from 'react';
 import { useList, useWrite } from '#/api/hooks';
+import { NextStep } from '#/features/organization/staff/next-step';
 import { toast } from '#/platform/toast';
+import { useFilters, useTabs } from '#/ui/address';
 import { Button } from '#/ui/button';
-import { Chips, optionsOf } from '#/ui/chips';
-import { type Column, DataTable } from '#/ui/data-table';
+import { Segments } from '#/ui/chips';
+import type { Column } from '#/ui/data-table';
 import { EmptyState } from '#/ui/empty-state';
+import { FilterBar } from '#/ui/filter-bar';
 import { timeZoneName } from '#/ui/form/time-zone-field';
-import { Stack } from '#/ui/layout';
-import { QueryView } from '#/ui/query-view';
+import { QueryTable } from '#/ui/query-table';
 import { Screen } from '#/ui/screen';
-import { SearchBox } from '#/ui/search-box';
 import { Badge } from '#/ui/status';
 import { useWide } from '#/ui/theme';
 import { MergeDialog } from './merge-dialog';
@@ -21,6 +21,8 @@ import { SchoolDialog } from './school-dialog';
 
 const viewNames = { all: 'All', unconfirmed: 'To confirm', archived: 'Archived' };
 type View = keyof typeof viewNames;
+
+const viewQueries = { all: {}, unconfirmed: { active: false }, archived: { archived: true } };
 
 const emptyWords: Record<View, { title: string; message: string }> = {
   all: { title: 'No schools yet', message: 'Add the first one, or bring in a spreadsheet of them.' },
@@ -79,16 +81,15 @@ function SchoolActions({ school, onMerge }: { school: School; onMerge(): void })
 }
 
 export function SchoolsScreen(): ReactNode {
-  const { search, view: asked } = useLocalSearchParams<{ search?: string; view?: string }>();
-  const view = asked === 'unconfirmed' || asked === 'archived' ? asked : 'all';
-  const filters = { all: {}, unconfirmed: { active: false }, archived: { archived: true } }[view];
-  const schools = useList('GET /schools', { query: { search, ...filters } }, { keepPrevious: true });
+  const tabs = useTabs('view', viewNames);
+  const view = tabs.value;
+  const filters = useFilters({ search: 'text' });
+  const query = { ...filters.values, ...viewQueries[view] };
+  const schools = useList('GET /schools', { query }, { keepPrevious: true });
   const [editing, setEditing] = useState<{ school?: School } | null>(null);
   const [merging, setMerging] = useState<School | null>(null);
 
-  const empty = search ? (
-    <EmptyState icon={SchoolIcon} title="No school matches" message="Try fewer words." />
-  ) : (
+  const empty = (
     <EmptyState
       icon={SchoolIcon}
       {...emptyWords[view]}
@@ -102,38 +103,26 @@ export function SchoolsScreen(): ReactNode {
       width="wide"
       actions={<Button icon={Plus} label="Add school" needsNetwork onPress={() => setEditing({})} />}
     >
-      <Stack>
-        <SearchBox
-          label="Search by name or city"
-          initial={search}
-          onSearch={(text) => router.setParams({ search: text || undefined })}
-        />
-        <Chips
-          label="Show"
-          options={optionsOf(viewNames)}
-          value={view}
-          onChange={(view) => router.setParams({ view })}
-        />
-      </Stack>
-      <QueryView query={schools} empty={empty}>
-        {(items) => (
-          <DataTable
-            label="Schools"
-            items={items}
-            lead={{
-              title: 'School',
-              name: ({ name }) => name,
-              detail: ({ city }) => city,
-              onPress: view === 'archived' ? undefined : (school) => setEditing({ school }),
-            }}
-            columns={columns}
-            actions={{
-              width: 180,
-              cell: (school) => <SchoolActions school={school} onMerge={() => setMerging(school)} />,
-            }}
-          />
-        )}
-      </QueryView>
+      <NextStep after="hasSchool" />
+      <Segments label="Which schools" {...tabs} />
+      <FilterBar filters={filters} searchLabel="Search by name or city" />
+      <QueryTable
+        label="Schools"
+        query={schools}
+        isFiltered={filters.isActive}
+        empty={empty}
+        lead={{
+          title: 'School',
+          name: ({ name }) => name,
+          detail: ({ city }) => city,
+          onPress: view === 'archived' ? undefined : (school) => setEditing({ school }),
+        }}
+        columns={columns}
+        actions={{
+          width: 180,
+          cell: (school) => <SchoolActions school={school} onMerge={() => setMerging(school)} />,
+        }}
+      />
       {editing && <SchoolDialog school={editing.school} onClose={() => setEditing(null)} />}
       {merging && <MergeDialog school={merging} onClose={() => setMerging(null)} />}
     </Screen>
