@@ -8,7 +8,6 @@ import { cohortFeature } from './cohort/feature';
 import { consentFeature } from './consent/feature';
 import { deliveryFeature } from './delivery/feature';
 import { enrollmentFeature } from './enrollment/feature';
-import { exportsFeature } from './exports/feature';
 import type { Feature } from './feature';
 import { impactFeature } from './impact/feature';
 import { importsFeature } from './imports/feature';
@@ -47,7 +46,6 @@ export const features: Feature[] = [
   careersFeature,
   marketsFeature,
   importsFeature,
-  exportsFeature,
   safeguardingFeature,
   consentFeature,
   attendanceFeature,

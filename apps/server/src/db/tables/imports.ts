@@ -1,1 +1,27 @@
-export type ImportTables = Record<never, never>;
+import type { ImportKind } from '@finlit/shared/imports/names';
+import type { Generated } from 'kysely';
+
+export interface ImportTables {
+  /** Counts only. Neither the file nor its name is kept. */
+  imports: {
+    id: string;
+    kind: ImportKind;
+    created: number;
+    updated: number;
+    unchanged: number;
+    createdAt: number;
+  };
+  /** A commit locks its kind's row, so that two copies of one file cannot both find their rows missing. */
+  importLocks: { kind: ImportKind; lockedAt: number };
+  /** One for each imported person who had not signed in, which is why nobody is invited twice. */
+  invitations: {
+    userId: string;
+    /** The latest import that listed her before she was invited. */
+    importId: string;
+    /** When staff chose to invite her. */
+    requestedAt: number | null;
+    /** Set while her email waits to be sent. */
+    dueAt: number | null;
+    attempts: Generated<number>;
+  };
+}

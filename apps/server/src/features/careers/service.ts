@@ -6,12 +6,13 @@ import { type Insertable, sql } from 'kysely';
 import type { PostingsTable } from '../../db/tables/careers';
 import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
+import { updateMany } from '../../db/update-many';
 import { inBatches, searchColumn, toBit } from '../../db/values';
 import { badFields, conflict } from '../../http/problem';
 import { updateVersioned } from '../../http/versions';
 import { notify } from '../notifications/notify';
 import { rescheduleReminders } from './reminders';
-import { readPostingRow, selectPostings, toPosting } from './store';
+import { type PostingRow, readPostingRow, selectPostings, toPosting } from './store';
 
 const afterEveryDeadline = '9999-12-31';
 
@@ -103,6 +104,33 @@ export async function updatePosting(
   await work.tx.updateTable('postings').set(after).where('id', '=', id).execute();
   if (after.deadline !== before.deadline) await rescheduleReminders(work, id, after.deadline ?? null);
   return toPosting(await readPostingRow(work.tx, id));
+}
+
+export interface PostingUpdate {
+  before: PostingRow;
+  after: PostingInput;
+}
+
+/** Changes many postings in a few statements. Only the columns that differ are written. */
+export async function updatePostings(work: Work, updates: readonly PostingUpdate[]): Promise<void> {
+  const rows = updates.map(({ before, after }) => ({
+    ...Object.fromEntries(
+      Object.entries(toColumns(after)).filter(([name, value]) => value !== before[name as keyof PostingRow]),
+    ),
+    id: before.id,
+    version: before.version + 1,
+  }));
+  await updateMany(work.tx, 'postings', rows);
+  for (const batch of inBatches(rows.filter((row) => 'deadline' in row).map(({ id }) => id))) {
+    const saved = await work.tx
+      .selectFrom('postings')
+      .innerJoin('savedPostings', 'savedPostings.postingId', 'postings.id')
+      .select(['postings.id', 'postings.deadline'])
+      .distinct()
+      .where('postings.id', 'in', batch)
+      .execute();
+    for (const { id, deadline } of saved) await rescheduleReminders(work, id, deadline);
+  }
 }
 
 /** Publishing twice changes nothing. */

@@ -1,4 +1,4 @@
-import type { Insertable } from 'kysely';
+import type { Insertable, Selectable } from 'kysely';
 import type { UsersTable } from '../../db/tables/people';
 import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
@@ -50,6 +50,26 @@ export async function refreshSearch({ tx }: Work, userIds: readonly string[]): P
     await unindexPeople(tx, batch);
     await indexPeople(tx, rows);
   }
+}
+
+export interface UserUpdate {
+  before: Selectable<UsersTable>;
+  changes: Partial<Pick<NewUser, 'name' | 'schoolId' | 'gradYear' | 'phone' | 'employer'>>;
+}
+
+/** Changes locked rows in a few statements. A number that she did not type is not shared until she says so. */
+export async function updateUsers(work: Work, updates: readonly UserUpdate[]): Promise<void> {
+  const rows = updates.map(({ before, changes }) => ({
+    ...changes,
+    ...(changes.phone && { sharePhone: 0 as const }),
+    id: before.id,
+    version: before.version + 1,
+  }));
+  await updateMany(work.tx, 'users', rows);
+  await refreshSearch(
+    work,
+    rows.filter(({ name }) => name).map(({ id }) => id),
+  );
 }
 
 export async function changeEmail(work: Work, id: string, email: string): Promise<void> {

@@ -2,6 +2,7 @@ import type { School } from '@finlit/shared/schools/contract';
 import type { SchoolChanges, SchoolInput } from '@finlit/shared/schools/inputs';
 import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
+import { updateMany } from '../../db/update-many';
 import { inBatches, searchColumn, toBit } from '../../db/values';
 import { badFields } from '../../http/problem';
 import { updateVersioned } from '../../http/versions';
@@ -22,6 +23,23 @@ export async function createSchools(
   }));
   for (const batch of inBatches(rows)) await tx.insertInto('schools').values(batch).execute();
   return rows.map(({ id }) => id);
+}
+
+export interface SchoolUpdate {
+  before: Pick<School, 'id' | 'name' | 'city' | 'version'>;
+  changes: Partial<SchoolInput>;
+}
+
+/** Changes and confirms any number of schools in a few statements. */
+export function updateSchools({ tx }: Work, updates: readonly SchoolUpdate[]): Promise<void> {
+  const rows = updates.map(({ before, changes }) => ({
+    ...changes,
+    id: before.id,
+    active: 1 as const,
+    searchText: searchColumn(changes.name ?? before.name, changes.city ?? before.city),
+    version: before.version + 1,
+  }));
+  return updateMany(tx, 'schools', rows);
 }
 
 async function refuseTakenOutsideId(

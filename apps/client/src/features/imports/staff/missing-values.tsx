@@ -1,0 +1,156 @@
+import { postingTypeNames } from '@finlit/shared/careers/names';
+import type { ImportReport } from '@finlit/shared/imports/contract';
+import type { DateOrder, ImportKind } from '@finlit/shared/imports/names';
+import { roleNames, signUpRoles } from '@finlit/shared/people/roles';
+import { countOf } from '@finlit/shared/text/counts';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useRead } from '#/api/hooks';
+import { CohortField } from '#/features/programs/cohort-field';
+import { ProgramField } from '#/features/programs/program-field';
+import { SchoolField } from '#/features/schools/school-field';
+import { optionsOf } from '#/ui/chips';
+import { ChoiceField } from '#/ui/form/choice-fields';
+import { SelectField } from '#/ui/form/select-field';
+import { TextField } from '#/ui/form/text-field';
+import { TimeZoneField } from '#/ui/form/time-zone-field';
+import { Section } from '#/ui/list';
+import { type Draft, type Place, placeNames } from './draft';
+
+interface Props {
+  draft: Draft;
+  onChange(changes: Draft): void;
+  /** Whether the file has a column for a field. */
+  has(field: string): boolean;
+}
+
+const dateOrderNames: Record<DateOrder, string> = { 'month-first': 'March 4', 'day-first': 'April 3' };
+const hintFor = (hasColumn: boolean): string =>
+  hasColumn ? 'For rows that leave it blank.' : 'The file has no column for it.';
+
+/** Each change makes a new preview, so it waits until she pauses. */
+function CityField({ draft, onChange }: Omit<Props, 'has'>): ReactNode {
+  const [text, setText] = useState(draft.city ?? '');
+  useEffect(() => {
+    if (text.trim() === (draft.city ?? '')) return;
+    const pause = setTimeout(() => onChange({ city: text.trim() }), 600);
+    return () => clearTimeout(pause);
+  }, [text, draft.city, onChange]);
+  return <TextField label="City" hint={hintFor(false)} value={text} onChange={setText} />;
+}
+
+function ForSchools({ draft, onChange, has }: Props): ReactNode {
+  return (
+    <>
+      <TimeZoneField
+        hint={hintFor(has('timeZone'))}
+        value={draft.timeZone}
+        onChange={(timeZone) => onChange({ timeZone })}
+      />
+      {!has('city') && <CityField draft={draft} onChange={onChange} />}
+    </>
+  );
+}
+
+function ForPeople({ draft, onChange, has }: Props): ReactNode {
+  const terms = useRead('GET /imports/terms').data?.terms ?? [];
+  const { place = 'none' } = draft;
+  const termOptions = terms.map(({ term, programTitle, schools }) => ({
+    value: `${term}\n${programTitle}`,
+    label: `${term} · ${programTitle}`,
+    detail: countOf(schools, 'school'),
+  }));
+
+  function choosePlace(next: Place): void {
+    const latest = next === 'term' ? terms[0] : undefined;
+    onChange({
+      place: next,
+      term: latest?.term,
+      programTitle: latest?.programTitle,
+      programId: undefined,
+      cohortId: undefined,
+    });
+  }
+  function chooseTerm(value: string): void {
+    const [term, programTitle] = value.split('\n');
+    onChange({ term, programTitle });
+  }
+
+  return (
+    <>
+      <ChoiceField
+        label="Role"
+        hint={hintFor(has('role'))}
+        options={optionsOf(roleNames, signUpRoles)}
+        value={draft.role}
+        onChange={(role) => onChange({ role })}
+      />
+      <SchoolField
+        hint={hintFor(has('school') || has('schoolExternalId'))}
+        value={draft.schoolId}
+        onChange={(schoolId) => onChange({ schoolId })}
+        otherwise={{ label: 'No school', onPress: () => onChange({ schoolId: undefined }) }}
+      />
+      <ChoiceField
+        label="Put each person in"
+        options={optionsOf(placeNames)}
+        value={place}
+        onChange={choosePlace}
+      />
+      {place === 'term' && (
+        <SelectField
+          label="Term"
+          options={termOptions}
+          value={`${draft.term}\n${draft.programTitle}`}
+          onChange={chooseTerm}
+        />
+      )}
+      {place === 'program' && (
+        <ProgramField value={draft.programId} onChange={(programId) => onChange({ programId })} />
+      )}
+      {place === 'cohort' && (
+        <CohortField value={draft.cohortId} onChange={(cohortId) => onChange({ cohortId })} />
+      )}
+    </>
+  );
+}
+
+function ForPostings({ draft, onChange, has }: Props): ReactNode {
+  return (
+    <>
+      <ChoiceField
+        label="Type"
+        hint={hintFor(has('type'))}
+        options={optionsOf(postingTypeNames)}
+        value={draft.type}
+        onChange={(type) => onChange({ type })}
+      />
+      {has('deadline') && (
+        <ChoiceField
+          label="Date order"
+          hint="What 03/04 means in this file."
+          options={optionsOf(dateOrderNames)}
+          value={draft.dateOrder}
+          onChange={(dateOrder) => onChange({ dateOrder })}
+        />
+      )}
+    </>
+  );
+}
+
+const questions = { schools: ForSchools, people: ForPeople, postings: ForPostings };
+
+export function MissingValues({
+  kind,
+  report,
+  ...props
+}: Omit<Props, 'has'> & { kind: ImportKind; report: ImportReport }): ReactNode {
+  const Questions = questions[kind];
+  return (
+    <Section title="What the file leaves out" padded>
+      <Questions
+        {...props}
+        has={(field) => report.fields.some(({ name, column }) => name === field && column > 0)}
+      />
+    </Section>
+  );
+}

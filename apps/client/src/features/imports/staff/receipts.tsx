@@ -1,0 +1,96 @@
+import type { ImportReport, PastImport } from '@finlit/shared/imports/contract';
+import { type ImportKind, importKindNames } from '@finlit/shared/imports/names';
+import { countOf, formatCount } from '@finlit/shared/text/counts';
+import { formatMoment } from '@finlit/shared/time/format';
+import { type ReactNode, useState } from 'react';
+import { useList, useWrite } from '#/api/hooks';
+import { deviceTimeZone } from '#/platform/time-zone';
+import { toast } from '#/platform/toast';
+import { ask } from '#/ui/ask';
+import { Button } from '#/ui/button';
+import { Row } from '#/ui/layout';
+import { ListRow, Section } from '#/ui/list';
+import { QueryView } from '#/ui/query-view';
+import { Notice } from '#/ui/status';
+import { Totals } from './preview';
+
+const people = (count: number): string => countOf(count, 'person', 'people');
+
+function InviteButton({ id, count, onSent }: { id: string; count: number; onSent?(): void }): ReactNode {
+  const invite = useWrite('POST /imports/:id/invitations');
+  async function send(): Promise<void> {
+    const message = 'Each gets one email with a link to sign in. Nobody is invited twice.';
+    if (!(await ask({ title: `Invite ${people(count)}?`, message, action: 'Send invitations' }))) return;
+    const { invited } = await invite({ params: { id } });
+    toast(`Inviting ${people(invited)}`);
+    onSent?.();
+  }
+  return (
+    <Button
+      compact
+      kind={onSent ? 'primary' : 'secondary'}
+      label={`Invite ${people(count)}`}
+      needsNetwork
+      onPress={send}
+    />
+  );
+}
+
+export function Receipt({
+  kind,
+  report,
+  next,
+}: {
+  kind: ImportKind;
+  report: ImportReport;
+  next: ReactNode;
+}): ReactNode {
+  const [isInvited, setInvited] = useState(false);
+  const { id, uninvited } = report;
+  return (
+    <Section title={`${importKindNames[kind]} imported`} padded>
+      <Totals report={report} />
+      {report.notes.length > 0 && <Notice status="neutral">{report.notes.join('\n')}</Notice>}
+      {isInvited && <Notice status="success">Invitations are on their way.</Notice>}
+      {id && uninvited > 0 && !isInvited && (
+        <Notice
+          title="No invitations have been sent"
+          action={<InviteButton id={id} count={uninvited} onSent={() => setInvited(true)} />}
+        >
+          They can already sign in with their email. Invite them now, or later from this page.
+        </Notice>
+      )}
+      <Row wrap>
+        <Button kind="secondary" compact label={`See ${kind}`} href={`/console/${kind}`} />
+        {next}
+      </Row>
+    </Section>
+  );
+}
+
+function describe({ created, updated, unchanged, createdAt }: PastImport): string {
+  const counts = `${formatCount(created)} new, ${formatCount(updated)} changed, ${formatCount(unchanged)} unchanged`;
+  return `${formatMoment(createdAt, deviceTimeZone())} · ${counts}`;
+}
+
+export function PastImports({ exceptId }: { exceptId?: string | null }): ReactNode {
+  const imports = useList('GET /imports', { query: { limit: 10 } });
+  const earlier = imports.data?.filter(({ id }) => id !== exceptId);
+  if (!earlier?.length) return null;
+  return (
+    <Section title="Earlier imports">
+      <QueryView query={{ ...imports, data: earlier }}>
+        {(items) =>
+          items.map((item) => (
+            <ListRow
+              key={item.id}
+              title={importKindNames[item.kind]}
+              detail={describe(item)}
+              actions={item.uninvited > 0 && <InviteButton id={item.id} count={item.uninvited} />}
+            />
+          ))
+        }
+      </QueryView>
+    </Section>
+  );
+}

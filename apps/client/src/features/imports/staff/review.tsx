@@ -1,0 +1,158 @@
+import type { ImportReport } from '@finlit/shared/imports/contract';
+import type { ImportKind } from '@finlit/shared/imports/names';
+import { countOf } from '@finlit/shared/text/counts';
+import { second } from '@finlit/shared/time/units';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
+import { request } from '#/api/client';
+import { describeFailure } from '#/api/failure';
+import { useRead, useWrite } from '#/api/hooks';
+import { Button } from '#/ui/button';
+import { Checkbox } from '#/ui/form/toggles';
+import { Columns, Row, Stack } from '#/ui/layout';
+import { Section } from '#/ui/list';
+import { Notice, ProgressBar } from '#/ui/status';
+import { Text } from '#/ui/text';
+import { ColumnMatching } from './column-matching';
+import { type ChosenFile, type Draft, lacksPlace, toOptions } from './draft';
+import { MissingValues } from './missing-values';
+import { PreviewRows, Totals } from './preview';
+
+function Progress(): ReactNode {
+  const progress = useRead('GET /imports/progress', {}, { refetchInterval: second / 2 }).data?.progress ?? 0;
+  // With several servers, only the one that runs the import knows how far it is.
+  const [furthest, setFurthest] = useState(0);
+  if (progress > furthest) setFurthest(progress);
+  return (
+    <Stack gap="sm">
+      <ProgressBar label="Import progress" value={furthest} />
+      <Text variant="small" color="muted">
+        Importing… {Math.round(furthest * 100)}%. Nothing is saved until every row is.
+      </Text>
+    </Stack>
+  );
+}
+
+interface Props {
+  kind: ImportKind;
+  file: ChosenFile;
+  onSaved(report: ImportReport): void;
+}
+
+export function Review({ kind, file, onSaved }: Props): ReactNode {
+  const route = `POST /imports/${kind}` as const;
+  const commit = useWrite(route);
+  const [draft, setDraft] = useState<Draft>({});
+  const [skipProblems, setSkipProblems] = useState(false);
+  const [isSaving, setSaving] = useState(false);
+  // Her other answers still hold for a mended file, but its columns may have moved.
+  const [chosenAt, setChosenAt] = useState(file.chosenAt);
+  if (chosenAt !== file.chosenAt) {
+    setChosenAt(file.chosenAt);
+    setDraft({ ...draft, matching: undefined });
+    setSkipProblems(false);
+  }
+
+  const query = toOptions(draft);
+  const preview = useQuery({
+    queryKey: [route, chosenAt, query],
+    queryFn: () => request(route, { query, file: file.bytes }),
+    placeholderData: keepPreviousData,
+    // Each preview uploads the file again, so it is made only when her answers change.
+    staleTime: 'static',
+    refetchInterval: false,
+    retry: false,
+    gcTime: 0,
+  });
+  const report = preview.data;
+  const change = (changes: Draft): void => setDraft((current) => ({ ...current, ...changes }));
+
+  async function save(): Promise<void> {
+    setSaving(true);
+    try {
+      onSaved(await commit({ query: { ...query, commit: true, skipProblems }, file: file.bytes }));
+    } catch (error) {
+      void preview.refetch();
+      throw error;
+    } finally {
+      setSaving(false);
+    }
+  }
+
+  if (preview.error) {
+    const retry = (): void => {
+      setDraft({});
+      void preview.refetch();
+    };
+    return (
+      <Notice
+        status="danger"
+        title="We couldn't check this file"
+        action={<Button kind="secondary" compact label="Start again" onPress={retry} needsNetwork />}
+      >
+        {describeFailure(preview.error)}
+      </Notice>
+    );
+  }
+  if (!report)
+    return (
+      <Text color="muted" role="status">
+        Reading the file…
+      </Text>
+    );
+
+  const { checked, problems, notes } = report;
+  const fineRows = report.created + report.updated + report.unchanged;
+  const isReady =
+    checked &&
+    fineRows > 0 &&
+    (problems.length === 0 || skipProblems) &&
+    !lacksPlace(draft) &&
+    !preview.isFetching;
+  return (
+    <Columns shares={[2, 3]}>
+      <Stack gap="xl">
+        <MissingValues kind={kind} report={report} draft={draft} onChange={change} />
+        <ColumnMatching
+          report={report}
+          onChange={(matching) => change({ matching: { ...draft.matching, ...matching } })}
+        />
+      </Stack>
+      <Section
+        title="Preview"
+        padded
+        action={
+          preview.isFetching && (
+            <Text variant="small" color="muted" role="status">
+              Checking…
+            </Text>
+          )
+        }
+      >
+        {checked ? (
+          <Totals report={report} />
+        ) : (
+          problems.map(({ reason }) => (
+            <Notice key={reason} status="warning">
+              {reason}
+            </Notice>
+          ))
+        )}
+        {notes.length > 0 && <Notice>{notes.join('\n')}</Notice>}
+        {checked && problems.length > 0 && fineRows > 0 && (
+          <Checkbox
+            label={`Leave out ${countOf(problems.length, 'problem row')}`}
+            hint="Or mend the file, and choose it again."
+            value={skipProblems}
+            onChange={setSkipProblems}
+          />
+        )}
+        <Row>
+          <Button label={`Import ${kind}`} disabled={!isReady} needsNetwork onPress={save} />
+        </Row>
+        {isSaving && <Progress />}
+        {checked && <PreviewRows report={report} />}
+      </Section>
+    </Columns>
+  );
+}

@@ -1,0 +1,119 @@
+import type { ImportOptions } from '@finlit/shared/imports/inputs';
+import type { ImportKind, Outcome } from '@finlit/shared/imports/names';
+import { toSearchText } from '@finlit/shared/text/search';
+import type { Database } from '../../db/tables';
+import type { Work } from '../../db/transact';
+import type { Row, Table } from './reading/table';
+import { RowProblem } from './reading/values';
+
+export interface RowResult {
+  row: number;
+  name: string;
+  outcome: Outcome;
+  details: string[];
+}
+
+/** What has been found out about a file's rows. */
+export class Findings {
+  readonly results: RowResult[] = [];
+  readonly problems: { row: number; reason: string }[] = [];
+  readonly notes: string[] = [];
+
+  /** Runs the task on each row, and sets aside those that have a problem. */
+  sift<Item extends { row: number }, Result>(rows: Item[], task: (item: Item) => Result): Result[] {
+    return rows.flatMap((item) => {
+      try {
+        return [task(item)];
+      } catch (error) {
+        if (!(error instanceof RowProblem)) throw error;
+        this.problems.push({ row: item.row, reason: error.reason });
+        return [];
+      }
+    });
+  }
+
+  record(row: number, name: string, outcome: Outcome, ...details: string[]): RowResult {
+    const result = { row, name, outcome, details };
+    this.results.push(result);
+    return result;
+  }
+}
+
+export interface Entry<Input> {
+  row: number;
+  input: Input;
+}
+
+export interface Plan {
+  /** Completes the findings of a preview with what only `save` would otherwise learn. */
+  foresee?(): Promise<void>;
+  /** `advance` takes the share that is done, from 0 to 1. */
+  save(work: Work, importId: string, advance: (share: number) => void): Promise<void>;
+}
+
+export interface Setting {
+  db: Database;
+  now: number;
+  options: ImportOptions;
+  findings: Findings;
+  /** Set in a commit. */
+  lockedPrograms?: string[];
+}
+
+export interface Importer<Kind extends ImportKind, Input> {
+  /** A message for each thing that the file as a whole lacks, and that the options do not supply. */
+  lacks(table: Table<Kind>, options: ImportOptions): (string | false)[];
+  /** Gives the function that reads one row. It needs no database, so it runs before the transaction. */
+  reader(table: Table<Kind>, options: ImportOptions): (values: Row<Kind>['values']) => Input;
+  /** Rows with the same key are about one record. */
+  identify(input: Input): { key: string; name: string; by: string };
+  /** The programs to lock before the transaction's first read. */
+  programsToLock?(db: Database, options: ImportOptions): Promise<string[]>;
+  plan(entries: Entry<Input>[], setting: Setting): Promise<Plan>;
+}
+
+export function missingColumn(label: string, otherwise?: string): string {
+  return `The file has no ${label} column. Match one${otherwise ? `, or ${otherwise}` : ''}.`;
+}
+
+const foldCase = (value: unknown): unknown =>
+  typeof value === 'string' && !value.includes('://') ? value.toLowerCase() : value;
+
+/** The values that differ from the record's. A blank, or another letter case, is no change. */
+export function changesTo<Values extends object>(record: object, values: Values): Partial<Values> {
+  const differs = ([name, value]: [string, unknown]): boolean =>
+    value !== undefined && foldCase(value) !== foldCase((record as Record<string, unknown>)[name]);
+  return Object.fromEntries(Object.entries(values).filter(differs)) as Partial<Values>;
+}
+
+export function describeChanges(changes: object, fields: Record<string, { label: string }>): string[] {
+  const labels = Object.keys(changes).flatMap((name) => fields[name]?.label.toLowerCase() ?? []);
+  return labels.length > 0 ? [`New ${labels.join(', ')}`] : [];
+}
+
+export function keyOf(...parts: string[]): string {
+  return parts.map((part) => toSearchText(part)).join('\n');
+}
+
+export function groupBy<Item>(items: readonly Item[], key: (item: Item) => string): Map<string, Item[]> {
+  const groups = new Map<string, Item[]>();
+  for (const item of items) {
+    const name = key(item);
+    const group = groups.get(name);
+    if (group) group.push(item);
+    else groups.set(name, [item]);
+  }
+  return groups;
+}
+
+/** Runs the task on a thousand items at a time, and tells how far it has got. */
+export async function inSteps<Item>(
+  items: readonly Item[],
+  advance: (share: number) => void,
+  task: (step: Item[]) => Promise<unknown>,
+): Promise<void> {
+  for (let start = 0; start < items.length; start += 1000) {
+    await task(items.slice(start, start + 1000));
+    advance(Math.min(1, (start + 1000) / items.length));
+  }
+}

@@ -1,0 +1,137 @@
+import type { ImportReport } from '@finlit/shared/imports/contract';
+import { type ImportKind, importKinds, type Matching, readMatching } from '@finlit/shared/imports/names';
+import { limits } from '@finlit/shared/limits';
+import { badFields } from '../../../http/problem';
+import { candidatesFor, type FieldName, listFields, matchColumns } from './columns';
+import { unreadable } from './file-kind';
+import { headerDepth, type Line, readSheet, tooManyRows } from './sheets';
+import { toValue } from './values';
+
+export interface Row<Kind extends ImportKind> {
+  row: number;
+  /** Only matched columns get this far. A blank cell is left out. */
+  values: Partial<Record<FieldName<Kind>, string>>;
+}
+
+export interface Table<Kind extends ImportKind>
+  extends Pick<ImportReport, 'columns' | 'fields' | 'notes' | 'problems'> {
+  headerRow: number;
+  rows: Row<Kind>[];
+  has(field: FieldName<Kind>): boolean;
+  /** The kind that the columns suggest, where it is not the one asked for. */
+  looksLike: ImportKind | undefined;
+}
+
+function scoreAsHeader(kind: ImportKind, { cells }: Line): number {
+  const matches = (each: ImportKind): number =>
+    Object.values(matchColumns(each, cells)).filter(Boolean).length;
+  const known = 100 * matches(kind) + Math.max(...importKinds.map(matches));
+  // A title of one word, such as "School", is not a header.
+  return cells.filter(Boolean).length > 1 ? known + 0.5 : known / 1000;
+}
+
+function findHeader(kind: ImportKind, lines: Line[]): { index: number; score: number } {
+  const scores = lines.slice(0, headerDepth).map((line) => scoreAsHeader(kind, line));
+  const score = Math.max(0, ...scores);
+  return { index: scores.indexOf(score), score };
+}
+
+function findOtherKind(kind: ImportKind, titles: string[]): ImportKind | undefined {
+  const traits = (each: ImportKind): { fits: boolean; tells: boolean } => {
+    const matching = matchColumns(each, titles);
+    const fields = listFields(each);
+    return {
+      fits: fields.every(([name, { essential }]) => !essential || matching[name]),
+      tells: fields.some(([name, { telling }]) => telling && matching[name]),
+    };
+  };
+  const own = traits(kind);
+  const others = importKinds.filter((other) => other !== kind && traits(other).fits);
+  if (own.fits && own.tells) return undefined;
+  return others.find((other) => traits(other).tells) ?? (own.fits ? undefined : others[0]);
+}
+
+function correct(found: Matching, corrections: Matching, width: number): Matching {
+  for (const [name, column] of Object.entries(corrections)) {
+    if (!Object.hasOwn(found, name))
+      throw badFields({
+        columns: `There is no field named ${name}. Choose from: ${Object.keys(found).join(', ')}.`,
+      });
+    if (column > width) throw badFields({ columns: `The file has no column ${column}.` });
+  }
+  const taken = Object.values(corrections);
+  const kept = Object.entries(found).map(([name, column]) => [name, taken.includes(column) ? 0 : column]);
+  return { ...Object.fromEntries(kept), ...corrections };
+}
+
+function describeRivals(
+  kind: ImportKind,
+  titles: string[],
+  matching: Matching,
+  corrections: Matching,
+): string[] {
+  const titleOf = (column: number): string => `“${titles[column - 1]}”`;
+  return listFields(kind).flatMap(([name, field]) => {
+    const [first, ...rivals] = candidatesFor(field, titles);
+    if (!first || first !== matching[name] || rivals.length === 0 || name in corrections) return [];
+    return `${field.label} is read from ${titleOf(first)}, but ${rivals.map(titleOf).join(' or ')} could be meant.`;
+  });
+}
+
+export async function readTable<Kind extends ImportKind>(
+  kind: Kind,
+  bytes: Buffer,
+  columns: string | undefined,
+): Promise<Table<Kind>> {
+  const { lines, note } = await readSheet(bytes, (top) => findHeader(kind, top).score);
+  const { index, score } = findHeader(kind, lines);
+  const header = lines[index];
+  if (!header) throw unreadable('This file is empty.');
+  const titles = header.cells;
+  if (score < 1 && titles.some((title) => /@|:\/\//.test(title)))
+    throw unreadable('This file has no header. Add a first row that names each column.');
+
+  // Reports that are made for printing repeat the header on each page.
+  const body = lines.slice(index + 1).filter(({ cells }) => cells.join() !== titles.join());
+  if (body.length > limits.importRows) throw tooManyRows();
+  if (body.length === 0) throw unreadable(`This file has no rows under its header, in row ${header.row}.`);
+
+  const corrections = readMatching(columns);
+  const matching = correct(matchColumns(kind, titles), corrections, titles.length);
+  const matched = Object.entries(matching).filter(([, column]) => column > 0);
+  const table: Table<Kind> = {
+    headerRow: header.row,
+    rows: [],
+    problems: [],
+    has: (field) => Boolean(matching[field]),
+    looksLike: columns ? undefined : findOtherKind(kind, titles),
+    notes: [...(note ? [note] : []), ...describeRivals(kind, titles, matching, corrections)],
+    fields: listFields(kind).map(([name, { label }]) => ({ name, label, column: matching[name] ?? 0 })),
+    columns: titles.map((title, at) => ({
+      title: title.slice(0, 80) || `Column ${at + 1}`,
+      example: body.find(({ cells }) => cells[at])?.cells[at]?.slice(0, 80) ?? '',
+    })),
+  };
+  // A stray separator shifts the cells after it, which shows only in the row's width if its last cell is blank.
+  const usualWidth = Math.max(
+    header.width,
+    body.reduce((least, { width }) => Math.min(least, width), Number.POSITIVE_INFINITY),
+  );
+  for (const { row, cells, width } of body) {
+    const values = matched
+      .map(([name, column]) => [name, toValue(cells[column - 1], name === 'description')])
+      .filter(([, value]) => value);
+    if (cells.length > titles.length || width > usualWidth)
+      table.problems.push({
+        row,
+        reason: 'This row has more cells than the header. Look for a stray comma, or a column with no name.',
+      });
+    else if (values.some(([, value]) => value?.includes('\ufffd')))
+      table.problems.push({
+        row,
+        reason: 'A letter in this row was damaged (\ufffd). Retype it, and save the file as CSV UTF-8.',
+      });
+    else table.rows.push({ row, values: Object.fromEntries(values) });
+  }
+  return table;
+}
