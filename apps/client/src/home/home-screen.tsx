@@ -11,6 +11,7 @@ import { UnverifiedNotice } from '#/features/profile/unverified-notice';
 import { NewestResources } from '#/features/resources/newest-resources';
 import { SafetyPrompts } from '#/features/safeguarding/safety-prompts';
 import { NextSession } from '#/features/schedule/next-session';
+import { OpenSurveys } from '#/features/surveys/open-surveys';
 import { deviceTimeZone } from '#/platform/time-zone';
 import { Button } from '#/ui/button';
 import { Columns, Stack } from '#/ui/layout';
@@ -41,6 +42,7 @@ export function HomeScreen(): ReactNode {
           <NextSession none={isStudent ? null : undefined} />
           {isStudent ? <EnrollmentStatus /> : <UnverifiedNotice />}
           <SafetyPrompts />
+          {(isStudent || role === 'alumna') && <OpenSurveys />}
           {verified && <PushPrompt />}
           <ContinueLesson />
         </Stack>

@@ -1,3 +1,59 @@
-import type { Endpoints } from '../api/endpoint';
+import { type Static, Type } from '@sinclair/typebox';
+import Joi from 'joi';
+import { Count, Day, type Endpoints, Id, Nullable, Page, Text } from '../api/endpoint';
+import * as field from '../input/fields';
 
-export const impactContract = {} as const satisfies Endpoints;
+const Reach = Type.Object({
+  studentsReached: Count,
+  registered: Count,
+  approved: Count,
+  attended: Count,
+  completed: Count,
+  sessionsAttended: Count,
+  sessionsCounted: Count,
+});
+export type Reach = Static<typeof Reach>;
+
+const Change = Type.Object({ before: Type.Number(), after: Type.Number() });
+
+/** `others` holds the small groups together with those who did not say. */
+const Breakdown = Type.Object({
+  people: Count,
+  groups: Type.Array(Type.Object({ name: Text, people: Count })),
+  others: Count,
+});
+export type Breakdown = Static<typeof Breakdown>;
+
+export const ImpactReport = Type.Object({
+  asOf: Day,
+  term: Nullable(Text),
+  schoolName: Nullable(Text),
+  programs: Count,
+  ...Reach.properties,
+  terms: Type.Array(Type.Object({ name: Text, ...Reach.properties })),
+  schools: Type.Array(Type.Object({ id: Id, name: Text, ...Reach.properties })),
+  volunteerHours: Type.Number(),
+  employers: Type.Array(Type.Object({ name: Nullable(Text), hours: Type.Number() })),
+  /** This and the breakdowns are null where too few people answered. */
+  gains: Nullable(Type.Object({ students: Count, knowledge: Change, interest: Change })),
+  race: Nullable(Breakdown),
+  alumnae: Type.Object({ path: Nullable(Breakdown), major: Nullable(Breakdown), field: Nullable(Breakdown) }),
+});
+export type ImpactReport = Static<typeof ImpactReport>;
+
+export interface ReportFilters {
+  term?: string;
+  schoolId?: string;
+}
+
+const filters = Joi.object<ReportFilters>({ term: field.line('Term'), schoolId: field.id('School') });
+
+export const impactContract = {
+  'GET /reports/impact': { summary: 'Read the impact report', query: filters, response: ImpactReport },
+  'GET /reports/impact.csv': { summary: 'Export the impact report', query: filters, download: 'text/csv' },
+  'GET /reports/terms': {
+    summary: "List the programs' terms",
+    query: field.pageQuery<{ search?: string }>({ search: field.search }),
+    response: Page(Type.Object({ name: Text })),
+  },
+} as const satisfies Endpoints;

@@ -1,1 +1,42 @@
-export type SurveyTables = Record<never, never>;
+import type { Audience, Round, Stage } from '@finlit/shared/surveys/names';
+import type { Generated } from 'kysely';
+import type { Bit } from '../values';
+
+export interface SurveysTable {
+  id: string;
+  title: string;
+  audience: Audience;
+  /** Null for alumnae. */
+  term: string | null;
+  stage: Stage;
+  /** JSON: the knowledge questions, with their keys. */
+  questions: string;
+  asksRace: Bit;
+  beforeCount: Generated<number>;
+  afterCount: Generated<number>;
+  /** Its title, then its term. */
+  searchText: string;
+  closedAt: number | null;
+  version: Generated<number>;
+  createdAt: number;
+}
+
+export interface SurveyTables {
+  surveys: SurveysTable;
+  /** Who answered, with what is needed to pair her rounds. Her private answers are not here. */
+  surveyAnswers: {
+    userId: string;
+    surveyId: string;
+    round: Round;
+    /** JSON: the place of each choice. */
+    choices: string;
+    interest: number | null;
+    createdAt: number;
+  };
+  /** Running counts by school. Closing a survey replaces them with those that are safe to show. */
+  surveyTotals: { surveyId: string; schoolId: string; measure: string; total: number };
+  /** What deleted accounts added to each program's figures. */
+  pastStudentTotals: { programId: string; measure: string; total: number };
+  /** The time that deleted accounts gave. The program is '' for career events, and the employer '' for none. */
+  pastVolunteerTotals: { programId: string; employer: string; minutes: number };
+}

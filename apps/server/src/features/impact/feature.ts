@@ -1,3 +1,13 @@
 import type { Feature } from '../feature';
+import { keepStudentTotals, keepVolunteerTotals } from './keep-totals';
+import { impactRoutes } from './routes';
 
-export const impactFeature: Feature = { routes: [] };
+export const impactFeature: Feature = {
+  routes: impactRoutes,
+
+  // Features erase from last to first, so the rows that this reads are still there.
+  async erasePerson(work, { id }) {
+    await keepStudentTotals(work, id);
+    await keepVolunteerTotals(work, id);
+  },
+};

@@ -1,3 +1,39 @@
+import { interestNames } from '@finlit/shared/surveys/names';
+import { toInstant } from '@finlit/shared/time/units';
 import type { Feature } from '../feature';
+import { inviteToSurvey } from './invite';
+import { surveyRoutes } from './routes';
+import { parseQuestions } from './store';
 
-export const surveysFeature: Feature = { routes: [] };
+export const surveysFeature: Feature = {
+  routes: surveyRoutes,
+  jobs: [inviteToSurvey],
+
+  // Her answers were added to the totals as she gave them, so the report loses nothing.
+  async erasePerson({ tx }, { id }) {
+    await tx.deleteFrom('surveyAnswers').where('userId', '=', id).execute();
+  },
+
+  // It holds no score, from which she could tell the key.
+  async exportPerson(db, { id }) {
+    const rows = await db
+      .selectFrom('surveyAnswers')
+      .innerJoin('surveys', 'surveys.id', 'surveyId')
+      .select(['title', 'round', 'questions', 'choices', 'interest', 'surveyAnswers.createdAt'])
+      .where('userId', '=', id)
+      .orderBy('surveyAnswers.createdAt')
+      .execute();
+    return {
+      surveys: rows.map((row) => ({
+        title: row.title,
+        round: row.round,
+        answeredAt: toInstant(row.createdAt),
+        answers: parseQuestions(row.questions).map(({ prompt, choices }, index) => ({
+          question: prompt,
+          yourAnswer: choices[JSON.parse(row.choices)[index]] ?? null,
+        })),
+        interest: row.interest && interestNames[row.interest - 1],
+      })),
+    };
+  },
+};

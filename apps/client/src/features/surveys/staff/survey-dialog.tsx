@@ -1,0 +1,109 @@
+import type { Survey } from '@finlit/shared/surveys/contract';
+import { type SurveyInput, surveyInput } from '@finlit/shared/surveys/inputs';
+import { interestPrompt, privateQuestions, privateQuestionsOf } from '@finlit/shared/surveys/names';
+import type { ReactNode } from 'react';
+import { useWrite } from '#/api/hooks';
+import { TermField } from '#/features/programs/term-field';
+import { toast } from '#/platform/toast';
+import { ask } from '#/ui/ask';
+import { Button } from '#/ui/button';
+import { optionsOf } from '#/ui/chips';
+import { ChoiceField } from '#/ui/form/choice-fields';
+import { FormDialog } from '#/ui/form/form-parts';
+import { TextField } from '#/ui/form/text-field';
+import { Toggle } from '#/ui/form/toggles';
+import { useForm } from '#/ui/form/use-form';
+import { ListRow, Section } from '#/ui/list';
+import { QuestionsEditor } from './questions-editor';
+import { audienceNames } from './wording';
+
+/** The questions that cannot be edited: the built-in ones, and all of them once the survey has opened. */
+function FixedQuestions({ values, isDraft }: { values: Partial<SurveyInput>; isDraft: boolean }): ReactNode {
+  const { audience = 'students', questions = [], asksRace } = values;
+  const isForStudents = audience === 'students';
+  const optional = !isForStudents || asksRace ? privateQuestionsOf[audience] : [];
+  return (
+    <Section title={isDraft && isForStudents ? 'Also asked' : 'Questions'}>
+      {!isDraft &&
+        questions.map(({ prompt, answer }) => (
+          <ListRow key={prompt + answer} title={prompt} detail={`Right answer: ${answer}`} />
+        ))}
+      {isForStudents && <ListRow title={interestPrompt} detail="From Not at all to Extremely" />}
+      {optional.map((name) => (
+        <ListRow
+          key={name}
+          title={privateQuestions[name].prompt}
+          detail="Optional, and shown only in totals"
+        />
+      ))}
+    </Section>
+  );
+}
+
+export interface Editing {
+  survey?: Survey;
+  /** A survey whose questions a new one starts with. */
+  copyOf?: Survey;
+}
+
+export function SurveyDialog({ survey, copyOf, onClose }: Editing & { onClose(): void }): ReactNode {
+  const add = useWrite('POST /surveys');
+  const edit = useWrite('PUT /surveys/:id');
+  const remove = useWrite('DELETE /surveys/:id');
+  const { title = '', audience = 'students', questions = [], asksRace = false } = survey ?? copyOf ?? {};
+  const form = useForm<SurveyInput>({
+    schema: surveyInput,
+    initial: {
+      title,
+      audience,
+      questions,
+      asksRace,
+      term: survey?.term ?? undefined,
+      version: survey?.version,
+    },
+    async onSubmit(body) {
+      await (survey ? edit({ params: { id: survey.id }, body }) : add({ body }));
+      toast('Survey saved');
+      onClose();
+    },
+  });
+  const isDraft = !survey || survey.stage === 'draft';
+  const isForStudents = form.values.audience === 'students';
+
+  async function deleteSurvey({ id, title }: Survey): Promise<void> {
+    const message = 'Nobody has answered it. Its questions will be lost.';
+    if (!(await ask({ title: `Delete ${title}?`, message, action: 'Delete survey', destructive: true })))
+      return;
+    await remove({ params: { id } });
+    toast('Survey deleted');
+    onClose();
+  }
+
+  const deleteButton = survey && survey.beforeCount + survey.afterCount === 0 && (
+    <Button kind="danger" label="Delete" needsNetwork onPress={() => deleteSurvey(survey)} />
+  );
+  return (
+    <FormDialog
+      title={survey ? 'Edit survey' : 'New survey'}
+      form={form}
+      submitLabel="Save"
+      onClose={onClose}
+      extra={deleteButton}
+    >
+      <TextField label="Title" {...form.field('title')} />
+      {isDraft && (
+        <ChoiceField label="Who answers" options={optionsOf(audienceNames)} {...form.field('audience')} />
+      )}
+      {isForStudents && (
+        <TermField hint="Approved students in this term's programs are asked." {...form.field('term')} />
+      )}
+      {isDraft && isForStudents && (
+        <>
+          <Toggle label="Ask about race and ethnicity" {...form.field('asksRace')} />
+          <QuestionsEditor form={form} />
+        </>
+      )}
+      <FixedQuestions values={form.values} isDraft={isDraft} />
+    </FormDialog>
+  );
+}

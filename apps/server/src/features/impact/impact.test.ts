@@ -1,0 +1,149 @@
+import { day } from '@finlit/shared/time/units';
+import { expect, test } from 'vitest';
+import { dayFromNow } from '../../testing/safety';
+import { advance, choicesWith, openSurvey } from '../../testing/surveys';
+import { startTestServer } from '../../testing/test-server';
+
+async function start() {
+  const server = await startTestServer();
+  const { add, clock } = server;
+  const staff = await add.person('staff');
+  return {
+    server,
+    staff,
+    report: (query = {}) => staff.call('GET /reports/impact', { query }),
+    async people(role, count, values = {}) {
+      const people = [];
+      while (people.length < count) people.push(await add.person(role, values));
+      return people;
+    },
+    /** A finished program of one hour-long session, which all of them attended. */
+    async teach(schoolId, term, students, volunteerIds = []) {
+      const program = await add.program(schoolId, { term, endDate: dayFromNow(server, -1) });
+      for (const { id } of students) await add.seat(program, id);
+      const id = await add.session(program.cohortId, { startsAt: clock.now() - 3 * day }, volunteerIds);
+      const marks = students.map((student) => ({ userId: student.id, status: 'present' }));
+      await staff.call('POST /sessions/:id/attendance', { params: { id }, body: { marks } });
+      return program;
+    },
+    /** Everyone scores 1 of 5 before, and `right` after. Two in three are of one race. */
+    async survey(term, students, right) {
+      const id = await openSurvey(staff, term);
+      const answer = (student, body) =>
+        student.call('POST /me/surveys/:id/answers', { params: { id }, body });
+      for (const [index, student] of students.entries())
+        await answer(student, {
+          round: 'before',
+          choices: choicesWith(1),
+          interest: 2,
+          race: index % 3 ? 'black' : 'asian',
+        });
+      await advance(staff, id, 'between', 'after');
+      for (const student of students)
+        await answer(student, { round: 'after', choices: choicesWith(right(student)), interest: 4 });
+      return () => advance(staff, id, 'closed');
+    },
+  };
+}
+
+test('an empty installation has an empty report, and an unknown school is refused', async () => {
+  const { staff, report } = await start();
+  expect(await report()).toMatchObject({ studentsReached: 0, gains: null, race: null, employers: [] });
+  expect((await staff.send('GET /reports/impact', { query: { schoolId: 'nowhere' } })).status).toBe(400);
+});
+
+test('a small school or term cannot be found by subtracting the others from the whole', async () => {
+  const { server, report, people, teach, survey } = await start();
+  const [large, small] = [await server.add.school(), await server.add.school()];
+  const [many, few] = [await people('student', 30), await people('student', 3)];
+  await teach(large, 'Fall', many);
+  await teach(small, 'Fall', few);
+  await teach(small, 'Spring', few);
+  const closeFall = await survey('Fall', [...many, ...few], (student) => (few.includes(student) ? 0 : 4));
+  const closeSpring = await survey('Spring', few, () => 0);
+  expect(await report()).toMatchObject({ gains: null, race: null });
+  await closeFall();
+  await closeSpring();
+
+  for (const query of [{}, { term: 'Fall' }, { schoolId: large }, { term: 'Fall', schoolId: large }]) {
+    const { gains, race } = await report(query);
+    expect(gains).toEqual({
+      students: 30,
+      knowledge: { before: 20, after: 80 },
+      interest: { before: 2, after: 4 },
+    });
+    expect(race).toEqual({
+      people: 30,
+      groups: [{ name: 'Black or African American', people: 20 }],
+      others: 10,
+    });
+  }
+  for (const query of [{ term: 'Spring' }, { schoolId: small }])
+    expect(await report(query)).toMatchObject({ studentsReached: 3, gains: null, race: null });
+});
+
+test('no figure changes, under any filter, when accounts are deleted', async () => {
+  const { server, staff, report, people, teach, survey } = await start();
+  const schoolIds = [await server.add.school(), await server.add.school({ name: 'Roosevelt High' })];
+  const students = await people('student', 10);
+  const volunteers = await people('volunteer', 2, { employer: 'Harborline Bank' });
+  const volunteerIds = volunteers.map(({ id }) => id);
+  await teach(schoolIds[0], 'Fall', students, volunteerIds);
+  await teach(schoolIds[0], 'Spring', students.slice(0, 4), volunteerIds);
+  await teach(schoolIds[1], 'Spring', students.slice(0, 2), volunteerIds);
+  await server.add.session(null, { startsAt: server.clock.now() - day }, [...volunteerIds, staff.id]);
+  const close = await survey('Fall', students, () => 3);
+  await students[9].call('DELETE /me');
+  await close();
+
+  const filters = [undefined, 'Fall', 'Spring'].flatMap((term) =>
+    [undefined, ...schoolIds].map((schoolId) => ({ term, schoolId })),
+  );
+  const before = await Promise.all(filters.map(report));
+  expect(before[0]).toMatchObject({
+    studentsReached: 10,
+    completed: 16,
+    volunteerHours: 8,
+    gains: { students: 10 },
+  });
+  for (const person of [students[0], students[1], volunteers[0]]) await person.call('DELETE /me');
+  expect(await Promise.all(filters.map(report))).toEqual(before);
+
+  await volunteers[1].call('DELETE /me');
+  expect((await report()).employers).toEqual([
+    { name: null, hours: 4 },
+    { name: 'Harborline Bank', hours: 4 },
+  ]);
+});
+
+test('alumnae outcomes come from the newest closed survey', async () => {
+  const { staff, report, people } = await start();
+  const alumnae = await people('alumna', 21);
+  for (const major of ['stem', 'finance']) {
+    const { id } = await staff.call('POST /surveys', {
+      body: { title: 'Where are you now?', audience: 'alumnae' },
+    });
+    await advance(staff, id, 'after');
+    for (const [index, alumna] of alumnae.entries()) {
+      const body = { round: 'after', major: index < 11 ? major : null, field: index < 9 ? 'finance' : null };
+      await alumna.call('POST /me/surveys/:id/answers', { params: { id }, body });
+    }
+    await advance(staff, id, 'closed');
+  }
+  expect((await report()).alumnae).toEqual({
+    path: null,
+    major: { people: 21, groups: [{ name: 'Finance or economics', people: 11 }], others: 10 },
+    field: null,
+  });
+});
+
+test('the CSV says how each figure is counted, runs no formula and is audited', async () => {
+  const { server, staff, people, teach } = await start();
+  const [volunteer] = await people('volunteer', 1, { employer: '=Bank' });
+  await teach(await server.add.school(), 'Fall', await people('student', 2), [volunteer.id]);
+  const csv = (await staff.send('GET /reports/impact.csv')).bytes.toString();
+  expect(csv).toContain('Totals,Students reached,2,,Different students');
+  expect(csv).toContain("Volunteer hours by employer,'=Bank,1,hours,");
+  const entries = await server.context.db.selectFrom('auditEntries').selectAll().execute();
+  expect(JSON.stringify(entries)).toContain('impact');
+});

@@ -1,0 +1,112 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+import type { ImpactReport, Reach, ReportFilters } from '@finlit/shared/impact/contract';
+import type { Database } from '../../db/tables';
+import { inBatches } from '../../db/values';
+import { badFields } from '../../http/problem';
+import { readAsOf } from '../attendance/records';
+import { addCounts, type Counts } from '../surveys/disclosure';
+import { reachedMeasure, readPlaces } from './places';
+import { readSurveyFigures } from './survey-figures';
+import { selectTimeGiven, sumHours, type TimeGiven } from './volunteer-time';
+
+/** SQLite's queries block the process and PlanetScale ends long ones, so the report is made of short steps. */
+const programsPerStep = 8;
+
+/** The running figures of the whole report, of one term or of one school. */
+class Scope {
+  readonly counts: Counts = {};
+  readonly studentIds = new Set<string>();
+
+  constructor(
+    readonly name: string,
+    private readonly filters: ReportFilters,
+  ) {}
+
+  toReach(): Reach & { name: string } {
+    const count = (measure: string): number => this.counts[measure] ?? 0;
+    return {
+      name: this.name,
+      studentsReached: this.studentIds.size + count(reachedMeasure(this.filters)),
+      registered: count('registered'),
+      approved: count('approved'),
+      attended: count('attended'),
+      completed: count('completed'),
+      sessionsAttended: count('sessionsAttended'),
+      sessionsCounted: count('sessionsCounted'),
+    };
+  }
+}
+
+/** Archived programs and schools are history, so they count. */
+async function readPrograms(db: Database, { term, schoolId }: ReportFilters) {
+  let programs = db
+    .selectFrom('programs')
+    .innerJoin('schools', 'schools.id', 'programs.schoolId')
+    .select(['programs.id', 'term', 'schoolId', 'schools.name as schoolName'])
+    .orderBy('startDate')
+    .orderBy('programs.id');
+  if (term) programs = programs.where('term', '=', term);
+  if (schoolId) programs = programs.where('schoolId', '=', schoolId);
+  return programs.execute();
+}
+
+async function readSchoolName(db: Database, id?: string): Promise<string | null> {
+  if (!id) return null;
+  const school = await db.selectFrom('schools').select('name').where('id', '=', id).executeTakeFirst();
+  if (!school) throw badFields({ schoolId: 'Choose a school from the list.' });
+  return school.name;
+}
+
+export async function makeReport(db: Database, now: number, filters: ReportFilters): Promise<ImpactReport> {
+  const asOf = await readAsOf(db, now);
+  const schoolName = await readSchoolName(db, filters.schoolId);
+  const programs = await readPrograms(db, filters);
+
+  const whole = new Scope('', filters);
+  const terms = new Map(programs.map(({ term }) => [term, new Scope(term, { ...filters, term })]));
+  const schools = new Map(
+    programs.map(({ schoolId, schoolName }) => [schoolId, new Scope(schoolName, { ...filters, schoolId })]),
+  );
+  const scopesOf = new Map(
+    programs.map(({ id, term, schoolId }) => [
+      id,
+      [whole, terms.get(term), schools.get(schoolId)] as Scope[],
+    ]),
+  );
+
+  const timeGiven = selectTimeGiven(db, now);
+  const pastTime = db.selectFrom('pastVolunteerTotals').selectAll();
+  const time: TimeGiven[][] = [];
+  for (const ids of inBatches([...scopesOf.keys()], programsPerStep)) {
+    await letOthersRun();
+    for (const { programId, userId, wasReached, counts } of await readPlaces(db, asOf, 'programId', ids)) {
+      for (const scope of scopesOf.get(programId) ?? []) {
+        addCounts(scope.counts, counts);
+        if (wasReached) scope.studentIds.add(userId);
+      }
+    }
+    const past = await db.selectFrom('pastStudentTotals').selectAll().where('programId', 'in', ids).execute();
+    for (const { programId, measure, total } of past)
+      for (const scope of scopesOf.get(programId) ?? []) addCounts(scope.counts, { [measure]: total });
+    time.push(await timeGiven.where('cohorts.programId', 'in', ids).execute());
+    time.push(await pastTime.where('programId', 'in', ids).execute());
+  }
+  if (!filters.term && !filters.schoolId) {
+    time.push(await timeGiven.where('sessions.cohortId', 'is', null).execute());
+    time.push(await pastTime.where('programId', '=', '').execute());
+  }
+
+  return {
+    asOf: asOf.today,
+    term: filters.term ?? null,
+    schoolName,
+    programs: programs.length,
+    ...whole.toReach(),
+    terms: [...terms.values()].map((scope) => scope.toReach()),
+    schools: [...schools]
+      .map(([id, scope]) => ({ id, ...scope.toReach() }))
+      .sort((a, b) => b.studentsReached - a.studentsReached || a.name.localeCompare(b.name)),
+    ...sumHours(time.flat()),
+    ...(await readSurveyFigures(db, filters)),
+  };
+}

@@ -1,0 +1,56 @@
+import type { ImpactReport } from '@finlit/shared/impact/contract';
+import { describeScope, headlines, sections } from '@finlit/shared/impact/sections';
+import { matchesSearch } from '../../db/values';
+import { staff } from '../../http/access';
+import { readPage } from '../../http/paging';
+import { route } from '../../http/route';
+import { type Cell, toCsv } from '../exports/csv';
+import { makeReport } from './report';
+
+function toRows(report: ImpactReport): Cell[][] {
+  return [
+    ['Report', describeScope(report), null, null, `As of ${report.asOf}`],
+    ...headlines(report).map(({ label, value, text, definition }) => {
+      return ['Totals', label, value, text.endsWith('%') ? 'percent' : null, definition];
+    }),
+    ...sections(report)
+      .flat()
+      .flatMap(({ title, unit, summary, figures, empty, definition }): Cell[][] => {
+        const how = summary ? `${summary} ${definition}` : definition;
+        if (figures.length === 0) return [[title, empty, null, null, how]];
+        return figures.map(({ label, value }) => [title, label, value, unit, how]);
+      }),
+  ];
+}
+
+export const impactRoutes = [
+  route('GET /reports/impact', {
+    access: staff,
+    handle: ({ db, clock }, { query }) => makeReport(db, clock.now(), query),
+  }),
+
+  route('GET /reports/impact.csv', {
+    access: staff,
+    audited: true,
+    async handle({ db, clock }, { query }) {
+      const report = await makeReport(db, clock.now(), query);
+      return {
+        content: toCsv(['Section', 'Figure', 'Value', 'Unit', 'How it is counted'], toRows(report)),
+        fileName: `impact-report-${report.asOf}.csv`,
+      };
+    },
+  }),
+
+  route('GET /reports/terms', {
+    access: staff,
+    handle({ db }, { query }) {
+      const programs = db
+        .selectFrom('programs')
+        .select(({ fn }) => ['term', fn.min('startDate').as('startDate')])
+        .where(matchesSearch('searchText', query.search ?? ''))
+        .groupBy('term');
+      const terms = db.selectFrom(programs.as('terms')).select('term as name');
+      return readPage(terms, query, { by: 'startDate', id: 'term', descending: true }, (term) => term);
+    },
+  }),
+];

@@ -1,0 +1,71 @@
+import { openRound, rounds } from '@finlit/shared/surveys/names';
+import { type SqlBool, sql } from 'kysely';
+import { matchesSearch } from '../../db/values';
+import { members, only, staff } from '../../http/access';
+import { readPage } from '../../http/paging';
+import { route } from '../../http/route';
+import { readSitting, saveAnswers } from './answers';
+import { advanceSurvey, createSurvey, deleteSurvey, editSurvey } from './service';
+import { schoolOfRespondent, toSurvey } from './store';
+
+const respondents = only('student', 'alumna');
+const newestFirst = { by: 'createdAt', id: 'id', descending: true } as const;
+
+export const surveyRoutes = [
+  route('GET /surveys', {
+    access: staff,
+    handle({ db }, { query }) {
+      const surveys = db.selectFrom('surveys').selectAll();
+      const matches = query.search ? surveys.where(matchesSearch('searchText', query.search)) : surveys;
+      return readPage(matches, query, newestFirst, toSurvey);
+    },
+  }),
+
+  route('POST /surveys', {
+    access: staff,
+    handle: (_, { body, write }) => write((work) => createSurvey(work, body)),
+  }),
+
+  route('PUT /surveys/:id', {
+    access: staff,
+    handle: (_, { params, body, write }) => write((work) => editSurvey(work, params.id, body)),
+  }),
+
+  route('POST /surveys/:id/stage', {
+    access: staff,
+    handle(_, { params, body, write, noteForAudit }) {
+      noteForAudit(body.stage);
+      return write((work) => advanceSurvey(work, params.id, body.stage));
+    },
+  }),
+
+  route('DELETE /surveys/:id', {
+    access: staff,
+    handle: (_, { params, write }) => write((work) => deleteSurvey(work, params.id)),
+  }),
+
+  route('GET /me/surveys', {
+    access: members,
+    handle({ db }, { viewer, query }) {
+      const waiting = db
+        .selectFrom('surveys')
+        .select(['id', 'title', 'audience', 'stage'])
+        .where('stage', 'in', rounds)
+        .where(schoolOfRespondent(viewer.id), 'is not', null)
+        .where(sql<SqlBool>`not exists (select 1 from surveyAnswers
+          where userId = ${viewer.id} and surveyId = surveys.id and surveyAnswers.round = surveys.stage)`);
+      return readPage(waiting, query, newestFirst, (row) => ({ ...row, round: openRound(row.stage) }));
+    },
+  }),
+
+  route('GET /me/surveys/:id', {
+    access: respondents,
+    handle: async ({ db }, { viewer, params }) => (await readSitting(db, params.id, viewer.id)).form,
+  }),
+
+  route('POST /me/surveys/:id/answers', {
+    access: respondents,
+    handle: (_, { viewer, params, body, write }) =>
+      write((work) => saveAnswers(work, params.id, viewer.id, body)),
+  }),
+];

@@ -1,0 +1,177 @@
+// The report's figures and words, once for the screen, the printed page and the CSV.
+import { attendancePercent, attendanceRateDefinition, completedDefinition } from '../attendance/rules';
+import { interestNames, interestPrompt } from '../surveys/names';
+import { countOf, formatCount } from '../text/counts';
+import type { Breakdown, ImpactReport, Reach } from './contract';
+import { smallestGroup, toTenths } from './rules';
+
+export interface ReportFigure {
+  label: string;
+  value: number | null;
+  /** The value as it is shown. */
+  text: string;
+  /** Context for the others. */
+  muted?: boolean;
+}
+
+export interface ReportSection {
+  title: string;
+  unit: string;
+  /** The finding, in a sentence. */
+  summary?: string;
+  figures: ReportFigure[];
+  /** The value of a full-width bar. */
+  max?: number;
+  /** Shown where there are no figures. */
+  empty: string;
+  definition: string;
+}
+
+const reachedDefinition =
+  'Different students who were marked present at one session or more. A student in several programs counts once.';
+const hoursDefinition =
+  'The scheduled length of each finished, uncancelled session, for each volunteer or alumna assigned to it. Career events have no term or school, so they count only in the full report. The hours of a deleted account stay with an employer only if another volunteer also lists it.';
+const pooling = `A school with under ${smallestGroup} of them counts only in the all-schools figure, and only if such schools have ${smallestGroup} together.`;
+const pairedDefinition = `Only students who answered both rounds of a closed survey are counted. ${pooling}`;
+const groupsDefinition = `The question is optional. A group is named only if it has ${smallestGroup} people and at least ${smallestGroup} stay unnamed, so a named group may have more members among the rest.`;
+const hidden = `Not shown. It appears once a survey has closed, for groups of ${smallestGroup} or more.`;
+const noPrograms = 'No programs yet.';
+
+const share = (part: number, whole: number): string => `${Math.round((part * 100) / whole)}%`;
+
+function counted(label: string, value: number, whole?: number): ReportFigure {
+  return { label, value, text: formatCount(value) + (whole ? ` · ${share(value, whole)}` : '') };
+}
+
+function attendance(label: string, reach: Reach): ReportFigure {
+  const value = attendancePercent({ attended: reach.sessionsAttended, counted: reach.sessionsCounted });
+  return { label, value, text: value === null ? '–' : `${value}%` };
+}
+
+export function headlines(report: ImpactReport): (ReportFigure & { definition: string })[] {
+  return [
+    { ...counted('Students reached', report.studentsReached), definition: reachedDefinition },
+    { ...counted('Completions', report.completed), definition: completedDefinition },
+    { ...attendance('Attendance', report), definition: attendanceRateDefinition },
+    { ...counted('Volunteer hours', report.volunteerHours), definition: hoursDefinition },
+  ];
+}
+
+function funnel({ registered, approved, attended, completed }: Reach): ReportSection {
+  const steps = { Registered: registered, Approved: approved, Attended: attended, Completed: completed };
+  return {
+    title: 'From registered to completed',
+    unit: 'places',
+    figures: registered
+      ? Object.entries(steps).map(([label, count]) => counted(label, count, registered))
+      : [],
+    empty: 'Nobody has registered yet.',
+    definition: `A student counts once in each program. Registered: she asked for a seat or was given one. Approved: she holds a seat. Attended: she holds a seat and came at least once. Completed: ${completedDefinition.replace('A', 'a')}`,
+  };
+}
+
+type Pair = [ReportSection, ReportSection];
+
+function gains({ gains }: ImpactReport): Pair {
+  const change = (name: 'knowledge' | 'interest', unit: string, points: string) => {
+    if (!gains) return { figures: [], empty: hidden };
+    const { before, after } = gains[name];
+    const gain = toTenths(after - before);
+    const direction = gain === 0 ? 'No change' : `${gain > 0 ? 'Up' : 'Down'} ${Math.abs(gain)} ${points}`;
+    return {
+      summary: `${direction} among ${countOf(gains.students, 'student')} who took both surveys.`,
+      figures: [
+        { label: 'Before', value: before, text: before + unit, muted: true },
+        { label: 'After', value: after, text: after + unit },
+      ],
+      empty: hidden,
+    };
+  };
+  const max = interestNames.length;
+  return [
+    {
+      title: 'Financial knowledge',
+      unit: 'percent right',
+      max: 100,
+      ...change('knowledge', '%', 'points'),
+      definition: `The average share of knowledge questions answered rightly. ${pairedDefinition}`,
+    },
+    {
+      title: 'Interest in a finance career',
+      unit: `out of ${max}`,
+      max,
+      ...change('interest', ` of ${max}`, `on a scale of ${max}`),
+      definition: `The average answer to "${interestPrompt}", from 1 (not at all) to ${max} (extremely), of the same students as for knowledge.`,
+    },
+  ];
+}
+
+function breakdown(title: string, data: Breakdown | null, who: string): ReportSection {
+  const figures = data && [
+    ...data.groups.map(({ name, people }) => counted(name, people, data.people)),
+    { ...counted('Smaller groups, or not given', data.others, data.people), muted: true },
+  ];
+  return {
+    title,
+    unit: 'people',
+    summary: data ? `Of ${countOf(data.people, 'response')}.` : undefined,
+    figures: figures ?? [],
+    max: data?.people,
+    empty: hidden,
+    definition: `${who} ${groupsDefinition}`,
+  };
+}
+
+function comparisons(by: string, rows: (Reach & { name: string })[]): Pair {
+  return [
+    {
+      title: `Students reached by ${by}`,
+      unit: 'students',
+      figures: rows.map((row) => counted(row.name, row.studentsReached)),
+      empty: noPrograms,
+      definition: `Different students marked present at least once, in each ${by}.`,
+    },
+    {
+      title: `Attendance by ${by}`,
+      unit: 'percent',
+      max: 100,
+      figures: rows.map((row) => attendance(row.name, row)),
+      empty: noPrograms,
+      definition: `${attendanceRateDefinition} Approved students only.`,
+    },
+  ];
+}
+
+function hours({ employers }: ImpactReport): ReportSection {
+  return {
+    title: 'Volunteer hours by employer',
+    unit: 'hours',
+    figures: employers.map(({ name, hours }) => ({
+      ...counted(name ?? 'No employer given', hours),
+      muted: name === null,
+    })),
+    empty: 'No session with a volunteer has finished yet.',
+    definition: hoursDefinition,
+  };
+}
+
+/** In pairs that belong side by side. */
+export function sections(report: ImpactReport): Pair[] {
+  const { path, major, field } = report.alumnae;
+  const alumnae = 'From the newest closed alumnae survey, whatever term is chosen.';
+  return [
+    gains(report),
+    [funnel(report), hours(report)],
+    ...(report.term === null ? [comparisons('term', report.terms)] : []),
+    ...(report.schoolName === null ? [comparisons('school', report.schools)] : []),
+    [
+      breakdown('Race and ethnicity', report.race, `Students in closed surveys, once a term. ${pooling}`),
+      breakdown('What alumnae are doing', path, alumnae),
+    ],
+    [breakdown("Alumnae's majors", major, alumnae), breakdown("Alumnae's fields of work", field, alumnae)],
+  ];
+}
+
+export function describeScope({ term, schoolName }: ImpactReport): string {
+  return `${term ?? 'All terms'} · ${schoolName ?? 'All schools'}`;
+}
