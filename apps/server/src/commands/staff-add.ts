@@ -4,7 +4,9 @@ import { personName } from '@finlit/shared/profile/inputs';
 import Joi from 'joi';
 import { SetupError } from '../config';
 import { transact } from '../db/transact';
+import { releaseSeats } from '../features/enrollment/release-seats';
 import { makeStaff } from '../features/people/service';
+import { lockPerson } from '../flows/lock-person';
 import type { Context } from '../ports/context';
 import { readyDatabase } from './serve';
 
@@ -17,6 +19,14 @@ export async function addStaff(context: Context, email: string, name: string): P
   const input = checkInput(staffInput, { email, name });
   if (!input.ok) throw new SetupError(Object.values(input.fields).join(' '));
   await readyDatabase(context);
-  await transact(context, (work) => makeStaff(work, input.value));
+  const known = await context.db
+    .selectFrom('users')
+    .select('id')
+    .where('email', '=', input.value.email)
+    .executeTakeFirst();
+  await transact(context, async (work) => {
+    if (known) await releaseSeats(work, (await lockPerson(work, known.id)).id);
+    await makeStaff(work, input.value);
+  });
   context.print(`${input.value.email} is now staff, and can sign in.`);
 }

@@ -8,7 +8,7 @@ import type { Database } from '../db/tables';
 import type { Work } from '../db/transact';
 import { searchColumn } from '../db/values';
 import { readThreshold, setThreshold } from '../features/attendance/thresholds';
-import { copyConsentRequirement } from '../features/consent/copy-requirement';
+import { copyConsentRequirements } from '../features/consent/copy-requirement';
 import { lockPrograms } from '../features/programs/lock';
 import { checkDates, createProgram } from '../features/programs/service';
 import { readLiveProgram } from '../features/programs/store';
@@ -100,10 +100,12 @@ async function copyTo(
   const shiftDays = daysBetween(original.startDate, details.startDate);
   for (const [index, { id: toCohortId }] of copy.cohorts.entries()) {
     const fromCohortId = original.cohorts[index]?.id;
-    if (fromCohortId)
-      await copySessionResources(work, await copySessions(work, { fromCohortId, toCohortId, shiftDays }));
+    if (!fromCohortId) continue;
+    const sessionIds = await copySessions(work, { fromCohortId, toCohortId, shiftDays });
+    await copySessionResources(work, sessionIds);
+    await copyConsentRequirements(work, sessionIds);
   }
-  await copyConsentRequirement(work, original.id, copy.id);
+  await copyConsentRequirements(work, new Map([[original.id, copy.id]]));
   const { percent } = await readThreshold(work.tx, original.id);
   await setThreshold(work, copy.id, { percent });
 }

@@ -2,14 +2,15 @@ import type { BulkResult } from '@finlit/shared/api/endpoint';
 import type { RouteKey } from '@finlit/shared/api/types';
 import type { BulkAction } from '@finlit/shared/people/bulk-actions';
 import type { PeopleBulkInput } from '@finlit/shared/people/inputs';
-import { transact, type Work } from '../db/transact';
+import type { Work } from '../db/transact';
 import { recordAction } from '../features/audit/store';
 import { editUser } from '../features/people/edit-user';
 import { refuseLastStaff } from '../features/people/guards';
 import { verifyPeople } from '../features/people/service';
 import { lockUser } from '../features/people/store';
 import { forgetAddress } from '../features/sign-in/service';
-import { conflict, toProblem } from '../http/problem';
+import { eachInTransaction } from '../http/bulk';
+import { conflict } from '../http/problem';
 import type { Context } from '../ports/context';
 import { eraseAccount } from './erase-account';
 import { graduate } from './graduate';
@@ -59,25 +60,12 @@ export async function actOnPeople(
   const { key, run } = personActions[action];
   const people = await context.db.selectFrom('users').select(['id', 'name']).where('id', 'in', ids).execute();
 
-  async function problemWith(id: string): Promise<string | null> {
-    if (action === 'delete' && id === actorId) return 'Delete your own account from Profile.';
-    try {
-      await transact(context, async (work) => {
-        await run(work, id, actorId);
-        await recordAction(work, { actorId, route: key, targetId: id });
-      });
-      return null;
-    } catch (error) {
-      const problem = toProblem(error);
-      if (problem.status >= 500) throw error;
-      return problem.message;
-    }
-  }
-
-  const results: BulkResult['results'] = [];
-  for (const id of ids) {
-    const name = people.find((person) => person.id === id)?.name ?? 'A deleted account';
-    results.push({ id, name, problem: await problemWith(id) });
-  }
-  return { results };
+  const rows = ids.map(
+    (id) => people.find((person) => person.id === id) ?? { id, name: 'A deleted account' },
+  );
+  return eachInTransaction(context, rows, async (work, { id }) => {
+    if (action === 'delete' && id === actorId) throw conflict('Delete your own account from Profile.');
+    await run(work, id, actorId);
+    await recordAction(work, { actorId, route: key, targetId: id });
+  });
 }

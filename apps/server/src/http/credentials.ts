@@ -5,7 +5,7 @@ import { Problem } from './problem';
 const cookieName = 'finlit_session';
 
 /** Another site's form cannot set a header, and its scripts would need a CORS grant that we never give. */
-function refuseCrossSite({ headers, method }: FastifyRequest): void {
+export function refuseCrossSite({ headers, method }: FastifyRequest): void {
   const site = headers['sec-fetch-site'];
   const isForeign = site === 'cross-site' || site === 'same-site';
   if (isForeign || (method !== 'GET' && method !== 'HEAD' && headers['x-finlit-app'] === undefined)) {
@@ -29,7 +29,6 @@ export function setTokenCookie(
   token: string,
   lifetime: number,
 ): void {
-  if (token) refuseCrossSite(reply.request);
   const secure = publicUrl.startsWith('https:');
   const options = {
     httpOnly: true,

@@ -2,16 +2,14 @@ import { hash } from 'node:crypto';
 import { contract } from '@finlit/shared/api/contract';
 import type { Endpoint } from '@finlit/shared/api/endpoint';
 import { splitRouteKey } from '@finlit/shared/api/request';
-import { checkInput } from '@finlit/shared/input/check';
 import { limits } from '@finlit/shared/limits';
 import type { FastifyInstance, FastifyReply } from 'fastify';
-import type { ObjectSchema } from 'joi';
 import type { Viewer } from '../db/viewers';
 import type { Context } from '../ports/context';
 import { forbidden } from './access';
 import { readToken } from './credentials';
+import { readInput } from './input';
 import { Ledger } from './ledger';
-import { badFields } from './problem';
 import type { Download, Route } from './route';
 
 declare module 'fastify' {
@@ -21,13 +19,6 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     isUpload?: boolean;
   }
-}
-
-function checked(schema: ObjectSchema | undefined, input: unknown): unknown {
-  if (!schema) return undefined;
-  const result = checkInput(schema, input ?? {});
-  if (!result.ok) throw badFields(result.fields);
-  return result.value;
 }
 
 function sendDownload(reply: FastifyReply, mediaType: string, { content, fileName }: Download): FastifyReply {
@@ -76,8 +67,8 @@ export function registerRoute(
       const input = {
         ...request.who,
         params: request.params,
-        query: checked(endpoint.query, request.query),
-        body: endpoint.upload ? (request.body ?? Buffer.alloc(0)) : checked(endpoint.body, request.body),
+        query: readInput(endpoint.query, request.query),
+        body: endpoint.upload ? (request.body ?? Buffer.alloc(0)) : readInput(endpoint.body, request.body),
         write: ledger.write,
         noteForAudit: ledger.noteForAudit,
         http: { request, reply },

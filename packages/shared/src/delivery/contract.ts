@@ -2,16 +2,7 @@ import { type Static, Type } from '@sinclair/typebox';
 import Joi from 'joi';
 import { Count, type Endpoints, Flag, Id, Instant, Nullable, Page, Text } from '../api/endpoint';
 import * as field from '../input/fields';
-
-const deviceInput = Joi.object<{ token: string }>({
-  token: field
-    .must(
-      field.line('Push token'),
-      (token) => /^(Expo(nent)?PushToken\[[^\]\s]+\]|[a-z\d]{8}(-[a-z\d]{4}){3}-[a-z\d]{12})$/i.test(token),
-      'That is not an Expo push token.',
-    )
-    .required(),
-});
+import { deviceInput } from './inputs';
 
 /** Its counts are of the last 24 hours. */
 export const ChannelHealth = Type.Object({

@@ -1,4 +1,5 @@
 import Joi from 'joi';
+import { pushToken } from '../delivery/inputs';
 import * as field from '../input/fields';
 import { type SignUpRole, signUpRoles } from '../people/roles';
 
@@ -48,6 +49,8 @@ export interface ProfileChanges {
   notifyReminders?: boolean;
   notifyEnrollment?: boolean;
   notifyByEmail?: boolean;
+  /** Adds a device, as `POST /me/devices` does. */
+  pushToken?: string;
   version?: number;
 }
 
@@ -60,5 +63,6 @@ export const profileChanges = Joi.object<ProfileChanges>({
   notifyReminders: field.flag('Session reminders'),
   notifyEnrollment: field.flag('Enrollment updates'),
   notifyByEmail: field.flag('Email me'),
+  pushToken,
   version: field.version,
 });

@@ -18,11 +18,12 @@ export interface ProgramInput extends ProgramDetails {
   schoolId: string;
 }
 
-export interface ProgramChanges extends Partial<ProgramDetails> {
+export interface ProgramChanges extends Partial<ProgramInput> {
   version?: number;
 }
 
 const details = {
+  schoolId: field.id('School'),
   title: field.line('Title'),
   term: field.line('Term', 100),
   description: field.paragraphs('Description').allow(''),
@@ -32,7 +33,7 @@ const details = {
   endDate: field.day('End date'),
 };
 
-export const programInput = Joi.object<ProgramInput>({ ...details, schoolId: field.id('School') }).fork(
+export const programInput = Joi.object<ProgramInput>(details).fork(
   ['schoolId', 'title', 'term', 'capacity', 'startDate', 'endDate'],
   (schema) => schema.required(),
 );

@@ -6,6 +6,8 @@ export interface SchoolInput {
   city: string;
   timeZone: string;
   externalId?: string | null;
+  /** False keeps it off the list until it is confirmed. */
+  active?: boolean;
 }
 
 const schoolFields = {
@@ -15,12 +17,12 @@ const schoolFields = {
   externalId: field.clearable(field.line('Outside id', 64)),
 };
 
-export const schoolInput = Joi.object<SchoolInput>(schoolFields).fork(
+export const schoolInput = Joi.object<SchoolInput>({ ...schoolFields, active: field.flag('Active') }).fork(
   ['name', 'city', 'timeZone'],
   (schema) => schema.required(),
 );
 
-export interface SchoolChanges extends Partial<SchoolInput> {
+export interface SchoolChanges extends Partial<Omit<SchoolInput, 'active'>> {
   version?: number;
 }
 

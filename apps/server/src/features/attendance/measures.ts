@@ -52,8 +52,13 @@ function reachesThreshold(now: number): RawBuilder<SqlBool> {
   return sql`${sessionsAttended(now)} * 100 >= ${threshold} * ${sessionsCounted(now)}`;
 }
 
+/** Archiving a running program cancels its remaining sessions at the same moment. */
+const wasCalledOff: RawBuilder<SqlBool> = sql`(programs.archivedAt is not null and exists (
+  select 1 from sessions as dropped
+  where dropped.cohortId = enrollments.cohortId and dropped.cancelledAt = programs.archivedAt))`;
+
 export function hasCompleted({ now, today }: AsOf): RawBuilder<SqlBool> {
-  return sql`(enrollments.status = 'approved' and programs.endDate < ${today}
+  return sql`(enrollments.status = 'approved' and programs.endDate < ${today} and not ${wasCalledOff}
     and ${sessionsAttended(now)} > 0 and ${reachesThreshold(now)})`;
 }
 

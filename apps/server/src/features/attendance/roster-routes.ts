@@ -12,12 +12,9 @@ export const rosterRoutes = [
     policy: ({ db }, { viewer, params }) => mayTakeAttendance(db, viewer, params.id),
     async handle({ db }, { params, query }) {
       const session = await readClass(db, params.id);
-      const page = await readPage(
-        selectRoster(db, session),
-        query,
-        { by: 'users.searchText', id: 'users.id' },
-        (row) => row,
-      );
+      // Not by searchText: it holds her email, which the cursor would give away.
+      const order = { by: 'users.name', id: 'users.id' } as const;
+      const page = await readPage(selectRoster(db, session), query, order, (row) => row);
       return { ...page, session, items: await toEntries(db, session.id, page.items) };
     },
   }),

@@ -7,6 +7,7 @@ import type { AttendanceTable } from '../../db/tables/attendance';
 import type { Viewer } from '../../db/viewers';
 import { Problem } from '../../http/problem';
 import { lacksEventConsent, lacksProgramConsent } from '../consent/gates';
+import { sessionsInPlace } from '../schedule/store';
 
 export type ClassRow = ClassSession & { cohortId: string | null; programId: string | null };
 
@@ -47,11 +48,7 @@ export async function findComingClasses(db: Database, viewer: Viewer, now: numbe
 }
 
 export async function readClass(db: Database, id: string): Promise<ClassRow> {
-  const row = await db
-    .selectFrom('sessions')
-    .leftJoin('cohorts', 'cohorts.id', 'sessions.cohortId')
-    .leftJoin('programs', 'programs.id', 'cohorts.programId')
-    .leftJoin('schools', 'schools.id', 'programs.schoolId')
+  const row = await sessionsInPlace(db)
     .leftJoin('lessons', 'lessons.id', 'sessions.lessonId')
     .select([
       'sessions.id',
@@ -64,12 +61,16 @@ export async function readClass(db: Database, id: string): Promise<ClassRow> {
       'cohorts.name as cohortName',
       'lessons.id as lessonId',
       'lessons.title as lessonTitle',
-      sql<string>`coalesce(schools.timeZone, sessions.timeZone, 'UTC')`.as('timeZone'),
     ])
     .where('sessions.id', '=', id)
     .executeTakeFirst();
   if (!row) throw new Problem(404, 'That session has been removed.', { code: 'no-class' });
-  return { ...row, startsAt: toInstant(row.startsAt), cancelled: row.cancelledAt !== null };
+  return {
+    ...row,
+    timeZone: row.zone,
+    startsAt: toInstant(row.startsAt),
+    cancelled: row.cancelledAt !== null,
+  };
 }
 
 /** The cohort's approved students, or those with an RSVP to an event. Whoever has been marked stays on it. */

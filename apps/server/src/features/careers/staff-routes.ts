@@ -1,6 +1,7 @@
 import { countOf } from '@finlit/shared/text/counts';
 import { toBit } from '../../db/values';
 import { staff } from '../../http/access';
+import { describeDeletions } from '../../http/bulk';
 import { readPage } from '../../http/paging';
 import { found } from '../../http/problem';
 import { route } from '../../http/route';
@@ -63,15 +64,9 @@ export const staffCareerRoutes = [
     access: staff,
     handle: (_, { body, write, noteForAudit }) =>
       write(async (work) => {
-        const titles = new Map((await deletePostings(work, body.ids)).map(({ id, title }) => [id, title]));
-        noteForAudit(countOf(titles.size, 'posting'));
-        return {
-          results: body.ids.map((id) => ({
-            id,
-            name: titles.get(id) ?? 'A posting',
-            problem: titles.has(id) ? null : 'It was already deleted.',
-          })),
-        };
+        const deleted = await deletePostings(work, body.ids);
+        noteForAudit(countOf(deleted.length, 'posting'));
+        return describeDeletions(body.ids, deleted, 'A posting');
       }),
   }),
 ];

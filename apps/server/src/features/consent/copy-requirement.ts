@@ -1,19 +1,22 @@
 import type { Work } from '../../db/transact';
+import { inBatches } from '../../db/values';
 
-/** A copy of a program asks for consent in the same words. Nobody's signature carries over. */
-export async function copyConsentRequirement(
+/** A copy of a program or a session asks for consent in the same words. Nobody's signature carries over. */
+export async function copyConsentRequirements(
   { tx, now }: Work,
-  fromProgramId: string,
-  toProgramId: string,
+  copyIds: Map<string, string>,
 ): Promise<void> {
-  const original = await tx
-    .selectFrom('consentRequirements')
-    .select(['kind', 'required', 'textId'])
-    .where('id', '=', fromProgramId)
-    .executeTakeFirst();
-  if (!original) return;
-  await tx
-    .insertInto('consentRequirements')
-    .values({ ...original, id: toProgramId, createdAt: now })
-    .execute();
+  for (const ids of inBatches([...copyIds.keys()])) {
+    const originals = await tx
+      .selectFrom('consentRequirements')
+      .select(['id', 'kind', 'required', 'textId'])
+      .where('id', 'in', ids)
+      .execute();
+    const copies = originals.map((original) => ({
+      ...original,
+      id: copyIds.get(original.id) ?? '',
+      createdAt: now,
+    }));
+    if (copies.length > 0) await tx.insertInto('consentRequirements').values(copies).execute();
+  }
 }

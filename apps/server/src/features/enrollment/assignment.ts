@@ -1,7 +1,9 @@
 import type { Cohort, ProgramMember } from '@finlit/shared/programs/contract';
+import { hasEnded } from '@finlit/shared/programs/rules';
 import type { Work } from '../../db/transact';
-import { conflict, found } from '../../http/problem';
+import { conflict } from '../../http/problem';
 import { verifyPeople } from '../people/service';
+import { lockUser } from '../people/store';
 import { readCohort } from '../programs/cohorts';
 import { lockPrograms } from '../programs/lock';
 import { addMembers, removeMember, selectMembers, toMember } from '../programs/members';
@@ -9,30 +11,24 @@ import { changeEnrollment } from './change';
 
 async function readStanding(work: Work, cohort: Cohort, userId: string) {
   await lockPrograms(work, [cohort.programId]);
+  // Locked too, so that a change of role or a deletion cannot pass unseen.
+  const { role } = await lockUser(work, userId);
   await readCohort(work.tx, cohort.id);
-  const standing = await work.tx
-    .selectFrom('users')
-    .leftJoin('enrollments', (join) =>
-      join
-        .onRef('enrollments.userId', '=', 'users.id')
-        .on('enrollments.programId', '=', cohort.programId)
-        .on('enrollments.status', '=', 'approved'),
-    )
-    .select(['users.role', 'enrollments.id as seatId', 'enrollments.cohortId as seatCohortId'])
-    .where('users.id', '=', userId)
+  const seat = await work.tx
+    .selectFrom('enrollments')
+    .select(['id', 'programId', 'cohortId'])
+    .where('userId', '=', userId)
+    .where('programId', '=', cohort.programId)
+    .where('status', '=', 'approved')
     .executeTakeFirst();
-  return found(standing, 'person');
+  return { role, seat };
 }
 
 /** Adds a volunteer or a graduate, or moves someone who has a seat over from another of the program's cohorts. */
 export async function assignToCohort(work: Work, cohort: Cohort, userId: string): Promise<ProgramMember> {
-  const { role, seatId } = await readStanding(work, cohort, userId);
-  if (seatId) {
-    await changeEnrollment(
-      work,
-      { id: seatId, programId: cohort.programId },
-      { status: 'approved', cohortId: cohort.id },
-    );
+  const { role, seat } = await readStanding(work, cohort, userId);
+  if (seat) {
+    await changeEnrollment(work, seat, { status: 'approved', cohortId: cohort.id });
   } else if (role === 'student') {
     throw conflict('A student joins a cohort when her registration is approved.', 'not-approved');
   }
@@ -43,10 +39,10 @@ export async function assignToCohort(work: Work, cohort: Cohort, userId: string)
   );
 }
 
-/** Someone who holds a seat there loses it too, since nobody is approved without a cohort. */
+/** Someone who holds a seat there loses it too, but a graduate keeps her record of a program that has ended. */
 export async function removeFromCohort(work: Work, cohort: Cohort, userId: string): Promise<void> {
-  const { seatId, seatCohortId } = await readStanding(work, cohort, userId);
-  if (seatId && seatCohortId === cohort.id)
-    await changeEnrollment(work, { id: seatId, programId: cohort.programId }, { status: 'declined' });
+  const { role, seat } = await readStanding(work, cohort, userId);
+  const isHistory = role !== 'student' && hasEnded(cohort, work.now);
+  if (seat?.cohortId === cohort.id && !isHistory) await changeEnrollment(work, seat, { status: 'declined' });
   else await removeMember(work, cohort.id, userId);
 }

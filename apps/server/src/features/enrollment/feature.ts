@@ -7,7 +7,7 @@ import { selectEnrollments } from './store';
 export const enrollmentFeature: Feature = {
   routes: enrollmentRoutes,
   async erasePerson(work, { id }) {
-    await releaseSeats(work, id);
+    await releaseSeats(work, id, { tell: false });
     await work.tx.deleteFrom('enrollments').where('userId', '=', id).execute();
   },
   async exportPerson(db, { id }) {

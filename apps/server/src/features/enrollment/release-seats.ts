@@ -16,7 +16,7 @@ import { selectEnrollments } from './store';
 export async function releaseSeats(
   work: Work,
   people: string | readonly string[],
-  { keepCohorts = false } = {},
+  { keepCohorts = false, tell = true } = {},
 ): Promise<void> {
   const { tx, now } = work;
   const freed = new Map<string, number>();
@@ -32,7 +32,8 @@ export async function releaseSeats(
       leaving.map(({ id }) => id),
       { status: 'withdrawn' },
     );
-    for (const { userId, programId, cohortId } of leaving) {
+    for (const { userId, programId, programTitle, cohortId } of leaving) {
+      if (tell) await tellStudents(work, [userId], { id: programId, title: programTitle }, 'withdrawn');
       if (!cohortId) continue;
       if (!keepCohorts) await removeMember(work, cohortId, userId);
       freed.set(programId, (freed.get(programId) ?? 0) + 1);

@@ -3,7 +3,7 @@ import type { PersonChanges } from '@finlit/shared/people/inputs';
 import { forUpdate } from '../../db/dialect';
 import type { Work } from '../../db/transact';
 import { badFields, conflict } from '../../http/problem';
-import { findSchool } from '../schools/store';
+import { lockSchool } from '../schools/store';
 import type { UserRow } from './store';
 
 /** Locks every staff row, so that two staff members who remove each other at once cannot both succeed. */
@@ -22,10 +22,11 @@ export async function refuseTakenEmail({ tx }: Work, email: string): Promise<voi
 
 /** The rules that span fields. Only what changes is judged, so that an old oddity blocks no other edit. */
 export async function refuseUnfitDetails(
-  { tx, now }: Work,
+  work: Work,
   changes: PersonChanges,
   before?: UserRow,
 ): Promise<void> {
+  const { now } = work;
   const { role = before?.role, schoolId = before?.schoolId, birthMonth = before?.birthMonth } = changes;
   const isNewRole = role !== before?.role;
   const isNewSchool = schoolId !== before?.schoolId;
@@ -33,7 +34,7 @@ export async function refuseUnfitDetails(
 
   if (role === 'student' && !schoolId && (isNewRole || isNewSchool))
     throw badFields({ schoolId: 'A student needs a school.' });
-  if (schoolId && isNewSchool && !(await findSchool(tx, schoolId)))
+  if (schoolId && isNewSchool && !(await lockSchool(work, schoolId)))
     throw badFields({ schoolId: 'Choose a school from the list.' });
   if (!birthMonth) return;
   if (isNewBirthMonth && !isOldEnoughToJoin(birthMonth, now))

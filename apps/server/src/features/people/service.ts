@@ -132,7 +132,7 @@ export async function makeStaff(
   if (!existing) return createUser(work, { ...person, role: 'staff', verifiedAt: now });
   await tx
     .updateTable('users')
-    .set({ role: 'staff', verifiedAt: now, suspendedAt: null })
+    .set((eb) => ({ role: 'staff', verifiedAt: now, suspendedAt: null, version: eb('version', '+', 1) }))
     .where('id', '=', existing.id)
     .execute();
   return existing.id;

@@ -1,9 +1,9 @@
 import { isMinor } from '@finlit/shared/people/age';
 import { toBit } from '../../db/values';
 import { members, signedIn } from '../../http/access';
-
 import { badFields, Problem } from '../../http/problem';
 import { route } from '../../http/route';
+import { registerDevice } from '../delivery/devices';
 import type { Feature } from '../feature';
 import { editUser } from '../people/edit-user';
 import { changeEmail } from '../people/service';
@@ -24,9 +24,10 @@ export const profileFeature: Feature = {
     route('PATCH /me', {
       access: members,
       audited: false,
-      handle: (_, { viewer, body, write }) =>
+      handle: (_, { viewer, caller, body: { pushToken, ...body }, write }) =>
         write(async (work) => {
           const user = await lockUser(work, viewer.id);
+          if (pushToken) await registerDevice(work, { viewer, caller }, pushToken);
           if (body.sharePhone && isMinor(user.birthMonth, work.now))
             throw badFields({ sharePhone: 'You can share your phone number once you are 18.' });
           await editUser(work, user, {

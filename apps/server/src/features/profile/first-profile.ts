@@ -3,9 +3,11 @@ import type { FirstProfileInput } from '@finlit/shared/profile/inputs';
 import type { Work } from '../../db/transact';
 import { badFields, conflict, type Problem } from '../../http/problem';
 import type { Caller } from '../../ports/identity';
+import { editUser } from '../people/edit-user';
 import { createUser } from '../people/service';
+import { lockUser } from '../people/store';
 import { createSchool } from '../schools/service';
-import { isListed } from '../schools/store';
+import { lockSchool } from '../schools/store';
 
 export function alreadySetUp(): Problem {
   return conflict('Your profile is already set up.');
@@ -15,14 +17,28 @@ async function chooseSchool(
   work: Work,
   { role, schoolId, newSchool }: FirstProfileInput,
 ): Promise<string | null> {
-  if (newSchool) return (await createSchool(work, newSchool, { active: false })).id;
+  if (newSchool) return (await createSchool(work, { ...newSchool, active: false })).id;
   if (!schoolId && role !== 'student') return null;
-  if (!schoolId || !(await isListed(work.tx, schoolId)))
+  if (!schoolId || (await lockSchool(work, schoolId))?.active !== 1)
     throw badFields({ schoolId: 'Choose your school from the list.' });
   return schoolId;
 }
 
-/** Gives her id. An imported person keeps what staff entered, and adds only her birth month. */
+/** An imported person keeps what staff entered, and adds her birth month and whatever they left blank. */
+async function completeProfile(work: Work, id: string, input: FirstProfileInput): Promise<void> {
+  const user = await lockUser(work, id);
+  // The same answer again is a retry whose reply was lost.
+  if (user.birthMonth === input.birthMonth && user.role === input.role) return;
+  if (user.birthMonth !== null) throw alreadySetUp();
+  const namesSchool = Boolean(input.schoolId ?? input.newSchool);
+  await editUser(work, user, {
+    birthMonth: input.birthMonth,
+    gradYear: user.gradYear ?? input.gradYear,
+    schoolId: user.schoolId ?? (namesSchool ? await chooseSchool(work, input) : null),
+  });
+}
+
+/** Gives her id. */
 export async function saveFirstProfile(
   work: Work,
   { email, externalId, viewer }: Caller,
@@ -33,13 +49,7 @@ export async function saveFirstProfile(
     throw badFields({ role: 'Volunteers need to be 18 or over.' });
   }
   if (viewer) {
-    const { numUpdatedRows } = await work.tx
-      .updateTable('users')
-      .set({ birthMonth })
-      .where('id', '=', viewer.id)
-      .where('birthMonth', 'is', null)
-      .executeTakeFirst();
-    if (numUpdatedRows === 0n) throw alreadySetUp();
+    await completeProfile(work, viewer.id, input);
     return viewer.id;
   }
   if (role !== 'volunteer' && !gradYear) throw badFields({ gradYear: 'Graduation year is needed.' });

@@ -1,3 +1,4 @@
+import { isSameMailbox } from '@finlit/shared/consent/rules';
 import type { Work } from '../../db/transact';
 import { badFields, conflict } from '../../http/problem';
 import type { Context } from '../../ports/context';
@@ -22,13 +23,12 @@ export async function prepareEmailMove(
   signInHash: string,
 ): Promise<void> {
   await refuseTakenEmail(work, email);
-  const guardian = await work.tx
+  const forms = await work.tx
     .selectFrom('consents')
-    .select('id')
+    .select('guardianEmail')
     .where('userId', '=', user.id)
-    .where('guardianEmail', '=', email)
-    .executeTakeFirst();
-  if (guardian)
+    .execute();
+  if (forms.some(({ guardianEmail }) => guardianEmail && isSameMailbox(guardianEmail, email)))
     throw badFields({ email: "This is the guardian's address on a consent form. Use a different one." });
   await moveSignIn(work, user.email, email, signInHash);
 }

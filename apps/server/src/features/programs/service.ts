@@ -10,7 +10,7 @@ import { badFields, Problem } from '../../http/problem';
 import { updateVersioned } from '../../http/versions';
 import type { Context } from '../../ports/context';
 import { confirmSchool } from '../schools/service';
-import { selectSchools } from '../schools/store';
+import { lockSchool } from '../schools/store';
 import { insertCohort } from './cohorts';
 import { lockPrograms } from './lock';
 import { readLiveProgram, selectPrograms } from './store';
@@ -27,7 +27,7 @@ export async function createProgram(
 ): Promise<Program> {
   const { tx, now } = work;
   checkDates(input);
-  if (!(await selectSchools(tx).where('id', '=', input.schoolId).executeTakeFirst()))
+  if (!(await lockSchool(work, input.schoolId)))
     throw badFields({ schoolId: 'Choose a school from the list.' });
   await confirmSchool(work, input.schoolId);
 
@@ -54,6 +54,8 @@ export async function editProgram(
   { version, ...changes }: ProgramChanges,
 ): Promise<void> {
   const edited = { ...program, ...changes };
+  if (edited.schoolId !== program.schoolId)
+    throw badFields({ schoolId: "A program's school cannot be changed. Copy it to the other school." });
   checkDates(edited);
   const approvedCount = program.capacity - program.seatsLeft;
   if (edited.capacity < approvedCount) {

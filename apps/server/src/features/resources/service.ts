@@ -7,6 +7,7 @@ import { forUpdate } from '../../db/dialect';
 import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
 import { inBatches, searchColumn, toRoleMask } from '../../db/values';
+import { describeDeletions } from '../../http/bulk';
 import { badFields, found } from '../../http/problem';
 import { updateVersioned } from '../../http/versions';
 import { toResource } from './to-resource';
@@ -83,14 +84,7 @@ export async function deleteResource(work: Work, id: string): Promise<void> {
 }
 
 export async function deleteResources(work: Work, ids: string[]): Promise<BulkResult> {
-  const titles = new Map((await remove(work, ids)).map(({ id, title }) => [id, title]));
-  return {
-    results: ids.map((id) => ({
-      id,
-      name: titles.get(id) ?? 'A resource',
-      problem: titles.has(id) ? null : 'It was already deleted.',
-    })),
-  };
+  return describeDeletions(ids, await remove(work, ids), 'A resource');
 }
 
 /** Maps each session's id to its copy's. The copies share uploaded files with the originals. */

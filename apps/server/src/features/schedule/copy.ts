@@ -4,6 +4,7 @@ import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
 import { inBatches } from '../../db/values';
 import { found } from '../../http/problem';
+import { findAbleToTeach } from './references';
 import { readAssignments, selectCohortPlace } from './store';
 
 interface Copy {
@@ -17,9 +18,10 @@ interface Copy {
  * Volunteers, rooms and links stay with their school. Gives each copy's id by its original's.
  */
 export async function copySessions(
-  { tx, now }: Work,
+  work: Work,
   { fromCohortId, toCohortId, shiftDays }: Copy,
 ): Promise<Map<string, string>> {
+  const { tx, now } = work;
   const from = found(await selectCohortPlace(tx, fromCohortId).executeTakeFirst(), 'cohort');
   const to = found(await selectCohortPlace(tx, toCohortId).executeTakeFirst(), 'cohort');
   const isSameSchool = from.schoolId === to.schoolId;
@@ -59,10 +61,13 @@ export async function copySessions(
   for (const batch of inBatches(copies)) await tx.insertInto('sessions').values(batch).execute();
 
   const assignments = isSameSchool ? await readAssignments(tx, [...sessionIds.keys()]) : [];
-  const rows = assignments.map(({ sessionId, userId }) => ({
-    sessionId: idOfCopy(sessionIds, sessionId),
-    userId,
-  }));
+  const able = await findAbleToTeach(work, [...new Set(assignments.map(({ userId }) => userId))]);
+  const rows = assignments
+    .filter(({ userId }) => able.has(userId))
+    .map(({ sessionId, userId }) => ({
+      sessionId: idOfCopy(sessionIds, sessionId),
+      userId,
+    }));
   for (const batch of inBatches(rows)) await tx.insertInto('sessionVolunteers').values(batch).execute();
   return sessionIds;
 }

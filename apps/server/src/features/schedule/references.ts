@@ -1,6 +1,7 @@
 import type { Role } from '@finlit/shared/people/roles';
 import type { SessionKind } from '@finlit/shared/schedule/kinds';
 import { durationProblem } from '@finlit/shared/schedule/rules';
+import { forUpdate } from '../../db/dialect';
 import type { Work } from '../../db/transact';
 import { inBatches, toRoleMask } from '../../db/values';
 import { badFields } from '../../http/problem';
@@ -22,12 +23,12 @@ export function checkAudience(audience: Role[]): number {
   return toRoleMask(audience);
 }
 
-/** Gives the zone of the cohort's school. */
+/** Gives the zone of the cohort's school. It holds the rows, so that an archiving cannot miss the new sessions. */
 export async function checkCohort({ tx }: Work, cohortId: string): Promise<string> {
-  const place = await selectCohortPlace(tx, cohortId)
+  const live = selectCohortPlace(tx, cohortId)
     .where('cohorts.archivedAt', 'is', null)
-    .where('programs.archivedAt', 'is', null)
-    .executeTakeFirst();
+    .where('programs.archivedAt', 'is', null);
+  const place = await forUpdate(tx, live).executeTakeFirst();
   if (!place) throw badFields({ cohortId: "We couldn't find that cohort. It may have been removed." });
   return place.timeZone;
 }
@@ -38,20 +39,25 @@ export async function checkLesson({ tx }: Work, lessonId: string | null | undefi
   if (!lesson) throw badFields({ lessonId: "We couldn't find that lesson. It may have been removed." });
 }
 
+export async function findAbleToTeach({ tx }: Work, userIds: string[]): Promise<Set<string>> {
+  if (userIds.length === 0) return new Set();
+  const able = await tx
+    .selectFrom('users')
+    .select('id')
+    .where('id', 'in', userIds)
+    .where('role', '!=', 'student')
+    .where('suspendedAt', 'is', null)
+    .execute();
+  return new Set(able.map(({ id }) => id));
+}
+
 /** Makes these the volunteers of each session. Assigning someone vouches for her. */
 export async function assignVolunteers(work: Work, sessionIds: string[], userIds: string[]): Promise<void> {
   const { tx } = work;
   const assigned = new Set((await readAssignments(tx, sessionIds)).map(({ userId }) => userId));
   const added = userIds.filter((userId) => !assigned.has(userId));
   if (added.length > 0) {
-    const eligible = await tx
-      .selectFrom('users')
-      .select('id')
-      .where('id', 'in', added)
-      .where('role', '!=', 'student')
-      .where('suspendedAt', 'is', null)
-      .execute();
-    if (eligible.length < added.length)
+    if ((await findAbleToTeach(work, added)).size < added.length)
       throw badFields({ volunteerIds: 'Choose volunteers, alumnae or staff whose accounts are active.' });
     await verifyPeople(work, added);
   }

@@ -9,15 +9,11 @@ import { updateVersioned } from '../../http/versions';
 import { countUsage, readSchool } from './store';
 
 /** Gives their ids, in the same order. */
-export async function createSchools(
-  { tx, now }: Work,
-  inputs: readonly SchoolInput[],
-  { active } = { active: true },
-): Promise<string[]> {
+export async function createSchools({ tx, now }: Work, inputs: readonly SchoolInput[]): Promise<string[]> {
   const rows = inputs.map((input) => ({
     ...input,
     id: newId(),
-    active: toBit(active),
+    active: toBit(input.active ?? true),
     searchText: searchColumn(input.name, input.city),
     createdAt: now,
   }));
@@ -60,13 +56,9 @@ async function refuseTakenOutsideId(
   }
 }
 
-export async function createSchool(
-  work: Work,
-  input: SchoolInput,
-  standing = { active: true },
-): Promise<School> {
+export async function createSchool(work: Work, input: SchoolInput): Promise<School> {
   await refuseTakenOutsideId(work, input.externalId);
-  const [id = ''] = await createSchools(work, [input], standing);
+  const [id = ''] = await createSchools(work, [input]);
   return readSchool(work.tx, id);
 }
 

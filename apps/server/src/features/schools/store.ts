@@ -1,7 +1,9 @@
 import type { School, SchoolUsage } from '@finlit/shared/schools/contract';
 import type { Selectable } from 'kysely';
+import { forUpdate } from '../../db/dialect';
 import type { Database } from '../../db/tables';
 import type { SchoolsTable } from '../../db/tables/people';
+import type { Work } from '../../db/transact';
 import { found } from '../../http/problem';
 
 export function selectSchools(db: Database, { archived } = { archived: false }) {
@@ -23,9 +25,9 @@ export async function readSchool(db: Database, id: string): Promise<School> {
   return toSchool(found(await findSchool(db, id), 'school'));
 }
 
-/** Whether everyone can find it: confirmed, and not archived. */
-export async function isListed(db: Database, id: string): Promise<boolean> {
-  return (await findSchool(db, id))?.active === 1;
+/** Holds its row, so that it cannot be deleted or merged away while someone or something is put there. */
+export function lockSchool({ tx }: Work, id: string): Promise<Selectable<SchoolsTable> | undefined> {
+  return forUpdate(tx, selectSchools(tx).where('id', '=', id)).executeTakeFirst();
 }
 
 export async function countUsage(db: Database, id: string): Promise<SchoolUsage> {

@@ -1,5 +1,5 @@
 import { anyone, signedIn } from '../../http/access';
-import { readToken, setTokenCookie } from '../../http/credentials';
+import { readToken, refuseCrossSite, setTokenCookie } from '../../http/credentials';
 import { Problem } from '../../http/problem';
 import { route } from '../../http/route';
 import type { Context } from '../../ports/context';
@@ -45,6 +45,7 @@ export const signInRoutes = [
     audited: false,
     async handle(context, { body, http }) {
       requireBuiltInSignIn(context);
+      if (body.cookie) refuseCrossSite(http.request);
       const token = await redeemCode(context, body, (work) => startSignIn(work, body.email));
       if (!body.cookie) return { token };
       setTokenCookie(context.config, http.reply, token, signInLifetime);
