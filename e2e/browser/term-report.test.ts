@@ -19,7 +19,7 @@ const roll = Array.from({ length: 22 }, (_, seat) => ({
   weeks: { 1: 'APP', 2: 'PEP', 3: 'AAA', 4: 'PPA', 5: 'PAA' }[seat] ?? 'PPP',
   before: seat === 7 ? null : [seat % 2, 1 + (seat % 3)],
   after: seat === 3 || seat === 5 ? null : [2 - Number(seat % 4 === 1), 4 + (seat % 2)],
-  race: seat % 2 === 0 ? 'latina' : seat < 7 ? 'asian' : 'black',
+  race: ['latina', 'asian', 'latina', 'black'][seat % 4],
 }));
 const neverApproved = 2;
 
