@@ -9,7 +9,7 @@ import { startStage } from './stage';
 const untilInstalled = ({ page }) => page.waitForFunction(() => navigator.serviceWorker.controller !== null);
 const withWorker = { serviceWorkers: 'allow' } as const;
 
-test('her screens open from a cold start with no network', async () => {
+test('her screens open from a cold start with no network, though she had opened only Home', async () => {
   const { server, device } = await startStage();
   const world = await createWorld(server);
   const resource = {
@@ -26,13 +26,16 @@ test('her screens open from a cold start with no network', async () => {
     [`/sessions/${world.sessionId}`]: 'Room 204',
     '/cohort': world.volunteer.name,
     '/programs': 'Money Basics',
+    [`/programs/${world.programId}`]: 'Class size',
     '/learn?view=resources': 'Budget worksheet',
   };
   const app = await device(world.student, withWorker);
-  for (const [path, words] of Object.entries(screens)) {
-    await app.open(path);
-    await app.see(words);
-  }
+  await app.open('/');
+  await app.page.waitForFunction(() =>
+    ['"GET /me/cohorts"', '"GET /programs"', '"GET /resources",{}'].every((list) =>
+      Object.keys(localStorage).some((key) => key.includes(list)),
+    ),
+  );
   await untilInstalled(app);
 
   await app.setOffline(true);

@@ -9,7 +9,16 @@ import type {
   ResponseOf,
   RouteKey,
 } from '@finlit/shared/api/types';
-import { keepPreviousData, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import { minute } from '@finlit/shared/time/units';
+import {
+  infiniteQueryOptions,
+  keepPreviousData,
+  type QueryClient,
+  queryOptions,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useRef } from 'react';
 import { request } from './client';
@@ -43,10 +52,29 @@ type ReadArguments<Key extends RouteKey> =
 
 const loosely = request as (key: RouteKey, call: LooseCall) => Promise<unknown>;
 
+/** The options of a query whose answers are saved on the device. */
+export const keptOffline = { meta: { keepOffline: true }, gcTime: Number.POSITIVE_INFINITY };
+
+function readQuery(key: RouteKey, values: LooseCall) {
+  return queryOptions({ queryKey: [key, values], queryFn: () => loosely(key, values) });
+}
+
+function listQuery<Key extends ListKey>(key: Key, values: LooseCall) {
+  return infiniteQueryOptions({
+    queryKey: [key, values, 'pages'],
+    initialPageParam: null as string | null,
+    queryFn: ({ pageParam }) =>
+      loosely(key, { ...values, query: { ...values.query, cursor: pageParam } }) as Promise<
+        PageOf<ItemOf<Key>>
+      >,
+    getNextPageParam: (page) => page.nextCursor,
+  });
+}
+
 function useSharedOptions({ keepOffline, keepPrevious, ...options }: ReadOptions) {
   return {
     ...options,
-    ...(keepOffline && { meta: { keepOffline }, gcTime: Number.POSITIVE_INFINITY }),
+    ...(keepOffline && keptOffline),
     ...(keepPrevious && { placeholderData: keepPreviousData }),
     // A screen under another stays mounted. It rests, and refreshes when she comes back to it.
     subscribed: useIsFocused(),
@@ -60,8 +88,7 @@ export function useRead<Key extends ReadKey>(
   const values = (call ?? {}) as LooseCall;
   const { data, error, refetch } = useQuery({
     ...useSharedOptions(options),
-    queryKey: [key, values],
-    queryFn: () => loosely(key, values),
+    ...readQuery(key, values),
   });
   return { data: isWithdrawn(error) ? undefined : (data as ResponseOf<Key> | undefined), error, refetch };
 }
@@ -74,13 +101,7 @@ export function useList<Key extends ListKey>(
   const values = (call ?? {}) as LooseCall;
   const { data, error, refetch, hasNextPage, fetchNextPage, isFetchingNextPage } = useInfiniteQuery({
     ...useSharedOptions(options),
-    queryKey: [key, values, 'pages'],
-    initialPageParam: null as string | null,
-    queryFn: ({ pageParam }) =>
-      loosely(key, { ...values, query: { ...values.query, cursor: pageParam } }) as Promise<
-        PageOf<ItemOf<Key>>
-      >,
-    getNextPageParam: (page) => page.nextCursor,
+    ...listQuery(key, values),
   });
   return {
     data: isWithdrawn(error) ? undefined : data?.pages.flatMap((page) => page.items),
@@ -88,6 +109,32 @@ export function useList<Key extends ListKey>(
     refetch,
     more: hasNextPage ? { load: () => void fetchNextPage(), isLoading: isFetchingNextPage } : undefined,
   };
+}
+
+/** Until the server answers, a record is shown as its saved list has it, so it opens offline even the first time. */
+export function orFromList<Item extends { id: string }>(
+  own: Loaded<NoInfer<Item>>,
+  list: Loaded<Item[]>,
+  id: string,
+): Loaded<Item> {
+  if (own.data || isWithdrawn(own.error)) return own;
+  return { ...own, data: list.data?.find((item) => item.id === id) };
+}
+
+const savedAhead = { ...keptOffline, staleTime: 10 * minute };
+
+/** Saves on the device what `useRead` would show, before she has opened its screen. */
+export function saveRead<Key extends ReadKey>(
+  client: QueryClient,
+  key: Key,
+  call: CallOf<Key>,
+): Promise<void> {
+  return client.prefetchQuery({ ...readQuery(key, call as LooseCall), ...savedAhead });
+}
+
+/** The same for an unfiltered `useList`. */
+export function saveList(client: QueryClient, key: ListKey): Promise<void> {
+  return client.prefetchInfiniteQuery({ ...listQuery(key, {}), ...savedAhead });
 }
 
 // It only has to differ among one person's own requests.

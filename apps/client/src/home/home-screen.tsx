@@ -1,4 +1,3 @@
-import { dayAt } from '@finlit/shared/time/days';
 import { formatDay } from '@finlit/shared/time/format';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import type { ReactNode } from 'react';
@@ -12,10 +11,11 @@ import { NewestResources } from '#/features/resources/newest-resources';
 import { SafetyPrompts } from '#/features/safeguarding/safety-prompts';
 import { NextSession } from '#/features/schedule/next-session';
 import { OpenSurveys } from '#/features/surveys/open-surveys';
-import { deviceTimeZone } from '#/platform/time-zone';
+import { deviceDay } from '#/platform/time-zone';
 import { Button } from '#/ui/button';
 import { Columns, Stack } from '#/ui/layout';
 import { Screen } from '#/ui/screen';
+import { SaveAhead } from './save-ahead';
 import { Shortcuts } from './shortcuts';
 import { UpdateNotice } from './update-notice';
 
@@ -31,11 +31,12 @@ export function HomeScreen(): ReactNode {
   return (
     <Screen
       title={`Hi, ${name.split(' ')[0]}`}
-      subtitle={formatDay(dayAt(Date.now(), deviceTimeZone()), 'weekday')}
+      subtitle={formatDay(deviceDay(), 'weekday')}
       actions={actions}
       width="wide"
     >
       <UpdateNotice />
+      <SaveAhead />
       <Columns shares={[6, 5]} gap="xl">
         <Stack gap="xl">
           {/* A student with nothing coming is told about her enrollment instead. */}

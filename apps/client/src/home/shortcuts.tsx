@@ -1,7 +1,9 @@
 import type { Role } from '@finlit/shared/people/roles';
 import Award from 'lucide-react-native/icons/award';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import Calculator from 'lucide-react-native/icons/calculator';
+import ChartBar from 'lucide-react-native/icons/chart-bar';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import type { ReactNode } from 'react';
 import { IconTile, ListRow, Section } from '#/ui/list';
@@ -29,7 +31,21 @@ const shortcuts: Record<Role, (typeof tools)[]> = {
       href: '/attendance',
     },
   ],
-  volunteer: [tools],
+  volunteer: [
+    {
+      icon: BookOpen,
+      title: 'Prepare a lesson',
+      detail: 'Read it with its facilitator notes',
+      href: '/learn',
+    },
+    {
+      icon: ChartBar,
+      title: 'Hard questions',
+      detail: 'See where a cohort needs more help',
+      href: '/hard-questions',
+    },
+    tools,
+  ],
   alumna: [careers, tools],
   staff: [
     {

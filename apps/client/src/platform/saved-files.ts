@@ -6,6 +6,7 @@ export function savedFilesFolder(): Directory {
 }
 
 export async function wipeSavedFiles(): Promise<void> {
-  const folder = savedFilesFolder();
-  if (folder.exists) folder.delete();
+  // The file picker leaves a copy of each file that she chose, such as a roster.
+  for (const folder of [savedFilesFolder(), new Directory(Paths.cache, 'DocumentPicker')])
+    if (folder.exists) folder.delete();
 }

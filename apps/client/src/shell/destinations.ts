@@ -14,15 +14,22 @@ export interface Destination {
   label: string;
   href: string;
   icon: Glyph;
+  /** The addresses of the screens that open from it, where they do not start with its own. */
+  leadsTo?: string[];
 }
 
 export function tabsFor(role: Role): Destination[] {
   return [
     { label: 'Home', href: '/', icon: House },
-    { label: 'Schedule', href: '/schedule', icon: CalendarDays },
-    { label: 'Learn', href: '/learn', icon: BookOpen },
+    { label: 'Schedule', href: '/schedule', icon: CalendarDays, leadsTo: ['/sessions', '/calendar'] },
+    {
+      label: 'Learn',
+      href: '/learn',
+      icon: BookOpen,
+      leadsTo: ['/lessons', '/resources', '/tools', '/hard-questions'],
+    },
     { label: 'Cohort', href: '/cohort', icon: Users },
-    { label: 'Careers', href: '/careers', icon: Briefcase },
+    { label: 'Careers', href: '/careers', icon: Briefcase, leadsTo: ['/postings'] },
     ...(role === 'staff' ? [{ label: 'Console', href: '/console', icon: LayoutDashboard }] : []),
   ];
 }
@@ -31,7 +38,12 @@ export function tabsFor(role: Role): Destination[] {
 export function extrasFor(role: Role): Destination[] {
   return [
     ...(role === 'student' ? [{ label: 'Programs', href: '/programs', icon: GraduationCap }] : []),
-    { label: 'Notifications', href: '/notifications', icon: Bell },
-    { label: 'Profile', href: '/profile', icon: CircleUser },
+    { label: 'Notifications', href: '/notifications', icon: Bell, leadsTo: ['/announcements'] },
+    {
+      label: 'Profile',
+      href: '/profile',
+      icon: CircleUser,
+      leadsTo: ['/attendance', '/conduct', '/report-concern'],
+    },
   ];
 }

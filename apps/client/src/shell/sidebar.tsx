@@ -11,12 +11,20 @@ import { Logo } from '#/ui/logo';
 import { Tap } from '#/ui/tap';
 import { Text } from '#/ui/text';
 import { radius, space, touchTarget, useColors } from '#/ui/theme';
+import type { Destination } from './destinations';
 import { extrasFor, tabsFor } from './destinations';
 
-function SidebarLink({ label, href, icon }: { label: string; href: string; icon?: Glyph }): ReactNode {
+function SidebarLink({
+  label,
+  href,
+  icon,
+  leadsTo = [],
+}: Omit<Destination, 'icon'> & { icon?: Glyph }): ReactNode {
   const colors = useColors();
   const path = usePathname();
-  const isCurrent = path === href || (href !== '/console' && path.startsWith(`${href}/`));
+  const isWithin = (section: string): boolean => `${path}/`.startsWith(`${section}/`);
+  // The console's sections have links of their own.
+  const isCurrent = href === '/console' ? path === href : [href, ...leadsTo].some(isWithin);
   const color = isCurrent ? 'onAccent' : 'onBrand';
   return (
     <Tap
@@ -73,7 +81,13 @@ export function Sidebar(): ReactNode {
     <View
       role="navigation"
       aria-label="Main"
-      style={{ width: 244, paddingTop: insets.top, backgroundColor: useColors().brand }}
+      style={{
+        width: 244 + insets.left,
+        paddingTop: insets.top,
+        paddingLeft: insets.left,
+        paddingBottom: insets.bottom,
+        backgroundColor: useColors().brand,
+      }}
     >
       <ScrollView contentContainerStyle={{ padding: space.md }}>
         <Row gap="md" style={{ padding: space.md, paddingBottom: space.lg }}>

@@ -1,6 +1,7 @@
-import { usePathname } from 'expo-router';
+import { useIsFocused, usePathname } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
+import type { ViewStyle } from 'react-native';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMe } from '#/api/me';
@@ -62,6 +63,12 @@ function TabBar(): ReactNode {
   );
 }
 
+/** On the web a tab that she has left stays behind the open one, where the keyboard could still reach it. */
+function TabScene({ children }: { children: ReactNode }): ReactNode {
+  const isHidden = !useIsFocused() && process.env.EXPO_OS === 'web';
+  return <View style={[{ flex: 1 }, isHidden && ({ visibility: 'hidden' } as ViewStyle)]}>{children}</View>;
+}
+
 export function TabsLayout(): ReactNode {
   const isWide = useWide();
   const { role } = useMe();
@@ -70,6 +77,7 @@ export function TabsLayout(): ReactNode {
       backBehavior="fullHistory"
       tabBar={() => (isWide ? null : <TabBar />)}
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
     >
       {tabsFor(role).map(({ href }) => (
         <Tabs.Screen key={href} name={href.slice(1) || 'index'} />

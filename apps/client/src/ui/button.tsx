@@ -8,6 +8,9 @@ import { Tap } from './tap';
 import { Text } from './text';
 import { type Color, radius, space, touchTarget, useColors } from './theme';
 
+/** How far a quiet button's words are from its edge. Pulled out by this much, they line up with the page. */
+const quietInset = space.md + 1;
+
 const kinds = {
   primary: { fill: 'primary', text: 'onPrimary' },
   secondary: { edge: 'border', text: 'ink' },
@@ -22,6 +25,11 @@ interface Look {
   fill?: Color;
   edge?: Color;
   text: Color;
+}
+
+function disabledLook(kind: keyof typeof kinds): Look {
+  if (kind === 'accent' || kind === 'onBrand') return { fill: 'brandRule', text: 'onBrandMuted' };
+  return { fill: kind === 'quiet' ? undefined : 'wash', text: 'muted' };
 }
 
 export interface ButtonProps {
@@ -40,6 +48,8 @@ export interface ButtonProps {
   /** Disables it while offline. */
   needsNetwork?: boolean;
   compact?: boolean;
+  /** For a quiet button: the edge of the page that its words line up with. */
+  flush?: 'start' | 'end';
 }
 
 export function Button({
@@ -54,6 +64,7 @@ export function Button({
   busy,
   needsNetwork,
   compact,
+  flush,
 }: ButtonProps): ReactNode {
   const colors = useColors();
   const isOff = (useOffline() && needsNetwork) || disabled;
@@ -61,7 +72,7 @@ export function Button({
   // State alone would let a quick second tap through before the next render.
   const isUnderWay = useRef(false);
   const isBusy = busy || isWorking;
-  const look: Look = isOff ? { fill: kind === 'quiet' ? undefined : 'wash', text: 'muted' } : kinds[kind];
+  const look: Look = isOff ? disabledLook(kind) : kinds[kind];
 
   async function press(): Promise<void> {
     if (isUnderWay.current || busy) return;
@@ -97,6 +108,8 @@ export function Button({
         borderWidth: 1,
         borderColor: look.edge ? colors[look.edge] : 'transparent',
         backgroundColor: look.fill && colors[look.fill],
+        ...(flush === 'start' && { marginLeft: -quietInset }),
+        ...(flush === 'end' && { marginRight: -quietInset }),
       }}
     >
       {isBusy ? (

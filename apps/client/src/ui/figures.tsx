@@ -58,6 +58,31 @@ export function DateBlock({ day, above = 'weekdayOnly' }: { day: string; above?:
   );
 }
 
+/** What a brand panel is about. */
+export function PanelHeading({
+  above,
+  title,
+  detail,
+}: {
+  above?: string;
+  title: string;
+  detail?: string;
+}): ReactNode {
+  return (
+    <Stack gap="xs">
+      {above && (
+        <Text variant="label" color="accent">
+          {above}
+        </Text>
+      )}
+      <Text variant="lead" color="onBrand" level={2}>
+        {title}
+      </Text>
+      {detail && <Text color="onBrandMuted">{detail}</Text>}
+    </Stack>
+  );
+}
+
 /** The one oxblood block of a screen, for what matters most on it. It is ruled like ledger paper at its edge. */
 export function BrandPanel({ children }: { children: ReactNode }): ReactNode {
   const colors = useColors();

@@ -1,6 +1,8 @@
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { cloneElement, isValidElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import type { ButtonProps } from './button';
 import { type Glyph, Icon } from './icon';
 import { Row, Stack } from './layout';
 import { Tap } from './tap';
@@ -10,17 +12,22 @@ import { radius, space, touchTarget, useColors } from './theme';
 /** A heading over a heavy rule, as at the top of a ledger's column. Rows go straight under it; `padded` is for anything else. */
 export function Section({
   title,
+  note,
   action,
   padded,
   children,
 }: {
   title: string;
+  /** A count or some dates, at the end of the heading. */
+  note?: string | null;
   action?: ReactNode;
   padded?: boolean;
   children: ReactNode;
 }): ReactNode {
+  const isQuiet = isValidElement<ButtonProps>(action) && action.props.kind === 'quiet';
   return (
     <View>
+      {' '}
       <Row
         justify="space-between"
         style={{ minHeight: touchTarget, borderBottomWidth: 2, borderColor: useColors().ink }}
@@ -28,7 +35,12 @@ export function Section({
         <Text variant="heading" level={2}>
           {title}
         </Text>
-        {action}
+        {note ? (
+          <Text variant="small" color="muted" tabular style={{ flexShrink: 0 }}>
+            {note}
+          </Text>
+        ) : null}
+        {isQuiet ? cloneElement(action, { flush: 'end' }) : action}
       </Row>
       {padded ? (
         <Stack gap="lg" style={{ paddingTop: space.lg }}>
@@ -54,6 +66,8 @@ interface ListRowProps {
   children?: ReactNode;
   href?: string;
   onPress?(): void;
+  /** It opens another site. */
+  external?: boolean;
 }
 
 export function ListRow({
@@ -65,6 +79,7 @@ export function ListRow({
   children,
   href,
   onPress,
+  external,
 }: ListRowProps): ReactNode {
   const opens = href !== undefined || onPress !== undefined;
   const layout = {
@@ -90,7 +105,7 @@ export function ListRow({
         {children}
       </Stack>
       {trailing}
-      {opens && !actions && <Icon glyph={ChevronRight} color="muted" size={18} />}
+      {opens && !actions && <Icon glyph={external ? ArrowUpRight : ChevronRight} color="muted" size={18} />}
     </>
   );
   return (

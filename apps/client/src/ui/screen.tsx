@@ -117,12 +117,19 @@ export function Screen({
             frame,
             {
               flexDirection: 'row',
-              paddingLeft: gutter - space.md,
+
               paddingTop: isWide ? space.md : space.xs,
             },
           ]}
         >
-          <Button kind="quiet" compact icon={ArrowLeft} label="Back" onPress={() => goBack(back)} />
+          <Button
+            kind="quiet"
+            compact
+            flush="start"
+            icon={ArrowLeft}
+            label="Back"
+            onPress={() => goBack(back)}
+          />
         </View>
       )}
       {fill ? (
@@ -134,6 +141,8 @@ export function Screen({
           contentContainerStyle={centered && { flexGrow: 1, justifyContent: 'center' }}
           testID="scroll"
           keyboardShouldPersistTaps="handled"
+          // The number pad on iOS has no key that puts it away.
+          keyboardDismissMode="interactive"
           refreshControl={
             process.env.EXPO_OS === 'web' ? undefined : (
               <RefreshControl refreshing={isRefreshing} onRefresh={refresh} />

@@ -4,11 +4,12 @@ import { formatDay } from '@finlit/shared/time/format';
 import Award from 'lucide-react-native/icons/award';
 import type { ReactNode } from 'react';
 import { useList } from '#/api/hooks';
+import { useMe } from '#/api/me';
 import { CertificateActions } from '#/features/certificates/certificate-actions';
 import { Button } from '#/ui/button';
 import { EmptyState } from '#/ui/empty-state';
-import { BrandPanel, DateBlock, Figure } from '#/ui/figures';
-import { Row, Stack } from '#/ui/layout';
+import { BrandPanel, DateBlock, Figure, PanelHeading } from '#/ui/figures';
+import { Row } from '#/ui/layout';
 import { ListRow, Section } from '#/ui/list';
 import { QueryView } from '#/ui/query-view';
 import { Screen } from '#/ui/screen';
@@ -33,21 +34,14 @@ function ProgramRecord({ record, featured }: { record: MyRecord; featured: boole
   if (featured) {
     return (
       <BrandPanel>
-        <Stack gap="xs">
-          <Text variant="label" color="accent">
-            Certificate earned · {term}
-          </Text>
-          <Text variant="lead" color="onBrand" level={2}>
-            {programTitle}
-          </Text>
-        </Stack>
+        <PanelHeading above={`Certificate earned · ${term}`} title={programTitle} />
         {figure}
         <CertificateActions record={record} onBrand />
       </BrandPanel>
     );
   }
   return (
-    <Section title={programTitle} action={<Badge label={term} />} padded>
+    <Section title={programTitle} note={term} padded>
       <Row wrap justify="space-between" align="flex-start">
         {figure || <Text variant="strong">No attendance has been taken yet.</Text>}
         {completed && <Badge label="Certificate earned" status="success" />}
@@ -61,13 +55,18 @@ function ProgramRecord({ record, featured }: { record: MyRecord; featured: boole
 export function RecordScreen(): ReactNode {
   const records = useList('GET /me/attendance', {}, { keepOffline: true });
   const sessions = useList('GET /me/attendance/sessions', {}, { keepOffline: true });
+  const isStudent = useMe().role === 'student';
   const featured = records.data?.find(({ completed }) => completed);
   const empty = (
     <EmptyState
       icon={Award}
       title="No attendance yet"
-      message="Once you're in a program, your record and your certificate will be here."
-      action={<Button label="See programs" href="/programs" />}
+      message={
+        isStudent
+          ? "Once you're in a program, your record and your certificate will be here."
+          : 'If you were in a program that took attendance in this app, ask program staff about your record.'
+      }
+      action={isStudent && <Button label="See programs" href="/programs" />}
     />
   );
   return (

@@ -1,6 +1,7 @@
 import { limits } from '@finlit/shared/limits';
 import { queryOptions } from '@tanstack/react-query';
 import { request } from '#/api/client';
+import { keptOffline } from '#/api/hooks';
 import { type Roster, rosterKey } from '#/api/outbox';
 
 /** Every page at once, since there is no "Show more" in a room with no signal. */
@@ -17,7 +18,6 @@ export function rosterQuery(sessionId: string) {
   return queryOptions({
     queryKey: rosterKey(sessionId),
     queryFn: () => readRoster(sessionId),
-    meta: { keepOffline: true },
-    gcTime: Number.POSITIVE_INFINITY,
+    ...keptOffline,
   });
 }

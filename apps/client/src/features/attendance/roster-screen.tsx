@@ -17,7 +17,7 @@ import { tell } from '#/ui/ask';
 import { Button } from '#/ui/button';
 import { EmptyState } from '#/ui/empty-state';
 import { BrandPanel, Figure } from '#/ui/figures';
-import { Row, Stack } from '#/ui/layout';
+import { Row } from '#/ui/layout';
 import { Section } from '#/ui/list';
 import { QueryView } from '#/ui/query-view';
 import { Screen } from '#/ui/screen';
@@ -55,27 +55,24 @@ function Register({ session, students }: Roster): ReactNode {
   return (
     <>
       <BrandPanel>
-        <Row wrap justify="space-between" align="flex-end" gap="lg">
-          <Figure onBrand value={`${present.length} of ${students.length}`} label="present" />
-          {session.lessonId && (
+        <Figure onBrand value={`${present.length} of ${students.length}`} label="present" />
+        {session.lessonId && (
+          <Row wrap justify="space-between" gap="md">
+            <Text variant="strong" color="onBrand">
+              Lesson: {session.lessonTitle}
+            </Text>
             <Button
               kind="accent"
+              compact
               icon={BookOpen}
               label="Open the lesson"
               href={`/lessons/${session.lessonId}`}
             />
-          )}
-        </Row>
-        <Stack gap="none">
-          {session.lessonTitle && (
-            <Text variant="strong" color="onBrand">
-              Lesson: {session.lessonTitle}
-            </Text>
-          )}
-          <Text variant="small" color="onBrandMuted" aria-live="polite">
-            {describeSaving(countMarks(unsent), unmarked.length < students.length)}
-          </Text>
-        </Stack>
+          </Row>
+        )}
+        <Text variant="small" color="onBrandMuted" aria-live="polite">
+          {describeSaving(countMarks(unsent), unmarked.length < students.length)}
+        </Text>
       </BrandPanel>
       {session.cancelled && (
         <Notice status="warning" title="This session was cancelled, so it has no attendance." />

@@ -1,10 +1,11 @@
 import { countOf } from '@finlit/shared/text/counts';
-import { hour, minute, second } from '@finlit/shared/time/units';
+import { minute, second } from '@finlit/shared/time/units';
 import { type QueryClient, useQuery, useQueryClient } from '@tanstack/react-query';
 import { getDefaultStore, useAtom, useAtomValue } from 'jotai';
 import { useEffect } from 'react';
 import { request } from '#/api/client';
 import { useOffline } from '#/api/connection';
+import { saveRead } from '#/api/hooks';
 import { useMe } from '#/api/me';
 import {
   countMarks,
@@ -40,16 +41,7 @@ async function keepClass(queryClient: QueryClient, sessionId: string): Promise<v
   const roster = rosterQuery(sessionId);
   await queryClient.prefetchQuery({ ...roster, staleTime: minute });
   const id = queryClient.getQueryData(roster.queryKey)?.session.lessonId;
-  if (!id) return;
-  // Under the key that the lesson's own screen reads.
-  const call = { params: { id } };
-  await queryClient.prefetchQuery({
-    queryKey: ['GET /lessons/:id', call],
-    queryFn: () => request('GET /lessons/:id', call),
-    meta: roster.meta,
-    gcTime: roster.gcTime,
-    staleTime: hour,
-  });
+  if (id) await saveRead(queryClient, 'GET /lessons/:id', { params: { id } });
 }
 
 /** Fetches her coming rosters and their lessons while there is a signal. Saving them is up to the query. */

@@ -1,20 +1,18 @@
-import { dayAt } from '@finlit/shared/time/days';
 import { formatDay } from '@finlit/shared/time/format';
 import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { type ReactNode, useState } from 'react';
 import { useRead, useWrite } from '#/api/hooks';
-import { deviceTimeZone } from '#/platform/time-zone';
+import { deviceDay } from '#/platform/time-zone';
 import { toast } from '#/platform/toast';
 import { ask } from '#/ui/ask';
 import { Button } from '#/ui/button';
-import { BrandPanel } from '#/ui/figures';
-import { Row, Stack } from '#/ui/layout';
+import { BrandPanel, PanelHeading } from '#/ui/figures';
+import { Row } from '#/ui/layout';
 import { IconTile, ListRow, Section } from '#/ui/list';
 import { QueryView } from '#/ui/query-view';
 import { Screen } from '#/ui/screen';
-import { Text } from '#/ui/text';
 import { FeedAddress } from './feed-address';
 
 const facts = [
@@ -60,16 +58,14 @@ function FeedSettings({ createdAt }: { createdAt: string | null }): ReactNode {
   return (
     <>
       <BrandPanel>
-        <Stack gap="xs">
-          <Text variant="lead" color="onBrand" level={2}>
-            {createdAt ? 'Sync is on' : 'Your schedule, in your own calendar'}
-          </Text>
-          <Text color="onBrandMuted">
-            {createdAt
-              ? `You made your address on ${formatDay(dayAt(createdAt, deviceTimeZone()))}.`
-              : 'Get a private address and add it once to Google Calendar, Apple Calendar or Outlook.'}
-          </Text>
-        </Stack>
+        <PanelHeading
+          title={createdAt ? 'Sync is on' : 'Your schedule, in your own calendar'}
+          detail={
+            createdAt
+              ? `You made your address on ${formatDay(deviceDay(createdAt))}.`
+              : 'Get a private address and add it once to Google Calendar, Apple Calendar or Outlook.'
+          }
+        />
         <Row wrap>
           <Button
             kind={createdAt ? 'onBrand' : 'accent'}

@@ -7,7 +7,8 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
-import { useRead } from '#/api/hooks';
+import { orFromList, useList, useRead } from '#/api/hooks';
+import { deviceTimeZone } from '#/platform/time-zone';
 import { Button } from '#/ui/button';
 import { BrandPanel, Figure } from '#/ui/figures';
 import { Row } from '#/ui/layout';
@@ -81,7 +82,15 @@ function Details({ posting }: { posting: PostingForMe }): ReactNode {
 
 export function PostingScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useRead('GET /postings/:id', { params: { id } }, { keepOffline: true });
+  const query = orFromList(
+    useRead('GET /postings/:id', { params: { id } }, { keepOffline: true }),
+    useList(
+      'GET /postings',
+      { query: { timeZone: deviceTimeZone() } },
+      { keepOffline: true, enabled: false },
+    ),
+    id,
+  );
   return (
     <Screen title={query.data?.title ?? 'Posting'} subtitle={query.data?.employer} back="/careers">
       <QueryView query={query}>{(posting) => <Details posting={posting} />}</QueryView>

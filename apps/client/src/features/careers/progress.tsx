@@ -1,12 +1,11 @@
 import type { PostingForMe } from '@finlit/shared/careers/contract';
 import { type Stage, stageNames } from '@finlit/shared/careers/names';
-import { dayAt } from '@finlit/shared/time/days';
 import { formatDay } from '@finlit/shared/time/format';
 import type { ReactNode } from 'react';
 import { useOffline } from '#/api/connection';
 import { describeFailure } from '#/api/failure';
 import { useMe } from '#/api/me';
-import { deviceTimeZone } from '#/platform/time-zone';
+import { deviceDay } from '#/platform/time-zone';
 import { tell } from '#/ui/ask';
 import { Chips, optionsOf } from '#/ui/chips';
 import { Section } from '#/ui/list';
@@ -27,7 +26,7 @@ export function Progress({
   const reminder =
     remindAt &&
     (notifyReminders
-      ? `We'll remind you on ${formatDay(dayAt(remindAt, deviceTimeZone()), 'weekday')}. `
+      ? `We'll remind you on ${formatDay(deviceDay(remindAt), 'weekday')}. `
       : 'Turn on reminders in Profile to hear before it closes. ');
   return (
     <Section title="Your progress" padded>

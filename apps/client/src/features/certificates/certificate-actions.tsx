@@ -10,9 +10,10 @@ import { useWrite } from '#/api/hooks';
 import { toast } from '#/platform/toast';
 import { ask } from '#/ui/ask';
 import { Button } from '#/ui/button';
+import { ButtonGroup } from '#/ui/button-group';
 import { Dialog } from '#/ui/dialog';
 import { Toggle } from '#/ui/form/toggles';
-import { Row, Stack } from '#/ui/layout';
+import { Stack } from '#/ui/layout';
 import { Text } from '#/ui/text';
 import { downloadCertificate } from './download';
 
@@ -99,7 +100,7 @@ function SharingDialog({
 export function CertificateActions({ record, onBrand }: { record: MyRecord; onBrand?: boolean }): ReactNode {
   const [isSharing, setSharing] = useState(false);
   return (
-    <Row wrap>
+    <ButtonGroup>
       <Button
         kind={onBrand ? 'accent' : 'primary'}
         icon={Download}
@@ -114,6 +115,6 @@ export function CertificateActions({ record, onBrand }: { record: MyRecord; onBr
         onPress={() => setSharing(true)}
       />
       {isSharing && <SharingDialog record={record} onClose={() => setSharing(false)} />}
-    </Row>
+    </ButtonGroup>
   );
 }

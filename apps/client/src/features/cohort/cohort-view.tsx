@@ -4,11 +4,10 @@ import { formatCount } from '@finlit/shared/text/counts';
 import { type ReactNode, useState } from 'react';
 import { useList } from '#/api/hooks';
 import { Button } from '#/ui/button';
-import { BrandPanel, Figure } from '#/ui/figures';
+import { BrandPanel, Figure, PanelHeading } from '#/ui/figures';
 import { Row, Stack } from '#/ui/layout';
 import { QueryView } from '#/ui/query-view';
 import { Notice } from '#/ui/status';
-import { Text } from '#/ui/text';
 import { MemberList } from './member-list';
 
 /** The first page came with the cohort. The rest is fetched only if she asks. */
@@ -32,16 +31,12 @@ export function CohortView({ cohort }: { cohort: MyCohort }): ReactNode {
     <>
       <BrandPanel>
         <Row gap="lg" align="flex-end">
-          <Stack gap="xs" grow>
-            <Text variant="label" color="accent">
-              {past ? `${term} · Finished` : term}
-            </Text>
-            <Text variant="lead" color="onBrand" level={2}>
-              {programTitle}
-            </Text>
-            <Text color="onBrandMuted">
-              {name} · {schoolName}
-            </Text>
+          <Stack grow>
+            <PanelHeading
+              above={past ? `${term} · Finished` : term}
+              title={programTitle}
+              detail={`${name} · ${schoolName}`}
+            />
           </Stack>
           {!needsConsent && (
             <Figure

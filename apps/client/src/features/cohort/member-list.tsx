@@ -7,6 +7,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import { type ReactNode, useState } from 'react';
 import { Linking, View } from 'react-native';
 import { useMe } from '#/api/me';
+import { reportConcernAbout } from '#/features/safeguarding/concern-subject';
 import { Button } from '#/ui/button';
 import { Dialog } from '#/ui/dialog';
 import { Row } from '#/ui/layout';
@@ -43,11 +44,16 @@ function ContactButtons({ member: { name, email, phone } }: { member: CohortMemb
 
 function MemberDialog({ member, onClose }: { member: CohortMember; onClose(): void }): ReactNode {
   const { id, name, role, schoolName, email, phone } = member;
-  const report = `/report-concern?userId=${encodeURIComponent(id)}&name=${encodeURIComponent(name)}`;
+
+  function report(): void {
+    onClose();
+    reportConcernAbout({ id, name });
+  }
+
   const footer = (
     <>
       <Row grow>
-        <Button kind="quiet" compact icon={Flag} label="Report a concern" href={report} onPress={onClose} />
+        <Button kind="quiet" compact icon={Flag} label="Report a concern" flush="start" onPress={report} />
       </Row>
       <ContactButtons member={member} />
     </>

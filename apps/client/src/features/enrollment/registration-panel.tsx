@@ -6,7 +6,6 @@ import type { Program } from '@finlit/shared/programs/contract';
 import { countOf } from '@finlit/shared/text/counts';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useWrite } from '#/api/hooks';
 import { useMe } from '#/api/me';
 import { toast } from '#/platform/toast';
@@ -73,15 +72,13 @@ export function RegistrationPanel({
         {mine?.status === 'approved' ? (
           <Button kind="accent" label="See my schedule" href="/schedule" />
         ) : (
-          <View style={{ opacity: outcome === 'pending' ? 1 : 0.55 }}>
-            <Button
-              kind="accent"
-              label="Register"
-              onPress={register}
-              disabled={outcome !== 'pending'}
-              needsNetwork
-            />
-          </View>
+          <Button
+            kind="accent"
+            label="Register"
+            onPress={register}
+            disabled={outcome !== 'pending'}
+            needsNetwork
+          />
         )}
         {outcome === 'waitlisted' && (
           <Button kind="accent" label="Join the waitlist" onPress={register} needsNetwork />

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Badge } from '#/ui/status';
 import type { Status } from '#/ui/theme';
 
-export const statusTones: Record<EnrollmentStatus, Status> = {
+const statusTones: Record<EnrollmentStatus, Status> = {
   pending: 'warning',
   approved: 'success',
   waitlisted: 'info',

@@ -1,24 +1,19 @@
 import { lessonToContinue } from '@finlit/shared/learning/rules';
 import type { ReactNode } from 'react';
+import { useMe } from '#/api/me';
 import { Section } from '#/ui/list';
-import { Text } from '#/ui/text';
 import { LessonRow } from './lesson-row';
-import { lessonsIn, useCurriculum } from './queries';
+import { countDone, lessonsIn, useCurriculum } from './queries';
 
-/** For Home. It shows nothing where no lesson is left. */
+/** For Home. It shows nothing where no lesson is left, and invites only students to start. */
 export function ContinueLesson(): ReactNode {
   const lessons = lessonsIn(useCurriculum().data);
   const next = lessonToContinue(lessons);
-  if (!next) return null;
+  const hasStarted = lessons.some(({ openedAt }) => openedAt);
+  const isStudent = useMe().role === 'student';
+  if (!next || !(hasStarted || isStudent)) return null;
   return (
-    <Section
-      title={lessons.some(({ openedAt }) => openedAt) ? 'Continue' : 'Start learning'}
-      action={
-        <Text variant="small" color="muted">
-          {lessons.filter(({ finished }) => finished).length} of {lessons.length} done
-        </Text>
-      }
-    >
+    <Section title={hasStarted ? 'Continue' : 'Start learning'} note={`${countDone(lessons)} done`}>
       <LessonRow lesson={next} />
     </Section>
   );

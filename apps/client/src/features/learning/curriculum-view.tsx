@@ -7,17 +7,14 @@ import { View } from 'react-native';
 import { useMe } from '#/api/me';
 import { Button } from '#/ui/button';
 import { EmptyState } from '#/ui/empty-state';
-import { BrandPanel } from '#/ui/figures';
+import { BrandPanel, PanelHeading } from '#/ui/figures';
 import { Row, Stack } from '#/ui/layout';
 import { IconTile, ListRow, Section } from '#/ui/list';
 import { QueryView } from '#/ui/query-view';
 import { Text } from '#/ui/text';
 import { space, useColors } from '#/ui/theme';
 import { describeLesson, LessonRow } from './lesson-row';
-import { lessonsIn, useCurriculum } from './queries';
-
-const countDone = (lessons: LessonSummary[]): string =>
-  `${lessons.filter(({ finished }) => finished).length} of ${lessons.length}`;
+import { countDone, lessonsIn, useCurriculum } from './queries';
 
 /** One mark for each lesson, filled once it is finished. */
 function Tally({ lessons }: { lessons: LessonSummary[] }): ReactNode {
@@ -43,14 +40,10 @@ function UpNext({ lessons }: { lessons: LessonSummary[] }): ReactNode {
   const next = lessonToContinue(lessons);
   return (
     <BrandPanel>
-      <Stack gap="xs">
-        <Text variant="label" color="accent">
-          {next ? `Up next · ${describeLesson(next)}` : 'Well done'}
-        </Text>
-        <Text variant="lead" color="onBrand">
-          {next?.title ?? 'You finished every lesson'}
-        </Text>
-      </Stack>
+      <PanelHeading
+        above={next ? `Up next · ${describeLesson(next)}` : 'Well done'}
+        title={next?.title ?? 'You finished every lesson'}
+      />
       <Tally lessons={lessons} />
       {next && (
         <Row>
@@ -73,14 +66,7 @@ function Module({
   number: number;
 }): ReactNode {
   return (
-    <Section
-      title={`${number}. ${title}`}
-      action={
-        <Text variant="small" color="muted" tabular style={{ flexShrink: 0 }}>
-          {countDone(lessons)}
-        </Text>
-      }
-    >
+    <Section title={`${number}. ${title}`} note={countDone(lessons)}>
       {summary ? (
         <Text variant="small" color="muted" style={{ paddingTop: space.md }}>
           {summary}

@@ -7,7 +7,7 @@ import { useOffline } from '#/api/connection';
 import { useWrite } from '#/api/hooks';
 import { toast } from '#/platform/toast';
 import { Button } from '#/ui/button';
-import { BrandPanel, Figure } from '#/ui/figures';
+import { BrandPanel, Figure, PanelHeading } from '#/ui/figures';
 import { Row, Stack } from '#/ui/layout';
 import { Section } from '#/ui/list';
 import { Badge } from '#/ui/status';
@@ -70,9 +70,7 @@ export function LessonEnding({ lesson }: { lesson: Lesson }): ReactNode {
   const right = results.filter(({ choice, answer }) => choice === answer).length;
   return (
     <BrandPanel>
-      <Text variant="lead" color="onBrand" level={2}>
-        Lesson finished
-      </Text>
+      <PanelHeading title="Lesson finished" />
       {results.length > 0 && (
         <Figure onBrand value={`${right} of ${results.length}`} label="right on the first try" />
       )}

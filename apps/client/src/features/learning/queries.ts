@@ -7,6 +7,11 @@ export function useCurriculum(): Loaded<CurriculumModule[]> {
   return useList('GET /curriculum', { query: { limit: lessonLimits.modules } }, { keepOffline: true });
 }
 
+/** "3 of 16" */
+export function countDone(lessons: LessonSummary[]): string {
+  return `${lessons.filter(({ finished }) => finished).length} of ${lessons.length}`;
+}
+
 export function lessonsIn(modules: CurriculumModule[] | undefined): LessonSummary[] {
   return modules?.flatMap((module) => module.lessons) ?? [];
 }

@@ -1,6 +1,5 @@
 import type { MarketData } from '@finlit/shared/markets/contract';
 import { fredNotice, fredTermsUrl, type TopicId, topicIds, topics } from '@finlit/shared/markets/topics';
-import { dayAt } from '@finlit/shared/time/days';
 import { formatDay } from '@finlit/shared/time/format';
 import { minute } from '@finlit/shared/time/units';
 import ChartLine from 'lucide-react-native/icons/chart-line';
@@ -8,7 +7,7 @@ import { type ReactNode, useState } from 'react';
 import { Linking } from 'react-native';
 import { useRead } from '#/api/hooks';
 import { useMe } from '#/api/me';
-import { deviceTimeZone } from '#/platform/time-zone';
+import { deviceDay } from '#/platform/time-zone';
 import { Button } from '#/ui/button';
 import { Chips } from '#/ui/chips';
 import { EmptyState } from '#/ui/empty-state';
@@ -17,7 +16,6 @@ import { Section } from '#/ui/list';
 import { Skeleton } from '#/ui/query-view';
 import { Badge, Notice } from '#/ui/status';
 import { Text } from '#/ui/text';
-import { space } from '#/ui/theme';
 import { MarketChart } from './market-chart';
 
 const topicOptions = topicIds.map((value) => ({ value, label: topics[value].name }));
@@ -27,7 +25,7 @@ function Series({ id, readings, fetchedAt, isStale, isSample }: MarketData): Rea
   return (
     <>
       {isStale && fetchedAt && (
-        <Notice status="warning">{`We couldn't get new figures. These were saved on ${formatDay(dayAt(fetchedAt, deviceTimeZone()))}.`}</Notice>
+        <Notice status="warning">{`We couldn't get new figures. These were saved on ${formatDay(deviceDay(fetchedAt))}.`}</Notice>
       )}
       <MarketChart topic={topic} history={readings} />
       <Notice title="Why it matters to you">{topic.whyItMatters}</Notice>
@@ -36,8 +34,9 @@ function Series({ id, readings, fetchedAt, isStale, isSample }: MarketData): Rea
           {isSample ? 'These numbers are made up for the demo.' : `Source: ${topic.producer}, via FRED®.`}{' '}
           {fredNotice}
         </Text>
-        <Row style={{ marginLeft: -space.md }}>
+        <Row>
           <Button
+            flush="start"
             kind="quiet"
             compact
             label="FRED® API terms of use"

@@ -6,13 +6,9 @@ import { Tap } from '#/ui/tap';
 import { Text } from '#/ui/text';
 import { radius, space, touchTarget, useColors } from '#/ui/theme';
 
-export function useUnreadCount(): number {
-  return useRead('GET /me/notifications/unread', {}, { keepOffline: true }).data?.count ?? 0;
-}
-
 export function NotificationsButton(): ReactNode {
   const colors = useColors();
-  const unread = useUnreadCount();
+  const unread = useRead('GET /me/notifications/unread', {}, { keepOffline: true }).data?.count ?? 0;
   return (
     <Tap
       href="/notifications"

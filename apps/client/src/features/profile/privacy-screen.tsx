@@ -1,8 +1,9 @@
+import { fredTermsUrl } from '@finlit/shared/markets/topics';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { useConfig } from '#/api/me';
 import { Button } from '#/ui/button';
-import { BrandPanel } from '#/ui/figures';
+import { BrandPanel, PanelHeading } from '#/ui/figures';
 import { Row } from '#/ui/layout';
 import { Section } from '#/ui/list';
 import { Screen } from '#/ui/screen';
@@ -52,19 +53,14 @@ const choices: Terms = [
   ['Ask us', 'You or your guardian can bring any question about your data to program staff.'],
 ];
 
-const fredTerms = 'https://fred.stlouisfed.org/docs/api/terms_of_use.html';
-
 export function PrivacyScreen(): ReactNode {
   return (
     <Screen title="Privacy" subtitle={useConfig().data?.organizationName} back="/">
       <BrandPanel>
-        <Text variant="lead" color="onBrand">
-          You choose what your cohort sees.
-        </Text>
-        <Text color="onBrandMuted">
-          Sharing is off until you turn it on. The app has no ads and no trackers. You can download your data,
-          or delete your account, at any time.
-        </Text>
+        <PanelHeading
+          title="You choose what your cohort sees."
+          detail="Sharing is off until you turn it on. The app has no ads and no trackers. You can download your data, or delete your account, at any time."
+        />
       </BrandPanel>
       <TermsSection title="What we keep" terms={collected} />
       <TermsSection title="Who sees it" terms={seenBy} />
@@ -83,7 +79,7 @@ export function PrivacyScreen(): ReactNode {
           <Button
             kind="secondary"
             label="Read the FRED® API Terms of Use"
-            onPress={() => Linking.openURL(fredTerms)}
+            onPress={() => Linking.openURL(fredTermsUrl)}
           />
         </Row>
       </Section>

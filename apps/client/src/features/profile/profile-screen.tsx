@@ -8,7 +8,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { type ReactNode, useState } from 'react';
 import { requestFile } from '#/api/client';
 import { useMe } from '#/api/me';
-import { useSignOut } from '#/features/sign-in/use-sign-out';
+import { signOut } from '#/features/sign-in/sign-out';
 import { saveFile } from '#/platform/save-file';
 import { Button } from '#/ui/button';
 import { BrandPanel } from '#/ui/figures';
@@ -58,7 +58,7 @@ async function downloadData(): Promise<void> {
 
 export function ProfileScreen(): ReactNode {
   const me = useMe();
-  const signOut = useSignOut();
+
   const [dialog, setDialog] = useState<'details' | 'email' | null>(null);
   const close = (): void => setDialog(null);
   return (

@@ -11,7 +11,7 @@ import { endSession, sessionAtom } from '#/api/session';
 import { SchoolField } from '#/features/schools/school-field';
 import { FrontDoor } from '#/features/sign-in/front-door';
 import { needsSetUp, useNext, withNext } from '#/features/sign-in/next';
-import { useSignOut } from '#/features/sign-in/use-sign-out';
+import { signOut } from '#/features/sign-in/sign-out';
 import { deviceTimeZone } from '#/platform/time-zone';
 import { tell } from '#/ui/ask';
 import { Button } from '#/ui/button';
@@ -106,7 +106,7 @@ function ProfileForm({ imported }: { imported: User | undefined }): ReactNode {
 
 export function WelcomeScreen(): ReactNode {
   const next = useNext();
-  const signOut = useSignOut();
+
   const session = useAtomValue(sessionAtom);
   const profile = useProfile({ enabled: session?.signedIn ?? false });
   const user = profile.data;

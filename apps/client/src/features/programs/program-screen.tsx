@@ -1,8 +1,9 @@
+import type { Program } from '@finlit/shared/programs/contract';
 import { countOf } from '@finlit/shared/text/counts';
 import { formatDay } from '@finlit/shared/time/format';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useRead } from '#/api/hooks';
+import { type Loaded, orFromList, useList, useRead } from '#/api/hooks';
 import { useMe } from '#/api/me';
 import { ConsentNotice } from '#/features/consent/consent-notice';
 import { useMyEnrollments } from '#/features/enrollment/queries';
@@ -13,10 +14,16 @@ import { QueryView } from '#/ui/query-view';
 import { Screen } from '#/ui/screen';
 import { Text } from '#/ui/text';
 
+/** Only the program's own answer counts its sessions. */
+function useProgram(id: string): Loaded<Program & { sessionCount?: number }> {
+  const own = useRead('GET /programs/:id', { params: { id } }, { keepOffline: true });
+  return orFromList(own, useList('GET /programs', {}, { keepOffline: true, enabled: false }), id);
+}
+
 export function ProgramScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { role } = useMe();
-  const query = useRead('GET /programs/:id', { params: { id } }, { keepOffline: true });
+  const query = useProgram(id);
   const enrollments = useMyEnrollments();
   const mine = enrollments.data?.find(({ programId }) => programId === id);
 
@@ -42,9 +49,13 @@ export function ProgramScreen(): ReactNode {
             <Section title="Details">
               <Fact label="Starts">{formatDay(program.startDate)}</Fact>
               <Fact label="Ends">{formatDay(program.endDate)}</Fact>
-              <Fact label="Sessions">
-                {program.sessionCount === 0 ? 'None scheduled yet' : countOf(program.sessionCount, 'session')}
-              </Fact>
+              {program.sessionCount !== undefined && (
+                <Fact label="Sessions">
+                  {program.sessionCount === 0
+                    ? 'None scheduled yet'
+                    : countOf(program.sessionCount, 'session')}
+                </Fact>
+              )}
               <Fact label="Class size">{`Up to ${countOf(program.capacity, 'student')}`}</Fact>
             </Section>
             {mine && <WithdrawButton enrollment={mine} />}

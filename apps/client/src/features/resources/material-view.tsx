@@ -32,7 +32,7 @@ async function openInBrowser(material: Material): Promise<void> {
 function BrowserButton({
   material,
   ...look
-}: { material: Material } & Pick<ButtonProps, 'kind' | 'compact'>): ReactNode {
+}: { material: Material } & Pick<ButtonProps, 'kind' | 'compact' | 'flush'>): ReactNode {
   return (
     <Button
       {...look}
@@ -110,7 +110,7 @@ export function MaterialView({ material }: { material: Material }): ReactNode {
         <Text variant="small" color="muted" numberOfLines={1}>
           {siteOf(url) ?? 'PDF'}
         </Text>
-        <BrowserButton material={material} kind="quiet" compact />
+        <BrowserButton material={material} kind="quiet" compact flush="end" />
       </Row>
     </>
   );

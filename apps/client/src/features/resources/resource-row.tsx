@@ -31,6 +31,7 @@ export function ResourceRow({ resource, actions, children }: Props): ReactNode {
       detail={[fileTypeNames[fileType], topicName(topic), siteOf(url)].filter(Boolean).join(' · ')}
       leading={<IconTile glyph={glyphs[fileType]} />}
       actions={actions}
+      external={opensInNewTab}
       {...(opensInNewTab ? { onPress: () => void Linking.openURL(url) } : { href: `/resources/${id}` })}
     >
       {sessionTitle ? (

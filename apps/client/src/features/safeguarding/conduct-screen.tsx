@@ -107,7 +107,7 @@ export function ConductScreen(): ReactNode {
               {role !== 'student' && !loaded.acceptedAt && (
                 <Button label="I accept" onPress={() => agree(loaded.version)} needsNetwork />
               )}
-              <Button kind="quiet" label="Report a concern" href="/report-concern" />
+              <Button kind="secondary" label="Report a concern" href="/report-concern" />
             </Row>
             {isEditing && <EditDialog conduct={loaded} onClose={() => setEditing(false)} />}
           </>

@@ -1,10 +1,9 @@
-import { dayAt } from '@finlit/shared/time/days';
 import { formatDay, formatTime } from '@finlit/shared/time/format';
-import { deviceTimeZone } from '#/platform/time-zone';
+import { deviceDay, deviceTimeZone } from '#/platform/time-zone';
 
 /** "Oct 6, 2026". Safeguarding records are read years later, so the year is always there. */
 export function formatDayOf(instant: string): string {
-  return formatDay(dayAt(instant, deviceTimeZone()), 'medium');
+  return formatDay(deviceDay(instant), 'medium');
 }
 
 /** "Oct 6, 2026, 3:30 PM" */

@@ -1,5 +1,4 @@
 import { concernInput } from '@finlit/shared/safeguarding/inputs';
-import { useLocalSearchParams } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactNode, useState } from 'react';
 import { useWrite } from '#/api/hooks';
@@ -13,13 +12,14 @@ import { Fact } from '#/ui/list';
 import { goBack, Screen } from '#/ui/screen';
 import { Notice } from '#/ui/status';
 import { Text } from '#/ui/text';
+import { useConcernSubject } from './concern-subject';
 
 function ConcernForm({ onSent }: { onSent(): void }): ReactNode {
-  const { userId, name } = useLocalSearchParams<{ userId?: string; name?: string }>();
+  const subject = useConcernSubject();
   const report = useWrite('POST /concerns');
   const form = useForm({
     schema: concernInput,
-    initial: { aboutUserId: userId, aboutName: name ?? '', description: '' },
+    initial: { aboutUserId: subject?.id, aboutName: subject?.name ?? '', description: '' },
     async onSubmit(body) {
       await report({ body });
       onSent();
@@ -28,8 +28,8 @@ function ConcernForm({ onSent }: { onSent(): void }): ReactNode {
   useLeaveGuard(form);
   return (
     <Stack gap="lg">
-      {userId && name ? (
-        <Fact label="About">{name}</Fact>
+      {subject ? (
+        <Fact label="About">{subject.name}</Fact>
       ) : (
         <TextField {...form.field('aboutName')} label="Who is it about?" hint="Optional." />
       )}

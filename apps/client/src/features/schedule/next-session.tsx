@@ -2,8 +2,8 @@ import type { ScheduleItem } from '@finlit/shared/schedule/contract';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
 import { Button } from '#/ui/button';
-import { BrandPanel } from '#/ui/figures';
-import { Row, Stack } from '#/ui/layout';
+import { BrandPanel, PanelHeading } from '#/ui/figures';
+import { Row } from '#/ui/layout';
 import { IconTile, ListRow } from '#/ui/list';
 import { QueryView } from '#/ui/query-view';
 import { Text } from '#/ui/text';
@@ -38,14 +38,7 @@ export function NextSession({ none = nothingComing }: { none?: ReactNode }): Rea
         const isSession = next.kind === 'session';
         return (
           <BrandPanel>
-            <Stack gap="xs">
-              <Text variant="label" color="onBrandMuted">
-                {isSession ? 'Next session' : 'Next career event'}
-              </Text>
-              <Text variant="lead" color="onBrand" level={2}>
-                {next.title}
-              </Text>
-            </Stack>
+            <PanelHeading above={isSession ? 'Next session' : 'Next career event'} title={next.title} />
             <SessionFacts item={next} />
             <Row wrap justify="space-between" gap="md">
               <Text variant="heading" color="accent" tabular>

@@ -8,7 +8,6 @@ import { useMe } from '#/api/me';
 import { toast } from '#/platform/toast';
 import { Button } from '#/ui/button';
 import { IconTile, ListRow, Section } from '#/ui/list';
-import { Text } from '#/ui/text';
 
 export function Rsvp({ event }: { event: ScheduleItem & { rsvpCount?: number } }): ReactNode {
   const { id, going, rsvpCount, withheld } = event;
@@ -23,16 +22,7 @@ export function Rsvp({ event }: { event: ScheduleItem & { rsvpCount?: number } }
 
   const promise = notifyReminders ? "we'll remind you before it starts." : "we'll tell you if it moves.";
   return (
-    <Section
-      title="RSVP"
-      action={
-        rsvpCount ? (
-          <Text variant="small" color="muted">
-            {countOf(rsvpCount, 'person', 'people')} going
-          </Text>
-        ) : null
-      }
-    >
+    <Section title="RSVP" note={rsvpCount ? `${countOf(rsvpCount, 'person', 'people')} going` : null}>
       <ListRow
         leading={<IconTile glyph={going ? CircleCheck : Ticket} />}
         title={going ? "You're going" : 'Will you be there?'}

@@ -1,19 +1,17 @@
 import type { Role } from '@finlit/shared/people/roles';
-import { dayAt } from '@finlit/shared/time/days';
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import type { ReactNode } from 'react';
 import { useMe } from '#/api/me';
 import { UnverifiedNotice } from '#/features/profile/unverified-notice';
-import { deviceTimeZone } from '#/platform/time-zone';
+import { deviceDay } from '#/platform/time-zone';
 import { Button } from '#/ui/button';
 import { optionsOf, Segments } from '#/ui/chips';
 import { EmptyState } from '#/ui/empty-state';
 import { Section } from '#/ui/list';
 import { QueryView } from '#/ui/query-view';
 import { Screen } from '#/ui/screen';
-import { Text } from '#/ui/text';
 import { usePastSchedule, useSchedule } from './queries';
 import { ScheduleRow } from './schedule-row';
 import { useNow } from './use-now';
@@ -85,18 +83,8 @@ export function ScheduleScreen(): ReactNode {
       {coming.data?.some(({ withheld }) => withheld === 'unverified') && <UnverifiedNotice />}
       <QueryView query={isPast ? past : coming} empty={isPast ? nothingPast : <NothingComing />}>
         {(items) =>
-          groupByWeek(items, dayAt(now, deviceTimeZone())).map((week) => (
-            <Section
-              key={week.monday}
-              title={week.title}
-              action={
-                week.dates && (
-                  <Text variant="small" color="muted">
-                    {week.dates}
-                  </Text>
-                )
-              }
-            >
+          groupByWeek(items, deviceDay(now)).map((week) => (
+            <Section key={week.monday} title={week.title} note={week.dates}>
               {week.items.map((item) => (
                 <ScheduleRow key={item.id} item={item} now={now} />
               ))}

@@ -57,8 +57,8 @@ export function CodeForm({ method, email, onChangeEmail }: Props & { onChangeEma
       <SubmitButton form={form} label="Sign in" />
       <ClerkExtras />
       <Row wrap justify="space-between">
-        <Button kind="quiet" compact label="Send a new code" onPress={resend} />
-        <Button kind="quiet" compact label="Use another email" onPress={onChangeEmail} />
+        <Button kind="quiet" compact flush="start" label="Send a new code" onPress={resend} />
+        <Button kind="quiet" compact flush="end" label="Use another email" onPress={onChangeEmail} />
       </Row>
     </Stack>
   );

@@ -1,6 +1,6 @@
-import { Redirect } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import { useAtomValue } from 'jotai';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useConfig } from '#/api/me';
 import { sessionAtom } from '#/api/session';
 import { Button } from '#/ui/button';
@@ -16,7 +16,14 @@ export function SignInScreen(): ReactNode {
   const method = useSignInMethod();
   const [email, setEmail] = useState('');
   const [hasCode, setHasCode] = useState(false);
-  if (useAtomValue(sessionAtom)?.signedIn) return <Redirect href={next} />;
+  const isSignedIn = useAtomValue(sessionAtom)?.signedIn;
+  // A page that sent her here is returned to, so that Back does not meet a second copy of it.
+  useFocusEffect(
+    useCallback(() => {
+      if (isSignedIn) router.dismissTo(next);
+    }, [isSignedIn, next]),
+  );
+  if (isSignedIn) return null;
 
   if (hasCode) {
     const where = config?.codesArePrinted

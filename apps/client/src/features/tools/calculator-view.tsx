@@ -106,8 +106,9 @@ export function CalculatorView({ calculator, standalone }: Props): ReactNode {
           onChange={(value) => setChanged((others) => ({ ...others, [name]: value }))}
         />
       ))}
-      <Row style={{ marginLeft: -space.md }}>
+      <Row>
         <Button
+          flush="start"
           kind="quiet"
           compact
           icon={RotateCcw}

@@ -44,8 +44,9 @@ export function ChartTable({ title, headings, rows }: Props): ReactNode {
   );
   return (
     <View>
-      <Row style={{ marginLeft: -space.md }}>
+      <Row>
         <Button
+          flush="start"
           kind="quiet"
           compact
           icon={Table}

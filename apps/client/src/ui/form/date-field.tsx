@@ -4,6 +4,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactNode, useState } from 'react';
 import { Platform } from 'react-native';
+import { deviceDay } from '#/platform/time-zone';
 import { type Binding, Field, type Labelled } from './field';
 import { PickerButton } from './picker-button';
 
@@ -17,7 +18,7 @@ const modes = {
   date: {
     icon: Calendar,
     display: 'inline',
-    toDate: (value?: string | null) => (value ? new Date(value) : new Date()),
+    toDate: (value?: string | null) => new Date(value || deviceDay()),
     fromDate: (date: Date) => date.toISOString().slice(0, 10),
     inWords: (value: string) => formatDay(value),
   },

@@ -55,6 +55,8 @@ export function FormDialog({
   extra,
   children,
 }: FormDialogProps): ReactNode {
+  useLeaveGuard(form);
+
   async function close(): Promise<void> {
     if (!form.isDirty || (await askToDiscard())) onClose();
   }
@@ -76,7 +78,7 @@ export function FormDialog({
   );
 }
 
-/** For a form that is a whole screen: asks before she leaves it unsaved. */
+/** Asks before Back or a reload takes her away from an unsaved form. */
 export function useLeaveGuard(form: FormStatus): void {
   usePreventRemove(form.isDirty && !form.isSubmitting, async ({ repeat }) => {
     if (await askToDiscard()) repeat();

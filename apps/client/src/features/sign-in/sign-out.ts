@@ -6,7 +6,8 @@ import { ask } from '#/ui/ask';
 
 const store = getDefaultStore();
 
-async function signOut(): Promise<void> {
+/** Sends any unsent attendance first, and asks before erasing what could not be sent. */
+export async function signOut(): Promise<void> {
   await sendUnsentMarks();
   // The attempt found her sign-in expired. She has been told how to get her marks sent.
   if (!store.get(sessionAtom)?.signedIn) return;
@@ -24,9 +25,4 @@ async function signOut(): Promise<void> {
   if (!mayLeave) return;
   await openOutbox(null);
   await endSession({ byChoice: true });
-}
-
-/** Sends any unsent attendance first, and asks before erasing what could not be sent. */
-export function useSignOut(): () => Promise<void> {
-  return signOut;
 }
