@@ -11,7 +11,7 @@ import { Badge } from './status';
 import { Text } from './text';
 import { radius, space, useColors } from './theme';
 
-const floating = { position: 'sticky', bottom: space.md, zIndex: 1 } as unknown as ViewStyle;
+const floating = { position: 'sticky', bottom: 0, zIndex: 1 } as unknown as ViewStyle;
 
 interface Props {
   count: number;
@@ -24,38 +24,44 @@ interface Props {
 export function BulkBar({ count, rest, children }: Props): ReactNode {
   const colors = useColors();
   return (
-    <Row
-      wrap
-      style={[
-        {
+    <View
+      style={
+        process.env.EXPO_OS === 'web' && [
+          floating,
+          { paddingVertical: space.sm, backgroundColor: colors.ground },
+        ]
+      }
+    >
+      <Row
+        wrap
+        style={{
           padding: space.sm,
           borderRadius: radius.control,
           borderWidth: 1,
           borderColor: colors.info,
           backgroundColor: colors.infoWash,
-        },
-        process.env.EXPO_OS === 'web' && floating,
-      ]}
-    >
-      <Row wrap gap="xs" style={{ flexGrow: 1, flexShrink: 1, paddingLeft: space.sm }}>
-        <Text variant="label" color="info">
-          {rest ? `The first ${formatCount(count)}` : formatCount(count)} selected
-        </Text>
-        {rest && (
-          <Button
-            kind="quiet"
-            compact
-            label="Select more"
-            onPress={rest.load}
-            busy={rest.isLoading}
-            needsNetwork
-          />
-        )}
+        }}
+      >
+        <Row wrap gap="xs" style={{ flexGrow: 1, flexShrink: 1, paddingLeft: space.sm }}>
+          <Text variant="label" color="info">
+            {rest ? `The first ${formatCount(count)}` : formatCount(count)} selected
+          </Text>
+          {rest && (
+            <Button
+              kind="quiet"
+              compact
+              label="Select more"
+              onPress={rest.load}
+              busy={rest.isLoading}
+              needsNetwork
+            />
+          )}
+        </Row>
+        <Row wrap style={{ maxWidth: '100%' }}>
+          {children}
+        </Row>
       </Row>
-      <Row wrap style={{ maxWidth: '100%' }}>
-        {children}
-      </Row>
-    </Row>
+    </View>
   );
 }
 

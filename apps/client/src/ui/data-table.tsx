@@ -32,6 +32,9 @@ export interface TableProps<Item> {
   selection?: { ids: string[]; onChange(ids: string[]): void };
 }
 
+/** On a phone, a button or two stand beside the row's words, and more go under them. */
+const widestActionsBeside = 180;
+
 function Cell({ children, prefix }: { children: ReactNode; prefix?: string }): ReactNode {
   if (typeof children !== 'string' && typeof children !== 'number') return children;
   if (children === '') return null;
@@ -110,6 +113,7 @@ export function DataTable<Item extends { id: string }>({
     );
 
   if (!isWide) {
+    const areActionsBeside = actions !== undefined && actions.width <= widestActionsBeside;
     return (
       <View>
         <View style={[headLine, { minHeight: 0 }]}>{selectAll}</View>
@@ -127,8 +131,17 @@ export function DataTable<Item extends { id: string }>({
                     </Cell>
                   ))}
               </Row>
-              {actions && <Row wrap>{actions.cell(item)}</Row>}
+              {actions && !areActionsBeside && (
+                <Row wrap style={{ marginTop: space.xs }}>
+                  {actions.cell(item)}
+                </Row>
+              )}
             </Stack>
+            {areActionsBeside && (
+              <Stack gap="xs" style={{ maxWidth: '40%', marginLeft: space.sm }}>
+                {actions.cell(item)}
+              </Stack>
+            )}
           </Row>
         ))}
       </View>

@@ -42,13 +42,13 @@ export function Columns({
   shares?: number[];
   gap?: Space;
 }): ReactNode {
-  if (!useWide()) return <Stack gap={gap}>{children}</Stack>;
+  const isWide = useWide();
+  // Both widths have one tree, so turning a tablet or zooming keeps what she has typed or opened.
+  const column = (index: number): ViewStyle =>
+    isWide ? { flex: shares[index] ?? 1, minWidth: 0 } : { display: 'contents' };
   return (
-    <Row gap={gap} align="flex-start">
-      {Children.map(
-        children,
-        (child, index) => child && <View style={{ flex: shares[index] ?? 1, minWidth: 0 }}>{child}</View>,
-      )}
-    </Row>
+    <Stack gap={gap} style={isWide && { flexDirection: 'row', alignItems: 'flex-start' }}>
+      {Children.map(children, (child, index) => child && <View style={column(index)}>{child}</View>)}
+    </Stack>
   );
 }

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { type Glyph, Icon } from './icon';
 import { Row, Stack } from './layout';
 import { Text } from './text';
-import { radius, type Status, space, statusColors, useColors } from './theme';
+import { radius, type Status, space, statusColors, useColors, useWide } from './theme';
 
 export function Badge({ label, status = 'neutral' }: { label: string; status?: Status }): ReactNode {
   const { text, fill } = statusColors(status);
@@ -46,17 +46,25 @@ const noticeIcons: Record<Status, Glyph> = {
   danger: CircleAlert,
 };
 
+const oneLine = {
+  flexDirection: 'row',
+  flexWrap: 'wrap',
+  alignItems: 'center',
+  justifyContent: 'space-between',
+} as const;
+
 export function Notice({ status = 'info', title, children, icon, action }: NoticeProps): ReactNode {
   const { text, fill } = statusColors(status);
+  const isOneLine = useWide() && Boolean(action) && !children;
   return (
     <Row
       role={status === 'danger' ? 'alert' : undefined}
       gap="md"
-      align="flex-start"
+      align={isOneLine ? 'center' : 'flex-start'}
       style={{ backgroundColor: useColors()[fill], borderRadius: radius.control, padding: space.md + 2 }}
     >
       <Icon glyph={icon ?? noticeIcons[status]} color={text} />
-      <Stack gap="xs" grow>
+      <Stack gap="sm" grow style={isOneLine ? oneLine : { gap: space.xs }}>
         {title && (
           <Text variant="label" color={text}>
             {title}
@@ -64,7 +72,7 @@ export function Notice({ status = 'info', title, children, icon, action }: Notic
         )}
         {children && <Text variant="small">{children}</Text>}
         {action && (
-          <Row wrap style={{ marginTop: space.xs }}>
+          <Row wrap style={!isOneLine && { marginTop: space.xs }}>
             {action}
           </Row>
         )}

@@ -19,5 +19,13 @@ export function useCohortOptions(search: string): Loaded<Option[]> {
 export function CohortField(
   props: Omit<SingleSelectProps, 'options' | 'label'> & { label?: string },
 ): ReactNode {
-  return <SelectField label="Cohort" placeholder="Find a cohort" {...props} options={useCohortOptions} />;
+  return (
+    <SelectField
+      label="Cohort"
+      placeholder="Find a cohort"
+      emptyHint="There is no cohort yet. Add a program first, and it comes with one."
+      {...props}
+      options={useCohortOptions}
+    />
+  );
 }

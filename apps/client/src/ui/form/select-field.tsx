@@ -45,6 +45,8 @@ interface DialogProps<Value extends string> {
   onPick(option: Option<Value>): void;
   onClose(): void;
   footer?: ReactNode;
+  /** What to do when there is nothing to choose from. */
+  emptyHint?: string;
 }
 
 export function OptionDialog<Value extends string>({
@@ -54,6 +56,7 @@ export function OptionDialog<Value extends string>({
   onPick,
   onClose,
   footer,
+  emptyHint = 'There is nothing to choose from yet.',
 }: DialogProps<Value>): ReactNode {
   const colors = useColors();
   const [search, setSearch] = useState('');
@@ -64,11 +67,7 @@ export function OptionDialog<Value extends string>({
       {isSearchable && <SearchBox label="Search" onSearch={setSearch} autoFocus />}
       <QueryView
         query={useOptions(search)}
-        empty={
-          <Text color="muted">
-            {search ? 'Nothing matches. Try fewer words.' : 'There is nothing to choose from yet.'}
-          </Text>
-        }
+        empty={<Text color="muted">{search ? 'Nothing matches. Try fewer words.' : emptyHint}</Text>}
       >
         {(found) => (
           <View>
@@ -111,6 +110,7 @@ export interface SelectProps<Value extends string = string> extends Labelled {
   /** Names for values that the form starts with, where the options come from the server. */
   known?: readonly Option<Value>[];
   placeholder?: string;
+  emptyHint?: string;
 }
 
 function useNames<Value extends string>({ options, known = [] }: SelectProps<Value>) {
@@ -158,6 +158,7 @@ export function SelectField<Value extends string>(props: SingleSelectProps<Value
           options={options}
           chosen={value ? [value] : []}
           onPick={pick}
+          emptyHint={props.emptyHint}
           onClose={close}
           footer={otherwise && <Button kind="secondary" label={otherwise.label} onPress={takeWayOut} />}
         />

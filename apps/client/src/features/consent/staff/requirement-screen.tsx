@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
 import { type Loaded, useRead } from '#/api/hooks';
 import { usePeopleOptions } from '#/features/people/person-field';
@@ -81,7 +82,15 @@ export function RequirementScreen(): ReactNode {
       width="wide"
       back="/console/consent"
       actions={
-        data && <Button kind="secondary" label="Edit form" onPress={() => setEditing(true)} needsNetwork />
+        data && (
+          <Button
+            kind="secondary"
+            icon={Pencil}
+            label="Edit form"
+            onPress={() => setEditing(true)}
+            needsNetwork
+          />
+        )
       }
     >
       <QueryView query={requirement}>

@@ -54,17 +54,28 @@ function valuesOf({
   };
 }
 
-/** Adds a person, or edits the one given. */
-export function PersonDialog({ person, onClose }: { person?: User; onClose(): void }): ReactNode {
+interface Props {
+  /** Left out to add one. */
+  person?: User;
+  /** The role that a new person starts with. */
+  suggestedRole?: Role;
+  onSaved?(person: User): void;
+  onClose(): void;
+}
+
+export function PersonDialog({ person, suggestedRole = 'student', onSaved, onClose }: Props): ReactNode {
   const isSelf = useMe().id === person?.id;
   const add = useWrite('POST /users');
   const edit = useWrite('PATCH /users/:id');
   const form = useForm<PersonChanges>({
     schema: person ? personChanges : personInput,
-    initial: person ? valuesOf(person) : { name: '', email: '', role: 'student' },
+    initial: person ? valuesOf(person) : { name: '', email: '', role: suggestedRole },
     async onSubmit(body) {
-      await (person ? edit({ params: { id: person.id }, body }) : add({ body: body as PersonInput }));
+      const saved = await (person
+        ? edit({ params: { id: person.id }, body })
+        : add({ body: body as PersonInput }));
       toast(person ? 'Person saved' : 'Person added');
+      onSaved?.(saved);
       onClose();
     },
   });

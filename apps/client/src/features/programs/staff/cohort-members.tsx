@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { describeFailure } from '#/api/failure';
 import { type Loaded, useList, useWrite } from '#/api/hooks';
 import { usePeopleOptions } from '#/features/people/person-field';
+import { PersonDialog } from '#/features/people/staff/person-dialog';
 import { toast } from '#/platform/toast';
 import { ask, tell } from '#/ui/ask';
 import { Button } from '#/ui/button';
@@ -38,7 +39,7 @@ export function CohortMembers({
   onEdit(): void;
 }): ReactNode {
   const [search, setSearch] = useState('');
-  const [isAdding, setAdding] = useState(false);
+  const [adding, setAdding] = useState<'listed' | 'new'>();
   const [moving, setMoving] = useState<ProgramMember>();
   const members = useList(
     'GET /cohorts/:id/people',
@@ -56,7 +57,7 @@ export function CohortMembers({
     }));
 
   function place(id: string, userId: string, done: string): void {
-    setAdding(false);
+    setAdding(undefined);
     setMoving(undefined);
     put({ params: { id, userId } }).then(
       ({ name }) => toast(`${name} ${done}`),
@@ -119,7 +120,7 @@ export function CohortMembers({
           compact
           icon={UserPlus}
           label="Add volunteer or alumna"
-          onPress={() => setAdding(true)}
+          onPress={() => setAdding('listed')}
           needsNetwork
         />
       </Row>
@@ -136,13 +137,22 @@ export function CohortMembers({
       >
         {(items) => <View>{items.map(row)}</View>}
       </QueryView>
-      {isAdding && (
+      {adding === 'listed' && (
         <OptionDialog
           title={`Add to ${cohort.name}`}
           options={useAdultOptions}
           chosen={members.data?.map(({ id }) => id) ?? []}
           onPick={({ value }) => place(cohort.id, value, 'added')}
-          onClose={() => setAdding(false)}
+          emptyHint="No volunteer or alumna has signed up yet. You can add one yourself."
+          footer={<Button kind="secondary" label="Add someone new" onPress={() => setAdding('new')} />}
+          onClose={() => setAdding(undefined)}
+        />
+      )}
+      {adding === 'new' && (
+        <PersonDialog
+          suggestedRole="volunteer"
+          onSaved={({ id }) => place(cohort.id, id, `added to ${cohort.name}`)}
+          onClose={() => setAdding(undefined)}
         />
       )}
       {moving && (

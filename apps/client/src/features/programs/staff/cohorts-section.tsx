@@ -1,6 +1,7 @@
 import type { Program } from '@finlit/shared/programs/contract';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
+import { useFilters } from '#/ui/address';
 import { Button } from '#/ui/button';
 import { Chips } from '#/ui/chips';
 import { Section } from '#/ui/list';
@@ -9,9 +10,9 @@ import { CohortMembers } from './cohort-members';
 
 export function CohortsSection({ program }: { program: Program }): ReactNode {
   const { cohorts } = program;
-  const [chosenId, setChosenId] = useState<string>();
+  const chosen = useFilters({ cohortId: 'text' }).field('cohortId');
   const [dialog, setDialog] = useState<'add' | 'edit'>();
-  const cohort = cohorts.find(({ id }) => id === chosenId) ?? cohorts[0];
+  const cohort = cohorts.find(({ id }) => id === chosen.value) ?? cohorts[0];
   return (
     <Section
       title="Cohorts"
@@ -23,7 +24,7 @@ export function CohortsSection({ program }: { program: Program }): ReactNode {
           label="Cohort"
           options={cohorts.map(({ id, name }) => ({ value: id, label: name }))}
           value={cohort?.id}
-          onChange={setChosenId}
+          onChange={chosen.onChange}
         />
       )}
       {cohort && (

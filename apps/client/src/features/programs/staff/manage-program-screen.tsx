@@ -19,6 +19,7 @@ import { CohortsSection } from './cohorts-section';
 import { CopyDialog } from './copy-dialog';
 import { JoinLink } from './join-link';
 import { EditProgramDialog } from './program-dialogs';
+import { StillToDo } from './still-to-do';
 
 interface Props {
   program: ProgramDetail;
@@ -83,7 +84,7 @@ function ArchiveButton({ program }: Props): ReactNode {
     const effect = ended
       ? 'Its members will stop seeing their cohort.'
       : `Its coming sessions are cancelled, and the ${students} in it or waiting for it will be told.`;
-    const message = `${effect} Past attendance is kept. This cannot be undone.`;
+    const message = `${effect} Past attendance is kept. This can't be undone.`;
     if (!(await ask({ title: `Archive ${title}?`, message, action: 'Archive program', destructive: true })))
       return;
     await remove({ params: { id } });
@@ -112,6 +113,7 @@ function Overview({ program }: Props): ReactNode {
   return (
     <>
       <Totals program={program} />
+      {!program.ended && <StillToDo program={program} />}
       <Columns shares={[3, 2]}>
         <CohortsSection program={program} />
         <Stack gap="xl">
@@ -133,8 +135,8 @@ export function ManageProgramScreen(): ReactNode {
 
   const actions = program && !program.archived && (
     <>
-      <Button kind="secondary" compact icon={Copy} label="Copy" onPress={() => setDialog('copy')} />
-      <Button kind="secondary" compact icon={Pencil} label="Edit" onPress={() => setDialog('edit')} />
+      <Button kind="secondary" icon={Copy} needsNetwork label="Copy" onPress={() => setDialog('copy')} />
+      <Button kind="secondary" icon={Pencil} needsNetwork label="Edit" onPress={() => setDialog('edit')} />
     </>
   );
   return (

@@ -1,10 +1,12 @@
 import type { Program } from '@finlit/shared/programs/contract';
 import { type ProgramDetails, programChanges, programInput } from '@finlit/shared/programs/inputs';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useWrite } from '#/api/hooks';
 import { SchoolField } from '#/features/schools/school-field';
+import { SchoolDialog } from '#/features/schools/staff/school-dialog';
 import { toast } from '#/platform/toast';
+import type { Option } from '#/ui/chips';
 import { DateField } from '#/ui/form/date-field';
 import { FieldRow, FormDialog } from '#/ui/form/form-parts';
 import { TextField } from '#/ui/form/text-field';
@@ -43,6 +45,8 @@ function DetailFields({
 
 export function AddProgramDialog({ onClose }: { onClose(): void }): ReactNode {
   const add = useWrite('POST /programs');
+  const [isAddingSchool, setAddingSchool] = useState(false);
+  const [newSchools, setNewSchools] = useState<Option[]>([]);
   const form = useForm({
     schema: programInput,
     initial: { title: '', term: '', description: '', registrationOpen: true },
@@ -53,10 +57,22 @@ export function AddProgramDialog({ onClose }: { onClose(): void }): ReactNode {
       router.push(`/console/programs/${id}`);
     },
   });
+
+  function chooseNewSchool({ id, name }: { id: string; name: string }): void {
+    setNewSchools([...newSchools, { value: id, label: name }]);
+    form.set('schoolId', id);
+  }
+
   return (
     <FormDialog title="Add a program" form={form} submitLabel="Save program" onClose={onClose}>
-      <SchoolField {...form.field('schoolId')} />
+      <SchoolField
+        {...form.field('schoolId')}
+        known={newSchools}
+        emptyHint="There is no school yet. Add the first one below."
+        otherwise={{ label: 'Add a school', onPress: () => setAddingSchool(true) }}
+      />
       <DetailFields field={form.field} />
+      {isAddingSchool && <SchoolDialog onSaved={chooseNewSchool} onClose={() => setAddingSchool(false)} />}
     </FormDialog>
   );
 }

@@ -5,6 +5,7 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useList } from '#/api/hooks';
+import { SchoolFilter } from '#/features/schools/staff/school-filter';
 import { useFilters, useTabs } from '#/ui/address';
 import { Button } from '#/ui/button';
 import { Segments } from '#/ui/chips';
@@ -34,11 +35,12 @@ const emptyWords: Record<ProgramPeriod, { title: string; message: string }> = {
 };
 
 const columns: Column<Program>[] = [
-  { title: 'Registration', cell: (program) => <Badge {...availability(program)} /> },
+  { title: 'Registration', share: 1.1, cell: (program) => <Badge {...availability(program)} /> },
   { title: 'Term', share: 1.2, cell: ({ term }) => term },
-  { title: 'Dates', share: 1.8, wideOnly: true, cell: formatDates },
+  { title: 'Dates', share: 2, wideOnly: true, cell: formatDates },
   {
     title: 'Seats taken',
+    share: 1.1,
     cell: ({ capacity, seatsLeft }) => `${formatCount(capacity - seatsLeft)} of ${formatCount(capacity)}`,
   },
   { title: 'Pending', share: 0.7, cell: ({ pendingCount }) => pendingCount },
@@ -47,7 +49,7 @@ const columns: Column<Program>[] = [
 
 export function ProgramsTableScreen(): ReactNode {
   const tabs = useTabs('period', periodNames);
-  const filters = useFilters({ search: 'text' });
+  const filters = useFilters({ search: 'text', schoolId: 'text' });
   const query = { ...filters.values, period: tabs.value };
   const programs = useList('GET /programs', { query }, { keepPrevious: true });
   const [isAdding, setAdding] = useState(false);
@@ -60,7 +62,9 @@ export function ProgramsTableScreen(): ReactNode {
       actions={<Button icon={Plus} label="Add program" onPress={() => setAdding(true)} needsNetwork />}
     >
       <Segments label="Which programs" {...tabs} />
-      <FilterBar filters={filters} searchLabel="Search by title, term or school" />
+      <FilterBar filters={filters} searchLabel="Search by title, term or school">
+        <SchoolFilter {...filters.field('schoolId')} />
+      </FilterBar>
       <QueryTable
         label="Programs"
         query={programs}
@@ -68,7 +72,7 @@ export function ProgramsTableScreen(): ReactNode {
         empty={<EmptyState icon={GraduationCap} {...emptyWords[tabs.value]} />}
         lead={{
           title: 'Program',
-          share: 2.4,
+          share: 3.2,
           name: ({ title }) => title,
           detail: ({ schoolName }) => schoolName,
           href: ({ id }) => `/console/programs/${id}`,

@@ -58,7 +58,7 @@ export function SeriesDialog({ cohortId, onClose }: { cohortId?: string; onClose
         known={cohort && [cohortOption(cohort)]}
         hint={
           cohort &&
-          `The program runs from ${formatDay(cohort.startDate, 'short')} to ${formatDay(cohort.endDate, 'medium')}.`
+          `At ${cohort.schoolName}, from ${formatDay(cohort.startDate, 'short')} to ${formatDay(cohort.endDate, 'medium')}.`
         }
       />
       <TextField {...form.field('title')} label="Title" />

@@ -84,7 +84,11 @@ export function SessionDialog({ kind, cohortId, onClose, ...props }: Props): Rea
         />
       )}
       {!isEvent && !session && (
-        <CohortField {...form.field('cohortId')} known={cohort && [cohortOption(cohort)]} />
+        <CohortField
+          {...form.field('cohortId')}
+          known={cohort && [cohortOption(cohort)]}
+          hint={cohort && `At ${cohort.schoolName}.`}
+        />
       )}
       <TextField {...form.field('title')} label="Title" />
       {isEvent && (

@@ -35,14 +35,16 @@ export function SessionsScreen(): ReactNode {
   const { search, kind, programId } = filters.values;
   const query = { ...filters.values, when: tabs.value };
   const sessions = useList('GET /sessions', { query }, { keepPrevious: true });
-  const cohorts = useList('GET /cohorts', { query: { programId } }, { enabled: Boolean(programId) }).data;
-  const suggestedCohortId = programId && cohorts?.length === 1 ? cohorts[0]?.id : undefined;
-  const { form: add, open, close } = useAddForm('session', 'career_event', 'series');
+  const cohorts = useList('GET /cohorts', { query: { programId } }, { enabled: Boolean(programId) });
+  const suggestedCohortId = programId && cohorts.data?.length === 1 ? cohorts.data[0]?.id : undefined;
+  const { form, open, close } = useAddForm('session', 'career_event', 'series');
+  // A form takes its cohort once, so one that a link opens waits to learn it.
+  const add = programId && !cohorts.data && !cohorts.error ? undefined : form;
   const isWide = useWide();
-  const opens = (form: SessionKind | 'series') => ({
+  const opens = (next: SessionKind | 'series') => ({
     compact: !isWide,
     needsNetwork: true,
-    onPress: () => open(form),
+    onPress: () => open(next),
   });
 
   const empty = (

@@ -16,8 +16,14 @@ import { TimeZoneField } from '#/ui/form/time-zone-field';
 import { useForm } from '#/ui/form/use-form';
 import { useRemoveSchool } from './use-remove-school';
 
-/** Adds a school, or edits the one given. */
-export function SchoolDialog({ school, onClose }: { school?: School; onClose(): void }): ReactNode {
+interface Props {
+  /** Left out to add one. */
+  school?: School;
+  onSaved?(school: School): void;
+  onClose(): void;
+}
+
+export function SchoolDialog({ school, onSaved, onClose }: Props): ReactNode {
   const add = useWrite('POST /schools');
   const edit = useWrite('PATCH /schools/:id');
   const remove = useRemoveSchool();
@@ -27,8 +33,11 @@ export function SchoolDialog({ school, onClose }: { school?: School; onClose(): 
     schema: school ? schoolChanges : schoolInput,
     initial: { name, city, timeZone, externalId, ...(school && { version }) },
     async onSubmit(body) {
-      await (school ? edit({ params: { id: school.id }, body }) : add({ body: body as SchoolInput }));
+      const saved = await (school
+        ? edit({ params: { id: school.id }, body })
+        : add({ body: body as SchoolInput }));
       toast(school ? 'School saved' : 'School added');
+      onSaved?.(saved);
       onClose();
     },
   });

@@ -15,7 +15,6 @@ import { timeZoneName } from '#/ui/form/time-zone-field';
 import { QueryTable } from '#/ui/query-table';
 import { Screen } from '#/ui/screen';
 import { Badge } from '#/ui/status';
-import { useWide } from '#/ui/theme';
 import { MergeDialog } from './merge-dialog';
 import { SchoolDialog } from './school-dialog';
 
@@ -54,7 +53,6 @@ const columns: Column<School>[] = [
 function SchoolActions({ school, onMerge }: { school: School; onMerge(): void }): ReactNode {
   const confirm = useWrite('POST /schools/:id/confirm');
   const restore = useWrite('POST /schools/:id/restore');
-  const isWide = useWide();
   const params = { id: school.id };
   const button = (
     label: string,
@@ -75,7 +73,7 @@ function SchoolActions({ school, onMerge }: { school: School; onMerge(): void })
   return (
     <>
       {!school.active && button('Confirm', () => confirm({ params }).then(() => toast('School confirmed')))}
-      {button('Merge', onMerge, isWide ? 'quiet' : 'secondary')}
+      {button('Merge', onMerge, 'quiet')}
     </>
   );
 }
@@ -113,6 +111,7 @@ export function SchoolsScreen(): ReactNode {
         empty={empty}
         lead={{
           title: 'School',
+          share: 3,
           name: ({ name }) => name,
           detail: ({ city }) => city,
           onPress: view === 'archived' ? undefined : (school) => setEditing({ school }),
