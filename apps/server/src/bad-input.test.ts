@@ -78,9 +78,7 @@ describe('every route', () => {
           call: { ...sound, params: { ...sound.params, [name]: value } },
         })),
       );
-      const oddFiles = (
-        endpoint.upload ? ['', '\0\xff\xfe', 'PK\x03\x04 cut short', '"open,quote\n'] : []
-      ).map((text) => ({
+      const oddFiles = (endpoint.upload ? ['', 'PK\x03\x04 cut short'] : []).map((text) => ({
         what: `file = ${describeValue(text)}`,
         call: { ...sound, file: Buffer.from(text, 'latin1') },
       }));

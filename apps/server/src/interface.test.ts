@@ -241,3 +241,31 @@ test('a script adds the curriculum and postings, and pages through a list', asyn
   expect((await fetch(`${server.url}/healthz`)).status).toBe(200);
   expect((await visitor('GET /openapi.json')).paths).toHaveProperty(['/enrollments/{id}']);
 });
+
+test('a script imports schools, people and postings, and an imported student finds her place', async () => {
+  const { staff, signIn, schoolId, programId } = await start();
+  const counts = (created, unchanged = 0) => ({ created, updated: 0, unchanged, problems: [] });
+  const schools = 'name,city\nGarfield High,Seattle\n';
+  expect(await staff('POST /imports/schools?timeZone=America/Los_Angeles', schools)).toMatchObject(counts(1));
+  expect((await staff('GET /schools')).items).toHaveLength(1);
+  expect(
+    await staff('POST /imports/schools?timeZone=America/Los_Angeles&commit=true', schools),
+  ).toMatchObject(counts(1));
+  const postings =
+    'title,employer,location,type,deadline,applyUrl\nTeller,Harbor Bank,Troy,job,2027-03-01,https://example.org/a\n';
+  expect(await staff('POST /imports/postings?commit=true', postings)).toMatchObject(counts(1));
+
+  const people = '\uFEFFemail,name\r\n Ana@example.org,Ana Núñez\r\n';
+  const asStudents = `POST /imports/people?commit=true&role=student&schoolId=${schoolId}`;
+  expect(await staff(asStudents, people)).toMatchObject(counts(1));
+  expect(await staff(asStudents, people)).toMatchObject(counts(0, 1));
+  await expect(staff(asStudents, `${people}not an address,Bea\r\n`)).rejects.toThrow('Row 3');
+  await staff(`${asStudents}&programId=${programId}`, people);
+
+  const ana = await signIn('ana@example.org');
+  const profile = { name: 'Ana Núñez', role: 'student', schoolId, gradYear: 2028 };
+  expectRecord('user', await ana('PUT /me', { ...profile, birthMonth: '2010-05' }), profile);
+  expect((await ana('GET /me/enrollments')).items).toMatchObject([{ programId, status: 'approved' }]);
+  expect((await ana('GET /postings')).items).toMatchObject([{ title: 'Teller', deadline: '2027-03-01' }]);
+  expect(await staff('GET /reports/impact')).toMatchObject({ registered: 1, approved: 1 });
+});

@@ -1,3 +1,4 @@
+import { limits } from '@finlit/shared/limits';
 import { day } from '@finlit/shared/time/units';
 import { expect, test } from 'vitest';
 import { addStaff } from '../commands/staff-add';
@@ -144,4 +145,31 @@ test('nothing is left at a school, or standing in a program, that is deleted at 
       .where('schoolId', 'not in', db.selectFrom('schools').select('id'));
     expect(await lost.execute()).toEqual([]);
   }
+});
+
+test("merging schools keeps the duplicate's survey totals", async () => {
+  const { server, staff, schoolId } = await start();
+  const { db } = server.context;
+  const id = await server.add.school();
+  const paired = { surveyId: 'closed', measure: 'paired' };
+  await db
+    .insertInto('surveyTotals')
+    .values([
+      { ...paired, schoolId, total: 10 },
+      { ...paired, schoolId: id, total: 12 },
+    ])
+    .execute();
+  await staff.call('POST /schools/:id/merge', { params: { id }, body: { intoId: schoolId } });
+  expect(await db.selectFrom('surveyTotals').selectAll().execute()).toEqual([
+    { ...paired, schoolId, total: 22 },
+  ]);
+});
+
+test('someone who is not signed in cannot send a body the size of a file', async () => {
+  const { signedOut } = await start();
+  const { body } = await signedOut.send('POST /unsubscribe/:token', {
+    params: { token: 'any' },
+    file: new Uint8Array(limits.jsonBytes + 1),
+  });
+  expect(body.detail).toBe('A request can be at most 1 MB.');
 });

@@ -1,14 +1,13 @@
 import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import type { ClassInput } from '@finlit/shared/people/inputs';
-import { dayAt } from '@finlit/shared/time/days';
 import { sql } from 'kysely';
 import type { Database } from '../db/tables';
 import { transact, type Work } from '../db/transact';
 import { inBatches } from '../db/values';
 import { releaseSeats } from '../features/enrollment/release-seats';
 import { notify } from '../features/notifications/notify';
-import { readOrganization } from '../features/organization/store';
 import { makeAlumnae } from '../features/people/service';
+import { readToday } from '../features/safeguarding/today';
 import type { Context } from '../ports/context';
 import { lockProgramsOf } from './lock-person';
 
@@ -35,7 +34,7 @@ export async function countClass(
   input: ClassInput,
   now: number,
 ): Promise<{ count: number; stillEnrolled: number }> {
-  const today = dayAt(now, (await readOrganization(db)).timeZone);
+  const today = await readToday(db, now);
   const runningSeats = selectOwnEnrollments(db, 'approved').where('programs.endDate', '>=', today);
   return selectClass(db, input)
     .select([

@@ -4,6 +4,7 @@ import { moveToSchool } from '../features/people/service';
 import { movePrograms } from '../features/programs/move-programs';
 import { confirmSchool, editSchool, removeSchool } from '../features/schools/service';
 import { findSchool, readSchool } from '../features/schools/store';
+import { moveSurveyTotals } from '../features/surveys/totals';
 import { badFields } from '../http/problem';
 
 /** Moves a duplicate's people and programs to the school that is kept, and removes it. */
@@ -14,6 +15,7 @@ export async function mergeSchool(work: Work, id: string, intoId: string): Promi
   const duplicate = await readSchool(work.tx, id);
   const kept = await findSchool(work.tx, intoId);
   if (!kept || id === intoId) throw badFields({ intoId: 'Choose another school from the list.' });
+  await moveSurveyTotals(work, id, intoId);
   await removeSchool(work, id);
   await confirmSchool(work, intoId);
   // With the outside id, a later import finds the kept school and does not bring the duplicate back.

@@ -6,7 +6,7 @@ import { limits } from '@finlit/shared/limits';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { Viewer } from '../db/viewers';
 import type { Context } from '../ports/context';
-import { forbidden } from './access';
+import { anyone, forbidden } from './access';
 import { readToken } from './credentials';
 import { readInput } from './input';
 import { Ledger } from './ledger';
@@ -47,12 +47,14 @@ export function registerRoute(
   const endpoint: Endpoint = contract[route.key];
   const { method, template } = splitRouteKey(route.key);
   const status = endpoint.creates ? 201 : 200;
+  // A webhook or a form is taken unparsed too, but someone who is not signed in has no file to send.
+  const isUpload = endpoint.upload !== undefined && route.access !== anyone;
 
   app.route({
     method,
     url: template,
-    bodyLimit: endpoint.upload ? limits.uploadBytes : limits.jsonBytes,
-    config: { isUpload: endpoint.upload !== undefined },
+    bodyLimit: isUpload ? limits.uploadBytes : limits.jsonBytes,
+    config: { isUpload },
     schema: endpoint.response ? { response: { [status]: endpoint.response } } : {},
 
     async onRequest(request) {

@@ -134,7 +134,7 @@ export function pageQuery<Filters extends object = object>(
 ): ObjectSchema<PageQuery & Filters> {
   return Joi.object({
     limit: wholeNumber('Limit', 1, limits.largestPageSize),
-    cursor: Joi.string().max(4000).label('Cursor'),
+    cursor: line('Cursor', 4000),
     ...filters,
   });
 }

@@ -41,6 +41,7 @@ export async function up(db: AnyDatabase): Promise<void> {
       facilitatorOnly: bit(0),
       minutes: optional(integer),
       searchText,
+      archivedAt: optional(moment),
     },
     { unique: [['starterKey']], indexes: [['moduleId', 'position'], ['fileKey']] },
   );

@@ -29,6 +29,8 @@ export interface LessonsTable {
   minutes: number | null;
   starterKey: string | null;
   searchText: string;
+  /** Set where it was deleted after someone had opened it. Only her own record still names it. */
+  archivedAt: number | null;
   version: Generated<number>;
   createdAt: number;
 }

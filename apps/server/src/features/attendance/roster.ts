@@ -49,7 +49,9 @@ export async function findComingClasses(db: Database, viewer: Viewer, now: numbe
 
 export async function readClass(db: Database, id: string): Promise<ClassRow> {
   const row = await sessionsInPlace(db)
-    .leftJoin('lessons', 'lessons.id', 'sessions.lessonId')
+    .leftJoin('lessons', (join) =>
+      join.onRef('lessons.id', '=', 'sessions.lessonId').on('lessons.archivedAt', 'is', null),
+    )
     .select([
       'sessions.id',
       'sessions.title',

@@ -3,14 +3,14 @@ import type { CohortMember, MyCohort } from '@finlit/shared/cohort/contract';
 import { needsClearance, type Party, sharedContact } from '@finlit/shared/cohort/rules';
 import type { PageQuery } from '@finlit/shared/input/fields';
 import { limits } from '@finlit/shared/limits';
-import { dayAt } from '@finlit/shared/time/days';
+import { hasEnded } from '@finlit/shared/programs/rules';
 import { type InferResult, sql } from 'kysely';
 import type { Database } from '../../db/tables';
 import type { Viewer } from '../../db/viewers';
 import { encodeCursor, readPage } from '../../http/paging';
 import { lacksProgramConsent } from '../consent/gates';
-import { readOrganization } from '../organization/store';
 import { isCleared } from '../safeguarding/gates';
+import { readToday } from '../safeguarding/today';
 
 /** Who is looking, and when. */
 export interface Outlook extends Party {
@@ -21,7 +21,7 @@ export interface Outlook extends Party {
 }
 
 export async function readOutlook(db: Database, { id, role }: Viewer, now: number): Promise<Outlook> {
-  const today = dayAt(now, (await readOrganization(db)).timeZone);
+  const today = await readToday(db, now);
   const check = needsClearance({ role, cleared: false })
     ? await db.selectNoFrom(isCleared(id, today).as('cleared')).executeTakeFirst()
     : undefined;
@@ -143,7 +143,7 @@ export async function listOwnCohorts(
     const last = rows.at(-1);
     return {
       ...cohort,
-      past: cohort.archivedAt !== null || cohort.endDate < dayAt(viewer.now, cohort.timeZone),
+      past: cohort.archivedAt !== null || hasEnded(cohort, viewer.now),
       needsConsent: Boolean(cohort.needsConsent),
       needsClearance: needsClearance(viewer) && rows.some(({ role }) => role === 'student'),
       memberCount: last?.total ?? 0,

@@ -60,6 +60,7 @@ export async function findHardQuestions(
     .innerJoin('lessons', 'lessons.id', 'lessonQuestions.lessonId')
     .select(['lessonQuestions.id', 'prompt', 'choices', 'answer', 'explanation', 'lessonId'])
     .select(['lessons.title as lessonTitle', 'choice', 'students'])
+    .where('lessons.archivedAt', 'is', null)
     .orderBy('lessonQuestions.id');
   if (lessonId) query = query.where('lessonId', '=', lessonId);
 

@@ -13,6 +13,7 @@ import { updateVersioned } from '../../http/versions';
 import { releaseUploads, settleSource } from '../resources/uploads';
 import { lessonsOf, lockModules, moveAmong, type Placed, positionAfter } from './ordering';
 import { replaceQuestions } from './questions';
+import { liveLessons } from './store';
 
 type LessonRow = Selectable<LessonsTable>;
 
@@ -54,7 +55,7 @@ async function placeIn(
 }
 
 async function findLesson({ tx }: Work, id: string): Promise<LessonRow> {
-  return found(await tx.selectFrom('lessons').selectAll().where('id', '=', id).executeTakeFirst(), 'lesson');
+  return found(await liveLessons(tx).selectAll().where('id', '=', id).executeTakeFirst(), 'lesson');
 }
 
 export async function createLesson(
@@ -117,11 +118,25 @@ export async function moveLesson(work: Work, id: string, direction: Direction): 
   await moveAmong(work, 'lesson', await lessonsOf(work, moduleId), id, direction);
 }
 
+/** One that someone has opened is archived with her progress and answers. Its PDF goes either way. */
 export async function deleteLesson(work: Work, id: string): Promise<void> {
+  const { tx, now } = work;
   await lockModules(work);
   const lesson = await findLesson(work, id);
-  await replaceQuestions(work, id, []);
-  await work.tx.deleteFrom('lessonProgress').where('lessonId', '=', id).execute();
-  await work.tx.deleteFrom('lessons').where('id', '=', id).execute();
+  if (
+    await tx
+      .selectFrom('lessonProgress')
+      .select('userId')
+      .where('lessonId', '=', id)
+      .limit(1)
+      .executeTakeFirst()
+  ) {
+    // Without its key, the starter curriculum can add the lesson afresh.
+    const archived = { archivedAt: now, fileKey: null, starterKey: null };
+    await tx.updateTable('lessons').set(archived).where('id', '=', id).execute();
+  } else {
+    await replaceQuestions(work, id, []);
+    await tx.deleteFrom('lessons').where('id', '=', id).execute();
+  }
   await releaseUploads(work, [lesson]);
 }

@@ -2,6 +2,7 @@ import type { Direction } from '@finlit/shared/learning/inputs';
 import { forUpdate } from '../../db/dialect';
 import type { Work } from '../../db/transact';
 import { notFound } from '../../http/problem';
+import { liveLessons } from './store';
 
 export interface Placed {
   id: string;
@@ -17,8 +18,7 @@ export function lockModules({ tx }: Work): Promise<(Placed & { starterKey: strin
 }
 
 export function lessonsOf({ tx }: Work, moduleId: string): Promise<Placed[]> {
-  return tx
-    .selectFrom('lessons')
+  return liveLessons(tx)
     .select(['id', 'position'])
     .where('moduleId', '=', moduleId)
     .orderBy('position')

@@ -1,4 +1,5 @@
 import type { AnswerResult } from '@finlit/shared/learning/contract';
+import { toInstant } from '@finlit/shared/time/units';
 import { sql } from 'kysely';
 import { forUpdate, insertUnlessPresent, upsert } from '../../db/dialect';
 import type { Database } from '../../db/tables';
@@ -84,14 +85,14 @@ export async function exportProgress(db: Database, { id }: Person): Promise<Reco
   return {
     lessons: lessons.map(({ title, openedAt, finishedAt }) => ({
       title,
-      lastOpenedAt: new Date(openedAt).toISOString(),
-      finishedAt: finishedAt === null ? null : new Date(finishedAt).toISOString(),
+      lastOpenedAt: toInstant(openedAt),
+      finishedAt: toInstant(finishedAt),
     })),
     lessonAnswers: answers.map(({ prompt, choices, choice, answer, createdAt }) => ({
       question: prompt,
       answer: parseChoices(choices)[choice],
       wasRight: choice === answer,
-      answeredAt: new Date(createdAt).toISOString(),
+      answeredAt: toInstant(createdAt),
     })),
   };
 }

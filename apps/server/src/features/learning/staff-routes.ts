@@ -6,7 +6,7 @@ import { route } from '../../http/route';
 import { updateVersioned } from '../../http/versions';
 import { createLesson, deleteLesson, moveLesson, updateLesson } from './lessons';
 import { createModule, deleteModule, moveModule } from './modules';
-import { readCurriculum, readDraft, readModule } from './store';
+import { liveLessons, readCurriculum, readDraft, readModule } from './store';
 
 export const staffRoutes = [
   route('POST /curriculum/starter', {
@@ -50,8 +50,7 @@ export const staffRoutes = [
   route('GET /lessons', {
     access: staff,
     handle({ db }, { query }) {
-      let lessons = db
-        .selectFrom('lessons')
+      let lessons = liveLessons(db)
         .innerJoin('modules', 'modules.id', 'lessons.moduleId')
         .select(['lessons.id', 'lessons.title', 'modules.title as moduleTitle']);
       if (query.search) lessons = lessons.where(matchesSearch('searchText', query.search));

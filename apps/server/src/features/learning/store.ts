@@ -3,6 +3,7 @@ import type { PageOf } from '@finlit/shared/api/types';
 import type { PageQuery } from '@finlit/shared/input/fields';
 import type { CurriculumModule, Lesson, LessonDraft, LessonSummary } from '@finlit/shared/learning/contract';
 import { isFacilitator } from '@finlit/shared/learning/rules';
+import { toInstant } from '@finlit/shared/time/units';
 import type { Selectable } from 'kysely';
 import type { Database } from '../../db/tables';
 import type { ModulesTable } from '../../db/tables/learning';
@@ -10,9 +11,13 @@ import type { Viewer } from '../../db/viewers';
 import { readPage } from '../../http/paging';
 import { found } from '../../http/problem';
 
+export function liveLessons(db: Database) {
+  return db.selectFrom('lessons').where('lessons.archivedAt', 'is', null);
+}
+
 /** Every read of a lesson starts here, so `facilitatorOnly` is applied in one place. */
 export function visibleLessons(db: Database, viewer: Viewer) {
-  const lessons = db.selectFrom('lessons');
+  const lessons = liveLessons(db);
   return isFacilitator(viewer.role) ? lessons : lessons.where('lessons.facilitatorOnly', '=', 0);
 }
 
@@ -45,7 +50,7 @@ function toSummary(row: SummaryRow): LessonSummary {
     facilitatorOnly: row.facilitatorOnly === 1,
     minutes: row.minutes,
     starter: row.starterKey !== null,
-    openedAt: row.openedAt === null ? null : new Date(row.openedAt).toISOString(),
+    openedAt: toInstant(row.openedAt),
     finished: row.finishedAt !== null,
   };
 }

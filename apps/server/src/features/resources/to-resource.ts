@@ -1,5 +1,6 @@
 import { apiPrefix } from '@finlit/shared/api/request';
 import type { Resource } from '@finlit/shared/resources/contract';
+import { toInstant } from '@finlit/shared/time/units';
 import type { Selectable } from 'kysely';
 import type { ResourcesTable } from '../../db/tables/resources';
 import { fromRoleMask } from '../../db/values';
@@ -32,7 +33,7 @@ export function toResource(row: ResourceRow): Resource {
     topic: row.topic,
     roles: rolesByMask[row.roles] ?? [],
     sessionId: row.sessionId,
-    createdAt: new Date(row.createdAt).toISOString(),
+    createdAt: toInstant(row.createdAt),
     version: row.version,
   };
 }

@@ -5,6 +5,7 @@ import { forUpdate } from '../../db/dialect';
 import type { Work } from '../../db/transact';
 import { inBatches, toRoleMask } from '../../db/values';
 import { badFields } from '../../http/problem';
+import { liveLessons } from '../learning/store';
 import { verifyPeople } from '../people/service';
 import { readAssignments, selectCohortPlace } from './store';
 
@@ -35,7 +36,7 @@ export async function checkCohort({ tx }: Work, cohortId: string): Promise<strin
 
 export async function checkLesson({ tx }: Work, lessonId: string | null | undefined): Promise<void> {
   if (!lessonId) return;
-  const lesson = await tx.selectFrom('lessons').select('id').where('id', '=', lessonId).executeTakeFirst();
+  const lesson = await liveLessons(tx).select('id').where('id', '=', lessonId).executeTakeFirst();
   if (!lesson) throw badFields({ lessonId: "We couldn't find that lesson. It may have been removed." });
 }
 

@@ -8,6 +8,7 @@ import { advance, choicesWith, openSurvey, studentSurvey } from '../surveys';
 import { memberPersonas, type World } from '../world';
 
 const body = { title: 'Where are you now?', audience: 'alumnae' } as const;
+const forStudents = { ...studentSurvey, term: 'Spring 2027' };
 
 async function draft({ staff }: World): Promise<{ params: { id: string } }> {
   return { params: { id: (await staff.call('POST /surveys', { body })).id } };
@@ -27,8 +28,11 @@ async function openToStudent({
 
 export const probes: Probes = {
   'GET /surveys': { allowed: ['staff'] },
-  'POST /surveys': { allowed: ['staff'], call: () => ({ body }) },
-  'PUT /surveys/:id': { allowed: ['staff'], call: async (world) => ({ ...(await draft(world)), body }) },
+  'POST /surveys': { allowed: ['staff'], call: () => ({ body: forStudents }) },
+  'PUT /surveys/:id': {
+    allowed: ['staff'],
+    call: async (world) => ({ ...(await draft(world)), body: forStudents }),
+  },
   'POST /surveys/:id/stage': {
     allowed: ['staff'],
     call: async (world) => ({ ...(await draft(world)), body: { stage: 'after' } }),

@@ -81,7 +81,7 @@ export function LessonForm({ draft, moduleId, onOutdated }: Props): ReactNode {
   async function confirmDelete({ id, title, readers }: LessonDraft): Promise<void> {
     const lost =
       readers > 0
-        ? `This also deletes the progress and answers of ${countOf(readers, 'person', 'people')}.`
+        ? `Nobody will be able to open it. The progress and answers of ${countOf(readers, 'person', 'people')} are archived.`
         : 'Nobody has opened it.';
     const message = `${lost} Sessions that use it will have no lesson. It can't be undone.`;
     if (!(await ask({ title: `Delete “${title}”?`, message, action: 'Delete lesson', destructive: true })))

@@ -28,7 +28,7 @@ export function ModuleDialog({ module, onClose }: { module?: CurriculumModule; o
     const message =
       lessons.length === 0
         ? 'It has no lessons.'
-        : `This also deletes its ${countOf(lessons.length, 'lesson')}, with everyone's progress and answers. It can't be undone.`;
+        : `This also deletes its ${countOf(lessons.length, 'lesson')}. People's progress and answers are archived. It can't be undone.`;
     if (!(await ask({ title: `Delete “${title}”?`, message, action: 'Delete module', destructive: true })))
       return;
     await remove({ params: { id } });
