@@ -73,3 +73,23 @@ export function isOutage(error: unknown): boolean {
     outageCodes.test(codeOf(error)) || (error instanceof Error && 'fatal' in error && error.fatal === true)
   );
 }
+
+/**
+ * The column, but not as a way into its table. SQLite keeps no statistics here, so it can prefer an index that
+ * holds most of the rows to one that holds a few. MySQL ignores the sign, and goes by its statistics.
+ */
+export function unindexed<Value = unknown>(column: string): RawBuilder<Value> {
+  return sql`+${sql.ref(column)}`;
+}
+
+/**
+ * Makes MySQL start from a table and read it in the order of the named index. Left alone, it plans a join as if
+ * every row were wanted, and sorts them all for one page. To SQLite, which weighs the limit, this is a comment.
+ */
+export function walking(table: string, indexColumns: readonly string[]): RawBuilder<unknown> {
+  return sql.raw(`/*+ JOIN_PREFIX(${table}) INDEX(${table} ${indexName(table, indexColumns)}) */`);
+}
+
+export function indexName(table: string, columns: readonly string[]): string {
+  return [table, ...columns].join('_').slice(0, 64);
+}

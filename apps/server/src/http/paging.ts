@@ -2,9 +2,18 @@ import type { PageOf } from '@finlit/shared/api/types';
 import type { PageQuery } from '@finlit/shared/input/fields';
 import { limits } from '@finlit/shared/limits';
 import { type SelectQueryBuilder, type SqlBool, type StringReference, sql } from 'kysely';
+import { unindexed } from '../db/dialect';
 import { badFields } from './problem';
 
 export type Position = [sortValue: string | number, id: string];
+
+interface Order<Column> {
+  by: Column;
+  id: Column;
+  descending?: boolean;
+  /** A filter leaves few rows, so finding and sorting them beats walking the whole table in order. */
+  ofFew?: boolean;
+}
 
 export function encodeCursor(position: Position): string {
   return Buffer.from(JSON.stringify(position)).toString('base64url');
@@ -26,10 +35,10 @@ export function decodeCursor(cursor: string): Position {
 export async function readPage<DB, Table extends keyof DB, Row, Item>(
   query: SelectQueryBuilder<DB, Table, Row>,
   { limit = limits.defaultPageSize, cursor }: PageQuery,
-  order: { by: StringReference<DB, Table>; id: StringReference<DB, Table>; descending?: boolean },
+  order: Order<StringReference<DB, Table>>,
   toItem: (row: Row) => Item,
 ): Promise<PageOf<Item>> {
-  const by = sql.ref(order.by);
+  const by = order.ofFew ? unindexed(order.by) : sql.ref(order.by);
   const id = sql.ref(order.id);
   const direction = order.descending ? 'desc' : 'asc';
   let page = query

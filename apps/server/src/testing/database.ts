@@ -1,7 +1,11 @@
 import { randomBytes } from 'node:crypto';
+import { type Insertable, sql } from 'kysely';
 import { createConnection } from 'mysql2/promise';
+import { isMysql } from '../db/dialect';
 import { migrate } from '../db/migrate';
 import { openDatabase } from '../db/open';
+import type { Database, Tables } from '../db/tables';
+import { inBatches } from '../db/values';
 
 /** With this set to a MySQL server's address, the suite runs there and not on SQLite. */
 export const mysqlServerUrl = process.env.TEST_MYSQL_URL;
@@ -39,4 +43,22 @@ export async function prepareDatabase(
 
 export function releaseDatabase(databaseUrl: string | undefined): void {
   if (databaseUrl) spares.push(databaseUrl);
+}
+
+/** MySQL recounts a table some time after a bulk load, and until then plans as if it were still empty. */
+export async function refreshStatistics(db: Database): Promise<void> {
+  if (!isMysql(db)) return;
+  const tables = await db.introspection.getTables();
+  await sql`analyze table ${sql.join(tables.map(({ name }) => sql.table(name)))}`.execute(db);
+}
+
+/** For the benchmark's rows. One transaction, since each commit waits for the disk. */
+export async function insertBulk<Table extends keyof Tables>(
+  db: Database,
+  table: Table,
+  rows: Insertable<Tables[Table]>[],
+): Promise<void> {
+  await db.transaction().execute(async (tx) => {
+    for (const batch of inBatches(rows)) await tx.insertInto(table).values(batch).execute();
+  });
 }

@@ -36,6 +36,9 @@ export async function up(db: AnyDatabase): Promise<void> {
       detail: optional(text(500)),
       createdAt: moment,
     },
-    { indexes: [['createdAt', 'id'], ['actorId'], ['targetId']] },
+    {
+      indexes: [['createdAt', 'id'], ['actorId', 'createdAt', 'id'], ['targetId'], ['route']],
+      sparse: ['detail'],
+    },
   );
 }

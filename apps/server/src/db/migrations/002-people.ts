@@ -45,16 +45,15 @@ export async function up(db: AnyDatabase): Promise<void> {
         ['schoolId', 'searchText', 'id'],
         ['verifiedAt', 'searchText', 'id'],
         ['gradYear', 'role', 'schoolId'],
-        // Led by the id, or SQLite would take it for every query about people who are not suspended.
-        ['id', 'suspendedAt'],
       ],
+      sparse: ['suspendedAt'],
     },
   );
   await createTable(
     db,
     'userWords',
     { word: text(40), position: text(88), previous: text(40), userId: id },
-    { primary: ['word', 'position'], indexes: [['userId']] },
+    { primary: ['word', 'position'], indexes: [['userId', 'word']] },
   );
   await createTable(
     db,

@@ -41,6 +41,7 @@ export async function up(db: AnyDatabase): Promise<void> {
         ['startsAt', 'id', 'endsAt'],
         ['seriesId', 'startsAt'],
       ],
+      sparse: ['cancelledAt'],
     },
   );
   await createTable(

@@ -28,7 +28,12 @@ export async function up(db: AnyDatabase): Promise<void> {
       createdAt: moment,
     },
     {
-      indexes: [['sessionId', 'createdAt', 'id'], ['fileKey'], ['createdAt', 'id']],
+      indexes: [
+        ['sessionId', 'createdAt', 'id'],
+        ['fileKey'],
+        ['createdAt', 'id'],
+        ['topic', 'createdAt', 'id'],
+      ],
     },
   );
   await createTable(db, 'uploads', { id, createdAt: moment });

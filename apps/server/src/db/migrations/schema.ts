@@ -1,5 +1,5 @@
 import { type ColumnDataType, type ColumnDefinitionBuilder, type Expression, type Kysely, sql } from 'kysely';
-import { tableOptions } from '../dialect';
+import { indexName, isMysql, tableOptions } from '../dialect';
 
 /** Migrations do not use the table types, which describe only the newest schema. */
 export type AnyDatabase = Kysely<unknown>;
@@ -27,6 +27,8 @@ interface Keys<Name> {
   primary?: Name[];
   unique?: Name[][];
   indexes?: Name[][];
+  /** Columns that few rows fill. On SQLite the index holds only those rows, so that no query for the rest takes it. */
+  sparse?: Name[];
 }
 
 function constrain({
@@ -54,11 +56,9 @@ export async function createTable<Name extends string>(
     .modifyEnd(tableOptions(db))
     .execute();
 
-  const index = (names: string[]) =>
-    db.schema
-      .createIndex([table, ...names].join('_').slice(0, 64))
-      .on(table)
-      .columns(names);
+  const index = (names: string[]) => db.schema.createIndex(indexName(table, names)).on(table).columns(names);
   for (const names of keys.unique ?? []) await index(names).unique().execute();
   for (const names of keys.indexes ?? []) await index(names).execute();
+  for (const name of keys.sparse ?? [])
+    await (isMysql(db) ? index([name]) : index([name]).where(sql.ref(name), 'is not', null)).execute();
 }

@@ -1,10 +1,10 @@
 import type { AttendanceRecord } from '@finlit/shared/attendance/contract';
 import { dayAt } from '@finlit/shared/time/days';
-import { matchesSearch } from '../../db/values';
 import { members, staff } from '../../http/access';
 import { readPage } from '../../http/paging';
 import { route } from '../../http/route';
 import { sharingColumns, toLink } from '../certificates/links';
+import { searchPeople } from '../people/search';
 import { selectOwnSessions } from './own-sessions';
 import { type RecordRow, readAsOf, selectRecords, toRecord } from './records';
 import { readThreshold, setThreshold } from './thresholds';
@@ -50,7 +50,8 @@ export const recordRoutes = [
       const asOf = await readAsOf(db, clock.now());
       let records = selectRecords(db, asOf, query.only);
       if (query.programId) records = records.where('enrollments.programId', '=', query.programId);
-      if (query.search) records = records.where(matchesSearch('users.searchText', query.search));
+      const named = await searchPeople(db, query.search);
+      if (query.search) records = records.where(named.condition);
       const toItem = (row: RecordRow): AttendanceRecord => toRecord(row, asOf);
       if (query.programId)
         return readPage(records, query, { by: 'users.searchText', id: 'enrollments.id' }, toItem);
@@ -59,7 +60,7 @@ export const recordRoutes = [
         return readPage(
           records,
           query,
-          { by: 'enrollments.createdAt', id: 'enrollments.id', descending: true },
+          { by: 'enrollments.createdAt', id: 'enrollments.id', descending: true, ofFew: named.ofFew },
           toItem,
         );
       const watched = records.innerJoin('attendanceWatch', 'attendanceWatch.id', 'enrollments.id');

@@ -2,18 +2,14 @@ import { contract } from '@finlit/shared/api/contract';
 import type { PageOf, RouteKey } from '@finlit/shared/api/types';
 import type { AuditEntry, AuditFilters } from '@finlit/shared/audit/contract';
 import type { PageQuery } from '@finlit/shared/input/fields';
-import { toSearchText } from '@finlit/shared/text/search';
 import { toInstant } from '@finlit/shared/time/units';
-import { type Expression, expressionBuilder, type SqlBool, sql } from 'kysely';
-import type { Database, Tables } from '../../db/tables';
+import { searchWords } from '../../db/narrowing';
+import type { Database } from '../../db/tables';
 import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
-import { matchesSearch } from '../../db/values';
 import { readPage } from '../../http/paging';
-import { selectWordMatches } from '../people/search';
+import { findMentions } from './search';
 import { findTargets } from './targets';
-
-const mostSearchWords = 6;
 
 /** For a bulk action, which logs each record as if its own route had been called. */
 export async function recordAction(
@@ -24,23 +20,6 @@ export async function recordAction(
     .insertInto('auditEntries')
     .values({ ...entry, id: newId(), action: contract[entry.route].summary, createdAt: now })
     .execute();
-}
-
-/** Entries hold no names, so a word is first turned into the ids of the records that it names. */
-function mentions(db: Database, word: string): Expression<SqlBool> {
-  const eb = expressionBuilder<Tables, 'auditEntries'>();
-  const people = selectWordMatches(db, word).select('userWords.userId');
-  const named = (table: 'schools' | 'programs') =>
-    db.selectFrom(table).select('id').where(matchesSearch('searchText', word));
-  return eb.or([
-    sql<SqlBool>`instr(lower(auditEntries.action), ${word}) > 0`,
-    sql<SqlBool>`instr(lower(auditEntries.detail), ${word}) > 0`,
-    eb('actorId', 'in', people),
-    eb('targetId', 'in', people),
-    eb('targetId', 'in', db.selectFrom('enrollments').select('id').where('userId', 'in', people)),
-    eb('targetId', 'in', named('schools')),
-    eb('targetId', 'in', named('programs')),
-  ]);
 }
 
 export async function listEntries(
@@ -62,10 +41,14 @@ export async function listEntries(
       .execute();
     entries = entries.where('targetId', 'in', [query.targetId, ...enrollments.map(({ id }) => id)]);
   }
-  for (const word of toSearchText(query.search).split(' ').filter(Boolean).slice(0, mostSearchWords))
-    entries = entries.where(mentions(db, word));
+  let ofFew = Boolean(query.targetId);
+  for (const word of searchWords(query.search)) {
+    const mention = await findMentions(db, word);
+    entries = entries.where(mention.condition);
+    ofFew ||= mention.ofFew;
+  }
 
-  const order = { by: 'auditEntries.createdAt', id: 'auditEntries.id', descending: true } as const;
+  const order = { by: 'auditEntries.createdAt', id: 'auditEntries.id', descending: true, ofFew } as const;
   const { items, nextCursor } = await readPage(entries, query, order, (row) => row);
   const targets = await findTargets(
     db,

@@ -5,6 +5,7 @@ import { momentAt } from '@finlit/shared/time/wall-clock';
 import { transact, type Work } from '../../db/transact';
 import type { Job } from '../../jobs/job';
 import { notify } from '../notifications/notify';
+import { withRest } from '../notifications/pace';
 
 const daysAhead = [3, 1, 0];
 const morning = '09:00';
@@ -92,6 +93,6 @@ export const deadlineRemindersJob: Job = {
   queue: 'bulk',
   every: minute,
   async run(context) {
-    while (await transact(context, remindNextGroup));
+    while (await withRest(() => transact(context, remindNextGroup)));
   },
 };

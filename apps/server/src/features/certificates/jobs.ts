@@ -7,6 +7,7 @@ import type { Job } from '../../jobs/job';
 import { type AsOf, hasCompleted } from '../attendance/measures';
 import { readAsOf } from '../attendance/records';
 import { notify } from '../notifications/notify';
+import { withRest } from '../notifications/pace';
 
 /** Marks can still arrive after the last session, so a program is looked at for this long after it ends. */
 const daysWatched = 30;
@@ -50,6 +51,7 @@ export const announceCertificates: Job = {
       .where('endDate', '<', asOf.today)
       .where('endDate', '>=', addDays(asOf.today, -daysWatched))
       .execute();
-    for (const program of programs) await transact(context, (work) => announce(work, program, asOf));
+    for (const program of programs)
+      await withRest(() => transact(context, (work) => announce(work, program, asOf)));
   },
 };

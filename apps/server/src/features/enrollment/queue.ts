@@ -3,11 +3,12 @@ import type { PageOf } from '@finlit/shared/api/types';
 import type { QueueEntry, QueueFilters } from '@finlit/shared/enrollment/contract';
 import type { BulkChange } from '@finlit/shared/enrollment/inputs';
 import type { PageQuery } from '@finlit/shared/input/fields';
-import { matchesSearch } from '../../db/values';
+import { unindexed, walking } from '../../db/dialect';
 import { eachInTransaction } from '../../http/bulk';
 import { readPage } from '../../http/paging';
 import { notFound } from '../../http/problem';
 import type { Context } from '../../ports/context';
+import { searchPeople } from '../people/search';
 import { readSeating } from '../programs/store';
 import { changeEnrollment } from './change';
 import { selectEnrollments, toEnrollment } from './store';
@@ -28,14 +29,19 @@ export async function readQueue(
       'programs.capacity',
     ])
     .where('programs.archivedAt', 'is', null);
-  if (status) entries = entries.where('enrollments.status', '=', status);
   if (programId) entries = entries.where('enrollments.programId', '=', programId);
   if (schoolId) entries = entries.where('programs.schoolId', '=', schoolId);
   if (userId) entries = entries.where('enrollments.userId', '=', userId);
-  if (search) entries = entries.where(matchesSearch('users.searchText', search));
+  const named = await searchPeople(db, search);
+  if (search) entries = entries.where(named.condition);
 
+  const ofFew = named.ofFew || Boolean(programId || schoolId || userId);
+  if (status)
+    entries = entries.where(ofFew ? unindexed('enrollments.status') : 'enrollments.status', '=', status);
+  if (!ofFew)
+    entries = entries.modifyFront(walking('enrollments', [...(status ? ['status'] : []), 'createdAt', 'id']));
   const by = status === 'waitlisted' && programId ? 'enrollments.waitlistOrder' : 'enrollments.createdAt';
-  const page = await readPage(entries, query, { by, id: 'enrollments.id' }, (row) => row);
+  const page = await readPage(entries, query, { by, id: 'enrollments.id', ofFew }, (row) => row);
   const seatingOf = await readSeating(
     db,
     page.items.map((row) => row.programId),

@@ -8,7 +8,7 @@ import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
 import type { Database, Tables } from '../../db/tables';
 import { matchesSearch } from '../../db/values';
 import { readPage } from '../../http/paging';
-import { selectWordMatches } from './search';
+import { isDomain, selectWordMatches } from './search';
 import { selectUsers, toUser } from './store';
 
 export function matchesFilters({
@@ -22,12 +22,7 @@ export function matchesFilters({
   const standings = {
     verified: eb('users.verifiedAt', 'is not', null).and('users.suspendedAt', 'is', null),
     unverified: eb('users.verifiedAt', 'is', null).and('users.suspendedAt', 'is', null),
-    // They are few, so one pass over a narrow index beats walking everyone in name order.
-    suspended: eb(
-      'users.id',
-      'in',
-      eb.selectFrom('users as paused').select('paused.id').where('paused.suspendedAt', 'is not', null),
-    ),
+    suspended: eb('users.suspendedAt', 'is not', null),
   };
   const tests: Expression<SqlBool>[] = [];
   if (search) tests.push(matchesSearch('users.searchText', search));
@@ -44,10 +39,10 @@ export function listPeople(
   now: number,
 ): Promise<PageOf<User>> {
   const { search = '' } = query;
-  // A domain such as "@school.org" starts no word, so it is looked for in every address.
-  if (!toSearchText(search) || search.startsWith('@')) {
+  if (!toSearchText(search) || isDomain(search)) {
     const people = selectUsers(db).where(matchesFilters(query));
-    return readPage(people, query, { by: 'users.searchText', id: 'users.id' }, (row) => toUser(row, now));
+    const order = { by: 'users.searchText', id: 'users.id', ofFew: query.standing === 'suspended' } as const;
+    return readPage(people, query, order, (row) => toUser(row, now));
   }
   const matches = selectWordMatches(db, search)
     // A cross join keeps SQLite from starting at the users.

@@ -1,6 +1,8 @@
 import { toSearchText } from '@finlit/shared/text/search';
+import { type Expression, expressionBuilder, type SqlBool, sql } from 'kysely';
+import { hasRow, idsIfFew, isAmong, type Narrowing, searchWords } from '../../db/narrowing';
 import type { Database, Tables } from '../../db/tables';
-import { inBatches } from '../../db/values';
+import { inBatches, matchesSearch } from '../../db/values';
 
 interface Searchable {
   id: string;
@@ -30,6 +32,9 @@ export async function unindexPeople(db: Database, userIds: readonly string[]): P
     await db.deleteFrom('userWords').where('userId', 'in', batch).execute();
 }
 
+/** A domain such as "@school.org" starts no word, so it is looked for in every address. */
+export const isDomain = (search: string): boolean => search.startsWith('@');
+
 /** One row for each person who has a word that starts with the longest typed word, which is likely the rarest. */
 export function selectWordMatches(db: Database, search: string) {
   const longest = toSearchText(search)
@@ -41,4 +46,32 @@ export function selectWordMatches(db: Database, search: string) {
     .where('userWords.word', '>=', prefix)
     .where('userWords.word', '<', `${prefix}\u{10FFFF}`)
     .where('userWords.previous', '<', prefix);
+}
+
+/** Gives a test of whether a column holds the id of someone with a word that starts this way. */
+export async function findPeopleWith(
+  db: Database,
+  word: string,
+): Promise<{ areFew: boolean; include(column: string): Expression<SqlBool> }> {
+  const people = selectWordMatches(db, word).select('userWords.userId as id');
+  const ids = await idsIfFew(people);
+  return {
+    areFew: ids !== null,
+    include: (column) =>
+      ids ? isAmong(column, ids) : hasRow(people.where('userWords.userId', '=', sql.ref<string>(column))),
+  };
+}
+
+/** For a list that joins `users`: each typed word must start a word of her name or her address. */
+export async function searchPeople(db: Database, search: string | undefined): Promise<Narrowing> {
+  const tests: Expression<SqlBool>[] = [];
+  let ofFew = false;
+  for (const word of searchWords(search)) {
+    tests.push(matchesSearch('users.searchText', word));
+    if (isDomain(word)) continue;
+    const people = await findPeopleWith(db, word);
+    tests.push(people.include('users.id'));
+    ofFew ||= people.areFew;
+  }
+  return { condition: expressionBuilder().and(tests), ofFew };
 }

@@ -97,7 +97,12 @@ export const programRoutes = [
       return readPage(
         cohorts,
         query,
-        { by: 'programs.startDate', id: 'cohorts.id', descending: true },
+        {
+          by: 'cohorts.id',
+          id: 'cohorts.id',
+          descending: true,
+          ofFew: Boolean(query.programId || query.schoolId),
+        },
         (row) => row,
       );
     },

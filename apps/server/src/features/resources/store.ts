@@ -3,6 +3,7 @@ import type { PageQuery } from '@finlit/shared/input/fields';
 import { limits } from '@finlit/shared/limits';
 import type { ListedResource, Resource, ResourceFilters } from '@finlit/shared/resources/contract';
 import { type SqlBool, sql } from 'kysely';
+import { unindexed } from '../../db/dialect';
 import type { Database } from '../../db/tables';
 import { matchesSearch, roleBits } from '../../db/values';
 import type { Viewer } from '../../db/viewers';
@@ -62,7 +63,10 @@ export async function listResources(
 ): Promise<PageOf<ListedResource>> {
   let resources = visibleResources(db, viewer);
   if (query.search) resources = resources.where(matchesSearch('resources.searchText', query.search));
-  if (query.topic) resources = resources.where('resources.topic', '=', query.topic);
+  // A topic is the quickest way in only for staff, who see every cohort's resources.
+  const isWide = viewer.role === 'staff' && !query.sessionId && query.attached !== false;
+  if (query.topic)
+    resources = resources.where(isWide ? 'resources.topic' : unindexed('resources.topic'), '=', query.topic);
   if (query.role) resources = resources.where(isFor(query.role));
   if (query.sessionId) resources = resources.where('resources.sessionId', '=', query.sessionId);
   if (query.attached !== undefined)

@@ -7,6 +7,7 @@ import { day, toInstant } from '@finlit/shared/time/units';
 import { momentAt } from '@finlit/shared/time/wall-clock';
 import { type RawBuilder, type SqlBool, sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { walking } from '../../db/dialect';
 import type { Database } from '../../db/tables';
 import { roleBits } from '../../db/values';
 import { readPage } from '../../http/paging';
@@ -32,8 +33,10 @@ const dayLookups = new LRUCache<string, RawBuilder<string>>({
 function clearedAdults(now: number, timeZone: string): RawBuilder<number> {
   const today = dayAt(now, timeZone);
   const eighteenYearsAgo = `${Number(today.slice(0, 4)) - 18}${today.slice(4, 7)}`;
-  return sql`(select count(*) from sessionVolunteers join users on users.id = sessionVolunteers.userId
-    where sessionVolunteers.sessionId = sessions.id and users.suspendedAt is null
+  // A cross join keeps SQLite from starting at the users.
+  return sql`(select count(*) from sessionVolunteers cross join users
+    where sessionVolunteers.sessionId = sessions.id and users.id = sessionVolunteers.userId
+    and users.suspendedAt is null
     and (users.role in ('volunteer', 'staff') or (users.role = 'alumna' and users.birthMonth < ${eighteenYearsAgo}))
     and ${isCleared(sql.ref('users.id'), dayLookups.memo(today + timeZone))})`;
 }
@@ -42,6 +45,7 @@ function clearedAdults(now: number, timeZone: string): RawBuilder<number> {
 export function selectUncoveredSessions(db: Database, now: number, timeZone: string) {
   return db
     .selectFrom('sessions')
+    .modifyFront(walking('sessions', ['startsAt', 'id', 'endsAt']))
     .leftJoin('cohorts', 'cohorts.id', 'sessions.cohortId')
     .leftJoin('programs', 'programs.id', 'cohorts.programId')
     .where('sessions.startsAt', '>', now)

@@ -5,6 +5,7 @@ import { minute } from '@finlit/shared/time/units';
 import { transact, type Work } from '../../db/transact';
 import type { Job } from '../../jobs/job';
 import { notify } from '../notifications/notify';
+import { withRest } from '../notifications/pace';
 import { tellStaff } from './tell-staff';
 import { readToday } from './today';
 
@@ -42,6 +43,6 @@ export const warnOfExpiry: Job = {
       .where((eb) => eb.between('expiresOn', today, addDays(today, expiryWarningDays)))
       .where((eb) => eb('warnedFor', 'is', null).or('warnedFor', '!=', eb.ref('expiresOn')))
       .execute();
-    for (const check of due) await transact(context, (work) => warn(work, check));
+    for (const check of due) await withRest(() => transact(context, (work) => warn(work, check)));
   },
 };

@@ -4,8 +4,8 @@ import type { Session, SessionFilters, SessionSummary } from '@finlit/shared/sch
 import { longestDuration } from '@finlit/shared/schedule/rules';
 import { toInstant } from '@finlit/shared/time/units';
 import { type InferResult, sql } from 'kysely';
+import { unindexed } from '../../db/dialect';
 import type { Database } from '../../db/tables';
-import { matchesSearch } from '../../db/values';
 import type { Viewer } from '../../db/viewers';
 import { readPage } from '../../http/paging';
 import { found } from '../../http/problem';
@@ -13,6 +13,7 @@ import { attachResources } from './attachments';
 import { findDoubleBookings } from './double-bookings';
 import { isGoing, itemColumns, lacksConsent, toItems } from './items';
 import { isStillInvited } from './people';
+import { searchSessions } from './search';
 import { sessionsInPlace } from './store';
 import { isMeantFor } from './visibility';
 
@@ -80,10 +81,13 @@ export async function listSessions(
   query: PageQuery & SessionFilters,
 ): Promise<PageOf<SessionSummary>> {
   const { when = 'coming', search, kind, schoolId, programId, cohortId } = query;
+  const named = search ? await searchSessions(db, search) : undefined;
+  const ofFew = Boolean(schoolId || programId || named?.ofFew) || when === 'cancelled';
+  const start = ofFew ? unindexed('startsAt') : sql.ref('startsAt');
   let sessions = selectRecords(db).where('cancelledAt', when === 'cancelled' ? 'is not' : 'is', null);
-  if (when === 'past') sessions = sessions.where('startsAt', '<', now).where('endsAt', '<=', now);
+  if (when === 'past') sessions = sessions.where(start, '<', now).where('endsAt', '<=', now);
   if (when === 'coming')
-    sessions = sessions.where('startsAt', '>=', await earliestUnderWay(db, now)).where('endsAt', '>', now);
+    sessions = sessions.where(start, '>=', await earliestUnderWay(db, now)).where('endsAt', '>', now);
   if (kind === 'career_event') sessions = sessions.where('cohortId', 'is', null);
   if (kind === 'session') sessions = sessions.where('kind', '=', kind);
   if (cohortId) sessions = sessions.where('cohortId', '=', cohortId);
@@ -96,14 +100,12 @@ export async function listSessions(
       .where('programs.schoolId', '=', schoolId);
     sessions = sessions.where('sessions.cohortId', 'in', itsCohorts);
   }
-  if (search)
-    sessions = sessions.where((eb) =>
-      eb.or(['sessions', 'programs', 'schools'].map((table) => matchesSearch(`${table}.searchText`, search))),
-    );
+  if (named) sessions = sessions.where(named.condition);
   const order = {
     by: 'startsAt',
     id: 'sessions.id',
     descending: when === 'past' || when === 'cancelled',
+    ofFew,
   } as const;
   const { items, nextCursor } = await readPage(sessions, query, order, (row) => row);
   return { items: await toSummaries(db, viewer, items), nextCursor };

@@ -1,4 +1,8 @@
-import type { Probes } from '../probe';
+import { hour } from '@finlit/shared/time/units';
+import { newId } from '../../db/tokens';
+import { searchColumn } from '../../db/values';
+import { insertBulk } from '../database';
+import type { Bulk, Probes } from '../probe';
 import type { World } from '../world';
 
 const toCohort = ({ cohortId }: World) => ({
@@ -22,3 +26,22 @@ export const probes: Probes = {
   'POST /announcements/head-count': { allowed: ['staff'], call: () => ({ body: { roles: ['student'] } }) },
   'POST /announcements': { allowed: ['staff'], call: toCohort },
 };
+
+export async function fill({ world, scale }: Bulk): Promise<void> {
+  const { db, clock } = world.server.context;
+  const { title, body, audience } = toCohort(world).body;
+  const sent = Array.from({ length: 300 * scale }, (_, index) => ({
+    id: newId(),
+    title,
+    body,
+    audience: JSON.stringify(audience),
+    audienceLabel: 'Cohort 1',
+    headCount: 32,
+    reached: 32,
+    lastUserId: '',
+    searchText: searchColumn(title, body),
+    createdAt: clock.now() - (index + 1) * hour,
+    finishedAt: clock.now() - index * hour,
+  }));
+  await insertBulk(db, 'announcements', sent);
+}

@@ -1,6 +1,6 @@
 import { minute } from '@finlit/shared/time/units';
 import { newId } from '../../db/tokens';
-import { inBatches } from '../../db/values';
+import { insertBulk } from '../database';
 import type { Bulk, Probes } from '../probe';
 
 export const probes: Probes = { 'GET /audit': { allowed: ['staff'] } };
@@ -15,5 +15,5 @@ export async function fill({ world, students }: Bulk): Promise<void> {
     targetId: id,
     createdAt: clock.now() - index * minute,
   }));
-  for (const batch of inBatches(entries)) await db.insertInto('auditEntries').values(batch).execute();
+  await insertBulk(db, 'auditEntries', entries);
 }

@@ -1,6 +1,6 @@
 import { day } from '@finlit/shared/time/units';
 import { newId } from '../../db/tokens';
-import { inBatches } from '../../db/values';
+import { insertBulk } from '../database';
 import type { Bulk, Probes } from '../probe';
 import { memberPersonas } from '../world';
 
@@ -16,22 +16,20 @@ export const probes: Probes = {
 export async function fill({ world, students }: Bulk): Promise<void> {
   const { db, clock } = world.server.context;
   const userIds = [...students.flatMap(({ id }) => [id, id]), ...Array<string>(40).fill(world.student.id)];
-  for (const batch of inBatches(userIds)) {
-    const rows = batch.map((userId, index) => {
-      const sentAt = clock.now() - (index % 40) * day;
-      return {
-        id: newId(),
-        userId,
-        kind: 'reminder' as const,
-        title: 'Your first budget starts in 1 hour',
-        body: '3:30 PM ET, Room 204',
-        targetType: 'session' as const,
-        targetId: world.sessionId,
-        dispatchedAt: sentAt,
-        readAt: index % 4 === 0 ? null : sentAt,
-        sentAt,
-      };
-    });
-    await db.insertInto('notifications').values(rows).execute();
-  }
+  const rows = userIds.map((userId, index) => {
+    const sentAt = clock.now() - (index % 40) * day;
+    return {
+      id: newId(),
+      userId,
+      kind: 'reminder' as const,
+      title: 'Your first budget starts in 1 hour',
+      body: '3:30 PM ET, Room 204',
+      targetType: 'session' as const,
+      targetId: world.sessionId,
+      dispatchedAt: sentAt,
+      readAt: index % 4 === 0 ? null : sentAt,
+      sentAt,
+    };
+  });
+  await insertBulk(db, 'notifications', rows);
 }

@@ -1,4 +1,3 @@
-import { inBatches } from '../../db/values';
 import { indexPeople } from '../../features/people/search';
 import type { Bulk, Probes } from '../probe';
 import type { World } from '../world';
@@ -44,5 +43,5 @@ export async function fill({ world }: Bulk): Promise<void> {
     .select(['id', 'searchText'])
     .where('id', 'not in', db.selectFrom('userWords').select('userId'))
     .execute();
-  for (const batch of inBatches(people, 10_000)) await indexPeople(db, batch);
+  await db.transaction().execute((tx) => indexPeople(tx, people));
 }
