@@ -134,7 +134,7 @@ test('a term runs from consent to the report, whose figures match the roll', asy
 
   // The before round
   await staff.open('/console/surveys');
-  await staff.press('New survey');
+  await staff.press('Add survey');
   await staff.type('Title', 'Money check');
   await staff.choose('Term', term);
   await staff.press('Ask about race and ethnicity');

@@ -66,7 +66,7 @@ function funnel({ registered, approved, attended, completed }: Reach): ReportSec
       ? Object.entries(steps).map(([label, count]) => counted(label, count, registered))
       : [],
     empty: 'Nobody has registered yet.',
-    definition: `A student counts once in each program. Registered: she asked for a seat or was given one. Approved: she holds a seat. Attended: she holds a seat and came at least once. Completed: ${completedDefinition.replace('A', 'a')}`,
+    definition: `A student counts once in each program. Registered: she asked for a seat or was given one. Approved: she holds a seat. Attended: she holds a seat and came at least once. Completed: ${completedDefinition.replace('A', 'a')} Programs that are still running add to every step but the last.`,
   };
 }
 
@@ -94,13 +94,13 @@ function gains({ gains }: ImpactReport): Pair {
       unit: 'percent right',
       max: 100,
       ...change('knowledge', '%', 'points'),
-      definition: `The average share of knowledge questions answered rightly. ${pairedDefinition}`,
+      definition: `The average share of knowledge questions answered correctly. ${pairedDefinition}`,
     },
     {
       title: 'Interest in a finance career',
       unit: `out of ${max}`,
       max,
-      ...change('interest', ` of ${max}`, `on a scale of ${max}`),
+      ...change('interest', ` of ${max}`, 'points'),
       definition: `The average answer to "${interestPrompt}", from 1 (not at all) to ${max} (extremely), of the same students as for knowledge.`,
     },
   ];

@@ -3,7 +3,7 @@ import { type Loaded, useList } from '#/api/hooks';
 import type { Option } from '#/ui/chips';
 import { asOptions, SelectField, type SingleSelectProps } from '#/ui/form/select-field';
 
-function useTermOptions(search: string): Loaded<Option[]> {
+export function useTermOptions(search: string): Loaded<Option[]> {
   const terms = useList('GET /reports/terms', { query: { search } }, { keepPrevious: true });
   return asOptions(terms, ({ name }) => ({ value: name, label: name }));
 }

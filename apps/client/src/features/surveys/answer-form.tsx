@@ -45,8 +45,7 @@ export function AnswerForm({ survey, round }: { survey: SurveyForm; round: Round
       {isForStudents && (
         <>
           <Text color="muted">
-            This is not a test. It shows how well we teach, and staff see only totals. If you don't know, just
-            say so.
+            This is not a test, and staff see only totals. If you don't know, just say so.
           </Text>
           {survey.questions.map(({ prompt, choices }, index) => (
             <Question

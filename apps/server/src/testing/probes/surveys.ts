@@ -3,8 +3,9 @@ import { newId } from '../../db/tokens';
 import { transact } from '../../db/transact';
 import { inBatches } from '../../db/values';
 import { groupMeasure } from '../../features/surveys/disclosure';
+import { advanceSurvey, createSurvey } from '../../features/surveys/service';
 import type { Bulk, Probes } from '../probe';
-import { advance, choicesWith, openSurvey, studentSurvey } from '../surveys';
+import { choicesWith, openSurvey, studentSurvey } from '../surveys';
 import { memberPersonas, type World } from '../world';
 
 const body = { title: 'Where are you now?', audience: 'alumnae' } as const;
@@ -51,7 +52,8 @@ export const probes: Probes = {
 
 /** Each term has a closed survey that every student answered, with totals at every school. */
 export async function fill({ world, cohorts, students }: Bulk): Promise<void> {
-  const { server, staff } = world;
+  const { context } = world.server;
+  const terms = await context.db.selectFrom('programs').select('term').distinct().execute();
   const counts = {
     paired: 30,
     rightBefore: 60,
@@ -65,9 +67,10 @@ export async function fill({ world, cohorts, students }: Bulk): Promise<void> {
   );
   const schoolIds = [...new Set(cohorts.map(({ schoolId }) => schoolId))];
 
-  for (const { name: term } of (await staff.call('GET /reports/terms')).items) {
-    const { id: surveyId } = await staff.call('POST /surveys', { body: { ...studentSurvey, term } });
-    await transact(server.context, async ({ tx, now }) => {
+  for (const { term } of terms) {
+    await transact(context, async (work) => {
+      const { tx, now } = work;
+      const { id: surveyId } = await createSurvey(work, { ...studentSurvey, term });
       const programs = await tx.selectFrom('programs').select('id').where('term', '=', term).execute();
       const programIds = new Set(programs.map(({ id }) => id));
       const answer = {
@@ -91,7 +94,7 @@ export async function fill({ world, cohorts, students }: Bulk): Promise<void> {
       for (const batch of inBatches(answers)) await tx.insertInto('surveyAnswers').values(batch).execute();
       for (const batch of inBatches(totals)) await tx.insertInto('surveyTotals').values(batch).execute();
       await tx.updateTable('surveys').set({ stage: 'after' }).where('id', '=', surveyId).execute();
+      await advanceSurvey(work, surveyId, 'closed');
     });
-    await advance(staff, surveyId, 'closed');
   }
 }

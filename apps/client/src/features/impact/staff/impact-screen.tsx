@@ -1,5 +1,4 @@
 import type { ImpactReport, ReportFilters } from '@finlit/shared/impact/contract';
-import { router, useLocalSearchParams } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Download from 'lucide-react-native/icons/download';
 import Printer from 'lucide-react-native/icons/printer';
@@ -7,13 +6,14 @@ import type { ReactNode } from 'react';
 import { requestFile } from '#/api/client';
 import { useRead } from '#/api/hooks';
 import { useConfig } from '#/api/me';
-import { TermField } from '#/features/programs/term-field';
-import { SchoolField } from '#/features/schools/school-field';
+import { useTermOptions } from '#/features/programs/term-field';
+import { SchoolFilter } from '#/features/schools/staff/school-filter';
 import { saveFile } from '#/platform/save-file';
+import { useFilters } from '#/ui/address';
 import { Button } from '#/ui/button';
 import { EmptyState } from '#/ui/empty-state';
-import { FieldRow } from '#/ui/form/form-parts';
-import { Row, Stack } from '#/ui/layout';
+import { FilterMenu } from '#/ui/filter-bar';
+import { Row } from '#/ui/layout';
 import { QueryView } from '#/ui/query-view';
 import { Screen } from '#/ui/screen';
 import { printReport } from './print-report';
@@ -34,30 +34,25 @@ function ReportActions({ report, query }: { report: ImpactReport; query: ReportF
 }
 
 export function ImpactScreen(): ReactNode {
-  const { term, schoolId } = useLocalSearchParams<{ term?: string; schoolId?: string }>();
-  const query = { term: term || undefined, schoolId: schoolId || undefined };
+  const filters = useFilters({ term: 'text', schoolId: 'text' });
+  const query = filters.values;
   // It is the costliest read there is, so it is not refreshed on a timer.
   const report = useRead('GET /reports/impact', { query }, { refetchInterval: false });
-  const schoolName = report.data?.schoolName;
-  const filter = (name: keyof ReportFilters, everything: string) => ({
-    value: query[name],
-    placeholder: everything,
-    onChange: (value: string) => router.setParams({ [name]: value }),
-    otherwise: { label: everything, onPress: () => router.setParams({ [name]: undefined }) },
-  });
 
   return (
     <Screen title="Impact report" back="/console" width="wide">
-      <Stack>
-        <FieldRow>
-          <TermField {...filter('term', 'All terms')} />
-          <SchoolField
-            {...filter('schoolId', 'All schools')}
-            known={schoolId && schoolName ? [{ value: schoolId, label: schoolName }] : []}
+      <Row wrap justify="space-between">
+        <Row wrap>
+          <FilterMenu
+            label="Term"
+            options={useTermOptions}
+            chosenName={query.term}
+            {...filters.field('term')}
           />
-        </FieldRow>
+          <SchoolFilter {...filters.field('schoolId')} />
+        </Row>
         {report.data && <ReportActions report={report.data} query={query} />}
-      </Stack>
+      </Row>
       <QueryView query={report}>
         {(data) =>
           data.programs > 0 || data.alumnae.path ? (
@@ -67,7 +62,7 @@ export function ImpactScreen(): ReactNode {
               icon={ChartColumn}
               title="Nothing to report yet"
               message={
-                term || schoolId
+                filters.isActive
                   ? 'No program matches. Try another term or school.'
                   : 'The report fills itself in as students register, attend and answer surveys.'
               }

@@ -11,6 +11,8 @@ import { ListRow, Section } from '#/ui/list';
 import { Text } from '#/ui/text';
 
 const firstBars = 10;
+/** The totals get equal columns, each wide enough for the longest. */
+const digitWidth = 27;
 
 function Chart({ title, summary, figures, max, empty, definition }: ReportSection): ReactNode {
   const [showsAll, setShowsAll] = useState(false);
@@ -42,6 +44,7 @@ function Chart({ title, summary, figures, max, empty, definition }: ReportSectio
 
 export function ReportView({ report }: { report: ImpactReport }): ReactNode {
   const totals = headlines(report);
+  const longest = Math.max(4, ...totals.map(({ text }) => text.length));
   return (
     <Stack gap="xl">
       <BrandPanel>
@@ -50,7 +53,7 @@ export function ReportView({ report }: { report: ImpactReport }): ReactNode {
         </Text>
         <Row wrap role="list" aria-label="Totals" gap="lg" align="flex-start">
           {totals.map(({ label, text }) => (
-            <View key={label} role="listitem" style={{ flexGrow: 1, minWidth: 120 }}>
+            <View key={label} role="listitem" style={{ flexGrow: 1, flexBasis: longest * digitWidth }}>
               <Figure onBrand value={text} label={label} />
             </View>
           ))}

@@ -13,6 +13,7 @@ import { Notice } from '#/ui/status';
 
 function QuestionFields({ form, index }: { form: Form<SurveyInput>; index: number }): ReactNode {
   const number = index + 1;
+  const prompt = form.field(`questions.${index}.prompt`);
   const choices = form.field(`questions.${index}.choices`);
   const typed = new Set(choices.value?.map((choice) => choice.trim()).filter(Boolean));
   const others = form.values.questions?.filter((_, other) => other !== index);
@@ -31,7 +32,12 @@ function QuestionFields({ form, index }: { form: Form<SurveyInput>; index: numbe
       }
     >
       <Stack>
-        <TextField label={`Wording of question ${number}`} {...form.field(`questions.${index}.prompt`)} />
+        <TextField
+          label={`Wording of question ${number}`}
+          lines={2}
+          {...prompt}
+          onChange={(text) => prompt.onChange(text.replace(/\n/g, ' '))}
+        />
         <TextField
           label={`Choices for question ${number}`}
           hint={`One to a line, up to ${surveyLimits.choices}. "I'm not sure" is added for you.`}

@@ -84,7 +84,7 @@ export function SurveyDialog({ survey, copyOf, onClose }: Editing & { onClose():
   );
   return (
     <FormDialog
-      title={survey ? 'Edit survey' : 'New survey'}
+      title={survey ? 'Edit survey' : 'Add a survey'}
       form={form}
       submitLabel="Save"
       onClose={onClose}

@@ -6,19 +6,20 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useList, useWrite } from '#/api/hooks';
 import { toast } from '#/platform/toast';
+import { useFilters } from '#/ui/address';
 import { ask } from '#/ui/ask';
 import { Button } from '#/ui/button';
-import { type Column, DataTable } from '#/ui/data-table';
+import type { Column } from '#/ui/data-table';
 import { EmptyState } from '#/ui/empty-state';
-import { QueryView } from '#/ui/query-view';
+import { FilterBar } from '#/ui/filter-bar';
+import { QueryTable } from '#/ui/query-table';
 import { Screen } from '#/ui/screen';
-import { SearchBox } from '#/ui/search-box';
 import { Badge } from '#/ui/status';
 import { type Editing, SurveyDialog } from './survey-dialog';
 import { stageWords } from './wording';
 
 function describeResponses({ audience, beforeCount, afterCount }: Survey): string {
-  if (audience === 'alumnae') return `${formatCount(afterCount)} answered`;
+  if (audience === 'alumnae') return formatCount(afterCount);
   return `${formatCount(beforeCount)} before · ${formatCount(afterCount)} after`;
 }
 
@@ -37,7 +38,7 @@ function SurveyActions({ survey, onCopy }: { survey: Survey; onCopy(): void }): 
   const name = `${survey.title}, ${survey.term ?? 'alumnae'}`;
   if (!step || !stage)
     return (
-      <Button kind="quiet" compact label="Use again" fullLabel={`Use again: ${name}`} onPress={onCopy} />
+      <Button kind="secondary" compact label="Use again" fullLabel={`Use again: ${name}`} onPress={onCopy} />
     );
   return (
     <Button
@@ -54,48 +55,44 @@ function SurveyActions({ survey, onCopy }: { survey: Survey; onCopy(): void }): 
   );
 }
 
+const empty = (
+  <EmptyState
+    icon={ClipboardList}
+    title="No surveys yet"
+    message="Ask the same few questions at the start and end of a term, and the impact report shows the gain."
+  />
+);
+
 export function SurveysScreen(): ReactNode {
-  const [search, setSearch] = useState('');
-  const surveys = useList('GET /surveys', { query: { search } }, { keepPrevious: true });
+  const filters = useFilters({ search: 'text' });
+  const surveys = useList('GET /surveys', { query: filters.values }, { keepPrevious: true });
   const [editing, setEditing] = useState<Editing | null>(null);
-  const words = search
-    ? { title: 'No survey matches', message: 'Try fewer words.' }
-    : {
-        title: 'No surveys yet',
-        message:
-          'Ask the same few questions at the start and end of a term, and the impact report shows the gain.',
-      };
 
   return (
     <Screen
       title="Surveys"
-      subtitle="Answers appear as totals in the impact report, once a survey has closed."
       back="/console"
       width="wide"
-      actions={<Button icon={Plus} label="New survey" needsNetwork onPress={() => setEditing({})} />}
+      actions={<Button icon={Plus} label="Add survey" needsNetwork onPress={() => setEditing({})} />}
     >
-      <SearchBox label="Search by title or term" onSearch={setSearch} />
-      <QueryView query={surveys} empty={<EmptyState icon={ClipboardList} {...words} />}>
-        {(items) => (
-          <DataTable
-            label="Surveys"
-            items={items}
-            lead={{
-              title: 'Survey',
-              name: ({ title }) => title,
-              detail: ({ term }) => term ?? 'Alumnae',
-              onPress: (survey) => setEditing({ survey }),
-            }}
-            columns={columns}
-            actions={{
-              width: 190,
-              cell: (survey) => (
-                <SurveyActions survey={survey} onCopy={() => setEditing({ copyOf: survey })} />
-              ),
-            }}
-          />
-        )}
-      </QueryView>
+      <FilterBar filters={filters} searchLabel="Search by title or term" />
+      <QueryTable
+        label="Surveys"
+        query={surveys}
+        empty={empty}
+        isFiltered={filters.isActive}
+        lead={{
+          title: 'Survey',
+          name: ({ title }) => title,
+          detail: ({ term }) => term ?? 'Alumnae',
+          onPress: (survey) => setEditing({ survey }),
+        }}
+        columns={columns}
+        actions={{
+          width: 190,
+          cell: (survey) => <SurveyActions survey={survey} onCopy={() => setEditing({ copyOf: survey })} />,
+        }}
+      />
       {editing && <SurveyDialog {...editing} onClose={() => setEditing(null)} />}
     </Screen>
   );
