@@ -48,7 +48,7 @@ test('a coordinator sets up 60 schools, 300 sessions and 3,000 students in at mo
   await desk.pick('End date', lastDay);
   await desk.press('Save program');
 
-  await desk.press('Sessions of this program');
+  await desk.press('Sessions');
   await desk.press('Add series');
   await desk.type('Title', 'Money club');
   await desk.pick('First date', firstDay);

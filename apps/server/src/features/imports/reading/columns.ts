@@ -108,7 +108,7 @@ export function listFields(kind: ImportKind): [string, Field][] {
 
 /** Letters and digits alone, so that `E-mail*`, `email (required)` and `EMAIL` are one word. */
 export function toWord(text: string): string {
-  return toSearchText(text.slice(0, 200))
+  return toSearchText(text.slice(0, 200).normalize('NFKC'))
     .replace(/\((required|optional)\)|\[.*/g, '')
     .replace(/[^\p{L}\d]/gu, '');
 }

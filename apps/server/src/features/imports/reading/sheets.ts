@@ -70,7 +70,9 @@ function decode(bytes: Buffer): string {
   const guess = chardet
     .analyse(bytes.subarray(0, 256 * 1024))
     .find(({ name }) => /^(UTF-|windows-1252|ISO-8859-1$)/.test(name));
-  return iconv.decode(bytes, guess?.name.startsWith('UTF-') ? guess.name : 'windows-1252');
+  // Excel's "CSV (Macintosh)" is known by its line ends, and not to chardet.
+  const western = bytes.includes('\n') ? 'windows-1252' : 'macintosh';
+  return iconv.decode(bytes, guess?.name.startsWith('UTF-') ? guess.name : western);
 }
 
 function parseLines(text: string, delimiter: string, { onlyTop }: { onlyTop: boolean }): Line[] {

@@ -17,6 +17,7 @@ test.each<[string, string | Buffer]>([
   ["Excel's separator line", `sep=;\n${clean.replaceAll(',', ';')}`],
   ['Windows-1252', iconv.encode(clean, 'windows-1252')],
   ['UTF-16 with tabs', iconv.encode(clean.replaceAll(',', '\t'), 'utf16le', { addBOM: true })],
+  ['Mac Roman', iconv.encode(clean.replaceAll('\n', '\r'), 'macintosh')],
   ['decomposed accents', clean.normalize('NFD')],
   ['a title and empty rows', `Our students, spring\n,\n\n${clean.replaceAll('\n', '\r\n,\r\n')}`],
   ['stray spaces', clean.replaceAll(',', ' ,\u00a0').replace('Ana ', 'Ana  ')],

@@ -23,7 +23,7 @@ export function toValue(cell = '', keepsLines = false): string | undefined {
 
 /** Gives capitals to text that is all in one case. Mixed case is as someone meant it. */
 export function tidyCase(text: string | undefined): string | undefined {
-  if (!text || (text !== text.toUpperCase() && text !== text.toLowerCase())) return text;
+  if (!text || /\d/.test(text) || (text !== text.toUpperCase() && text !== text.toLowerCase())) return text;
   return text
     .toLowerCase()
     .replace(/(?<=^|[\s.(-]|^mc|\smc|\b[od]['’])\p{L}/gu, (letter) => letter.toUpperCase());
