@@ -1,6 +1,6 @@
 import { usePathname } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactNode } from 'react';
+import { type ComponentRef, type ReactNode, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useConfig, useMe } from '#/api/me';
@@ -73,10 +73,21 @@ function Group({ title, children }: { title?: string; children: ReactNode }): Re
   );
 }
 
+/** On a laptop, these start below the fold. */
+const lowerSections = consoleGroups.slice(2).flatMap(({ sections }) => sections);
+
 export function Sidebar(): ReactNode {
   const { role } = useMe();
   const insets = useSafeAreaInsets();
-  const inConsole = usePathname().startsWith('/console') && role === 'staff';
+  const path = usePathname();
+  const inConsole = path.startsWith('/console') && role === 'staff';
+  const list = useRef<ComponentRef<typeof ScrollView>>(null);
+
+  function showCurrentLink(): void {
+    if (lowerSections.some(({ href }) => path.startsWith(href)))
+      list.current?.scrollToEnd({ animated: false });
+  }
+
   return (
     <View
       role="navigation"
@@ -89,7 +100,11 @@ export function Sidebar(): ReactNode {
         backgroundColor: useColors().brand,
       }}
     >
-      <ScrollView contentContainerStyle={{ padding: space.md }}>
+      <ScrollView
+        ref={list}
+        onContentSizeChange={showCurrentLink}
+        contentContainerStyle={{ padding: space.md }}
+      >
         <Row gap="md" style={{ padding: space.md, paddingBottom: space.lg }}>
           <Logo />
           <Text variant="label" color="onBrand" numberOfLines={3}>

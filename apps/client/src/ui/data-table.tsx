@@ -40,7 +40,7 @@ function Cell({ children, prefix }: { children: ReactNode; prefix?: string }): R
   if (children === '') return null;
   return (
     <Text variant="small" tabular={typeof children === 'number'}>
-      {prefix && (
+      {prefix && !String(children).startsWith(prefix) && (
         <Text variant="small" color="muted">
           {prefix}{' '}
         </Text>

@@ -45,3 +45,12 @@ export function EmptyState({ icon, title, message, action }: Props): ReactNode {
     </Stack>
   );
 }
+
+/** For an empty section of a page that has other things on it. */
+export function EmptyNote({ children }: { children: string }): ReactNode {
+  return (
+    <Text color="muted" style={{ paddingVertical: space.lg }}>
+      {children}
+    </Text>
+  );
+}

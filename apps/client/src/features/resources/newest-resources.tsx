@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useRead } from '#/api/hooks';
 import { Button } from '#/ui/button';
+import { EmptyNote } from '#/ui/empty-state';
 import { Section } from '#/ui/list';
 import { QueryView } from '#/ui/query-view';
-import { Text } from '#/ui/text';
-import { space } from '#/ui/theme';
 import { ResourceRow } from './resource-row';
 
 export function NewestResources(): ReactNode {
@@ -25,11 +24,7 @@ export function NewestResources(): ReactNode {
       <QueryView
         query={{ ...newest, data: newest.data?.items }}
         skeletonRows={3}
-        empty={
-          <Text color="muted" style={{ paddingVertical: space.lg }}>
-            Guides and videos will appear here as staff add them.
-          </Text>
-        }
+        empty={<EmptyNote>Guides and videos will appear here as staff add them.</EmptyNote>}
       >
         {(resources) => resources.map((resource) => <ResourceRow key={resource.id} resource={resource} />)}
       </QueryView>

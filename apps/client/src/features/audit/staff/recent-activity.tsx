@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useList } from '#/api/hooks';
 import { Button } from '#/ui/button';
+import { EmptyNote } from '#/ui/empty-state';
 import { ListRow, Section } from '#/ui/list';
 import { QueryView } from '#/ui/query-view';
 import { Text } from '#/ui/text';
-import { space } from '#/ui/theme';
 import { actorOf, whenOf } from './entry-words';
 
 /** The newest entries of the audit log, or those about one record. */
@@ -19,11 +19,7 @@ export function RecentActivity({ title, targetId }: { title: string; targetId?: 
       <QueryView
         query={{ ...entries, more: undefined }}
         skeletonRows={2}
-        empty={
-          <Text color="muted" style={{ paddingVertical: space.lg }}>
-            Changes that staff make will be listed here.
-          </Text>
-        }
+        empty={<EmptyNote>Changes that staff make will be listed here.</EmptyNote>}
       >
         {(items) =>
           items.map((entry) => (

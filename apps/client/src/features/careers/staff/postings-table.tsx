@@ -49,7 +49,7 @@ export function PostingsTable({ postings, onEdit, ...whenEmpty }: Props): ReactN
   const publishOne = useWrite('POST /postings/:id/publish');
 
   async function remove(chosen: ManagedPosting[]): Promise<void> {
-    const what = chosen.length === 1 ? `"${chosen[0]?.title}"` : countOf(chosen.length, 'posting');
+    const what = chosen.length === 1 ? `“${chosen[0]?.title}”` : countOf(chosen.length, 'posting');
     const message = areSuggestions
       ? 'A deleted suggestion is never listed, and leaves the list of the person who sent it.'
       : 'A deleted posting leaves Careers, and its reminders stop. Anyone who saved it keeps its title in her list, without the link.';

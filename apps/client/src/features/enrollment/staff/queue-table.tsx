@@ -1,33 +1,38 @@
 import type { QueueEntry } from '@finlit/shared/enrollment/contract';
 import type { EnrollmentStatus } from '@finlit/shared/enrollment/statuses';
-import { dayAt } from '@finlit/shared/time/days';
 import { formatDay } from '@finlit/shared/time/format';
 import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactNode } from 'react';
 import type { Loaded } from '#/api/hooks';
-import { deviceTimeZone } from '#/platform/time-zone';
+import { deviceDay } from '#/platform/time-zone';
 import { Button, type ButtonProps } from '#/ui/button';
 import type { Column } from '#/ui/data-table';
 import { EmptyState } from '#/ui/empty-state';
-import { Stack } from '#/ui/layout';
 import { QueryTable } from '#/ui/query-table';
 import { Badge } from '#/ui/status';
+import { Tap } from '#/ui/tap';
 import { Text } from '#/ui/text';
+import { touchTarget } from '#/ui/theme';
 import { type Decision, decisionsFor } from './decisions';
 import { useDecide } from './use-decide';
 
-const dayOf = (moment: string): string => formatDay(dayAt(moment, deviceTimeZone()), 'short');
+const dayOf = (moment: string): string => formatDay(deviceDay(moment), 'short');
 
 const program: Column<QueueEntry> = {
   title: 'Program',
   share: 2,
-  cell: ({ programTitle, schoolName }) => (
-    <Stack gap="none" style={{ width: '100%' }}>
-      <Text variant="label">{programTitle}</Text>
-      <Text variant="small" color="muted">
-        {schoolName}
+  cell: ({ programId, programTitle, schoolName, term }) => (
+    <Tap
+      href={`/console/programs/${programId}`}
+      style={{ width: '100%', minHeight: touchTarget, justifyContent: 'center' }}
+    >
+      <Text variant="label" color="primary">
+        {programTitle}
       </Text>
-    </Stack>
+      <Text variant="small" color="muted">
+        {schoolName} · {term}
+      </Text>
+    </Tap>
   ),
 };
 const seats: Column<QueueEntry> = {

@@ -5,9 +5,9 @@ import { countOf } from '@finlit/shared/text/counts';
 import { type ReactNode, useEffect } from 'react';
 import { useWrite } from '#/api/hooks';
 import { toast } from '#/platform/toast';
-import { ask } from '#/ui/ask';
-import { Button } from '#/ui/button';
+import type { Question } from '#/ui/ask';
 import { optionsOf } from '#/ui/chips';
+import { DeleteButton } from '#/ui/delete-button';
 import { ChoiceField } from '#/ui/form/choice-fields';
 import { FormFailure, SubmitButton, useLeaveGuard } from '#/ui/form/form-parts';
 import { SelectField } from '#/ui/form/select-field';
@@ -49,6 +49,15 @@ function startingValues(draft: LessonDraft | undefined, moduleId = ''): LessonCh
   };
 }
 
+function deleteQuestion({ title, readers }: LessonDraft): Question {
+  const lost =
+    readers > 0
+      ? `Nobody will be able to open it. The progress and answers of ${countOf(readers, 'person', 'people')} are archived.`
+      : 'Nobody has opened it.';
+  const message = `${lost} Sessions that use it will have no lesson. It can't be undone.`;
+  return { title: `Delete “${title}”?`, message, action: 'Delete lesson' };
+}
+
 interface Props {
   /** Left out for a new lesson. */
   draft?: LessonDraft;
@@ -77,19 +86,6 @@ export function LessonForm({ draft, moduleId, onOutdated }: Props): ReactNode {
   useEffect(() => {
     if (isOutdated) onOutdated();
   }, [isOutdated, onOutdated]);
-
-  async function confirmDelete({ id, title, readers }: LessonDraft): Promise<void> {
-    const lost =
-      readers > 0
-        ? `Nobody will be able to open it. The progress and answers of ${countOf(readers, 'person', 'people')} are archived.`
-        : 'Nobody has opened it.';
-    const message = `${lost} Sessions that use it will have no lesson. It can't be undone.`;
-    if (!(await ask({ title: `Delete “${title}”?`, message, action: 'Delete lesson', destructive: true })))
-      return;
-    await remove({ params: { id } });
-    toast('Lesson deleted');
-    goBack(curriculumPath);
-  }
 
   return (
     <Stack gap="xl">
@@ -130,7 +126,14 @@ export function LessonForm({ draft, moduleId, onOutdated }: Props): ReactNode {
       <FormFailure form={form} />
       <Row wrap justify="space-between">
         <SubmitButton form={form} label="Save lesson" />
-        {draft && <Button kind="danger" label="Delete" onPress={() => confirmDelete(draft)} needsNetwork />}
+        {draft && (
+          <DeleteButton
+            question={deleteQuestion(draft)}
+            remove={() => remove({ params: { id: draft.id } })}
+            done="Lesson deleted"
+            onDone={() => goBack(curriculumPath)}
+          />
+        )}
       </Row>
     </Stack>
   );

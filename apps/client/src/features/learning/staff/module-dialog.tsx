@@ -4,11 +4,19 @@ import { countOf } from '@finlit/shared/text/counts';
 import type { ReactNode } from 'react';
 import { useWrite } from '#/api/hooks';
 import { toast } from '#/platform/toast';
-import { ask } from '#/ui/ask';
-import { Button } from '#/ui/button';
+import type { Question } from '#/ui/ask';
+import { DeleteButton } from '#/ui/delete-button';
 import { FormDialog } from '#/ui/form/form-parts';
 import { TextField } from '#/ui/form/text-field';
 import { useForm } from '#/ui/form/use-form';
+
+function deleteQuestion({ title, lessons }: CurriculumModule): Question {
+  const message =
+    lessons.length === 0
+      ? 'It has no lessons.'
+      : `This also deletes its ${countOf(lessons.length, 'lesson')}. People's progress and answers are archived. It can't be undone.`;
+  return { title: `Delete “${title}”?`, message, action: 'Delete module' };
+}
 
 export function ModuleDialog({ module, onClose }: { module?: CurriculumModule; onClose(): void }): ReactNode {
   const create = useWrite('POST /modules');
@@ -24,20 +32,13 @@ export function ModuleDialog({ module, onClose }: { module?: CurriculumModule; o
     },
   });
 
-  async function confirmDelete({ id, title, lessons }: CurriculumModule): Promise<void> {
-    const message =
-      lessons.length === 0
-        ? 'It has no lessons.'
-        : `This also deletes its ${countOf(lessons.length, 'lesson')}. People's progress and answers are archived. It can't be undone.`;
-    if (!(await ask({ title: `Delete “${title}”?`, message, action: 'Delete module', destructive: true })))
-      return;
-    await remove({ params: { id } });
-    toast('Module deleted');
-    onClose();
-  }
-
   const deleteButton = module && (
-    <Button kind="danger" label="Delete" onPress={() => confirmDelete(module)} needsNetwork />
+    <DeleteButton
+      question={deleteQuestion(module)}
+      remove={() => remove({ params: { id: module.id } })}
+      done="Module deleted"
+      onDone={onClose}
+    />
   );
   return (
     <FormDialog

@@ -3,11 +3,10 @@ import { lessonLimits } from '@finlit/shared/learning/names';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { Button } from '#/ui/button';
+import { EmptyNote } from '#/ui/empty-state';
 import type { Binding } from '#/ui/form/field';
 import { ListRow, Section } from '#/ui/list';
 import { Notice } from '#/ui/status';
-import { Text } from '#/ui/text';
-import { space } from '#/ui/theme';
 import { MoveButtons } from './move-buttons';
 import { QuestionDialog } from './question-dialog';
 
@@ -58,9 +57,9 @@ export function QuestionsField({ value, onChange, error }: Binding<QuestionInput
         />
       ))}
       {rows.length === 0 && (
-        <Text color="muted" style={{ paddingVertical: space.lg }}>
+        <EmptyNote>
           Add a few short checks. A student sees the right answer only after giving her own.
-        </Text>
+        </EmptyNote>
       )}
       {error && <Notice status="danger">{error}</Notice>}
       {editing !== undefined && (

@@ -1,6 +1,5 @@
 import { roleNames } from '@finlit/shared/people/roles';
 import type { User } from '@finlit/shared/profile/contract';
-import { dayAt } from '@finlit/shared/time/days';
 import { formatDay } from '@finlit/shared/time/format';
 import { useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -11,7 +10,7 @@ import { RecentActivity } from '#/features/audit/staff/recent-activity';
 import { StatusBadge } from '#/features/enrollment/standing';
 import { PersonFacts } from '#/features/profile/person-facts';
 import { ClearancePanel } from '#/features/safeguarding/staff/clearance-panel';
-import { deviceTimeZone } from '#/platform/time-zone';
+import { deviceDay } from '#/platform/time-zone';
 import { Button } from '#/ui/button';
 import { Columns, Stack } from '#/ui/layout';
 import { Fact, ListRow, Section } from '#/ui/list';
@@ -79,7 +78,7 @@ function PersonRecord({ person }: { person: User }): ReactNode {
               <StandingBadge person={person} />
             </Fact>
             <PersonFacts person={person} />
-            <Fact label="Added">{formatDay(dayAt(person.createdAt, deviceTimeZone()))}</Fact>
+            <Fact label="Added">{formatDay(deviceDay(person.createdAt))}</Fact>
           </Section>
           <Enrollments id={person.id} />
         </Stack>

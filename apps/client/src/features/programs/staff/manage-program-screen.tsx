@@ -5,9 +5,8 @@ import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
 import { useRead, useWrite } from '#/api/hooks';
-import { toast } from '#/platform/toast';
-import { ask } from '#/ui/ask';
 import { Button } from '#/ui/button';
+import { DeleteButton } from '#/ui/delete-button';
 import { BrandPanel, Figure } from '#/ui/figures';
 import { Columns, Row, Stack } from '#/ui/layout';
 import { Fact, Section } from '#/ui/list';
@@ -79,22 +78,22 @@ function ArchiveButton({ program }: Props): ReactNode {
   const { id, title, ended, capacity, seatsLeft, pendingCount, waitlistCount } = program;
   const remove = useWrite('DELETE /programs/:id');
 
-  async function archive(): Promise<void> {
-    const students = countOf(capacity - seatsLeft + pendingCount + waitlistCount, 'student');
-    const effect = ended
-      ? 'Its members will stop seeing their cohort.'
-      : `Its coming sessions are cancelled, and the ${students} in it or waiting for it will be told.`;
-    const message = `${effect} Past attendance is kept. This can't be undone.`;
-    if (!(await ask({ title: `Archive ${title}?`, message, action: 'Archive program', destructive: true })))
-      return;
-    await remove({ params: { id } });
-    toast('Program archived');
-    goBack('/console/programs');
-  }
+  const students = countOf(capacity - seatsLeft + pendingCount + waitlistCount, 'student');
+  const effect = ended
+    ? 'Its members will stop seeing their cohort.'
+    : `Its coming sessions are cancelled, and the ${students} in it or waiting for it will be told.`;
+  const message = `${effect} Past attendance is kept. This can't be undone.`;
 
   return (
     <Row>
-      <Button kind="danger" compact label="Archive program" onPress={archive} needsNetwork />
+      <DeleteButton
+        compact
+        label="Archive program"
+        question={{ title: `Archive ${title}?`, message, action: 'Archive program' }}
+        remove={() => remove({ params: { id } })}
+        done="Program archived"
+        onDone={() => goBack('/console/programs')}
+      />
     </Row>
   );
 }

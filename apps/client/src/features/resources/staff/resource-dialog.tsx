@@ -6,9 +6,8 @@ import { fileTypeNames, topicNames } from '@finlit/shared/resources/names';
 import type { ReactNode } from 'react';
 import { useWrite } from '#/api/hooks';
 import { toast } from '#/platform/toast';
-import { ask } from '#/ui/ask';
-import { Button } from '#/ui/button';
 import { optionsOf } from '#/ui/chips';
+import { DeleteButton } from '#/ui/delete-button';
 import { ChoiceField, MultiChoiceField } from '#/ui/form/choice-fields';
 import { FormDialog } from '#/ui/form/form-parts';
 import { TextField } from '#/ui/form/text-field';
@@ -49,28 +48,25 @@ export function ResourceDialog({ resource, sessionId, onClose }: Props): ReactNo
   });
   const { url, fileType } = form.values;
 
-  async function confirmDelete({ id, title }: ListedResource): Promise<void> {
-    const message = `Nobody will be able to open “${title}” any more. This can't be undone.`;
-    if (
-      !(await ask({ title: 'Delete this resource?', message, action: 'Delete resource', destructive: true }))
-    )
-      return;
-    await remove({ params: { id } });
-    toast('Resource deleted');
-    onClose();
-  }
-
+  const deleteButton = resource && (
+    <DeleteButton
+      question={{
+        title: `Delete “${resource.title}”?`,
+        message: "Nobody will be able to open it any more. This can't be undone.",
+        action: 'Delete resource',
+      }}
+      remove={() => remove({ params: { id: resource.id } })}
+      done="Resource deleted"
+      onDone={onClose}
+    />
+  );
   return (
     <FormDialog
       title={resource ? 'Edit resource' : 'Add a resource'}
       form={form}
       submitLabel="Save resource"
       onClose={onClose}
-      extra={
-        resource && (
-          <Button kind="danger" label="Delete" onPress={() => confirmDelete(resource)} needsNetwork />
-        )
-      }
+      extra={deleteButton}
     >
       <TextField label="Title" {...form.field('title')} />
       <SourceField url={form.field('url')} fileKey={form.field('fileKey')} />

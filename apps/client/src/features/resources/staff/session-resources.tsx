@@ -4,10 +4,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useList } from '#/api/hooks';
 import { Button } from '#/ui/button';
+import { EmptyNote } from '#/ui/empty-state';
 import { Section } from '#/ui/list';
 import { QueryView } from '#/ui/query-view';
 import { Text } from '#/ui/text';
-import { space } from '#/ui/theme';
 import { ResourceRow } from '../resource-row';
 import { ResourceDialog } from './resource-dialog';
 
@@ -33,9 +33,7 @@ export function SessionResources({ sessionId }: { sessionId: string }): ReactNod
         query={resources}
         skeletonRows={1}
         empty={
-          <Text color="muted" style={{ paddingVertical: space.lg }}>
-            Attach a link or a PDF. Only people who can see this session will get it.
-          </Text>
+          <EmptyNote>Attach a link or a PDF. Only people who can see this session will get it.</EmptyNote>
         }
       >
         {(items) =>

@@ -3,8 +3,7 @@ import { backgroundCheckInput } from '@finlit/shared/safeguarding/inputs';
 import type { ReactNode } from 'react';
 import { useWrite } from '#/api/hooks';
 import { toast } from '#/platform/toast';
-import { ask } from '#/ui/ask';
-import { Button } from '#/ui/button';
+import { DeleteButton } from '#/ui/delete-button';
 import { DateField } from '#/ui/form/date-field';
 import { FieldRow, FormDialog } from '#/ui/form/form-parts';
 import { useForm } from '#/ui/form/use-form';
@@ -24,22 +23,26 @@ export function CheckDialog({ clearance, onClose }: { clearance: Clearance; onCl
     },
   });
 
-  async function removeCheck(): Promise<void> {
-    const message = `${name} will no longer count as a cleared adult, or see students' contact details.`;
-    if (!(await ask({ title: 'Remove this check?', message, action: 'Remove check', destructive: true })))
-      return;
-    await remove({ params: { id } });
-    toast('Background check removed');
-    onClose();
-  }
-
+  const removeButton = (
+    <DeleteButton
+      label="Remove"
+      question={{
+        title: 'Remove this check?',
+        message: `${name} will no longer count as a cleared adult, or see students' contact details.`,
+        action: 'Remove check',
+      }}
+      remove={() => remove({ params: { id } })}
+      done="Background check removed"
+      onDone={onClose}
+    />
+  );
   return (
     <FormDialog
       title={`Background check for ${name}`}
       form={form}
       submitLabel="Save"
       onClose={onClose}
-      extra={expiresOn && <Button kind="danger" label="Remove" onPress={removeCheck} needsNetwork />}
+      extra={expiresOn && removeButton}
     >
       <Text color="muted">Only the dates are kept here. Keep the report itself with your provider.</Text>
       <FieldRow>

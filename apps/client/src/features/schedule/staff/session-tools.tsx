@@ -7,10 +7,10 @@ import { type ReactNode, useState } from 'react';
 import { useList } from '#/api/hooks';
 import { SessionResources } from '#/features/resources/staff/session-resources';
 import { Button } from '#/ui/button';
+import { EmptyNote } from '#/ui/empty-state';
 import { Avatar, ListRow, Section } from '#/ui/list';
 import { QueryView } from '#/ui/query-view';
 import { Text } from '#/ui/text';
-import { space } from '#/ui/theme';
 import { CancelDialog } from './cancel-dialog';
 import { SessionDialog } from './session-dialog';
 
@@ -55,11 +55,7 @@ function GuestList({ event }: { event: Session }): ReactNode {
       <QueryView
         query={guests}
         skeletonRows={1}
-        empty={
-          <Text color="muted" style={{ paddingVertical: space.lg }}>
-            People who RSVP will be listed here.
-          </Text>
-        }
+        empty={<EmptyNote>People who RSVP will be listed here.</EmptyNote>}
       >
         {(people) =>
           people.map(({ id, name, role }) => (
