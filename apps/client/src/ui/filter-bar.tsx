@@ -5,7 +5,7 @@ import type { Filter } from './address';
 import { Button } from './button';
 import { OptionDialog, type OptionSource } from './form/select-field';
 import { Icon } from './icon';
-import { Row } from './layout';
+import { Row, Stack } from './layout';
 import { SearchBox } from './search-box';
 import { Tap } from './tap';
 import { Text } from './text';
@@ -16,20 +16,27 @@ interface BarProps {
   searchLabel: string;
   /** A `FilterMenu` for each other filter. */
   children?: ReactNode;
+  /** A button that acts on whatever matches, such as Export. */
+  action?: ReactNode;
 }
 
 /** A list's search and filters: one line on a wide screen, and two on a phone. */
-export function FilterBar({ filters, searchLabel, children }: BarProps): ReactNode {
+export function FilterBar({ filters, searchLabel, children, action }: BarProps): ReactNode {
   const search = filters.field('search');
+  const isWide = useWide();
   return (
     <Row wrap>
-      <View style={useWide() ? { flexGrow: 1, flexBasis: 240, maxWidth: 400 } : { width: '100%' }}>
-        <SearchBox label={searchLabel} value={search.value} onSearch={search.onChange} />
-      </View>
+      <Row style={isWide ? { flexGrow: 1, flexBasis: 240, maxWidth: 400 } : { width: '100%' }}>
+        <Stack grow>
+          <SearchBox label={searchLabel} value={search.value} onSearch={search.onChange} />
+        </Stack>
+        {!isWide && action}
+      </Row>
       {children}
       {filters.isActive && (
         <Button kind="quiet" compact label="Clear" fullLabel="Clear filters" onPress={filters.clear} />
       )}
+      {isWide && <View style={{ marginLeft: 'auto' }}>{action}</View>}
     </Row>
   );
 }

@@ -11,6 +11,7 @@ import { resourcesContract } from '../resources/contract';
 import { safeguardingContract } from '../safeguarding/contract';
 import { scheduleContract } from '../schedule/contract';
 import { schoolsContract } from '../schools/contract';
+import { surveysContract } from '../surveys/contract';
 
 /** An export takes the same filters as its list. It is a POST because it is recorded in the audit log. */
 function exportOf<Query>(
@@ -41,6 +42,7 @@ export const exportsContract = {
     consentContract['GET /consent-requirements/:id/students'],
   ),
   'POST /exports/attendance': exportOf('attendance', attendanceContract['GET /attendance']),
+  'POST /exports/surveys': exportOf('the list of surveys', surveysContract['GET /surveys']),
   'POST /exports/audit-log': exportOf('the audit log', auditContract['GET /audit']),
 } as const satisfies Endpoints;
 

@@ -21,7 +21,7 @@ export function ExportButton<Key extends ExportKey>({
   }
   return (
     <Button
-      kind="secondary"
+      kind="quiet"
       icon={Download}
       iconOnly={!useWide()}
       label="Export"

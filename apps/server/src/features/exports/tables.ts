@@ -208,6 +208,14 @@ export const exportTables: Record<ExportKey, ExportTable> = {
     'Drifting away': 'drifting',
     Completed: 'completed',
   }),
+  'POST /exports/surveys': table('GET /surveys', {
+    Title: 'title',
+    For: inWords('audience'),
+    Term: 'term',
+    Stage: inWords('stage'),
+    'Responses before': 'beforeCount',
+    'Responses after': 'afterCount',
+  }),
   'POST /exports/audit-log': table('GET /audit', {
     When: at('createdAt'),
     Who: 'actorName',

@@ -5,6 +5,7 @@ import { second } from '@finlit/shared/time/units';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { type ReactNode, useState } from 'react';
 import { useList } from '#/api/hooks';
+import { ExportButton } from '#/features/exports/export-button';
 import { deviceTimeZone } from '#/platform/time-zone';
 import { EmptyState } from '#/ui/empty-state';
 import { Columns, Stack } from '#/ui/layout';
@@ -55,7 +56,11 @@ function Sent(): ReactNode {
     />
   );
   return (
-    <Section title="Sent" padded>
+    <Section
+      title="Sent"
+      padded
+      action={<ExportButton route="POST /exports/announcements" query={{ search }} />}
+    >
       {(search !== '' || Boolean(sent.data?.length)) && (
         <SearchBox label="Search announcements" onSearch={setSearch} />
       )}

@@ -5,6 +5,7 @@ import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { useList } from '#/api/hooks';
 import { downloadCertificate } from '#/features/certificates/download';
+import { ExportButton } from '#/features/exports/export-button';
 import { ProgramFilter } from '#/features/programs/staff/program-filter';
 import { useFilters, useTabs } from '#/ui/address';
 import { Button } from '#/ui/button';
@@ -78,7 +79,11 @@ export function AttendanceScreen(): ReactNode {
       back="/console"
     >
       <Segments label="Which students" {...tabs} />
-      <FilterBar filters={filters} searchLabel="Search students">
+      <FilterBar
+        filters={filters}
+        searchLabel="Search students"
+        action={<ExportButton route="POST /exports/attendance" query={query} />}
+      >
         <ProgramFilter {...filters.field('programId')} />
       </FilterBar>
       {programId && <ThresholdNotice programId={programId} />}

@@ -2,6 +2,7 @@ import type { AuditEntry } from '@finlit/shared/audit/contract';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactNode } from 'react';
 import { useList } from '#/api/hooks';
+import { ExportButton } from '#/features/exports/export-button';
 import { useFilters } from '#/ui/address';
 import type { Column } from '#/ui/data-table';
 import { EmptyState } from '#/ui/empty-state';
@@ -52,7 +53,11 @@ export function AuditScreen(): ReactNode {
       back="/console"
       width="wide"
     >
-      <FilterBar filters={filters} searchLabel="Search by action or name" />
+      <FilterBar
+        filters={filters}
+        searchLabel="Search by action or name"
+        action={<ExportButton route="POST /exports/audit-log" query={query} />}
+      />
       {query.targetId && (
         <Notice>These entries are about one record. Clear the filter to see them all.</Notice>
       )}

@@ -4,6 +4,7 @@ import Briefcase from 'lucide-react-native/icons/briefcase';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useList } from '#/api/hooks';
+import { ExportButton } from '#/features/exports/export-button';
 import { deviceTimeZone } from '#/platform/time-zone';
 import { useFilters, useTabs } from '#/ui/address';
 import { Button } from '#/ui/button';
@@ -45,7 +46,11 @@ export function PostingsScreen(): ReactNode {
       actions={<Button icon={Plus} label="Add posting" needsNetwork onPress={() => setEditing({})} />}
     >
       <Segments label="Which postings" {...tabs} />
-      <FilterBar filters={filters} searchLabel="Search postings">
+      <FilterBar
+        filters={filters}
+        searchLabel="Search postings"
+        action={<ExportButton route="POST /exports/postings" query={query} />}
+      >
         <FilterMenu {...filters.field('type')} label="Type" options={optionsOf(typeNames)} />
       </FilterBar>
       {tabs.value === 'suggested' && waitingCount !== '' && (

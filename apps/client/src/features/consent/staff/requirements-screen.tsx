@@ -2,6 +2,7 @@ import FilePen from 'lucide-react-native/icons/file-pen-line';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useList } from '#/api/hooks';
+import { ExportButton } from '#/features/exports/export-button';
 import { useFilters } from '#/ui/address';
 import { Button } from '#/ui/button';
 import { EmptyState } from '#/ui/empty-state';
@@ -30,7 +31,11 @@ export function RequirementsScreen(): ReactNode {
       back="/console"
       actions={<Button icon={Plus} label="Require consent" onPress={() => setAdding(true)} needsNetwork />}
     >
-      <FilterBar filters={filters} searchLabel="Search programs and events" />
+      <FilterBar
+        filters={filters}
+        searchLabel="Search programs and events"
+        action={<ExportButton route="POST /exports/consent-forms" query={filters.values} />}
+      />
       <QueryTable
         label="Consent forms"
         query={forms}

@@ -3,6 +3,7 @@ import FilePen from 'lucide-react-native/icons/file-pen-line';
 import type { ReactNode } from 'react';
 import { useList, useWrite } from '#/api/hooks';
 import { sendInParts } from '#/api/send-in-parts';
+import { ExportButton } from '#/features/exports/export-button';
 import { useFilters, useTabs } from '#/ui/address';
 import { reportResults } from '#/ui/bulk';
 import { Button } from '#/ui/button';
@@ -70,7 +71,11 @@ export function StudentTable({ subjectId, onOpen }: Props): ReactNode {
   return (
     <>
       <Segments label="Which students" {...tabs} />
-      <FilterBar filters={filters} searchLabel="Search students" />
+      <FilterBar
+        filters={filters}
+        searchLabel="Search students"
+        action={<ExportButton route="POST /exports/consent/:id" params={params} query={query} />}
+      />
       <QueryTable
         label="Students"
         query={students}

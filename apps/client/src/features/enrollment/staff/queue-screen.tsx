@@ -1,6 +1,7 @@
 import { statusNames } from '@finlit/shared/enrollment/statuses';
 import type { ReactNode } from 'react';
 import { useList } from '#/api/hooks';
+import { ExportButton } from '#/features/exports/export-button';
 import { ProgramFilter } from '#/features/programs/staff/program-filter';
 import { SchoolFilter } from '#/features/schools/staff/school-filter';
 import { useFilters, useTabs } from '#/ui/address';
@@ -24,7 +25,11 @@ export function QueueScreen(): ReactNode {
   return (
     <Screen title="Registrations" width="wide" back="/console">
       <Segments label="Status" {...tabs} options={shownTabs} />
-      <FilterBar filters={filters} searchLabel="Search by name or email">
+      <FilterBar
+        filters={filters}
+        searchLabel="Search by name or email"
+        action={<ExportButton route="POST /exports/registrations" query={query} />}
+      >
         <ProgramFilter {...filters.field('programId')} />
         <SchoolFilter {...filters.field('schoolId')} />
       </FilterBar>

@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useState } from 'react';
 import { useList } from '#/api/hooks';
+import { ExportButton } from '#/features/exports/export-button';
 import { SchoolFilter } from '#/features/schools/staff/school-filter';
 import { useFilters, useTabs } from '#/ui/address';
 import { Button } from '#/ui/button';
@@ -51,7 +52,11 @@ export function PeopleScreen(): ReactNode {
   return (
     <Screen title="People" back="/console" width="wide" actions={actions}>
       <Segments label="Which people" {...tabs} />
-      <FilterBar filters={filters} searchLabel="Search by name or email">
+      <FilterBar
+        filters={filters}
+        searchLabel="Search by name or email"
+        action={<ExportButton route="POST /exports/people" query={query} />}
+      >
         <FilterMenu {...filters.field('role')} label="Role" options={optionsOf(roleGroupNames)} />
         <SchoolFilter {...filters.field('schoolId')} />
       </FilterBar>

@@ -5,6 +5,7 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useList } from '#/api/hooks';
+import { ExportButton } from '#/features/exports/export-button';
 import { SchoolFilter } from '#/features/schools/staff/school-filter';
 import { useFilters, useTabs } from '#/ui/address';
 import { Button } from '#/ui/button';
@@ -62,7 +63,11 @@ export function ProgramsTableScreen(): ReactNode {
       actions={<Button icon={Plus} label="Add program" onPress={() => setAdding(true)} needsNetwork />}
     >
       <Segments label="Which programs" {...tabs} />
-      <FilterBar filters={filters} searchLabel="Search by title, term or school">
+      <FilterBar
+        filters={filters}
+        searchLabel="Search by title, term or school"
+        action={<ExportButton route="POST /exports/programs" query={query} />}
+      >
         <SchoolFilter {...filters.field('schoolId')} />
       </FilterBar>
       <QueryTable

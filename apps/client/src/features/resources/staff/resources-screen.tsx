@@ -8,6 +8,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useList, useWrite } from '#/api/hooks';
 import { idsInParts } from '#/api/send-in-parts';
+import { ExportButton } from '#/features/exports/export-button';
 import { toast } from '#/platform/toast';
 import { useFilters } from '#/ui/address';
 import { ask } from '#/ui/ask';
@@ -54,7 +55,11 @@ export function ResourcesScreen(): ReactNode {
       back="/console"
       actions={<Button icon={Plus} label="Add resource" onPress={() => setEditing({})} needsNetwork />}
     >
-      <FilterBar filters={filters} searchLabel="Search resources">
+      <FilterBar
+        filters={filters}
+        searchLabel="Search resources"
+        action={<ExportButton route="POST /exports/resources" query={query} />}
+      >
         <FilterMenu {...filters.field('topic')} label="Topic" options={optionsOf(topicNames)} />
         <FilterMenu {...filters.field('role')} label="Role" options={optionsOf(roleNames)} />
         <FilterMenu {...filters.field('place')} label="Place" options={optionsOf(placeNames)} />

@@ -4,6 +4,7 @@ import { formatDay } from '@finlit/shared/time/format';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactNode, useState } from 'react';
 import { useList } from '#/api/hooks';
+import { ExportButton } from '#/features/exports/export-button';
 import { useFilters } from '#/ui/address';
 import { Button } from '#/ui/button';
 import { optionsOf } from '#/ui/chips';
@@ -32,7 +33,11 @@ export function ClearanceList({ role }: { role: NonNullable<ClearanceFilters['ro
 
   return (
     <>
-      <FilterBar filters={filters} searchLabel={`Search ${group}`}>
+      <FilterBar
+        filters={filters}
+        searchLabel={`Search ${group}`}
+        action={<ExportButton route="POST /exports/clearances" query={query} />}
+      >
         <FilterMenu {...filters.field('needs')} label="Status" options={optionsOf(needNames)} />
       </FilterBar>
       <QueryTable

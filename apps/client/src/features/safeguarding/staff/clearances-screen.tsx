@@ -8,6 +8,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { type Loaded, useList } from '#/api/hooks';
+import { ExportButton } from '#/features/exports/export-button';
 import { deviceTimeZone } from '#/platform/time-zone';
 import { useTabs } from '#/ui/address';
 import { Button } from '#/ui/button';
@@ -74,7 +75,12 @@ export function ClearancesScreen(): ReactNode {
       title="Clearances"
       width="wide"
       back="/console"
-      actions={<Button kind="secondary" label="Code of conduct" href="/conduct" />}
+      actions={
+        <>
+          <Button kind="secondary" label="Code of conduct" href="/conduct" />
+          {view === 'cover' && <ExportButton route="POST /exports/uncovered-sessions" />}
+        </>
+      }
     >
       <Segments label="Clearances" {...tabs} />
       {view !== 'cover' && count > 0 && (

@@ -1,6 +1,7 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useList } from '#/api/hooks';
+import { ExportButton } from '#/features/exports/export-button';
 import { useFilters, useTabs } from '#/ui/address';
 import { Segments } from '#/ui/chips';
 import { EmptyState } from '#/ui/empty-state';
@@ -27,7 +28,11 @@ export function ConcernsScreen(): ReactNode {
   return (
     <Screen title="Concerns" subtitle="Only staff can read these." width="wide" back="/console">
       <Segments label="Which concerns" {...tabs} />
-      <FilterBar filters={filters} searchLabel="Search concerns" />
+      <FilterBar
+        filters={filters}
+        searchLabel="Search concerns"
+        action={<ExportButton route="POST /exports/concerns" query={query} />}
+      />
       <QueryTable
         label="Concerns"
         query={concerns}

@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { useList } from '#/api/hooks';
+import { ExportButton } from '#/features/exports/export-button';
 import { ProgramFilter } from '#/features/programs/staff/program-filter';
 import { SchoolFilter } from '#/features/schools/staff/school-filter';
 import { useAddForm, useFilters, useTabs } from '#/ui/address';
@@ -81,7 +82,11 @@ export function SessionsScreen(): ReactNode {
       }
     >
       <Segments label="Which sessions" {...tabs} />
-      <FilterBar filters={filters} searchLabel="Search by title, school or program">
+      <FilterBar
+        filters={filters}
+        searchLabel="Search by title, school or program"
+        action={<ExportButton route="POST /exports/sessions" query={query} />}
+      >
         <FilterMenu {...filters.field('kind')} label="Type" options={optionsOf(kindNames)} />
         <ProgramFilter {...filters.field('programId')} />
         <SchoolFilter {...filters.field('schoolId')} />

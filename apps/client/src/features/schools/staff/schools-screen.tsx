@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import SchoolIcon from 'lucide-react-native/icons/school';
 import { type ReactNode, useState } from 'react';
 import { useList, useWrite } from '#/api/hooks';
+import { ExportButton } from '#/features/exports/export-button';
 import { NextStep } from '#/features/organization/staff/next-step';
 import { toast } from '#/platform/toast';
 import { useFilters, useTabs } from '#/ui/address';
@@ -103,7 +104,11 @@ export function SchoolsScreen(): ReactNode {
     >
       <NextStep after="hasSchool" />
       <Segments label="Which schools" {...tabs} />
-      <FilterBar filters={filters} searchLabel="Search by name or city" />
+      <FilterBar
+        filters={filters}
+        searchLabel="Search by name or city"
+        action={<ExportButton route="POST /exports/schools" query={query} />}
+      />
       <QueryTable
         label="Schools"
         query={schools}

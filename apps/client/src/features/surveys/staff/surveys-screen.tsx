@@ -5,6 +5,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useList, useWrite } from '#/api/hooks';
+import { ExportButton } from '#/features/exports/export-button';
 import { toast } from '#/platform/toast';
 import { useFilters } from '#/ui/address';
 import { ask } from '#/ui/ask';
@@ -75,7 +76,11 @@ export function SurveysScreen(): ReactNode {
       width="wide"
       actions={<Button icon={Plus} label="Add survey" needsNetwork onPress={() => setEditing({})} />}
     >
-      <FilterBar filters={filters} searchLabel="Search by title or term" />
+      <FilterBar
+        filters={filters}
+        searchLabel="Search by title or term"
+        action={<ExportButton route="POST /exports/surveys" query={filters.values} />}
+      />
       <QueryTable
         label="Surveys"
         query={surveys}
