@@ -116,6 +116,16 @@ test('no figure changes, under any filter, when accounts are deleted', async () 
   ]);
 });
 
+test("a merged school's survey figures go to the school that is kept", async () => {
+  const { server, staff, report, people, teach, survey } = await start();
+  const [id, intoId] = [await server.add.school(), await server.add.school()];
+  const students = await people('student', 10);
+  await teach(id, 'Fall', students);
+  await (await survey('Fall', students, () => 3))();
+  await staff.call('POST /schools/:id/merge', { params: { id }, body: { intoId } });
+  expect(await report({ schoolId: intoId })).toMatchObject({ studentsReached: 10, gains: { students: 10 } });
+});
+
 test('alumnae outcomes come from the newest closed survey', async () => {
   const { staff, report, people } = await start();
   const alumnae = await people('alumna', 21);
