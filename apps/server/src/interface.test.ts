@@ -127,6 +127,10 @@ test('a script takes students from sign-up to a seat, and on to deleting an acco
     '400 You can share your phone number once you are 18',
   );
   await expect(bea('PATCH /me', { role: 'staff' })).rejects.toThrow('400');
+  expect(await bea('PATCH /me', { schoolId: details.schoolId, gradYear: 2029 })).toMatchObject({
+    gradYear: 2029,
+  });
+  await expect(ana('PATCH /me', { gradYear: 2029 })).rejects.toThrow('400 Ask program staff');
   expectRecord('program', await staff(`PATCH /programs/${programId}`, { ...details, capacity: 2 }), {
     seatsLeft: 0,
   });

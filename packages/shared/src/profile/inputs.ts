@@ -44,6 +44,9 @@ export interface ProfileChanges {
   name?: string;
   phone?: string | null;
   employer?: string | null;
+  /** Like `gradYear`, hers to correct until staff have verified her. */
+  schoolId?: string;
+  gradYear?: number;
   sharePhone?: boolean;
   shareEmail?: boolean;
   notifyReminders?: boolean;
@@ -58,6 +61,8 @@ export const profileChanges = Joi.object<ProfileChanges>({
   name: personName,
   phone: field.clearable(phone),
   employer: field.clearable(employer),
+  schoolId: field.id('School'),
+  gradYear,
   sharePhone: field.flag('Share my phone'),
   shareEmail: field.flag('Share my email'),
   notifyReminders: field.flag('Session reminders'),

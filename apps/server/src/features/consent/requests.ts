@@ -45,6 +45,8 @@ async function openConsent({ tx }: Work, subjectId: string, userId: string): Pro
     .where('role', '=', 'student')
     .executeTakeFirst();
   if (!student) throw badFields({ userId: 'Choose a student.' });
+  if (!(await findRequirement(tx, subjectId)))
+    throw badFields({ subjectId: 'Choose a program or event that needs consent.' });
   const requirement = await findApplicable(tx, subjectId, userId);
   if (!requirement)
     throw badFields({

@@ -3,9 +3,9 @@ import { decideRegistration, registrationRefusals } from '@finlit/shared/enrollm
 import { forUpdate } from '../../db/dialect';
 import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
-import { found, Problem } from '../../http/problem';
+import { found, notFound, Problem } from '../../http/problem';
 import { lockPrograms } from '../programs/lock';
-import { readLiveProgram } from '../programs/store';
+import { findProgram } from '../programs/store';
 import { backOfLine, standingColumns } from './seats';
 import { readEnrollment } from './store';
 
@@ -17,7 +17,11 @@ export async function register(work: Work, userId: string, programId: string): P
     tx,
     tx.selectFrom('users').select(['role', 'schoolId']).where('id', '=', userId),
   ).executeTakeFirst();
-  const program = await readLiveProgram(tx, programId, now);
+  const program = await findProgram(tx, programId, now);
+  if (!program || program.archived) {
+    const { message } = notFound('program');
+    throw new Problem(404, message, { fields: { programId: message } });
+  }
   const earlier = await tx
     .selectFrom('enrollments')
     .select('status')

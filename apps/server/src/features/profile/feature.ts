@@ -1,14 +1,11 @@
-import { isMinor } from '@finlit/shared/people/age';
-import { toBit } from '../../db/values';
 import { members, signedIn } from '../../http/access';
 import { badFields, Problem } from '../../http/problem';
 import { route } from '../../http/route';
-import { registerDevice } from '../delivery/devices';
 import type { Feature } from '../feature';
-import { editUser } from '../people/edit-user';
 import { changeEmail } from '../people/service';
 import { lockUser, readUser } from '../people/store';
 import { redeemCode, sendCode } from '../sign-in/codes';
+import { editProfile } from './edit-profile';
 import { prepareEmailMove, requireCodeDelivery } from './move-email';
 
 export const profileFeature: Feature = {
@@ -24,22 +21,7 @@ export const profileFeature: Feature = {
     route('PATCH /me', {
       access: members,
       audited: false,
-      handle: (_, { viewer, caller, body: { pushToken, ...body }, write }) =>
-        write(async (work) => {
-          const user = await lockUser(work, viewer.id);
-          if (pushToken) await registerDevice(work, { viewer, caller }, pushToken);
-          if (body.sharePhone && isMinor(user.birthMonth, work.now))
-            throw badFields({ sharePhone: 'You can share your phone number once you are 18.' });
-          await editUser(work, user, {
-            ...body,
-            sharePhone: toBit(body.sharePhone),
-            shareEmail: toBit(body.shareEmail),
-            notifyReminders: toBit(body.notifyReminders),
-            notifyEnrollment: toBit(body.notifyEnrollment),
-            notifyByEmail: toBit(body.notifyByEmail),
-          });
-          return readUser(work.tx, user.id, work.now);
-        }),
+      handle: (_, request) => request.write((work) => editProfile(work, request, request.body)),
     }),
 
     route('POST /me/email/code', {

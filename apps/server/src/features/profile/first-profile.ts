@@ -6,8 +6,7 @@ import type { Caller } from '../../ports/identity';
 import { editUser } from '../people/edit-user';
 import { createUser } from '../people/service';
 import { lockUser } from '../people/store';
-import { createSchool } from '../schools/service';
-import { lockSchool } from '../schools/store';
+import { createSchool, requireListedSchool } from '../schools/service';
 
 export function alreadySetUp(): Problem {
   return conflict('Your profile is already set up.');
@@ -19,9 +18,7 @@ async function chooseSchool(
 ): Promise<string | null> {
   if (newSchool) return (await createSchool(work, { ...newSchool, active: false })).id;
   if (!schoolId && role !== 'student') return null;
-  if (!schoolId || (await lockSchool(work, schoolId))?.active !== 1)
-    throw badFields({ schoolId: 'Choose your school from the list.' });
-  return schoolId;
+  return requireListedSchool(work, schoolId);
 }
 
 /** An imported person keeps what staff entered, and adds her birth month and whatever they left blank. */

@@ -6,7 +6,7 @@ import { updateMany } from '../../db/update-many';
 import { inBatches, searchColumn, toBit } from '../../db/values';
 import { badFields } from '../../http/problem';
 import { updateVersioned } from '../../http/versions';
-import { countUsage, readSchool } from './store';
+import { countUsage, lockSchool, readSchool } from './store';
 
 /** Gives their ids, in the same order. */
 export async function createSchools({ tx, now }: Work, inputs: readonly SchoolInput[]): Promise<string[]> {
@@ -76,6 +76,13 @@ export async function editSchool(
     .where('id', '=', id)
     .execute();
   return school;
+}
+
+/** For someone who chooses her own school, which must be one that everyone can find. */
+export async function requireListedSchool(work: Work, id: string | null | undefined): Promise<string> {
+  const school = id ? await lockSchool(work, id) : undefined;
+  if (!school?.active) throw badFields({ schoolId: 'Choose your school from the list.' });
+  return school.id;
 }
 
 /** Puts a school that someone typed in on the list for everyone. */

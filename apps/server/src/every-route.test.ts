@@ -1,0 +1,139 @@
+import { contract } from '@finlit/shared/api/contract';
+import { toHttpRequest } from '@finlit/shared/api/request';
+import { limits } from '@finlit/shared/limits';
+import { minute } from '@finlit/shared/time/units';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { startHarness } from './testing/harness';
+import { loadProbeFiles } from './testing/probe';
+import { awkwardText, spoil, unknownId } from './testing/spoil';
+import { watchTables } from './testing/table-state';
+import { createWorld } from './testing/world';
+
+const probes = Object.assign({}, ...(await loadProbeFiles()).map((file) => file.probes));
+const keys = Object.keys(contract);
+
+async function setUp(options) {
+  const world = await createWorld(await startHarness(options));
+  const tables = await watchTables(world.server.context.db);
+  return { world, tables, untouched: await tables.read() };
+}
+
+let shared = null;
+afterAll(() => shared?.world.server.stop());
+
+/** A call that would work, in a world that is put back as it was when the test ends. */
+async function prepare(key) {
+  const { server, allowed, call } = probes[key];
+  shared ??= await setUp();
+  const { world, tables, untouched } = server ? await setUp(server) : shared;
+  onTestFinished(() => (server ? world.server.stop() : tables.restore(untouched)));
+  // Each route gets a fresh allowance of writes.
+  world.server.clock.advance(minute);
+
+  const persona = allowed.includes('staff') ? 'staff' : (allowed[0] ?? 'signedOut');
+  const sound = (await call?.(world, persona)) ?? {};
+  const before = await tables.read();
+  // A wrong sign-in code has to be counted.
+  const withoutCounts = ({ signInCodes: _, ...rest }) => rest;
+  return {
+    url: world.server.url,
+    caller: world[persona],
+    sound,
+    tables,
+    undo: () => tables.restore(before),
+    expectNothingWritten: async (what) =>
+      expect.soft(withoutCounts(await tables.read()), what).toEqual(withoutCounts(before)),
+  };
+}
+
+const brief = (value) => JSON.stringify(value).slice(0, 60);
+
+function spoilFields(key, sound) {
+  return ['query', 'body'].flatMap((part) =>
+    (contract[key][part] ? spoil(part, contract[key][part], sound[part]) : []).map((one) => ({
+      ...one,
+      what: `${one.field} = ${brief(one.value)}`,
+      call: { ...sound, [part]: one.input },
+    })),
+  );
+}
+
+function spoilParams(sound) {
+  const values = [unknownId, awkwardText, 'a\0b', 'x'.repeat(100), 'x'.repeat(3000), '__proto__'];
+  return Object.keys(sound.params ?? {}).flatMap((name) =>
+    values.map((value) => ({
+      what: `:${name} = ${brief(value)}`,
+      call: { ...sound, params: { ...sound.params, [name]: value } },
+    })),
+  );
+}
+
+const brokenFiles = ['', 'PK\x03\x04 cut short'];
+const brokenBodies = [
+  ['{"title": ', 400],
+  ['["a list"]', 400],
+  ['{"__proto__": {"role": "staff"}}', 400],
+  [JSON.stringify({ ids: Array.from({ length: limits.jsonValues }, (_, id) => ({ id })) }), 400],
+  [JSON.stringify({ title: 'x'.repeat(limits.jsonBytes) }), 413],
+];
+
+test.each(keys)('%s answers no input with a 500, and writes nothing when it refuses', async (key) => {
+  const { body: takesJson, upload } = contract[key];
+  const { url, caller, sound, undo, expectNothingWritten } = await prepare(key);
+  const spoiled = spoilFields(key, sound);
+
+  const refusals = spoiled
+    .filter(({ mustBeRefused }) => mustBeRefused)
+    .map(async ({ field, what, call }) => {
+      const { status, body } = await caller.send(key, call);
+      expect
+        .soft([status, String(Object.keys(body?.fields ?? {}))], what)
+        .toEqual([400, expect.stringContaining(field)]);
+    });
+  await Promise.all(refusals);
+  for (const [body, status] of takesJson ? brokenBodies : []) {
+    const { method, path } = toHttpRequest(key, sound);
+    const headers = { authorization: `Bearer ${caller.token}`, 'content-type': 'application/json' };
+    expect
+      .soft((await (await fetch(url + path, { method, headers, body })).json()).status, brief(body))
+      .toBe(status);
+  }
+  await expectNothingWritten('after the refusals');
+
+  const oddCalls = [
+    ...spoilParams(sound),
+    ...(upload ? brokenFiles : []).map((text) => ({
+      what: brief(text),
+      call: { ...sound, file: Buffer.from(text) },
+    })),
+    // Each import starts a thread, so it gets only the most awkward value.
+    ...spoiled.filter(({ mustBeRefused, value }) => !mustBeRefused && (!upload || value === awkwardText)),
+  ];
+  for (const { what, call, value } of oddCalls) {
+    const { status, headers, body } = await caller.send(key, call);
+    expect.soft(status, what).toBeLessThan(500);
+    if (status >= 400) expect.soft(headers.get('content-type'), what).toContain('application/problem+json');
+    if ([400, 404].includes(status) && value === unknownId) expect.soft(body.fields, what).toBeDefined();
+    if (!key.startsWith('GET')) await (status >= 400 ? expectNothingWritten(what) : undo());
+  }
+});
+
+// An upload is no record yet: one that is never attached is swept away.
+const creates = keys.filter((key) => contract[key].creates && !contract[key].upload);
+
+test.each(creates)('%s makes one record however often it is retried', async (key) => {
+  const { caller, sound, tables } = await prepare(key);
+  const send = () => caller.call(key, { ...sound, idempotencyKey: 'once' });
+  const [first, second] = await Promise.all([send(), send()]);
+  const afterwards = await tables.read();
+  expect([second, await send()]).toEqual([first, first]);
+  expect(await tables.read()).toEqual(afterwards);
+});
+
+const edits = keys.filter((key) => !contract[key].creates && contract[key].body?.describe().keys.version);
+
+test.each(edits)('%s refuses an edit made from a stale copy', async (key) => {
+  const { caller, sound, expectNothingWritten } = await prepare(key);
+  expect((await caller.send(key, { ...sound, body: { ...sound.body, version: 99 } })).status).toBe(409);
+  await expectNothingWritten();
+});
