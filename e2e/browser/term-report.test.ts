@@ -29,7 +29,7 @@ function expectedFigures() {
   const total = (items, value) => items.reduce((sum, item) => sum + value(item), 0);
   const tenths = (value) => Math.round(value * 10) / 10;
   const registered = roll.length + neverApproved;
-  const ofRegistered = (count) => `${count} · ${Math.round((100 * count) / registered)}%`;
+  const ofRegistered = (count) => `${count} (${Math.round((100 * count) / registered)}%)`;
   const reached = roll.filter(({ weeks }) => weeks.includes('P')).length;
   const completed = roll.filter(({ weeks }) => times(weeks, 'P') >= 0.8 * (3 - times(weeks, 'E'))).length;
   const present = total(roll, ({ weeks }) => times(weeks, 'P'));
@@ -39,7 +39,7 @@ function expectedFigures() {
   const interest = (round) => tenths(total(paired, (her) => her[round][1]) / paired.length);
   const allHours = total(sessionHours, (hours) => hours);
   const latinas = roll.filter(({ race }) => race === 'latina').length;
-  const ofRoll = (count) => `${count} · ${Math.round((100 * count) / roll.length)}%`;
+  const ofRoll = (count) => `${count} (${Math.round((100 * count) / roll.length)}%)`;
   return {
     reached,
     paired: paired.length,

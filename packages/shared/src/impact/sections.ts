@@ -35,12 +35,12 @@ const pooling = `A school with under ${smallestGroup} of them counts only in the
 const pairedDefinition = `Only students who answered both rounds of a closed survey are counted. ${pooling}`;
 const groupsDefinition = `The question is optional. A group is named only if it has ${smallestGroup} people and at least ${smallestGroup} stay unnamed, so a named group may have more members among the rest.`;
 const hidden = `Not shown. It appears once a survey has closed, for groups of ${smallestGroup} or more.`;
-const noPrograms = 'No programs yet.';
+const noAttendance = 'No attendance has been taken yet.';
 
 const share = (part: number, whole: number): string => `${Math.round((part * 100) / whole)}%`;
 
 function counted(label: string, value: number, whole?: number): ReportFigure {
-  return { label, value, text: formatCount(value) + (whole ? ` · ${share(value, whole)}` : '') };
+  return { label, value, text: formatCount(value) + (whole ? ` (${share(value, whole)})` : '') };
 }
 
 function attendance(label: string, reach: Reach): ReportFigure {
@@ -122,13 +122,14 @@ function breakdown(title: string, data: Breakdown | null, who: string): ReportSe
   };
 }
 
-function comparisons(by: string, rows: (Reach & { name: string })[]): Pair {
+function comparisons(by: string, everyRow: (Reach & { name: string })[]): Pair {
+  const rows = everyRow.filter((row) => row.studentsReached + row.sessionsCounted > 0);
   return [
     {
       title: `Students reached by ${by}`,
       unit: 'students',
       figures: rows.map((row) => counted(row.name, row.studentsReached)),
-      empty: noPrograms,
+      empty: noAttendance,
       definition: `Different students marked present at least once, in each ${by}.`,
     },
     {
@@ -136,7 +137,7 @@ function comparisons(by: string, rows: (Reach & { name: string })[]): Pair {
       unit: 'percent',
       max: 100,
       figures: rows.map((row) => attendance(row.name, row)),
-      empty: noPrograms,
+      empty: noAttendance,
       definition: `${attendanceRateDefinition} Approved students only.`,
     },
   ];

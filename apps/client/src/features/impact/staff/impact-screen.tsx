@@ -26,10 +26,10 @@ function ReportActions({ report, query }: { report: ImpactReport; query: ReportF
     await saveFile({ name: `impact-report-${report.asOf}.csv`, mediaType: 'text/csv', content });
   }
   return (
-    <Row wrap>
-      <Button compact icon={Printer} label="Print" onPress={() => printReport(report, organization)} />
-      <Button kind="secondary" compact needsNetwork icon={Download} label="Download CSV" onPress={download} />
-    </Row>
+    <>
+      <Button icon={Printer} label="Print" onPress={() => printReport(report, organization)} />
+      <Button kind="secondary" needsNetwork icon={Download} label="Download CSV" onPress={download} />
+    </>
   );
 }
 
@@ -40,18 +40,20 @@ export function ImpactScreen(): ReactNode {
   const report = useRead('GET /reports/impact', { query }, { refetchInterval: false });
 
   return (
-    <Screen title="Impact report" back="/console" width="wide">
-      <Row wrap justify="space-between">
-        <Row wrap>
-          <FilterMenu
-            label="Term"
-            options={useTermOptions}
-            chosenName={query.term}
-            {...filters.field('term')}
-          />
-          <SchoolFilter {...filters.field('schoolId')} />
-        </Row>
-        {report.data && <ReportActions report={report.data} query={query} />}
+    <Screen
+      title="Impact report"
+      back="/console"
+      width="wide"
+      actions={report.data && <ReportActions report={report.data} query={query} />}
+    >
+      <Row wrap>
+        <FilterMenu
+          label="Term"
+          options={useTermOptions}
+          chosenName={query.term}
+          {...filters.field('term')}
+        />
+        <SchoolFilter {...filters.field('schoolId')} />
       </Row>
       <QueryView query={report}>
         {(data) =>

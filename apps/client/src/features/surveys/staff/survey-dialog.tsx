@@ -5,9 +5,8 @@ import type { ReactNode } from 'react';
 import { useWrite } from '#/api/hooks';
 import { TermField } from '#/features/programs/term-field';
 import { toast } from '#/platform/toast';
-import { ask } from '#/ui/ask';
-import { Button } from '#/ui/button';
 import { optionsOf } from '#/ui/chips';
+import { DeleteButton } from '#/ui/delete-button';
 import { ChoiceField } from '#/ui/form/choice-fields';
 import { FormDialog } from '#/ui/form/form-parts';
 import { TextField } from '#/ui/form/text-field';
@@ -70,17 +69,17 @@ export function SurveyDialog({ survey, copyOf, onClose }: Editing & { onClose():
   const isDraft = !survey || survey.stage === 'draft';
   const isForStudents = form.values.audience === 'students';
 
-  async function deleteSurvey({ id, title }: Survey): Promise<void> {
-    const message = 'Nobody has answered it. Its questions will be lost.';
-    if (!(await ask({ title: `Delete ${title}?`, message, action: 'Delete survey', destructive: true })))
-      return;
-    await remove({ params: { id } });
-    toast('Survey deleted');
-    onClose();
-  }
-
   const deleteButton = survey && survey.beforeCount + survey.afterCount === 0 && (
-    <Button kind="danger" label="Delete" needsNetwork onPress={() => deleteSurvey(survey)} />
+    <DeleteButton
+      question={{
+        title: `Delete ${survey.title}?`,
+        message: 'Nobody has answered it. Its questions will be lost.',
+        action: 'Delete survey',
+      }}
+      remove={() => remove({ params: { id: survey.id } })}
+      done="Survey deleted"
+      onDone={onClose}
+    />
   );
   return (
     <FormDialog
