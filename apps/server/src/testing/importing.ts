@@ -1,10 +1,11 @@
 import type { ImportOptions } from '@finlit/shared/imports/inputs';
 import type { ImportKind } from '@finlit/shared/imports/names';
+import type { HarnessOptions } from './harness';
 import { startTestServer } from './test-server';
 
 /** A server, and a staff member who imports files of one kind. */
-export async function startImporting(kind: ImportKind) {
-  const server = await startTestServer();
+export async function startImporting(kind: ImportKind, options?: HarnessOptions) {
+  const server = await startTestServer(options);
   const staff = await server.add.person('staff');
   const key = `POST /imports/${kind}` as const;
   const preview = (text: string, query: ImportOptions = {}) =>

@@ -1,5 +1,6 @@
 import { hour } from '@finlit/shared/time/units';
 import { expect, test } from 'vitest';
+import { type Mail, MailRefusal } from '../../ports/mailer';
 import { startImporting } from '../../testing/importing';
 
 const three = 'email,name\nana@example.org,Ana Núñez\nbea@example.org,Bea Kim\ncat@example.org,Cat Obi\n';
@@ -166,4 +167,35 @@ test('a missing role and the wrong kind of list are named', async () => {
   expect((await preview('School,City\nHale High,Seattle')).problems[0]?.reason).toContain(
     'looks like a list of schools',
   );
+});
+
+test('a failure at the last step of a commit leaves nothing of it', async () => {
+  const { server, staff, send } = await startImporting('people', { env: { LOG_LEVEL: 'silent' } });
+  const { schema } = server.context.db;
+  await schema.alterTable('imports').renameTo('away').execute();
+  const { status } = await send(three, { role: 'alumna', commit: true });
+  await schema.alterTable('away').renameTo('imports').execute();
+  expect(status).toBe(500);
+  expect((await staff.call('GET /users')).items).toHaveLength(1);
+});
+
+test('an address that the mail server defers holds up no other invitation, and is tried again', async () => {
+  const sent: Mail[] = [];
+  let isBusy = true;
+  async function send(mail: Mail): Promise<void> {
+    if (isBusy && mail.to === 'ana@example.org') throw new MailRefusal('Try later', false);
+    sent.push(mail);
+  }
+  const { server, staff, commit } = await startImporting('people', {
+    overrides: { mailer: { send, check: async () => {} } },
+  });
+  const { id } = await commit(three, { role: 'alumna' });
+  await staff.call('POST /imports/:id/invitations', { params: { id: id ?? '' } });
+  await server.drain();
+  expect(sent).toHaveLength(2);
+  isBusy = false;
+  await server.passTime(hour);
+  expect(sent.slice(2)).toMatchObject([
+    { to: 'ana@example.org', text: expect.stringContaining(`${server.url}/sign-in`) },
+  ]);
 });

@@ -59,7 +59,17 @@ export function PostingsScreen(): ReactNode {
       <PostingsTable
         postings={postings}
         isFiltered={filters.isActive}
-        empty={<EmptyState icon={Briefcase} {...emptyWords[tabs.value]} />}
+        empty={
+          <EmptyState
+            icon={Briefcase}
+            {...emptyWords[tabs.value]}
+            action={
+              tabs.value === 'open' && (
+                <Button kind="secondary" label="Import postings" href="/console/import?kind=postings" />
+              )
+            }
+          />
+        }
         onEdit={(posting) => setEditing({ posting })}
       />
       {editing && <PostingDialog {...editing} onClose={() => setEditing(null)} />}

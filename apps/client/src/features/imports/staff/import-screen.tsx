@@ -1,14 +1,14 @@
 import type { ImportReport } from '@finlit/shared/imports/contract';
-import { type ImportKind, importKindNames, importKinds } from '@finlit/shared/imports/names';
+import { type ImportKind, importKindNames } from '@finlit/shared/imports/names';
 import { limits } from '@finlit/shared/limits';
 import { formatCount } from '@finlit/shared/text/counts';
-import { router, useLocalSearchParams } from 'expo-router';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { type ReactNode, useState } from 'react';
 import { pickFile } from '#/platform/pick-file';
+import { useTabs } from '#/ui/address';
 import { tell } from '#/ui/ask';
 import { Button } from '#/ui/button';
-import { optionsOf, Segments } from '#/ui/chips';
+import { Segments } from '#/ui/chips';
 import { EmptyState } from '#/ui/empty-state';
 import { IconTile, ListRow } from '#/ui/list';
 import { Screen } from '#/ui/screen';
@@ -33,8 +33,8 @@ const usualColumns: Record<ImportKind, string> = {
 };
 
 export function ImportScreen(): ReactNode {
-  const params = useLocalSearchParams<{ kind?: string }>();
-  const kind = importKinds.find((each) => each === params.kind) ?? 'schools';
+  const tabs = useTabs('kind', importKindNames);
+  const kind = tabs.value;
   const [file, setFile] = useState<ChosenFile | null>(null);
   const [saved, setSaved] = useState<{ kind: ImportKind; report: ImportReport } | null>(null);
   const receipt = saved?.kind === kind ? saved.report : null;
@@ -62,12 +62,7 @@ export function ImportScreen(): ReactNode {
       width="wide"
       back="/console"
     >
-      <Segments
-        label="What to import"
-        options={optionsOf(importKindNames)}
-        value={kind}
-        onChange={(next) => router.setParams({ kind: next })}
-      />
+      <Segments label="What to import" {...tabs} />
       {file && (
         <>
           <ListRow

@@ -27,6 +27,13 @@ const dateOrderNames: Record<DateOrder, string> = { 'month-first': 'March 4', 'd
 const hintFor = (hasColumn: boolean): string =>
   hasColumn ? 'For rows that leave it blank.' : 'The file has no column for it.';
 
+/** For a value that every row needs. */
+function askFor(hasColumn: boolean, value: string | undefined): { hint?: string; error?: string } {
+  return hasColumn || value
+    ? { hint: hintFor(hasColumn) }
+    : { error: 'Needed, as the file has no column for it.' };
+}
+
 /** Each change makes a new preview, so it waits until she pauses. */
 function CityField({ draft, onChange }: Omit<Props, 'has'>): ReactNode {
   const [text, setText] = useState(draft.city ?? '');
@@ -35,14 +42,14 @@ function CityField({ draft, onChange }: Omit<Props, 'has'>): ReactNode {
     const pause = setTimeout(() => onChange({ city: text.trim() }), 600);
     return () => clearTimeout(pause);
   }, [text, draft.city, onChange]);
-  return <TextField label="City" hint={hintFor(false)} value={text} onChange={setText} />;
+  return <TextField label="City" {...askFor(false, text)} value={text} onChange={setText} />;
 }
 
 function ForSchools({ draft, onChange, has }: Props): ReactNode {
   return (
     <>
       <TimeZoneField
-        hint={hintFor(has('timeZone'))}
+        {...askFor(has('timeZone'), draft.timeZone)}
         value={draft.timeZone}
         onChange={(timeZone) => onChange({ timeZone })}
       />
@@ -60,12 +67,16 @@ function ForPeople({ draft, onChange, has }: Props): ReactNode {
     detail: countOf(schools, 'school'),
   }));
 
+  const latest = place === 'term' && !draft.term ? terms[0] : undefined;
+  useEffect(() => {
+    if (latest) onChange({ term: latest.term, programTitle: latest.programTitle });
+  }, [latest, onChange]);
+
   function choosePlace(next: Place): void {
-    const latest = next === 'term' ? terms[0] : undefined;
     onChange({
       place: next,
-      term: latest?.term,
-      programTitle: latest?.programTitle,
+      term: undefined,
+      programTitle: undefined,
       programId: undefined,
       cohortId: undefined,
     });
@@ -79,7 +90,7 @@ function ForPeople({ draft, onChange, has }: Props): ReactNode {
     <>
       <ChoiceField
         label="Role"
-        hint={hintFor(has('role'))}
+        {...askFor(has('role'), draft.role)}
         options={optionsOf(roleNames, signUpRoles)}
         value={draft.role}
         onChange={(role) => onChange({ role })}
@@ -119,7 +130,7 @@ function ForPostings({ draft, onChange, has }: Props): ReactNode {
     <>
       <ChoiceField
         label="Type"
-        hint={hintFor(has('type'))}
+        {...askFor(has('type'), draft.type)}
         options={optionsOf(postingTypeNames)}
         value={draft.type}
         onChange={(type) => onChange({ type })}

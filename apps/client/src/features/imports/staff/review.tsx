@@ -6,7 +6,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { request } from '#/api/client';
 import { describeFailure } from '#/api/failure';
-import { useRead, useWrite } from '#/api/hooks';
+import { useWrite } from '#/api/hooks';
 import { Button } from '#/ui/button';
 import { Checkbox } from '#/ui/form/toggles';
 import { Columns, Row, Stack } from '#/ui/layout';
@@ -19,7 +19,14 @@ import { MissingValues } from './missing-values';
 import { PreviewRows, Totals } from './preview';
 
 function Progress(): ReactNode {
-  const progress = useRead('GET /imports/progress', {}, { refetchInterval: second / 2 }).data?.progress ?? 0;
+  const { data } = useQuery({
+    queryKey: ['GET /imports/progress'],
+    queryFn: () => request('GET /imports/progress'),
+    refetchInterval: second / 2,
+    // The next import must not start from this one's figure.
+    gcTime: 0,
+  });
+  const progress = data?.progress ?? 0;
   // With several servers, only the one that runs the import knows how far it is.
   const [furthest, setFurthest] = useState(0);
   if (progress > furthest) setFurthest(progress);
