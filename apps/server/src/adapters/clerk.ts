@@ -18,7 +18,7 @@ const changes: Record<string, DirectoryEvent['change']> = {
 };
 
 /** A publishable key is the host of the instance's Frontend API, which also issues its tokens. */
-export function clerkOrigin(publishableKey: string): string {
+function clerkOrigin(publishableKey: string): string {
   const encoded = /^pk_(?:test|live)_(.+)$/.exec(publishableKey)?.[1] ?? '';
   const host = /^([\w.:-]+)\$$/.exec(Buffer.from(encoded, 'base64').toString())?.[1];
   if (!host)

@@ -38,7 +38,7 @@ function after(row: AnyRow, [first = '', ...rest]: string[]): RawBuilder<unknown
 
 const nameList = (names: string[]): RawBuilder<unknown> => sql.join(names.map((name) => sql.id(name)));
 
-export async function* readPages(db: Database, table: TableShape): AsyncGenerator<AnyRow[]> {
+async function* readPages(db: Database, table: TableShape): AsyncGenerator<AnyRow[]> {
   let last: AnyRow | undefined;
   do {
     const { rows } = await sql<AnyRow>`

@@ -5,7 +5,7 @@ import { createPool, type Pool, type PoolConnection, type PoolOptions } from 'my
 import { isLoopback } from '../config';
 
 /** TLS is on except on this computer. `?ssl=true` or `?ssl=false` in the address decides otherwise. */
-export function connectionOptions(address: string): PoolOptions {
+function connectionOptions(address: string): PoolOptions {
   const url = new URL(address);
   const asked = url.searchParams.get('ssl');
   const useTls = asked === null ? !isLoopback(url.hostname) : asked !== 'false';

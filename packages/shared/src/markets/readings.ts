@@ -15,7 +15,7 @@ export interface Reading {
   values: number[];
 }
 
-export function yearsBefore(day: string, years: number): string {
+function yearsBefore(day: string, years: number): string {
   return `${Number(day.slice(0, 4)) - years}${day.slice(4)}`;
 }
 

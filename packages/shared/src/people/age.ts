@@ -1,13 +1,10 @@
-import { dayAt } from '../time/days';
+import { dayAt, lastTimeZone } from '../time/days';
 
-// The last place where a month ends, so that nobody counts as older than she is.
-const latestZone = 'Etc/GMT+12';
-
-/** Only the month of birth is known, so an age is reached once the birthday's whole month has passed. */
+/** Only the month of birth is known, so an age is reached once the birthday's whole month has passed everywhere. */
 export function hasReachedAge(birthMonth: string | null, age: number, now: number): boolean {
   if (birthMonth === null) return false;
   const birthdayMonth = `${Number(birthMonth.slice(0, 4)) + age}${birthMonth.slice(4)}`;
-  return dayAt(now, latestZone).slice(0, 7) > birthdayMonth;
+  return dayAt(now, lastTimeZone).slice(0, 7) > birthdayMonth;
 }
 
 export function isMinor(birthMonth: string | null, now: number): boolean {

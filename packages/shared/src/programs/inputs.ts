@@ -1,7 +1,7 @@
 import Joi from 'joi';
 import * as field from '../input/fields';
 
-export const mostSeats = 100_000;
+const mostSeats = 100_000;
 export const mostCohorts = 100;
 
 export interface ProgramDetails {

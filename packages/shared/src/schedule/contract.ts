@@ -58,14 +58,13 @@ export const Session = Type.Object({
 });
 export type Session = Static<typeof Session>;
 
-export const SessionSeries = Type.Object({
+const SessionSeries = Type.Object({
   id: Id,
   cohortId: Id,
   title: Text,
   sessions: Type.Array(SessionSummary),
   warnings: Type.Array(Text),
 });
-export type SessionSeries = Static<typeof SessionSeries>;
 
 export interface SessionFilters {
   search?: string;

@@ -3,6 +3,9 @@
 import { formatter } from './formatter';
 import { day as dayLength } from './units';
 
+/** The last place where each day ends. */
+export const lastTimeZone = 'Etc/GMT+12';
+
 export function isDay(value: string): boolean {
   if (!/^(19|20|21)\d\d-\d\d-\d\d$/.test(value)) return false;
   const parsed = new Date(value);

@@ -33,7 +33,7 @@ export function formatTime(moment: number | string, timeZone: string): string {
 }
 
 /** "ET". Hermes lacks the generic zone names, so they are made from the seasonal ones. */
-export function zoneAbbreviation(moment: number | string, timeZone: string): string {
+function zoneAbbreviation(moment: number | string, timeZone: string): string {
   const words = formatter(timeZone, { hour: 'numeric', timeZoneName: 'short' })
     .format(new Date(moment))
     .split(/\s/);

@@ -1,5 +1,5 @@
 import type { ProgramFilters } from '@finlit/shared/programs/contract';
-import { dayAt } from '@finlit/shared/time/days';
+import { dayAt, lastTimeZone } from '@finlit/shared/time/days';
 import type { Database } from '../../db/tables';
 import { matchesSearch } from '../../db/values';
 import { anyone, members, staff } from '../../http/access';
@@ -19,15 +19,13 @@ import {
   toProgram,
 } from './store';
 
-/** The last zone to finish a day, so that a program stays among the current ones until it has ended everywhere. */
-const lastTimeZone = 'Etc/GMT+12';
-
 function filterPrograms(db: Database, { search, schoolId, term, period }: ProgramFilters, now: number) {
   let programs = selectPrograms(db).where(
     'programs.archivedAt',
     period === 'archived' ? 'is not' : 'is',
     null,
   );
+  // A program stays among the current ones until it has ended everywhere.
   if (period === 'current' || period === 'past')
     programs = programs.where('programs.endDate', period === 'past' ? '<' : '>=', dayAt(now, lastTimeZone));
   if (schoolId) programs = programs.where('programs.schoolId', '=', schoolId);

@@ -10,7 +10,7 @@ import { badFields, type Problem, tooMany } from '../../http/problem';
 import type { Context } from '../../ports/context';
 import { describeFault } from '../../ports/faults';
 
-export const codeLimits = { lifetime: 10 * minute, tries: 5, sendsPerLifetime: 10, failuresPerDay: 20 };
+const codeLimits = { lifetime: 10 * minute, tries: 5, sendsPerLifetime: 10, failuresPerDay: 20 };
 
 type CodeRow = Selectable<Tables['signInCodes']>;
 
