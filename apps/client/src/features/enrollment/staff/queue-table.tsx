@@ -30,7 +30,7 @@ const program: Column<QueueEntry> = {
         {programTitle}
       </Text>
       <Text variant="small" color="muted">
-        {schoolName} · {term}
+        {`${schoolName}\n${term}`}
       </Text>
     </Tap>
   ),

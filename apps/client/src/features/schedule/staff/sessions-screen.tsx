@@ -84,7 +84,7 @@ export function SessionsScreen(): ReactNode {
       <Segments label="Which sessions" {...tabs} />
       <FilterBar
         filters={filters}
-        searchLabel="Search by title, school or program"
+        searchLabel="Search by title or school"
         action={<ExportButton route="POST /exports/sessions" query={query} />}
       >
         <FilterMenu {...filters.field('kind')} label="Type" options={optionsOf(kindNames)} />
