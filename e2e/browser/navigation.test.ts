@@ -6,9 +6,10 @@ import { startStage } from './stage';
 const headings = ({ page }) => page.locator('h1:visible').allInnerTexts();
 const goBack = ({ page }) => page.evaluate(() => history.back());
 
-test('Back retraces her tabs, and a tab that she has left is out of reach', async () => {
+test('Back retraces her tabs, and a tab that she has left is out of reach, with its dialog', async () => {
   const { server, device } = await startStage();
-  const app = await device((await createWorld(server)).student);
+  const { student, volunteer } = await createWorld(server);
+  const app = await device(student);
   await app.open('/');
   await app.press('Schedule');
   await app.see('Coming up');
@@ -16,6 +17,15 @@ test('Back retraces her tabs, and a tab that she has left is out of reach', asyn
   await expect.poll(() => headings(app)).toEqual(['Cohort']);
   await goBack(app);
   await expect.poll(() => headings(app)).toEqual(['Schedule']);
+
+  await app.press('Cohort');
+  await app.press('Home');
+  await app.press('Cohort');
+  await app.press(volunteer.name);
+  await app.see('Report a concern');
+  await goBack(app);
+  await app.see('Next session');
+  expect(await app.page.getByRole('dialog').count()).toBe(0);
 });
 
 test('the sidebar marks the part of the app that a screen belongs to', async () => {

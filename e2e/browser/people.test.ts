@@ -26,7 +26,8 @@ test('a student shares her email, moves to a new one, and deletes her account', 
   await classmate.see('ana@home.example');
   await classmate.press('Ana Núñez');
   await classmate.press('Report a concern');
-  await classmate.page.waitForURL(/report-concern\?userId=/);
+  await classmate.type('What happened?', 'She was unkind to me.');
+  await classmate.see('Ana Núñez');
 
   await app.press('Delete account');
   await app.press('Delete my account');

@@ -51,7 +51,7 @@ function findControl(name: string | RegExp) {
     while (element && !element.props.onClick) element = element.parent;
     return element ? [element] : [];
   });
-  const modal = screen.container.queryAll((element) => element.type === 'Modal').at(-1);
+  const modal = screen.container.queryAll((element) => element.props['aria-modal']).at(-1);
   const [first] = modal
     ? controls.filter((control) => modal.queryAll((element) => element === control).length > 0)
     : controls;

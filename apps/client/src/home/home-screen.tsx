@@ -39,8 +39,8 @@ export function HomeScreen(): ReactNode {
       <SaveAhead />
       <Columns shares={[6, 5]} gap="xl">
         <Stack gap="xl">
-          {/* A student with nothing coming is told about her enrollment instead. */}
-          <NextSession none={isStudent ? null : undefined} />
+          {/* With nothing coming, a student is told about her enrollment, and a newcomer what she is waiting for. */}
+          <NextSession none={isStudent || !verified ? null : undefined} />
           {isStudent ? <EnrollmentStatus /> : <UnverifiedNotice />}
           <SafetyPrompts />
           {(isStudent || role === 'alumna') && <OpenSurveys />}

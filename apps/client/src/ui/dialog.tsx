@@ -1,7 +1,8 @@
+import { useIsFocused } from 'expo-router';
 import { atom, useAtom, useAtomValue } from 'jotai';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect, useId } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { questionAtom } from './ask';
 import { Button } from './button';
@@ -19,91 +20,101 @@ interface Props {
   tall?: boolean;
 }
 
-function Sheet({ title, onClose, children, footer, tall, above }: Props & { above?: ReactNode }): ReactNode {
+function Sheet({ title, onClose, children, footer, tall }: Props): ReactNode {
   const colors = useColors();
   const isWide = useWide();
   const insets = useSafeAreaInsets();
   const gutter = isWide ? space.xl : space.lg + space.xs;
   return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      aria-modal={process.env.EXPO_OS === 'web' ? undefined : true}
+      style={{
+        ...StyleSheet.absoluteFill,
+        alignItems: 'center',
+        justifyContent: isWide ? 'center' : 'flex-end',
+        paddingTop: insets.top + space.xl,
+        backgroundColor: colors.scrim,
+      }}
+    >
+      <View
+        style={[
+          {
+            width: '100%',
+            maxWidth: 580,
+            flexShrink: 1,
+            backgroundColor: colors.ground,
+            borderColor: colors.rule,
+            borderWidth: 1,
+            borderTopLeftRadius: radius.panel,
+            borderTopRightRadius: radius.panel,
+          },
+          isWide ? { borderRadius: radius.panel, marginBottom: space.xl } : { paddingBottom: insets.bottom },
+          tall && { height: 640 },
+        ]}
+      >
+        <Row style={{ paddingLeft: gutter, paddingRight: space.sm, paddingTop: space.md }}>
+          <Text variant="lead" level={2} style={{ flex: 1 }}>
+            {title}
+          </Text>
+          <Button kind="quiet" iconOnly icon={X} label="Close" onPress={onClose} />
+        </Row>
+        <ScrollView
+          testID="scroll"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ padding: gutter, paddingTop: space.md, gap: space.lg }}
+        >
+          {children}
+        </ScrollView>
+        {footer && (
+          <Row
+            wrap
+            justify="flex-end"
+            style={{
+              paddingHorizontal: gutter,
+              paddingVertical: space.md,
+              borderTopWidth: 1,
+              borderColor: colors.rule,
+            }}
+          >
+            {footer}
+          </Row>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+function Window({ title, onClose, children }: Props): ReactNode {
+  return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={{
-          flex: 1,
-          alignItems: 'center',
-          justifyContent: isWide ? 'center' : 'flex-end',
-          paddingTop: insets.top + space.xl,
-          backgroundColor: colors.scrim,
-        }}
-      >
-        <View
-          aria-modal={process.env.EXPO_OS === 'web' ? undefined : true}
-          style={[
-            {
-              width: '100%',
-              maxWidth: 580,
-              flexShrink: 1,
-              backgroundColor: colors.ground,
-              borderColor: colors.rule,
-              borderWidth: 1,
-              borderTopLeftRadius: radius.panel,
-              borderTopRightRadius: radius.panel,
-            },
-            isWide
-              ? { borderRadius: radius.panel, marginBottom: space.xl }
-              : { paddingBottom: insets.bottom },
-            tall && { height: 640 },
-          ]}
-        >
-          <Row style={{ paddingLeft: gutter, paddingRight: space.sm, paddingTop: space.md }}>
-            <Text variant="lead" level={2} style={{ flex: 1 }}>
-              {title}
-            </Text>
-            <Button kind="quiet" iconOnly icon={X} label="Close" onPress={onClose} />
-          </Row>
-          <ScrollView
-            testID="scroll"
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ padding: gutter, paddingTop: space.md, gap: space.lg }}
-          >
-            {children}
-          </ScrollView>
-          {footer && (
-            <Row
-              wrap
-              justify="flex-end"
-              style={{
-                paddingHorizontal: gutter,
-                paddingVertical: space.md,
-                borderTopWidth: 1,
-                borderColor: colors.rule,
-              }}
-            >
-              {footer}
-            </Row>
-          )}
-        </View>
-      </KeyboardAvoidingView>
-      {above}
+      {children}
     </Modal>
   );
 }
 
-/** A sheet on a phone and a centred box on a wide screen. It is open for as long as it is rendered. */
+/** A sheet on a phone and a centred box on a wide screen. It is open for as long as it is rendered and its screen is in front. */
 export function Dialog(props: Props): ReactNode {
-  return <Sheet {...props} above={<QuestionHost />} />;
+  if (!useIsFocused()) return null;
+  return (
+    <Window {...props}>
+      <Sheet {...props} />
+      <QuestionHost inDialog />
+    </Window>
+  );
 }
 
 const hostsAtom = atom<string[]>([]);
 
 /** Shows the question from `ask`. iOS opens a modal only from the topmost one, so each dialog has a host and the newest serves. */
-export function QuestionHost(): ReactNode {
+export function QuestionHost({ inDialog }: { inDialog?: boolean }): ReactNode {
   const id = useId();
   const [hosts, setHosts] = useAtom(hostsAtom);
   const question = useAtomValue(questionAtom);
@@ -120,9 +131,12 @@ export function QuestionHost(): ReactNode {
       <Button kind={destructive ? 'danger' : 'primary'} label={action} onPress={() => answer(true)} />
     </>
   );
-  return (
-    <Sheet title={title} onClose={() => answer(false)} footer={footer}>
+  const frame = { title, onClose: () => answer(false) };
+  const sheet = (
+    <Sheet {...frame} footer={footer}>
       {typeof message === 'string' ? <Text>{message}</Text> : message}
     </Sheet>
   );
+  // An answer often closes the dialog too, and iOS can be left stuck when two modals close together.
+  return inDialog && process.env.EXPO_OS === 'ios' ? sheet : <Window {...frame}>{sheet}</Window>;
 }

@@ -27,16 +27,15 @@ export function Section({
   const isQuiet = isValidElement<ButtonProps>(action) && action.props.kind === 'quiet';
   return (
     <View>
-      {' '}
       <Row
         justify="space-between"
         style={{ minHeight: touchTarget, borderBottomWidth: 2, borderColor: useColors().ink }}
       >
-        <Text variant="heading" level={2}>
+        <Text variant="heading" level={2} style={{ paddingVertical: space.sm }}>
           {title}
         </Text>
         {note ? (
-          <Text variant="small" color="muted" tabular style={{ flexShrink: 0 }}>
+          <Text variant="small" color="muted" style={{ flexShrink: 0, maxWidth: '45%', textAlign: 'right' }}>
             {note}
           </Text>
         ) : null}

@@ -12,6 +12,8 @@ import { OfflineNotice } from './offline-notice';
 import { Text } from './text';
 import { space, useColors, useWide } from './theme';
 
+/** Past this many characters, a title at full size would fill a phone's first screen. */
+const longTitle = 36;
 const widths = { form: 480, reading: 720, wide: 1120 };
 
 interface Props {
@@ -62,6 +64,7 @@ export function Screen({
 
   const gutter = isWide ? space.xxl + space.sm : space.lg + space.xs;
   const headroom = isWide ? space.xxl : space.xl;
+  const titleSize = !isWide && title.length > longTitle ? 'lead' : 'title';
   const frame = {
     width: '100%',
     maxWidth: widths[width] + 2 * gutter,
@@ -82,8 +85,8 @@ export function Screen({
     >
       {above}
       <Row wrap justify="space-between" gap="md">
-        <Stack gap="xs" style={{ flexGrow: 1, flexShrink: 1, flexBasis: 180 }}>
-          <Text variant={fill ? 'heading' : 'title'} level={1}>
+        <Stack gap="xs" style={{ flexGrow: 1, flexShrink: 1, flexBasis: 150 }}>
+          <Text variant={fill ? 'heading' : titleSize} level={1}>
             {title}
           </Text>
           {subtitle ? <Text color="muted">{subtitle}</Text> : null}
@@ -155,6 +158,9 @@ export function Screen({
     </KeyboardAvoidingView>
   );
 }
+
+/** For a page that needs no account. A browser has its own way out, but a link that opened the phone app has none. */
+export const backFromPublicLink = process.env.EXPO_OS === 'web' ? undefined : '/';
 
 export function goBack(fallback: string): void {
   if (router.canGoBack()) router.back();

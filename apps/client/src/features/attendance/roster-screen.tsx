@@ -1,6 +1,7 @@
 import type { RosterEntry } from '@finlit/shared/attendance/contract';
 import type { MarkStatus } from '@finlit/shared/attendance/rules';
 import { countOf } from '@finlit/shared/text/counts';
+import { joinDetails } from '@finlit/shared/text/details';
 import { dayAt } from '@finlit/shared/time/days';
 import { formatDay, formatZonedTime } from '@finlit/shared/time/format';
 import { useQuery } from '@tanstack/react-query';
@@ -125,7 +126,7 @@ function Register({ session, students }: Roster): ReactNode {
 
 function describeSession({ startsAt, timeZone, location, cohortName }: Roster['session']): string {
   const when = `${formatDay(dayAt(startsAt, timeZone), 'weekday')}, ${formatZonedTime(startsAt, timeZone, deviceTimeZone())}`;
-  return [when, location, cohortName].filter(Boolean).join(' · ');
+  return joinDetails(when, location, cohortName);
 }
 
 export function RosterScreen(): ReactNode {

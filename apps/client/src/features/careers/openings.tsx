@@ -5,7 +5,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { useList } from '#/api/hooks';
 import { useMe } from '#/api/me';
-import { deviceTimeZone } from '#/platform/time-zone';
+import { deviceDay, deviceTimeZone } from '#/platform/time-zone';
 import { Button } from '#/ui/button';
 import { Chip } from '#/ui/chips';
 import { EmptyState } from '#/ui/empty-state';
@@ -14,7 +14,7 @@ import { Section } from '#/ui/list';
 import { QueryView } from '#/ui/query-view';
 import { SearchBox } from '#/ui/search-box';
 import { space } from '#/ui/theme';
-import { PostingRow, today } from './posting-parts';
+import { PostingRow } from './posting-parts';
 import { SaveButton } from './save-button';
 import { TypeFilter } from './type-filter';
 
@@ -35,7 +35,7 @@ export function Openings(): ReactNode {
     { keepOffline: !isFiltered, keepPrevious: true },
   );
   // A list saved on the device can outlive a deadline.
-  const open = { ...list, data: list.data?.filter(({ deadline }) => !isPastDeadline(deadline, today())) };
+  const open = { ...list, data: list.data?.filter(({ deadline }) => !isPastDeadline(deadline, deviceDay())) };
 
   const empty = isFiltered ? (
     <EmptyState icon={SearchX} title="Nothing matches" message="Try other words, or turn off a filter." />

@@ -1,10 +1,11 @@
 import type { Posting, PostingForMe } from '@finlit/shared/careers/contract';
 import { postingTypeNames, stageNames } from '@finlit/shared/careers/names';
 import { describeDue, describeEligibility, isPastDeadline } from '@finlit/shared/careers/rules';
-import { dayAt, daysBetween } from '@finlit/shared/time/days';
+import { joinDetails } from '@finlit/shared/text/details';
+import { daysBetween } from '@finlit/shared/time/days';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
-import { deviceTimeZone } from '#/platform/time-zone';
+import { deviceDay } from '#/platform/time-zone';
 import { DateBlock } from '#/ui/figures';
 import { Icon } from '#/ui/icon';
 import { Row, Stack } from '#/ui/layout';
@@ -12,8 +13,6 @@ import { ListRow } from '#/ui/list';
 import { Badge } from '#/ui/status';
 import { Text } from '#/ui/text';
 import { space, touchTarget } from '#/ui/theme';
-
-export const today = (): string => dayAt(Date.now(), deviceTimeZone());
 
 export function describePay({ paid }: Pick<Posting, 'paid'>): string | null {
   if (paid === null) return null;
@@ -24,9 +23,9 @@ export function describePay({ paid }: Pick<Posting, 'paid'>): string | null {
 function warningFor({ deadline, removed, suggested }: Posting): ReactNode {
   if (removed) return <Badge label="No longer listed" />;
   if (suggested) return <Badge label="Waiting for staff" status="warning" />;
-  if (isPastDeadline(deadline, today())) return <Badge label="Closed" />;
-  if (deadline === null || daysBetween(today(), deadline) > 7) return null;
-  return <Badge label={`Closes ${describeDue(deadline, today())}`} status="warning" />;
+  if (isPastDeadline(deadline, deviceDay())) return <Badge label="Closed" />;
+  if (deadline === null || daysBetween(deviceDay(), deadline) > 7) return null;
+  return <Badge label={`Closes ${describeDue(deadline, deviceDay())}`} status="warning" />;
 }
 
 function Deadline({ deadline }: Pick<Posting, 'deadline'>): ReactNode {
@@ -67,7 +66,7 @@ export function PostingRow({
       detail={`${employer} · ${location}`}
       actions={actions}
     >
-      <Text variant="small">{terms.filter(Boolean).join(' · ')}</Text>
+      <Text variant="small">{joinDetails(...terms)}</Text>
       {(warning || progress) && (
         <Row wrap gap="xs" style={{ marginTop: space.xs }}>
           {progress}

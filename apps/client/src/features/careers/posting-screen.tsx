@@ -8,7 +8,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { orFromList, useList, useRead } from '#/api/hooks';
-import { deviceTimeZone } from '#/platform/time-zone';
+import { deviceDay, deviceTimeZone } from '#/platform/time-zone';
 import { Button } from '#/ui/button';
 import { BrandPanel, Figure } from '#/ui/figures';
 import { Row } from '#/ui/layout';
@@ -17,18 +17,18 @@ import { QueryView } from '#/ui/query-view';
 import { Screen } from '#/ui/screen';
 import { Badge, Notice } from '#/ui/status';
 import { Text } from '#/ui/text';
-import { describePay, today } from './posting-parts';
+import { describePay } from './posting-parts';
 import { Progress } from './progress';
 import { SaveButton } from './save-button';
 
 function headline({ deadline, removed }: PostingForMe): { value: string; label: string } {
   if (removed) return { value: 'Removed', label: 'Staff have taken this posting down.' };
   if (deadline === null) return { value: 'Rolling', label: 'There is no set deadline, so sooner is better.' };
-  if (isPastDeadline(deadline, today()))
+  if (isPastDeadline(deadline, deviceDay()))
     return { value: 'Closed', label: `The deadline was ${formatDay(deadline)}.` };
   return {
     value: formatDay(deadline, 'short'),
-    label: `Applications close ${describeDue(deadline, today())}.`,
+    label: `Applications close ${describeDue(deadline, deviceDay())}.`,
   };
 }
 
@@ -46,7 +46,7 @@ function Details({ posting }: { posting: PostingForMe }): ReactNode {
             icon={ExternalLink}
             label="Apply"
             needsNetwork
-            disabled={!applyUrl || isPastDeadline(deadline, today())}
+            disabled={!applyUrl || isPastDeadline(deadline, deviceDay())}
             onPress={() => applyUrl && Linking.openURL(applyUrl)}
           />
           {!suggested && <SaveButton posting={posting} kind="onBrand" />}

@@ -8,7 +8,7 @@ import { Row, Stack } from '#/ui/layout';
 import { Fact } from '#/ui/list';
 import { Logo } from '#/ui/logo';
 import { QueryView } from '#/ui/query-view';
-import { Screen } from '#/ui/screen';
+import { backFromPublicLink, Screen } from '#/ui/screen';
 import { Notice } from '#/ui/status';
 import { Text } from '#/ui/text';
 
@@ -16,7 +16,7 @@ export function VerifyScreen(): ReactNode {
   const { token } = useLocalSearchParams<{ token: string }>();
   const certificate = useRead('GET /certificate-links/:token', { params: { token } });
   return (
-    <Screen title="Check a certificate">
+    <Screen title="Check a certificate" back={backFromPublicLink}>
       <QueryView query={certificate}>
         {({ organizationName, name, programTitle, term, completedOn, schoolName, attendancePercent }) => (
           <>

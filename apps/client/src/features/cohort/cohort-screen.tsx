@@ -1,4 +1,5 @@
 import type { MyCohort } from '@finlit/shared/cohort/contract';
+import { joinDetails } from '@finlit/shared/text/details';
 import { router, useLocalSearchParams } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
@@ -21,7 +22,7 @@ function Cohorts({ cohorts }: { cohorts: MyCohort[] }): ReactNode {
   const options = cohorts.map(({ id, name, programTitle, term, schoolName, past }) => ({
     value: id,
     label: `${programTitle}, ${term}`,
-    detail: [schoolName, name, past && 'Finished'].filter(Boolean).join(' · '),
+    detail: joinDetails(schoolName, name, past && 'Finished'),
   }));
   return (
     <>

@@ -30,8 +30,8 @@ export function CohortView({ cohort }: { cohort: MyCohort }): ReactNode {
   return (
     <>
       <BrandPanel>
-        <Row gap="lg" align="flex-end">
-          <Stack grow>
+        <Row wrap gap="lg" align="flex-end">
+          <Stack style={{ flexGrow: 1, flexShrink: 1, flexBasis: 180 }}>
             <PanelHeading
               above={past ? `${term} · Finished` : term}
               title={programTitle}

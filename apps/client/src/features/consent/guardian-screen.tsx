@@ -16,7 +16,7 @@ import { Row, Stack } from '#/ui/layout';
 import { Section } from '#/ui/list';
 import { Logo } from '#/ui/logo';
 import { QueryView } from '#/ui/query-view';
-import { Screen } from '#/ui/screen';
+import { backFromPublicLink, Screen } from '#/ui/screen';
 import { Notice } from '#/ui/status';
 import { Text } from '#/ui/text';
 
@@ -90,7 +90,13 @@ export function GuardianScreen(): ReactNode {
     { refetchInterval: false, staleTime: Number.POSITIVE_INFINITY },
   );
   return (
-    <Screen title="Guardian consent">
+    <Screen
+      title="Guardian consent"
+      subtitle={
+        form.data?.status === 'requested' ? 'Please read the form and answer. You need no account.' : null
+      }
+      back={backFromPublicLink}
+    >
       <QueryView query={form}>
         {(consent) => (
           <>
@@ -122,6 +128,9 @@ export function GuardianScreen(): ReactNode {
           </>
         )}
       </QueryView>
+      <Row>
+        <Button kind="quiet" compact flush="start" label="How we look after your data" href="/privacy" />
+      </Row>
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { useList } from '#/api/hooks';
 import { useMe } from '#/api/me';
 import { useMyEnrollments } from '#/features/enrollment/queries';
 import { StatusBadge } from '#/features/enrollment/standing';
+import { Button } from '#/ui/button';
 import { EmptyState } from '#/ui/empty-state';
 import { DateBlock } from '#/ui/figures';
 import { Row } from '#/ui/layout';
@@ -59,7 +60,8 @@ export function ProgramsScreen(): ReactNode {
     <EmptyState
       icon={GraduationCap}
       title="No programs at your school yet"
-      message="When program staff open one, you can register for it here. Until then, the lessons in Learn are yours to try."
+      message="When program staff open one, you can register for it here. Until then, the lessons and money tools are yours to try."
+      action={<Button label="Go to Learn" href="/learn" />}
     />
   );
   return (

@@ -1,6 +1,7 @@
 import type { Resource } from '@finlit/shared/resources/contract';
 import { siteOf } from '@finlit/shared/resources/links';
 import { type FileType, fileTypeNames, topicName } from '@finlit/shared/resources/names';
+import { joinDetails } from '@finlit/shared/text/details';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import FileText from 'lucide-react-native/icons/file-text';
 import Globe from 'lucide-react-native/icons/globe';
@@ -28,7 +29,7 @@ export function ResourceRow({ resource, actions, children }: Props): ReactNode {
   return (
     <ListRow
       title={title}
-      detail={[fileTypeNames[fileType], topicName(topic), siteOf(url)].filter(Boolean).join(' · ')}
+      detail={joinDetails(fileTypeNames[fileType], topicName(topic), siteOf(url))}
       leading={<IconTile glyph={glyphs[fileType]} />}
       actions={actions}
       external={opensInNewTab}

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { useRead } from '#/api/hooks';
 import { ConsentState } from '#/features/consent/consent-state';
 import { Button } from '#/ui/button';
-import { Stack } from '#/ui/layout';
 import { Notice } from '#/ui/status';
 
 function CheckNotice({ standing, expiresOn }: NonNullable<Prompts['check']>): ReactNode {
@@ -28,9 +27,9 @@ function CheckNotice({ standing, expiresOn }: NonNullable<Prompts['check']>): Re
 /** What safeguarding is waiting on her for. Most days it shows nothing. */
 export function SafetyPrompts(): ReactNode {
   const { data } = useRead('GET /me/safety', {}, { keepOffline: true });
-  if (!data || !(data.mustAcceptConduct || data.check || data.consents.length > 0)) return null;
+  if (!data) return null;
   return (
-    <Stack>
+    <>
       {data.consents.map((consent) => (
         <ConsentState key={consent.subjectId} consent={consent} />
       ))}
@@ -43,6 +42,6 @@ export function SafetyPrompts(): ReactNode {
         </Notice>
       )}
       {data.check && <CheckNotice {...data.check} />}
-    </Stack>
+    </>
   );
 }

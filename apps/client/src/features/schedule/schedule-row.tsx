@@ -1,5 +1,6 @@
 import type { ScheduleItem } from '@finlit/shared/schedule/contract';
 import { countOf } from '@finlit/shared/text/counts';
+import { joinDetails } from '@finlit/shared/text/details';
 import type { ReactNode } from 'react';
 import { useMe } from '#/api/me';
 import { DateBlock } from '#/ui/figures';
@@ -9,7 +10,7 @@ import { Badge } from '#/ui/status';
 import { Text } from '#/ui/text';
 import { space } from '#/ui/theme';
 import { KindBadge } from './kind-badge';
-import { dayOf, describePlace, describeStartTime, isOver, joinDetails } from './wording';
+import { dayOf, describePlace, describeStartTime, isOver } from './wording';
 
 export function ScheduleRow({ item, now }: { item: ScheduleItem; now: number }): ReactNode {
   const me = useMe();

@@ -42,7 +42,7 @@ function NothingComing(): ReactNode {
       icon={CalendarDays}
       title="No sessions scheduled yet."
       message={message}
-      action={link && <Button kind="secondary" {...link} />}
+      action={link && <Button {...link} />}
     />
   );
 }

@@ -1,13 +1,13 @@
 import type { SessionFilters } from '@finlit/shared/schedule/contract';
+import { joinDetails } from '@finlit/shared/text/details';
 import { formatMoment } from '@finlit/shared/time/format';
 import type { ReactNode } from 'react';
 import { type Loaded, useList } from '#/api/hooks';
 import type { Option } from '#/ui/chips';
 import { asOptions, SelectField, type SingleSelectProps } from '#/ui/form/select-field';
-import { joinDetails } from './wording';
 
 /** For staff only. It offers what is coming, unless the filters say otherwise. */
-export function useSessionOptions(search: string, filters?: SessionFilters): Loaded<Option[]> {
+function useSessionOptions(search: string, filters?: SessionFilters): Loaded<Option[]> {
   const sessions = useList(
     'GET /sessions',
     { query: { ...filters, search, limit: 25 } },

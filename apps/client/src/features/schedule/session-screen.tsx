@@ -1,6 +1,7 @@
 import type { LessonSummary } from '@finlit/shared/learning/contract';
 import type { Session } from '@finlit/shared/schedule/contract';
 import { sessionKindNames } from '@finlit/shared/schedule/kinds';
+import { joinDetails } from '@finlit/shared/text/details';
 import { formatDay } from '@finlit/shared/time/format';
 import { useLocalSearchParams } from 'expo-router';
 import { lazy, type ReactNode, Suspense } from 'react';
@@ -18,7 +19,7 @@ import { Rsvp } from './rsvp';
 import { SessionPanel } from './session-panel';
 import { Lesson, Resources, Volunteers } from './session-sections';
 import { useNow } from './use-now';
-import { dayOf, describeStartTime, isOver, joinDetails } from './wording';
+import { dayOf, describeStartTime, isOver } from './wording';
 
 // Staff's forms are large, and a student never needs them.
 const StaffActions = lazy(async () => ({ default: (await import('./staff/session-tools')).StaffActions }));

@@ -37,7 +37,3 @@ export function describeCountdown(item: Timed, now: number): string {
   if (left > 0) return `Starts in ${formatTimeLeft(left)}`;
   return isOver(item, now) ? 'This has ended' : 'Happening now';
 }
-
-export function joinDetails(...parts: (string | null | false | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}

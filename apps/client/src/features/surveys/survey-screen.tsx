@@ -1,5 +1,5 @@
 import type { SurveyForm } from '@finlit/shared/surveys/contract';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactNode } from 'react';
@@ -13,7 +13,7 @@ import { AnswerForm } from './answer-form';
 function Content({ survey }: { survey: SurveyForm }): ReactNode {
   const { round, answered } = survey;
   if (round && !answered) return <AnswerForm key={round} survey={survey} round={round} />;
-  const home = <Button kind="secondary" label="Back to Home" href="/" />;
+  const home = <Button kind="secondary" label="Back to Home" onPress={() => router.dismissTo('/')} />;
   if (!answered) {
     const message = 'We will let you know when there is another one for you.';
     return (

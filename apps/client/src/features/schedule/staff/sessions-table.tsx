@@ -1,6 +1,7 @@
 import { roleGroupNames } from '@finlit/shared/people/roles';
 import type { SessionSummary } from '@finlit/shared/schedule/contract';
 import { countOf, formatCount } from '@finlit/shared/text/counts';
+import { joinDetails } from '@finlit/shared/text/details';
 import { formatDay } from '@finlit/shared/time/format';
 import { type ReactNode, useState } from 'react';
 import { type Loaded, useWrite } from '#/api/hooks';
@@ -13,7 +14,7 @@ import { Stack } from '#/ui/layout';
 import { QueryTable, type Selected } from '#/ui/query-table';
 import { Text } from '#/ui/text';
 import { KindBadge } from '../kind-badge';
-import { dayOf, describePlace, describeStartTime, joinDetails } from '../wording';
+import { dayOf, describePlace, describeStartTime } from '../wording';
 import { SessionDialog } from './session-dialog';
 
 function describeGroup({ kind, schoolName, cohortName, audience, rsvpCount }: SessionSummary): string {
