@@ -67,6 +67,7 @@ export async function up(db: AnyDatabase): Promise<void> {
       indexes: [
         ['programId', 'status', 'cohortId'],
         ['programId', 'waitlistOrder'],
+        ['programId', 'active', 'userId'],
         ['createdAt', 'id'],
         ['status', 'createdAt', 'id'],
       ],

@@ -18,12 +18,12 @@ function fromHerMarks(now: number): RawBuilder<unknown> {
     and markedSession.cancelledAt is null and markedSession.startsAt <= ${now}`;
 }
 
-/** Her cohort's finished sessions at which attendance was taken. */
+/** Her cohort's finished sessions at which attendance was taken. With `exists`, MySQL would read every mark. */
 function fromSessionsTaken(now: number): RawBuilder<unknown> {
   return sql`from sessions as held
     where held.cohortId = enrollments.cohortId and held.startsAt <= ${now}
     and held.cancelledAt is null and held.endsAt <= ${now}
-    and exists (select 1 from attendance as anyMark where anyMark.sessionId = held.id)`;
+    and (select 1 from attendance as anyMark where anyMark.sessionId = held.id limit 1) = 1`;
 }
 
 export function sessionsAttended(now: number): RawBuilder<number> {
@@ -38,18 +38,30 @@ export function sessionsCounted(now: number): RawBuilder<number> {
 }
 
 /** Sessions missed without an excuse since she last came. */
-export function missedInARow(now: number): RawBuilder<number> {
+function missedInARow(now: number): RawBuilder<number> {
   return sql`(select count(*) ${fromSessionsTaken(now)}
     and not exists (select 1 from attendance as excuse
       where excuse.sessionId = held.id and excuse.userId = enrollments.userId and excuse.status = 'excused')
     and not exists (select 1 ${fromHerMarks(now)} and mark.status = 'present' and markedSession.startsAt >= held.startsAt))`;
 }
 
-export const threshold: RawBuilder<number> = sql`coalesce(
+const threshold: RawBuilder<number> = sql`coalesce(
   (select percent from attendanceThresholds where attendanceThresholds.id = enrollments.programId), ${defaultThreshold})`;
 
-function reachesThreshold(now: number): RawBuilder<SqlBool> {
-  return sql`${sessionsAttended(now)} * 100 >= ${threshold} * ${sessionsCounted(now)}`;
+/** The numbers behind each verdict. A query that has already worked them out can pass its columns. */
+export type Tally = Record<'attended' | 'counted' | 'missedInARow' | 'threshold', RawBuilder<number>>;
+
+export function tallyAt(now: number): Tally {
+  return {
+    attended: sessionsAttended(now),
+    counted: sessionsCounted(now),
+    missedInARow: missedInARow(now),
+    threshold,
+  };
+}
+
+function reachesThreshold(tally: Tally): RawBuilder<SqlBool> {
+  return sql`${tally.attended} * 100 >= ${tally.threshold} * ${tally.counted}`;
 }
 
 /** Archiving a running program cancels its remaining sessions at the same moment. */
@@ -57,18 +69,18 @@ const wasCalledOff: RawBuilder<SqlBool> = sql`(programs.archivedAt is not null a
   select 1 from sessions as dropped
   where dropped.cohortId = enrollments.cohortId and dropped.cancelledAt = programs.archivedAt))`;
 
-export function hasCompleted({ now, today }: AsOf): RawBuilder<SqlBool> {
+export function hasCompleted({ now, today }: AsOf, tally = tallyAt(now)): RawBuilder<SqlBool> {
   return sql`(enrollments.status = 'approved' and programs.endDate < ${today} and not ${wasCalledOff}
-    and ${sessionsAttended(now)} > 0 and ${reachesThreshold(now)})`;
+    and ${tally.attended} > 0 and ${reachesThreshold(tally)})`;
 }
 
-export function hasMissedSeveral(now: number): RawBuilder<SqlBool> {
-  return sql`(${sessionsCounted(now)} - ${sessionsAttended(now)} >= ${missesThatMeanDrifting})`;
+export function hasMissedSeveral({ counted, attended }: Tally): RawBuilder<SqlBool> {
+  return sql`(${counted} - ${attended} >= ${missesThatMeanDrifting})`;
 }
 
 /** In a running program, she has missed the last two sessions, or has missed two and is below the threshold. */
-export function isDrifting({ now, today }: AsOf): RawBuilder<SqlBool> {
+export function isDrifting({ now, today }: AsOf, tally = tallyAt(now)): RawBuilder<SqlBool> {
   return sql`(programs.endDate >= ${today} and programs.archivedAt is null
-    and (${missedInARow(now)} >= ${missesThatMeanDrifting}
-      or (${hasMissedSeveral(now)} and not (${reachesThreshold(now)}))))`;
+    and (${tally.missedInARow} >= ${missesThatMeanDrifting}
+      or (${hasMissedSeveral(tally)} and not (${reachesThreshold(tally)}))))`;
 }

@@ -1,12 +1,11 @@
-import type { AttendanceRecord } from '@finlit/shared/attendance/contract';
 import { dayAt } from '@finlit/shared/time/days';
 import { members, staff } from '../../http/access';
 import { readPage } from '../../http/paging';
 import { route } from '../../http/route';
 import { sharingColumns, toLink } from '../certificates/links';
-import { searchPeople } from '../people/search';
 import { selectOwnSessions } from './own-sessions';
-import { type RecordRow, readAsOf, selectRecords, toRecord } from './records';
+import { listRecords } from './record-list';
+import { readAsOf, selectRecords, toRecord } from './records';
 import { readThreshold, setThreshold } from './thresholds';
 
 export const recordRoutes = [
@@ -46,31 +45,7 @@ export const recordRoutes = [
 
   route('GET /attendance', {
     access: staff,
-    async handle({ db, clock }, { query }) {
-      const asOf = await readAsOf(db, clock.now());
-      let records = selectRecords(db, asOf, query.only);
-      if (query.programId) records = records.where('enrollments.programId', '=', query.programId);
-      const named = await searchPeople(db, query.search);
-      if (query.search) records = records.where(named.condition);
-      const toItem = (row: RecordRow): AttendanceRecord => toRecord(row, asOf);
-      if (query.programId)
-        return readPage(records, query, { by: 'users.searchText', id: 'enrollments.id' }, toItem);
-      // Across programs the order follows an index, so that only one page of students is worked out.
-      if (query.only !== 'drifting')
-        return readPage(
-          records,
-          query,
-          { by: 'enrollments.createdAt', id: 'enrollments.id', descending: true, ofFew: named.ofFew },
-          toItem,
-        );
-      const watched = records.innerJoin('attendanceWatch', 'attendanceWatch.id', 'enrollments.id');
-      return readPage(
-        watched,
-        query,
-        { by: 'attendanceWatch.id', id: 'attendanceWatch.id', descending: true },
-        toItem,
-      );
-    },
+    handle: ({ db, clock }, { query }) => listRecords(db, query, clock.now()),
   }),
 
   route('GET /programs/:id/attendance-threshold', {

@@ -1,16 +1,8 @@
-import type { AttendanceRecord, RecordFilters } from '@finlit/shared/attendance/contract';
+import type { AttendanceRecord } from '@finlit/shared/attendance/contract';
 import { type InferResult, type SqlBool, sql } from 'kysely';
 import type { Database } from '../../db/tables';
 import { readToday } from '../safeguarding/today';
-import {
-  type AsOf,
-  hasCompleted,
-  isDrifting,
-  missedInARow,
-  sessionsAttended,
-  sessionsCounted,
-  threshold,
-} from './measures';
+import { type AsOf, hasCompleted, isDrifting, type Tally, tallyAt } from './measures';
 
 export async function readAsOf(db: Database, now: number): Promise<AsOf> {
   return { now, today: await readToday(db, now) };
@@ -20,15 +12,26 @@ export async function readAsOf(db: Database, now: number): Promise<AsOf> {
 const isApproved = sql<SqlBool>`coalesce(enrollments.status, '') = 'approved'`;
 
 /** One row for each approved student in each program. */
-export function selectRecords(db: Database, asOf: AsOf, only?: RecordFilters['only']) {
-  const tests = { completed: hasCompleted(asOf), drifting: isDrifting(asOf) };
-  // What the rows are filtered by need not be worked out a second time.
-  const flags = { ...tests, ...(only && { [only]: sql<SqlBool>`1` }) };
+export function selectApproved(db: Database) {
   return db
     .selectFrom('enrollments')
     .innerJoin('programs', 'programs.id', 'enrollments.programId')
-    .innerJoin('schools', 'schools.id', 'programs.schoolId')
     .innerJoin('users', 'users.id', 'enrollments.userId')
+    .where(isApproved);
+}
+
+function columnsOf(tally: Tally) {
+  return [
+    tally.attended.as('attended'),
+    tally.counted.as('counted'),
+    tally.missedInARow.as('missedInARow'),
+    tally.threshold.as('threshold'),
+  ] as const;
+}
+
+export function selectRecords(db: Database, asOf: AsOf, tally = tallyAt(asOf.now)) {
+  return selectApproved(db)
+    .innerJoin('schools', 'schools.id', 'programs.schoolId')
     .select([
       'enrollments.id',
       'enrollments.userId',
@@ -38,14 +41,10 @@ export function selectRecords(db: Database, asOf: AsOf, only?: RecordFilters['on
       'programs.term',
       'programs.endDate',
       'schools.name as schoolName',
-      sessionsAttended(asOf.now).as('attended'),
-      sessionsCounted(asOf.now).as('counted'),
-      missedInARow(asOf.now).as('missedInARow'),
-      threshold.as('threshold'),
-      flags.completed.as('completed'),
-      flags.drifting.as('drifting'),
-    ])
-    .where(only ? sql<SqlBool>`${isApproved} and ${tests[only]}` : isApproved);
+      ...columnsOf(tally),
+      hasCompleted(asOf, tally).as('completed'),
+      isDrifting(asOf, tally).as('drifting'),
+    ]);
 }
 
 export type RecordRow = InferResult<ReturnType<typeof selectRecords>>[number];
@@ -57,4 +56,27 @@ export function toRecord(row: RecordRow, { today }: AsOf): AttendanceRecord {
     completed: Boolean(row.completed),
     drifting: Boolean(row.drifting),
   };
+}
+
+const tallied: Tally = {
+  attended: sql`tally.attended`,
+  counted: sql`tally.counted`,
+  missedInARow: sql`tally.missedInARow`,
+  threshold: sql`tally.threshold`,
+};
+
+/** A page of records, in the order of the ids. Each number is worked out once, however many verdicts use it. */
+export async function readRecords(db: Database, asOf: AsOf, ids: string[]): Promise<AttendanceRecord[]> {
+  if (ids.length === 0) return [];
+  const tallies = db
+    .selectFrom('enrollments')
+    .select(['enrollments.id', ...columnsOf(tallyAt(asOf.now))])
+    .where('enrollments.id', 'in', ids)
+    // Without a limit, either database would copy the subqueries back to each place that uses them.
+    .limit(ids.length);
+  const rows = await selectRecords(db, asOf, tallied)
+    .innerJoin(tallies.as('tally'), 'tally.id', 'enrollments.id')
+    .execute();
+  const byId = new Map(rows.map((row) => [row.id, toRecord(row, asOf)]));
+  return ids.flatMap((id) => byId.get(id) ?? []);
 }

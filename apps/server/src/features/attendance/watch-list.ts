@@ -6,7 +6,7 @@ import type { Work } from '../../db/transact';
 import { inBatches } from '../../db/values';
 import type { Job } from '../../jobs/job';
 import { readToday } from '../safeguarding/today';
-import { hasMissedSeveral } from './measures';
+import { hasMissedSeveral, tallyAt } from './measures';
 
 const endOfTime = Number.MAX_SAFE_INTEGER;
 
@@ -14,7 +14,11 @@ export async function refreshWatchList({ tx }: Work, programId: string, cohortId
   const students = await tx
     .selectFrom('enrollments')
     .leftJoin('attendanceWatch', 'attendanceWatch.id', 'enrollments.id')
-    .select(['enrollments.id', 'attendanceWatch.id as watchedId', hasMissedSeveral(endOfTime).as('belongs')])
+    .select([
+      'enrollments.id',
+      'attendanceWatch.id as watchedId',
+      hasMissedSeveral(tallyAt(endOfTime)).as('belongs'),
+    ])
     .where('enrollments.programId', '=', programId)
     .where('enrollments.status', '=', 'approved')
     .where('enrollments.cohortId', '=', cohortId)

@@ -1,14 +1,14 @@
 import type { ConsentRequirement } from '@finlit/shared/consent/contract';
 import type { RequirementInput } from '@finlit/shared/consent/inputs';
 import { toInstant } from '@finlit/shared/time/units';
-import { type InferResult, sql } from 'kysely';
+import { type AliasableExpression, type InferResult, sql } from 'kysely';
 import { insertUnlessPresent } from '../../db/dialect';
 import type { Database } from '../../db/tables';
 import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
 import { found, notFound } from '../../http/problem';
 import { updateVersioned } from '../../http/versions';
-import { selectStudentsAsked } from './students';
+import { selectMissing, selectSigned } from './students';
 
 /** Requirements whose program or event still exists, with its title. */
 export function selectRequirements(db: Database) {
@@ -45,33 +45,34 @@ export function selectInFull(db: Database) {
     ]);
 }
 
-/** Adds who has signed and who is missing, in one query for all the rows. */
+async function countBySubject(
+  db: Database,
+  students: AliasableExpression<{ subjectId: string }>,
+): Promise<Map<string, number>> {
+  const counts = await db
+    .selectFrom(students.as('students'))
+    .select(['subjectId', sql<number>`count(*)`.as('count')])
+    .groupBy('subjectId')
+    .execute();
+  return new Map(counts.map(({ subjectId, count }) => [subjectId, count]));
+}
+
+/** Adds who has signed and who is missing, in two queries for all the rows. */
 export async function withCounts(
   db: Database,
   rows: InferResult<ReturnType<typeof selectInFull>>,
 ): Promise<ConsentRequirement[]> {
   if (rows.length === 0) return [];
-  const counts = await selectStudentsAsked(
-    db,
-    rows.map(({ id }) => id),
-  )
-    .select([
-      'asked.subjectId',
-      sql<number>`count(*)`.as('asked'),
-      sql<number>`count(case when consents.status = 'signed' then 1 end)`.as('signed'),
-    ])
-    .groupBy('asked.subjectId')
-    .execute();
-  return rows.map((row) => {
-    const { asked = 0, signed = 0 } = counts.find(({ subjectId }) => subjectId === row.id) ?? {};
-    return {
-      ...row,
-      required: row.required === 1,
-      startsAt: toInstant(row.startsAt),
-      signed,
-      missing: asked - signed,
-    };
-  });
+  const ids = rows.map(({ id }) => id);
+  const signed = await countBySubject(db, selectSigned(db, ids));
+  const missing = await countBySubject(db, selectMissing(db, ids));
+  return rows.map((row) => ({
+    ...row,
+    required: row.required === 1,
+    startsAt: toInstant(row.startsAt),
+    signed: signed.get(row.id) ?? 0,
+    missing: missing.get(row.id) ?? 0,
+  }));
 }
 
 export async function readRequirement(db: Database, id: string): Promise<ConsentRequirement> {

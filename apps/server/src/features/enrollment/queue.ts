@@ -46,12 +46,16 @@ export async function readQueue(
     db,
     page.items.map((row) => row.programId),
   );
+  const now = clock.now();
   const items = page.items.map((row) => {
     const { approvedCount, cohorts } = seatingOf(row.programId);
     const seatsLeft = row.capacity - approvedCount;
     return {
-      ...row,
-      ...toEnrollment(row, clock.now()),
+      ...toEnrollment(row, now),
+      name: row.name,
+      email: row.email,
+      gradYear: row.gradYear,
+      schoolName: row.schoolName,
       verified: row.verifiedAt !== null,
       seatsLeft,
       cohorts,
