@@ -1,10 +1,9 @@
 import type { ImpactReport } from '@finlit/shared/impact/contract';
 import { describeScope, headlines, type ReportSection, sections } from '@finlit/shared/impact/sections';
+import { escapeHtml } from '@finlit/shared/text/html';
 import { formatDay } from '@finlit/shared/time/format';
 import { paperColors } from '#/features/programs/staff/poster';
 import { printPage } from '#/platform/print';
-
-const asText = (text: string): string => text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
 
 /** A longer list gets the page's width and may run over several pages. */
 const shortList = 12;
@@ -33,11 +32,11 @@ const styles = `
 function drawSection({ title, summary, figures, max, empty, definition }: ReportSection): string {
   const full = Math.max(max ?? 0, ...figures.map(({ value }) => value ?? 0)) || 1;
   const bars = figures.map(
-    ({ label, value, text, muted }) => `<div class="bar"><span>${asText(label)} <b>${text}</b></span>
+    ({ label, value, text, muted }) => `<div class="bar"><span>${escapeHtml(label)} <b>${text}</b></span>
       <i class="${muted ? 'muted' : ''}" style="width: ${((value ?? 0) * 100) / full}%"></i></div>`,
   );
-  return `<section><h2>${asText(title)}</h2>${summary ? `<p>${summary}</p>` : ''}
-    ${bars.join('') || `<p>${empty}</p>`}<small>${asText(definition)}</small></section>`;
+  return `<section><h2>${escapeHtml(title)}</h2>${summary ? `<p>${summary}</p>` : ''}
+    ${bars.join('') || `<p>${empty}</p>`}<small>${escapeHtml(definition)}</small></section>`;
 }
 
 function drawPair(pair: ReportSection[]): string {
@@ -48,11 +47,11 @@ function drawPair(pair: ReportSection[]): string {
 export function printReport(report: ImpactReport, organization: string): Promise<void> {
   const totals = headlines(report);
   return printPage(`<!doctype html><html lang="en"><meta charset="utf-8"><title>Impact report</title>
-    <style>${styles}</style><body><b>${asText(organization)}</b><h1>Impact report</h1>
-    <p>${asText(describeScope(report))} · As of ${formatDay(report.asOf)}</p>
+    <style>${styles}</style><body><b>${escapeHtml(organization)}</b><h1>Impact report</h1>
+    <p>${escapeHtml(describeScope(report))} · As of ${formatDay(report.asOf)}</p>
     <div class="totals">${totals.map(({ label, text }) => `<div><b>${text}</b>${label}</div>`).join('')}</div>
     ${sections(report).map(drawPair).join('')}
     <h2>How the totals are counted</h2>
-    ${totals.map(({ label, definition }) => `<small><b>${label}.</b> ${asText(definition)}</small>`).join('')}
+    ${totals.map(({ label, definition }) => `<small><b>${label}.</b> ${escapeHtml(definition)}</small>`).join('')}
     </body></html>`);
 }

@@ -1,5 +1,6 @@
 import type { Invitation } from '@finlit/shared/programs/contract';
 import type { PublicConfig } from '@finlit/shared/sign-in/contract';
+import { escapeHtml } from '@finlit/shared/text/html';
 import { encode } from 'uqr';
 import { printPage } from '#/platform/print';
 import { formatDates } from '../wording';
@@ -13,8 +14,6 @@ export function drawQrCode(text: string): { size: number; path: string } {
   const squares = data.flatMap((row, y) => row.map((isDark, x) => (isDark ? `M${x} ${y}h1v1h-1z` : '')));
   return { size, path: squares.join('') };
 }
-
-const asText = (text: string): string => text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
 
 type Config = Pick<PublicConfig, 'publicUrl' | 'organizationName'>;
 
@@ -46,14 +45,14 @@ function sheet(program: Invitation, config: Config): string {
   const { size, path } = drawQrCode(link);
   const isWordy = program.title.length + program.schoolName.length > 70;
   return `<section class="${isWordy ? 'wordy' : ''}">
-    <header>${asText(config.organizationName)}</header>
+    <header>${escapeHtml(config.organizationName)}</header>
     <h1>Finance has<br>a seat for you.</h1><hr>
-    <h2>${asText(program.title)}</h2>
-    <p>${asText(program.schoolName)}</p>
-    <p>${asText(program.term)} · ${formatDates(program)}</p>
+    <h2>${escapeHtml(program.title)}</h2>
+    <p>${escapeHtml(program.schoolName)}</p>
+    <p>${escapeHtml(program.term)} · ${formatDates(program)}</p>
     <figure>
       <svg viewBox="0 0 ${size} ${size}" shape-rendering="crispEdges" role="img" aria-label="QR code"><path d="${path}"/></svg>
-      <figcaption><strong>Scan to register</strong><small>${asText(link)}</small></figcaption>
+      <figcaption><strong>Scan to register</strong><small>${escapeHtml(link)}</small></figcaption>
     </figure>
   </section>`;
 }
