@@ -1,7 +1,8 @@
 // What only a phone does, and every screen on the phone code, against the demo's data.
+
 import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { join } from 'node:path';
+import { createInterface } from 'node:readline';
 import { screen, waitFor } from '@testing-library/react-native';
 import { request } from '#/api/client';
 import { listRoutes } from '../routes';
@@ -13,7 +14,10 @@ const demo = spawn(process.execPath, [join(__dirname, '../../dist/finlit.js'), '
 });
 
 beforeAll(async () => {
-  const [line] = await once(demo.stdout, 'data');
+  // The demo prints guardians' links while it is still filling itself.
+  const line = await new Promise((resolve) =>
+    createInterface(demo.stdout).on('line', (printed) => printed.startsWith('Ready at') && resolve(printed)),
+  );
   process.env.EXPO_PUBLIC_API_URL = `http://127.0.0.1:${String(line).match(/:(\d+)/)[1]}`;
 });
 afterEach(quitApp);

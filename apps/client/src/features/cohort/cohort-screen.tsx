@@ -56,7 +56,8 @@ function OwnCohorts(): ReactNode {
   );
   return (
     <>
-      <UnverifiedNotice />
+      {/* Her cohorts can arrive before her profile says that she is verified. */}
+      {!cohorts.data?.length && <UnverifiedNotice />}
       <QueryView query={cohorts} empty={empty}>
         {(items) => <Cohorts cohorts={items} />}
       </QueryView>
