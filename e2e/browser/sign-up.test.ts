@@ -8,7 +8,7 @@ async function startSignUp(birthYear) {
   await app.open('/');
   await signIn(app, backstage, 'ana@example.org');
   await app.press('Finish');
-  await app.see('Name is needed.');
+  for (const field of ['Name', 'School', 'Graduation year']) await app.see(`${field} is needed.`);
   await app.type('Name', 'Ana Núñez');
   await app.choose('School', "My school isn't listed");
   await app.type('School name', 'Garfield High');

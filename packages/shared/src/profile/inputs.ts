@@ -40,6 +40,20 @@ export const firstProfileInput = Joi.object<FirstProfileInput>({
   birthMonth: birthMonth.required(),
 });
 
+const blank = Joi.valid(null, '');
+
+/** Someone whom staff have not already entered must also give her year and, as a student, her school. */
+export const newProfileInput = firstProfileInput.keys({
+  gradYear: gradYear.empty(blank).when('role', { is: 'volunteer', otherwise: Joi.required() }),
+  schoolId: field
+    .id('School')
+    .empty(blank)
+    .when('role', {
+      not: 'student',
+      otherwise: Joi.when('newSchool', { is: Joi.exist(), otherwise: Joi.required() }),
+    }),
+});
+
 export interface ProfileChanges {
   name?: string;
   phone?: string | null;

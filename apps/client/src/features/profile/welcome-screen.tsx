@@ -1,6 +1,6 @@
 import { roleNames, signUpRoles } from '@finlit/shared/people/roles';
 import type { User } from '@finlit/shared/profile/contract';
-import { firstProfileInput } from '@finlit/shared/profile/inputs';
+import { firstProfileInput, newProfileInput } from '@finlit/shared/profile/inputs';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
@@ -30,7 +30,7 @@ function ProfileForm({ imported }: { imported: User | undefined }): ReactNode {
   const { schoolId, schoolName } = useLocalSearchParams<{ schoolId?: string; schoolName?: string }>();
   const save = useWrite('PUT /me');
   const form = useForm({
-    schema: firstProfileInput,
+    schema: imported ? firstProfileInput : newProfileInput,
     initial: { name: imported?.name ?? '', role: 'student', schoolId, birthMonth: '' },
     async onSubmit(body) {
       try {

@@ -1,5 +1,6 @@
+import { checkInput } from '@finlit/shared/input/check';
 import { isMinor } from '@finlit/shared/people/age';
-import type { FirstProfileInput } from '@finlit/shared/profile/inputs';
+import { type FirstProfileInput, newProfileInput } from '@finlit/shared/profile/inputs';
 import type { Work } from '../../db/transact';
 import { badFields, conflict, type Problem } from '../../http/problem';
 import type { Caller } from '../../ports/identity';
@@ -49,7 +50,8 @@ export async function saveFirstProfile(
     await completeProfile(work, viewer.id, input);
     return viewer.id;
   }
-  if (role !== 'volunteer' && !gradYear) throw badFields({ gradYear: 'Graduation year is needed.' });
+  const checked = checkInput(newProfileInput, input);
+  if (!checked.ok) throw badFields(checked.fields);
   return createUser(work, {
     email,
     clerkId: externalId,
