@@ -1,4 +1,5 @@
-import type { Probes } from '../probe';
+import { readToday } from '../../features/safeguarding/today';
+import type { Bulk, Probes } from '../probe';
 import { earnCertificate } from '../safety';
 import { personas, type World } from '../world';
 
@@ -22,3 +23,15 @@ export const probes: Probes = {
     },
   },
 };
+
+/** Last term's certificates were announced when it ended, so no server starts out with them all to send. */
+export async function fill({ world }: Bulk): Promise<void> {
+  const { db, clock } = world.server.context;
+  const lastTerm = db
+    .selectFrom('enrollments')
+    .innerJoin('programs', 'programs.id', 'enrollments.programId')
+    .select(['enrollments.id', 'enrollments.userId'])
+    .where('programs.endDate', '<', await readToday(db, clock.now()))
+    .where('enrollments.status', '=', 'approved');
+  await db.insertInto('certificates').columns(['id', 'userId']).expression(lastTerm).execute();
+}
