@@ -42,6 +42,7 @@ export async function up(db: AnyDatabase): Promise<void> {
       indexes: [
         ['searchText', 'id'],
         ['role', 'searchText', 'id'],
+        ['gradYear', 'searchText', 'id'],
         ['schoolId', 'searchText', 'id'],
         ['verifiedAt', 'searchText', 'id'],
         ['gradYear', 'role', 'schoolId'],

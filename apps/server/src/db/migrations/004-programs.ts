@@ -33,7 +33,13 @@ export async function up(db: AnyDatabase): Promise<void> {
       version: counter,
       createdAt: moment,
     },
-    { indexes: [['schoolId', 'startDate', 'id'], ['startDate', 'id'], ['term']] },
+    {
+      indexes: [
+        ['term', 'startDate', 'id'],
+        ['schoolId', 'startDate', 'id'],
+        ['startDate', 'id'],
+      ],
+    },
   );
   await createTable(
     db,

@@ -5,6 +5,7 @@ import type { Role } from '@finlit/shared/people/roles';
 import type { User } from '@finlit/shared/profile/contract';
 import { toSearchText } from '@finlit/shared/text/search';
 import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
+import { unindexed } from '../../db/dialect';
 import type { Database, Tables } from '../../db/tables';
 import { matchesSearch } from '../../db/values';
 import { readPage } from '../../http/paging';
@@ -28,7 +29,7 @@ export function matchesFilters({
   if (search) tests.push(matchesSearch('users.searchText', search));
   if (role) tests.push(eb('users.role', 'in', role.split(',') as Role[]));
   if (schoolId) tests.push(eb('users.schoolId', '=', schoolId));
-  if (gradYear) tests.push(eb('users.gradYear', '=', gradYear));
+  if (gradYear) tests.push(eb(schoolId ? unindexed('users.gradYear') : 'users.gradYear', '=', gradYear));
   if (standing) tests.push(standings[standing]);
   return eb.and(tests);
 }
