@@ -47,7 +47,7 @@ export const impactRoutes = [
       const programs = db
         .selectFrom('programs')
         .select(({ fn }) => ['term', fn.min('startDate').as('startDate')])
-        .where(matchesSearch('searchText', query.search ?? ''))
+        .$if(Boolean(query.search), (all) => all.where(matchesSearch('searchText', query.search ?? '')))
         .groupBy('term');
       const terms = db.selectFrom(programs.as('terms')).select('term as name');
       return readPage(terms, query, { by: 'startDate', id: 'term', descending: true }, (term) => term);
