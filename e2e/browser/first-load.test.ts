@@ -43,21 +43,48 @@ test('each student screen asks for everything in one round', async () => {
 
   for (const path of paths) {
     const { page, open } = await device(student);
+    const asked = [];
+    const underWay = new Set();
+    const held = new Map();
+    let isHolding = true;
+    page.on('request', (request) => underWay.add(request));
+    for (const ending of ['requestfinished', 'requestfailed'])
+      page.on(ending, (request) => underWay.delete(request));
     // Only her profile is let through at first, as it is already saved on any later visit.
-    const held = [];
-    await page.route(/\/api\/v1\/(?!me$)/, (route) => held.push(route));
+    await page.route(/\/api\/v1\/(?!me$)/, (route) => {
+      asked.push(route.request().url().split('/api/v1')[1]);
+      return isHolding ? held.set(route.request(), route) : route.continue();
+    });
+
+    /** Until the page has drawn all that it can with the replies that it has. */
+    async function settle() {
+      for (let round = 0; round < 3; round++) {
+        await expect
+          .poll(() => [...underWay].every((request) => held.has(request)), { timeout: 30_000 })
+          .toBe(true);
+        await page.evaluate(
+          () => new Promise((resolve) => setTimeout(() => requestIdleCallback(resolve), 100)),
+        );
+      }
+    }
+
     await open(path);
     await page.getByRole('heading', { level: 1 }).filter({ hasNotText: 'One moment' }).first().waitFor();
-    await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
-    const firstRound = held.map((route) => route.request().url());
-    const later = [];
-    await page.route(/\/api\/v1\/(?!me$)/, (route) => later.push(route.request().url()) && route.continue());
-    await Promise.all(held.map((route) => route.continue()));
-    await page.waitForLoadState('networkidle');
-    expect(
-      later.filter((url) => !firstRound.includes(url)),
-      path,
-    ).toEqual([]);
+    await settle();
+    const firstRound = [...asked];
+    isHolding = false;
+    const routes = [...held.values()];
+    held.clear();
+    await Promise.all(routes.map((route) => route.continue()));
+    await settle();
+    // Once it has rested, Home saves these for other screens.
+    const expected = [...firstRound, ...(path === '/' ? ['/me/cohorts', '/resources', '/programs'] : [])];
+    expect
+      .soft(
+        asked.filter((address) => !expected.includes(address)),
+        path,
+      )
+      .toEqual([]);
     await page.context().close();
   }
 });

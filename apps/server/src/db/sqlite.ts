@@ -16,6 +16,7 @@ import {
   SqliteQueryCompiler,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import type { PreparedQuery } from './prepared';
 
 const longestWait = 20 * second;
 
@@ -71,6 +72,31 @@ class Handle {
       this.statements.set(sql, run);
     }
     return run(parameters) as QueryResult<Row>;
+  }
+}
+
+class Reader extends Handle {
+  // It changes with every commit by another connection, in any process, and this connection never writes.
+  private readonly dataVersion = this.database.prepare('pragma data_version').pluck();
+  private keptAtVersion: unknown;
+  private readonly kept = new LRUCache<string, QueryResult<unknown>>({
+    maxSize: 60_000,
+    sizeCalculation: ({ rows }) => rows.length + 10,
+  });
+
+  /** A repeated query gets its last rows again only while nothing at all has been written, so they are never stale. */
+  override run<Row>(query: PreparedQuery): QueryResult<Row> {
+    if (query.repeatKey === undefined) return super.run(query);
+    const version = this.dataVersion.get();
+    if (version !== this.keptAtVersion) this.kept.clear();
+    this.keptAtVersion = version;
+    const key = query.repeatKey + JSON.stringify(query.parameters);
+    let result = this.kept.get(key);
+    if (!result) {
+      result = super.run(query);
+      this.kept.set(key, result);
+    }
+    return result as QueryResult<Row>;
   }
 }
 
@@ -154,7 +180,7 @@ class Connection implements DatabaseConnection {
 
 function createDriver(path: string): Driver {
   const writer = new Writer(path);
-  const reader = new Handle(path);
+  const reader = new Reader(path);
   return {
     init: async () => {},
     acquireConnection: async () => new Connection(reader, writer),

@@ -38,13 +38,13 @@ export function ProgramScreen(): ReactNode {
         )
       }
     >
+      <ConsentNotice programId={id} />
       <QueryView query={query}>
         {(program) => (
           <>
             <QueryView query={enrollments} skeletonRows={1}>
               {() => <RegistrationPanel program={program} mine={mine} />}
             </QueryView>
-            <ConsentNotice programId={id} />
             {program.description !== '' && <Text>{program.description}</Text>}
             <Section title="Details">
               <Fact label="Starts">{formatDay(program.startDate)}</Fact>

@@ -6,18 +6,20 @@ import { preparedQuery } from '../../db/prepared';
 import type { Database } from '../../db/tables';
 import { maskSeenBy } from './visibility';
 
-/** A prepared query for each number of values, since `in (…)` has a marker for each. */
+/** A prepared query for each number of values, since `in (…)` has a marker for each. Classmates ask about the same sessions. */
 function preparedForList<Row>(
   build: (db: Database, values: (string | number)[]) => Compilable<Row>,
 ): (db: Database, values: (string | number)[]) => Promise<Row[]> {
   const byLength: ((db: Database, given: Record<number, string | number>) => Promise<Row[]>)[] = [];
   return (db, values) => {
     const { length } = values;
-    byLength[length] ??= preparedQuery((builder, markers: Record<number, string | number>) =>
-      build(
-        builder,
-        Array.from({ length }, (_, index) => markers[index] ?? ''),
-      ),
+    byLength[length] ??= preparedQuery(
+      (builder, markers: Record<number, string | number>) =>
+        build(
+          builder,
+          Array.from({ length }, (_, index) => markers[index] ?? ''),
+        ),
+      { isRepeated: true },
     );
     return byLength[length](db, values);
   };
