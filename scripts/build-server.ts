@@ -1,36 +1,9 @@
-import { cpSync, existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { cpSync, rmSync } from 'node:fs';
 import { build } from 'esbuild';
-
-const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
-const workers = existsSync('apps/server/src/workers') ? readdirSync('apps/server/src/workers') : [];
+import { serverBundle } from './server-bundle';
 
 for (const folder of ['dist/chunks', 'dist/workers', 'dist/content'])
   rmSync(folder, { recursive: true, force: true });
 
-await build({
-  entryPoints: [
-    { in: 'apps/server/src/main.ts', out: 'finlit' },
-    ...workers.map((file) => ({
-      in: `apps/server/src/workers/${file}`,
-      out: `workers/${file.replace('.ts', '')}`,
-    })),
-  ],
-  outdir: 'dist',
-  bundle: true,
-  // Libraries behind a dynamic import, such as Clerk's and MySQL's, load only where they are switched on.
-  splitting: true,
-  chunkNames: 'chunks/[name]-[hash]',
-  platform: 'node',
-  format: 'esm',
-  target: 'node20',
-  // The root package lists what cannot be bundled: native code, and libraries that read their own files.
-  external: Object.keys(dependencies),
-  // A dynamic import of CommonJS gives only a default export once it is split off, so take yaml's ES modules.
-  alias: { yaml: './node_modules/yaml/browser/index.js' },
-  banner: {
-    js: "import { createRequire as makeRequire } from 'node:module'; const require = makeRequire(import.meta.url);",
-  },
-  logLevel: 'warning',
-});
-
-if (existsSync('apps/server/content')) cpSync('apps/server/content', 'dist/content', { recursive: true });
+await build(serverBundle('apps/server/src/main.ts', 'dist'));
+cpSync('apps/server/content', 'dist/content', { recursive: true });

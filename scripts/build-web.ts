@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzipSync } from 'node:zlib';
 import { build } from 'esbuild';
+import { copyLibraryFiles } from './library-files';
 
 const output = 'dist/web';
 const listFiles = (pattern: RegExp): string[] =>
@@ -24,17 +25,6 @@ function exportApp(): void {
   });
   rmSync(output, { recursive: true, force: true });
   cpSync('apps/client/dist', output, { recursive: true });
-}
-
-function copyLibraryFiles(): void {
-  for (const subset of ['latin', 'latin-ext', 'vietnamese']) {
-    const font = `public-sans-${subset}-wght-normal.woff2`;
-    cpSync(`node_modules/@fontsource-variable/public-sans/files/${font}`, join(output, font));
-  }
-  for (const file of ['pdf.min.mjs', 'pdf.worker.min.mjs'])
-    cpSync(`node_modules/pdfjs-dist/legacy/build/${file}`, join(output, 'pdfjs', file));
-  for (const folder of ['standard_fonts', 'wasm'])
-    cpSync(`node_modules/pdfjs-dist/${folder}`, join(output, 'pdfjs', folder), { recursive: true });
 }
 
 async function addServiceWorker(): Promise<void> {
@@ -76,6 +66,6 @@ async function compress(name: string): Promise<void> {
 }
 
 exportApp();
-copyLibraryFiles();
+copyLibraryFiles(output);
 await addServiceWorker();
 await Promise.all(listFiles(/\.(m?js|css|html|svg|webmanifest)$/).map(compress));

@@ -2,9 +2,9 @@
 // npm's own `prepare` hook passes --hook.
 // It runs before anything is installed, so it is plain JavaScript on Node's own modules.
 import { execSync } from 'node:child_process';
-import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync, realpathSync, statSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, realpathSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { fingerprint } from './fingerprint.js';
 
 process.chdir(join(import.meta.dirname, '..'));
 
@@ -24,6 +24,7 @@ const steps = {
       'apps/server/src',
       'apps/server/content',
       'scripts/build-server.ts',
+      'scripts/server-bundle.ts',
     ],
     output: 'dist/finlit.js',
     command: 'node --import tsx scripts/build-server.ts',
@@ -34,26 +35,12 @@ const steps = {
       ...commonInputs,
       ...['src', 'public', 'assets', 'service-worker', 'app.config.ts'].map((name) => `apps/client/${name}`),
       'scripts/build-web.ts',
+      'scripts/library-files.ts',
     ],
     output: 'dist/web/index.html',
     command: 'node --import tsx scripts/build-web.ts',
   },
 };
-
-function listFiles(path) {
-  if (!statSync(path).isDirectory()) return [path];
-  return readdirSync(path)
-    .sort()
-    .flatMap((name) => listFiles(join(path, name)));
-}
-
-function fingerprint(inputs) {
-  // Native modules are compiled for one major version of Node.
-  const hash = createHash('sha256').update(process.versions.modules);
-  for (const file of inputs.filter(existsSync).flatMap(listFiles))
-    hash.update(file).update(readFileSync(file));
-  return hash.digest('hex');
-}
 
 const stampOf = (name) => `node_modules/.finlit-${name}`;
 

@@ -8,4 +8,7 @@ config.cacheStores = ({ FileStore }) => [
   new FileStore({ root: join(__dirname, '../../node_modules/.cache/metro') }),
 ];
 
+// Metro reads the shared package without this, but never notices an edit to it.
+config.watchFolders.push(join(__dirname, '../../packages/shared'));
+
 module.exports = config;

@@ -5,3 +5,6 @@ import './app/_layout';
 import './app/(app)/_layout';
 import './app/(app)/(tabs)/_layout';
 import './app/(app)/(tabs)/index';
+
+// A release build drops the branch, and the module with it.
+if (__DEV__) require('./shell/follow-dev-server').followDevServer();
