@@ -1,4 +1,4 @@
-import { hour } from '@finlit/shared/time/units';
+import { hour, minute } from '@finlit/shared/time/units';
 import { expect, test } from 'vitest';
 import { signIn } from '../driver';
 import { startStage } from './stage';
@@ -56,10 +56,7 @@ test('marks made offline on two devices end in one state, which the roster expla
   expect(await room.marksReceived()).toHaveLength(3);
 });
 
-test.each([
-  ['are sent when she signs in again', 'renee', 1],
-  ['never reach another account', 'anita', 0],
-])('marks left by an expired sign-in %s', async (_, next, received) => {
+test('marks left by an expired sign-in wait, unseen by whoever comes between, until she is back', async () => {
   const room = await startClass();
   const app = await room.arriveWithNoSignal(room.renee);
   await app.press('Zoe Kim: Present');
@@ -68,10 +65,44 @@ test.each([
   await app.see('1 attendance mark not sent yet');
   await app.press('OK');
 
-  await signIn(app, room.backstage, room[next].email);
-  await app.see(`${received} of 2`);
+  for (const leave of ['expiry', 'choice']) {
+    await signIn(app, room.backstage, room.anita.email);
+    await app.see('0 of 2');
+    await app.see('You can mark students even with no signal');
+    if (leave === 'expiry') {
+      await app.page.context().clearCookies();
+      await app.page.reload();
+    } else {
+      await app.open('/profile');
+      await app.press('Sign out');
+    }
+    await app.see('Sign in or join');
+    await app.notSee('not sent');
+    await room.server.passTime(minute);
+  }
+  expect(await room.marksReceived()).toEqual([]);
+
+  await app.open(room.path);
+  await signIn(app, room.backstage, room.renee.email);
+  await app.see('1 of 2');
   await app.page.waitForFunction(() => !Object.keys(localStorage).some((key) => key.includes('outbox')));
-  expect(await room.marksReceived()).toHaveLength(received);
+  expect(await room.marksReceived()).toMatchObject([{ markedById: room.renee.id }]);
+});
+
+test('sign-out asks about marks that she made in another tab', async () => {
+  const room = await startClass();
+  const roster = await room.device(room.renee);
+  const profile = await room.secondTab(roster);
+  await profile.open('/profile');
+  await profile.see(room.renee.email);
+  await roster.open(room.path);
+  await roster.see('0 of 2');
+  await roster.setOffline(true);
+  await roster.press('Zoe Kim: Present');
+  await roster.see('1 mark saved on this device');
+
+  await profile.press('Sign out');
+  await profile.see('1 attendance mark not sent');
 });
 
 test('a roster and a lesson that she has never opened are there with no signal, and she is asked before sign-out erases her marks', async () => {

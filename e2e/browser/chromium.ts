@@ -12,10 +12,12 @@ function findChromium(): string {
   return found;
 }
 
-export function launchChromium(): Promise<Browser> {
+/** Real browsers keep a page alive for the Back button. Playwright turns that off, as it cannot follow such a page well. */
+export function launchChromium({ keepsPagesForBack = false } = {}): Promise<Browser> {
   return chromium.launch({
     executablePath: findChromium(),
     args: ['--disable-gpu', '--disable-quic', '--disable-background-networking'],
+    ignoreDefaultArgs: keepsPagesForBack ? ['--disable-back-forward-cache'] : [],
   });
 }
 

@@ -1,4 +1,4 @@
-import type { BrowserContextOptions } from 'playwright-core';
+import type { BrowserContext, BrowserContextOptions } from 'playwright-core';
 import { expect, onTestFinished } from 'vitest';
 import type { Client } from '../../apps/server/src/testing/client';
 import type { Harness, HarnessOptions } from '../../apps/server/src/testing/harness';
@@ -14,17 +14,28 @@ export interface Stage {
   backstage: Backstage;
   /** A browser of its own, phone-sized unless told otherwise. With a person, it starts signed in as her. */
   device(person?: Client | null, options?: BrowserContextOptions): Promise<BrowserDriver>;
+  /** Another tab of the same browser. */
+  secondTab(app: BrowserDriver): Promise<BrowserDriver>;
 }
 
 /** An empty server whose clock starts at the real time, and Chromium. An uncaught error in a page fails the test. */
-export async function startStage(options: HarnessOptions = {}): Promise<Stage> {
+export async function startStage(
+  options: HarnessOptions = {},
+  browserOptions?: Parameters<typeof launchChromium>[0],
+): Promise<Stage> {
   const server = await startTestServer({ now: Date.now(), ...options });
-  const browser = await launchChromium();
+  const browser = await launchChromium(browserOptions);
   const crashes: string[] = [];
   onTestFinished(async () => {
     await browser.close();
     expect(crashes).toEqual([]);
   });
+
+  async function openTab(context: BrowserContext): Promise<BrowserDriver> {
+    const page = await context.newPage();
+    page.on('pageerror', (error) => crashes.push(error.message));
+    return createBrowserDriver(page, server.url);
+  }
 
   return {
     server,
@@ -38,9 +49,8 @@ export async function startStage(options: HarnessOptions = {}): Promise<Stage> {
         ...contextOptions,
       });
       context.setDefaultTimeout(30_000);
-      const page = await context.newPage();
-      page.on('pageerror', (error) => crashes.push(error.message));
-      return createBrowserDriver(page, server.url);
+      return openTab(context);
     },
+    secondTab: ({ page }) => openTab(page.context()),
   };
 }

@@ -4,7 +4,7 @@ import { getDefaultStore } from 'jotai';
 import { clerkHeaders, clerkKeyAtom } from './clerk-link';
 import { serverAnsweredAtom } from './connection';
 import { ApiFailure } from './failure';
-import { endSession, finishSigningOut, sessionAtom } from './session';
+import { endSession, finishSigningOut, isCurrent, sessionAtom } from './session';
 import { send } from './transport';
 
 const store = getDefaultStore();
@@ -26,7 +26,7 @@ async function sendWithClerk(
       throw error;
     });
     // The token that came may already be the next person's.
-    if (store.get(sessionAtom) !== session) throw signedOutMeanwhile();
+    if (!isCurrent(session)) throw signedOutMeanwhile();
     return send(key, call, { ...headers, ...proof });
   }
   const session = store.get(sessionAtom);
@@ -45,18 +45,19 @@ async function exchange<Result>(
   read: (response: Response) => Promise<Result>,
 ): Promise<Result> {
   const session = store.get(sessionAtom);
-  const isCurrent = (): boolean => store.get(sessionAtom) === session;
+  if (!session || !isCurrent(session)) throw signedOutMeanwhile();
   try {
     const usesClerk = store.get(clerkKeyAtom) !== null;
     // A cookie would go with every request. Clerk's token does not, so its outage holds up no public page.
-    if (!session?.signedIn && !usesClerk) await finishSigningOut();
+    if (!session.signedIn && !usesClerk) await finishSigningOut();
     const result = await read(
-      await (session?.signedIn && usesClerk ? sendWithClerk : send)(key, call, headers),
+      await (session.signedIn && usesClerk ? sendWithClerk : send)(key, call, headers),
     );
-    if (!isCurrent()) throw signedOutMeanwhile();
+    if (!isCurrent(session)) throw signedOutMeanwhile();
     return result;
   } catch (error) {
-    if (isRefusedSignIn(error) && session?.signedIn && isCurrent()) await endSession({ byChoice: false });
+    if (isRefusedSignIn(error) && session.signedIn && isCurrent(session))
+      await endSession({ byChoice: false });
     throw error;
   }
 }

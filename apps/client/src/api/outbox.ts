@@ -1,5 +1,5 @@
 // Attendance marks that the server has yet to confirm. They are the one thing that is kept when a sign-in
-// expires, so they hold ids and no names, and only the account that made them can ever send them.
+// expires, so they hold ids and no names, and only the account that made them can see, send or erase them.
 import type { ResponseOf } from '@finlit/shared/api/types';
 import type { ClassSession, RosterEntry } from '@finlit/shared/attendance/contract';
 import type { MarkInput } from '@finlit/shared/attendance/inputs';
@@ -8,7 +8,7 @@ import { atom, getDefaultStore } from 'jotai';
 import { deviceStore } from '#/platform/storage';
 import { request } from './client';
 import { describeFailure, hasCode } from './failure';
-import { sessionAtom } from './session';
+import { isCurrent, sessionAtom } from './session';
 
 export interface UnsentMark {
   ownerId: string;
@@ -33,8 +33,8 @@ const store = getDefaultStore();
 const prefix = 'outbox:';
 const finalRefusals = ['forbidden', 'bad-input', 'no-class'];
 
-export function readSavedMarks(): Promise<UnsentMark[]> {
-  return deviceStore.all<UnsentMark>(prefix);
+export async function readSavedMarks(ownerId: string): Promise<UnsentMark[]> {
+  return (await deviceStore.all<UnsentMark>(prefix)).filter((unsent) => unsent.ownerId === ownerId);
 }
 
 /** Tapping twice on one student is one mark to her. */
@@ -48,16 +48,20 @@ async function forget(marks: UnsentMark[]): Promise<void> {
   await Promise.all(ids.map((id) => deviceStore.remove(prefix + id)));
 }
 
-/** Takes up her saved marks, and erases anyone else's. With no owner it erases them all. */
-export async function openOutbox(ownerId: string | null): Promise<void> {
-  const saved = await readSavedMarks();
-  store.set(unsentMarksAtom, (held) => {
-    const hers = [...saved, ...held].filter((unsent) => unsent.ownerId === ownerId);
-    return [...new Map(hers.map((unsent) => [unsent.mark.id, unsent])).values()].sort((a, b) =>
+/** Takes up her saved marks, those from her other tabs included. Anyone else's wait for their owner. */
+export async function openOutbox(ownerId: string): Promise<void> {
+  const session = store.get(sessionAtom);
+  const saved = await readSavedMarks(ownerId);
+  if (!isCurrent(session)) return;
+  store.set(unsentMarksAtom, (held) =>
+    [...new Map([...saved, ...held].map((unsent) => [unsent.mark.id, unsent])).values()].sort((a, b) =>
       a.mark.id < b.mark.id ? -1 : 1,
-    );
-  });
-  await forget(saved.filter((unsent) => unsent.ownerId !== ownerId));
+    ),
+  );
+}
+
+export async function eraseMarksOf(ownerId: string): Promise<void> {
+  await forget(await readSavedMarks(ownerId));
 }
 
 export async function queueMark(

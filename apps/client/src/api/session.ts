@@ -3,7 +3,9 @@ import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query'
 import { atom, getDefaultStore } from 'jotai';
 import { credentials } from '#/platform/credentials';
 import { lifecycle } from '#/platform/lifecycle';
+import { otherTabs } from '#/platform/other-tabs';
 import { push } from '#/platform/push';
+import { releases } from '#/platform/releases';
 import { wipeSavedFiles } from '#/platform/saved-files';
 import { accountStore, deviceStore } from '#/platform/storage';
 import { clerkHeaders, clerkKeyAtom, withClerk } from './clerk-link';
@@ -26,7 +28,7 @@ export interface Session {
 /** `leaving` is signed out here, while the server has yet to be told. */
 type SavedStanding = 'signed-in' | 'leaving' | 'signed-out';
 
-/** Null until what was saved has been read. */
+/** Null until what was saved has been read, and in a tab whose sign-in ended in another. */
 export const sessionAtom = atom<Session | null>(null);
 const store = getDefaultStore();
 
@@ -57,6 +59,24 @@ async function switchTo(session: Session, standing: SavedStanding): Promise<void
   await Promise.all([deviceStore.set('standing', standing), accountStore.clear(), wipeSavedFiles()]);
   store.set(sessionAtom, session);
   previous?.queryClient.clear();
+  otherTabs.tellOfSwitch();
+}
+
+/** The cookie is shared, so a tab that missed a switch would show her data, and act as the next person. */
+export function isCurrent(session: Session | null): boolean {
+  return store.get(sessionAtom) === session && !(session?.signedIn && otherTabs.haveSwitched());
+}
+
+function followOtherTab(): void {
+  const session = store.get(sessionAtom);
+  // A public page holds nothing of hers, so a guardian who is filling in a form may stay.
+  if (!session?.signedIn) {
+    releases.restart();
+    return;
+  }
+  session.stopSaving();
+  store.set(sessionAtom, null);
+  otherTabs.discardThisTab();
 }
 
 export async function restoreSession(): Promise<void> {
@@ -66,7 +86,7 @@ export async function restoreSession(): Promise<void> {
     onlineManager.setOnline(isOnline);
     if (isOnline && store.get(sessionAtom)) finishSigningOut().catch(() => {});
   });
-  lifecycle.restartOnChangeOf('device:standing');
+  otherTabs.watchForSwitch(followOtherTab);
 
   // Saved with the sign-in, so that a first request need not wait to learn how to prove who she is.
   store.set(clerkKeyAtom, await deviceStore.get<string>('clerk-key'));

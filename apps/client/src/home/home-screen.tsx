@@ -31,6 +31,7 @@ export function HomeScreen(): ReactNode {
   return (
     <Screen
       title={`Hi, ${name.split(' ')[0]}`}
+      historyTitle="Home"
       subtitle={formatDay(deviceDay(), 'weekday')}
       actions={actions}
       width="wide"

@@ -4,8 +4,6 @@ import { AppState } from 'react-native';
 export interface Lifecycle {
   watchConnection(listener: (isOnline: boolean) => void): void;
   watchForeground(listener: (isInFront: boolean) => void): void;
-  /** Starts afresh when another tab changes a stored key. A phone has one copy of the app. */
-  restartOnChangeOf(storageKey: string): void;
   setTitle(title: string): void;
 }
 
@@ -16,6 +14,5 @@ export const lifecycle: Lifecycle = {
   watchConnection: (listener) =>
     NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
   watchForeground: (listener) => AppState.addEventListener('change', (state) => listener(state === 'active')),
-  restartOnChangeOf: () => {},
   setTitle: () => {},
 };

@@ -7,8 +7,6 @@ export const lifecycle: Lifecycle = {
   },
   watchForeground: (listener) =>
     document.addEventListener('visibilitychange', () => listener(!document.hidden)),
-  restartOnChangeOf: (storageKey) =>
-    window.addEventListener('storage', ({ key }) => key === storageKey && location.reload()),
   setTitle(title) {
     document.title = title;
   },

@@ -9,3 +9,6 @@ export async function printPage(html: string): Promise<void> {
     if ((error as { code?: string }).code !== 'ERR_PRINT_INCOMPLETE') throw error;
   }
 }
+
+/** Only the web keeps a page once it is printed. */
+export function forgetPrintedPage(): void {}

@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useAtomValue } from 'jotai';
 import { type ReactNode, useEffect } from 'react';
 import { restoreSession, sessionAtom } from '#/api/session';
+import { tidyAfterEachSignIn } from '#/features/sign-in/after-leaving';
 import { IdentityHost } from '#/features/sign-in/identity-host';
 import { watchForUpdates } from '#/home/update-notice';
 import { ToastHost } from '#/platform/toast';
@@ -14,6 +15,7 @@ export function RootLayout(): ReactNode {
   const session = useAtomValue(sessionAtom);
   const colors = useColors();
   useEffect(() => {
+    tidyAfterEachSignIn();
     void restoreSession();
     watchForUpdates();
   }, []);

@@ -18,6 +18,8 @@ const widths = { form: 480, reading: 720, wide: 1120 };
 
 interface Props {
   title: string;
+  /** For a title that can name someone: the browser's history, which outlasts her sign-in, gets this one. */
+  historyTitle?: string;
   subtitle?: string | null;
   /** Where Back leads when the screen was opened from a link. Tabs have none. */
   back?: string;
@@ -35,6 +37,7 @@ interface Props {
 /** Owns the safe area, the keyboard, scrolling, the page title and the offline label. */
 export function Screen({
   title,
+  historyTitle = title,
   subtitle,
   back,
   actions,
@@ -53,8 +56,8 @@ export function Screen({
   const [isRefreshing, setRefreshing] = useState(false);
 
   useEffect(() => {
-    if (isFocused) lifecycle.setTitle(title);
-  }, [isFocused, title]);
+    if (isFocused) lifecycle.setTitle(historyTitle);
+  }, [isFocused, historyTitle]);
 
   async function refresh(): Promise<void> {
     setRefreshing(true);

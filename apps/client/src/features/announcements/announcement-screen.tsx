@@ -15,6 +15,7 @@ export function AnnouncementScreen(): ReactNode {
   return (
     <Screen
       title={data?.title ?? 'Announcement'}
+      historyTitle="Announcement"
       subtitle={data && `From program staff · ${formatMoment(data.createdAt, deviceTimeZone())}`}
       back="/notifications"
     >

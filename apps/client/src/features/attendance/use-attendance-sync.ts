@@ -1,41 +1,14 @@
-import { countOf } from '@finlit/shared/text/counts';
 import { minute, second } from '@finlit/shared/time/units';
 import { type QueryClient, useQuery, useQueryClient } from '@tanstack/react-query';
-import { getDefaultStore, useAtom, useAtomValue } from 'jotai';
+import { useAtom, useAtomValue } from 'jotai';
 import { useEffect } from 'react';
 import { request } from '#/api/client';
 import { useOffline } from '#/api/connection';
 import { saveRead } from '#/api/hooks';
 import { useMe } from '#/api/me';
-import {
-  countMarks,
-  openOutbox,
-  readSavedMarks,
-  refusalAtom,
-  sendUnsentMarks,
-  unsentMarksAtom,
-} from '#/api/outbox';
-import { sessionAtom } from '#/api/session';
+import { openOutbox, refusalAtom, sendUnsentMarks, unsentMarksAtom } from '#/api/outbox';
 import { tell } from '#/ui/ask';
 import { rosterQuery } from './roster-query';
-
-const store = getDefaultStore();
-
-async function settleMarksAfterLeaving(): Promise<void> {
-  const session = store.get(sessionAtom);
-  if (!session || session.signedIn) return;
-  store.set(unsentMarksAtom, []);
-  if (session.leftByChoice) return openOutbox(null);
-  const waiting = countMarks(await readSavedMarks());
-  if (waiting === 0) return;
-  tell(
-    `${countOf(waiting, 'attendance mark')} not sent yet`,
-    'Your sign-in ended first. Sign in again on this device, with the same email, and they will be sent. If someone else signs in here, they are erased.',
-  );
-}
-
-// Outside the hook, since the shell is gone by the time that she needs telling.
-store.sub(sessionAtom, () => void settleMarksAfterLeaving());
 
 async function keepClass(queryClient: QueryClient, sessionId: string): Promise<void> {
   const roster = rosterQuery(sessionId);

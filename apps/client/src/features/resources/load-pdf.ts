@@ -1,7 +1,7 @@
 import { limits } from '@finlit/shared/limits';
 import { getDefaultStore } from 'jotai';
 import { requestFile } from '#/api/client';
-import { sessionAtom } from '#/api/session';
+import { isCurrent, sessionAtom } from '#/api/session';
 import { type PdfSource, type SavedPdf, savedPdf } from '#/platform/saved-pdfs';
 
 /** A resource or a lesson that is a PDF, a page or a video. */
@@ -30,8 +30,7 @@ async function fetchLinked(url: string): Promise<Uint8Array<ArrayBuffer>> {
 /** An upload never changes, so its saved copy is used first. A link's is used when the site cannot be reached. */
 export async function loadPdf(material: Material): Promise<PdfSource> {
   const { owner, id, url, fileKey } = material;
-  const store = getDefaultStore();
-  const session = store.get(sessionAtom);
+  const session = getDefaultStore().get(sessionAtom);
   const copy = await savedCopyOf(material);
   const saved = await copy.find();
   if (saved && fileKey) return saved;
@@ -39,7 +38,7 @@ export async function loadPdf(material: Material): Promise<PdfSource> {
     const bytes = await (fileKey
       ? requestFile(`GET /${owner}/:id/file`, { params: { id } })
       : fetchLinked(url));
-    if (store.get(sessionAtom) !== session) throw new Error('She signed out during the download');
+    if (!isCurrent(session)) throw new Error('She signed out during the download');
     return await copy.save(bytes);
   } catch (error) {
     if (saved) return saved;

@@ -1,5 +1,6 @@
 import { countOf } from '@finlit/shared/text/counts';
 import { getDefaultStore } from 'jotai';
+import { userIdOf } from '#/api/me';
 import { countMarks, openOutbox, sendUnsentMarks, unsentMarksAtom } from '#/api/outbox';
 import { endSession, sessionAtom } from '#/api/session';
 import { ask } from '#/ui/ask';
@@ -8,6 +9,8 @@ const store = getDefaultStore();
 
 /** Sends any unsent attendance first, and asks before erasing what could not be sent. */
 export async function signOut(): Promise<void> {
+  const userId = userIdOf(store.get(sessionAtom));
+  if (userId) await openOutbox(userId);
   await sendUnsentMarks();
   // The attempt found her sign-in expired. She has been told how to get her marks sent.
   if (!store.get(sessionAtom)?.signedIn) return;
@@ -22,7 +25,5 @@ export async function signOut(): Promise<void> {
       cancel: 'Stay signed in',
       destructive: true,
     }));
-  if (!mayLeave) return;
-  await openOutbox(null);
-  await endSession({ byChoice: true });
+  if (mayLeave) await endSession({ byChoice: true });
 }

@@ -100,6 +100,7 @@ export function PersonScreen(): ReactNode {
   return (
     <Screen
       title={person?.name ?? 'Person'}
+      historyTitle="Person"
       subtitle={person && roleNames[person.role]}
       back="/console/people"
       width="wide"

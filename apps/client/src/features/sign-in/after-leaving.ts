@@ -1,0 +1,38 @@
+import { countOf } from '@finlit/shared/text/counts';
+import { getDefaultStore } from 'jotai';
+import { userIdOf } from '#/api/me';
+import { countMarks, eraseMarksOf, readSavedMarks, refusalAtom, unsentMarksAtom } from '#/api/outbox';
+import { type Session, sessionAtom } from '#/api/session';
+import { forgetPrintedPage } from '#/platform/print';
+import { questionAtom, tell } from '#/ui/ask';
+
+const store = getDefaultStore();
+
+async function tellOfWaitingMarks(ownerId: string): Promise<void> {
+  const waiting = countMarks(await readSavedMarks(ownerId));
+  if (waiting === 0) return;
+  tell(
+    `${countOf(waiting, 'attendance mark')} not sent yet`,
+    'Your sign-in ended first. They will wait on this device, where nobody else can see them. Sign in here again, with the same email, and they will be sent.',
+  );
+}
+
+function tidyAfter(ended: Session, next: Session | null): void {
+  store.get(questionAtom)?.answer(false);
+  forgetPrintedPage();
+  store.set(unsentMarksAtom, []);
+  store.set(refusalAtom, null);
+  const ownerId = userIdOf(ended);
+  // Where it ended in another tab, that tab settles her marks.
+  if (ownerId && next) void (next.leftByChoice ? eraseMarksOf : tellOfWaitingMarks)(ownerId);
+}
+
+/** For the root. Her screens go with her sign-in, and this clears what lives outside them. */
+export function tidyAfterEachSignIn(): void {
+  let last = store.get(sessionAtom);
+  store.sub(sessionAtom, () => {
+    const next = store.get(sessionAtom);
+    if (last?.signedIn) tidyAfter(last, next);
+    last = next;
+  });
+}
