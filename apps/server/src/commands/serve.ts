@@ -1,7 +1,7 @@
 import { second } from '@finlit/shared/time/units';
 import { SetupError } from '../config';
 import { migrate, pendingMigrations } from '../db/migrate';
-import { printSetupLink } from '../features/sign-in/first-staff';
+import { printSetupLink } from '../features/sign-in/public';
 import type { Context } from '../ports/context';
 import { startServer } from '../server';
 

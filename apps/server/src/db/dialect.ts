@@ -86,7 +86,11 @@ export function unindexed<Value = unknown>(column: string): RawBuilder<Value> {
  * Makes MySQL start from a table and read it in the order of the named index. Left alone, it plans a join as if
  * every row were wanted, and sorts them all for one page. To SQLite, which weighs the limit, this is a comment.
  */
-export function walking(table: string, indexColumns: readonly string[], alias = table): RawBuilder<unknown> {
+export function inIndexOrder(
+  table: string,
+  indexColumns: readonly string[],
+  alias = table,
+): RawBuilder<unknown> {
   return sql.raw(`/*+ JOIN_PREFIX(${alias}) INDEX(${alias} ${indexName(table, indexColumns)}) */`);
 }
 

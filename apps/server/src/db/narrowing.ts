@@ -6,7 +6,7 @@ import { type Expression, type RawBuilder, type SelectQueryBuilder, type SqlBool
 export interface Narrowing {
   condition: Expression<SqlBool>;
   /** It leaves few rows: see `readPage`. */
-  ofFew: boolean;
+  isNarrow: boolean;
 }
 
 const few = 500;

@@ -16,31 +16,8 @@ import {
   SqliteQueryCompiler,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import type { PreparedQuery } from './prepared';
 
 const longestWait = 20 * second;
-
-type Run = (parameters: readonly unknown[]) => QueryResult<unknown>;
-
-function toRun(statement: Sqlite.Statement): Run {
-  if (!statement.reader)
-    return (parameters) => ({ rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) });
-  // The native module takes twice as long to make an object as an array, so the objects are made here.
-  const names = statement
-    .raw()
-    .columns()
-    .map(({ name }) => name);
-  const blank: Record<string, unknown> = Object.fromEntries(names.map((name) => [name, null]));
-  return (parameters) => ({
-    rows: (statement.all(parameters) as unknown[][]).map((values) => {
-      const row = { ...blank };
-      for (let index = 0; index < names.length; index++) {
-        if (values[index] !== null) row[names[index] as string] = values[index];
-      }
-      return row;
-    }),
-  });
-}
 
 /** SQLite plans a statement again each time that a bare LIMIT is bound, but not when it is an expression. */
 class Compiler extends SqliteQueryCompiler {
@@ -52,7 +29,7 @@ class Compiler extends SqliteQueryCompiler {
 
 class Handle {
   readonly database: Sqlite.Database;
-  private readonly statements = new LRUCache<string, Run>({
+  private readonly statements = new LRUCache<string, Sqlite.Statement>({
     maxSize: 400_000,
     sizeCalculation: (_, sql) => sql.length,
   });
@@ -66,37 +43,14 @@ class Handle {
   }
 
   run<Row>({ sql, parameters }: CompiledQuery): QueryResult<Row> {
-    let run = this.statements.get(sql);
-    if (!run) {
-      run = toRun(this.database.prepare(sql));
-      this.statements.set(sql, run);
+    let statement = this.statements.get(sql);
+    if (!statement) {
+      statement = this.database.prepare(sql);
+      this.statements.set(sql, statement);
     }
-    return run(parameters) as QueryResult<Row>;
-  }
-}
-
-class Reader extends Handle {
-  // It changes with every commit by another connection, in any process, and this connection never writes.
-  private readonly dataVersion = this.database.prepare('pragma data_version').pluck();
-  private keptAtVersion: unknown;
-  private readonly kept = new LRUCache<string, QueryResult<unknown>>({
-    maxSize: 60_000,
-    sizeCalculation: ({ rows }) => rows.length + 10,
-  });
-
-  /** A repeated query gets its last rows again only while nothing at all has been written, so they are never stale. */
-  override run<Row>(query: PreparedQuery): QueryResult<Row> {
-    if (query.repeatKey === undefined) return super.run(query);
-    const version = this.dataVersion.get();
-    if (version !== this.keptAtVersion) this.kept.clear();
-    this.keptAtVersion = version;
-    const key = query.repeatKey + JSON.stringify(query.parameters);
-    let result = this.kept.get(key);
-    if (!result) {
-      result = super.run(query);
-      this.kept.set(key, result);
-    }
-    return result as QueryResult<Row>;
+    return statement.reader
+      ? { rows: statement.all(parameters) as Row[] }
+      : { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
   }
 }
 
@@ -180,7 +134,7 @@ class Connection implements DatabaseConnection {
 
 function createDriver(path: string): Driver {
   const writer = new Writer(path);
-  const reader = new Reader(path);
+  const reader = new Handle(path);
   return {
     init: async () => {},
     acquireConnection: async () => new Connection(reader, writer),

@@ -4,7 +4,7 @@ import { preparedQuery } from '../db/prepared';
 import { hashToken } from '../db/tokens';
 import { transact } from '../db/transact';
 import { toViewer, viewerColumns } from '../db/viewers';
-import { forgetClerkPerson, setClerkId } from '../features/sign-in/clerk-records';
+import { forgetClerkPerson, setClerkId } from '../features/sign-in/public';
 import { Problem } from '../http/problem';
 import type { Context } from '../ports/context';
 import type { Directory } from '../ports/directory';

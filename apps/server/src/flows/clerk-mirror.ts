@@ -1,11 +1,9 @@
 import { minute } from '@finlit/shared/time/units';
+import { withRest } from '../db/pace';
 import type { Database } from '../db/tables';
 import { transact } from '../db/transact';
-import { withRest } from '../features/notifications/pace';
-import { refuseTakenEmail } from '../features/people/guards';
-import { changeEmail } from '../features/people/service';
-import { lockUser } from '../features/people/store';
-import { saveMirror } from '../features/sign-in/clerk-records';
+import { changeEmail, lockUser, refuseTakenEmail } from '../features/people/public';
+import { saveMirror } from '../features/sign-in/public';
 import { Problem } from '../http/problem';
 import type { Job } from '../jobs/job';
 import type { Context } from '../ports/context';

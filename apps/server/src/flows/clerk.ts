@@ -1,7 +1,7 @@
 import { hashToken } from '../db/tokens';
 import type { Work } from '../db/transact';
 import type { Feature } from '../features/feature';
-import { forgetClerkPerson, retireClerkId, setClerkId } from '../features/sign-in/clerk-records';
+import { forgetClerkPerson, retireClerkId, setClerkId } from '../features/sign-in/public';
 import { anyone } from '../http/access';
 import { conflict, Problem } from '../http/problem';
 import { route } from '../http/route';

@@ -1,13 +1,17 @@
 import type { PersonChanges } from '@finlit/shared/people/inputs';
 import type { Role } from '@finlit/shared/people/roles';
 import type { Work } from '../db/transact';
-import { releaseSeats } from '../features/enrollment/release-seats';
-import { editUser } from '../features/people/edit-user';
-import { refuseLastStaff, refuseUnfitDetails, refuseWhileTeaching } from '../features/people/guards';
-import { verifyPeople } from '../features/people/service';
-import type { UserRow } from '../features/people/store';
-import { prepareEmailMove } from '../features/profile/move-email';
-import { removeMember } from '../features/programs/members';
+import { releaseSeats } from '../features/enrollment/public';
+import type { UserRow } from '../features/people/public';
+import {
+  editUser,
+  refuseLastStaff,
+  refuseUnfitDetails,
+  refuseWhileTeaching,
+  verifyPeople,
+} from '../features/people/public';
+import { prepareEmailMove } from '../features/profile/public';
+import { removeMember } from '../features/programs/public';
 import { badFields } from '../http/problem';
 import { graduate } from './graduate';
 import { lockPerson } from './lock-person';

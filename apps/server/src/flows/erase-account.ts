@@ -3,9 +3,8 @@ import type { Work } from '../db/transact';
 import { inBatches } from '../db/values';
 import type { Feature } from '../features/feature';
 import { features } from '../features/list';
-import { refuseLastStaff } from '../features/people/guards';
-import { removeUser } from '../features/people/service';
-import type { UserRow } from '../features/people/store';
+import type { UserRow } from '../features/people/public';
+import { refuseLastStaff, removeUser } from '../features/people/public';
 import { lockPerson } from './lock-person';
 import { programsFlows } from './programs';
 

@@ -1,13 +1,13 @@
-import { setImmediate as yieldToRequests } from 'node:timers/promises';
 import type { ClassInput } from '@finlit/shared/people/inputs';
 import { sql } from 'kysely';
+import { readToday } from '../db/organization';
+import { letOthersIn } from '../db/pace';
 import type { Database } from '../db/tables';
 import { transact, type Work } from '../db/transact';
 import { inBatches } from '../db/values';
-import { releaseSeats } from '../features/enrollment/release-seats';
-import { notify } from '../features/notifications/notify';
-import { makeAlumnae } from '../features/people/service';
-import { readToday } from '../features/safeguarding/today';
+import { releaseSeats } from '../features/enrollment/public';
+import { notify } from '../features/notifications/public';
+import { makeAlumnae } from '../features/people/public';
 import type { Context } from '../ports/context';
 import { lockProgramsOf } from './lock-person';
 
@@ -84,7 +84,7 @@ export async function graduateClass(context: Context, input: ClassInput): Promis
       await lockProgramsOf(work, batch);
       return graduate(work, batch);
     });
-    await yieldToRequests();
+    await letOthersIn();
   }
   return count;
 }

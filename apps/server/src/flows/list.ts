@@ -1,4 +1,4 @@
-import { exportsOf } from '../features/exports/feature';
+import { exportsOf } from '../features/exports/public';
 import type { Feature } from '../features/feature';
 import { features } from '../features/list';
 import { accountFlows } from './account';

@@ -1,7 +1,8 @@
 import { forUpdate } from '../db/dialect';
 import type { Work } from '../db/transact';
-import { lockUser, type UserRow } from '../features/people/store';
-import { lockPrograms } from '../features/programs/lock';
+import type { UserRow } from '../features/people/public';
+import { lockUser } from '../features/people/public';
+import { lockPrograms } from '../features/programs/public';
 
 /** The read is a locking one, which does not fix MySQL's view, so seats are still counted afresh afterwards. */
 export async function lockProgramsOf(work: Work, userIds: readonly string[]): Promise<void> {

@@ -1,10 +1,9 @@
 import type { School } from '@finlit/shared/schools/contract';
 import type { Work } from '../db/transact';
-import { moveToSchool } from '../features/people/service';
-import { movePrograms } from '../features/programs/move-programs';
-import { confirmSchool, editSchool, removeSchool } from '../features/schools/service';
-import { findSchool, readSchool } from '../features/schools/store';
-import { moveSurveyTotals } from '../features/surveys/totals';
+import { moveToSchool } from '../features/people/public';
+import { movePrograms } from '../features/programs/public';
+import { confirmSchool, editSchool, findSchool, readSchool, removeSchool } from '../features/schools/public';
+import { moveSurveyTotals } from '../features/surveys/public';
 import { badFields } from '../http/problem';
 
 /** Moves a duplicate's people and programs to the school that is kept, and removes it. */

@@ -1,6 +1,6 @@
 import { countOf } from '@finlit/shared/text/counts';
 import type { Feature } from '../features/feature';
-import { readUser } from '../features/people/store';
+import { readUser } from '../features/people/public';
 import { staff } from '../http/access';
 
 import { badFields } from '../http/problem';

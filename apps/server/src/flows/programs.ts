@@ -1,12 +1,15 @@
 import { countOf } from '@finlit/shared/text/counts';
-import { closeEnrollment } from '../features/enrollment/release-seats';
-import { promote } from '../features/enrollment/seats';
+import { closeEnrollment, promote } from '../features/enrollment/public';
 import type { Feature } from '../features/feature';
-import { archiveCohort, readCohort } from '../features/programs/cohorts';
-import { lockPrograms } from '../features/programs/lock';
-import { archiveProgram, editProgram } from '../features/programs/service';
-import { readLiveProgram } from '../features/programs/store';
-import { cancelCohortSessions } from '../features/schedule/cancel';
+import {
+  archiveCohort,
+  archiveProgram,
+  editProgram,
+  lockPrograms,
+  readCohort,
+  readLiveProgram,
+} from '../features/programs/public';
+import { cancelCohortSessions } from '../features/schedule/public';
 import { staff } from '../http/access';
 import { route } from '../http/route';
 import { copyProgram } from './copy-program';

@@ -1,5 +1,5 @@
-import { setImmediate as letOthersIn } from 'node:timers/promises';
 import type { BulkResult } from '@finlit/shared/api/endpoint';
+import { letOthersIn } from '../db/pace';
 import { transact, type Work } from '../db/transact';
 import type { Context } from '../ports/context';
 import { Problem } from './problem';
@@ -20,7 +20,6 @@ export async function eachInTransaction<Row extends { id: string; name: string }
       problem = error.message;
     }
     results.push({ id: row.id, name: row.name, problem });
-    // SQLite answers without ever giving up the thread.
     await letOthersIn();
   }
   return { results };

@@ -12,7 +12,7 @@ interface Order<Column> {
   id: Column;
   descending?: boolean;
   /** A filter leaves few rows, so finding and sorting them beats walking the whole table in order. */
-  ofFew?: boolean;
+  isNarrow?: boolean;
 }
 
 export function encodeCursor(position: Position): string {
@@ -38,7 +38,7 @@ export async function readPage<DB, Table extends keyof DB, Row, Item>(
   order: Order<StringReference<DB, Table>>,
   toItem: (row: Row) => Item,
 ): Promise<PageOf<Item>> {
-  const by = order.ofFew ? unindexed(order.by) : sql.ref(order.by);
+  const by = order.isNarrow ? unindexed(order.by) : sql.ref(order.by);
   const id = sql.ref(order.id);
   const direction = order.descending ? 'desc' : 'asc';
   let page = query

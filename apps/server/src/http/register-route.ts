@@ -1,5 +1,4 @@
 import { hash } from 'node:crypto';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { contract } from '@finlit/shared/api/contract';
 import type { Endpoint } from '@finlit/shared/api/endpoint';
 import { splitRouteKey } from '@finlit/shared/api/request';
@@ -82,9 +81,7 @@ export function registerRoute(
 
       if (endpoint.download) return sendDownload(reply, endpoint.download, answer as Download);
       if (!endpoint.response) return reply.code(204).send();
-      // SQLite answers without yielding. With this pause, waiting requests do all their reading and then all
-      // their writing, which takes about a tenth less time than doing both in turn.
-      await nextTurn();
+
       reply.code(status);
       return method === 'GET' ? sendUnlessUnchanged(reply, answer) : reply.send(answer);
     },

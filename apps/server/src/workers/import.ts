@@ -1,7 +1,7 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import { openDatabase } from '../db/open';
-import { runImport } from '../features/imports/run';
-import type { Message, Orders } from '../features/imports/thread';
+import type { Message, Orders } from '../features/imports/public';
+import { runImport } from '../features/imports/public';
 import { toProblem } from '../http/problem';
 
 const tell = (message: Message): void => parentPort?.postMessage(message);

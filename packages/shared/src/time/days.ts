@@ -31,16 +31,11 @@ export function daysBetween(from: string, to: string): number {
   return Math.round((Date.parse(to) - Date.parse(from)) / dayLength);
 }
 
-// A list asks the same thing for each of its rows, and formatting is slow.
-let lastAsked = { moment: Number.NaN as number | string, timeZone: '', day: '' };
-
 /** The calendar day that it is at a moment, in a zone. */
 export function dayAt(moment: number | string, timeZone: string): string {
-  if (moment === lastAsked.moment && timeZone === lastAsked.timeZone) return lastAsked.day;
   const options = { year: 'numeric', month: '2-digit', day: '2-digit' } as const;
   const [month, date, year] = formatter(timeZone, options).format(new Date(moment)).split('/');
-  lastAsked = { moment, timeZone, day: `${year}-${month}-${date}` };
-  return lastAsked.day;
+  return `${year}-${month}-${date}`;
 }
 
 export function mondayOf(day: string): string {

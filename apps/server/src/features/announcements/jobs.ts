@@ -1,10 +1,10 @@
 import type { Selectable } from 'kysely';
+import { withRest } from '../../db/pace';
 import type { AnnouncementsTable } from '../../db/tables/notifications';
 import { transact, type Work } from '../../db/transact';
 import { inBatches } from '../../db/values';
 import type { Job } from '../../jobs/job';
-import { notify, shorten } from '../notifications/notify';
-import { withRest } from '../notifications/pace';
+import { notify, shorten } from '../notifications/public';
 import { selectAudience } from './audience';
 
 const peoplePerRead = 2000;

@@ -1,10 +1,10 @@
 import type { PageOf } from '@finlit/shared/api/types';
 import type { AttendanceRecord, RecordFilters } from '@finlit/shared/attendance/contract';
 import type { PageQuery } from '@finlit/shared/input/fields';
-import { walking } from '../../db/dialect';
+import { inIndexOrder } from '../../db/dialect';
 import type { Database } from '../../db/tables';
 import { readPage } from '../../http/paging';
-import { searchPeople } from '../people/search';
+import { searchPeople } from '../people/public';
 import { type AsOf, hasCompleted, isDrifting } from './measures';
 import { readAsOf, readRecords, selectApproved } from './records';
 
@@ -12,7 +12,7 @@ const verdicts = { completed: hasCompleted, drifting: isDrifting };
 
 async function findPage(db: Database, asOf: AsOf, query: PageQuery & RecordFilters): Promise<PageOf<string>> {
   const { programId, search, only } = query;
-  const { condition, ofFew } = await searchPeople(db, search);
+  const { condition, isNarrow } = await searchPeople(db, search);
   let students = selectApproved(db).select('enrollments.id').where(condition);
   if (only) students = students.where(verdicts[only](asOf));
   const toId = ({ id }: { id: string }): string => id;
@@ -31,11 +31,11 @@ async function findPage(db: Database, asOf: AsOf, query: PageQuery & RecordFilte
       toId,
     );
   }
-  if (!ofFew) students = students.modifyFront(walking('enrollments', ['createdAt', 'id']));
+  if (!isNarrow) students = students.modifyFront(inIndexOrder('enrollments', ['createdAt', 'id']));
   return readPage(
     students,
     query,
-    { by: 'enrollments.createdAt', id: 'enrollments.id', descending: true, ofFew },
+    { by: 'enrollments.createdAt', id: 'enrollments.id', descending: true, isNarrow },
     toId,
   );
 }

@@ -2,7 +2,7 @@ import { dayAt } from '@finlit/shared/time/days';
 import { members, staff } from '../../http/access';
 import { readPage } from '../../http/paging';
 import { route } from '../../http/route';
-import { sharingColumns, toLink } from '../certificates/links';
+import { sharingColumns, toLink } from '../certificates/public';
 import { selectOwnSessions } from './own-sessions';
 import { listRecords } from './record-list';
 import { readAsOf, selectRecords, toRecord } from './records';

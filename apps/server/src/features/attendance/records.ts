@@ -1,7 +1,7 @@
 import type { AttendanceRecord } from '@finlit/shared/attendance/contract';
 import { type InferResult, type SqlBool, sql } from 'kysely';
+import { readToday } from '../../db/organization';
 import type { Database } from '../../db/tables';
-import { readToday } from '../safeguarding/today';
 import { type AsOf, hasCompleted, isDrifting, type Tally, tallyAt } from './measures';
 
 export async function readAsOf(db: Database, now: number): Promise<AsOf> {

@@ -6,8 +6,8 @@ import type { Database } from '../../db/tables';
 import type { AttendanceTable } from '../../db/tables/attendance';
 import type { Viewer } from '../../db/viewers';
 import { Problem } from '../../http/problem';
-import { lacksEventConsent, lacksProgramConsent } from '../consent/gates';
-import { sessionsInPlace } from '../schedule/store';
+import { lacksEventConsent, lacksProgramConsent } from '../consent/public';
+import { sessionsInPlace } from '../schedule/public';
 
 export type ClassRow = ClassSession & { cohortId: string | null; programId: string | null };
 

@@ -1,11 +1,12 @@
 // Working out every student's record to find the few who are drifting takes seconds at scale. This list holds
 // those who could be, whatever the date or the threshold, and their records are then worked out as usual.
+
 import { day } from '@finlit/shared/time/units';
 import { insertUnlessPresent } from '../../db/dialect';
+import { readToday } from '../../db/organization';
 import type { Work } from '../../db/transact';
 import { inBatches } from '../../db/values';
 import type { Job } from '../../jobs/job';
-import { readToday } from '../safeguarding/today';
 import { hasMissedSeveral, tallyAt } from './measures';
 
 const endOfTime = Number.MAX_SAFE_INTEGER;

@@ -3,7 +3,7 @@ import { expressionBuilder, type SqlBool, sql } from 'kysely';
 import { hasRow, idsIfFew, isAmong, type Narrowing } from '../../db/narrowing';
 import type { Database, Tables } from '../../db/tables';
 import { matchesSearch } from '../../db/values';
-import { findPeopleWith } from '../people/search';
+import { findPeopleWith } from '../people/public';
 
 function routesWith(word: string): string[] {
   return Object.entries(contract)
@@ -33,5 +33,5 @@ export async function findMentions(db: Database, word: string): Promise<Narrowin
     .map((test) => db.selectFrom('auditEntries').select('id').where(test))
     .reduce((all, part) => all.unionAll(part));
   const ids = people.areFew ? await idsIfFew(eachOnItsIndex) : null;
-  return { condition: ids ? isAmong('auditEntries.id', ids) : eb.or(tests), ofFew: ids !== null };
+  return { condition: ids ? isAmong('auditEntries.id', ids) : eb.or(tests), isNarrow: ids !== null };
 }

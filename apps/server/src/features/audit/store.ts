@@ -41,14 +41,14 @@ export async function listEntries(
       .execute();
     entries = entries.where('targetId', 'in', [query.targetId, ...enrollments.map(({ id }) => id)]);
   }
-  let ofFew = Boolean(query.targetId);
+  let isNarrow = Boolean(query.targetId);
   for (const word of searchWords(query.search)) {
     const mention = await findMentions(db, word);
     entries = entries.where(mention.condition);
-    ofFew ||= mention.ofFew;
+    isNarrow ||= mention.isNarrow;
   }
 
-  const order = { by: 'auditEntries.createdAt', id: 'auditEntries.id', descending: true, ofFew } as const;
+  const order = { by: 'auditEntries.createdAt', id: 'auditEntries.id', descending: true, isNarrow } as const;
   const { items, nextCursor } = await readPage(entries, query, order, (row) => row);
   const targets = await findTargets(
     db,

@@ -1,13 +1,13 @@
 import { dayAt } from '@finlit/shared/time/days';
 import { day, hour, second } from '@finlit/shared/time/units';
 import type { NotNull } from 'kysely';
+import { readOrganization } from '../../db/organization';
 import type { Database } from '../../db/tables';
 import { hashToken } from '../../db/tokens';
 import { toViewer, type Viewer, viewerColumns } from '../../db/viewers';
 import { found } from '../../http/problem';
 import type { Context } from '../../ports/context';
-import { readOrganization } from '../organization/store';
-import { readForCalendar } from '../schedule/calendar-window';
+import { readForCalendar } from '../schedule/public';
 import { type Deadline, deadlineEntry, sessionEntry, writeCalendar } from './entries';
 
 const history = 60 * day;

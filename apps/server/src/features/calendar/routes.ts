@@ -3,7 +3,7 @@ import { toInstant } from '@finlit/shared/time/units';
 import { transact } from '../../db/transact';
 import { anyone, members } from '../../http/access';
 import { route } from '../../http/route';
-import { readSession } from '../schedule/records';
+import { readSession } from '../schedule/public';
 import { sessionEntry, writeCalendar } from './entries';
 import { writeFeed } from './feed';
 import { readFeedStatus, renewFeed, revokeFeed } from './service';

@@ -2,10 +2,10 @@ import { describeDue, isPastDeadline } from '@finlit/shared/careers/rules';
 import { addDays, dayAt } from '@finlit/shared/time/days';
 import { minute } from '@finlit/shared/time/units';
 import { momentAt } from '@finlit/shared/time/wall-clock';
+import { withRest } from '../../db/pace';
 import { transact, type Work } from '../../db/transact';
 import type { Job } from '../../jobs/job';
-import { notify } from '../notifications/notify';
-import { withRest } from '../notifications/pace';
+import { notify } from '../notifications/public';
 
 const daysAhead = [3, 1, 0];
 const morning = '09:00';

@@ -10,7 +10,7 @@ import { updateMany } from '../../db/update-many';
 import { inBatches, searchColumn, toBit } from '../../db/values';
 import { badFields, conflict } from '../../http/problem';
 import { updateVersioned } from '../../http/versions';
-import { notify } from '../notifications/notify';
+import { notify } from '../notifications/public';
 import { rescheduleReminders } from './reminders';
 import { type PostingRow, readPostingRow, selectPostings, toPosting } from './store';
 

@@ -4,11 +4,11 @@ import { type Applicant, isOpenTo, toApplicant } from '@finlit/shared/careers/ru
 import { dayAt } from '@finlit/shared/time/days';
 import { toInstant } from '@finlit/shared/time/units';
 import { type RawBuilder, type Selectable, type SqlBool, sql } from 'kysely';
+import { readOrganization } from '../../db/organization';
 import type { Database } from '../../db/tables';
 import type { PostingsTable } from '../../db/tables/careers';
 import { matchesSearch, toBit } from '../../db/values';
 import { found } from '../../http/problem';
-import { readOrganization } from '../organization/store';
 
 export type PostingRow = Selectable<PostingsTable>;
 

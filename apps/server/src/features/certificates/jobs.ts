@@ -1,13 +1,13 @@
 import { addDays } from '@finlit/shared/time/days';
 import { hour } from '@finlit/shared/time/units';
 import { insertUnlessPresent } from '../../db/dialect';
+import { withRest } from '../../db/pace';
 import { transact, type Work } from '../../db/transact';
 import { inBatches } from '../../db/values';
 import type { Job } from '../../jobs/job';
-import { type AsOf, hasCompleted } from '../attendance/measures';
-import { readAsOf } from '../attendance/records';
-import { notify } from '../notifications/notify';
-import { withRest } from '../notifications/pace';
+import type { AsOf } from '../attendance/public';
+import { hasCompleted, readAsOf } from '../attendance/public';
+import { notify } from '../notifications/public';
 
 /** Marks can still arrive after the last session, so a program is looked at for this long after it ends. */
 const daysWatched = 30;

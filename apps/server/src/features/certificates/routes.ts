@@ -1,10 +1,10 @@
 import { attendancePercent } from '@finlit/shared/attendance/rules';
 import { shortName } from '@finlit/shared/certificates/rules';
+import { readOrganization } from '../../db/organization';
 import type { Database } from '../../db/tables';
 import { anyone, members } from '../../http/access';
 import { found, Problem } from '../../http/problem';
 import { route } from '../../http/route';
-import { readOrganization } from '../organization/store';
 import { findCertificate, shareCertificate } from './service';
 
 async function isHers(db: Database, userId: string, id: string): Promise<boolean> {

@@ -7,7 +7,7 @@ import { upsert } from '../../db/dialect';
 import type { Database } from '../../db/tables';
 import type { Work } from '../../db/transact';
 import { toBit } from '../../db/values';
-import { readAsOf, selectRecords, toRecord } from '../attendance/records';
+import { readAsOf, selectRecords, toRecord } from '../attendance/public';
 import { sharingColumns, toLink } from './links';
 
 export type Certificate = AttendanceRecord & { link: CertificateLink | null };

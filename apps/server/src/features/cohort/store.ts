@@ -5,12 +5,12 @@ import type { PageQuery } from '@finlit/shared/input/fields';
 import { limits } from '@finlit/shared/limits';
 import { hasEnded } from '@finlit/shared/programs/rules';
 import { type InferResult, sql } from 'kysely';
+import { readToday } from '../../db/organization';
 import type { Database } from '../../db/tables';
 import type { Viewer } from '../../db/viewers';
 import { encodeCursor, readPage } from '../../http/paging';
-import { lacksProgramConsent } from '../consent/gates';
-import { isCleared } from '../safeguarding/gates';
-import { readToday } from '../safeguarding/today';
+import { lacksProgramConsent } from '../consent/public';
+import { isCleared } from '../safeguarding/public';
 
 /** Who is looking, and when. */
 export interface Outlook extends Party {

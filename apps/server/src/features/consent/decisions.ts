@@ -3,7 +3,7 @@ import type { Selectable } from 'kysely';
 import type { ConsentsTable } from '../../db/tables/safeguarding';
 import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
-import { notify } from '../notifications/notify';
+import { notify } from '../notifications/public';
 import type { Requirement } from './requirements';
 
 export type Consent = Selectable<ConsentsTable>;

@@ -3,12 +3,12 @@ import type { GuardianAnswer } from '@finlit/shared/consent/inputs';
 import { linkLifeDays, statusOfConsent } from '@finlit/shared/consent/rules';
 import { toInstant } from '@finlit/shared/time/units';
 import { forUpdate } from '../../db/dialect';
+import { readOrganization } from '../../db/organization';
 import type { Database } from '../../db/tables';
 import { hashToken } from '../../db/tokens';
 import type { Work } from '../../db/transact';
 import { conflict, Problem } from '../../http/problem';
-import { readOrganization } from '../organization/store';
-import { tellStaff } from '../safeguarding/tell-staff';
+import { tellStaff } from '../safeguarding/public';
 import { type Consent, recordDecision } from './decisions';
 import { findRequirement, type Requirement } from './requirements';
 

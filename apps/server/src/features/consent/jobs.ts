@@ -1,8 +1,8 @@
 import { linkLifeDays } from '@finlit/shared/consent/rules';
 import { day } from '@finlit/shared/time/units';
+import { readOrganization } from '../../db/organization';
 import { hashToken, newToken } from '../../db/tokens';
 import type { Job } from '../../jobs/job';
-import { readOrganization } from '../organization/store';
 import { findRequirement } from './requirements';
 
 /** The link is made here, so that it is never stored, not even in the queue. A retry sends a new one. */

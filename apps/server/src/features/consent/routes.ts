@@ -1,6 +1,6 @@
 import { toInstant } from '@finlit/shared/time/units';
 import { sql } from 'kysely';
-import { walking } from '../../db/dialect';
+import { inIndexOrder } from '../../db/dialect';
 import { matchesSearch } from '../../db/values';
 import { anyone, members, only, staff } from '../../http/access';
 import { readPage } from '../../http/paging';
@@ -17,7 +17,7 @@ export const consentRoutes = [
     async handle({ db }, { query }) {
       const { search } = query;
       let forms = selectInFull(db)
-        .modifyFront(walking('consentRequirements', ['createdAt', 'id'], 'rule'))
+        .modifyFront(inIndexOrder('consentRequirements', ['createdAt', 'id'], 'rule'))
         .where('programs.archivedAt', 'is', null);
       if (search) {
         forms = forms.where((eb) =>

@@ -1,12 +1,13 @@
 import { day, second } from '@finlit/shared/time/units';
+import { withRest } from '../../db/pace';
 import { newId } from '../../db/tokens';
 import { transact, type Work } from '../../db/transact';
 import { inBatches } from '../../db/values';
 import { enqueue, type Job } from '../../jobs/job';
 import type { Context } from '../../ports/context';
 import { pushBatchSize } from '../../ports/push';
-import { markDispatched, type Outgoing, readOutbox } from '../notifications/outbox';
-import { withRest } from '../notifications/pace';
+import type { Outgoing } from '../notifications/public';
+import { markDispatched, readOutbox } from '../notifications/public';
 import { selectLiveDevices } from './devices';
 import { emailJob } from './email';
 import type { Batch } from './letters';

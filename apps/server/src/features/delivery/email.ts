@@ -1,10 +1,10 @@
 import { apiPrefix } from '@finlit/shared/api/request';
 import { targetPath } from '@finlit/shared/notifications/targets';
+import { readOrganization } from '../../db/organization';
 import { transact } from '../../db/transact';
 import type { Job } from '../../jobs/job';
 import { describeFault } from '../../ports/faults';
 import { type Mail, type Mailer, MailRefusal } from '../../ports/mailer';
-import { readOrganization } from '../organization/store';
 import { tally } from './health';
 import { type Batch, dropUnsent, expiryOf, selectUnsent, wordingOf } from './letters';
 import { createUnsubscribeToken } from './unsubscribe';

@@ -2,7 +2,7 @@ import { day, minute, second } from '@finlit/shared/time/units';
 import { transact, type Work } from '../../db/transact';
 import { enqueue, type Job } from '../../jobs/job';
 import type { PushFault } from '../../ports/push';
-import { shorten } from '../notifications/notify';
+import { shorten } from '../notifications/public';
 import { releaseDevice, selectLiveDevices } from './devices';
 import { tally } from './health';
 import { type Batch, dropUnsent, expiryOf, selectUnsent, wordingOf } from './letters';

@@ -1,7 +1,7 @@
 import { hashToken, newToken } from '../../db/tokens';
 import type { Work } from '../../db/transact';
 import { Problem } from '../../http/problem';
-import { stopEmails } from '../people/service';
+import { stopEmails } from '../people/public';
 
 /** Tokens are stored hashed, so each email gets its own. */
 export async function createUnsubscribeToken({ tx, now }: Work, userId: string): Promise<string> {

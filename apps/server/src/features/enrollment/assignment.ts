@@ -2,11 +2,15 @@ import type { Cohort, ProgramMember } from '@finlit/shared/programs/contract';
 import { hasEnded } from '@finlit/shared/programs/rules';
 import type { Work } from '../../db/transact';
 import { conflict } from '../../http/problem';
-import { verifyPeople } from '../people/service';
-import { lockUser } from '../people/store';
-import { readCohort } from '../programs/cohorts';
-import { lockPrograms } from '../programs/lock';
-import { addMembers, removeMember, selectMembers, toMember } from '../programs/members';
+import { lockUser, verifyPeople } from '../people/public';
+import {
+  addMembers,
+  lockPrograms,
+  readCohort,
+  removeMember,
+  selectMembers,
+  toMember,
+} from '../programs/public';
 import { changeEnrollment } from './change';
 
 async function readStanding(work: Work, cohort: Cohort, userId: string) {

@@ -4,9 +4,8 @@ import type { Database } from '../../db/tables';
 import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
 import { inBatches } from '../../db/values';
-import { verifyPeople } from '../people/service';
-import { addMembers } from '../programs/members';
-import { readLiveProgram } from '../programs/store';
+import { verifyPeople } from '../people/public';
+import { addMembers, readLiveProgram } from '../programs/public';
 import { tellStudents } from './notices';
 import { backOfLine, type Standing, setStanding, shareOut, standingColumns } from './seats';
 

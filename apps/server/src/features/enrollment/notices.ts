@@ -1,6 +1,6 @@
 import type { EnrollmentStatus } from '@finlit/shared/enrollment/statuses';
 import type { Work } from '../../db/transact';
-import { notify } from '../notifications/notify';
+import { notify } from '../notifications/public';
 
 export type News = EnrollmentStatus | 'promoted' | 'removed' | 'moved' | 'cancelled';
 

@@ -3,13 +3,13 @@ import type { PageOf } from '@finlit/shared/api/types';
 import type { QueueEntry, QueueFilters } from '@finlit/shared/enrollment/contract';
 import type { BulkChange } from '@finlit/shared/enrollment/inputs';
 import type { PageQuery } from '@finlit/shared/input/fields';
-import { unindexed, walking } from '../../db/dialect';
+import { inIndexOrder, unindexed } from '../../db/dialect';
 import { eachInTransaction } from '../../http/bulk';
 import { readPage } from '../../http/paging';
 import { notFound } from '../../http/problem';
 import type { Context } from '../../ports/context';
-import { searchPeople } from '../people/search';
-import { readSeating } from '../programs/store';
+import { searchPeople } from '../people/public';
+import { readSeating } from '../programs/public';
 import { changeEnrollment } from './change';
 import { selectEnrollments, toEnrollment } from './store';
 
@@ -35,13 +35,15 @@ export async function readQueue(
   const named = await searchPeople(db, search);
   if (search) entries = entries.where(named.condition);
 
-  const ofFew = named.ofFew || Boolean(programId || schoolId || userId);
+  const isNarrow = named.isNarrow || Boolean(programId || schoolId || userId);
   if (status)
-    entries = entries.where(ofFew ? unindexed('enrollments.status') : 'enrollments.status', '=', status);
-  if (!ofFew)
-    entries = entries.modifyFront(walking('enrollments', [...(status ? ['status'] : []), 'createdAt', 'id']));
+    entries = entries.where(isNarrow ? unindexed('enrollments.status') : 'enrollments.status', '=', status);
+  if (!isNarrow)
+    entries = entries.modifyFront(
+      inIndexOrder('enrollments', [...(status ? ['status'] : []), 'createdAt', 'id']),
+    );
   const by = status === 'waitlisted' && programId ? 'enrollments.waitlistOrder' : 'enrollments.createdAt';
-  const page = await readPage(entries, query, { by, id: 'enrollments.id', ofFew }, (row) => row);
+  const page = await readPage(entries, query, { by, id: 'enrollments.id', isNarrow }, (row) => row);
   const seatingOf = await readSeating(
     db,
     page.items.map((row) => row.programId),

@@ -4,8 +4,7 @@ import { forUpdate } from '../../db/dialect';
 import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
 import { found, notFound, Problem } from '../../http/problem';
-import { lockPrograms } from '../programs/lock';
-import { findProgram } from '../programs/store';
+import { findProgram, lockPrograms } from '../programs/public';
 import { backOfLine, standingColumns } from './seats';
 import { readEnrollment } from './store';
 

@@ -2,7 +2,7 @@ import type { Program } from '@finlit/shared/programs/contract';
 import { hasEnded } from '@finlit/shared/programs/rules';
 import type { Work } from '../../db/transact';
 import { inBatches } from '../../db/values';
-import { removeMember } from '../programs/members';
+import { removeMember } from '../programs/public';
 import { tellStudents } from './notices';
 import { promote, setStanding } from './seats';
 import { selectEnrollments } from './store';

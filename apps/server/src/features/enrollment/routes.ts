@@ -2,7 +2,7 @@ import { forbidden, members, only, staff } from '../../http/access';
 import { readPage } from '../../http/paging';
 import { notFound } from '../../http/problem';
 import { route } from '../../http/route';
-import { readCohort } from '../programs/cohorts';
+import { readCohort } from '../programs/public';
 import { assignToCohort, removeFromCohort } from './assignment';
 import { changeEnrollment } from './change';
 import { changeMany, readQueue } from './queue';

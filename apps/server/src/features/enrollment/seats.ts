@@ -1,11 +1,11 @@
 // Every function here expects its program to be locked, and to have been read since.
+
 import { type EnrollmentStatus, isActive } from '@finlit/shared/enrollment/statuses';
 import type { Program } from '@finlit/shared/programs/contract';
 import type { Work } from '../../db/transact';
 import { inBatches } from '../../db/values';
 import { badFields } from '../../http/problem';
-import { addMembers } from '../programs/members';
-import { readLiveProgram } from '../programs/store';
+import { addMembers, readLiveProgram } from '../programs/public';
 import { tellStudents } from './notices';
 
 export interface Standing {

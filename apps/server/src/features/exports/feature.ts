@@ -3,11 +3,11 @@ import type { PageOf } from '@finlit/shared/api/types';
 import type { ExportKey } from '@finlit/shared/exports/contract';
 import { limits } from '@finlit/shared/limits';
 import { dayAt } from '@finlit/shared/time/days';
+import { readOrganization } from '../../db/organization';
+import { withRest } from '../../db/pace';
 import { forbidden, staff } from '../../http/access';
 import { type Route, route } from '../../http/route';
 import type { Feature } from '../feature';
-import { withRest } from '../notifications/pace';
-import { readOrganization } from '../organization/store';
 import { type Cell, toCsv, toCsvRows } from './csv';
 import { type ExportTable, exportTables, type Value } from './tables';
 

@@ -1,8 +1,9 @@
 // What a person added to the report is moved into totals before her account is erased.
+
 import { sql } from 'kysely';
 import { upsert } from '../../db/dialect';
 import type { Work } from '../../db/transact';
-import { readAsOf } from '../attendance/records';
+import { readAsOf } from '../attendance/public';
 import { reachedMeasure, readPlaces } from './places';
 import { selectTimeGiven } from './volunteer-time';
 

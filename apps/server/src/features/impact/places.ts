@@ -1,6 +1,7 @@
 import type { Database } from '../../db/tables';
-import { type AsOf, hasCompleted, sessionsAttended, sessionsCounted } from '../attendance/measures';
-import type { Counts } from '../surveys/disclosure';
+import type { AsOf } from '../attendance/public';
+import { hasCompleted, sessionsAttended, sessionsCounted } from '../attendance/public';
+import type { Counts } from '../surveys/public';
 
 /** One student in one program. */
 export interface Place {

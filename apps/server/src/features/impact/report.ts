@@ -1,10 +1,11 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { ImpactReport, Reach, ReportFilters } from '@finlit/shared/impact/contract';
+import { letOthersIn } from '../../db/pace';
 import type { Database } from '../../db/tables';
 import { inBatches } from '../../db/values';
 import { badFields } from '../../http/problem';
-import { readAsOf } from '../attendance/records';
-import { addCounts, type Counts } from '../surveys/disclosure';
+import { readAsOf } from '../attendance/public';
+import type { Counts } from '../surveys/public';
+import { addCounts } from '../surveys/public';
 import { reachedMeasure, readPlaces } from './places';
 import { readSurveyFigures } from './survey-figures';
 import { selectTimeGiven, sumHours, type TimeGiven } from './volunteer-time';
@@ -78,7 +79,7 @@ export async function makeReport(db: Database, now: number, filters: ReportFilte
   const pastTime = db.selectFrom('pastVolunteerTotals').selectAll();
   const time: TimeGiven[][] = [];
   for (const ids of inBatches([...scopesOf.keys()], programsPerStep)) {
-    await letOthersRun();
+    await letOthersIn();
     for (const { programId, userId, wasReached, counts } of await readPlaces(db, asOf, 'programId', ids)) {
       for (const scope of scopesOf.get(programId) ?? []) {
         addCounts(scope.counts, counts);

@@ -4,7 +4,8 @@ import { matchesSearch } from '../../db/values';
 import { staff } from '../../http/access';
 import { readPage } from '../../http/paging';
 import { route } from '../../http/route';
-import { type Cell, toCsv } from '../exports/csv';
+import type { Cell } from '../exports/public';
+import { toCsv } from '../exports/public';
 import { makeReport } from './report';
 
 function toRows(report: ImpactReport): Cell[][] {

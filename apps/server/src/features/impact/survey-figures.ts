@@ -3,8 +3,8 @@ import { toTenths } from '@finlit/shared/impact/rules';
 import { type PrivateQuestion, privateQuestions } from '@finlit/shared/surveys/names';
 import { sql } from 'kysely';
 import type { Database } from '../../db/tables';
-import { addCounts, type Counts, groupMeasure } from '../surveys/disclosure';
-import { parseQuestions } from '../surveys/store';
+import type { Counts } from '../surveys/public';
+import { addCounts, groupMeasure, parseQuestions } from '../surveys/public';
 
 /** Only a closed survey's totals may be read: until then they include small groups. */
 async function readSealedTotals(db: Database, surveyId: string, schoolId?: string): Promise<Counts> {

@@ -1,6 +1,7 @@
 import { hour } from '@finlit/shared/time/units';
 import { sql } from 'kysely';
 import { upsert } from '../../db/dialect';
+import { readOrganization } from '../../db/organization';
 import type { Database } from '../../db/tables';
 import { transact, type Work } from '../../db/transact';
 import { inBatches } from '../../db/values';
@@ -8,8 +9,7 @@ import { enqueue, type Job } from '../../jobs/job';
 import type { Context } from '../../ports/context';
 import { describeFault } from '../../ports/faults';
 import { type Mail, MailRefusal } from '../../ports/mailer';
-import { tally } from '../delivery/health';
-import { readOrganization } from '../organization/store';
+import { tally } from '../delivery/public';
 
 const emailsPerRun = 20;
 const mostAttempts = 4;

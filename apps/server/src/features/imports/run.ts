@@ -6,7 +6,7 @@ import { upsert } from '../../db/dialect';
 import type { Database } from '../../db/tables';
 import { newId } from '../../db/tokens';
 import { transact } from '../../db/transact';
-import { lockPrograms } from '../programs/lock';
+import { lockPrograms } from '../programs/public';
 import { changesTo, type Entry, Findings, type Importer } from './importer';
 import { countUninvited } from './invitations';
 import { peopleImporter } from './kinds/people';

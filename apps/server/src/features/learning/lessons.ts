@@ -10,7 +10,7 @@ import type { Work } from '../../db/transact';
 import { searchColumn, toBit } from '../../db/values';
 import { badFields, found } from '../../http/problem';
 import { updateVersioned } from '../../http/versions';
-import { releaseUploads, settleSource } from '../resources/uploads';
+import { releaseUploads, settleSource } from '../resources/public';
 import { lessonsOf, lockModules, moveAmong, type Placed, positionAfter } from './ordering';
 import { replaceQuestions } from './questions';
 import { liveLessons } from './store';

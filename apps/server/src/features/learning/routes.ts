@@ -1,7 +1,7 @@
 import { forbidden, members, only } from '../../http/access';
 import { found } from '../../http/problem';
 import { route } from '../../http/route';
-import { openUpload } from '../resources/uploads';
+import { openUpload } from '../resources/public';
 import { findHardQuestions, findTaughtCohorts } from './hard-questions';
 import { answerQuestion, recordProgress } from './progress';
 import { readCurriculum, readLesson, visibleLessons } from './store';

@@ -1,8 +1,9 @@
+import { readOrganization } from '../../db/organization';
 import { staff } from '../../http/access';
 import { route } from '../../http/route';
 import type { Feature } from '../feature';
 import { readOverview } from './overview';
-import { readOrganization, saveOrganization } from './store';
+import { saveOrganization } from './store';
 
 export const organizationFeature: Feature = {
   routes: [

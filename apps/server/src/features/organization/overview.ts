@@ -1,10 +1,9 @@
 import type { Overview } from '@finlit/shared/organization/contract';
 import { mostCounted } from '@finlit/shared/organization/waiting';
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import { readOrganization } from '../../db/organization';
 import type { Database } from '../../db/tables';
-import { selectConcerns } from '../safeguarding/concerns';
-import { selectUncoveredSessions } from '../safeguarding/cover';
-import { readOrganization } from './store';
+import { selectConcerns, selectUncoveredSessions } from '../safeguarding/public';
 
 function countUpTo<DB, Table extends keyof DB, Row>(
   most: number,

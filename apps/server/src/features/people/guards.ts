@@ -3,7 +3,7 @@ import type { PersonChanges } from '@finlit/shared/people/inputs';
 import { forUpdate } from '../../db/dialect';
 import type { Work } from '../../db/transact';
 import { badFields, conflict } from '../../http/problem';
-import { lockSchool } from '../schools/store';
+import { lockSchool } from '../schools/public';
 import type { UserRow } from './store';
 
 /** Locks every staff row, so that two staff members who remove each other at once cannot both succeed. */

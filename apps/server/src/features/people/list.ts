@@ -42,7 +42,11 @@ export function listPeople(
   const { search = '' } = query;
   if (!toSearchText(search) || isDomain(search)) {
     const people = selectUsers(db).where(matchesFilters(query));
-    const order = { by: 'users.searchText', id: 'users.id', ofFew: query.standing === 'suspended' } as const;
+    const order = {
+      by: 'users.searchText',
+      id: 'users.id',
+      isNarrow: query.standing === 'suspended',
+    } as const;
     return readPage(people, query, order, (row) => toUser(row, now));
   }
   const matches = selectWordMatches(db, search)

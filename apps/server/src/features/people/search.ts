@@ -65,13 +65,13 @@ export async function findPeopleWith(
 /** For a list that joins `users`: each typed word must start a word of her name or her address. */
 export async function searchPeople(db: Database, search: string | undefined): Promise<Narrowing> {
   const tests: Expression<SqlBool>[] = [];
-  let ofFew = false;
+  let isNarrow = false;
   for (const word of searchWords(search)) {
     tests.push(matchesSearch('users.searchText', word));
     if (isDomain(word)) continue;
     const people = await findPeopleWith(db, word);
     tests.push(people.include('users.id'));
-    ofFew ||= people.areFew;
+    isNarrow ||= people.areFew;
   }
-  return { condition: expressionBuilder().and(tests), ofFew };
+  return { condition: expressionBuilder().and(tests), isNarrow };
 }

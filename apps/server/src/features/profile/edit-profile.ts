@@ -5,10 +5,10 @@ import type { Work } from '../../db/transact';
 import { toBit } from '../../db/values';
 import type { Member } from '../../http/access';
 import { badFields } from '../../http/problem';
-import { registerDevice } from '../delivery/devices';
-import { editUser } from '../people/edit-user';
-import { lockUser, readUser, type UserRow } from '../people/store';
-import { eraseSuggestedSchool, requireListedSchool } from '../schools/service';
+import { registerDevice } from '../delivery/public';
+import type { UserRow } from '../people/public';
+import { editUser, lockUser, readUser } from '../people/public';
+import { eraseSuggestedSchool, requireListedSchool } from '../schools/public';
 
 async function refuseWhatIsNotHers(work: Work, user: UserRow, changes: ProfileChanges): Promise<void> {
   if (changes.sharePhone && isMinor(user.birthMonth, work.now))

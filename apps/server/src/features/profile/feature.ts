@@ -2,9 +2,8 @@ import { members, signedIn } from '../../http/access';
 import { badFields, Problem } from '../../http/problem';
 import { route } from '../../http/route';
 import type { Feature } from '../feature';
-import { changeEmail } from '../people/service';
-import { lockUser, readUser } from '../people/store';
-import { redeemCode, sendCode } from '../sign-in/codes';
+import { changeEmail, lockUser, readUser } from '../people/public';
+import { redeemCode, sendCode } from '../sign-in/public';
 import { editProfile } from './edit-profile';
 import { prepareEmailMove, requireCodeDelivery } from './move-email';
 

@@ -4,10 +4,8 @@ import { type FirstProfileInput, newProfileInput } from '@finlit/shared/profile/
 import type { Work } from '../../db/transact';
 import { badFields, conflict, type Problem } from '../../http/problem';
 import type { Caller } from '../../ports/identity';
-import { editUser } from '../people/edit-user';
-import { createUser } from '../people/service';
-import { lockUser } from '../people/store';
-import { createSchool, requireListedSchool } from '../schools/service';
+import { createUser, editUser, lockUser } from '../people/public';
+import { createSchool, requireListedSchool } from '../schools/public';
 
 export function alreadySetUp(): Problem {
   return conflict('Your profile is already set up.');

@@ -2,9 +2,9 @@ import { isSameMailbox } from '@finlit/shared/consent/rules';
 import type { Work } from '../../db/transact';
 import { badFields, conflict } from '../../http/problem';
 import type { Context } from '../../ports/context';
-import { refuseTakenEmail } from '../people/guards';
-import type { UserRow } from '../people/store';
-import { moveSignIn } from '../sign-in/move-sign-in';
+import type { UserRow } from '../people/public';
+import { refuseTakenEmail } from '../people/public';
+import { moveSignIn } from '../sign-in/public';
 
 /** Without mail, codes are printed for the operator, which suits only the built-in sign-in on one machine. */
 export function requireCodeDelivery({ config, mailer }: Context): void {

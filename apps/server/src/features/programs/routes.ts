@@ -99,7 +99,7 @@ export const programRoutes = [
           by: 'cohorts.id',
           id: 'cohorts.id',
           descending: true,
-          ofFew: Boolean(query.programId || query.schoolId),
+          isNarrow: Boolean(query.programId || query.schoolId),
         },
         (row) => row,
       );

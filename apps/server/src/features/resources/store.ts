@@ -9,7 +9,7 @@ import { matchesSearch, roleBits } from '../../db/values';
 import type { Viewer } from '../../db/viewers';
 import { encodeCursor, readPage } from '../../http/paging';
 import { found } from '../../http/problem';
-import { canSeeSession } from '../schedule/visibility';
+import { canSeeSession } from '../schedule/public';
 import { type ResourceRow, resourceColumns, toResource } from './to-resource';
 
 const isFor = (role: Viewer['role']) => sql<SqlBool>`(resources.roles & ${roleBits[role]}) <> 0`;

@@ -20,9 +20,6 @@ export const resourceColumns = [
 
 export type ResourceRow = Omit<Selectable<ResourcesTable>, 'searchText'>;
 
-// Every schedule carries dozens of resources, so the sixteen possible lists are made once.
-const rolesByMask = Array.from({ length: 16 }, (_, mask) => fromRoleMask(mask));
-
 export function toResource(row: ResourceRow): Resource {
   return {
     id: row.id,
@@ -31,7 +28,7 @@ export function toResource(row: ResourceRow): Resource {
     fileKey: row.fileKey,
     fileType: row.fileType,
     topic: row.topic,
-    roles: rolesByMask[row.roles] ?? [],
+    roles: fromRoleMask(row.roles),
     sessionId: row.sessionId,
     createdAt: toInstant(row.createdAt),
     version: row.version,

@@ -7,13 +7,13 @@ import { addDays, dayAt } from '@finlit/shared/time/days';
 import { toInstant } from '@finlit/shared/time/units';
 import type { InferResult } from 'kysely';
 import { upsert } from '../../db/dialect';
+import { readToday } from '../../db/organization';
 import type { Database } from '../../db/tables';
 import type { Work } from '../../db/transact';
 import { matchesSearch } from '../../db/values';
 import { readPage } from '../../http/paging';
 import { badFields, conflict, found } from '../../http/problem';
 import { isCleared } from './gates';
-import { readToday } from './today';
 
 function selectClearances(db: Database) {
   return db

@@ -7,11 +7,11 @@ import { day, toInstant } from '@finlit/shared/time/units';
 import { momentAt } from '@finlit/shared/time/wall-clock';
 import { type RawBuilder, type SqlBool, sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { walking } from '../../db/dialect';
+import { inIndexOrder } from '../../db/dialect';
+import { readOrganization } from '../../db/organization';
 import type { Database } from '../../db/tables';
 import { roleBits } from '../../db/values';
 import { readPage } from '../../http/paging';
-import { readOrganization } from '../organization/store';
 import { isCleared } from './gates';
 
 /** Neither database knows time zones, so the day of a session is looked up among the midnights ahead. */
@@ -45,7 +45,7 @@ function clearedAdults(now: number, timeZone: string): RawBuilder<number> {
 export function selectUncoveredSessions(db: Database, now: number, timeZone: string) {
   return db
     .selectFrom('sessions')
-    .modifyFront(walking('sessions', ['startsAt', 'id', 'endsAt']))
+    .modifyFront(inIndexOrder('sessions', ['startsAt', 'id', 'endsAt']))
     .leftJoin('cohorts', 'cohorts.id', 'sessions.cohortId')
     .leftJoin('programs', 'programs.id', 'cohorts.programId')
     .where('sessions.startsAt', '>', now)

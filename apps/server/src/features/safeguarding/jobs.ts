@@ -2,12 +2,12 @@ import { expiryWarningDays } from '@finlit/shared/safeguarding/rules';
 import { addDays } from '@finlit/shared/time/days';
 import { formatDay } from '@finlit/shared/time/format';
 import { minute } from '@finlit/shared/time/units';
+import { readToday } from '../../db/organization';
+import { withRest } from '../../db/pace';
 import { transact, type Work } from '../../db/transact';
 import type { Job } from '../../jobs/job';
-import { notify } from '../notifications/notify';
-import { withRest } from '../notifications/pace';
+import { notify } from '../notifications/public';
 import { tellStaff } from './tell-staff';
-import { readToday } from './today';
 
 async function warn(work: Work, { userId, expiresOn }: { userId: string; expiresOn: string }): Promise<void> {
   await work.tx

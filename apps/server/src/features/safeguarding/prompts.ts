@@ -1,7 +1,7 @@
 import type { SafetyPrompts } from '@finlit/shared/safeguarding/contract';
 import type { Database } from '../../db/tables';
 import type { Viewer } from '../../db/viewers';
-import { findUnsignedConsents } from '../consent/own-consents';
+import { findUnsignedConsents } from '../consent/public';
 import { readClearance } from './clearances';
 
 const nothing: SafetyPrompts = { mustAcceptConduct: false, check: null, consents: [] };

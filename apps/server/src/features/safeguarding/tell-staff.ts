@@ -1,5 +1,6 @@
 import type { Work } from '../../db/transact';
-import { type Notice, notify } from '../notifications/notify';
+import type { Notice } from '../notifications/public';
+import { notify } from '../notifications/public';
 
 export async function tellStaff(
   work: Work,

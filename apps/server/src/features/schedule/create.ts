@@ -1,11 +1,11 @@
 import type { SeriesInput, SessionDetails, SessionInput } from '@finlit/shared/schedule/inputs';
 import { mostSessionsInSeries, seriesDays } from '@finlit/shared/schedule/rules';
 import { momentAt } from '@finlit/shared/time/wall-clock';
+import { readOrganization } from '../../db/organization';
 import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
 import { searchColumn } from '../../db/values';
 import { badFields } from '../../http/problem';
-import { readOrganization } from '../organization/store';
 import { assignVolunteers, checkAudience, checkCohort, checkDuration, checkLesson } from './references';
 
 function newRow({ now }: Work, { title, description, location, videoUrl }: SessionDetails) {

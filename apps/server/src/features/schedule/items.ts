@@ -2,11 +2,10 @@ import type { ScheduleItem } from '@finlit/shared/schedule/contract';
 import type { SessionKind } from '@finlit/shared/schedule/kinds';
 import { toInstant } from '@finlit/shared/time/units';
 import { type RawBuilder, sql } from 'kysely';
-import { LRUCache } from 'lru-cache';
 import type { Database } from '../../db/tables';
 import { fromRoleMask } from '../../db/values';
 import type { Viewer } from '../../db/viewers';
-import { lacksEventConsent, lacksProgramConsent } from '../consent/gates';
+import { lacksEventConsent, lacksProgramConsent } from '../consent/public';
 import { attachVolunteers } from './attachments';
 
 export const itemColumns = [
@@ -52,9 +51,6 @@ export function lacksConsentForLink(userId: string, programId: RawBuilder<unknow
   return sql`case when sessions.videoUrl is null then 0 else ${lacksConsent(userId, programId)} end`;
 }
 
-// Writing an instant out is slow, and the same few times of day recur in every schedule.
-const instants = new LRUCache<number, string>({ max: 10_000, memoMethod: (moment) => toInstant(moment) });
-
 function toItem(row: ItemRow, isVerified: boolean): ScheduleItem {
   const kind: SessionKind = row.cohortId === null ? 'career_event' : 'session';
   const item: ScheduleItem = {
@@ -64,8 +60,8 @@ function toItem(row: ItemRow, isVerified: boolean): ScheduleItem {
     lessonId: row.lessonId,
     title: row.title,
     description: row.description,
-    startsAt: instants.memo(row.startsAt),
-    endsAt: instants.memo(row.endsAt),
+    startsAt: toInstant(row.startsAt),
+    endsAt: toInstant(row.endsAt),
     timeZone: row.zone,
     schoolName: row.schoolName ?? null,
     location: row.location,

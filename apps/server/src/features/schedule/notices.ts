@@ -1,7 +1,7 @@
 import { dayAt } from '@finlit/shared/time/days';
 import { formatDay, formatZonedTime } from '@finlit/shared/time/format';
 import type { Work } from '../../db/transact';
-import { notify } from '../notifications/notify';
+import { notify } from '../notifications/public';
 import { readPeople } from './people';
 import type { ZonedSession } from './store';
 

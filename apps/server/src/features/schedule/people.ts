@@ -2,7 +2,7 @@ import { roles } from '@finlit/shared/people/roles';
 import { type SqlBool, sql } from 'kysely';
 import type { Database } from '../../db/tables';
 import { inBatches, roleBits } from '../../db/values';
-import { lacksEventConsent } from '../consent/gates';
+import { lacksEventConsent } from '../consent/public';
 import { readAssignments } from './store';
 
 const roleBitOfGuest = sql`case guest.role ${sql.join(

@@ -82,8 +82,8 @@ export async function listSessions(
 ): Promise<PageOf<SessionSummary>> {
   const { when = 'coming', search, kind, schoolId, programId, cohortId } = query;
   const named = search ? await searchSessions(db, search) : undefined;
-  const ofFew = Boolean(schoolId || programId || named?.ofFew) || when === 'cancelled';
-  const start = ofFew ? unindexed('startsAt') : sql.ref('startsAt');
+  const isNarrow = Boolean(schoolId || programId || named?.isNarrow) || when === 'cancelled';
+  const start = isNarrow ? unindexed('startsAt') : sql.ref('startsAt');
   let sessions = selectRecords(db).where('cancelledAt', when === 'cancelled' ? 'is not' : 'is', null);
   if (when === 'past') sessions = sessions.where(start, '<', now).where('endsAt', '<=', now);
   if (when === 'coming')
@@ -105,7 +105,7 @@ export async function listSessions(
     by: 'startsAt',
     id: 'sessions.id',
     descending: when === 'past' || when === 'cancelled',
-    ofFew,
+    isNarrow,
   } as const;
   const { items, nextCursor } = await readPage(sessions, query, order, (row) => row);
   return { items: await toSummaries(db, viewer, items), nextCursor };

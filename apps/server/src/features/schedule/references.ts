@@ -5,8 +5,8 @@ import { forUpdate } from '../../db/dialect';
 import type { Work } from '../../db/transact';
 import { inBatches, toRoleMask } from '../../db/values';
 import { badFields } from '../../http/problem';
-import { liveLessons } from '../learning/store';
-import { verifyPeople } from '../people/service';
+import { liveLessons } from '../learning/public';
+import { verifyPeople } from '../people/public';
 import { readAssignments, selectCohortPlace } from './store';
 
 export function checkDuration(

@@ -1,10 +1,10 @@
-import { setImmediate } from 'node:timers/promises';
 import { dueReminderOffset, formatTimeLeft, reminderOffsets } from '@finlit/shared/schedule/rules';
 import { second } from '@finlit/shared/time/units';
+import { letOthersIn } from '../../db/pace';
 import type { Database } from '../../db/tables';
 import { transact, type Work } from '../../db/transact';
 import type { Job } from '../../jobs/job';
-import { notify } from '../notifications/notify';
+import { notify } from '../notifications/public';
 import { describeStart } from './notices';
 import { readPeople } from './people';
 import { selectZoned } from './store';
@@ -70,8 +70,7 @@ export const sendReminders: Job = {
   async run(context) {
     for (const due of await findDue(context.db, context.clock.now())) {
       await transact(context, (work) => remind(work, due));
-      // SQLite answers without yielding, and hundreds of sessions can share a start time.
-      await setImmediate();
+      await letOthersIn();
     }
   },
 };

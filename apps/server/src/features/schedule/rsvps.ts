@@ -7,7 +7,7 @@ import type { Work } from '../../db/transact';
 import type { Viewer } from '../../db/viewers';
 import { readPage } from '../../http/paging';
 import { conflict, found } from '../../http/problem';
-import { lacksEventConsent } from '../consent/gates';
+import { lacksEventConsent } from '../consent/public';
 import { isStillInvited } from './people';
 import { isMeantFor } from './visibility';
 

@@ -17,9 +17,9 @@ export async function searchSessions(db: Database, search: string): Promise<Narr
       .where(byPlace),
   );
   const ids = cohortIds && (await idsIfFew(db.selectFrom('sessions').select('id').where(byTitle)));
-  if (!cohortIds || !ids) return { condition: eb.or([byTitle, byPlace]), ofFew: false };
+  if (!cohortIds || !ids) return { condition: eb.or([byTitle, byPlace]), isNarrow: false };
   return {
     condition: eb.or([isAmong('sessions.id', ids), isAmong('sessions.cohortId', cohortIds)]),
-    ofFew: true,
+    isNarrow: true,
   };
 }

@@ -3,7 +3,8 @@ import { expect, test } from 'vitest';
 import { transact } from '../../db/transact';
 import { createClass } from '../../testing/schedule';
 import { startTestServer } from '../../testing/test-server';
-import { cancelCohortSessions, copySessions } from './service';
+import { cancelCohortSessions } from './cancel';
+import { copySessions } from './copy';
 
 async function start() {
   const group = await createClass(await startTestServer({ now: '2026-10-19T12:00:00Z' }));

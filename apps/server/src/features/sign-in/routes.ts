@@ -1,11 +1,10 @@
+import { readOrganization } from '../../db/organization';
 import { anyone, signedIn } from '../../http/access';
 import { readToken, refuseCrossSite, setTokenCookie } from '../../http/credentials';
 import { Problem } from '../../http/problem';
 import { route } from '../../http/route';
 import type { Context } from '../../ports/context';
-import { readOrganization } from '../organization/store';
-import { makeStaff } from '../people/service';
-import { readUser } from '../people/store';
+import { makeStaff, readUser } from '../people/public';
 import { redeemCode, sendCode } from './codes';
 import { useUpSetupLink } from './first-staff';
 import { endSignIn, signInLifetime, startSignIn } from './service';

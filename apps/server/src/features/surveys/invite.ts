@@ -3,7 +3,7 @@ import type { Round } from '@finlit/shared/surveys/names';
 import { sql } from 'kysely';
 import { transact } from '../../db/transact';
 import { enqueue, type Job } from '../../jobs/job';
-import { notify } from '../notifications/notify';
+import { notify } from '../notifications/public';
 import { schoolOfRespondent } from './store';
 
 const batchSize = 500;

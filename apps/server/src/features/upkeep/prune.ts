@@ -1,6 +1,6 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { day, hour } from '@finlit/shared/time/units';
 import { type RawBuilder, type SqlBool, sql } from 'kysely';
+import { letOthersIn } from '../../db/pace';
 import type { Database, Tables } from '../../db/tables';
 import type { Job } from '../../jobs/job';
 
@@ -50,7 +50,7 @@ async function prune(
     if (rows.length === 0) return;
     const keys = rows.map((row) => row.key);
     await db.deleteFrom(table).where(sql.ref(key), 'in', keys).where(isOld).execute();
-    await nextTurn();
+    await letOthersIn();
   }
 }
 

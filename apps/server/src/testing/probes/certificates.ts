@@ -1,4 +1,4 @@
-import { readToday } from '../../features/safeguarding/today';
+import { readToday } from '../../db/organization';
 import type { Bulk, Probes } from '../probe';
 import { earnCertificate } from '../safety';
 import { personas, type World } from '../world';

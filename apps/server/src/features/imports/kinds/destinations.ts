@@ -2,7 +2,8 @@ import type { ImportOptions } from '@finlit/shared/imports/inputs';
 import type { Role } from '@finlit/shared/people/roles';
 import type { Database } from '../../../db/tables';
 import { badFields, conflict } from '../../../http/problem';
-import { type ProgramRow, selectPrograms } from '../../programs/store';
+import type { ProgramRow } from '../../programs/public';
+import { selectPrograms } from '../../programs/public';
 import { groupBy, keyOf, type Setting } from '../importer';
 import { quote, RowProblem } from '../reading/values';
 

@@ -3,8 +3,9 @@ import { type Role, roleNames } from '@finlit/shared/people/roles';
 import { forUpdate } from '../../../db/dialect';
 import { inBatches } from '../../../db/values';
 import { badFields } from '../../../http/problem';
-import { createUsers, type NewUser, type UserUpdate, updateUsers, verifyPeople } from '../../people/service';
-import { findSchool } from '../../schools/store';
+import type { NewUser, UserUpdate } from '../../people/public';
+import { createUsers, updateUsers, verifyPeople } from '../../people/public';
+import { findSchool } from '../../schools/public';
 import {
   changesTo,
   describeChanges,

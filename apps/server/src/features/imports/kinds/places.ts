@@ -1,9 +1,10 @@
 import type { Role } from '@finlit/shared/people/roles';
 import { countOf } from '@finlit/shared/text/counts';
 import type { Work } from '../../../db/transact';
-import { enrollApproved, type Placements, previewEnrollApproved } from '../../enrollment/enroll-approved';
-import { addMembers } from '../../programs/members';
-import type { ProgramRow } from '../../programs/store';
+import type { Placements } from '../../enrollment/public';
+import { enrollApproved, previewEnrollApproved } from '../../enrollment/public';
+import type { ProgramRow } from '../../programs/public';
+import { addMembers } from '../../programs/public';
 import { groupBy, type RowResult, type Setting } from '../importer';
 
 export interface Member {

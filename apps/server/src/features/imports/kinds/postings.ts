@@ -1,8 +1,8 @@
 import { type PostingInput, postingInput } from '@finlit/shared/careers/inputs';
 import { backwardRanges } from '@finlit/shared/careers/rules';
 import { inBatches, searchColumn } from '../../../db/values';
-import { createPostings, type PostingUpdate, updatePostings } from '../../careers/service';
-import { type PostingRow, selectPostings, toPosting } from '../../careers/store';
+import type { PostingRow, PostingUpdate } from '../../careers/public';
+import { createPostings, selectPostings, toPosting, updatePostings } from '../../careers/public';
 import { changesTo, describeChanges, type Importer, inSteps, keyOf, missingColumn } from '../importer';
 import { fieldsOf } from '../reading/columns';
 import { findDateOrder, readDay } from '../reading/dates';

@@ -1,5 +1,6 @@
 import { type SchoolInput, schoolInput } from '@finlit/shared/schools/inputs';
-import { createSchools, type SchoolUpdate, updateSchools } from '../../schools/service';
+import type { SchoolUpdate } from '../../schools/public';
+import { createSchools, updateSchools } from '../../schools/public';
 import {
   changesTo,
   describeChanges,

@@ -1,0 +1,2 @@
+export { createPostings, type PostingUpdate, updatePostings } from './service';
+export { type PostingRow, selectPostings, toPosting } from './store';

@@ -1,0 +1,1 @@
+export { sharingColumns, toLink } from './links';

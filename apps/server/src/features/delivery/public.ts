@@ -1,0 +1,2 @@
+export { registerDevice } from './devices';
+export { tally } from './health';

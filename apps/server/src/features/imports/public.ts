@@ -1,0 +1,2 @@
+export { runImport } from './run';
+export type { Message, Orders } from './thread';

@@ -1,0 +1,1 @@
+export { liveLessons } from './store';

@@ -1,0 +1,1 @@
+export { refreshSeries } from './jobs';

@@ -1,0 +1,2 @@
+export { type Notice, notify, shorten } from './notify';
+export { markDispatched, type Outgoing, readOutbox } from './outbox';

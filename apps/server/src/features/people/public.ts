@@ -1,0 +1,18 @@
+export { editUser } from './edit-user';
+export { refuseLastStaff, refuseTakenEmail, refuseUnfitDetails, refuseWhileTeaching } from './guards';
+export { findPeopleWith, searchPeople } from './search';
+export {
+  changeEmail,
+  createUser,
+  createUsers,
+  makeAlumnae,
+  makeStaff,
+  moveToSchool,
+  type NewUser,
+  removeUser,
+  stopEmails,
+  type UserUpdate,
+  updateUsers,
+  verifyPeople,
+} from './service';
+export { lockUser, readUser, selectUsers, toUser, type UserRow } from './store';

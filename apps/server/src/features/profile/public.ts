@@ -1,0 +1,2 @@
+export { alreadySetUp, saveFirstProfile } from './first-profile';
+export { prepareEmailMove } from './move-email';

@@ -1,0 +1,2 @@
+export { copySessionResources } from './service';
+export { openUpload, releaseUploads, settleSource } from './uploads';

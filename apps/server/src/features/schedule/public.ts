@@ -1,0 +1,6 @@
+export { readForCalendar } from './calendar-window';
+export { cancelCohortSessions } from './cancel';
+export { copySessions } from './copy';
+export { readSession } from './records';
+export { sessionsInPlace } from './store';
+export { canSeeSession } from './visibility';
