@@ -2,6 +2,46 @@ const server = '^apps/server/src';
 const client = '^apps/client/src';
 const forbid = (name, from, to) => ({ name, severity: 'error', from, to });
 
+/** From the top. Nothing imports from a layer above its own. */
+const serverLayers = [
+  'commands|demo',
+  'flows|workers',
+  'features',
+  'belonging',
+  'http|adapters',
+  'jobs',
+  'db|ports',
+];
+
+const layers = (root, names) =>
+  names
+    .slice(1)
+    .map((name, index) =>
+      forbid(
+        `imports-point-down-from-${name}`,
+        { path: `${root}/(${name})/` },
+        { path: `${root}/(${names.slice(0, index + 1).join('|')})/` },
+      ),
+    );
+
+/** From outside a feature, only its public surface may be imported, and no two features depend on each other. */
+const featureRules = (root, surface, exempt) => [
+  forbid(
+    'features-meet-at-their-surfaces',
+    { path: `${root}/features/([^/]+)/` },
+    { path: `${root}/features/[^/]+/`, pathNot: `${root}/features/($1/|[^/]+/${surface})` },
+  ),
+  forbid(
+    'features-are-entered-at-their-surfaces',
+    { path: root, pathNot: `${root}/features/[^/]+/|${exempt}` },
+    { path: `${root}/features/[^/]+/`, pathNot: `${root}/features/[^/]+/${surface}` },
+  ),
+  {
+    ...forbid('no-cycles-between-features', { path: `${root}/features/[^/]+$` }, { circular: true }),
+    scope: 'folder',
+  },
+];
+
 module.exports = {
   forbidden: [
     forbid('no-cycles', {}, { circular: true }),
@@ -18,16 +58,8 @@ module.exports = {
       { path: server, pathNot: `${server}/(context\\.ts|adapters|commands|testing|demo)` },
       { path: `${server}/adapters` },
     ),
-    forbid(
-      'features-sit-below-flows',
-      { path: `${server}/features` },
-      { path: `${server}/(flows|commands|demo)` },
-    ),
-    forbid(
-      'server-base-knows-no-feature',
-      { path: `${server}/(ports|http|db|jobs|adapters)` },
-      { path: `${server}/(features|flows|commands|demo)` },
-    ),
+    ...layers(server, serverLayers),
+    ...featureRules(server, 'public\\.ts$', `${server}/(testing|features/list\\.ts)`),
     forbid('product-never-imports-tests', { pathNot: '/testing/' }, { path: '/testing/' }),
     forbid('nothing-imports-routes', { path: client, pathNot: 'entry\\.web' }, { path: `${client}/app/` }),
     forbid(

@@ -36,6 +36,7 @@ async function prepare(key) {
   // A wrong sign-in code has to be counted.
   const withoutCounts = ({ signInCodes: _, ...rest }) => rest;
   return {
+    server: world.server,
     url: world.server.url,
     caller: world[persona],
     sound,
@@ -135,5 +136,45 @@ const edits = keys.filter((key) => !contract[key].creates && contract[key].body?
 test.each(edits)('%s refuses an edit made from a stale copy', async (key) => {
   const { caller, sound, expectNothingWritten } = await prepare(key);
   expect((await caller.send(key, { ...sound, body: { ...sound.body, version: 99 } })).status).toBe(409);
+  await expectNothingWritten();
+});
+
+const previewed = keys.filter((key) => contract[key].previews);
+
+test.each(previewed)('%s saves nothing when it is previewed', async (key) => {
+  const { caller, sound, expectNothingWritten } = await prepare(key);
+  const preview = await caller.call(key, { ...sound, query: { ...sound.query, preview: true } });
+  expect(Object.keys(preview)).toEqual(['consequences', 'peopleTold']);
+  await expectNothingWritten();
+});
+
+test('a preview that cannot be given is refused, and nothing is saved', async () => {
+  const { caller, sound, expectNothingWritten } = await prepare('POST /schools');
+  expect((await caller.send('POST /schools', { ...sound, query: { preview: true } })).body.fields).toEqual({
+    preview: 'This request has no preview.',
+  });
+  await expectNothingWritten();
+});
+
+const staffChanges = keys.filter(
+  (key) => !key.startsWith('GET') && !contract[key].download && String(probes[key].allowed) === 'staff',
+);
+
+test.each(staffChanges)('%s is saved with its audit entry, or not at all', async (key) => {
+  const { caller, sound, tables, undo, expectNothingWritten, server } = await prepare(key);
+  const { db, log } = server.context;
+  const before = await tables.read();
+  const send = () =>
+    caller.send(key, contract[key].upload ? { ...sound, query: { ...sound.query, commit: true } } : sound);
+  expect((await send()).status).toBeLessThan(300);
+  const after = await tables.read();
+  if (JSON.stringify(after) !== JSON.stringify(before))
+    expect(after.auditEntries).not.toEqual(before.auditEntries);
+  await undo();
+
+  log.level = 'silent';
+  await db.schema.alterTable('auditEntries').renameTo('unavailable').execute();
+  await send().finally(() => db.schema.alterTable('unavailable').renameTo('auditEntries').execute());
+  log.level = 'error';
   await expectNothingWritten();
 });

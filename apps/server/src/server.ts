@@ -2,6 +2,7 @@ import type { AddressInfo } from 'node:net';
 import { second } from '@finlit/shared/time/units';
 import type { FastifyInstance } from 'fastify';
 import { type Config, SetupError } from './config';
+import { runUpgrades } from './db/upgrade';
 import { features } from './features/list';
 import { flows } from './flows/list';
 import { createApp } from './http/app';
@@ -40,6 +41,10 @@ async function close(app: FastifyInstance): Promise<void> {
 export async function startServer(context: Context): Promise<Server> {
   const { config, db } = context;
   const parts = [...features, ...flows];
+  await runUpgrades(
+    context,
+    parts.flatMap((part) => part.upgrades ?? []),
+  );
   const jobs = await createJobRunner(
     context,
     parts.flatMap((part) => part.jobs ?? []),

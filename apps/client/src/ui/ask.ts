@@ -12,6 +12,9 @@ export interface Question {
   destructive?: boolean;
 }
 
+/** Ends an action to which she has said no. Nothing failed, so nothing is shown. */
+export class Declined extends Error {}
+
 export const questionAtom = atom<(Question & { answer(agreed: boolean): void }) | null>(null);
 
 /** Asks before acting, on the web too, where `Alert.alert` does nothing. */

@@ -4,9 +4,8 @@ import { personName } from '@finlit/shared/profile/inputs';
 import Joi from 'joi';
 import { SetupError } from '../config';
 import { transact } from '../db/transact';
-import { releaseSeats } from '../features/enrollment/public';
+import { lockPerson, withdrawIneligible } from '../features/enrollment/public';
 import { makeStaff } from '../features/people/public';
-import { lockPerson } from '../flows/lock-person';
 import type { Context } from '../ports/context';
 import { readyDatabase } from './serve';
 
@@ -25,8 +24,8 @@ export async function addStaff(context: Context, email: string, name: string): P
     .where('email', '=', input.value.email)
     .executeTakeFirst();
   await transact(context, async (work) => {
-    if (known) await releaseSeats(work, (await lockPerson(work, known.id)).id);
-    await makeStaff(work, input.value);
+    if (known) await lockPerson(work, known.id);
+    await withdrawIneligible(work, [await makeStaff(work, input.value)]);
   });
   context.print(`${input.value.email} is now staff, and can sign in.`);
 }

@@ -3,8 +3,8 @@ import { indexPeople } from '../features/people/search';
 import { insertBulk } from '../testing/database';
 import { startTestServer } from '../testing/test-server';
 import { createWorld } from '../testing/world';
+import { searchColumn } from './search';
 import { newId } from './tokens';
-import { searchColumn } from './values';
 
 test('a search finds the same rows whether its word is rare or common', async () => {
   const server = await startTestServer();

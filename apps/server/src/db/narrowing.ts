@@ -1,6 +1,3 @@
-// No one plan suits every search. A rare word is quickest from its few matches, and a common one by
-// walking the list in order, which soon fills a page. So a search first finds out which kind it is.
-import { toSearchText } from '@finlit/shared/text/search';
 import { type Expression, type RawBuilder, type SelectQueryBuilder, type SqlBool, sql } from 'kysely';
 
 export interface Narrowing {
@@ -10,12 +7,6 @@ export interface Narrowing {
 }
 
 const few = 500;
-const mostWords = 6;
-
-/** Each word costs a query, so only the first few count. */
-export function searchWords(search: string | undefined): string[] {
-  return toSearchText(search).split(' ').filter(Boolean).slice(0, mostWords);
-}
 
 /** The ids that a query gives, or null if they are many. */
 export async function idsIfFew<DB, Table extends keyof DB>(

@@ -14,6 +14,9 @@ import type { Database } from './tables';
 const folder = join(import.meta.dirname, '../../fixtures');
 const fixtures = readdirSync(folder);
 
+/** What a release worked out from other rows, and later ones have no use for. */
+const retired = ['attendanceWatch', 'waitlistOrder'];
+
 async function unpack(name: string): Promise<string> {
   const dataDir = testFolder();
   await unpackFolder(join(folder, name), dataDir);
@@ -30,10 +33,10 @@ test.each(fixtures)('%s has a row in every table, and migrating it keeps every v
     await migrate(db);
     const after = await readTables(db);
     expect(Object.keys(before).filter((table) => before[table].length === 0)).toEqual([]);
-    for (const [table, rows] of Object.entries(before)) {
-      const oldColumns = Object.keys(JSON.parse(rows[0]));
-      const kept = after[table].map((row) => JSON.stringify(JSON.parse(row), oldColumns));
-      expect(kept.sort(), table).toEqual(rows);
+    for (const table of Object.keys(before).filter((name) => !retired.includes(name))) {
+      const oldColumns = Object.keys(JSON.parse(before[table][0])).filter((name) => !retired.includes(name));
+      const valuesIn = (rows) => rows.map((row) => JSON.stringify(JSON.parse(row), oldColumns)).sort();
+      expect(valuesIn(after[table]), table).toEqual(valuesIn(before[table]));
     }
   });
 });

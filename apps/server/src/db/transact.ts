@@ -1,12 +1,16 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Transaction } from 'kysely';
 import { isDeadlock } from './dialect';
+import { Effects } from './effects';
 import type { Database, Tables } from './tables';
 
 /** An open transaction, and the one moment at which all of it counts as happening. */
 export interface Work {
   tx: Transaction<Tables>;
   now: number;
+  effects: Effects;
+  /** Who asked for the change, where a request did. */
+  actorId?: string;
 }
 
 const mostAttempts = 6;
@@ -18,7 +22,7 @@ export async function transact<Result>(
 ): Promise<Result> {
   for (let attempt = 1; ; attempt++) {
     try {
-      return await db.transaction().execute((tx) => task({ tx, now: clock.now() }));
+      return await db.transaction().execute((tx) => task({ tx, now: clock.now(), effects: new Effects() }));
     } catch (error) {
       if (!isDeadlock(error) || attempt === mostAttempts) throw error;
       await sleep(Math.random() * 20 * attempt);

@@ -2,7 +2,7 @@ import { sql, type Updateable } from 'kysely';
 import type { Database, Tables } from './tables';
 import { inBatches } from './values';
 
-type TableWithId = {
+export type TableWithId = {
   [Name in keyof Tables]: Tables[Name] extends { id: string } ? Name : never;
 }[keyof Tables];
 

@@ -1,6 +1,5 @@
 import { type Role, roles } from '@finlit/shared/people/roles';
-import { toSearchText } from '@finlit/shared/text/search';
-import { type RawBuilder, type SqlBool, sql } from 'kysely';
+import type { Expression } from 'kysely';
 
 /** A boolean as both databases store it. */
 export type Bit = 0 | 1;
@@ -22,22 +21,12 @@ export function fromRoleMask(mask: number): Role[] {
   return roles.filter((role) => mask & roleBits[role]);
 }
 
-/** The value for a `searchText` column, cut to the column's length. It also sorts as people expect. */
-export function searchColumn(...parts: (string | null | undefined)[]): string {
-  return [...toSearchText(...parts)].slice(0, 500).join('');
-}
-
-/** True where a `searchText` column holds every typed word. `%` and `_` mean themselves. */
-export function matchesSearch(column: string, search: string): RawBuilder<SqlBool> {
-  const tests = toSearchText(search)
-    .split(' ')
-    .map((word) => sql`instr(${sql.ref(column)}, ${word}) > 0`);
-  return sql`(${sql.join(tests, sql` and `)})`;
-}
-
 /** Splits a long list, so that no statement nears either database's limit on parameters. */
 export function inBatches<Item>(items: readonly Item[], size = 500): Item[][] {
   return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
     items.slice(index * size, (index + 1) * size),
   );
 }
+
+/** A value, or an expression such as a column of the outer query. */
+export type Operand = string | Expression<unknown>;

@@ -2,6 +2,13 @@ import type { Role } from '@finlit/shared/people/roles';
 import type { Selectable } from 'kysely';
 import type { UsersTable } from './tables/people';
 
+/** The schools whose records a staff member may read and change. Other people have none. */
+export type StaffReach = 'everywhere' | readonly string[];
+
+export function reachOf({ role }: { role: Role }): StaffReach {
+  return role === 'staff' ? 'everywhere' : [];
+}
+
 /** The person who is making a request, as the database has her at this moment. */
 export interface Viewer {
   id: string;
@@ -9,6 +16,7 @@ export interface Viewer {
   schoolId: string | null;
   verified: boolean;
   suspended: boolean;
+  reach: StaffReach;
 }
 
 export const viewerColumns = [
@@ -28,5 +36,12 @@ type ViewerRow = {
 /** Null where an outer join found no user. */
 export function toViewer({ id, role, schoolId, verifiedAt, suspendedAt }: ViewerRow): Viewer | null {
   if (id === null || role === null) return null;
-  return { id, role, schoolId, verified: verifiedAt !== null, suspended: suspendedAt !== null };
+  return {
+    id,
+    role,
+    schoolId,
+    verified: verifiedAt !== null,
+    suspended: suspendedAt !== null,
+    reach: reachOf({ role }),
+  };
 }

@@ -1,5 +1,6 @@
 import type { Database } from '../db/tables';
 import type { Work } from '../db/transact';
+import type { Upgrade } from '../db/upgrade';
 import type { Route } from '../http/route';
 import type { Job } from '../jobs/job';
 
@@ -13,6 +14,8 @@ export interface Person {
 export interface Feature {
   routes: Route[];
   jobs?: Job[];
+  /** They run before the server first answers, in the order of the features. */
+  upgrades?: Upgrade[];
   /** Removes what the feature holds about a person, while her user row still exists and her programs are locked. */
   erasePerson?(work: Work, person: Person): Promise<void>;
   /** What the feature holds about her, for "Download my data". Each key becomes a section of the file. */

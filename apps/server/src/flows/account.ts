@@ -2,12 +2,13 @@ import { isOldEnoughToJoin } from '@finlit/shared/people/age';
 import { User } from '@finlit/shared/profile/contract';
 import { dayAt } from '@finlit/shared/time/days';
 import { toInstant } from '@finlit/shared/time/units';
-import { transact, type Work } from '../db/transact';
+import type { Work } from '../db/transact';
 import type { Feature } from '../features/feature';
 import { readUser, selectUsers, toUser } from '../features/people/public';
 import { alreadySetUp, saveFirstProfile } from '../features/profile/public';
 import { forgetCaller } from '../features/sign-in/public';
 import { members, signedIn } from '../http/access';
+import type { WriteStep } from '../http/ledger';
 import { badFields, found, Problem } from '../http/problem';
 import { route } from '../http/route';
 import type { Context } from '../ports/context';
@@ -19,13 +20,18 @@ function eraseCaller(work: Work, caller: Caller): Promise<void> {
   return caller.viewer ? eraseAccount(work, caller.viewer.id) : forgetCaller(work, caller);
 }
 
-async function turnAwayChild(context: Context, caller: Caller, birthMonth: string): Promise<never> {
+async function turnAwayChild(
+  context: Context,
+  writeStep: WriteStep,
+  caller: Caller,
+  birthMonth: string,
+): Promise<never> {
   const now = context.clock.now();
   if (birthMonth > dayAt(now, 'UTC')) throw badFields({ birthMonth: 'That month has not come yet.' });
   // Only a first answer counts, or one wrong request would erase a settled account.
   const user = caller.viewer && (await readUser(context.db, caller.viewer.id, now));
   if (user && (user.birthMonth !== null || user.role === 'staff')) throw alreadySetUp();
-  await transact(context, (work) => eraseCaller(work, caller));
+  await writeStep((work) => eraseCaller(work, caller));
   throw new Problem(403, "Sorry, we can't make an account for you. We have not kept your details.", {
     code: 'too-young',
   });
@@ -46,9 +52,9 @@ export const accountFlows: Feature = {
   routes: [
     route('PUT /me', {
       access: signedIn,
-      async handle(context, { caller, body, write }) {
+      async handle(context, { caller, body, write, writeStep }) {
         if (!isOldEnoughToJoin(body.birthMonth, context.clock.now()))
-          return turnAwayChild(context, caller, body.birthMonth);
+          return turnAwayChild(context, writeStep, caller, body.birthMonth);
         return write(async (work) => readUser(work.tx, await saveFirstProfile(work, caller, body), work.now));
       },
     }),

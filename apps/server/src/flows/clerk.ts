@@ -1,7 +1,8 @@
 import { hashToken } from '../db/tokens';
 import type { Work } from '../db/transact';
 import type { Feature } from '../features/feature';
-import { forgetClerkPerson, retireClerkId, setClerkId } from '../features/sign-in/public';
+import { setClerkId } from '../features/people/public';
+import { forgetClerkPerson, retireClerkId } from '../features/sign-in/public';
 import { anyone } from '../http/access';
 import { conflict, Problem } from '../http/problem';
 import { route } from '../http/route';

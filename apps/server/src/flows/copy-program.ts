@@ -4,16 +4,16 @@ import type { Program } from '@finlit/shared/programs/contract';
 import type { CopyInput, ProgramDetails } from '@finlit/shared/programs/inputs';
 import { formatCount } from '@finlit/shared/text/counts';
 import { addDays, daysBetween, isDay } from '@finlit/shared/time/days';
+import { searchColumn } from '../db/search';
 import type { Database } from '../db/tables';
 import type { Work } from '../db/transact';
-import { searchColumn } from '../db/values';
 import { readThreshold, setThreshold } from '../features/attendance/public';
 import { copyConsentRequirements } from '../features/consent/public';
 import { checkDates, createProgram, lockPrograms, readLiveProgram } from '../features/programs/public';
 import { copySessionResources } from '../features/resources/public';
 import { copySessions } from '../features/schedule/public';
 import { selectSchools } from '../features/schools/public';
-import { eachInTransaction } from '../http/bulk';
+import type { WriteEach } from '../http/ledger';
 import { badFields, conflict } from '../http/problem';
 import type { Context } from '../ports/context';
 
@@ -95,6 +95,7 @@ async function copyTo(
     { ...details, schoolId },
     original.cohorts.map(({ name }) => name),
   );
+  work.effects.touch([original.id, copy.id]);
   const shiftDays = daysBetween(original.startDate, details.startDate);
   for (const [index, { id: toCohortId }] of copy.cohorts.entries()) {
     const fromCohortId = original.cohorts[index]?.id;
@@ -111,11 +112,12 @@ async function copyTo(
 /** Each school's copy is whole or absent, in a transaction of its own. Asking again makes only those that are missing. */
 export async function copyProgram(
   context: Context,
+  writeEach: WriteEach,
   programId: string,
   input: CopyInput,
 ): Promise<BulkResult> {
   const original = await readLiveProgram(context.db, programId, context.clock.now());
   const details = detailsOfCopy(original, input);
   const schools = await findSchools(context.db, original, details, input);
-  return eachInTransaction(context, schools, (work, school) => copyTo(work, original, school.id, details));
+  return writeEach(schools, (work, school) => copyTo(work, original, school.id, details));
 }

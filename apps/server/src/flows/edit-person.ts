@@ -1,7 +1,9 @@
 import type { PersonChanges } from '@finlit/shared/people/inputs';
 import type { Role } from '@finlit/shared/people/roles';
+import { selectMemberships } from '../belonging/membership';
+import { leaveCohort } from '../belonging/membership-changes';
 import type { Work } from '../db/transact';
-import { releaseSeats } from '../features/enrollment/public';
+import { lockPerson, reinstate, withdrawIneligible } from '../features/enrollment/public';
 import type { UserRow } from '../features/people/public';
 import {
   editUser,
@@ -11,10 +13,8 @@ import {
   verifyPeople,
 } from '../features/people/public';
 import { prepareEmailMove } from '../features/profile/public';
-import { removeMember } from '../features/programs/public';
 import { badFields } from '../http/problem';
 import { graduate } from './graduate';
-import { lockPerson } from './lock-person';
 
 interface Actor {
   id: string;
@@ -43,32 +43,24 @@ function describeChanges(before: UserRow, changes: PersonChanges): string {
 
 /** A student's place in a cohort comes only from a seat. */
 async function leaveUnseatedCohorts(work: Work, userId: string): Promise<void> {
-  const seats = work.tx
-    .selectFrom('enrollments')
-    .select('cohortId')
-    .where('userId', '=', userId)
-    .where('active', '=', 1);
-  const seated = (await seats.execute()).map(({ cohortId }) => cohortId);
-  const places = await work.tx
-    .selectFrom('cohortMembers')
-    .select('cohortId')
-    .where('userId', '=', userId)
+  const places = await selectMemberships(work.tx)
+    .select('membership.cohortId')
+    .where('membership.userId', '=', userId)
+    .where('seatedAt', 'is', null)
     .execute();
-  for (const { cohortId } of places)
-    if (!seated.includes(cohortId)) await removeMember(work, cohortId, userId);
+  for (const { cohortId } of places) await leaveCohort(work, cohortId, [userId]);
 }
 
 async function changeRole(work: Work, user: UserRow, role: Role, actor: Actor): Promise<void> {
   await refuseLastStaff(work, user);
   if (user.id === actor.id) throw badFields({ role: 'Ask another staff member to change your role.' });
-  if (role === 'student') {
-    await refuseWhileTeaching(work, user.id);
-    await leaveUnseatedCohorts(work, user.id);
-  }
+  if (role === 'student') await refuseWhileTeaching(work, user.id);
   if (role === 'staff') await verifyPeople(work, [user.id]);
-  if (user.role === 'student')
-    await (role === 'alumna' ? graduate(work, [user.id]) : releaseSeats(work, user.id));
-  await editUser(work, user, { role });
+  if (user.role === 'student' && role === 'alumna') await graduate(work, [user.id]);
+  else await editUser(work, user, { role });
+  if (role !== 'student') return;
+  await leaveUnseatedCohorts(work, user.id);
+  await reinstate(work, user.id);
 }
 
 /** An edit by staff. Gives a note for the audit log. */
@@ -85,5 +77,6 @@ export async function editPerson(
   await editUser(work, before, details);
   if (role !== before.role) await changeRole(work, before, role, actor);
   await refuseUnfitDetails(work, changes, before);
+  if (role !== before.role || details.schoolId !== undefined) await withdrawIneligible(work, [id]);
   return describeChanges(before, changes);
 }

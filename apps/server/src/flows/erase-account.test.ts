@@ -62,7 +62,7 @@ test.each(['she', 'staff'])(
     await server.drain();
 
     expect(await placesHolding(server, details)).toEqual([]);
-    expect(await placesHolding(server, [her.id])).toEqual(['auditEntries']);
+    expect(await placesHolding(server, [her.id])).toEqual(['auditEntries', 'auditSubjects']);
     expect((await her.send('GET /me')).status).toBe(401);
     expect((await stranger.call('GET /me/enrollments')).items).toMatchObject([{ status: 'approved' }]);
   },

@@ -1,15 +1,19 @@
+import { hasReachedAge } from '@finlit/shared/people/age';
 import type { ClassInput } from '@finlit/shared/people/inputs';
+import { countOf } from '@finlit/shared/text/counts';
+import type { SqlBool } from 'kysely';
 import { sql } from 'kysely';
-import { readToday } from '../db/organization';
+import { readEndedCondition } from '../belonging/program-end';
+import type { Consequence } from '../db/effects';
 import { letOthersIn } from '../db/pace';
 import type { Database } from '../db/tables';
-import { transact, type Work } from '../db/transact';
+import type { Work } from '../db/transact';
 import { inBatches } from '../db/values';
-import { releaseSeats } from '../features/enrollment/public';
+import { lockProgramsOf, withdrawIneligible } from '../features/enrollment/public';
 import { notify } from '../features/notifications/public';
+import type { UserRow } from '../features/people/public';
 import { makeAlumnae } from '../features/people/public';
-import type { Context } from '../ports/context';
-import { lockProgramsOf } from './lock-person';
+import type { WriteStep } from '../http/ledger';
 
 function selectClass(db: Database, { gradYear, schoolId }: ClassInput) {
   const students = db.selectFrom('users').where('role', '=', 'student').where('gradYear', '=', gradYear);
@@ -34,8 +38,9 @@ export async function countClass(
   input: ClassInput,
   now: number,
 ): Promise<{ count: number; stillEnrolled: number }> {
-  const today = await readToday(db, now);
-  const runningSeats = selectOwnEnrollments(db, 'approved').where('programs.endDate', '>=', today);
+  const runningSeats = selectOwnEnrollments(db, 'approved')
+    .innerJoin('schools', 'schools.id', 'programs.schoolId')
+    .where(sql<SqlBool>`not ${await readEndedCondition(db, now)}`);
   return selectClass(db, input)
     .select([
       db.fn.countAll<number>().as('count'),
@@ -44,35 +49,63 @@ export async function countClass(
     .executeTakeFirstOrThrow();
 }
 
+const becomeAlumnae: Consequence = {
+  code: 'graduates',
+  say: (count) => `${countOf(count, 'student becomes an alumna', 'students become alumnae')}.`,
+};
+
+const looksEarly: Consequence = {
+  code: 'graduates-early',
+  isWarning: true,
+  say: (count) =>
+    `${countOf(count, 'student is', 'students are')} under 17, or in a later class. To undo a graduation, change her role back to Student.`,
+};
+
+function isEarly({ birthMonth, gradYear }: Pick<UserRow, 'birthMonth' | 'gradYear'>, now: number): boolean {
+  return (
+    (gradYear ?? 0) > new Date(now).getUTCFullYear() ||
+    (birthMonth !== null && !hasReachedAge(birthMonth, 17, now))
+  );
+}
+
 /** Makes alumnae of those who are students, and gives their number. Their programs must be locked. */
 export async function graduate(work: Work, userIds: readonly string[]): Promise<number> {
   const students = await work.tx
     .selectFrom('users')
-    .select(['id', 'birthMonth'])
+    .select(['id', 'birthMonth', 'gradYear'])
     .where('id', 'in', userIds)
     .where('role', '=', 'student')
     .execute();
   if (students.length === 0) return 0;
   const ids = students.map(({ id }) => id);
-  await releaseSeats(work, ids, { keepCohorts: true });
+  work.effects.state(
+    becomeAlumnae,
+    ids.map((userId) => ({ userId })),
+  );
+  work.effects.state(
+    looksEarly,
+    students.filter((student) => isEarly(student, work.now)).map(({ id }) => ({ userId: id })),
+  );
+  const count = await makeAlumnae(work, ids);
+  await withdrawIneligible(work, ids);
   // Someone who has never signed in hears from us only when staff send invitations.
   const joined = students.filter(({ birthMonth }) => birthMonth !== null).map(({ id }) => id);
   await notify(work, joined, {
-    kind: 'announcement',
+    kind: 'essential',
     title: "You're an alumna now",
     body: 'Congratulations! If you sign in with a school email, change it in Profile before your school closes it.',
     targetType: 'profile',
     targetId: 'me',
   });
-  return makeAlumnae(work, ids);
+  return count;
 }
 
 /** Works in short transactions. If it is cut off, running it again finishes the rest. */
-export async function graduateClass(context: Context, input: ClassInput): Promise<number> {
+export async function graduateClass(db: Database, writeStep: WriteStep, input: ClassInput): Promise<number> {
   // Those on a waitlist go first, so that none is promoted into a seat that she then gives up.
-  const students = await selectClass(context.db, input)
+  const students = await selectClass(db, input)
     .select('id')
-    .orderBy((eb) => eb.exists(selectOwnEnrollments(context.db, 'waitlisted')), 'desc')
+    .orderBy((eb) => eb.exists(selectOwnEnrollments(db, 'waitlisted')), 'desc')
     .orderBy('schoolId')
     .execute();
   let count = 0;
@@ -80,7 +113,7 @@ export async function graduateClass(context: Context, input: ClassInput): Promis
     students.map(({ id }) => id),
     100,
   )) {
-    count += await transact(context, async (work) => {
+    count += await writeStep(async (work) => {
       await lockProgramsOf(work, batch);
       return graduate(work, batch);
     });

@@ -1,4 +1,4 @@
-import { countOf } from '@finlit/shared/text/counts';
+import { overRecord, overRecords } from '../belonging/reach';
 import type { Feature } from '../features/feature';
 import { readUser } from '../features/people/public';
 import { staff } from '../http/access';
@@ -15,6 +15,7 @@ export const peopleFlows: Feature = {
   routes: [
     route('PATCH /users/:id', {
       access: staff,
+      reach: overRecords(({ params, body }) => ({ person: params.id, school: body.schoolId })),
       handle: (_, { viewer, caller, params, body, write, noteForAudit }) =>
         write(async (work) => {
           noteForAudit(
@@ -27,34 +28,37 @@ export const peopleFlows: Feature = {
     ...Object.values(personActions).map(({ key, run }) =>
       route(key, {
         access: staff,
+        reach: overRecord('person'),
         handle: (_, { viewer, params, write }) => write((work) => run(work, params.id, viewer.id)),
       }),
     ),
 
     route('POST /users/bulk', {
       access: staff,
-      audited: false,
-      handle: (context, { viewer, body }) => actOnPeople(context, body, viewer.id),
+      reach: overRecords(({ body }) => ({ person: body.ids })),
+      handle: ({ db }, { viewer, body, writeEach }) => actOnPeople(db, writeEach, body, viewer.id),
     }),
 
     route('GET /graduations/preview', {
       access: staff,
+      reach: overRecords(({ query }) => ({ school: query.schoolId ?? null })),
       handle: ({ db, clock }, { query }) => countClass(db, query, clock.now()),
     }),
 
     route('POST /graduations', {
       access: staff,
-      async handle(context, { body, noteForAudit }) {
-        if (body.gradYear > new Date(context.clock.now()).getUTCFullYear())
+      reach: overRecords(({ body }) => ({ school: body.schoolId ?? null })),
+      async handle({ db, clock }, { body, writeStep, noteForAudit }) {
+        if (body.gradYear > new Date(clock.now()).getUTCFullYear())
           throw badFields({ gradYear: `The class of ${body.gradYear} is still in school.` });
-        const count = await graduateClass(context, body);
-        noteForAudit(`class of ${body.gradYear}, ${countOf(count, 'student')}`);
-        return { count };
+        noteForAudit(`class of ${body.gradYear}`);
+        return { count: await graduateClass(db, writeStep, body) };
       },
     }),
 
     route('POST /schools/:id/merge', {
       access: staff,
+      reach: overRecords(({ params, body }) => ({ school: [params.id, body.intoId] })),
       handle: (_, { params, body, write }) => write((work) => mergeSchool(work, params.id, body.intoId)),
     }),
   ],

@@ -2,16 +2,15 @@ import type { BulkResult } from '@finlit/shared/api/endpoint';
 import type { RouteKey } from '@finlit/shared/api/types';
 import type { BulkAction } from '@finlit/shared/people/bulk-actions';
 import type { PeopleBulkInput } from '@finlit/shared/people/inputs';
+import type { Database } from '../db/tables';
 import type { Work } from '../db/transact';
-import { recordAction } from '../features/audit/public';
+import { lockPerson, reviewLinesOf } from '../features/enrollment/public';
 import { editUser, lockUser, refuseLastStaff, verifyPeople } from '../features/people/public';
 import { forgetAddress } from '../features/sign-in/public';
-import { eachInTransaction } from '../http/bulk';
+import type { WriteEach } from '../http/ledger';
 import { conflict } from '../http/problem';
-import type { Context } from '../ports/context';
 import { eraseAccount } from './erase-account';
 import { graduate } from './graduate';
-import { lockPerson } from './lock-person';
 
 interface PersonAction {
   key: Extract<RouteKey, `${'POST' | 'DELETE'} /users/:id${'' | `/${BulkAction}`}`>;
@@ -34,35 +33,43 @@ export const personActions: Record<BulkAction, PersonAction> = {
   suspend: {
     key: 'POST /users/:id/suspend',
     async run(work, id, actorId) {
-      const user = await lockUser(work, id);
+      const user = await lockPerson(work, id);
       await refuseLastStaff(work, user);
       if (id === actorId) throw conflict("You can't suspend your own account.");
       await editUser(work, user, { suspendedAt: user.suspendedAt ?? work.now });
       await forgetAddress(work, user.email);
+      await reviewLinesOf(work, id);
     },
   },
   restore: {
     key: 'POST /users/:id/restore',
-    run: async (work, id) => editUser(work, await lockUser(work, id), { suspendedAt: null }),
+    async run(work, id) {
+      await editUser(work, await lockPerson(work, id), { suspendedAt: null });
+      await reviewLinesOf(work, id);
+    },
   },
   delete: { key: 'DELETE /users/:id', run: eraseAccount },
 };
 
 /** Each person has her own transaction and audit entry, so that one refusal holds up nobody else. */
 export async function actOnPeople(
-  context: Context,
+  db: Database,
+  writeEach: WriteEach,
   { action, ids }: PeopleBulkInput,
   actorId: string,
 ): Promise<BulkResult> {
   const { key, run } = personActions[action];
-  const people = await context.db.selectFrom('users').select(['id', 'name']).where('id', 'in', ids).execute();
+  const people = await db.selectFrom('users').select(['id', 'name']).where('id', 'in', ids).execute();
 
   const rows = ids.map(
     (id) => people.find((person) => person.id === id) ?? { id, name: 'A deleted account' },
   );
-  return eachInTransaction(context, rows, async (work, { id }) => {
-    if (action === 'delete' && id === actorId) throw conflict('Delete your own account from Profile.');
-    await run(work, id, actorId);
-    await recordAction(work, { actorId, route: key, targetId: id });
-  });
+  return writeEach(
+    rows,
+    async (work, { id }) => {
+      if (action === 'delete' && id === actorId) throw conflict('Delete your own account from Profile.');
+      await run(work, id, actorId);
+    },
+    key,
+  );
 }

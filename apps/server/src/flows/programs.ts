@@ -1,5 +1,10 @@
-import { countOf } from '@finlit/shared/text/counts';
-import { closeEnrollment, promote } from '../features/enrollment/public';
+import { overRecord, overRecords } from '../belonging/reach';
+import {
+  closeEnrollment,
+  findSeatHolders,
+  offerSeats,
+  withdrawIneligible,
+} from '../features/enrollment/public';
 import type { Feature } from '../features/feature';
 import {
   archiveCohort,
@@ -19,20 +24,28 @@ export const programsFlows: Feature = {
   routes: [
     route('PATCH /programs/:id', {
       access: staff,
+      reach: overRecord('program'),
       handle: (_, { params: { id }, body, write }) =>
         write(async (work) => {
           await lockPrograms(work, [id]);
           const before = await readLiveProgram(work.tx, id, work.now);
           await editProgram(work, before, body);
+          // A later end date reopens it, and those who have since graduated or moved away give up their seats.
+          if (before.ended) await withdrawIneligible(work, await findSeatHolders(work.tx, id));
           // Seats that freed after the end were offered to nobody, so a later end date offers them now.
           const offered = before.ended ? before.seatsLeft : 0;
-          await promote(work, id, offered + (body.capacity ?? before.capacity) - before.capacity);
+          await offerSeats(
+            work,
+            id,
+            offered + Math.max(0, (body.capacity ?? before.capacity) - before.capacity),
+          );
           return readLiveProgram(work.tx, id, work.now);
         }),
     }),
 
     route('DELETE /programs/:id', {
       access: staff,
+      reach: overRecord('program'),
       handle: (_, { params: { id }, write }) =>
         write(async (work) => {
           await lockPrograms(work, [id]);
@@ -48,15 +61,16 @@ export const programsFlows: Feature = {
 
     route('POST /programs/:id/copies', {
       access: staff,
-      async handle(context, { params, body, noteForAudit }) {
-        const { results } = await copyProgram(context, params.id, body);
-        noteForAudit(countOf(results.filter(({ problem }) => !problem).length, 'school'));
-        return { results };
-      },
+      reach: overRecords(({ params, body }) => ({
+        program: params.id,
+        school: body.allSchools ? null : body.schoolIds,
+      })),
+      handle: (context, { params, body, writeEach }) => copyProgram(context, writeEach, params.id, body),
     }),
 
     route('DELETE /cohorts/:id', {
       access: staff,
+      reach: overRecord('cohort'),
       async handle({ db }, { params, write }) {
         const cohort = await readCohort(db, params.id);
         return write(async (work) => {

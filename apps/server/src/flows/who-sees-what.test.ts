@@ -80,10 +80,10 @@ async function findWhatSheHas(world, { feedUrl, handoutId }) {
 
 test.each([
   ['has a seat', () => {}, everything],
-  ['has changed school', changeSchool, everything],
+  ['has changed school', changeSchool, []],
   ['has graduated', actOnHer('POST /users/:id/graduate'), without('roster')],
   ['lacks consent', (world) => requireConsent(world, world.programId), without('link', 'cohort')],
-  ['is not verified', unverify, [...session, 'roster']],
+  ['is not verified', unverify, ['session', 'notices', 'roster']],
   ['is suspended', actOnHer('POST /users/:id/suspend'), ['roster']],
   ['has withdrawn', decide('withdrawn'), []],
   ['was removed', decide('declined'), []],

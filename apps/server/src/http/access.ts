@@ -42,4 +42,9 @@ export function only(...roles: Role[]): Access<Member> {
   };
 }
 
-export const staff = only('staff');
+/** A route with this access does not compile until it says how her reach applies. */
+export interface StaffMember extends Member {
+  isStaff: true;
+}
+
+export const staff: Access<StaffMember> = (caller) => ({ ...only('staff')(caller), isStaff: true });

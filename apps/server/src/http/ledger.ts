@@ -1,16 +1,43 @@
-import { contract } from '@finlit/shared/api/contract';
+import type { BulkResult } from '@finlit/shared/api/endpoint';
+import type { RouteKey } from '@finlit/shared/api/types';
+import { countOf } from '@finlit/shared/text/counts';
+import { joinDetails } from '@finlit/shared/text/details';
 import type { FastifyRequest } from 'fastify';
-import { insertUnlessPresent } from '../db/dialect';
-import type { Database } from '../db/tables';
-import { hashToken, newId } from '../db/tokens';
-import { transact, type Work } from '../db/transact';
+import type { AuditNote } from '../db/audit';
+import { writeAuditEntry } from '../db/audit';
+import type { Consequence } from '../db/effects';
+import { letOthersIn } from '../db/pace';
+import type { Work } from '../db/transact';
+import { transact } from '../db/transact';
 import type { Viewer } from '../db/viewers';
 import type { Context } from '../ports/context';
+import { unlessRepeated } from './idempotency';
+import { tryStep } from './preview';
+import { Problem } from './problem';
 import type { Route } from './route';
 
-/** What one request leaves on record besides its own change: an audit entry, and its answer for a retry. */
+/** Runs one of a request's transactions. `filedAs` gives its audit entry another record or route than the request's. */
+export type WriteStep = <Result>(
+  task: (work: Work) => Promise<Result>,
+  filedAs?: Partial<Pick<AuditNote, 'route' | 'targetId'>>,
+) => Promise<Result>;
+
+/** Gives each row a short transaction and an audit entry of its own, so that one refusal holds up nobody else. */
+export type WriteEach = <Row extends { id: string; name: string }>(
+  rows: readonly Row[],
+  task: (work: Work, row: Row) => Promise<unknown>,
+  route?: RouteKey,
+) => Promise<BulkResult>;
+
+const isLeftOut: Consequence = {
+  code: 'left-out',
+  isWarning: true,
+  say: (count) => `${countOf(count, 'row is', 'rows are')} left out.`,
+};
+
+/** The transactions of one request. Each holds its own audit entry, and in a preview all are steps of one trial. */
 export class Ledger {
-  private auditIsOwed: boolean;
+  private readonly isAudited: boolean;
   private detail: string | null = null;
 
   constructor(
@@ -18,77 +45,68 @@ export class Ledger {
     private readonly route: Route,
     private readonly request: FastifyRequest,
     private readonly viewer: Viewer | null,
+    private readonly trial?: Work,
   ) {
-    this.auditIsOwed = viewer?.role === 'staff' && (route.audited ?? !route.key.startsWith('GET'));
+    this.isAudited = viewer?.role === 'staff' && (route.audited ?? !route.key.startsWith('GET'));
   }
 
   readonly noteForAudit = (detail: string): void => {
-    this.detail = detail.slice(0, 400);
+    this.detail = detail;
   };
 
-  readonly write = async (task: (work: Work) => Promise<unknown>): Promise<unknown> => {
-    const answer = await transact(this.context, (work) => this.once(work, task));
-    this.auditIsOwed = false;
-    return answer;
+  readonly write = (task: (work: Work) => Promise<unknown>): Promise<unknown> => {
+    if (this.trial) return tryStep(this.trial, task);
+    return this.begin((work) =>
+      unlessRepeated(work, this.request, this.route.key, () => this.runAndAudit(work, task)),
+    );
   };
 
-  /** Audits a request that did not go through `write`, such as an export or a bulk action. */
-  async close(answer: unknown): Promise<void> {
-    if (this.auditIsOwed) await this.audit(this.context.db, answer);
+  readonly writeStep: WriteStep = (task, filedAs) =>
+    this.trial ? tryStep(this.trial, task) : this.begin((work) => this.runAndAudit(work, task, filedAs));
+
+  readonly writeEach: WriteEach = async (rows, task, route = this.route.key) => {
+    const results: BulkResult['results'] = [];
+    for (const row of rows) {
+      let problem: string | null = null;
+      try {
+        await this.writeStep((work) => task(work, row), { route, targetId: row.id });
+      } catch (error) {
+        if (!(error instanceof Problem)) throw error;
+        problem = error.message;
+        this.trial?.effects.state(isLeftOut, [{ detail: joinDetails(row.name, problem) }]);
+      }
+      results.push({ id: row.id, name: row.name, problem });
+      await letOthersIn();
+    }
+    return { results };
+  };
+
+  /** A download changes nothing, so its entry is all that is written. */
+  async auditDownload(): Promise<void> {
+    if (this.isAudited) await this.writeStep(async () => {});
   }
 
-  private async once({ tx, now }: Work, task: (work: Work) => Promise<unknown>): Promise<unknown> {
-    const { headers, url, body } = this.request;
-    const key = headers['idempotency-key'];
-    const userId = this.viewer?.id;
-    // The same key with other values is a new request, as when a refused form is corrected.
-    const keyHash =
-      key &&
-      userId &&
-      hashToken(
-        JSON.stringify([userId, key, this.route.key, url, Buffer.isBuffer(body) ? body.length : body]),
-      );
-
-    // A concurrent retry waits at this insert until the first attempt commits or fails.
-    if (
-      keyHash &&
-      !(await insertUnlessPresent(
-        tx,
-        tx.insertInto('idempotencyKeys').values({ keyHash, userId, createdAt: now }),
-      ))
-    ) {
-      const first = await tx
-        .selectFrom('idempotencyKeys')
-        .select('response')
-        .where('keyHash', '=', keyHash)
-        .executeTakeFirstOrThrow();
-      return first.response === null ? undefined : JSON.parse(first.response);
-    }
-    const answer = await task({ tx, now });
-    if (keyHash && answer !== undefined) {
-      await tx
-        .updateTable('idempotencyKeys')
-        .set({ response: JSON.stringify(answer) })
-        .where('keyHash', '=', keyHash)
-        .execute();
-    }
-    if (this.auditIsOwed) await this.audit(tx, answer);
-    return answer;
+  private begin<Result>(task: (work: Work) => Promise<Result>): Promise<Result> {
+    return transact(this.context, (work) => task({ ...work, actorId: this.viewer?.id }));
   }
 
-  private async audit(db: Database, answer: unknown): Promise<void> {
-    const { id, userId } = this.request.params as { id?: string; userId?: string };
-    await db
-      .insertInto('auditEntries')
-      .values({
-        id: newId(),
-        actorId: this.viewer?.id ?? '',
+  private async runAndAudit<Result>(
+    work: Work,
+    task: (work: Work) => Promise<Result>,
+    filedAs?: Parameters<WriteStep>[1],
+  ): Promise<Result> {
+    const result = await task(work);
+    if (this.isAudited && work.actorId) {
+      const { id, userId } = this.request.params as { id?: string; userId?: string };
+      const targetId = userId ?? id ?? (result as { id?: string } | undefined)?.id;
+      await writeAuditEntry(work, {
+        actorId: work.actorId,
         route: this.route.key,
-        action: contract[this.route.key].summary,
-        targetId: (userId ?? id ?? (answer as { id?: string } | undefined)?.id)?.slice(0, 64),
+        targetId,
         detail: this.detail,
-        createdAt: this.context.clock.now(),
-      })
-      .execute();
+        ...filedAs,
+      });
+    }
+    return result;
   }
 }

@@ -1,5 +1,6 @@
 import { contract } from '@finlit/shared/api/contract';
 import type { Endpoint } from '@finlit/shared/api/endpoint';
+import { Preview } from '@finlit/shared/api/preview';
 import { apiPrefix, splitRouteKey } from '@finlit/shared/api/request';
 import type { ObjectSchema } from 'joi';
 import { anyone } from './access';
@@ -19,8 +20,15 @@ function content(mediaType: string | undefined, schema: unknown): { content: obj
   return schema ? { content: { 'application/json': { schema } } } : undefined;
 }
 
+const previewParameter = {
+  name: 'preview',
+  in: 'query',
+  schema: { type: 'boolean' },
+  description: 'For staff. Saves nothing, and answers 200 with the Preview schema.',
+};
+
 function describeOperation({ key, access }: Route): object {
-  const { summary, query, body, upload, response, download, creates }: Endpoint = contract[key];
+  const { summary, query, body, upload, response, download, creates, previews }: Endpoint = contract[key];
   const { properties = {}, required = [] } = query ? toJsonSchema(query) : {};
   const answer = content(download, response);
   const status = creates ? 201 : 200;
@@ -40,6 +48,7 @@ function describeOperation({ key, access }: Route): object {
         required: required.includes(name),
         schema,
       })),
+      ...(previews ? [previewParameter] : []),
     ],
     requestBody: content(upload, body && toJsonSchema(body)),
     responses: {
@@ -63,7 +72,7 @@ export function describeApi(routes: Route[]): object {
     openapi: '3.1.0',
     info: { title: 'Financial Literacy Program', version: '1' },
     servers: [{ url: apiPrefix }],
-    components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    components: { schemas: { Preview }, securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
     paths,
   };
 }

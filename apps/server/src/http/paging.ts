@@ -3,6 +3,7 @@ import type { PageQuery } from '@finlit/shared/input/fields';
 import { limits } from '@finlit/shared/limits';
 import { type SelectQueryBuilder, type SqlBool, type StringReference, sql } from 'kysely';
 import { unindexed } from '../db/dialect';
+import { letOthersIn } from '../db/pace';
 import { badFields } from './problem';
 
 export type Position = [sortValue: string | number, id: string];
@@ -13,6 +14,20 @@ interface Order<Column> {
   descending?: boolean;
   /** A filter leaves few rows, so finding and sorting them beats walking the whole table in order. */
   isNarrow?: boolean;
+}
+
+/** A row with its place in the order. */
+interface Placed {
+  pageSortValue: string | number;
+  pageId: string;
+}
+
+function toPage<Row extends Placed>(rows: Row[], limit: number): PageOf<Row> {
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows.slice(0, limit),
+    nextCursor: last ? encodeCursor([last.pageSortValue, last.pageId]) : null,
+  };
 }
 
 export function encodeCursor(position: Position): string {
@@ -53,10 +68,29 @@ export async function readPage<DB, Table extends keyof DB, Row, Item>(
       sql<SqlBool>`${by} ${past}= ${lastValue} and (${by} ${past} ${lastValue} or ${id} ${past} ${lastId})`,
     );
   }
-  const rows = (await page.execute()) as (Row & { pageSortValue: string | number; pageId: string })[];
-  const last = rows.length > limit ? rows[limit - 1] : undefined;
-  return {
-    items: rows.slice(0, limit).map((row) => toItem(row)),
-    nextCursor: last ? encodeCursor([last.pageSortValue, last.pageId]) : null,
-  };
+  const { items, nextCursor } = toPage((await page.execute()) as (Row & Placed)[], limit);
+  return { items: items.map((row) => toItem(row)), nextCursor };
+}
+
+/** For a filter that only code can apply. It reads on, in steps, until the page is full or the rows run out. */
+export async function readSiftedPage<DB, Table extends keyof DB, Row, Item>(
+  query: SelectQueryBuilder<DB, Table, Row>,
+  { limit = limits.defaultPageSize, cursor }: PageQuery,
+  order: Order<StringReference<DB, Table>>,
+  sift: (rows: (Row & Placed)[]) => Promise<(Item & Placed)[]>,
+): Promise<PageOf<Item>> {
+  const kept: (Item & Placed)[] = [];
+  let next = cursor;
+  do {
+    const step = await readPage(
+      query,
+      { limit: Math.max(200, limit * 10), cursor: next },
+      order,
+      (row) => row as Row & Placed,
+    );
+    kept.push(...(await sift(step.items)));
+    next = step.nextCursor ?? undefined;
+    await letOthersIn();
+  } while (next && kept.length <= limit);
+  return toPage(kept, limit);
 }

@@ -10,6 +10,7 @@ import { anyone, forbidden } from './access';
 import { readToken } from './credentials';
 import { readInput } from './input';
 import { Ledger } from './ledger';
+import { previewChange, takePreviewFlag } from './preview';
 import type { Download, Route } from './route';
 
 declare module 'fastify' {
@@ -65,21 +66,46 @@ export function registerRoute(
     },
 
     async handler(request, reply) {
-      const ledger = new Ledger(context, route, request, request.who?.viewer ?? null);
-      const input = {
+      const viewer = request.who?.viewer ?? null;
+      const { isPreview, rest } = takePreviewFlag(
+        request.query,
+        endpoint.previews === true && viewer?.role === 'staff',
+      );
+      const query = readInput(endpoint.query, rest);
+      const body = endpoint.upload
+        ? (request.body ?? Buffer.alloc(0))
+        : readInput(endpoint.body, request.body);
+      const inputFor = ({ write, writeStep, writeEach, noteForAudit }: Ledger): object => ({
         ...request.who,
         params: request.params,
-        query: readInput(endpoint.query, request.query),
-        body: endpoint.upload ? (request.body ?? Buffer.alloc(0)) : readInput(endpoint.body, request.body),
-        write: ledger.write,
-        noteForAudit: ledger.noteForAudit,
+        query,
+        body,
+        write,
+        writeStep,
+        writeEach,
+        noteForAudit,
         http: { request, reply },
-      };
+      });
+      const ledger = new Ledger(context, route, request, viewer);
+      const input = inputFor(ledger);
+      await route.reach?.(context, input);
       if (route.policy && !(await route.policy(context, input))) throw forbidden();
+      if (isPreview) {
+        // The handler gets the trial as its database, so it cannot start a transaction that would last.
+        const preview = await previewChange(context, viewer?.id, (trial) =>
+          route.handle(
+            { ...context, db: trial.tx },
+            inputFor(new Ledger(context, route, request, viewer, trial)),
+          ),
+        );
+        return reply.type('application/json; charset=utf-8').send(JSON.stringify(preview));
+      }
       const answer = await route.handle(context, input);
-      await ledger.close(answer);
 
-      if (endpoint.download) return sendDownload(reply, endpoint.download, answer as Download);
+      if (endpoint.download) {
+        await ledger.auditDownload();
+        return sendDownload(reply, endpoint.download, answer as Download);
+      }
       if (!endpoint.response) return reply.code(204).send();
 
       reply.code(status);

@@ -3,7 +3,8 @@ import type { BodyOf, Contract, ParamsOf, QueryOf, ResponseOf, RouteKey } from '
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Work } from '../db/transact';
 import type { Context } from '../ports/context';
-import type { Access } from './access';
+import type { Access, StaffMember } from './access';
+import type { WriteEach, WriteStep } from './ledger';
 
 export interface Download {
   content: Buffer | string | Readable;
@@ -27,14 +28,22 @@ export interface RouteRequest<Key extends RouteKey> {
    * It begins with no read, so a lock taken first sees the newest rows.
    */
   write(task: (work: Work) => Promise<Answer<Key>>): Promise<Answer<Key>>;
+  /** For a change that takes several transactions, or whose answer holds a secret and must not be kept for a retry. */
+  writeStep: WriteStep;
+  writeEach: WriteEach;
   /** Adds a few words to the audit entry, such as "approved" or "120 rows". Never a person's details. */
   noteForAudit(detail: string): void;
   /** For the few routes that deal in cookies, signatures or addresses. */
   http: { request: FastifyRequest; reply: FastifyReply };
 }
 
+/** Throws if the request goes beyond her reach. */
+export type ReachCheck<Request> = (context: Context, request: Request) => Promise<void> | void;
+
 export interface RouteDefinition<Key extends RouteKey, Who> {
   access: Access<Who>;
+  /** How a staff member's reach limits the route. See belonging/reach.ts. */
+  reach?: ReachCheck<NoInfer<RouteRequest<Key> & Who>>;
   /** Asks about the record, once the input has been checked. False gives 403. */
   policy?(context: Context, request: RouteRequest<Key> & Who): Promise<boolean> | boolean;
   /** Staff's changes are audited, and reads are not, unless this says otherwise. */
@@ -46,6 +55,7 @@ export interface RouteDefinition<Key extends RouteKey, Who> {
 export interface Route {
   key: RouteKey;
   access: Access<object>;
+  reach?(context: Context, request: object): Promise<void> | void;
   policy?(context: Context, request: object): Promise<boolean> | boolean;
   audited?: boolean;
   handle(context: Context, request: object): Promise<unknown>;
@@ -53,7 +63,7 @@ export interface Route {
 
 export function route<Key extends RouteKey, Who extends object>(
   key: Key,
-  definition: RouteDefinition<Key, Who>,
+  definition: RouteDefinition<Key, Who> & NoInfer<Who extends StaffMember ? { reach: unknown } : unknown>,
 ): Route {
   return { key, ...definition };
 }

@@ -51,3 +51,12 @@ export async function enqueue<Payload>(
   };
   await insertUnlessPresent(tx, tx.insertInto('jobs').values(row));
 }
+
+/** Queues failed jobs again: these, or with no ids all of them. */
+export async function retryJobs({ tx, now }: Work, ids?: string[]): Promise<number> {
+  const failed = tx
+    .updateTable('jobs')
+    .set({ failedAt: null, lastError: null, attempts: 0, runAt: now })
+    .where('failedAt', 'is not', null);
+  return Number((await (ids ? failed.where('id', 'in', ids) : failed).executeTakeFirst()).numUpdatedRows);
+}

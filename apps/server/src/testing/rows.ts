@@ -1,12 +1,13 @@
 // Rows written straight to the database, for the setting of a test. What a test is about goes through HTTP.
+
 import type { Role } from '@finlit/shared/people/roles';
 import { dayAt } from '@finlit/shared/time/days';
 import { day, hour } from '@finlit/shared/time/units';
 import type { Insertable } from 'kysely';
+import { searchColumn } from '../db/search';
 import type { Tables } from '../db/tables';
 import { newId } from '../db/tokens';
 import { transact } from '../db/transact';
-import { searchColumn } from '../db/values';
 import { createUser } from '../features/people/service';
 import { startSignIn } from '../features/sign-in/service';
 import type { Context } from '../ports/context';
@@ -100,17 +101,21 @@ export function createRows(context: Pick<Context, 'db' | 'clock'>, url: string) 
       await db.insertInto('cohortMembers').values({ cohortId, userId, createdAt: clock.now() }).execute();
     },
 
-    /** An approved enrollment, with its place in the cohort. */
+    /** An approved enrollment, with its place in the cohort. Unless told otherwise, she has had it from before any class. */
     async seat(
       { programId, cohortId }: { programId: string; cohortId: string },
       userId: string,
+      seatedAt = clock.now() - 365 * day,
     ): Promise<string> {
       const row = { ...fresh(), userId, programId, cohortId, updatedAt: clock.now() };
       await db
         .insertInto('enrollments')
         .values({ ...row, status: 'approved', active: 1 })
         .execute();
-      await rows.member(cohortId, userId);
+      await db
+        .insertInto('cohortMembers')
+        .values({ cohortId, userId, seatedAt, createdAt: seatedAt })
+        .execute();
       return row.id;
     },
 

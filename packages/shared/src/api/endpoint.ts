@@ -15,6 +15,8 @@ export interface Endpoint {
   /** The answer is a file of this media type, not JSON. */
   download?: string;
   creates?: true;
+  /** With `?preview=true`, staff get a `Preview` of the change, and nothing is saved. */
+  previews?: true;
 }
 
 export type Endpoints = Record<`${Method} /${string}`, Endpoint>;

@@ -9,6 +9,10 @@ export type RouteKey = keyof Contract;
 export type ReadKey = Extract<RouteKey, `GET ${string}`>;
 export type ListKey = { [Key in ReadKey]: ResponseOf<Key> extends PageOf<unknown> ? Key : never }[ReadKey];
 
+export type PreviewKey = {
+  [Key in RouteKey]: Contract[Key] extends { previews: true } ? Key : never;
+}[RouteKey];
+
 export interface PageOf<Item> {
   items: Item[];
   nextCursor: string | null;

@@ -47,6 +47,8 @@ export const AttendanceRecord = Type.Object({
   missedInARow: Count,
   threshold: Count,
   ended: Flag,
+  /** The program was archived with classes still to come, so it earns no certificates. */
+  calledOff: Flag,
   completed: Flag,
   drifting: Flag,
 });
@@ -67,7 +69,12 @@ export const attendanceContract = {
   'GET /sessions/:id/attendance': {
     summary: "Read a session's roster",
     query: field.pageQuery(),
-    response: Type.Object({ session: ClassSession, ...Page(RosterEntry).properties }),
+    response: Type.Object({
+      session: ClassSession,
+      ...Page(RosterEntry).properties,
+      /** Students who got their seats after it. They can be marked, and it counts for them only if they are. */
+      joinedLater: Type.Array(RosterEntry),
+    }),
   },
   'POST /sessions/:id/attendance': {
     summary: 'Mark attendance',

@@ -14,7 +14,7 @@ export const defaultThreshold = 80;
 export const missesThatMeanDrifting = 2;
 
 export const attendanceRateDefinition =
-  'Sessions attended, out of those at which attendance was taken. Excused sessions are left out, and a student who was not marked counts as absent.';
+  'Sessions attended, out of those at which attendance was taken while she had a seat. Excused sessions are left out, and a student who was not marked counts as absent.';
 
 export const completedDefinition =
   "Approved students whose program has ended and whose attendance met the program's threshold.";

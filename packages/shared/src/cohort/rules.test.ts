@@ -5,7 +5,7 @@ import { mailLink, phoneLink } from './contact-links';
 import { sharedContact } from './rules';
 
 const now = Date.parse('2027-01-11T15:00:00Z');
-const party = { role: fc.constantFrom(...roles), cleared: fc.boolean() };
+const party = { role: fc.constantFrom(...roles), cleared: fc.boolean(), isProtected: fc.boolean() };
 const member = fc.record({
   ...party,
   email: fc.constant('ana@example.org'),
@@ -15,14 +15,12 @@ const member = fc.record({
   sharePhone: fc.boolean(),
 });
 
-test('a detail is given only if it is shared, and never between a student and an uncleared adult', () => {
+test('a detail is given only if it is shared, and never between someone protected and an uncleared adult', () => {
   fc.assert(
     fc.property(member, fc.record(party), (her, viewer) => {
       const { email, phone } = sharedContact(her, viewer, now);
-      const pair = [her, viewer];
-      const apart =
-        pair.some(({ role }) => role === 'student') &&
-        pair.some(({ role, cleared }) => ['volunteer', 'alumna'].includes(role) && !cleared);
+      const isUnchecked = ({ role, cleared }) => ['volunteer', 'alumna'].includes(role) && !cleared;
+      const apart = (her.isProtected && isUnchecked(viewer)) || (viewer.isProtected && isUnchecked(her));
       expect(email !== null).toBe(her.shareEmail && !apart);
       expect(phone !== null).toBe(
         her.sharePhone && !apart && ['2008-12', '1990-06'].includes(her.birthMonth),

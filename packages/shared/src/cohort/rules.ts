@@ -5,6 +5,8 @@ export interface Party {
   role: Role;
   /** Has a current background check. */
   cleared: boolean;
+  /** A student, or an alumna under 18. */
+  isProtected: boolean;
 }
 
 export interface Sharer extends Party {
@@ -15,8 +17,8 @@ export interface Sharer extends Party {
   sharePhone: boolean;
 }
 
-/** This goes by role, whatever her age. */
-export function needsClearance({ role, cleared }: Party): boolean {
+/** Whatever her age, since anyone can claim to be young. */
+export function needsClearance({ role, cleared }: Pick<Party, 'role' | 'cleared'>): boolean {
   return (role === 'volunteer' || role === 'alumna') && !cleared;
 }
 
@@ -27,8 +29,7 @@ export function sharedContact(
   now: number,
 ): { email: string | null; phone: string | null } {
   const keptApart =
-    (member.role === 'student' && needsClearance(viewer)) ||
-    (viewer.role === 'student' && needsClearance(member));
+    (member.isProtected && needsClearance(viewer)) || (viewer.isProtected && needsClearance(member));
   if (keptApart) return { email: null, phone: null };
   return {
     email: member.shareEmail ? member.email : null,

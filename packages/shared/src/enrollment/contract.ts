@@ -28,7 +28,9 @@ export const Enrollment = Type.Object({
   status: OneOf(enrollmentStatuses),
   cohortId: Nullable(Id),
   cohortName: Nullable(Text),
-  /** 1 is next in line. */
+  /** It was withdrawn by a change of her role or school, and not by her. */
+  lapsed: Flag,
+  /** 1 is next in line. Earlier registrations that are still pending count too. */
   waitlistPlace: Nullable(Count),
   createdAt: Instant,
   updatedAt: Instant,
@@ -82,11 +84,13 @@ export const enrollmentContract = {
   },
   'PATCH /enrollments/:id': {
     summary: 'Change a registration',
+    previews: true,
     body: enrollmentChange,
     response: Enrollment,
   },
   'POST /enrollments/changes': {
     summary: 'Change several registrations',
+    previews: true,
     body: bulkChange,
     response: BulkResult,
   },

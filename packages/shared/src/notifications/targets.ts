@@ -10,6 +10,7 @@ const targetPaths = {
   certificate: () => '/attendance',
   profile: () => '/profile',
   person: (id: string) => `/console/people/${id}`,
+  registrations: (programId: string) => `/console/queue?programId=${programId}`,
   concern: (id: string) => `/console/concerns/${id}`,
 };
 

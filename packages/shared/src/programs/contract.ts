@@ -18,6 +18,7 @@ export const Program = Type.Object({
   waitlistCount: Count,
   ended: Flag,
   archived: Flag,
+  schoolArchived: Flag,
   cohorts: Type.Array(Type.Object({ id: Id, name: Text, version: Count, studentCount: Count })),
   version: Count,
 });
@@ -85,9 +86,19 @@ export const programsContract = {
   },
   'POST /programs': { summary: 'Add a program', body: programInput, response: Program, creates: true },
   'GET /programs/:id': { summary: 'Read a program', response: ProgramDetail },
-  'PATCH /programs/:id': { summary: 'Edit a program', body: programChanges, response: Program },
-  'DELETE /programs/:id': { summary: 'Archive a program' },
-  'POST /programs/:id/copies': { summary: 'Copy a program', body: copyInput, response: BulkResult },
+  'PATCH /programs/:id': {
+    summary: 'Edit a program',
+    previews: true,
+    body: programChanges,
+    response: Program,
+  },
+  'DELETE /programs/:id': { summary: 'Archive a program', previews: true },
+  'POST /programs/:id/copies': {
+    summary: 'Copy a program',
+    previews: true,
+    body: copyInput,
+    response: BulkResult,
+  },
   'POST /programs/registration': {
     summary: 'Open or close registration for several programs',
     body: registrationSwitch,
@@ -112,12 +123,16 @@ export const programsContract = {
     creates: true,
   },
   'PATCH /cohorts/:id': { summary: 'Rename a cohort', body: cohortInput, response: Cohort },
-  'DELETE /cohorts/:id': { summary: 'Archive a cohort' },
+  'DELETE /cohorts/:id': { summary: 'Archive a cohort', previews: true },
   'GET /cohorts/:id/people': {
     summary: 'List everyone in a cohort, verified or not',
     query: field.pageQuery<{ search?: string }>({ search: field.search }),
     response: Page(ProgramMember),
   },
-  'PUT /cohorts/:id/members/:userId': { summary: 'Put a person in a cohort', response: ProgramMember },
-  'DELETE /cohorts/:id/members/:userId': { summary: 'Take a person out of a cohort' },
+  'PUT /cohorts/:id/members/:userId': {
+    summary: 'Put a person in a cohort',
+    previews: true,
+    response: ProgramMember,
+  },
+  'DELETE /cohorts/:id/members/:userId': { summary: 'Take a person out of a cohort', previews: true },
 } as const satisfies Endpoints;

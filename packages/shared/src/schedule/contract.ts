@@ -97,19 +97,22 @@ export const scheduleContract = {
   'GET /sessions/:id': { summary: 'Read a session or event', response: Session },
   'POST /sessions': {
     summary: 'Add a session or event',
+    previews: true,
     body: sessionInput,
     response: Session,
     creates: true,
   },
   'PATCH /sessions/:id': {
     summary: 'Edit a session or event',
+    previews: true,
     query: scopeQuery,
     body: sessionChanges,
     response: Session,
   },
-  'DELETE /sessions/:id': { summary: 'Cancel a session or event', query: scopeQuery },
+  'DELETE /sessions/:id': { summary: 'Cancel a session or event', previews: true, query: scopeQuery },
   'POST /sessions/cancel': {
     summary: 'Cancel several sessions or events',
+    previews: true,
     body: Joi.object<{ ids: string[] }>({ ids: field.ids('Sessions').min(1).required() }),
   },
   'GET /sessions/:id/cancellation': {
@@ -119,6 +122,7 @@ export const scheduleContract = {
   },
   'POST /session-series': {
     summary: 'Add a series of sessions',
+    previews: true,
     body: seriesInput,
     response: SessionSeries,
     creates: true,

@@ -38,9 +38,14 @@ export const schoolsContract = {
   'POST /schools': { summary: 'Add a school', body: schoolInput, response: School, creates: true },
   'GET /schools/:id': { summary: 'Read a school', response: School },
   'GET /schools/:id/usage': { summary: "Count a school's people and programs", response: SchoolUsage },
-  'PATCH /schools/:id': { summary: 'Edit a school', body: schoolChanges, response: School },
+  'PATCH /schools/:id': { summary: 'Edit a school', previews: true, body: schoolChanges, response: School },
   'POST /schools/:id/confirm': { summary: 'Confirm a school', response: School },
-  'POST /schools/:id/merge': { summary: 'Merge a school into another', body: mergeInput, response: School },
-  'DELETE /schools/:id': { summary: 'Delete or archive a school' },
+  'POST /schools/:id/merge': {
+    summary: 'Merge a school into another',
+    previews: true,
+    body: mergeInput,
+    response: School,
+  },
+  'DELETE /schools/:id': { summary: 'Delete or archive a school', previews: true },
   'POST /schools/:id/restore': { summary: 'Restore an archived school', response: School },
 } as const satisfies Endpoints;

@@ -1,6 +1,6 @@
 import type { ListedResource } from '@finlit/shared/resources/contract';
 import { topicNames } from '@finlit/shared/resources/names';
-import { toSearchText } from '@finlit/shared/text/search';
+import { matchesText } from '@finlit/shared/text/search';
 import Library from 'lucide-react-native/icons/library';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
@@ -37,11 +37,9 @@ export function ResourceLibrary({ marketCard }: { marketCard: ReactNode }): Reac
   const matching = useList('GET /resources', { query: { search, topic } }, { enabled: asksServer });
 
   // The saved list answers while she is offline, and until the server does.
-  const words = toSearchText(search).split(' ');
+
   const saved = all.data?.filter(
-    (item) =>
-      (!topic || item.topic === topic) &&
-      words.every((word) => toSearchText(item.title, item.topic).includes(word)),
+    (item) => (!topic || item.topic === topic) && matchesText(`${item.title} ${item.topic}`, search),
   );
   const shown = asksServer ? { ...matching, data: matching.data ?? saved } : { ...all, data: saved };
 

@@ -1,4 +1,4 @@
-import { toSearchText } from '@finlit/shared/text/search';
+import { matchesText } from '@finlit/shared/text/search';
 import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -30,9 +30,7 @@ function hookFor<Value extends string>(
 ): (search: string) => Loaded<Option<Value>[]> {
   if (typeof source === 'function') return source;
   return (search) => ({
-    data: source
-      .filter(({ label, detail }) => toSearchText(label, detail).includes(toSearchText(search)))
-      .slice(0, 60),
+    data: source.filter(({ label, detail }) => matchesText(`${label} ${detail ?? ''}`, search)).slice(0, 60),
     error: null,
     refetch: async () => {},
   });

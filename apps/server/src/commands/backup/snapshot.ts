@@ -21,7 +21,7 @@ import type { FileStore } from '../../ports/files';
 import { readyDatabase } from '../serve';
 
 /** A server that was started once and never used has rows in these. */
-const unusedInstallationTables = ['jobs', 'seriesCache', 'setupLinks', 'signInCodes', 'signIns'];
+const unusedInstallationTables = ['jobs', 'seriesCache', 'setupLinks', 'signInCodes', 'signIns', 'upgrades'];
 
 export function filesIn(dataDir: string): FileStore {
   return createFileStore({ dataDir, s3: null });

@@ -13,6 +13,7 @@ import * as imports from './011-imports';
 import * as safeguarding from './012-safeguarding';
 import * as attendance from './013-attendance';
 import * as surveys from './014-surveys';
+import * as belonging from './015-belonging';
 
 /** A released migration is never edited: a change is a new one at the end. */
 export const migrations: Record<string, Migration> = {
@@ -30,4 +31,5 @@ export const migrations: Record<string, Migration> = {
   '012-safeguarding': safeguarding,
   '013-attendance': attendance,
   '014-surveys': surveys,
+  '015-belonging': belonging,
 };

@@ -62,3 +62,16 @@ export async function createTable<Name extends string>(
   for (const name of keys.sparse ?? [])
     await (isMysql(db) ? index([name]) : index([name]).where(sql.ref(name), 'is not', null)).execute();
 }
+
+export async function addColumn(db: AnyDatabase, table: string, name: string, column: Column): Promise<void> {
+  await db.schema.alterTable(table).addColumn(name, column.type, constrain(column)).execute();
+}
+
+export async function addIndex(db: AnyDatabase, table: string, columns: string[]): Promise<void> {
+  await db.schema.createIndex(indexName(table, columns)).on(table).columns(columns).execute();
+}
+
+export async function dropIndex(db: AnyDatabase, table: string, columns: string[]): Promise<void> {
+  const drop = db.schema.dropIndex(indexName(table, columns));
+  await (isMysql(db) ? drop.on(table) : drop).execute();
+}

@@ -15,8 +15,7 @@ export interface AttendanceTables {
   attendance: AttendanceTable;
   /** Every mark that has arrived, under the id that its device gave it. */
   attendanceMarks: AttendanceTable & { id: string; receivedAt: number };
-  /** Enrollments in running programs with enough missed sessions that they could be drifting. */
-  attendanceWatch: { id: string; programId: string };
+
   /** Its id is the program's. A program without a row has the default threshold. */
   attendanceThresholds: { id: string; percent: number; version: Generated<number> };
   /** How she shares a certificate. Its id is the enrollment's, and the row also records that she has been told of it. */

@@ -13,6 +13,8 @@ export interface ProgramsTable {
   endDate: string;
   /** Raised by every change of seats, only in order to take the row's lock. */
   lockCount: Generated<number>;
+  /** Seats that have freed, and that the waitlist has not been able to take yet. */
+  seatsToOffer: Generated<number>;
   /** Its title, then its term. */
   searchText: string;
   archivedAt: number | null;
@@ -28,7 +30,8 @@ export interface EnrollmentsTable {
   /** 1 while pending, approved or waitlisted, else null, so that a unique key allows one active row. */
   active: 1 | null;
   cohortId: string | null;
-  waitlistOrder: number | null;
+  /** What it was when a change of her role or school withdrew it. Null where she chose to withdraw. */
+  lapsedFrom: 'pending' | 'approved' | 'waitlisted' | null;
   version: Generated<number>;
   createdAt: number;
   updatedAt: number;
@@ -44,7 +47,22 @@ export interface ProgramTables {
     version: Generated<number>;
     createdAt: number;
   };
-  /** Everyone in a cohort: approved students, and the volunteers and graduates whom staff added. */
-  cohortMembers: { cohortId: string; userId: string; createdAt: number };
+  /** Everyone in a cohort now: approved students, and the volunteers and graduates whom staff added. */
+  cohortMembers: {
+    cohortId: string;
+    userId: string;
+    /** Since when its classes count for her. Null for someone who has no seat. */
+    seatedAt: number | null;
+    createdAt: number;
+  };
+  /** Periods of membership that are over. */
+  pastMemberships: {
+    id: string;
+    cohortId: string;
+    userId: string;
+    seated: Bit;
+    startedAt: number;
+    endedAt: number;
+  };
   enrollments: EnrollmentsTable;
 }

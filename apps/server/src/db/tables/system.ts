@@ -15,6 +15,10 @@ export interface SystemTables {
     createdAt: number;
   };
   idempotencyKeys: { keyHash: string; userId: string; response: string | null; createdAt: number };
+  /** How far each upgrade of stored rows has got. See db/upgrade.ts. */
+  upgrades: { id: string; position: string; finishedAt: number | null };
+  /** The people and records, besides its target, that an audited change touched. */
+  auditSubjects: { subjectId: string; entryId: string };
   /** Ids only. Names are looked up when the log is read, so a deleted person leaves none behind. */
   auditEntries: {
     id: string;

@@ -14,7 +14,7 @@ test('each audience reaches exactly the people that its head count promised', as
   const cases = [
     [{}, 'Everyone', [...memberPersonas]],
     [{ roles: ['alumna', 'volunteer'] }, 'Volunteers, Alumnae', ['volunteer', 'alumna']],
-    [{ schoolIds: [schoolId] }, 'Everyone · Lincoln High', ['stranger', 'student', 'volunteer', 'alumna']],
+    [{ schoolIds: [schoolId] }, 'Everyone · Lincoln High', ['student', 'volunteer', 'alumna']],
     [{ programIds: [programId], roles: ['student'] }, 'Students · Money Basics at Lincoln High', ['student']],
     [
       { cohortIds: [cohortId] },

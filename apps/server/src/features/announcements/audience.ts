@@ -1,39 +1,8 @@
 import type { Audience } from '@finlit/shared/announcements/inputs';
 import { roleGroupNames, roles } from '@finlit/shared/people/roles';
+import { selectAudience } from '../../belonging/audience';
 import type { Database } from '../../db/tables';
 import { badFields } from '../../http/problem';
-
-/** What is said to a cohort can hold its place or its video link, so only verified members count. */
-function selectMembers(db: Database) {
-  return db
-    .selectFrom('cohortMembers')
-    .innerJoin('cohorts', 'cohorts.id', 'cohortMembers.cohortId')
-    .innerJoin('programs', 'programs.id', 'cohorts.programId')
-    .innerJoin('users as member', 'member.id', 'cohortMembers.userId')
-    .select('cohortMembers.userId')
-    .where('member.verifiedAt', 'is not', null);
-}
-
-/** A school's people are those who go there, and those in its current cohorts, such as its volunteers. */
-export function selectAudience(db: Database, { roles: chosen, schoolIds, programIds, cohortIds }: Audience) {
-  const members = selectMembers(db);
-  const current = members.where('cohorts.archivedAt', 'is', null);
-  const people = db.selectFrom('users').where('suspendedAt', 'is', null);
-  return (chosen ? people.where('role', 'in', chosen) : people).where((eb) => {
-    const places = [
-      schoolIds && eb('schoolId', 'in', schoolIds),
-      schoolIds &&
-        eb(
-          'id',
-          'in',
-          current.where('programs.schoolId', 'in', schoolIds).where('programs.archivedAt', 'is', null),
-        ),
-      programIds && eb('id', 'in', current.where('programs.id', 'in', programIds)),
-      cohortIds && eb('id', 'in', members.where('cohorts.id', 'in', cohortIds)),
-    ].filter((place) => place !== undefined);
-    return places.length > 0 ? eb.or(places) : eb.and([]);
-  });
-}
 
 /** Programs and cohorts share names from school to school, so each is named with its school. */
 async function namePlaces(db: Database, { schoolIds, programIds, cohortIds }: Audience): Promise<string[]> {

@@ -1,5 +1,12 @@
+import { upgradeOfSearchText } from '../../db/upgrade';
 import type { Feature } from '../feature';
 import { announceJob } from './jobs';
 import { announcementRoutes } from './routes';
 
-export const announcementsFeature: Feature = { routes: announcementRoutes, jobs: [announceJob] };
+export const announcementsFeature: Feature = {
+  upgrades: [
+    upgradeOfSearchText('announcements', ({ title, audienceLabel, body }) => [title, audienceLabel, body]),
+  ],
+  routes: announcementRoutes,
+  jobs: [announceJob],
+};

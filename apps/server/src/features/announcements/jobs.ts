@@ -1,11 +1,11 @@
 import type { Selectable } from 'kysely';
+import { selectAudience } from '../../belonging/audience';
 import { withRest } from '../../db/pace';
 import type { AnnouncementsTable } from '../../db/tables/notifications';
 import { transact, type Work } from '../../db/transact';
 import { inBatches } from '../../db/values';
 import type { Job } from '../../jobs/job';
 import { notify, shorten } from '../notifications/public';
-import { selectAudience } from './audience';
 
 const peoplePerRead = 2000;
 const peoplePerWrite = 50;
@@ -27,7 +27,7 @@ async function tell(
     .executeTakeFirst();
   if (numUpdatedRows === 0n) return;
   await notify(work, userIds, {
-    kind: 'announcement',
+    kind: 'essential',
     title,
     body: shorten(body, 160),
     targetType: 'announcement',

@@ -2,12 +2,14 @@ import type { SentAnnouncement } from '@finlit/shared/announcements/contract';
 import { countOf } from '@finlit/shared/text/counts';
 import { toInstant } from '@finlit/shared/time/units';
 import type { Selectable } from 'kysely';
+import { isForVerifiedOnly, placesOf } from '../../belonging/audience';
+import { everywhereOnly, overRecords } from '../../belonging/reach';
+import { matchesSearch, searchColumn } from '../../db/search';
 import type { AnnouncementsTable } from '../../db/tables/notifications';
 import { newId } from '../../db/tokens';
-import { matchesSearch, searchColumn } from '../../db/values';
 import { members, staff } from '../../http/access';
 import { readPage } from '../../http/paging';
-import { badFields, found } from '../../http/problem';
+import { badFields, found, notFound } from '../../http/problem';
 import { route } from '../../http/route';
 import { enqueue } from '../../jobs/job';
 import { describeAudience } from './audience';
@@ -30,6 +32,7 @@ function toAnnouncement(row: Selectable<AnnouncementsTable>): SentAnnouncement {
 export const announcementRoutes = [
   route('GET /announcements', {
     access: staff,
+    reach: everywhereOnly,
     handle({ db }, { query }) {
       const all = db.selectFrom('announcements').selectAll();
       const matching = query.search ? all.where(matchesSearch('searchText', query.search)) : all;
@@ -46,19 +49,23 @@ export const announcementRoutes = [
         .select('notifications.id')
         .where('userId', '=', viewer.id)
         .where('uniqueKey', '=', noticeKey(params.id));
-      const visible = viewer.role === 'staff' ? one : one.where(({ exists }) => exists(herNotice));
-      return toAnnouncement(found(await visible.executeTakeFirst(), 'announcement'));
+      const visible = viewer.reach === 'everywhere' ? one : one.where(({ exists }) => exists(herNotice));
+      const row = found(await visible.executeTakeFirst(), 'announcement');
+      if (!viewer.verified && isForVerifiedOnly(JSON.parse(row.audience))) throw notFound('announcement');
+      return toAnnouncement(row);
     },
   }),
 
   route('POST /announcements/head-count', {
     access: staff,
+    reach: overRecords(({ body }) => placesOf(body)),
     audited: false,
     handle: ({ db }, { body }) => describeAudience(db, body),
   }),
 
   route('POST /announcements', {
     access: staff,
+    reach: overRecords(({ body }) => placesOf(body.audience)),
     async handle({ db }, { body: { title, body, audience }, write, noteForAudit }) {
       const size = await describeAudience(db, audience);
       if (size.headCount === 0) throw badFields({ audience: 'Nobody is in this audience yet.' });

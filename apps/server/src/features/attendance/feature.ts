@@ -2,11 +2,11 @@ import { toInstant } from '@finlit/shared/time/units';
 import type { Feature } from '../feature';
 import { recordRoutes } from './record-routes';
 import { rosterRoutes } from './roster-routes';
-import { pruneWatchList } from './watch-list';
+import { deriveSeatPeriods } from './seat-history';
 
 export const attendanceFeature: Feature = {
   routes: [...rosterRoutes, ...recordRoutes],
-  jobs: [pruneWatchList],
+  upgrades: [deriveSeatPeriods],
 
   // Marks that she made for others stay. They hold only her id, which then names nobody.
   async erasePerson({ tx }, { id }) {

@@ -5,8 +5,7 @@ import { forUpdate, insertUnlessPresent, upsert } from '../../db/dialect';
 import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
 import { conflict } from '../../http/problem';
-import { readClass, selectRoster, toEntries } from './roster';
-import { refreshWatchList } from './watch-list';
+import { readClass, selectMarkable, toEntries } from './roster';
 
 /** Works the standing marks out again from all that have arrived, so that the order of arrival never matters. */
 async function settle({ tx }: Work, sessionId: string, userIds: string[]): Promise<void> {
@@ -43,7 +42,7 @@ export async function recordMarks(
   if (session.cancelled) throw conflict('That session was cancelled, so it has no attendance.', 'no-class');
 
   const named = [...new Set(input.marks.map(({ userId }) => userId))];
-  const roster = selectRoster(tx, session).where('users.id', 'in', named);
+  const roster = selectMarkable(tx, session, now).where('users.id', 'in', named);
   const onRoster = (await roster.execute()).map(({ id }) => id);
   const sentAt = input.sentAt ? Date.parse(input.sentAt) : now;
   const rows = input.marks
@@ -66,8 +65,7 @@ export async function recordMarks(
   if (rows.length > 0) {
     await insertUnlessPresent(tx, tx.insertInto('attendanceMarks').values(rows));
     await settle(work, sessionId, onRoster);
-    if (session.programId && session.cohortId)
-      await refreshWatchList(work, session.programId, session.cohortId);
+    work.effects.touch(onRoster);
   }
   return {
     entries: await toEntries(tx, sessionId, await roster.execute()),

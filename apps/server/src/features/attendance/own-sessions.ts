@@ -1,35 +1,38 @@
-import { sql } from 'kysely';
+import type { ResponseOf } from '@finlit/shared/api/types';
+import type { PageQuery } from '@finlit/shared/input/fields';
+import { dayAt } from '@finlit/shared/time/days';
+import { unindexed } from '../../db/dialect';
+import { isAmong } from '../../db/narrowing';
 import type { Database } from '../../db/tables';
+import { readPage } from '../../http/paging';
+import { sessionsInPlace } from '../schedule/public';
+import { countedClassesOf, readHistory } from './classes';
 
-/** Sessions at which she was marked, and her cohorts' finished ones at which only others were. */
-export function selectOwnSessions(db: Database, userId: string, now: number) {
-  const taken = db
+/** The classes that count for her in any program, and the events at which she was marked. */
+export async function listOwnSessions(
+  db: Database,
+  userId: string,
+  query: PageQuery,
+  now: number,
+): Promise<ResponseOf<'GET /me/attendance/sessions'>> {
+  const programs = await db
     .selectFrom('enrollments')
-    .innerJoin('sessions', 'sessions.cohortId', 'enrollments.cohortId')
-    .select('sessions.id as sessionId')
-    .where('enrollments.userId', '=', userId)
-    .where('enrollments.active', '=', 1)
-    .where('sessions.endsAt', '<=', now)
-    .where((eb) =>
-      eb.exists(eb.selectFrom('attendance').select('sessionId').whereRef('sessionId', '=', 'sessions.id')),
-    );
-  const marked = db.selectFrom('attendance').select('sessionId').where('userId', '=', userId);
-  return db
-    .selectFrom(marked.union(taken).as('hers'))
-    .innerJoin('sessions', 'sessions.id', 'hers.sessionId')
-    .leftJoin('attendance', (join) =>
-      join.onRef('attendance.sessionId', '=', 'sessions.id').on('attendance.userId', '=', userId),
-    )
-    .leftJoin('cohorts', 'cohorts.id', 'sessions.cohortId')
-    .leftJoin('programs', 'programs.id', 'cohorts.programId')
-    .leftJoin('schools', 'schools.id', 'programs.schoolId')
-    .select([
-      'sessions.id',
-      'sessions.title',
-      'sessions.startsAt',
-      'programs.title as programTitle',
-      'attendance.status',
-      sql<string>`coalesce(schools.timeZone, sessions.timeZone, 'UTC')`.as('timeZone'),
-    ])
-    .where('sessions.cancelledAt', 'is', null);
+    .select(['userId', 'programId'])
+    .distinct()
+    .where('userId', '=', userId)
+    .execute();
+  const history = await readHistory(db, programs, now);
+  const marks = history.marksOf(userId);
+  const classIds = programs.flatMap((program) => countedClassesOf(history, program, now).map(({ id }) => id));
+  const sessions = sessionsInPlace(db)
+    .select(['sessions.id', 'sessions.title', 'sessions.startsAt', 'programs.title as programTitle'])
+    .where(isAmong('sessions.id', [...new Set([...classIds, ...marks.keys()])]))
+    .where('sessions.cancelledAt', 'is', null)
+    .where(unindexed('sessions.startsAt'), '<=', now);
+  const order = { by: 'sessions.startsAt', id: 'sessions.id', descending: true, isNarrow: true } as const;
+  return readPage(sessions, query, order, (row) => ({
+    ...row,
+    day: dayAt(row.startsAt, row.zone),
+    status: marks.get(row.id) ?? null,
+  }));
 }

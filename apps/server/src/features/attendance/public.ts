@@ -1,3 +1,2 @@
-export { type AsOf, hasCompleted, sessionsAttended, sessionsCounted } from './measures';
-export { readAsOf, selectRecords, toRecord } from './records';
+export { selectEnrolled, selectSeated, toRecords } from './records';
 export { readThreshold, setThreshold } from './thresholds';

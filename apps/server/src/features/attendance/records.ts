@@ -1,82 +1,77 @@
 import type { AttendanceRecord } from '@finlit/shared/attendance/contract';
-import { type InferResult, type SqlBool, sql } from 'kysely';
-import { readToday } from '../../db/organization';
+import { defaultThreshold } from '@finlit/shared/attendance/rules';
+import { groupBy } from '@finlit/shared/lists/group-by';
+import { hasEnded } from '@finlit/shared/programs/rules';
+import type { InferResult, SqlBool } from 'kysely';
+import { sql } from 'kysely';
+import { unindexed } from '../../db/dialect';
 import type { Database } from '../../db/tables';
-import { type AsOf, hasCompleted, isDrifting, type Tally, tallyAt } from './measures';
+import { countedClassesOf, readHistory } from './classes';
+import { isDrifting, meetsThreshold, tallyOf } from './tally';
 
-export async function readAsOf(db: Database, now: number): Promise<AsOf> {
-  return { now, today: await readToday(db, now) };
-}
+/** Archiving a running program cancels its remaining sessions at the same moment. */
+const wasCalledOff = sql<SqlBool>`(programs.archivedAt is not null and exists (
+  select 1 from sessions as dropped
+  where dropped.cohortId = enrollments.cohortId and dropped.cancelledAt = programs.archivedAt))`;
 
-// Wrapped so that SQLite does not pick the index on status, which would walk every approved student.
-const isApproved = sql<SqlBool>`coalesce(enrollments.status, '') = 'approved'`;
-
-/** One row for each approved student in each program. */
-export function selectApproved(db: Database) {
+/** Enrollments of any status, with what their records need besides marks. */
+export function selectEnrolled(db: Database) {
   return db
-    .selectFrom('enrollments')
-    .innerJoin('programs', 'programs.id', 'enrollments.programId')
-    .innerJoin('users', 'users.id', 'enrollments.userId')
-    .where(isApproved);
-}
-
-function columnsOf(tally: Tally) {
-  return [
-    tally.attended.as('attended'),
-    tally.counted.as('counted'),
-    tally.missedInARow.as('missedInARow'),
-    tally.threshold.as('threshold'),
-  ] as const;
-}
-
-export function selectRecords(db: Database, asOf: AsOf, tally = tallyAt(asOf.now)) {
-  return selectApproved(db)
+    .selectFrom('programs')
     .innerJoin('schools', 'schools.id', 'programs.schoolId')
+    .innerJoin('enrollments', 'enrollments.programId', 'programs.id')
+    .innerJoin('users', 'users.id', 'enrollments.userId')
+    .leftJoin('attendanceThresholds', 'attendanceThresholds.id', 'programs.id')
     .select([
       'enrollments.id',
       'enrollments.userId',
       'enrollments.programId',
+      'enrollments.status',
       'users.name',
       'programs.title as programTitle',
       'programs.term',
       'programs.endDate',
+      'programs.archivedAt',
+      'programs.schoolId',
       'schools.name as schoolName',
-      ...columnsOf(tally),
-      hasCompleted(asOf, tally).as('completed'),
-      isDrifting(asOf, tally).as('drifting'),
+      'schools.timeZone',
+      'attendanceThresholds.percent',
+      wasCalledOff.as('calledOff'),
     ]);
 }
 
-export type RecordRow = InferResult<ReturnType<typeof selectRecords>>[number];
-
-export function toRecord(row: RecordRow, { today }: AsOf): AttendanceRecord {
-  return {
-    ...row,
-    ended: row.endDate < today,
-    completed: Boolean(row.completed),
-    drifting: Boolean(row.drifting),
-  };
+/** One row for each student who has a seat, or had one when its program ended. */
+export function selectSeated(db: Database) {
+  return selectEnrolled(db).where(unindexed('enrollments.status'), '=', 'approved');
 }
 
-const tallied: Tally = {
-  attended: sql`tally.attended`,
-  counted: sql`tally.counted`,
-  missedInARow: sql`tally.missedInARow`,
-  threshold: sql`tally.threshold`,
-};
+export type EnrolledRow = InferResult<ReturnType<typeof selectEnrolled>>[number];
 
-/** A page of records, in the order of the ids. Each number is worked out once, however many verdicts use it. */
-export async function readRecords(db: Database, asOf: AsOf, ids: string[]): Promise<AttendanceRecord[]> {
-  if (ids.length === 0) return [];
-  const tallies = db
-    .selectFrom('enrollments')
-    .select(['enrollments.id', ...columnsOf(tallyAt(asOf.now))])
-    .where('enrollments.id', 'in', ids)
-    // Without a limit, either database would copy the subqueries back to each place that uses them.
-    .limit(ids.length);
-  const rows = await selectRecords(db, asOf, tallied)
-    .innerJoin(tallies.as('tally'), 'tally.id', 'enrollments.id')
-    .execute();
-  const byId = new Map(rows.map((row) => [row.id, toRecord(row, asOf)]));
-  return ids.flatMap((id) => byId.get(id) ?? []);
+export async function toRecords<Row extends EnrolledRow>(
+  db: Database,
+  rows: readonly Row[],
+  now: number,
+): Promise<(Row & AttendanceRecord)[]> {
+  const history = await readHistory(db, rows, now);
+  const endedIds = new Set(
+    [...groupBy(rows, ({ programId }) => programId)].flatMap(([id, [first]]) =>
+      first && hasEnded(first, now) ? id : [],
+    ),
+  );
+  return rows.map((row) => {
+    const tally = tallyOf(countedClassesOf(history, row, now));
+    const threshold = row.percent ?? defaultThreshold;
+    const ended = endedIds.has(row.programId);
+    const calledOff = Boolean(row.calledOff);
+    const hasSeat = row.status === 'approved';
+    return {
+      ...row,
+      ...tally,
+      threshold,
+      ended,
+      calledOff,
+      completed: hasSeat && ended && !calledOff && meetsThreshold(tally, threshold),
+      drifting: hasSeat && !ended && row.archivedAt === null && isDrifting(tally, threshold),
+    };
+  });
 }

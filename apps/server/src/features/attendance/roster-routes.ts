@@ -1,26 +1,42 @@
+import { limits } from '@finlit/shared/limits';
+import { overRecord } from '../../belonging/reach';
+import { mayTakeAttendance } from '../../belonging/sessions';
 import { only } from '../../http/access';
 import { readPage } from '../../http/paging';
 import { route } from '../../http/route';
 import { recordMarks } from './marks';
-import { findComingClasses, mayTakeAttendance, readClass, selectRoster, toEntries } from './roster';
+import { findComingClasses, readClass, selectJoinedLater, selectRoster, toEntries } from './roster';
 
 const adults = only('volunteer', 'alumna', 'staff');
 
 export const rosterRoutes = [
   route('GET /sessions/:id/attendance', {
     access: adults,
+    reach: overRecord('session'),
     policy: ({ db }, { viewer, params }) => mayTakeAttendance(db, viewer, params.id),
-    async handle({ db }, { params, query }) {
+    async handle({ db, clock }, { params, query }) {
+      const now = clock.now();
       const session = await readClass(db, params.id);
       // Not by searchText: it holds her email, which the cursor would give away.
       const order = { by: 'users.name', id: 'users.id' } as const;
-      const page = await readPage(selectRoster(db, session), query, order, (row) => row);
-      return { ...page, session, items: await toEntries(db, session.id, page.items) };
+      const page = await readPage(selectRoster(db, session, now), query, order, (row) => row);
+      const later = await selectJoinedLater(db, session, now)
+        .orderBy('users.name')
+        .limit(limits.largestPageSize)
+        .execute();
+      const entries = await toEntries(db, session.id, [...page.items, ...later]);
+      return {
+        ...page,
+        session,
+        items: entries.slice(0, page.items.length),
+        joinedLater: entries.slice(page.items.length),
+      };
     },
   }),
 
   route('POST /sessions/:id/attendance', {
     access: adults,
+    reach: overRecord('session'),
     policy: ({ db }, { viewer, params }) => mayTakeAttendance(db, viewer, params.id),
     handle: (_, { viewer, params, body, write }) =>
       write((work) => recordMarks(work, params.id, viewer.id, body)),

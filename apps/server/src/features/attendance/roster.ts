@@ -1,46 +1,33 @@
 import type { ClassSession, Mark, RosterEntry } from '@finlit/shared/attendance/contract';
 import { latestFirst } from '@finlit/shared/attendance/rules';
+import { minorsBornSince } from '@finlit/shared/people/age';
 import { day, toInstant } from '@finlit/shared/time/units';
 import { type InferResult, type SqlBool, sql } from 'kysely';
+import { selectSeatedDuring } from '../../belonging/membership';
+import { tiesThatTakeAttendance } from '../../belonging/sessions';
+import { lacksConsent } from '../../belonging/standing';
+import { goingToIt, selectPeopleOf, selectSessionIdsOf } from '../../belonging/ties';
+import { unindexed } from '../../db/dialect';
 import type { Database } from '../../db/tables';
 import type { AttendanceTable } from '../../db/tables/attendance';
 import type { Viewer } from '../../db/viewers';
 import { Problem } from '../../http/problem';
-import { lacksEventConsent, lacksProgramConsent } from '../consent/public';
 import { sessionsInPlace } from '../schedule/public';
 
-export type ClassRow = ClassSession & { cohortId: string | null; programId: string | null };
-
-/** The sessions that she teaches, and for a volunteer her cohorts' others too, as she may stand in. */
-function selectHerSessions(db: Database, { id, role }: Viewer) {
-  const taught = db.selectFrom('sessionVolunteers').select('sessionId').where('userId', '=', id);
-  const ofHerCohorts = db
-    .selectFrom('cohortMembers')
-    .innerJoin('sessions', 'sessions.cohortId', 'cohortMembers.cohortId')
-    .select('sessions.id as sessionId')
-    .where('userId', '=', id);
-  return db
-    .selectFrom((role === 'volunteer' ? taught.union(ofHerCohorts) : taught).as('hers'))
-    .innerJoin('sessions', 'sessions.id', 'hers.sessionId')
-    .select('sessions.id');
-}
-
-export async function mayTakeAttendance(db: Database, viewer: Viewer, sessionId: string): Promise<boolean> {
-  if (viewer.role === 'staff') return true;
-  return (
-    viewer.verified &&
-    (await selectHerSessions(db, viewer).where('sessions.id', '=', sessionId).executeTakeFirst()) !==
-      undefined
-  );
-}
+export type ClassRow = ClassSession & {
+  cohortId: string | null;
+  programId: string | null;
+  from: number;
+  to: number;
+};
 
 const mostRostersKept = 10;
 
 export async function findComingClasses(db: Database, viewer: Viewer, now: number): Promise<string[]> {
   if (!viewer.verified) return [];
-  const sessions = await selectHerSessions(db, viewer)
-    .where('sessions.cancelledAt', 'is', null)
-    .where((eb) => eb.between('sessions.startsAt', now - day, now + 14 * day))
+  const isSoon = sql<SqlBool>`sessions.cancelledAt is null and sessions.startsAt between ${now - day} and ${now + 14 * day}`;
+  const sessions = await selectSessionIdsOf(db, tiesThatTakeAttendance, viewer, isSoon)
+    .innerJoin('sessions', 'sessions.id', 'hers.id')
     .orderBy('sessions.startsAt')
     .limit(mostRostersKept)
     .execute();
@@ -56,6 +43,7 @@ export async function readClass(db: Database, id: string): Promise<ClassRow> {
       'sessions.id',
       'sessions.title',
       'sessions.startsAt',
+      'sessions.endsAt',
       'sessions.location',
       'sessions.cancelledAt',
       'sessions.cohortId',
@@ -69,31 +57,29 @@ export async function readClass(db: Database, id: string): Promise<ClassRow> {
   if (!row) throw new Problem(404, 'That session has been removed.', { code: 'no-class' });
   return {
     ...row,
+    from: row.startsAt,
+    to: row.endsAt,
     timeZone: row.zone,
     startsAt: toInstant(row.startsAt),
     cancelled: row.cancelledAt !== null,
   };
 }
 
-/** The cohort's approved students, or those with an RSVP to an event. Whoever has been marked stays on it. */
-export function selectRoster(db: Database, { id, cohortId, programId }: ClassRow) {
-  const expected = cohortId
-    ? db
-        .selectFrom('enrollments')
-        .select('userId')
-        .where('programId', '=', programId)
-        .where('status', '=', 'approved')
-        .where('cohortId', '=', cohortId)
-    : db
-        .selectFrom('rsvps')
-        .innerJoin('users', 'users.id', 'rsvps.userId')
-        .select('userId')
-        .where('sessionId', '=', id)
-        .where('role', '=', 'student');
+/** Those who had a seat in its cohort at the time, or the students who are going to an event. */
+function selectExpected(db: Database, { id, cohortId, from, to }: ClassRow, now: number) {
+  if (cohortId) return selectSeatedDuring(db, cohortId, from, to);
+  return selectPeopleOf(db, goingToIt(minorsBornSince(now)), [id])
+    .select('users.id as userId')
+    .where(unindexed('users.role'), '=', 'student');
+}
+
+/** Whoever has been marked stays on a roster. */
+export function selectRoster(db: Database, session: ClassRow, now: number) {
+  const { id, programId } = session;
   const marked = db.selectFrom('attendance').select('userId').where('sessionId', '=', id);
-  const student = sql.ref('users.id');
+  const lacks = (subjectId: string) => lacksConsent(sql.ref('users.id'), subjectId, minorsBornSince(now));
   return db
-    .selectFrom(marked.union(expected).as('roster'))
+    .selectFrom(marked.union(selectExpected(db, session, now)).as('roster'))
     .innerJoin('users', 'users.id', 'roster.userId')
     .leftJoin('attendance', (join) =>
       join.onRef('attendance.userId', '=', 'users.id').on('attendance.sessionId', '=', id),
@@ -105,10 +91,19 @@ export function selectRoster(db: Database, { id, cohortId, programId }: ClassRow
       'attendance.status',
       'attendance.markedAt',
       'marker.name as markedByName',
-      sql<SqlBool>`(${lacksProgramConsent(student, programId ?? '')} or ${lacksEventConsent(student, id)})`.as(
-        'lacksConsent',
-      ),
+      sql<SqlBool>`(${lacks(programId ?? '')} or ${lacks(id)})`.as('lacksConsent'),
     ]);
+}
+
+/** The roster, and anyone who has had a seat since: she may have sat in before she was approved. */
+export function selectMarkable(db: Database, session: ClassRow, now: number) {
+  return selectRoster(db, { ...session, to: Number.MAX_SAFE_INTEGER }, now);
+}
+
+export function selectJoinedLater(db: Database, session: ClassRow, now: number) {
+  return selectRoster(db, { ...session, from: Math.max(session.from, now), to: Number.MAX_SAFE_INTEGER }, now)
+    .where('attendance.status', 'is', null)
+    .where('users.id', 'not in', selectExpected(db, session, now));
 }
 
 function toMark(row: Pick<AttendanceTable, 'status' | 'markedAt'> & { markedByName: string | null }): Mark {

@@ -1,8 +1,8 @@
 import { contract } from '@finlit/shared/api/contract';
 import { expressionBuilder, type SqlBool, sql } from 'kysely';
 import { hasRow, idsIfFew, isAmong, type Narrowing } from '../../db/narrowing';
+import { matchesSearch } from '../../db/search';
 import type { Database, Tables } from '../../db/tables';
-import { matchesSearch } from '../../db/values';
 import { findPeopleWith } from '../people/public';
 
 function routesWith(word: string): string[] {

@@ -1,26 +1,12 @@
-import { contract } from '@finlit/shared/api/contract';
-import type { PageOf, RouteKey } from '@finlit/shared/api/types';
+import type { PageOf } from '@finlit/shared/api/types';
 import type { AuditEntry, AuditFilters } from '@finlit/shared/audit/contract';
 import type { PageQuery } from '@finlit/shared/input/fields';
+import { searchWords } from '@finlit/shared/text/search';
 import { toInstant } from '@finlit/shared/time/units';
-import { searchWords } from '../../db/narrowing';
 import type { Database } from '../../db/tables';
-import { newId } from '../../db/tokens';
-import type { Work } from '../../db/transact';
 import { readPage } from '../../http/paging';
 import { findMentions } from './search';
 import { findTargets } from './targets';
-
-/** For a bulk action, which logs each record as if its own route had been called. */
-export async function recordAction(
-  { tx, now }: Work,
-  entry: { actorId: string; route: RouteKey; targetId: string },
-): Promise<void> {
-  await tx
-    .insertInto('auditEntries')
-    .values({ ...entry, id: newId(), action: contract[entry.route].summary, createdAt: now })
-    .execute();
-}
 
 export async function listEntries(
   db: Database,
@@ -39,7 +25,19 @@ export async function listEntries(
       .select('id')
       .where('userId', '=', query.targetId)
       .execute();
-    entries = entries.where('targetId', 'in', [query.targetId, ...enrollments.map(({ id }) => id)]);
+    const aimedAt = db
+      .selectFrom('auditEntries')
+      .select('id')
+      .where('targetId', 'in', [query.targetId, ...enrollments.map(({ id }) => id)]);
+    const touching = db
+      .selectFrom('auditSubjects')
+      .select('entryId as id')
+      .where('subjectId', '=', query.targetId);
+    entries = entries.where(
+      'auditEntries.id',
+      'in',
+      db.selectFrom(aimedAt.union(touching).as('hers')).select('hers.id'),
+    );
   }
   let isNarrow = Boolean(query.targetId);
   for (const word of searchWords(query.search)) {

@@ -1,6 +1,5 @@
 import { toHttpRequest } from '@finlit/shared/api/request';
 import { toInstant } from '@finlit/shared/time/units';
-import { transact } from '../../db/transact';
 import { anyone, members } from '../../http/access';
 import { route } from '../../http/route';
 import { readSession } from '../schedule/public';
@@ -19,8 +18,8 @@ export const calendarRoutes = [
   route('PUT /me/calendar-feed', {
     access: members,
     // Not `write`, which would keep the secret in the answer that it stores for a retry.
-    handle: (context, { viewer }) =>
-      transact(context, async (work) => {
+    handle: (context, { viewer, writeStep }) =>
+      writeStep(async (work) => {
         const { path } = toHttpRequest(feedKey, { params: { token: await renewFeed(work, viewer.id) } });
         return { url: context.config.publicUrl + path, createdAt: toInstant(work.now) };
       }),
@@ -39,7 +38,7 @@ export const calendarRoutes = [
   route('GET /sessions/:id/calendar.ics', {
     access: members,
     async handle(context, { viewer, params }) {
-      const session = await readSession(context.db, viewer, params.id);
+      const session = await readSession(context.db, viewer, params.id, context.clock.now());
       return {
         content: writeCalendar({ events: [sessionEntry(context, session)] }),
         fileName: 'session.ics',

@@ -1,4 +1,5 @@
 import { toInstant } from '@finlit/shared/time/units';
+import { upgradeOfSearchText } from '../../db/upgrade';
 import type { Feature } from '../feature';
 import { deadlineRemindersJob } from './reminders';
 import { careerRoutes } from './routes';
@@ -6,6 +7,7 @@ import { staffCareerRoutes } from './staff-routes';
 import { selectSaved } from './store';
 
 export const careersFeature: Feature = {
+  upgrades: [upgradeOfSearchText('postings', ({ title, employer, location }) => [title, employer, location])],
   routes: [...careerRoutes, ...staffCareerRoutes],
   jobs: [deadlineRemindersJob],
 

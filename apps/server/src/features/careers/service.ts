@@ -3,11 +3,12 @@ import type { PostingChanges, PostingInput } from '@finlit/shared/careers/inputs
 import { mostWaitingSuggestions } from '@finlit/shared/careers/names';
 import { backwardRanges, type Eligibility } from '@finlit/shared/careers/rules';
 import { type Insertable, sql } from 'kysely';
+import { searchColumn } from '../../db/search';
 import type { PostingsTable } from '../../db/tables/careers';
 import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
 import { updateMany } from '../../db/update-many';
-import { inBatches, searchColumn, toBit } from '../../db/values';
+import { inBatches, toBit } from '../../db/values';
 import { badFields, conflict } from '../../http/problem';
 import { updateVersioned } from '../../http/versions';
 import { notify } from '../notifications/public';
@@ -144,7 +145,7 @@ export async function publishPosting(work: Work, id: string): Promise<Posting> {
   const row = await readPostingRow(work.tx, id);
   if (numUpdatedRows > 0 && row.suggestedBy) {
     await notify(work, [row.suggestedBy], {
-      kind: 'announcement',
+      kind: 'essential',
       title: 'Your suggestion was published',
       body: `${row.title} at ${row.employer} is now in Careers. Thank you!`,
       targetType: 'posting',

@@ -1,4 +1,5 @@
 import { countOf } from '@finlit/shared/text/counts';
+import { everywhereOnly } from '../../belonging/reach';
 import { toBit } from '../../db/values';
 import { staff } from '../../http/access';
 import { describeDeletions } from '../../http/bulk';
@@ -11,6 +12,7 @@ import { matchesFilters, todayFor, toPosting } from './store';
 export const staffCareerRoutes = [
   route('GET /managed-postings', {
     access: staff,
+    reach: everywhereOnly,
     async handle({ db, clock }, { query }) {
       const { standing = 'open' } = query;
       const today = await todayFor(db, query, clock.now());
@@ -38,21 +40,25 @@ export const staffCareerRoutes = [
 
   route('POST /postings', {
     access: staff,
+    reach: everywhereOnly,
     handle: (_, { body, write }) => write((work) => createPosting(work, body)),
   }),
 
   route('PATCH /postings/:id', {
     access: staff,
+    reach: everywhereOnly,
     handle: (_, { params, body, write }) => write((work) => updatePosting(work, params.id, body)),
   }),
 
   route('POST /postings/:id/publish', {
     access: staff,
+    reach: everywhereOnly,
     handle: (_, { params, write }) => write((work) => publishPosting(work, params.id)),
   }),
 
   route('DELETE /postings/:id', {
     access: staff,
+    reach: everywhereOnly,
     handle: (_, { params, write }) =>
       write(async (work) => {
         const [deleted] = await deletePostings(work, [params.id]);
@@ -62,6 +68,7 @@ export const staffCareerRoutes = [
 
   route('POST /postings/delete', {
     access: staff,
+    reach: everywhereOnly,
     handle: (_, { body, write, noteForAudit }) =>
       write(async (work) => {
         const deleted = await deletePostings(work, body.ids);

@@ -5,9 +5,10 @@ import { dayAt } from '@finlit/shared/time/days';
 import { toInstant } from '@finlit/shared/time/units';
 import { type RawBuilder, type Selectable, type SqlBool, sql } from 'kysely';
 import { readOrganization } from '../../db/organization';
+import { matchesSearch } from '../../db/search';
 import type { Database } from '../../db/tables';
 import type { PostingsTable } from '../../db/tables/careers';
-import { matchesSearch, toBit } from '../../db/values';
+import { toBit } from '../../db/values';
 import { found } from '../../http/problem';
 
 export type PostingRow = Selectable<PostingsTable>;

@@ -1,35 +1,35 @@
-import { addDays } from '@finlit/shared/time/days';
-import { hour } from '@finlit/shared/time/units';
+import { dayAt } from '@finlit/shared/time/days';
+import { day, hour } from '@finlit/shared/time/units';
+import { readEndedCondition } from '../../belonging/program-end';
 import { insertUnlessPresent } from '../../db/dialect';
+
 import { withRest } from '../../db/pace';
 import { transact, type Work } from '../../db/transact';
 import { inBatches } from '../../db/values';
 import type { Job } from '../../jobs/job';
-import type { AsOf } from '../attendance/public';
-import { hasCompleted, readAsOf } from '../attendance/public';
+import { toRecords } from '../attendance/public';
 import { notify } from '../notifications/public';
+import { selectWithSharing } from './service';
 
 /** Marks can still arrive after the last session, so a program is looked at for this long after it ends. */
 const daysWatched = 30;
 
-async function announce(work: Work, program: { id: string; title: string }, asOf: AsOf): Promise<void> {
-  const { tx } = work;
-  const earned = await tx
-    .selectFrom('enrollments')
-    .innerJoin('programs', 'programs.id', 'enrollments.programId')
-    .leftJoin('certificates', 'certificates.id', 'enrollments.id')
-    .select(['enrollments.id', 'enrollments.userId'])
+async function announce(work: Work, program: { id: string; title: string }): Promise<void> {
+  const { tx, now } = work;
+  const untold = await selectWithSharing(tx)
     .where('programs.id', '=', program.id)
     .where('certificates.id', 'is', null)
-    .where(hasCompleted(asOf))
     .execute();
+  const earned = (await toRecords(tx, untold, now))
+    .filter(({ completed }) => completed)
+    .map(({ id, userId }) => ({ id, userId }));
   for (const rows of inBatches(earned))
     await insertUnlessPresent(tx, tx.insertInto('certificates').values(rows));
   await notify(
     work,
     earned.map(({ userId }) => userId),
     {
-      kind: 'announcement',
+      kind: 'essential',
       title: 'Your certificate is ready',
       body: `You completed ${program.title}. Well done!`,
       targetType: 'certificate',
@@ -44,14 +44,15 @@ export const announceCertificates: Job = {
   queue: 'upkeep',
   every: 6 * hour,
   async run(context) {
-    const asOf = await readAsOf(context.db, context.clock.now());
+    const now = context.clock.now();
     const programs = await context.db
       .selectFrom('programs')
-      .select(['id', 'title'])
-      .where('endDate', '<', asOf.today)
-      .where('endDate', '>=', addDays(asOf.today, -daysWatched))
+      .innerJoin('schools', 'schools.id', 'programs.schoolId')
+      .select(['programs.id', 'title'])
+      .where(await readEndedCondition(context.db, now))
+      .where('endDate', '>=', dayAt(now - daysWatched * day, 'UTC'))
       .execute();
     for (const program of programs)
-      await withRest(() => transact(context, (work) => announce(work, program, asOf)));
+      await withRest(() => transact(context, (work) => announce(work, program)));
   },
 };

@@ -1,11 +1,15 @@
 import { attendancePercent } from '@finlit/shared/attendance/rules';
 import { shortName } from '@finlit/shared/certificates/rules';
+import { overRecord } from '../../belonging/reach';
 import { readOrganization } from '../../db/organization';
 import type { Database } from '../../db/tables';
 import { anyone, members } from '../../http/access';
+import { readPage } from '../../http/paging';
 import { found, Problem } from '../../http/problem';
 import { route } from '../../http/route';
-import { findCertificate, shareCertificate } from './service';
+import { toRecords } from '../attendance/public';
+import { toLink } from './links';
+import { findCertificate, selectWithSharing, shareCertificate } from './service';
 
 async function isHers(db: Database, userId: string, id: string): Promise<boolean> {
   const enrollment = await db
@@ -17,8 +21,23 @@ async function isHers(db: Database, userId: string, id: string): Promise<boolean
 }
 
 export const certificateRoutes = [
+  route('GET /me/attendance', {
+    access: members,
+    async handle({ db, clock, config }, { viewer, query }) {
+      const hers = selectWithSharing(db).where('enrollments.userId', '=', viewer.id);
+      const order = { by: 'programs.endDate', id: 'enrollments.id', descending: true } as const;
+      const { items, nextCursor } = await readPage(hers, query, order, (row) => row);
+      const records = await toRecords(db, items, clock.now());
+      return {
+        items: records.map((record) => ({ ...record, link: toLink(record, config.publicUrl) })),
+        nextCursor,
+      };
+    },
+  }),
+
   route('GET /certificates/:id', {
     access: members,
+    reach: overRecord('registration'),
     policy: ({ db }, { viewer, params }) => viewer.role === 'staff' || isHers(db, viewer.id, params.id),
     async handle({ db, clock, config }, { params }) {
       const certificate = found(

@@ -7,10 +7,16 @@ import { upsert } from '../../db/dialect';
 import type { Database } from '../../db/tables';
 import type { Work } from '../../db/transact';
 import { toBit } from '../../db/values';
-import { readAsOf, selectRecords, toRecord } from '../attendance/public';
+import { selectSeated, toRecords } from '../attendance/public';
 import { sharingColumns, toLink } from './links';
 
 export type Certificate = AttendanceRecord & { link: CertificateLink | null };
+
+export function selectWithSharing(db: Database) {
+  return selectSeated(db)
+    .leftJoin('certificates', 'certificates.id', 'enrollments.id')
+    .select(sharingColumns);
+}
 
 /** A certificate exists for as long as the record earns it, so a corrected mark takes effect everywhere at once. */
 export async function findCertificate(
@@ -18,13 +24,11 @@ export async function findCertificate(
   key: { id: string } | { token: string },
   { now, publicUrl }: { now: number; publicUrl: string },
 ): Promise<Certificate | null> {
-  const asOf = await readAsOf(db, now);
-  const row = await selectRecords(db, asOf)
-    .leftJoin('certificates', 'certificates.id', 'enrollments.id')
-    .select(sharingColumns)
+  const rows = await selectWithSharing(db)
     .where((eb) => ('id' in key ? eb('enrollments.id', '=', key.id) : eb('shareToken', '=', key.token)))
-    .executeTakeFirst();
-  return row?.completed ? { ...toRecord(row, asOf), link: toLink(row, publicUrl) } : null;
+    .execute();
+  const [record] = await toRecords(db, rows, now);
+  return record?.completed ? { ...record, link: toLink(record, publicUrl) } : null;
 }
 
 /** A link that is already shared keeps its address. One that was turned off never comes back. */

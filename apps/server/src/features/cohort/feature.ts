@@ -1,8 +1,9 @@
+import { overRecord } from '../../belonging/reach';
 import { members } from '../../http/access';
 import { found } from '../../http/problem';
 import { route } from '../../http/route';
 import type { Feature } from '../feature';
-import { isListedIn, listMembers, listOwnCohorts, readOutlook } from './store';
+import { isListedIn, listMembers, listOwnCohorts, readOnlooker } from './store';
 
 export const cohortFeature: Feature = {
   routes: [
@@ -10,15 +11,17 @@ export const cohortFeature: Feature = {
       access: members,
       async handle({ db, clock }, { viewer, query }) {
         if (!viewer.verified) return { items: [], nextCursor: null };
-        return listOwnCohorts(db, await readOutlook(db, viewer, clock.now()), query);
+        return listOwnCohorts(db, await readOnlooker(db, viewer, clock.now()), query);
       },
     }),
 
     route('GET /cohorts/:id/members', {
       access: members,
-      policy: ({ db }, { viewer, params }) => viewer.role === 'staff' || isListedIn(db, params.id, viewer.id),
+      reach: overRecord('cohort'),
+      policy: ({ db, clock }, { viewer, params }) =>
+        viewer.role === 'staff' || isListedIn(db, params.id, viewer.id, clock.now()),
       async handle({ db, clock }, { viewer, params, query }) {
-        const page = await listMembers(db, params.id, await readOutlook(db, viewer, clock.now()), query);
+        const page = await listMembers(db, params.id, await readOnlooker(db, viewer, clock.now()), query);
         if (page.items.length === 0)
           found(
             await db.selectFrom('cohorts').select('id').where('id', '=', params.id).executeTakeFirst(),

@@ -3,62 +3,69 @@ import type { CohortMember, MyCohort } from '@finlit/shared/cohort/contract';
 import { needsClearance, type Party, sharedContact } from '@finlit/shared/cohort/rules';
 import type { PageQuery } from '@finlit/shared/input/fields';
 import { limits } from '@finlit/shared/limits';
+import { minorsBornSince } from '@finlit/shared/people/age';
 import { hasEnded } from '@finlit/shared/programs/rules';
+import type { RawBuilder, SqlBool } from 'kysely';
 import { type InferResult, sql } from 'kysely';
+import { selectMemberships } from '../../belonging/membership';
+import { isCleared, isProtected, isVouchedFor, lacksConsent } from '../../belonging/standing';
 import { readToday } from '../../db/organization';
 import type { Database } from '../../db/tables';
 import type { Viewer } from '../../db/viewers';
 import { encodeCursor, readPage } from '../../http/paging';
-import { lacksProgramConsent } from '../consent/public';
-import { isCleared } from '../safeguarding/public';
 
 /** Who is looking, and when. */
-export interface Outlook extends Party {
+export interface Onlooker extends Party {
   id: string;
   now: number;
   /** In the organization's zone. */
   today: string;
 }
 
-export async function readOutlook(db: Database, { id, role }: Viewer, now: number): Promise<Outlook> {
+export async function readOnlooker(db: Database, { id, role }: Viewer, now: number): Promise<Onlooker> {
   const today = await readToday(db, now);
-  const check = needsClearance({ role, cleared: false })
-    ? await db.selectNoFrom(isCleared(id, today).as('cleared')).executeTakeFirst()
-    : undefined;
-  return { id, role, now, today, cleared: Boolean(check?.cleared) };
+  const { cleared, isYoung } = await db
+    .selectFrom('users')
+    .select([isCleared(id, today).as('cleared'), isProtected('users', minorsBornSince(now)).as('isYoung')])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  return { id, role, now, today, cleared: Boolean(cleared), isProtected: Boolean(isYoung) };
 }
 
 function selectPlaces(db: Database) {
-  return db
-    .selectFrom('cohortMembers')
-    .innerJoin('cohorts', 'cohorts.id', 'cohortMembers.cohortId')
-    .innerJoin('programs', 'programs.id', 'cohorts.programId')
+  return selectMemberships(db)
     .innerJoin('schools', 'schools.id', 'programs.schoolId')
     .where('cohorts.archivedAt', 'is', null);
 }
 
-const lacksConsent = lacksProgramConsent(sql.ref('cohortMembers.userId'), sql.ref('programs.id'));
-
-/** The members who appear in a list. They are also the only ones, staff aside, who may read it. */
-function selectListed(db: Database) {
-  return selectPlaces(db)
-    .innerJoin('users', 'users.id', 'cohortMembers.userId')
-    .where('users.verifiedAt', 'is not', null)
-    .where('users.suspendedAt', 'is', null)
-    .where((eb) => eb.not(lacksConsent));
+function lacksProgramConsent(now: number): RawBuilder<SqlBool> {
+  return lacksConsent(sql.ref('membership.userId'), sql.ref('programs.id'), minorsBornSince(now));
 }
 
-export async function isListedIn(db: Database, cohortId: string, userId: string): Promise<boolean> {
-  const place = await selectListed(db)
+/** The members who appear in a list. They are also the only ones, staff aside, who may read it. */
+function selectListed(db: Database, now: number) {
+  return selectPlaces(db)
+    .innerJoin('users', 'users.id', 'membership.userId')
+    .where(isVouchedFor('users'))
+    .where((eb) => eb.not(lacksProgramConsent(now)));
+}
+
+export async function isListedIn(
+  db: Database,
+  cohortId: string,
+  userId: string,
+  now: number,
+): Promise<boolean> {
+  const place = await selectListed(db, now)
     .select('users.id')
-    .where('cohortMembers.cohortId', '=', cohortId)
-    .where('cohortMembers.userId', '=', userId)
+    .where('membership.cohortId', '=', cohortId)
+    .where('membership.userId', '=', userId)
     .executeTakeFirst();
   return place !== undefined;
 }
 
-function selectMembers(db: Database, cohortIds: string[], today: string) {
-  return selectListed(db)
+function selectListEntries(db: Database, cohortIds: string[], { today, now }: Onlooker) {
+  return selectListed(db, now)
     .select([
       'users.id',
       'users.name',
@@ -68,18 +75,23 @@ function selectMembers(db: Database, cohortIds: string[], today: string) {
       'users.birthMonth',
       'users.shareEmail',
       'users.sharePhone',
-      'cohortMembers.cohortId',
+      'membership.cohortId',
       'schools.name as schoolName',
       isCleared(sql.ref('users.id'), today).as('cleared'),
+      isProtected('users', minorsBornSince(now)).as('isProtected'),
     ])
-    .where('cohortMembers.cohortId', 'in', cohortIds);
+    .where('membership.cohortId', 'in', cohortIds);
 }
 
-function toMember(row: InferResult<ReturnType<typeof selectMembers>>[number], viewer: Outlook): CohortMember {
+function toMember(
+  row: InferResult<ReturnType<typeof selectListEntries>>[number],
+  viewer: Onlooker,
+): CohortMember {
   const { id, name, role, schoolName } = row;
   const sharer = {
     ...row,
     cleared: Boolean(row.cleared),
+    isProtected: Boolean(row.isProtected),
     shareEmail: row.shareEmail === 1,
     sharePhone: row.sharePhone === 1,
   };
@@ -89,22 +101,22 @@ function toMember(row: InferResult<ReturnType<typeof selectMembers>>[number], vi
 export function listMembers(
   db: Database,
   cohortId: string,
-  viewer: Outlook,
+  viewer: Onlooker,
   query: PageQuery,
 ): Promise<PageOf<CohortMember>> {
   // Not by searchText: it holds her email, which the cursor would give away.
   const order = { by: 'users.name', id: 'users.id' } as const;
-  return readPage(selectMembers(db, [cohortId], viewer.today), query, order, (row) => toMember(row, viewer));
+  return readPage(selectListEntries(db, [cohortId], viewer), query, order, (row) => toMember(row, viewer));
 }
 
 /** The first page of each cohort's members, in one query. */
-async function readFirstPages(db: Database, cohortIds: string[], today: string) {
+async function readFirstPages(db: Database, cohortIds: string[], viewer: Onlooker) {
   if (cohortIds.length === 0) return [];
-  const ranked = selectMembers(db, cohortIds, today).select([
-    sql<number>`row_number() over (partition by cohortMembers.cohortId order by users.name, users.id)`.as(
+  const ranked = selectListEntries(db, cohortIds, viewer).select([
+    sql<number>`row_number() over (partition by membership.cohortId order by users.name, users.id)`.as(
       'place',
     ),
-    sql<number>`count(*) over (partition by cohortMembers.cohortId)`.as('total'),
+    sql<number>`count(*) over (partition by membership.cohortId)`.as('total'),
   ]);
   return db
     .selectFrom(ranked.as('ranked'))
@@ -116,7 +128,7 @@ async function readFirstPages(db: Database, cohortIds: string[], today: string) 
 
 export async function listOwnCohorts(
   db: Database,
-  viewer: Outlook,
+  viewer: Onlooker,
   query: PageQuery,
 ): Promise<PageOf<MyCohort>> {
   const places = selectPlaces(db)
@@ -130,13 +142,13 @@ export async function listOwnCohorts(
       'programs.archivedAt',
       'schools.name as schoolName',
       'schools.timeZone',
-      lacksConsent.as('needsConsent'),
+      lacksProgramConsent(viewer.now).as('needsConsent'),
     ])
-    .where('cohortMembers.userId', '=', viewer.id);
+    .where('membership.userId', '=', viewer.id);
   const order = { by: 'programs.endDate', id: 'cohorts.id', descending: true } as const;
   const { items, nextCursor } = await readPage(places, query, order, (row) => row);
   const open = items.filter(({ needsConsent }) => !needsConsent).map(({ id }) => id);
-  const everyone = await readFirstPages(db, open, viewer.today);
+  const everyone = await readFirstPages(db, open, viewer);
 
   const cohorts = items.map((cohort) => {
     const rows = everyone.filter(({ cohortId }) => cohortId === cohort.id);
@@ -145,7 +157,7 @@ export async function listOwnCohorts(
       ...cohort,
       past: cohort.archivedAt !== null || hasEnded(cohort, viewer.now),
       needsConsent: Boolean(cohort.needsConsent),
-      needsClearance: needsClearance(viewer) && rows.some(({ role }) => role === 'student'),
+      needsClearance: needsClearance(viewer) && rows.some((row) => row.isProtected),
       memberCount: last?.total ?? 0,
       members: {
         items: rows.map((row) => toMember(row, viewer)),

@@ -41,7 +41,7 @@ export async function recordDecision(
     })
     .execute();
   await notify(work, [consent.userId], {
-    kind: 'announcement',
+    kind: 'essential',
     title: 'Your guardian answered',
     body: `There is an update to your consent form for ${requirement.title}.`,
     targetType: requirement.kind === 'program' ? 'program' : 'session',

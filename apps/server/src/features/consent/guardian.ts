@@ -8,7 +8,7 @@ import type { Database } from '../../db/tables';
 import { hashToken } from '../../db/tokens';
 import type { Work } from '../../db/transact';
 import { conflict, Problem } from '../../http/problem';
-import { tellStaff } from '../safeguarding/public';
+import { tellStaff } from '../notifications/public';
 import { type Consent, recordDecision } from './decisions';
 import { findRequirement, type Requirement } from './requirements';
 
@@ -95,7 +95,7 @@ export async function withdrawConsent(work: Work, token: string): Promise<Guardi
     guardianName,
     textId,
   });
-  await tellStaff(work, {
+  await tellStaff(work, ['person', consent.userId], {
     title: 'A guardian withdrew consent',
     body: `It was for ${requirement.title}. Open this to see the student.`,
     targetType: 'person',

@@ -1,19 +1,17 @@
 import type { ConsentScope, MyConsent } from '@finlit/shared/consent/contract';
 import { statusOfConsent } from '@finlit/shared/consent/rules';
-import { dayAt } from '@finlit/shared/time/days';
-import { day } from '@finlit/shared/time/units';
+import { hasEnded } from '@finlit/shared/programs/rules';
 import { type Expression, type RawBuilder, type SqlBool, sql } from 'kysely';
+import { hasTie, inItsCohort, invitedToIt, selectSessionsOf } from '../../belonging/ties';
 import { preparedQuery } from '../../db/prepared';
 import type { Database } from '../../db/tables';
-import { roleBits } from '../../db/values';
 import { selectRequirements } from './requirements';
 
 /** For a query from `selectRequirements`: she is registered for the program, or may come to the event. */
 export function appliesTo(userId: string | Expression<unknown>): RawBuilder<SqlBool> {
   return sql`(rule.required = 1 and programs.archivedAt is null and sessions.cancelledAt is null and (
     exists (select 1 from enrollments where enrollments.userId = ${userId} and enrollments.programId = rule.id and enrollments.active = 1)
-    or exists (select 1 from cohortMembers where cohortMembers.cohortId = sessions.cohortId and cohortMembers.userId = ${userId})
-    or (sessions.kind = 'career_event' and (sessions.audience & ${roleBits.student}) > 0)))`;
+    or ${hasTie(inItsCohort, userId)} or ${hasTie(invitedToIt, userId)}))`;
 }
 
 function selectOwn(db: Database, userId: string) {
@@ -51,32 +49,28 @@ export async function findConsents(
   return rows.map((row) => toMyConsent(row, now));
 }
 
-const findUnsigned = preparedQuery(
-  (db, { userId, now, yesterday }: { userId: string; now: number; yesterday: string }) => {
-    const subjects = db
-      .selectFrom('enrollments')
-      .select('programId as id')
-      .where('userId', '=', userId)
-      .union(
-        db
-          .selectFrom('cohortMembers')
-          .innerJoin('sessions', 'sessions.cohortId', 'cohortMembers.cohortId')
-          .select('sessions.id')
-          .where('userId', '=', userId)
-          .where('sessions.startsAt', '>', now),
-      )
-      .union(db.selectFrom('rsvps').select('sessionId as id').where('userId', '=', userId))
-      .union(db.selectFrom('consents').select('subjectId as id').where('userId', '=', userId));
-    return selectOwn(db, userId)
-      .innerJoin(subjects.as('hers'), 'hers.id', 'rule.id')
-      .where((eb) => eb('consents.status', 'is', null).or('consents.status', '!=', 'signed'))
-      .where((eb) => eb('programs.endDate', '>=', yesterday).or('sessions.endsAt', '>', now));
-  },
-);
+const findUnsigned = preparedQuery((db, { userId, now }: { userId: string; now: number }) => {
+  const subjects = db
+    .selectFrom('enrollments')
+    .select('programId as id')
+    .where('userId', '=', userId)
+    .union(
+      selectSessionsOf(db, inItsCohort, userId).select('sessions.id').where('sessions.startsAt', '>', now),
+    )
+    .union(db.selectFrom('rsvps').select('sessionId as id').where('userId', '=', userId))
+    .union(db.selectFrom('consents').select('subjectId as id').where('userId', '=', userId));
+  return selectOwn(db, userId)
+    .innerJoin(subjects.as('hers'), 'hers.id', 'rule.id')
+    .where((eb) => eb('consents.status', 'is', null).or('consents.status', '!=', 'signed'))
+    .leftJoin('schools', 'schools.id', 'programs.schoolId')
+    .select(['programs.endDate', 'schools.timeZone'])
+    .where((eb) => eb('programs.id', 'is not', null).or('sessions.endsAt', '>', now));
+});
 
 /** What she still needs a signature for, among the programs and events that she has a part in. */
 export async function findUnsignedConsents(db: Database, userId: string, now: number): Promise<MyConsent[]> {
-  // A day's grace covers every school's zone.
-  const rows = await findUnsigned(db, { userId, now, yesterday: dayAt(now - day, 'UTC') });
-  return rows.map((row) => toMyConsent(row, now));
+  const rows = await findUnsigned(db, { userId, now });
+  return rows
+    .filter(({ endDate, timeZone }) => !(endDate && timeZone && hasEnded({ endDate, timeZone }, now)))
+    .map((row) => toMyConsent(row, now));
 }

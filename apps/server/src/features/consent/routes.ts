@@ -1,7 +1,8 @@
 import { toInstant } from '@finlit/shared/time/units';
 import { sql } from 'kysely';
+import { appliedInQuery, overRecord, overRecords, reaches } from '../../belonging/reach';
 import { inIndexOrder } from '../../db/dialect';
-import { matchesSearch } from '../../db/values';
+import { matchesSearch } from '../../db/search';
 import { anyone, members, only, staff } from '../../http/access';
 import { readPage } from '../../http/paging';
 import { route } from '../../http/route';
@@ -14,20 +15,17 @@ import { selectStudentConsents, toStudentConsent } from './students';
 export const consentRoutes = [
   route('GET /consent-requirements', {
     access: staff,
-    async handle({ db }, { query }) {
+    reach: appliedInQuery,
+    async handle({ db }, { viewer, query }) {
       const { search } = query;
       let forms = selectInFull(db)
         .modifyFront(inIndexOrder('consentRequirements', ['createdAt', 'id'], 'rule'))
-        .where('programs.archivedAt', 'is', null);
-      if (search) {
-        forms = forms.where((eb) =>
-          eb.or([
-            matchesSearch('programs.searchText', search),
-            matchesSearch('schools.searchText', search),
-            eb(sql`instr(lower(sessions.title), ${search.toLowerCase()})`, '>', 0),
-          ]),
+        .where('programs.archivedAt', 'is', null)
+        .where(reaches(viewer, 'program or event', 'rule.id'));
+      if (search)
+        forms = forms.where(
+          matchesSearch(['programs.searchText', 'schools.searchText', 'sessions.searchText'], search),
         );
-      }
       const page = await readPage(
         forms,
         query,
@@ -40,11 +38,13 @@ export const consentRoutes = [
 
   route('GET /consent-requirements/:id', {
     access: staff,
+    reach: overRecord('program or event'),
     handle: ({ db }, { params }) => readRequirement(db, params.id),
   }),
 
   route('PUT /consent-requirements/:id', {
     access: staff,
+    reach: overRecord('program or event'),
     handle(_, { params, body, write, noteForAudit }) {
       noteForAudit(body.required === false ? 'not required' : 'required');
       return write((work) => setRequirement(work, params.id, body));
@@ -53,6 +53,7 @@ export const consentRoutes = [
 
   route('GET /consent-requirements/:id/students', {
     access: staff,
+    reach: overRecord('program or event'),
     handle({ db, clock }, { params, query }) {
       let students = selectStudentConsents(db, params.id);
       if (query.search) students = students.where(matchesSearch('users.searchText', query.search));
@@ -66,11 +67,13 @@ export const consentRoutes = [
 
   route('POST /consent-requirements/:id/reminders', {
     access: staff,
+    reach: overRecord('program or event'),
     handle: (_, { params, body, write }) => write((work) => remindGuardians(work, params.id, body.userIds)),
   }),
 
   route('POST /consents', {
     access: only('student', 'staff'),
+    reach: overRecords(({ body }) => ({ person: body.userId })),
     policy: async ({ db }, { viewer, body }) =>
       viewer.role === 'staff' ||
       ((body.userId ?? viewer.id) === viewer.id &&
@@ -80,6 +83,7 @@ export const consentRoutes = [
 
   route('POST /consents/paper', {
     access: staff,
+    reach: overRecords(({ body }) => ({ person: body.userId })),
     handle(_, { body, write, noteForAudit }) {
       noteForAudit(body.decision);
       return write((work) => recordPaperForm(work, body));
@@ -88,6 +92,7 @@ export const consentRoutes = [
 
   route('GET /consents/:id/decisions', {
     access: staff,
+    reach: overRecord('consent'),
     handle({ db }, { params, query }) {
       const decisions = db
         .selectFrom('consentDecisions as decisions')

@@ -2,6 +2,7 @@ import type { StudentConsent } from '@finlit/shared/consent/contract';
 import { statusOfConsent } from '@finlit/shared/consent/rules';
 import { toInstant } from '@finlit/shared/time/units';
 import { type InferResult, type SqlBool, sql } from 'kysely';
+import { inItsCohort, selectPeopleOf } from '../../belonging/ties';
 import type { Database } from '../../db/tables';
 
 /**
@@ -20,11 +21,7 @@ function selectAsked(db: Database, subjectIds: string[]) {
     .where('programId', 'in', subjectIds)
     .where('active', '=', 1)
     .unionAll(
-      db
-        .selectFrom('sessions')
-        .innerJoin('cohortMembers', 'cohortMembers.cohortId', 'sessions.cohortId')
-        .select(['sessions.id as subjectId', 'userId'])
-        .where('sessions.id', 'in', subjectIds),
+      selectPeopleOf(db, inItsCohort, subjectIds).select(['sessions.id as subjectId', 'users.id as userId']),
     )
     .unionAll(
       db

@@ -7,11 +7,8 @@ import type { Context } from '../../ports/context';
 const mostDevices = 20;
 
 /** A token has one owner, so registering it takes it from whoever had the phone before. */
-export async function registerDevice(
-  { tx, now }: Work,
-  { viewer, caller }: Member,
-  token: string,
-): Promise<void> {
+export async function registerDevice(work: Work, { viewer, caller }: Member, token: string): Promise<void> {
+  const { tx, now } = work;
   const owner = { userId: viewer.id, signInHash: caller.signInHash, registeredAt: now };
   await upsert(tx, tx.insertInto('devices').values({ token, ...owner }), owner);
   const others = await tx
@@ -21,7 +18,7 @@ export async function registerDevice(
     .where('token', '!=', token)
     .orderBy('registeredAt', 'desc')
     .execute();
-  for (const oldest of others.slice(mostDevices - 1)) await releaseDevice({ tx, now }, oldest.token);
+  for (const oldest of others.slice(mostDevices - 1)) await releaseDevice(work, oldest.token);
 }
 
 /** With `unlessSince`, a registration newer than that moment stands: the app has been installed again. */

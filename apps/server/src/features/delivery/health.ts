@@ -108,12 +108,3 @@ export function readFailedJobs(db: Database, query: PageQuery): Promise<PageOf<F
     failedAt: toInstant(row.failedAt ?? 0),
   }));
 }
-
-/** With no ids, all of them. */
-export async function retryJobs({ tx, now }: Work, ids?: string[]): Promise<number> {
-  const failed = tx
-    .updateTable('jobs')
-    .set({ failedAt: null, lastError: null, attempts: 0, runAt: now })
-    .where('failedAt', 'is not', null);
-  return Number((await (ids ? failed.where('id', 'in', ids) : failed).executeTakeFirst()).numUpdatedRows);
-}

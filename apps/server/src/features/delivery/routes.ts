@@ -1,8 +1,10 @@
 import { countOf } from '@finlit/shared/text/counts';
+import { everywhereOnly } from '../../belonging/reach';
 import { anyone, members, staff } from '../../http/access';
 import { route } from '../../http/route';
+import { retryJobs } from '../../jobs/job';
 import { registerDevice, releaseDevice } from './devices';
-import { readChannel, readFailedJobs, readQueues, retryJobs } from './health';
+import { readChannel, readFailedJobs, readQueues } from './health';
 import { unsubscribe } from './unsubscribe';
 
 export const deliveryRoutes = [
@@ -27,6 +29,7 @@ export const deliveryRoutes = [
 
   route('GET /delivery/health', {
     access: staff,
+    reach: everywhereOnly,
     handle: async (context) => ({
       push: { isSetUp: context.push !== null, ...(await readChannel(context, 'push')) },
       email: { isSetUp: context.mailer !== null, ...(await readChannel(context, 'email')) },
@@ -36,11 +39,13 @@ export const deliveryRoutes = [
 
   route('GET /delivery/failed-jobs', {
     access: staff,
+    reach: everywhereOnly,
     handle: ({ db }, { query }) => readFailedJobs(db, query),
   }),
 
   route('POST /delivery/retries', {
     access: staff,
+    reach: everywhereOnly,
     handle: (_, { body, write, noteForAudit }) =>
       write(async (work) => {
         const retried = await retryJobs(work, body.ids);

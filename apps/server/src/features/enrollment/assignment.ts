@@ -1,19 +1,13 @@
 import type { Cohort, ProgramMember } from '@finlit/shared/programs/contract';
 import { hasEnded } from '@finlit/shared/programs/rules';
+import { joinCohort, leaveCohort } from '../../belonging/membership-changes';
 import type { Work } from '../../db/transact';
 import { conflict } from '../../http/problem';
 import { lockUser, verifyPeople } from '../people/public';
-import {
-  addMembers,
-  lockPrograms,
-  readCohort,
-  removeMember,
-  selectMembers,
-  toMember,
-} from '../programs/public';
+import { lockPrograms, readCohort, selectCohortPeople, toMember } from '../programs/public';
 import { changeEnrollment } from './change';
 
-async function readStanding(work: Work, cohort: Cohort, userId: string) {
+async function lockSeat(work: Work, cohort: Cohort, userId: string) {
   await lockPrograms(work, [cohort.programId]);
   // Locked too, so that a change of role or a deletion cannot pass unseen.
   const { role } = await lockUser(work, userId);
@@ -30,23 +24,23 @@ async function readStanding(work: Work, cohort: Cohort, userId: string) {
 
 /** Adds a volunteer or a graduate, or moves someone who has a seat over from another of the program's cohorts. */
 export async function assignToCohort(work: Work, cohort: Cohort, userId: string): Promise<ProgramMember> {
-  const { role, seat } = await readStanding(work, cohort, userId);
+  const { role, seat } = await lockSeat(work, cohort, userId);
   if (seat) {
     await changeEnrollment(work, seat, { status: 'approved', cohortId: cohort.id });
   } else if (role === 'student') {
     throw conflict('A student joins a cohort when her registration is approved.', 'not-approved');
   }
-  await addMembers(work, cohort.id, [userId]);
+  await joinCohort(work, cohort.id, [userId]);
   await verifyPeople(work, [userId]);
   return toMember(
-    await selectMembers(work.tx, cohort.id).where('users.id', '=', userId).executeTakeFirstOrThrow(),
+    await selectCohortPeople(work.tx, cohort.id).where('users.id', '=', userId).executeTakeFirstOrThrow(),
   );
 }
 
 /** Someone who holds a seat there loses it too, but a graduate keeps her record of a program that has ended. */
 export async function removeFromCohort(work: Work, cohort: Cohort, userId: string): Promise<void> {
-  const { role, seat } = await readStanding(work, cohort, userId);
+  const { role, seat } = await lockSeat(work, cohort, userId);
   const isHistory = role !== 'student' && hasEnded(cohort, work.now);
   if (seat?.cohortId === cohort.id && !isHistory) await changeEnrollment(work, seat, { status: 'declined' });
-  else await removeMember(work, cohort.id, userId);
+  else await leaveCohort(work, cohort.id, [userId]);
 }

@@ -1,24 +1,28 @@
 import type { Enrollment } from '@finlit/shared/enrollment/contract';
 import type { EnrollmentChange } from '@finlit/shared/enrollment/inputs';
-import { canChange } from '@finlit/shared/enrollment/rules';
+import type { SeatObstacle } from '@finlit/shared/enrollment/rules';
+import { canChange, findSeatObstacle } from '@finlit/shared/enrollment/rules';
 import { isActive } from '@finlit/shared/enrollment/statuses';
 import type { Program } from '@finlit/shared/programs/contract';
+import { leaveCohort } from '../../belonging/membership-changes';
 import type { Work } from '../../db/transact';
 import { conflict } from '../../http/problem';
-import { verifyPeople } from '../people/public';
-import { lockPrograms, readLiveProgram, removeMember } from '../programs/public';
-import { tellStudents } from './notices';
-import { backOfLine, promote, seat, setStanding } from './seats';
+import { readUser, verifyPeople } from '../people/public';
+import { lockPrograms, readLiveProgram } from '../programs/public';
+import { tellStudents } from './news';
+import { offerSeats } from './promotion';
+import { seat, setStatus } from './seats';
 import { readEnrollment } from './store';
 
-async function checkStillEligible({ tx }: Work, userId: string, program: Program): Promise<void> {
-  const person = await tx
-    .selectFrom('users')
-    .select(['role', 'schoolId'])
-    .where('id', '=', userId)
-    .executeTakeFirst();
-  if (person?.role !== 'student' || person.schoolId !== program.schoolId)
-    throw conflict("She is no longer a student at this program's school.");
+const obstacles: Record<SeatObstacle, string> = {
+  'not-a-student': 'She is no longer a student.',
+  'other-school': "She is no longer at this program's school.",
+  suspended: 'Her account is suspended. Lift that first.',
+};
+
+async function refuseIneligible({ tx, now }: Work, userId: string, program: Program): Promise<void> {
+  const obstacle = findSeatObstacle(await readUser(tx, userId, now), program);
+  if (obstacle) throw conflict(obstacles[obstacle], obstacle);
 }
 
 async function changeStatus(
@@ -28,17 +32,16 @@ async function changeStatus(
   { status, cohortId }: EnrollmentChange,
 ): Promise<void> {
   const { id, userId, status: from } = enrollment;
-  if (!canChange(from, status))
+  if (!canChange(enrollment, status))
     throw conflict(`This registration is ${from} now, so it cannot become ${status}.`, 'wrong-status');
-  if (!isActive(from)) await checkStillEligible(work, userId, program);
+  if (status === 'approved' || !isActive(from)) await refuseIneligible(work, userId, program);
 
   if (status === 'approved') {
     if (program.seatsLeft <= 0)
       throw conflict('This program is full. Raise its capacity to approve more students.', 'full');
     await seat(work, program, [enrollment], cohortId);
   } else {
-    const waitlistOrder = status === 'waitlisted' ? await backOfLine(work, program.id) : undefined;
-    await setStanding(work, [id], { status, waitlistOrder });
+    await setStatus(work, [id], { status });
   }
   await tellStudents(
     work,
@@ -47,9 +50,8 @@ async function changeStatus(
     from === 'approved' && status === 'declined' ? 'removed' : status,
   );
 
-  if (from !== 'approved') return;
-  if (enrollment.cohortId) await removeMember(work, enrollment.cohortId, userId);
-  await promote(work, program.id, 1);
+  if (enrollment.cohortId) await leaveCohort(work, enrollment.cohortId, [userId]);
+  await offerSeats(work, program.id, Number(from === 'approved'));
 }
 
 async function changeCohort(
@@ -58,7 +60,7 @@ async function changeCohort(
   enrollment: Enrollment,
   cohortId: string,
 ): Promise<void> {
-  if (enrollment.cohortId) await removeMember(work, enrollment.cohortId, enrollment.userId);
+  if (enrollment.cohortId) await leaveCohort(work, enrollment.cohortId, [enrollment.userId]);
   await seat(work, program, [enrollment], cohortId);
   if (!program.ended) await tellStudents(work, [enrollment.userId], program, 'moved');
 }
@@ -77,11 +79,10 @@ export async function changeEnrollment(
   if (version !== undefined && version !== enrollment.version)
     throw conflict(`Someone else changed this registration first. It is ${enrollment.status} now.`, 'stale');
 
+  // Only staff can ask for these two, and doing so vouches for her.
+  if (status === 'approved' || status === 'waitlisted') await verifyPeople(work, [enrollment.userId]);
   if (status !== enrollment.status) await changeStatus(work, program, enrollment, change);
   else if (status === 'approved' && cohortId && cohortId !== enrollment.cohortId)
     await changeCohort(work, program, enrollment, cohortId);
-
-  // Only staff can ask for these two, and doing so vouches for her.
-  if (status === 'approved' || status === 'waitlisted') await verifyPeople(work, [enrollment.userId]);
   return readEnrollment(tx, id, now);
 }

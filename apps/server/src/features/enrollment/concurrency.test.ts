@@ -60,9 +60,12 @@ test('200 changes at once, over two processes, never overfill, enroll twice or s
     { capacity: 20 },
   );
   await server.add.cohort(programId, 'Cohort 2');
-  const pending = await times(40, applicant);
   const seated = await times(20, () => applicant('approved'));
   const line = await times(45, applicant);
+  // They registered while there was room again, and so stand behind the waitlist.
+  await server.context.db.updateTable('programs').set({ capacity: 21 }).execute();
+  const pending = await times(40, applicant);
+  await server.context.db.updateTable('programs').set({ capacity: 20 }).execute();
   const newcomers = await times(50, newStudent);
 
   const register = (student) => [student, 'POST /enrollments', { body: { programId } }];
@@ -107,5 +110,7 @@ test('200 changes at once, over two processes, never overfill, enroll twice or s
   expect(items.slice(0, stillInLine.length).map(({ userId }) => userId)).toEqual(
     stillInLine.map(({ id }) => id),
   );
-  expect(items.map(({ waitlistPlace }) => waitlistPlace)).toEqual(items.map((_, index) => index + 1));
+  expect(items.map(({ waitlistPlace }) => waitlistPlace)).toEqual(
+    items.map((_, index) => index + 1 + (index < stillInLine.length ? 0 : pending.length)),
+  );
 });

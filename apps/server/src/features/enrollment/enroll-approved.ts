@@ -1,34 +1,36 @@
-import type { EnrollmentStatus } from '@finlit/shared/enrollment/statuses';
 import type { Program } from '@finlit/shared/programs/contract';
+import { joinCohortWithSeat } from '../../belonging/membership-changes';
 import type { Database } from '../../db/tables';
+import type { EnrollmentsTable } from '../../db/tables/programs';
 import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
 import { inBatches } from '../../db/values';
 import { verifyPeople } from '../people/public';
-import { addMembers, readLiveProgram } from '../programs/public';
-import { tellStudents } from './notices';
-import { backOfLine, type Standing, setStanding, shareOut, standingColumns } from './seats';
+import { readLiveProgram } from '../programs/public';
+import { tellStudents } from './news';
+import { offerSeats } from './promotion';
+import { type StatusChange, setStatus, shareOut, statusColumns } from './seats';
 
 /** The students' ids, in the order given, by what becomes of them. */
 export interface Placements {
   approved: string[];
-  /** There was no seat for them, so they join the back of the line. */
+  /** There was no seat for them, so they join the waitlist. */
   waitlisted: string[];
-  /** Already approved or in line, or else declined or withdrawn, which a list does not undo. */
+  /** Already approved or waitlisted, or else declined or withdrawn by choice, which a list does not undo. */
   unchanged: string[];
 }
 
-type Known = Map<string, { id: string; status: EnrollmentStatus }>;
+type Known = Map<string, Pick<EnrollmentsTable, 'id' | 'status' | 'lapsedFrom'>>;
 
 async function readKnown(db: Database, programId: string): Promise<Known> {
   const rows = await db
     .selectFrom('enrollments')
-    .select(['id', 'userId', 'status'])
+    .select(['id', 'userId', 'status', 'lapsedFrom'])
     .where('programId', '=', programId)
     .execute();
   const known: Known = new Map();
   for (const { userId, ...row } of rows)
-    if (row.status !== 'withdrawn' || !known.has(userId)) known.set(userId, row);
+    if (row.status !== 'withdrawn' || row.lapsedFrom || !known.has(userId)) known.set(userId, row);
   return known;
 }
 
@@ -37,7 +39,8 @@ function place(program: Program, known: Known, studentIds: readonly string[]): P
   const room = program.seatsLeft - (program.ended ? 0 : program.waitlistCount);
   const placements: Placements = { approved: [], waitlisted: [], unchanged: [] };
   for (const userId of new Set(studentIds)) {
-    if ((known.get(userId)?.status ?? 'pending') !== 'pending') placements.unchanged.push(userId);
+    const earlier = known.get(userId);
+    if (earlier && earlier.status !== 'pending' && !earlier.lapsedFrom) placements.unchanged.push(userId);
     else placements[placements.approved.length < room ? 'approved' : 'waitlisted'].push(userId);
   }
   return placements;
@@ -69,29 +72,28 @@ export async function enrollApproved(
   const known = await readKnown(tx, programId);
   const placements = place(program, known, studentIds);
 
-  const created: (Standing & { userId: string })[] = [];
+  const created: (StatusChange & { userId: string })[] = [];
   for (const share of shareOut(program, placements.approved, cohortId)) {
-    const standing = { status: 'approved', cohortId: share.cohortId } as const;
-    await setStanding(
+    const change = { status: 'approved', cohortId: share.cohortId } as const;
+    await setStatus(
       work,
       share.students.flatMap((userId) => known.get(userId)?.id ?? []),
-      standing,
+      change,
     );
-    await addMembers(work, share.cohortId, share.students);
-    for (const userId of share.students) if (!known.has(userId)) created.push({ ...standing, userId });
+    await joinCohortWithSeat(work, share.cohortId, share.students);
+    for (const userId of share.students) if (!known.has(userId)) created.push({ ...change, userId });
   }
 
-  let waitlistOrder = await backOfLine(work, programId);
   for (const userId of placements.waitlisted) {
-    const standing = { status: 'waitlisted', waitlistOrder: waitlistOrder++ } as const;
+    const change = { status: 'waitlisted' } as const;
     const request = known.get(userId);
-    if (request) await setStanding(work, [request.id], standing);
-    else created.push({ ...standing, userId });
+    if (request) await setStatus(work, [request.id], change);
+    else created.push({ ...change, userId });
   }
 
   for (const batch of inBatches(created)) {
     const rows = batch.map((row) => ({
-      ...standingColumns(row, now),
+      ...statusColumns(row, now),
       id: newId(),
       userId: row.userId,
       programId,
@@ -107,5 +109,7 @@ export async function enrollApproved(
       program,
       news,
     );
+  work.effects.touch(placements.waitlisted);
+  await offerSeats(work, programId);
   return placements;
 }

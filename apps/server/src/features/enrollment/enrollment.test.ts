@@ -4,7 +4,6 @@ import { setUpSeating } from '../../testing/seating';
 import { startTestServer } from '../../testing/test-server';
 import { lockPrograms } from '../programs/lock';
 import { enrollApproved } from './enroll-approved';
-import { releaseSeats } from './release-seats';
 
 async function setUp(program = {}) {
   const server = await startTestServer();
@@ -171,12 +170,17 @@ test('deleting her account gives her seat to the next in line', async () => {
 });
 
 test('a class that graduates keeps its cohort, and its seats pass over its own members', async () => {
-  const { staff, cohortId, applicant, underLock, noticesOf } = await setUp({ capacity: 1 });
+  const { staff, cohortId, applicant, server, noticesOf } = await setUp({ capacity: 1 });
   const [senior, classmate, junior] = [await applicant('approved'), await applicant(), await applicant()];
-  await underLock((work) => releaseSeats(work, [senior.id, classmate.id], { keepCohorts: true }));
+  await server.context.db
+    .updateTable('users')
+    .set({ gradYear: 2027 })
+    .where('id', 'in', [senior.id, classmate.id])
+    .execute();
+  await staff.call('POST /graduations', { body: { gradYear: 2027 } });
   const { items } = await staff.call('GET /cohorts/:id/people', { params: { id: cohortId } });
   expect(items.map(({ id }) => id).sort()).toEqual([senior.id, junior.id].sort());
-  expect(await noticesOf(classmate)).toEqual(['Withdrawn: Money Basics']);
+  expect(await noticesOf(classmate)).toEqual(['Withdrawn: Money Basics', "You're an alumna now"]);
 });
 
 test('a list of students fills only the seats that nobody is in line for, and can be repeated', async () => {

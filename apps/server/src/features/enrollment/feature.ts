@@ -1,13 +1,13 @@
 import { toInstant } from '@finlit/shared/time/units';
 import type { Feature } from '../feature';
-import { releaseSeats } from './release-seats';
+import { withdrawEverywhere } from './leaving';
 import { enrollmentRoutes } from './routes';
 import { selectEnrollments } from './store';
 
 export const enrollmentFeature: Feature = {
   routes: enrollmentRoutes,
   async erasePerson(work, { id }) {
-    await releaseSeats(work, id, { tell: false });
+    await withdrawEverywhere(work, id);
     await work.tx.deleteFrom('enrollments').where('userId', '=', id).execute();
   },
   async exportPerson(db, { id }) {

@@ -1,3 +1,5 @@
 export { enrollApproved, type Placements, previewEnrollApproved } from './enroll-approved';
-export { closeEnrollment, releaseSeats } from './release-seats';
-export { promote } from './seats';
+export { closeEnrollment, reinstate, withdrawIneligible } from './leaving';
+export { lockPerson, lockProgramsOf } from './lock';
+export { offerSeats, reviewLinesOf } from './promotion';
+export { findSeatHolders } from './store';

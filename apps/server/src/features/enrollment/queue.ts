@@ -2,9 +2,14 @@ import type { BulkResult } from '@finlit/shared/api/endpoint';
 import type { PageOf } from '@finlit/shared/api/types';
 import type { QueueEntry, QueueFilters } from '@finlit/shared/enrollment/contract';
 import type { BulkChange } from '@finlit/shared/enrollment/inputs';
+import type { EnrollmentStatus } from '@finlit/shared/enrollment/statuses';
+import { isActive } from '@finlit/shared/enrollment/statuses';
 import type { PageQuery } from '@finlit/shared/input/fields';
+import { reaches } from '../../belonging/reach';
 import { inIndexOrder, unindexed } from '../../db/dialect';
-import { eachInTransaction } from '../../http/bulk';
+import type { Database } from '../../db/tables';
+import type { Viewer } from '../../db/viewers';
+import type { WriteEach } from '../../http/ledger';
 import { readPage } from '../../http/paging';
 import { notFound } from '../../http/problem';
 import type { Context } from '../../ports/context';
@@ -15,6 +20,7 @@ import { selectEnrollments, toEnrollment } from './store';
 
 export async function readQueue(
   { db, clock }: Context,
+  viewer: Viewer,
   query: PageQuery & QueueFilters,
 ): Promise<PageOf<QueueEntry>> {
   const { status, programId, schoolId, userId, search } = query;
@@ -28,7 +34,8 @@ export async function readQueue(
       'schools.name as schoolName',
       'programs.capacity',
     ])
-    .where('programs.archivedAt', 'is', null);
+    .where('programs.archivedAt', 'is', null)
+    .where(reaches(viewer, 'school', 'programs.schoolId'));
   if (programId) entries = entries.where('enrollments.programId', '=', programId);
   if (schoolId) entries = entries.where('programs.schoolId', '=', schoolId);
   if (userId) entries = entries.where('enrollments.userId', '=', userId);
@@ -42,8 +49,13 @@ export async function readQueue(
     entries = entries.modifyFront(
       inIndexOrder('enrollments', [...(status ? ['status'] : []), 'createdAt', 'id']),
     );
-  const by = status === 'waitlisted' && programId ? 'enrollments.waitlistOrder' : 'enrollments.createdAt';
-  const page = await readPage(entries, query, { by, id: 'enrollments.id', isNarrow }, (row) => row);
+
+  const page = await readPage(
+    entries,
+    query,
+    { by: 'enrollments.createdAt', id: 'enrollments.id', isNarrow },
+    (row) => row,
+  );
   const seatingOf = await readSeating(
     db,
     page.items.map((row) => row.programId),
@@ -66,21 +78,31 @@ export async function readQueue(
   return { ...page, items };
 }
 
+/** The waitlisted are turned down first, so that none of them is given a seat that another row frees. */
+const leavingOrder: EnrollmentStatus[] = ['waitlisted', 'pending', 'approved'];
+
 /** One short transaction for each, taken in the order in which they have waited, so that the last seats go fairly. */
-export async function changeMany(context: Context, { ids, ...change }: BulkChange): Promise<BulkResult> {
-  const rows = await context.db
+export async function changeMany(
+  db: Database,
+  writeEach: WriteEach,
+  { ids, ...change }: BulkChange,
+): Promise<BulkResult> {
+  const rows = await db
     .selectFrom('enrollments')
     .innerJoin('users', 'users.id', 'enrollments.userId')
-    .select(['enrollments.id', 'enrollments.programId', 'users.name'])
+    .select(['enrollments.id', 'enrollments.programId', 'enrollments.status', 'users.name'])
     .where('enrollments.id', 'in', ids)
-    .orderBy((eb) => eb('enrollments.waitlistOrder', 'is', null))
-    .orderBy('enrollments.waitlistOrder')
+
     .orderBy('enrollments.createdAt')
     .orderBy('enrollments.id')
     .execute();
 
-  const { results } = await eachInTransaction(context, rows, (work, row) =>
-    changeEnrollment(work, row, change),
+  if (!isActive(change.status))
+    rows.sort((one, other) => leavingOrder.indexOf(one.status) - leavingOrder.indexOf(other.status));
+  const { results } = await writeEach(
+    rows,
+    (work, row) => changeEnrollment(work, row, change),
+    'PATCH /enrollments/:id',
   );
   for (const id of ids.filter((asked) => !rows.some((row) => row.id === asked)))
     results.push({ id, name: 'Unknown registration', problem: notFound('registration').message });

@@ -1,21 +1,18 @@
 import type { Enrollment } from '@finlit/shared/enrollment/contract';
 import { decideRegistration, registrationRefusals } from '@finlit/shared/enrollment/rules';
-import { forUpdate } from '../../db/dialect';
 import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
-import { found, notFound, Problem } from '../../http/problem';
+import { notFound, Problem } from '../../http/problem';
+import { lockUser } from '../people/public';
 import { findProgram, lockPrograms } from '../programs/public';
-import { backOfLine, standingColumns } from './seats';
+import { statusColumns } from './seats';
 import { readEnrollment } from './store';
 
 export async function register(work: Work, userId: string, programId: string): Promise<Enrollment> {
   const { tx, now } = work;
   await lockPrograms(work, [programId]);
   // Locked too, so that a change of role or a deletion cannot pass this registration unseen.
-  const person = await forUpdate(
-    tx,
-    tx.selectFrom('users').select(['role', 'schoolId']).where('id', '=', userId),
-  ).executeTakeFirst();
+  const person = await lockUser(work, userId);
   const program = await findProgram(tx, programId, now);
   if (!program || program.archived) {
     const { message } = notFound('program');
@@ -29,7 +26,7 @@ export async function register(work: Work, userId: string, programId: string): P
     .execute();
 
   const decision = decideRegistration({
-    person: found(person, 'person'),
+    person: { ...person, suspended: person.suspendedAt !== null },
     program,
     statuses: earlier.map(({ status }) => status),
   });
@@ -41,10 +38,16 @@ export async function register(work: Work, userId: string, programId: string): P
 
   const id = newId();
   const { status } = decision;
-  const waitlistOrder = status === 'waitlisted' ? await backOfLine(work, programId) : undefined;
+  // Only her newest registration can be reopened.
+  await tx
+    .updateTable('enrollments')
+    .set({ lapsedFrom: null })
+    .where('userId', '=', userId)
+    .where('programId', '=', programId)
+    .execute();
   await tx
     .insertInto('enrollments')
-    .values({ ...standingColumns({ status, waitlistOrder }, now), id, userId, programId, createdAt: now })
+    .values({ ...statusColumns({ status }, now), id, userId, programId, createdAt: now })
     .execute();
   return readEnrollment(tx, id, now);
 }

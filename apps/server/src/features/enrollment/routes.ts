@@ -1,3 +1,4 @@
+import { appliedInQuery, overRecord, overRecords } from '../../belonging/reach';
 import { forbidden, members, only, staff } from '../../http/access';
 import { readPage } from '../../http/paging';
 import { notFound } from '../../http/problem';
@@ -23,7 +24,11 @@ export const enrollmentRoutes = [
     },
   }),
 
-  route('GET /enrollments', { access: staff, handle: (context, { query }) => readQueue(context, query) }),
+  route('GET /enrollments', {
+    access: staff,
+    reach: appliedInQuery,
+    handle: (context, { viewer, query }) => readQueue(context, viewer, query),
+  }),
 
   route('POST /enrollments', {
     access: only('student'),
@@ -32,6 +37,7 @@ export const enrollmentRoutes = [
 
   route('PATCH /enrollments/:id', {
     access: only('student', 'staff'),
+    reach: overRecord('registration'),
     async handle({ db, clock }, { viewer, params, body, write, noteForAudit }) {
       const enrollment = await readEnrollment(db, params.id, clock.now());
       if (viewer.role !== 'staff') {
@@ -45,15 +51,16 @@ export const enrollmentRoutes = [
 
   route('POST /enrollments/changes', {
     access: staff,
-    async handle(context, { body, noteForAudit }) {
-      const { results } = await changeMany(context, body);
-      noteForAudit(`${results.filter(({ problem }) => !problem).length} of ${results.length} ${body.status}`);
-      return { results };
+    reach: overRecords(({ body }) => ({ registration: body.ids })),
+    handle({ db }, { body, writeEach, noteForAudit }) {
+      noteForAudit(body.status);
+      return changeMany(db, writeEach, body);
     },
   }),
 
   route('PUT /cohorts/:id/members/:userId', {
     access: staff,
+    reach: overRecords(({ params }) => ({ cohort: params.id, person: params.userId })),
     async handle({ db }, { params, write }) {
       const cohort = await readCohort(db, params.id);
       return write((work) => assignToCohort(work, cohort, params.userId));
@@ -62,6 +69,7 @@ export const enrollmentRoutes = [
 
   route('DELETE /cohorts/:id/members/:userId', {
     access: staff,
+    reach: overRecord('cohort'),
     async handle({ db }, { params, write }) {
       const cohort = await readCohort(db, params.id);
       return write((work) => removeFromCohort(work, cohort, params.userId));

@@ -2,50 +2,41 @@
 
 import { type EnrollmentStatus, isActive } from '@finlit/shared/enrollment/statuses';
 import type { Program } from '@finlit/shared/programs/contract';
+import { joinCohortWithSeat } from '../../belonging/membership-changes';
+import type { EnrollmentsTable } from '../../db/tables/programs';
 import type { Work } from '../../db/transact';
 import { inBatches } from '../../db/values';
 import { badFields } from '../../http/problem';
-import { addMembers, readLiveProgram } from '../programs/public';
-import { tellStudents } from './notices';
 
-export interface Standing {
+export interface StatusChange {
   status: EnrollmentStatus;
   cohortId?: string;
-  waitlistOrder?: number;
+  lapsedFrom?: EnrollmentsTable['lapsedFrom'];
 }
 
 /** The columns that say where an enrollment stands, which only ever change together. */
-export function standingColumns({ status, cohortId, waitlistOrder }: Standing, now: number) {
+export function statusColumns({ status, cohortId, lapsedFrom }: StatusChange, now: number) {
   return {
     status,
     active: isActive(status) ? (1 as const) : null,
     cohortId: cohortId ?? null,
-    waitlistOrder: waitlistOrder ?? null,
+    lapsedFrom: lapsedFrom ?? null,
     updatedAt: now,
   };
 }
 
-export async function setStanding(
+export async function setStatus(
   { tx, now }: Work,
   ids: readonly string[],
-  standing: Standing,
+  change: StatusChange,
 ): Promise<void> {
   for (const batch of inBatches(ids)) {
     await tx
       .updateTable('enrollments')
-      .set((eb) => ({ ...standingColumns(standing, now), version: eb('version', '+', 1) }))
+      .set((eb) => ({ ...statusColumns(change, now), version: eb('version', '+', 1) }))
       .where('id', 'in', batch)
       .execute();
   }
-}
-
-export async function backOfLine({ tx }: Work, programId: string): Promise<number> {
-  const { last } = await tx
-    .selectFrom('enrollments')
-    .select((eb) => eb.fn.max<number | null>('waitlistOrder').as('last'))
-    .where('programId', '=', programId)
-    .executeTakeFirstOrThrow();
-  return (last ?? 0) + 1;
 }
 
 /** Shares students out among a program's cohorts: all to the chosen one, or else each to the smallest. */
@@ -74,40 +65,15 @@ export async function seat(
   chosenCohortId?: string | null,
 ): Promise<void> {
   for (const { cohortId, students } of shareOut(program, enrollments, chosenCohortId)) {
-    await setStanding(
+    await setStatus(
       work,
       students.map(({ id }) => id),
       { status: 'approved', cohortId },
     );
-    await addMembers(
+    await joinCohortWithSeat(
       work,
       cohortId,
       students.map(({ userId }) => userId),
     );
   }
-}
-
-/**
- * Gives each seat that has just freed to the next in line. Seats that were free before stay free,
- * or else staff could not waitlist anyone while a program has room.
- */
-export async function promote(work: Work, programId: string, freedSeats: number): Promise<void> {
-  if (freedSeats <= 0) return;
-  const program = await readLiveProgram(work.tx, programId, work.now);
-  if (program.ended) return;
-  const next = await work.tx
-    .selectFrom('enrollments')
-    .select(['id', 'userId'])
-    .where('programId', '=', programId)
-    .where('waitlistOrder', 'is not', null)
-    .orderBy('waitlistOrder')
-    .limit(Math.min(freedSeats, program.seatsLeft))
-    .execute();
-  await seat(work, program, next);
-  await tellStudents(
-    work,
-    next.map(({ userId }) => userId),
-    program,
-    'promoted',
-  );
 }

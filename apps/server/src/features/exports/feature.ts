@@ -26,6 +26,7 @@ function describeFilters(query: object): string {
 function exportRoute(key: ExportKey, { head, toRow }: ExportTable, list: Route): Route {
   return route(key, {
     access: staff,
+    reach: (context, request) => list.reach?.(context, request),
     audited: true,
     async handle(context, request) {
       if (list.policy && !(await list.policy(context, request))) throw forbidden();

@@ -3,13 +3,12 @@
 import { sql } from 'kysely';
 import { upsert } from '../../db/dialect';
 import type { Work } from '../../db/transact';
-import { readAsOf } from '../attendance/public';
 import { reachedMeasure, readPlaces } from './places';
 import { selectTimeGiven } from './volunteer-time';
 
 export async function keepStudentTotals({ tx, now }: Work, userId: string): Promise<void> {
   const reachedIn = new Set<string>();
-  for (const place of await readPlaces(tx, await readAsOf(tx, now), 'userId', [userId])) {
+  for (const place of await readPlaces(tx, now, 'userId', [userId])) {
     const { programId, term, schoolId, wasReached, counts } = place;
     for (const scope of wasReached ? [{}, { term }, { schoolId }, { term, schoolId }] : []) {
       const key = JSON.stringify(scope);
@@ -24,7 +23,7 @@ export async function keepStudentTotals({ tx, now }: Work, userId: string): Prom
 }
 
 export async function keepVolunteerTotals({ tx, now }: Work, userId: string): Promise<void> {
-  const rows = await selectTimeGiven(tx, now).where('sessionVolunteers.userId', '=', userId).execute();
+  const rows = await selectTimeGiven(tx, now).where('teaching.userId', '=', userId).execute();
   if (!rows[0]) return;
   // An employer that only she lists would point to her.
   const colleague = await tx

@@ -1,6 +1,5 @@
 import type { Database } from '../../db/tables';
-import type { AsOf } from '../attendance/public';
-import { hasCompleted, sessionsAttended, sessionsCounted } from '../attendance/public';
+import { selectEnrolled, toRecords } from '../attendance/public';
 import type { Counts } from '../surveys/public';
 
 /** One student in one program. */
@@ -17,45 +16,34 @@ export interface Place {
 
 export async function readPlaces(
   db: Database,
-  asOf: AsOf,
+  now: number,
   column: 'programId' | 'userId',
   ids: string[],
 ): Promise<Place[]> {
-  const rows = await db
-    .selectFrom('enrollments')
-    .innerJoin('programs', 'programs.id', 'enrollments.programId')
-    .select([
-      'userId',
-      'programId',
-      'term',
-      'schoolId',
-      'status',
-      sessionsAttended(asOf.now).as('present'),
-      sessionsCounted(asOf.now).as('counted'),
-      hasCompleted(asOf).as('completed'),
-    ])
-    .where(`enrollments.${column}`, 'in', ids)
-    .execute();
+  const rows = await toRecords(
+    db,
+    await selectEnrolled(db).where(`enrollments.${column}`, 'in', ids).execute(),
+    now,
+  );
 
   // A student who withdrew and came back has several enrollments. The approved one stands.
   const places = new Map<string, Place>();
-  for (const { userId, programId, term, schoolId, status, present, counted, completed } of rows) {
+  for (const { userId, programId, term, schoolId, status, attended, counted, completed } of rows) {
     const key = `${programId} ${userId}`;
     if (status !== 'approved' && places.has(key)) continue;
     const seated = status === 'approved' && {
       approved: 1,
-      attended: Number(present > 0),
+      attended: Number(attended > 0),
       completed: Number(completed),
-      sessionsAttended: present,
-      sessionsCounted: counted,
     };
     places.set(key, {
       userId,
       programId,
       term,
       schoolId,
-      wasReached: present > 0,
-      counts: { registered: 1, ...seated },
+      wasReached: attended > 0,
+      // Classes that counted for her go on counting after she has left.
+      counts: { registered: 1, sessionsAttended: attended, sessionsCounted: counted, ...seated },
     });
   }
   return [...places.values()];

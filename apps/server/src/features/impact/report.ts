@@ -1,9 +1,9 @@
 import type { ImpactReport, Reach, ReportFilters } from '@finlit/shared/impact/contract';
+import { readToday } from '../../db/organization';
 import { letOthersIn } from '../../db/pace';
 import type { Database } from '../../db/tables';
 import { inBatches } from '../../db/values';
 import { badFields } from '../../http/problem';
-import { readAsOf } from '../attendance/public';
 import type { Counts } from '../surveys/public';
 import { addCounts } from '../surveys/public';
 import { reachedMeasure, readPlaces } from './places';
@@ -59,7 +59,6 @@ async function readSchoolName(db: Database, id?: string): Promise<string | null>
 }
 
 export async function makeReport(db: Database, now: number, filters: ReportFilters): Promise<ImpactReport> {
-  const asOf = await readAsOf(db, now);
   const schoolName = await readSchoolName(db, filters.schoolId);
   const programs = await readPrograms(db, filters);
 
@@ -80,7 +79,7 @@ export async function makeReport(db: Database, now: number, filters: ReportFilte
   const time: TimeGiven[][] = [];
   for (const ids of inBatches([...scopesOf.keys()], programsPerStep)) {
     await letOthersIn();
-    for (const { programId, userId, wasReached, counts } of await readPlaces(db, asOf, 'programId', ids)) {
+    for (const { programId, userId, wasReached, counts } of await readPlaces(db, now, 'programId', ids)) {
       for (const scope of scopesOf.get(programId) ?? []) {
         addCounts(scope.counts, counts);
         if (wasReached) scope.studentIds.add(userId);
@@ -98,7 +97,7 @@ export async function makeReport(db: Database, now: number, filters: ReportFilte
   }
 
   return {
-    asOf: asOf.today,
+    asOf: await readToday(db, now),
     term: filters.term ?? null,
     schoolName,
     programs: programs.length,

@@ -1,6 +1,7 @@
 import type { ImpactReport } from '@finlit/shared/impact/contract';
 import { describeScope, headlines, sections } from '@finlit/shared/impact/sections';
-import { matchesSearch } from '../../db/values';
+import { anyReach, overRecords } from '../../belonging/reach';
+import { matchesSearch } from '../../db/search';
 import { staff } from '../../http/access';
 import { readPage } from '../../http/paging';
 import { route } from '../../http/route';
@@ -27,11 +28,13 @@ function toRows(report: ImpactReport): Cell[][] {
 export const impactRoutes = [
   route('GET /reports/impact', {
     access: staff,
+    reach: overRecords(({ query }) => ({ school: query.schoolId ?? null })),
     handle: ({ db, clock }, { query }) => makeReport(db, clock.now(), query),
   }),
 
   route('GET /reports/impact.csv', {
     access: staff,
+    reach: overRecords(({ query }) => ({ school: query.schoolId ?? null })),
     audited: true,
     async handle({ db, clock }, { query }) {
       const report = await makeReport(db, clock.now(), query);
@@ -44,6 +47,7 @@ export const impactRoutes = [
 
   route('GET /reports/terms', {
     access: staff,
+    reach: anyReach,
     handle({ db }, { query }) {
       const programs = db
         .selectFrom('programs')

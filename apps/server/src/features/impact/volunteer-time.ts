@@ -1,8 +1,9 @@
 import type { ImpactReport } from '@finlit/shared/impact/contract';
 import { toTenths } from '@finlit/shared/impact/rules';
-import { toSearchText } from '@finlit/shared/text/search';
+import { toNameKey } from '@finlit/shared/text/search';
 import { minute } from '@finlit/shared/time/units';
 import { type SqlBool, sql } from 'kysely';
+import { selectTeaching } from '../../belonging/teaching';
 import type { Database } from '../../db/tables';
 
 export interface TimeGiven {
@@ -14,11 +15,9 @@ export interface TimeGiven {
 /** A row for each program and employer. Career events have the program ''. */
 export function selectTimeGiven(db: Database, now: number) {
   return (
-    db
-      .selectFrom('sessions')
+    selectTeaching(db)
       .leftJoin('cohorts', 'cohorts.id', 'sessions.cohortId')
-      .innerJoin('sessionVolunteers', 'sessionVolunteers.sessionId', 'sessions.id')
-      .innerJoin('users', 'users.id', 'sessionVolunteers.userId')
+      .innerJoin('users', 'users.id', 'teaching.userId')
       .select([
         sql<string>`coalesce(cohorts.programId, '')`.as('programId'),
         sql<string>`coalesce(users.employer, '')`.as('employer'),
@@ -37,7 +36,7 @@ const toHours = (minutes: number): number => toTenths(minutes / 60);
 export function sumHours(rows: TimeGiven[]): Pick<ImpactReport, 'volunteerHours' | 'employers'> {
   const byEmployer = new Map<string, TimeGiven>();
   for (const { employer, minutes } of rows) {
-    const key = toSearchText(employer);
+    const key = toNameKey(employer);
     const sum = byEmployer.get(key) ?? { employer, minutes: 0 };
     const [spelling = ''] = [employer, sum.employer].sort();
     byEmployer.set(key, { employer: spelling, minutes: sum.minutes + minutes });

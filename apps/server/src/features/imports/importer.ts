@@ -1,6 +1,6 @@
 import type { ImportOptions } from '@finlit/shared/imports/inputs';
 import type { ImportKind, Outcome } from '@finlit/shared/imports/names';
-import { toSearchText } from '@finlit/shared/text/search';
+import { toNameKey } from '@finlit/shared/text/search';
 import type { Database } from '../../db/tables';
 import type { Work } from '../../db/transact';
 import type { Row, Table } from './reading/table';
@@ -68,7 +68,7 @@ export interface Importer<Kind extends ImportKind, Input> {
   /** Rows with the same key are about one record. */
   identify(input: Input): { key: string; name: string; by: string };
   /** The programs to lock before the transaction's first read. */
-  programsToLock?(db: Database, options: ImportOptions): Promise<string[]>;
+  programsToLock?(db: Database, options: ImportOptions, entries: Entry<Input>[]): Promise<string[]>;
   plan(entries: Entry<Input>[], setting: Setting): Promise<Plan>;
 }
 
@@ -92,18 +92,7 @@ export function describeChanges(changes: object, fields: Record<string, { label:
 }
 
 export function keyOf(...parts: string[]): string {
-  return parts.map((part) => toSearchText(part)).join('\n');
-}
-
-export function groupBy<Item>(items: readonly Item[], key: (item: Item) => string): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const name = key(item);
-    const group = groups.get(name);
-    if (group) group.push(item);
-    else groups.set(name, [item]);
-  }
-  return groups;
+  return parts.map((part) => toNameKey(part)).join('\n');
 }
 
 /** Runs the task on a thousand items at a time, and tells how far it has got. */

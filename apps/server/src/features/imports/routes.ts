@@ -1,8 +1,9 @@
 import type { ImportReport } from '@finlit/shared/imports/contract';
 import { type ImportKind, importKinds, type Outcome } from '@finlit/shared/imports/names';
 import { limits } from '@finlit/shared/limits';
-import { countOf, formatCount } from '@finlit/shared/text/counts';
+import { countOf } from '@finlit/shared/text/counts';
 import { toInstant } from '@finlit/shared/time/units';
+import { everywhereOnly } from '../../belonging/reach';
 import { staff } from '../../http/access';
 import { readPage } from '../../http/paging';
 import { found, Problem } from '../../http/problem';
@@ -34,22 +35,17 @@ class RefusedCommit extends Problem {
 function importRoute(kind: ImportKind): Route {
   return route(`POST /imports/${kind}`, {
     access: staff,
-    async handle({ config, clock }, { viewer, query, body, noteForAudit }) {
+    reach: everywhereOnly,
+    async handle({ config, clock }, { viewer, query, body }) {
       refuseOtherFiles(body);
       const report = await importOnThread(
         config,
-        { kind, bytes: body, options: query, now: clock.now() },
+        { kind, bytes: body, options: query, now: clock.now(), actorId: viewer.id },
         (share) => {
           if (query.commit) progressByStaff.set(viewer.id, share);
         },
       ).finally(() => query.commit && progressByStaff.delete(viewer.id));
       if (query.commit && !report.id) throw new RefusedCommit(report);
-      const { created, updated, unchanged } = report;
-      noteForAudit(
-        report.id
-          ? `${formatCount(created)} new, ${formatCount(updated)} changed, ${formatCount(unchanged)} unchanged`
-          : 'preview only, nothing saved',
-      );
       return report;
     },
   });
@@ -60,6 +56,7 @@ export const importRoutes: Route[] = [
 
   route('GET /imports', {
     access: staff,
+    reach: everywhereOnly,
     async handle({ db }, { query }) {
       const page = await readPage(
         db.selectFrom('imports').selectAll(),
@@ -84,11 +81,13 @@ export const importRoutes: Route[] = [
 
   route('GET /imports/progress', {
     access: staff,
+    reach: everywhereOnly,
     handle: async (_, { viewer }) => ({ progress: progressByStaff.get(viewer.id) ?? null }),
   }),
 
   route('GET /imports/terms', {
     access: staff,
+    reach: everywhereOnly,
     handle: async ({ db }) => ({
       terms: await db
         .selectFrom('programs')
@@ -107,6 +106,7 @@ export const importRoutes: Route[] = [
 
   route('POST /imports/:id/invitations', {
     access: staff,
+    reach: everywhereOnly,
     async handle({ db }, { params, write, noteForAudit }) {
       found(
         await db.selectFrom('imports').select('id').where('id', '=', params.id).executeTakeFirst(),

@@ -1,7 +1,8 @@
 import type { ImportReport } from '@finlit/shared/imports/contract';
 import type { ImportOptions } from '@finlit/shared/imports/inputs';
 import { type ImportKind, type Outcome, outcomes, rowsShown } from '@finlit/shared/imports/names';
-import { countOf } from '@finlit/shared/text/counts';
+import { countOf, formatCount } from '@finlit/shared/text/counts';
+import { writeAuditEntry } from '../../db/audit';
 import { upsert } from '../../db/dialect';
 import type { Database } from '../../db/tables';
 import { newId } from '../../db/tokens';
@@ -20,6 +21,7 @@ export interface ImportTask {
   bytes: Uint8Array;
   options: ImportOptions;
   now: number;
+  actorId: string;
 }
 
 const importers = { schools: schoolsImporter, people: peopleImporter, postings: postingsImporter };
@@ -70,7 +72,7 @@ function toReport(table: Table<ImportKind>, ...stages: Findings[]): ImportReport
 /** A preview, or else one transaction that saves everything. The report's id is null if nothing was saved. */
 export async function runImport(
   db: Database,
-  { kind, bytes, options, now }: ImportTask,
+  { kind, bytes, options, now, actorId }: ImportTask,
   advance: (share: number) => void,
 ): Promise<ImportReport> {
   const importer = importers[kind] as unknown as Importer<ImportKind, object>;
@@ -107,7 +109,7 @@ export async function runImport(
     return toReport(table, reading, findings);
   }
 
-  const programIds = (await importer.programsToLock?.(db, options)) ?? [];
+  const programIds = (await importer.programsToLock?.(db, options, entries)) ?? [];
   const report = await transact({ db, clock: { now: () => now } }, async (work) => {
     const { tx } = work;
     await upsert(tx, tx.insertInto('importLocks').values({ kind, lockedAt: now }), { lockedAt: now });
@@ -125,6 +127,8 @@ export async function runImport(
       .insertInto('imports')
       .values({ id, kind, created, updated, unchanged, createdAt: now })
       .execute();
+    const detail = `${formatCount(created)} new, ${formatCount(updated)} changed, ${formatCount(unchanged)} unchanged`;
+    await writeAuditEntry(work, { actorId, route: `POST /imports/${kind}`, targetId: id, detail });
     return saved;
   });
   return report.id

@@ -1,6 +1,8 @@
 import type { ResponseOf } from '@finlit/shared/api/types';
 import type { HardQuestion } from '@finlit/shared/learning/contract';
 import { lessonLimits } from '@finlit/shared/learning/names';
+import { selectMemberships } from '../../belonging/membership';
+import { selectTeaching } from '../../belonging/teaching';
 import type { Database } from '../../db/tables';
 import { parseChoices } from './store';
 
@@ -11,13 +13,11 @@ export function findTaughtCohorts(
   db: Database,
   userId: string,
 ): Promise<ResponseOf<'GET /hard-questions'>['cohorts']> {
-  const hers = db
-    .selectFrom('sessionVolunteers')
-    .innerJoin('sessions', 'sessions.id', 'sessionVolunteers.sessionId')
+  const hers = selectTeaching(db)
     .select('sessions.cohortId')
-    .where('sessionVolunteers.userId', '=', userId)
+    .where('teaching.userId', '=', userId)
     .where('sessions.cancelledAt', 'is', null)
-    .union(db.selectFrom('cohortMembers').select('cohortId').where('userId', '=', userId));
+    .union(selectMemberships(db).select('membership.cohortId').where('membership.userId', '=', userId));
   return db
     .selectFrom(hers.as('hers'))
     .innerJoin('cohorts', 'cohorts.id', 'hers.cohortId')
@@ -39,16 +39,10 @@ export async function findHardQuestions(
   cohortId: string,
   lessonId?: string,
 ): Promise<HardQuestion[]> {
-  // With a join, SQLite would start from every student in the program.
-  const students = db
-    .selectFrom('cohortMembers')
-    .select('cohortMembers.userId')
-    .where('cohortId', '=', cohortId)
-    .where(
-      (eb) => eb.selectFrom('users').select('role').whereRef('users.id', '=', 'cohortMembers.userId'),
-      '=',
-      'student',
-    );
+  const students = selectMemberships(db)
+    .select('membership.userId')
+    .where('membership.cohortId', '=', cohortId)
+    .where('seatedAt', 'is not', null);
   const tallies = db
     .selectFrom('lessonAnswers')
     .select(['questionId', 'choice', db.fn.countAll().as('students')])

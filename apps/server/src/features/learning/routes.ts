@@ -1,3 +1,4 @@
+import { overRecords } from '../../belonging/reach';
 import { forbidden, members, only } from '../../http/access';
 import { found } from '../../http/problem';
 import { route } from '../../http/route';
@@ -41,6 +42,7 @@ export const learningRoutes = [
 
   route('GET /hard-questions', {
     access: only('volunteer', 'staff'),
+    reach: overRecords(({ query }) => ({ cohort: query.cohortId })),
     async handle({ db }, { viewer, query }) {
       const cohorts = viewer.verified ? await findTaughtCohorts(db, viewer.id) : [];
       const cohortId = query.cohortId ?? cohorts[0]?.id;

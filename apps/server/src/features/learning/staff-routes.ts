@@ -1,5 +1,6 @@
 import { lessonLimits } from '@finlit/shared/learning/names';
-import { matchesSearch } from '../../db/values';
+import { anyReach, everywhereOnly } from '../../belonging/reach';
+import { matchesSearch } from '../../db/search';
 import { staff } from '../../http/access';
 import { readPage } from '../../http/paging';
 import { route } from '../../http/route';
@@ -11,6 +12,7 @@ import { liveLessons, readCurriculum, readDraft, readModule } from './store';
 export const staffRoutes = [
   route('POST /curriculum/starter', {
     access: staff,
+    reach: everywhereOnly,
     async handle({ config }, { viewer, write }) {
       // The YAML parser is needed about once in an installation's life, so it is not loaded at start-up.
       const { addStarter, loadStarter } = await import('./starter');
@@ -24,12 +26,14 @@ export const staffRoutes = [
 
   route('POST /modules', {
     access: staff,
+    reach: everywhereOnly,
     handle: (_, { viewer, body, write }) =>
       write(async (work) => readModule(work.tx, viewer, await createModule(work, body))),
   }),
 
   route('PATCH /modules/:id', {
     access: staff,
+    reach: everywhereOnly,
     handle: (_, { viewer, params: { id }, body: { version, ...changes }, write }) =>
       write(async (work) => {
         await updateVersioned(work, 'modules', { id, version, thing: 'module' }, changes);
@@ -39,16 +43,19 @@ export const staffRoutes = [
 
   route('POST /modules/:id/move', {
     access: staff,
+    reach: everywhereOnly,
     handle: (_, { params, body, write }) => write((work) => moveModule(work, params.id, body.direction)),
   }),
 
   route('DELETE /modules/:id', {
     access: staff,
+    reach: everywhereOnly,
     handle: (_, { params, write }) => write((work) => deleteModule(work, params.id)),
   }),
 
   route('GET /lessons', {
     access: staff,
+    reach: anyReach,
     handle({ db }, { query }) {
       let lessons = liveLessons(db)
         .innerJoin('modules', 'modules.id', 'lessons.moduleId')
@@ -60,17 +67,20 @@ export const staffRoutes = [
 
   route('GET /lessons/:id/draft', {
     access: staff,
+    reach: anyReach,
     handle: ({ db }, { viewer, params }) => readDraft(db, viewer, params.id),
   }),
 
   route('POST /lessons', {
     access: staff,
+    reach: everywhereOnly,
     handle: (_, { viewer, body, write }) =>
       write(async (work) => readDraft(work.tx, viewer, await createLesson(work, body))),
   }),
 
   route('PATCH /lessons/:id', {
     access: staff,
+    reach: everywhereOnly,
     handle: (_, { viewer, params, body, write }) =>
       write(async (work) => {
         await updateLesson(work, params.id, body);
@@ -80,11 +90,13 @@ export const staffRoutes = [
 
   route('POST /lessons/:id/move', {
     access: staff,
+    reach: everywhereOnly,
     handle: (_, { params, body, write }) => write((work) => moveLesson(work, params.id, body.direction)),
   }),
 
   route('DELETE /lessons/:id', {
     access: staff,
+    reach: everywhereOnly,
     handle: (_, { params, write }) => write((work) => deleteLesson(work, params.id)),
   }),
 ];

@@ -5,8 +5,8 @@ import type { Work } from '../../db/transact';
 import { inBatches } from '../../db/values';
 
 export interface Notice {
-  /** Reminders and enrollment changes obey her toggles. What she must not miss is an announcement. */
-  kind: NotificationKind;
+  /** Reminders and enrollment news obey her toggles. An essential notice has none, and is listed as an announcement. */
+  kind: keyof typeof toggles;
   title: string;
   body: string;
   targetType: TargetType;
@@ -17,11 +17,16 @@ export interface Notice {
   expiresAt?: number;
 }
 
-const toggles = { reminder: 'notifyReminders', enrollment: 'notifyEnrollment', announcement: null } as const;
+const toggles = { reminder: 'notifyReminders', enrollment: 'notifyEnrollment', essential: null } as const;
 
 /** Writes the in-app rows in the transaction of their cause. A job delivers them afterwards. */
-export async function notify({ tx, now }: Work, userIds: readonly string[], notice: Notice): Promise<void> {
+export async function notify(
+  { tx, now, effects, actorId }: Work,
+  userIds: readonly string[],
+  notice: Notice,
+): Promise<void> {
   const toggle = toggles[notice.kind];
+  const kind: NotificationKind = notice.kind === 'essential' ? 'announcement' : notice.kind;
   for (const batch of inBatches([...new Set(userIds)])) {
     const people = tx
       .selectFrom('users')
@@ -29,7 +34,12 @@ export async function notify({ tx, now }: Work, userIds: readonly string[], noti
       .where('id', 'in', batch)
       .where('suspendedAt', 'is', null);
     const willing = await (toggle ? people.where(toggle, '=', 1) : people).execute();
-    const rows = willing.map((user) => ({ ...notice, id: newId(), userId: user.id, sentAt: now }));
+    const rows = willing.map(({ id: userId }) => {
+      // What she did herself is on record, and is no news to her.
+      const seenAt = userId === actorId ? now : null;
+      return { ...notice, kind, id: newId(), userId, sentAt: now, readAt: seenAt, dispatchedAt: seenAt };
+    });
+    for (const { id } of willing) effects.toldIds.add(id);
     if (rows.length > 0) await insertUnlessPresent(tx, tx.insertInto('notifications').values(rows));
   }
 }

@@ -1,2 +1,3 @@
-export { type Notice, notify, shorten } from './notify';
+export { notify, shorten } from './notify';
 export { markDispatched, type Outgoing, readOutbox } from './outbox';
+export { tellStaff } from './tell-staff';

@@ -1,3 +1,4 @@
+import { anyReach, appliedInQuery, everywhereOnly } from '../../belonging/reach';
 import { readOrganization } from '../../db/organization';
 import { staff } from '../../http/access';
 import { route } from '../../http/route';
@@ -7,16 +8,18 @@ import { saveOrganization } from './store';
 
 export const organizationFeature: Feature = {
   routes: [
-    route('GET /organization', { access: staff, handle: ({ db }) => readOrganization(db) }),
+    route('GET /organization', { access: staff, reach: anyReach, handle: ({ db }) => readOrganization(db) }),
 
     route('PUT /organization', {
       access: staff,
+      reach: everywhereOnly,
       handle: (_, { body, write }) => write((work) => saveOrganization(work, body)),
     }),
 
     route('GET /overview', {
       access: staff,
-      handle: ({ db, clock }, { viewer }) => readOverview(db, viewer.id, clock.now()),
+      reach: appliedInQuery,
+      handle: ({ db, clock }, { viewer }) => readOverview(db, viewer, clock.now()),
     }),
   ],
 };

@@ -1,8 +1,10 @@
 import type { Overview } from '@finlit/shared/organization/contract';
 import { mostCounted } from '@finlit/shared/organization/waiting';
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import { reaches } from '../../belonging/reach';
 import { readOrganization } from '../../db/organization';
 import type { Database } from '../../db/tables';
+import type { Viewer } from '../../db/viewers';
 import { selectConcerns, selectUncoveredSessions } from '../safeguarding/public';
 
 function countUpTo<DB, Table extends keyof DB, Row>(
@@ -12,11 +14,21 @@ function countUpTo<DB, Table extends keyof DB, Row>(
   return sql`(select count(*) from ${rows.clearSelect().select(sql.lit(1).as('one')).limit(most)} as counted)`;
 }
 
-export async function readOverview(db: Database, viewerId: string, now: number): Promise<Overview> {
+export async function readOverview(db: Database, viewer: Viewer, now: number): Promise<Overview> {
   const { timeZone } = await readOrganization(db);
-  const schools = db.selectFrom('schools').where('archivedAt', 'is', null);
-  const programs = db.selectFrom('programs').where('archivedAt', 'is', null);
-  const unverified = db.selectFrom('users').where('verifiedAt', 'is', null).where('suspendedAt', 'is', null);
+  const schools = db
+    .selectFrom('schools')
+    .where(reaches(viewer, 'school', 'schools.id'))
+    .where('archivedAt', 'is', null);
+  const programs = db
+    .selectFrom('programs')
+    .where(reaches(viewer, 'school', 'programs.schoolId'))
+    .where('archivedAt', 'is', null);
+  const unverified = db
+    .selectFrom('users')
+    .where(reaches(viewer, 'school', 'users.schoolId'))
+    .where('verifiedAt', 'is', null)
+    .where('suspendedAt', 'is', null);
   const pending = db
     .selectFrom('enrollments')
     .where('status', '=', 'pending')
@@ -24,11 +36,11 @@ export async function readOverview(db: Database, viewerId: string, now: number):
 
   const { named, confirmedSchools, anyPrograms, openPrograms, enrollments, ...waiting } = await db
     .selectNoFrom([
-      countUpTo(mostCounted, selectConcerns(db, viewerId).where('status', 'in', ['open', 'reviewing'])).as(
+      countUpTo(mostCounted, selectConcerns(db, viewer).where('status', 'in', ['open', 'reviewing'])).as(
         'concerns',
       ),
       countUpTo(mostCounted, pending).as('registrations'),
-      countUpTo(mostCounted, selectUncoveredSessions(db, now, timeZone)).as('uncoveredSessions'),
+      countUpTo(mostCounted, selectUncoveredSessions(db, viewer, now, timeZone)).as('uncoveredSessions'),
       countUpTo(mostCounted, unverified).as('people'),
       countUpTo(mostCounted, schools.where('active', '=', 0)).as('schools'),
       countUpTo(

@@ -1,21 +1,32 @@
+import { appliedInQuery, overRecord, overRecords } from '../../belonging/reach';
+import { upgradeOfRows } from '../../db/upgrade';
 import { staff } from '../../http/access';
-
 import { route } from '../../http/route';
 import type { Feature } from '../feature';
 import { refuseTakenEmail, refuseUnfitDetails } from './guards';
 import { listPeople } from './list';
-import { createUser } from './service';
+import { createUser, refreshSearch } from './service';
 import { readUser } from './store';
 
 export const peopleFeature: Feature = {
+  upgrades: [
+    upgradeOfRows('search-words-users', 'users', (work, people) =>
+      refreshSearch(
+        work,
+        people.map(({ id }) => id),
+      ),
+    ),
+  ],
   routes: [
     route('GET /users', {
       access: staff,
-      handle: ({ db, clock }, { query }) => listPeople(db, query, clock.now()),
+      reach: appliedInQuery,
+      handle: ({ db, clock }, { viewer, query }) => listPeople(db, viewer, query, clock.now()),
     }),
 
     route('POST /users', {
       access: staff,
+      reach: overRecords(({ body }) => ({ school: body.schoolId ?? null })),
       handle: (_, { body, write, noteForAudit }) =>
         write(async (work) => {
           await refuseTakenEmail(work, body.email);
@@ -27,6 +38,7 @@ export const peopleFeature: Feature = {
 
     route('GET /users/:id', {
       access: staff,
+      reach: overRecord('person'),
       handle: ({ db, clock }, { params }) => readUser(db, params.id, clock.now()),
     }),
   ],

@@ -1,5 +1,6 @@
 import { isMinor, isOldEnoughToJoin } from '@finlit/shared/people/age';
 import type { PersonChanges } from '@finlit/shared/people/inputs';
+import { selectTeaching } from '../../belonging/teaching';
 import { forUpdate } from '../../db/dialect';
 import type { Work } from '../../db/transact';
 import { badFields, conflict } from '../../http/problem';
@@ -46,9 +47,7 @@ export async function refuseUnfitDetails(
 }
 
 export async function refuseWhileTeaching({ tx, now }: Work, userId: string): Promise<void> {
-  const session = await tx
-    .selectFrom('sessionVolunteers')
-    .innerJoin('sessions', 'sessions.id', 'sessionVolunteers.sessionId')
+  const session = await selectTeaching(tx)
     .select('sessions.id')
     .where('userId', '=', userId)
     .where('endsAt', '>', now)

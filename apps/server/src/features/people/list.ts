@@ -3,13 +3,15 @@ import type { PageQuery } from '@finlit/shared/input/fields';
 import type { PeopleFilters } from '@finlit/shared/people/inputs';
 import type { Role } from '@finlit/shared/people/roles';
 import type { User } from '@finlit/shared/profile/contract';
-import { toSearchText } from '@finlit/shared/text/search';
+import { searchWords } from '@finlit/shared/text/search';
 import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
+import { reaches } from '../../belonging/reach';
 import { unindexed } from '../../db/dialect';
+import { matchesSearch } from '../../db/search';
 import type { Database, Tables } from '../../db/tables';
-import { matchesSearch } from '../../db/values';
+import type { Viewer } from '../../db/viewers';
 import { readPage } from '../../http/paging';
-import { isDomain, selectWordMatches } from './search';
+import { selectWordMatches } from './search';
 import { selectUsers, toUser } from './store';
 
 export function matchesFilters({
@@ -36,12 +38,15 @@ export function matchesFilters({
 
 export function listPeople(
   db: Database,
+  viewer: Viewer,
   query: PageQuery & PeopleFilters,
   now: number,
 ): Promise<PageOf<User>> {
   const { search = '' } = query;
-  if (!toSearchText(search) || isDomain(search)) {
-    const people = selectUsers(db).where(matchesFilters(query));
+  if (searchWords(search).length === 0) {
+    const people = selectUsers(db)
+      .where(matchesFilters(query))
+      .where(reaches(viewer, 'school', 'users.schoolId'));
     const order = {
       by: 'users.searchText',
       id: 'users.id',
@@ -56,7 +61,8 @@ export function listPeople(
     .selectAll('users')
     .select('schools.name as schoolName')
     .whereRef('users.id', '=', 'userWords.userId')
-    .where(matchesFilters(query));
+    .where(matchesFilters(query))
+    .where(reaches(viewer, 'school', 'users.schoolId'));
   return readPage(matches, query, { by: 'userWords.word', id: 'userWords.position' }, (row) =>
     toUser(row, now),
   );

@@ -10,6 +10,7 @@ export {
   moveToSchool,
   type NewUser,
   removeUser,
+  setClerkId,
   stopEmails,
   type UserUpdate,
   updateUsers,

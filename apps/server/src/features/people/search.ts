@@ -1,8 +1,9 @@
-import { toSearchText } from '@finlit/shared/text/search';
+import { searchWords } from '@finlit/shared/text/search';
 import { type Expression, expressionBuilder, type SqlBool, sql } from 'kysely';
-import { hasRow, idsIfFew, isAmong, type Narrowing, searchWords } from '../../db/narrowing';
+import { hasRow, idsIfFew, isAmong, type Narrowing } from '../../db/narrowing';
+import { matchesSearch } from '../../db/search';
 import type { Database, Tables } from '../../db/tables';
-import { inBatches, matchesSearch } from '../../db/values';
+import { inBatches } from '../../db/values';
 
 interface Searchable {
   id: string;
@@ -13,10 +14,7 @@ const wordLength = 40;
 const clip = (text: string, length: number): string => [...text].slice(0, length).join('');
 
 function toWordRows({ id, searchText }: Searchable): Tables['userWords'][] {
-  // A double-barrelled name is found by either half.
-  const words = searchText
-    .split(' ')
-    .flatMap((word) => (word.includes('@') ? word : [word, ...word.split(/[-'’(]/)]));
+  const words = searchText.split(' ');
   const sorted = [...new Set(words.filter(Boolean).map((word) => clip(word, wordLength)))].sort();
   const position = clip(searchText, 24) + id;
   return sorted.map((word, index) => ({ word, position, previous: sorted[index - 1] ?? '', userId: id }));
@@ -32,14 +30,9 @@ export async function unindexPeople(db: Database, userIds: readonly string[]): P
     await db.deleteFrom('userWords').where('userId', 'in', batch).execute();
 }
 
-/** A domain such as "@school.org" starts no word, so it is looked for in every address. */
-export const isDomain = (search: string): boolean => search.startsWith('@');
-
 /** One row for each person who has a word that starts with the longest typed word, which is likely the rarest. */
 export function selectWordMatches(db: Database, search: string) {
-  const longest = toSearchText(search)
-    .split(' ')
-    .reduce((best, word) => (word.length >= best.length ? word : best));
+  const longest = searchWords(search).reduce((best, word) => (word.length >= best.length ? word : best), '');
   const prefix = clip(longest, wordLength);
   return db
     .selectFrom('userWords')
@@ -68,7 +61,7 @@ export async function searchPeople(db: Database, search: string | undefined): Pr
   let isNarrow = false;
   for (const word of searchWords(search)) {
     tests.push(matchesSearch('users.searchText', word));
-    if (isDomain(word)) continue;
+
     const people = await findPeopleWith(db, word);
     tests.push(people.include('users.id'));
     isNarrow ||= people.areFew;

@@ -1,9 +1,11 @@
 import type { Insertable, Selectable } from 'kysely';
+import { forUpdate } from '../../db/dialect';
+import { searchColumn } from '../../db/search';
 import type { UsersTable } from '../../db/tables/people';
 import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
 import { updateMany } from '../../db/update-many';
-import { inBatches, searchColumn } from '../../db/values';
+import { inBatches } from '../../db/values';
 import { updateVersioned } from '../../http/versions';
 import { indexPeople, unindexPeople } from './search';
 
@@ -19,7 +21,7 @@ const defaultChoices = {
 export type NewUser = Omit<Insertable<UsersTable>, 'id' | 'searchText' | 'createdAt'>;
 
 /** Gives their ids, in the same order. Users are added only here, so that each can be searched for. */
-export async function createUsers({ tx, now }: Work, users: readonly NewUser[]): Promise<string[]> {
+export async function createUsers({ tx, now, effects }: Work, users: readonly NewUser[]): Promise<string[]> {
   const rows = users.map((user) => ({
     ...defaultChoices,
     ...user,
@@ -29,6 +31,7 @@ export async function createUsers({ tx, now }: Work, users: readonly NewUser[]):
   }));
   for (const batch of inBatches(rows)) await tx.insertInto('users').values(batch).execute();
   await indexPeople(tx, rows);
+  effects.touch(rows.map(({ id }) => id));
   return rows.map(({ id }) => id);
 }
 
@@ -66,6 +69,7 @@ export async function updateUsers(work: Work, updates: readonly UserUpdate[]): P
     version: before.version + 1,
   }));
   await updateMany(work.tx, 'users', rows);
+  work.effects.touch(rows.map(({ id }) => id));
   await refreshSearch(
     work,
     rows.filter(({ name }) => name).map(({ id }) => id),
@@ -75,6 +79,10 @@ export async function updateUsers(work: Work, updates: readonly UserUpdate[]): P
 export async function changeEmail(work: Work, id: string, email: string): Promise<void> {
   await updateVersioned(work, 'users', { id, version: undefined, thing: 'person' }, { email });
   await refreshSearch(work, [id]);
+}
+
+export async function setClerkId({ tx }: Work, userId: string, clerkId: string | null): Promise<void> {
+  await tx.updateTable('users').set({ clerkId }).where('id', '=', userId).execute();
 }
 
 export async function stopEmails({ tx }: Work, id: string): Promise<void> {
@@ -110,7 +118,12 @@ export async function verifyPeople({ tx, now }: Work, userIds: readonly string[]
   }
 }
 
-export async function moveToSchool({ tx }: Work, fromId: string, toId: string): Promise<void> {
+export async function moveToSchool({ tx, effects }: Work, fromId: string, toId: string): Promise<void> {
+  const people = await forUpdate(
+    tx,
+    tx.selectFrom('users').select('id').where('schoolId', '=', fromId),
+  ).execute();
+  effects.touch(people.map(({ id }) => id));
   await tx
     .updateTable('users')
     .set((eb) => ({ schoolId: toId, version: eb('version', '+', 1) }))

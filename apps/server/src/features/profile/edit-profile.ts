@@ -6,6 +6,7 @@ import { toBit } from '../../db/values';
 import type { Member } from '../../http/access';
 import { badFields } from '../../http/problem';
 import { registerDevice } from '../delivery/public';
+import { lockPerson, withdrawIneligible } from '../enrollment/public';
 import type { UserRow } from '../people/public';
 import { editUser, lockUser, readUser } from '../people/public';
 import { eraseSuggestedSchool, requireListedSchool } from '../schools/public';
@@ -26,7 +27,7 @@ export async function editProfile(
   member: Member,
   { pushToken, ...changes }: ProfileChanges,
 ): Promise<User> {
-  const user = await lockUser(work, member.viewer.id);
+  const user = await (changes.schoolId === undefined ? lockUser : lockPerson)(work, member.viewer.id);
   await refuseWhatIsNotHers(work, user, changes);
   if (changes.schoolId && changes.schoolId !== user.schoolId) await eraseSuggestedSchool(work, user.id);
   if (pushToken) await registerDevice(work, member, pushToken);
@@ -38,5 +39,6 @@ export async function editProfile(
     notifyEnrollment: toBit(changes.notifyEnrollment),
     notifyByEmail: toBit(changes.notifyByEmail),
   });
+  if (changes.schoolId !== undefined) await withdrawIneligible(work, [user.id]);
   return readUser(work.tx, user.id, work.now);
 }

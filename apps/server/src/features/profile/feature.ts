@@ -37,9 +37,9 @@ export const profileFeature: Feature = {
 
     route('PUT /me/email', {
       access: members,
-      handle(context, { viewer, caller, body }) {
+      handle(context, { viewer, caller, body, writeStep }) {
         requireCodeDelivery(context);
-        return redeemCode(context, body, async (work) => {
+        return redeemCode(context, body, writeStep, async (work) => {
           const user = await lockUser(work, viewer.id);
           await prepareEmailMove(work, user, body.email, caller.signInHash);
           await changeEmail(work, user.id, body.email);

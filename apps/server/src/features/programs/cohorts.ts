@@ -1,7 +1,7 @@
 import type { Cohort } from '@finlit/shared/programs/contract';
 import { type CohortInput, mostCohorts } from '@finlit/shared/programs/inputs';
 import { countOf } from '@finlit/shared/text/counts';
-import { toSearchText } from '@finlit/shared/text/search';
+import { toNameKey } from '@finlit/shared/text/search';
 import type { Database } from '../../db/tables';
 import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
@@ -43,7 +43,7 @@ export async function insertCohort({ tx, now }: Work, programId: string, name: s
 }
 
 function checkNameIsFree(others: readonly { name: string }[], name: string): void {
-  if (others.some((other) => toSearchText(other.name) === toSearchText(name)))
+  if (others.some((other) => toNameKey(other.name) === toNameKey(name)))
     throw badFields({ name: 'This program already has a cohort with that name.' });
 }
 

@@ -1,17 +1,28 @@
+import { toInstant } from '@finlit/shared/time/units';
+import { selectMemberships, selectPastMemberships } from '../../belonging/membership';
+import { eraseMemberships } from '../../belonging/membership-changes';
+import { upgradeOfSearchText } from '../../db/upgrade';
 import type { Feature } from '../feature';
-import { leaveAllCohorts } from './members';
 import { programRoutes } from './routes';
 
 export const programsFeature: Feature = {
+  upgrades: [upgradeOfSearchText('programs', ({ title, term }) => [title, term])],
   routes: programRoutes,
-  erasePerson: (work, { id }) => leaveAllCohorts(work, id),
-  exportPerson: async (db, { id }) => ({
-    cohorts: await db
-      .selectFrom('cohortMembers')
-      .innerJoin('cohorts', 'cohorts.id', 'cohortMembers.cohortId')
-      .innerJoin('programs', 'programs.id', 'cohorts.programId')
-      .select(['cohorts.name', 'programs.title as program', 'programs.term'])
-      .where('cohortMembers.userId', '=', id)
-      .execute(),
-  }),
+  erasePerson: (work, { id }) => eraseMemberships(work, id),
+  async exportPerson(db, { id }) {
+    const place = ['cohorts.name', 'programs.title as program', 'programs.term'] as const;
+    const past = await selectPastMemberships(db)
+      .select([...place, 'startedAt', 'endedAt'])
+      .where('membership.userId', '=', id)
+      .orderBy('startedAt')
+      .execute();
+    return {
+      cohorts: await selectMemberships(db).select(place).where('membership.userId', '=', id).execute(),
+      earlierCohorts: past.map((row) => ({
+        ...row,
+        startedAt: toInstant(row.startedAt),
+        endedAt: toInstant(row.endedAt),
+      })),
+    };
+  },
 };

@@ -14,3 +14,13 @@ export async function lockPrograms({ tx }: Work, programIds: readonly string[]):
       .execute();
   }
 }
+
+export async function readSeatsToOffer({ tx }: Work, id: string): Promise<number> {
+  return (
+    await tx.selectFrom('programs').select('seatsToOffer').where('id', '=', id).executeTakeFirstOrThrow()
+  ).seatsToOffer;
+}
+
+export async function saveSeatsToOffer({ tx }: Work, id: string, seatsToOffer: number): Promise<void> {
+  await tx.updateTable('programs').set({ seatsToOffer }).where('id', '=', id).execute();
+}

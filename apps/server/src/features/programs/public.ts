@@ -1,6 +1,13 @@
 export { archiveCohort, readCohort } from './cohorts';
-export { lockPrograms } from './lock';
-export { addMembers, removeMember, selectMembers, toMember } from './members';
+export { lockPrograms, readSeatsToOffer, saveSeatsToOffer } from './lock';
+export { selectCohortPeople, toMember } from './members';
 export { movePrograms } from './move-programs';
 export { archiveProgram, checkDates, createProgram, editProgram } from './service';
-export { findProgram, type ProgramRow, readLiveProgram, readSeating, selectPrograms } from './store';
+export {
+  findProgram,
+  matchesProgram,
+  type ProgramRow,
+  readLiveProgram,
+  readSeating,
+  selectPrograms,
+} from './store';

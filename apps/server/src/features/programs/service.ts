@@ -2,13 +2,14 @@ import type { BulkResult } from '@finlit/shared/api/endpoint';
 import type { Program } from '@finlit/shared/programs/contract';
 import type { ProgramChanges, ProgramInput } from '@finlit/shared/programs/inputs';
 import { countOf } from '@finlit/shared/text/counts';
+import { searchColumn } from '../../db/search';
+import type { Database } from '../../db/tables';
 import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
-import { searchColumn, toBit } from '../../db/values';
-import { eachInTransaction } from '../../http/bulk';
+import { toBit } from '../../db/values';
+import type { WriteEach } from '../../http/ledger';
 import { badFields, Problem } from '../../http/problem';
 import { updateVersioned } from '../../http/versions';
-import type { Context } from '../../ports/context';
 import { confirmSchool, lockSchool } from '../schools/public';
 import { insertCohort } from './cohorts';
 import { lockPrograms } from './lock';
@@ -74,16 +75,17 @@ export async function editProgram(
 }
 
 export async function switchRegistration(
-  context: Context,
+  db: Database,
+  writeEach: WriteEach,
   ids: readonly string[],
   registrationOpen: boolean,
 ): Promise<BulkResult> {
-  const programs = await selectPrograms(context.db).where('programs.id', 'in', ids).execute();
+  const programs = await selectPrograms(db).where('programs.id', 'in', ids).execute();
   const rows = ids.map((id) => {
     const program = programs.find((row) => row.id === id);
     return { id, name: program ? `${program.title} · ${program.schoolName}` : 'Unknown program' };
   });
-  return eachInTransaction(context, rows, async (work, { id }) => {
+  return writeEach(rows, async (work, { id }) => {
     await lockPrograms(work, [id]);
     await editProgram(work, await readLiveProgram(work.tx, id, work.now), { registrationOpen });
   });

@@ -1,8 +1,9 @@
 import type { Program } from '@finlit/shared/programs/contract';
 import { hasEnded } from '@finlit/shared/programs/rules';
-import { type RawBuilder, type SqlBool, sql } from 'kysely';
+import type { RawBuilder, SqlBool } from 'kysely';
+import { selectMemberships } from '../../belonging/membership';
+import { matchesSearch } from '../../db/search';
 import type { Database } from '../../db/tables';
-import { matchesSearch } from '../../db/values';
 import { found } from '../../http/problem';
 
 export function selectPrograms(db: Database) {
@@ -10,20 +11,13 @@ export function selectPrograms(db: Database) {
     .selectFrom('programs')
     .innerJoin('schools', 'schools.id', 'programs.schoolId')
     .selectAll('programs')
-    .select(['schools.name as schoolName', 'schools.timeZone']);
+    .select(['schools.name as schoolName', 'schools.timeZone', 'schools.archivedAt as schoolArchivedAt']);
 }
 
 export type ProgramRow = Awaited<ReturnType<ReturnType<typeof selectPrograms>['execute']>>[number];
 
-/** Each typed word may be in either the program's name and term, or its school's. */
 export function matchesProgram(search: string): RawBuilder<SqlBool> {
-  const words = search
-    .split(/\s+/)
-    .map(
-      (word) =>
-        sql`(${matchesSearch('programs.searchText', word)} or ${matchesSearch('schools.searchText', word)})`,
-    );
-  return sql`(${sql.join(words, sql` and `)})`;
+  return matchesSearch(['programs.searchText', 'schools.searchText'], search);
 }
 
 export type Seating = Pick<Program, 'pendingCount' | 'waitlistCount' | 'cohorts'> & { approvedCount: number };
@@ -82,6 +76,7 @@ export function toProgram(row: ProgramRow, { approvedCount, ...seating }: Seatin
     seatsLeft: row.capacity - approvedCount,
     ended: hasEnded(row, now),
     archived: row.archivedAt !== null,
+    schoolArchived: row.schoolArchivedAt !== null,
   };
 }
 
@@ -117,11 +112,9 @@ export async function takesPartIn(db: Database, userId: string, programId: strin
     .where('userId', '=', userId)
     .where('programId', '=', programId)
     .unionAll(
-      db
-        .selectFrom('cohortMembers')
-        .innerJoin('cohorts', 'cohorts.id', 'cohortMembers.cohortId')
+      selectMemberships(db)
         .select('cohorts.programId')
-        .where('cohortMembers.userId', '=', userId)
+        .where('membership.userId', '=', userId)
         .where('cohorts.programId', '=', programId),
     )
     .executeTakeFirst();

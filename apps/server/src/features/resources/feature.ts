@@ -1,5 +1,10 @@
+import { upgradeOfSearchText } from '../../db/upgrade';
 import type { Feature } from '../feature';
 import { resourceRoutes } from './routes';
 import { uploadJobs } from './uploads';
 
-export const resourcesFeature: Feature = { routes: resourceRoutes, jobs: uploadJobs };
+export const resourcesFeature: Feature = {
+  upgrades: [upgradeOfSearchText('resources', ({ title, topic }) => [title, topic])],
+  routes: resourceRoutes,
+  jobs: uploadJobs,
+};

@@ -1,3 +1,4 @@
+import { anyReach, overRecord, overRecords } from '../../belonging/reach';
 import { members, staff } from '../../http/access';
 import { route } from '../../http/route';
 import { createResource, deleteResource, deleteResources, updateResource } from './service';
@@ -23,21 +24,25 @@ export const resourceRoutes = [
 
   route('POST /resources', {
     access: staff,
+    reach: overRecords(({ body }) => ({ session: body.sessionId ?? null })),
     handle: (_, { body, write }) => write((work) => createResource(work, body)),
   }),
 
   route('PATCH /resources/:id', {
     access: staff,
+    reach: overRecords(({ params, body }) => ({ resource: params.id, session: body.sessionId })),
     handle: (_, { params, body, write }) => write((work) => updateResource(work, params.id, body)),
   }),
 
   route('DELETE /resources/:id', {
     access: staff,
+    reach: overRecord('resource'),
     handle: (_, { params, write }) => write((work) => deleteResource(work, params.id)),
   }),
 
   route('POST /resources/delete', {
     access: staff,
+    reach: overRecords(({ body }) => ({ resource: body.ids })),
     handle(_, { body, write, noteForAudit }) {
       noteForAudit(`${body.ids.length} chosen`);
       return write((work) => deleteResources(work, body.ids));
@@ -46,6 +51,9 @@ export const resourceRoutes = [
 
   route('POST /uploads', {
     access: staff,
-    handle: async (context, { body }) => ({ fileKey: await storeUpload(context, body) }),
+    reach: anyReach,
+    handle: async (context, { body, writeStep }) => ({
+      fileKey: await storeUpload(context, writeStep, body),
+    }),
   }),
 ];

@@ -4,9 +4,10 @@ import type { ResourceChanges, ResourceInput, Source } from '@finlit/shared/reso
 import { guessFileType } from '@finlit/shared/resources/links';
 import type { FileType } from '@finlit/shared/resources/names';
 import { forUpdate } from '../../db/dialect';
+import { searchColumn } from '../../db/search';
 import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
-import { inBatches, searchColumn, toRoleMask } from '../../db/values';
+import { inBatches, toRoleMask } from '../../db/values';
 import { describeDeletions } from '../../http/bulk';
 import { badFields, found } from '../../http/problem';
 import { updateVersioned } from '../../http/versions';

@@ -3,13 +3,15 @@ import type { PageQuery } from '@finlit/shared/input/fields';
 import { limits } from '@finlit/shared/limits';
 import type { ListedResource, Resource, ResourceFilters } from '@finlit/shared/resources/contract';
 import { type SqlBool, sql } from 'kysely';
+import { maySeeMaterials, tiesThatShow } from '../../belonging/sessions';
+import { selectSessionIdsOf } from '../../belonging/ties';
 import { unindexed } from '../../db/dialect';
+import { matchesSearch } from '../../db/search';
 import type { Database } from '../../db/tables';
-import { matchesSearch, roleBits } from '../../db/values';
+import { roleBits } from '../../db/values';
 import type { Viewer } from '../../db/viewers';
 import { encodeCursor, readPage } from '../../http/paging';
 import { found } from '../../http/problem';
-import { canSeeSession } from '../schedule/public';
 import { type ResourceRow, resourceColumns, toResource } from './to-resource';
 
 const isFor = (role: Viewer['role']) => sql<SqlBool>`(resources.roles & ${roleBits[role]}) <> 0`;
@@ -20,27 +22,22 @@ function visibleResources(db: Database, viewer: Viewer) {
     .selectFrom('resources')
     .leftJoin('sessions', 'sessions.id', 'resources.sessionId')
     .select([...resourceColumns, 'sessions.title as sessionTitle']);
-  if (viewer.role === 'staff') return resources;
-  return resources
-    .where(isFor(viewer.role))
-    .where((eb) => eb.or([eb('resources.sessionId', 'is', null), canSeeSession(viewer)]));
+  if (viewer.reach === 'everywhere') return resources;
+  const inSight = resources.where((eb) =>
+    eb.or([eb('resources.sessionId', 'is', null), maySeeMaterials(viewer)]),
+  );
+  if (viewer.role === 'staff') return inSight;
+  const forHerRole = inSight.where(isFor(viewer.role));
+  // Anyone can claim a role, so an upload that is closed to students waits until she is verified.
+  return viewer.verified
+    ? forHerRole
+    : forHerRole.where((eb) => eb.or([eb('resources.fileKey', 'is', null), isFor('student')]));
 }
 
 export async function readResource(db: Database, viewer: Viewer, id: string): Promise<Resource> {
   return toResource(
     found(await visibleResources(db, viewer).where('resources.id', '=', id).executeTakeFirst(), 'resource'),
   );
-}
-
-/** The few sessions that could be hers, each found by an index. `canSeeSession` still decides. */
-function sessionsNear(db: Database, viewer: Viewer) {
-  return db
-    .selectFrom('cohortMembers')
-    .innerJoin('sessions', 'sessions.cohortId', 'cohortMembers.cohortId')
-    .select('sessions.id')
-    .where('cohortMembers.userId', '=', viewer.id)
-    .union(db.selectFrom('sessionVolunteers').select('sessionId as id').where('userId', '=', viewer.id))
-    .union(db.selectFrom('sessions').select('id').where('cohortId', 'is', null));
 }
 
 function toListed(row: ResourceRow & { sessionTitle: string | null }): ListedResource {
@@ -79,11 +76,7 @@ export async function listResources(
   // As one query, this would walk past every other cohort's resources to find hers.
   const library = await read(resources.where('resources.sessionId', 'is', null));
   const attached = await read(
-    resources.where(
-      'resources.sessionId',
-      'in',
-      db.selectFrom(sessionsNear(db, viewer).as('near')).select('near.id'),
-    ),
+    resources.where('resources.sessionId', 'in', selectSessionIdsOf(db, tiesThatShow, viewer)),
   );
   return mergePages([library, attached], query.limit ?? limits.defaultPageSize);
 }

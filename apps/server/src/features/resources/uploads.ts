@@ -3,6 +3,7 @@ import { day, hour } from '@finlit/shared/time/units';
 import { forUpdate } from '../../db/dialect';
 import { newId } from '../../db/tokens';
 import { transact, type Work } from '../../db/transact';
+import type { WriteStep } from '../../http/ledger';
 import { badFields, found } from '../../http/problem';
 import type { Download } from '../../http/route';
 import { enqueue, type Job } from '../../jobs/job';
@@ -13,11 +14,11 @@ function isPdf(bytes: Buffer): boolean {
   return /^%PDF-\d\.\d/.test(bytes.toString('latin1', 0, 8)) && bytes.subarray(-4096).includes('%%EOF');
 }
 
-export async function storeUpload({ db, clock, files }: Context, bytes: Buffer): Promise<string> {
+export async function storeUpload({ files }: Context, writeStep: WriteStep, bytes: Buffer): Promise<string> {
   if (!isPdf(bytes)) throw badFields({ fileKey: "That file isn't a complete PDF. Choose another." });
   const id = newId();
   // The row comes first, so that a crash cannot leave a file that the sweep knows nothing of.
-  await db.insertInto('uploads').values({ id, createdAt: clock.now() }).execute();
+  await writeStep(({ tx, now }) => tx.insertInto('uploads').values({ id, createdAt: now }).execute());
   await files.put(id, bytes);
   return id;
 }

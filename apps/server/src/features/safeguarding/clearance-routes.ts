@@ -1,3 +1,4 @@
+import { appliedInQuery, everywhereOnly, overRecord } from '../../belonging/reach';
 import { members, only, staff } from '../../http/access';
 import { route } from '../../http/route';
 import { listClearances, readClearance, recordCheck } from './clearances';
@@ -8,21 +9,25 @@ import { readSafetyPrompts } from './prompts';
 export const clearanceRoutes = [
   route('GET /clearances', {
     access: staff,
-    handle: ({ db, clock }, { query }) => listClearances(db, query, clock.now()),
+    reach: appliedInQuery,
+    handle: ({ db, clock }, { viewer, query }) => listClearances(db, viewer, query, clock.now()),
   }),
 
   route('GET /users/:id/background-check', {
     access: staff,
+    reach: overRecord('person'),
     handle: ({ db, clock }, { params }) => readClearance(db, params.id, clock.now()),
   }),
 
   route('PUT /users/:id/background-check', {
     access: staff,
+    reach: overRecord('person'),
     handle: (_, { params, body, write }) => write((work) => recordCheck(work, params.id, body)),
   }),
 
   route('DELETE /users/:id/background-check', {
     access: staff,
+    reach: overRecord('person'),
     handle: (_, { params, write }) =>
       write(async ({ tx, now }) => {
         const { id } = await readClearance(tx, params.id, now);
@@ -32,7 +37,8 @@ export const clearanceRoutes = [
 
   route('GET /uncovered-sessions', {
     access: staff,
-    handle: ({ db, clock }, { query }) => listUncoveredSessions(db, query, clock.now()),
+    reach: appliedInQuery,
+    handle: ({ db, clock }, { viewer, query }) => listUncoveredSessions(db, viewer, query, clock.now()),
   }),
 
   route('GET /conduct', {
@@ -42,6 +48,7 @@ export const clearanceRoutes = [
 
   route('PUT /conduct', {
     access: staff,
+    reach: everywhereOnly,
     handle: (_, { viewer, body, write }) => write((work) => editConduct(work, viewer.id, body)),
   }),
 

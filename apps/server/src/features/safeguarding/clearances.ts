@@ -6,14 +6,16 @@ import { expiryWarningDays, standingOfCheck } from '@finlit/shared/safeguarding/
 import { addDays, dayAt } from '@finlit/shared/time/days';
 import { toInstant } from '@finlit/shared/time/units';
 import type { InferResult } from 'kysely';
+import { reaches } from '../../belonging/reach';
+import { isCleared } from '../../belonging/standing';
 import { upsert } from '../../db/dialect';
 import { readToday } from '../../db/organization';
+import { matchesSearch } from '../../db/search';
 import type { Database } from '../../db/tables';
 import type { Work } from '../../db/transact';
-import { matchesSearch } from '../../db/values';
+import type { Viewer } from '../../db/viewers';
 import { readPage } from '../../http/paging';
 import { badFields, conflict, found } from '../../http/problem';
-import { isCleared } from './gates';
 
 function selectClearances(db: Database) {
   return db
@@ -41,11 +43,14 @@ export async function readClearance(db: Database, userId: string, now: number): 
 
 export async function listClearances(
   db: Database,
+  viewer: Viewer,
   query: PageQuery & ClearanceFilters,
   now: number,
 ): Promise<PageOf<Clearance>> {
   const today = await readToday(db, now);
-  let people = selectClearances(db).where('role', '=', query.role ?? 'volunteer');
+  let people = selectClearances(db)
+    .where('role', '=', query.role ?? 'volunteer')
+    .where(reaches(viewer, 'school', 'users.schoolId'));
   if (query.search) people = people.where(matchesSearch('searchText', query.search));
   if (query.needs === 'check') people = people.where((eb) => eb.not(isCleared(eb.ref('users.id'), today)));
   if (query.needs === 'renewal')

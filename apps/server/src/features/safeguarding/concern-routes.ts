@@ -1,5 +1,6 @@
 import { toInstant } from '@finlit/shared/time/units';
-import { matchesSearch } from '../../db/values';
+import { appliedInQuery, overRecord } from '../../belonging/reach';
+import { matchesSearch } from '../../db/search';
 import { members, staff } from '../../http/access';
 import { readPage } from '../../http/paging';
 import { route } from '../../http/route';
@@ -15,8 +16,9 @@ export const concernRoutes = [
 
   route('GET /concerns', {
     access: staff,
+    reach: appliedInQuery,
     handle({ db }, { viewer, query }) {
-      let concerns = selectConcerns(db, viewer.id);
+      let concerns = selectConcerns(db, viewer);
       if (query.status === 'unresolved') concerns = concerns.where('status', 'in', ['open', 'reviewing']);
       else if (query.status) concerns = concerns.where('status', '=', query.status);
       if (query.search) concerns = concerns.where(matchesSearch('concerns.searchText', query.search));
@@ -31,13 +33,15 @@ export const concernRoutes = [
 
   route('GET /concerns/:id', {
     access: staff,
-    handle: ({ db }, { viewer, params }) => readConcern(db, viewer.id, params.id),
+    reach: overRecord('concern'),
+    handle: ({ db }, { viewer, params }) => readConcern(db, viewer, params.id),
   }),
 
   route('GET /concerns/:id/notes', {
     access: staff,
+    reach: overRecord('concern'),
     async handle({ db }, { viewer, params, query }) {
-      const concern = await readConcern(db, viewer.id, params.id);
+      const concern = await readConcern(db, viewer, params.id);
       const notes = db
         .selectFrom('concernNotes as notes')
         .leftJoin('users', 'users.id', 'notes.authorId')
@@ -52,7 +56,8 @@ export const concernRoutes = [
 
   route('PATCH /concerns/:id', {
     access: staff,
+    reach: overRecord('concern'),
     handle: (_, { viewer, params, body, write }) =>
-      write((work) => updateConcern(work, viewer.id, params.id, body)),
+      write((work) => updateConcern(work, viewer, params.id, body)),
   }),
 ];

@@ -3,22 +3,25 @@ import type { ConcernInput, ConcernUpdate } from '@finlit/shared/safeguarding/in
 import { concernsPerDay } from '@finlit/shared/safeguarding/rules';
 import { day, toInstant } from '@finlit/shared/time/units';
 import type { InferResult } from 'kysely';
+import { reaches } from '../../belonging/reach';
+import { searchColumn } from '../../db/search';
 import type { Database } from '../../db/tables';
 import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
-import { searchColumn } from '../../db/values';
+import type { Viewer } from '../../db/viewers';
 import { badFields, found, tooMany } from '../../http/problem';
 import { updateVersioned } from '../../http/versions';
-import { tellStaff } from './tell-staff';
+import { tellStaff } from '../notifications/public';
 
 /** A staff member never sees a concern that is about her. */
-export function selectConcerns(db: Database, readerId: string) {
+export function selectConcerns(db: Database, reader: Viewer) {
   return db
     .selectFrom('concerns')
     .leftJoin('users as reporter', 'reporter.id', 'concerns.reporterId')
     .selectAll('concerns')
     .select('reporter.name as reporterName')
-    .where((eb) => eb('aboutUserId', 'is', null).or('aboutUserId', '!=', readerId));
+    .where((eb) => eb('aboutUserId', 'is', null).or('aboutUserId', '!=', reader.id))
+    .where(reaches(reader, 'concern', 'concerns.id'));
 }
 
 export function toConcern(row: InferResult<ReturnType<typeof selectConcerns>>[number]): Concern {
@@ -30,9 +33,9 @@ export function toConcern(row: InferResult<ReturnType<typeof selectConcerns>>[nu
   };
 }
 
-export async function readConcern(db: Database, readerId: string, id: string): Promise<Concern> {
+export async function readConcern(db: Database, reader: Viewer, id: string): Promise<Concern> {
   return toConcern(
-    found(await selectConcerns(db, readerId).where('concerns.id', '=', id).executeTakeFirst(), 'concern'),
+    found(await selectConcerns(db, reader).where('concerns.id', '=', id).executeTakeFirst(), 'concern'),
   );
 }
 
@@ -84,18 +87,18 @@ export async function reportConcern(
     })
     .execute();
   const notice = { title: 'A concern was reported', body: 'Open it in the console.', targetId: id };
-  await tellStaff(work, { ...notice, targetType: 'concern' }, about?.id);
+  await tellStaff(work, ['concern', id], { ...notice, targetType: 'concern' }, about?.id);
   return { id, createdAt: toInstant(now) };
 }
 
 export async function updateConcern(
   work: Work,
-  authorId: string,
+  author: Viewer,
   id: string,
   { status, note, version }: ConcernUpdate,
 ): Promise<Concern> {
   const { tx, now } = work;
-  const before = await readConcern(tx, authorId, id);
+  const before = await readConcern(tx, author, id);
   const movedTo = status === before.status ? undefined : status;
   if (!note && movedTo === 'closed') throw badFields({ note: 'Say what was done before you close it.' });
   if (!note && !movedTo) throw badFields({ note: 'Write a note, or change the status.' });
@@ -104,7 +107,7 @@ export async function updateConcern(
   await updateVersioned(work, 'concerns', { id, version, thing: 'concern' }, changes);
   await tx
     .insertInto('concernNotes')
-    .values({ id: newId(), concernId: id, authorId, status: movedTo, text: note, createdAt: now })
+    .values({ id: newId(), concernId: id, authorId: author.id, status: movedTo, text: note, createdAt: now })
     .execute();
-  return readConcern(tx, authorId, id);
+  return readConcern(tx, author, id);
 }

@@ -1,18 +1,22 @@
 import type { PageOf } from '@finlit/shared/api/types';
 import type { PageQuery } from '@finlit/shared/input/fields';
+import { minorsBornSince } from '@finlit/shared/people/age';
 import type { UncoveredSession } from '@finlit/shared/safeguarding/contract';
 import { adultsNeeded, coverHorizonDays } from '@finlit/shared/safeguarding/rules';
 import { addDays, dayAt } from '@finlit/shared/time/days';
 import { day, toInstant } from '@finlit/shared/time/units';
 import { momentAt } from '@finlit/shared/time/wall-clock';
-import { type RawBuilder, type SqlBool, sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { reaches } from '../../belonging/reach';
+import { isClearedAdult } from '../../belonging/standing';
+import { countTeachers } from '../../belonging/teaching';
+import { isAttendedByStudents } from '../../belonging/ties';
 import { inIndexOrder } from '../../db/dialect';
 import { readOrganization } from '../../db/organization';
 import type { Database } from '../../db/tables';
-import { roleBits } from '../../db/values';
+import type { Viewer } from '../../db/viewers';
 import { readPage } from '../../http/paging';
-import { isCleared } from './gates';
 
 /** Neither database knows time zones, so the day of a session is looked up among the midnights ahead. */
 function buildDayLookup(today: string, timeZone: string): RawBuilder<string> {
@@ -29,20 +33,14 @@ const dayLookups = new LRUCache<string, RawBuilder<string>>({
   memoMethod: (key) => buildDayLookup(key.slice(0, 10), key.slice(10)),
 });
 
-/** An adult counts if her check is still current on the day. Volunteers and staff are adults by rule, but an alumna may be 17. */
+/** An adult counts if her check is still current on the day. */
 function clearedAdults(now: number, timeZone: string): RawBuilder<number> {
   const today = dayAt(now, timeZone);
-  const eighteenYearsAgo = `${Number(today.slice(0, 4)) - 18}${today.slice(4, 7)}`;
-  // A cross join keeps SQLite from starting at the users.
-  return sql`(select count(*) from sessionVolunteers cross join users
-    where sessionVolunteers.sessionId = sessions.id and users.id = sessionVolunteers.userId
-    and users.suspendedAt is null
-    and (users.role in ('volunteer', 'staff') or (users.role = 'alumna' and users.birthMonth < ${eighteenYearsAgo}))
-    and ${isCleared(sql.ref('users.id'), dayLookups.memo(today + timeZone))})`;
+  return countTeachers(isClearedAdult('teacher', dayLookups.memo(today + timeZone), minorsBornSince(now)));
 }
 
 /** Coming sessions, and events open to students, with too few cleared adults. `timeZone` is the organization's. */
-export function selectUncoveredSessions(db: Database, now: number, timeZone: string) {
+export function selectUncoveredSessions(db: Database, viewer: Viewer, now: number, timeZone: string) {
   return db
     .selectFrom('sessions')
     .modifyFront(inIndexOrder('sessions', ['startsAt', 'id', 'endsAt']))
@@ -53,17 +51,19 @@ export function selectUncoveredSessions(db: Database, now: number, timeZone: str
     .where('sessions.cancelledAt', 'is', null)
     .where('cohorts.archivedAt', 'is', null)
     .where('programs.archivedAt', 'is', null)
-    .where(sql<SqlBool>`(sessions.kind = 'session' or (sessions.audience & ${roleBits.student}) > 0)`)
+    .where(isAttendedByStudents)
+    .where(reaches(viewer, 'school', 'programs.schoolId'))
     .where(clearedAdults(now, timeZone), '<', adultsNeeded);
 }
 
 export async function listUncoveredSessions(
   db: Database,
+  viewer: Viewer,
   query: PageQuery,
   now: number,
 ): Promise<PageOf<UncoveredSession>> {
   const { timeZone } = await readOrganization(db);
-  const sessions = selectUncoveredSessions(db, now, timeZone)
+  const sessions = selectUncoveredSessions(db, viewer, now, timeZone)
     .leftJoin('schools', 'schools.id', 'programs.schoolId')
     .select([
       'sessions.id',
@@ -73,7 +73,7 @@ export async function listUncoveredSessions(
       'schools.timeZone as schoolZone',
       'schools.name as schoolName',
       clearedAdults(now, timeZone).as('cleared'),
-      sql<number>`(select count(*) from sessionVolunteers where sessionId = sessions.id)`.as('assigned'),
+      countTeachers().as('assigned'),
     ]);
   return readPage(sessions, query, { by: 'sessions.startsAt', id: 'sessions.id' }, (row) => ({
     ...row,

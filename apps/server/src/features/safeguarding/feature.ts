@@ -1,4 +1,5 @@
 import { toInstant } from '@finlit/shared/time/units';
+import { upgradeOfSearchText } from '../../db/upgrade';
 import type { Feature } from '../feature';
 import { clearanceRoutes } from './clearance-routes';
 import { concernRoutes } from './concern-routes';
@@ -6,6 +7,7 @@ import { readConduct } from './conduct';
 import { warnOfExpiry } from './jobs';
 
 export const safeguardingFeature: Feature = {
+  upgrades: [upgradeOfSearchText('concerns', ({ aboutName, description }) => [aboutName, description])],
   routes: [...clearanceRoutes, ...concernRoutes],
   jobs: [warnOfExpiry],
 

@@ -6,8 +6,7 @@ import { readToday } from '../../db/organization';
 import { withRest } from '../../db/pace';
 import { transact, type Work } from '../../db/transact';
 import type { Job } from '../../jobs/job';
-import { notify } from '../notifications/public';
-import { tellStaff } from './tell-staff';
+import { notify, tellStaff } from '../notifications/public';
 
 async function warn(work: Work, { userId, expiresOn }: { userId: string; expiresOn: string }): Promise<void> {
   await work.tx
@@ -18,12 +17,12 @@ async function warn(work: Work, { userId, expiresOn }: { userId: string; expires
   const about = { targetId: userId, uniqueKey: `check:${userId}:${expiresOn}` };
   await notify(work, [userId], {
     ...about,
-    kind: 'announcement',
+    kind: 'essential',
     targetType: 'profile',
     title: 'Your background check expires soon',
     body: `It is good through ${formatDay(expiresOn)}. Contact program staff to renew it.`,
   });
-  await tellStaff(work, {
+  await tellStaff(work, ['person', userId], {
     ...about,
     targetType: 'person',
     title: 'A background check expires soon',

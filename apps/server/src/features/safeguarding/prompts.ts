@@ -1,4 +1,5 @@
 import type { SafetyPrompts } from '@finlit/shared/safeguarding/contract';
+import { selectTeaching } from '../../belonging/teaching';
 import type { Database } from '../../db/tables';
 import type { Viewer } from '../../db/viewers';
 import { findUnsignedConsents } from '../consent/public';
@@ -7,8 +8,7 @@ import { readClearance } from './clearances';
 const nothing: SafetyPrompts = { mustAcceptConduct: false, check: null, consents: [] };
 
 async function teaches(db: Database, userId: string): Promise<boolean> {
-  const session = await db
-    .selectFrom('sessionVolunteers')
+  const session = await selectTeaching(db)
     .select('sessionId')
     .where('userId', '=', userId)
     .limit(1)

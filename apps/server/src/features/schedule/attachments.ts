@@ -2,8 +2,9 @@ import { toHttpRequest } from '@finlit/shared/api/request';
 import type { Role } from '@finlit/shared/people/roles';
 import type { ScheduleItem } from '@finlit/shared/schedule/contract';
 import { type SqlBool, sql } from 'kysely';
+import { selectTeachers } from '../../belonging/teaching';
+import { maskSeenBy } from '../../belonging/ties';
 import type { Database } from '../../db/tables';
-import { maskSeenBy } from './visibility';
 
 function byId(items: readonly ScheduleItem[]): Map<string | null, ScheduleItem> {
   return new Map(items.map((item) => [item.id, item]));
@@ -12,9 +13,7 @@ function byId(items: readonly ScheduleItem[]): Map<string | null, ScheduleItem> 
 export async function attachVolunteers(db: Database, items: readonly ScheduleItem[]): Promise<void> {
   if (items.length === 0) return;
   const owners = byId(items);
-  const teachers = await db
-    .selectFrom('sessionVolunteers')
-    .innerJoin('users', 'users.id', 'sessionVolunteers.userId')
+  const teachers = await selectTeachers(db)
     .select(['sessionId', 'userId', 'name'])
     .where('sessionId', 'in', [...owners.keys()])
     .execute();

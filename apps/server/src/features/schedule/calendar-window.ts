@@ -1,7 +1,11 @@
 import type { SessionSummary } from '@finlit/shared/schedule/contract';
+import { sql } from 'kysely';
+import { tiesThatShow } from '../../belonging/sessions';
+import { selectSessionIdsOf } from '../../belonging/ties';
+import { isAmong } from '../../db/narrowing';
 import type { Database } from '../../db/tables';
 import type { Viewer } from '../../db/viewers';
-import { selectHers, toSummaries } from './records';
+import { selectSessionsSeenBy, toSummaries } from './records';
 
 interface Window {
   since: number;
@@ -10,32 +14,26 @@ interface Window {
   mostEachWay: number;
 }
 
-/** Reaches by index every session that could be a member's, so that her feed does not walk everyone else's. */
-function candidateIds(db: Database, userId: string, since: number) {
-  const recent = db.selectFrom('sessions').select('sessions.id').where('startsAt', '>=', since);
-  return recent
-    .where('cohortId', 'is', null)
-    .union(
-      recent.where(
-        'cohortId',
-        'in',
-        db.selectFrom('cohortMembers').select('cohortId').where('userId', '=', userId),
-      ),
-    )
-    .union(db.selectFrom('sessionVolunteers').select('sessionId as id').where('userId', '=', userId));
-}
-
 /** Unlike her schedule, this keeps what was cancelled, which is how a calendar learns of it. */
 export async function readForCalendar(
   db: Database,
   viewer: Viewer,
   { since, now, mostEachWay }: Window,
 ): Promise<SessionSummary[]> {
-  let hers = selectHers(db, viewer).limit(mostEachWay);
+  let hers = selectSessionsSeenBy(db, viewer, now).limit(mostEachWay);
   if (viewer.role !== 'staff') {
-    const ids = (await candidateIds(db, viewer.id, since).execute()).map(({ id }) => id);
-    if (ids.length === 0) return [];
-    hers = hers.where('sessions.id', 'in', ids);
+    const recent = await selectSessionIdsOf(
+      db,
+      tiesThatShow,
+      viewer,
+      sql`sessions.startsAt >= ${since}`,
+    ).execute();
+    hers = hers.where(
+      isAmong(
+        'sessions.id',
+        recent.map(({ id }) => id),
+      ),
+    );
   }
   const sides = await Promise.all([
     hers.where('startsAt', '>=', since).where('startsAt', '<', now).orderBy('startsAt', 'desc').execute(),

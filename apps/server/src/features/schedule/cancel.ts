@@ -1,11 +1,11 @@
 import type { SeriesScope } from '@finlit/shared/schedule/kinds';
+import { readExpected } from '../../belonging/sessions';
 import { forUpdate } from '../../db/dialect';
 import type { Database } from '../../db/tables';
 import type { Work } from '../../db/transact';
 import { inBatches } from '../../db/values';
 import { badFields } from '../../http/problem';
 import { tellOfCancellations } from './notices';
-import { readPeople } from './people';
 import { readFollowing, readZoned, selectZoned, type ZonedSession } from './store';
 
 async function readInScope(db: Database, id: string, scope: SeriesScope = 'one'): Promise<ZonedSession[]> {
@@ -70,5 +70,5 @@ export async function countCancellation(
 ): Promise<{ sessions: number; people: number }> {
   const sessions = await readInScope(db, id, scope);
   const comingIds = sessions.filter(({ endsAt }) => endsAt > now).map((session) => session.id);
-  return { sessions: sessions.length, people: (await readPeople(db, comingIds)).size };
+  return { sessions: sessions.length, people: (await readExpected(db, comingIds, now)).size };
 }

@@ -1,11 +1,11 @@
 import { addDays } from '@finlit/shared/time/days';
 import { momentAt, wallClockAt } from '@finlit/shared/time/wall-clock';
+import { addAssignments, findAbleToTeach, readAssignments } from '../../belonging/teaching';
 import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
 import { inBatches } from '../../db/values';
 import { found } from '../../http/problem';
-import { findAbleToTeach } from './references';
-import { readAssignments, selectCohortPlace } from './store';
+import { selectCohortPlace } from './store';
 
 interface Copy {
   fromCohortId: string;
@@ -61,13 +61,13 @@ export async function copySessions(
   for (const batch of inBatches(copies)) await tx.insertInto('sessions').values(batch).execute();
 
   const assignments = isSameSchool ? await readAssignments(tx, [...sessionIds.keys()]) : [];
-  const able = await findAbleToTeach(work, [...new Set(assignments.map(({ userId }) => userId))]);
+  const able = await findAbleToTeach(tx, [...new Set(assignments.map(({ userId }) => userId))]);
   const rows = assignments
     .filter(({ userId }) => able.has(userId))
     .map(({ sessionId, userId }) => ({
       sessionId: idOfCopy(sessionIds, sessionId),
       userId,
     }));
-  for (const batch of inBatches(rows)) await tx.insertInto('sessionVolunteers').values(batch).execute();
+  await addAssignments(work, rows);
   return sessionIds;
 }

@@ -2,9 +2,9 @@ import type { SeriesInput, SessionDetails, SessionInput } from '@finlit/shared/s
 import { mostSessionsInSeries, seriesDays } from '@finlit/shared/schedule/rules';
 import { momentAt } from '@finlit/shared/time/wall-clock';
 import { readOrganization } from '../../db/organization';
+import { searchColumn } from '../../db/search';
 import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
-import { searchColumn } from '../../db/values';
 import { badFields } from '../../http/problem';
 import { assignVolunteers, checkAudience, checkCohort, checkDuration, checkLesson } from './references';
 

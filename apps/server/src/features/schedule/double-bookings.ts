@@ -1,3 +1,4 @@
+import { selectTeaching } from '../../belonging/teaching';
 import type { Database } from '../../db/tables';
 import { describeStart } from './notices';
 import { sessionsInPlace } from './store';
@@ -6,9 +7,10 @@ const mostShown = 20;
 
 /** A sentence for each time that a volunteer of these sessions is also expected somewhere else. */
 export async function findDoubleBookings(db: Database, sessionIds: string[]): Promise<string[]> {
+  const assignments = selectTeaching(db).select(['sessionId', 'userId']);
   const clashes = await sessionsInPlace(db)
-    .innerJoin('sessionVolunteers as there', 'there.sessionId', 'sessions.id')
-    .innerJoin('sessionVolunteers as here', 'here.userId', 'there.userId')
+    .innerJoin(assignments.as('there'), 'there.sessionId', 'sessions.id')
+    .innerJoin(assignments.as('here'), 'here.userId', 'there.userId')
     .innerJoin('sessions as own', 'own.id', 'here.sessionId')
     .innerJoin('users', 'users.id', 'here.userId')
     .select(['users.name', 'sessions.title', 'sessions.startsAt', 'schools.name as schoolName'])

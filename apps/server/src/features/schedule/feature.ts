@@ -1,30 +1,34 @@
 import { toInstant } from '@finlit/shared/time/units';
+import type { AliasableExpression } from 'kysely';
+import { eraseAssignments, selectTeaching } from '../../belonging/teaching';
+import { upgradeOfSearchText } from '../../db/upgrade';
 import type { Feature } from '../feature';
 import { sendReminders } from './reminders';
 import { scheduleRoutes } from './routes';
 
-const personalTables = ['rsvps', 'sessionVolunteers'] as const;
-
 export const scheduleFeature: Feature = {
+  upgrades: [upgradeOfSearchText('sessions', ({ title }) => [title])],
   routes: scheduleRoutes,
   jobs: [sendReminders],
 
-  async erasePerson({ tx }, { id }) {
-    for (const table of personalTables) await tx.deleteFrom(table).where('userId', '=', id).execute();
+  async erasePerson(work, { id }) {
+    await work.tx.deleteFrom('rsvps').where('userId', '=', id).execute();
+    await eraseAssignments(work, id);
   },
 
   async exportPerson(db, { id }) {
-    const [rsvps, sessionsTaught] = await Promise.all(
-      personalTables.map(async (table) => {
-        const sessions = await db
-          .selectFrom('sessions')
-          .select(['title', 'startsAt'])
-          .where('id', 'in', db.selectFrom(table).select('sessionId').where('userId', '=', id))
-          .orderBy('startsAt')
-          .execute();
-        return sessions.map(({ title, startsAt }) => ({ title, startsAt: toInstant(startsAt) }));
-      }),
-    );
-    return { rsvps, sessionsTaught };
+    async function list(ids: AliasableExpression<{ sessionId: string }>): Promise<object[]> {
+      const sessions = await db
+        .selectFrom('sessions')
+        .select(['title', 'startsAt'])
+        .innerJoin(ids.as('hers'), 'hers.sessionId', 'sessions.id')
+        .orderBy('startsAt')
+        .execute();
+      return sessions.map(({ title, startsAt }) => ({ title, startsAt: toInstant(startsAt) }));
+    }
+    return {
+      rsvps: await list(db.selectFrom('rsvps').select('sessionId').where('userId', '=', id)),
+      sessionsTaught: await list(selectTeaching(db).select('sessionId').where('userId', '=', id)),
+    };
   },
 };

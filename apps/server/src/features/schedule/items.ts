@@ -1,12 +1,12 @@
 import type { ScheduleItem } from '@finlit/shared/schedule/contract';
-import type { SessionKind } from '@finlit/shared/schedule/kinds';
 import { toInstant } from '@finlit/shared/time/units';
-import { type RawBuilder, sql } from 'kysely';
+import type { Selectable, SqlBool } from 'kysely';
+import { mayKnowDetails } from '../../belonging/sessions';
 import type { Database } from '../../db/tables';
+import type { SessionsTable } from '../../db/tables/schedule';
 import { fromRoleMask } from '../../db/values';
 import type { Viewer } from '../../db/viewers';
-import { lacksEventConsent, lacksProgramConsent } from '../consent/public';
-import { attachVolunteers } from './attachments';
+import { attachResources, attachVolunteers } from './attachments';
 
 export const itemColumns = [
   'sessions.id',
@@ -18,44 +18,22 @@ export const itemColumns = [
   'sessions.endsAt',
   'sessions.location',
   'sessions.videoUrl',
+  'sessions.audience',
 ] as const;
 
-/** A row leaves out what its query already rules out, as each column read costs time. */
-export interface ItemRow {
-  id: string;
-  cohortId: string | null;
-  lessonId: string | null;
-  title: string;
-  description: string | null;
-  startsAt: number;
-  endsAt: number;
-  location: string | null;
-  videoUrl: string | null;
+type ColumnName<Column> = Column extends `sessions.${infer Name}` ? Name : never;
+
+export interface ItemRow extends Pick<Selectable<SessionsTable>, ColumnName<(typeof itemColumns)[number]>> {
   zone: string;
-  schoolName?: string | null;
-  audience?: number;
-  going?: number;
-  lacksConsent?: number;
+  schoolName: string | null;
+  going?: SqlBool;
+  lacksConsent?: SqlBool;
 }
 
-export function isGoing(userId: string): RawBuilder<number> {
-  return sql`exists (select 1 from rsvps where rsvps.sessionId = sessions.id and rsvps.userId = ${userId})`;
-}
-
-export function lacksConsent(userId: string, programId: RawBuilder<unknown>): RawBuilder<number> {
-  return sql`(${lacksProgramConsent(userId, programId)} or ${lacksEventConsent(userId, sql.ref('sessions.id'))})`;
-}
-
-/** In a list, consent holds back only the link, so a session without one is not asked about. */
-export function lacksConsentForLink(userId: string, programId: RawBuilder<unknown>): RawBuilder<number> {
-  return sql`case when sessions.videoUrl is null then 0 else ${lacksConsent(userId, programId)} end`;
-}
-
-function toItem(row: ItemRow, isVerified: boolean): ScheduleItem {
-  const kind: SessionKind = row.cohortId === null ? 'career_event' : 'session';
+function toItem(row: ItemRow, viewer: Viewer): ScheduleItem {
   const item: ScheduleItem = {
     id: row.id,
-    kind,
+    kind: row.cohortId === null ? 'career_event' : 'session',
     cohortId: row.cohortId,
     lessonId: row.lessonId,
     title: row.title,
@@ -63,30 +41,40 @@ function toItem(row: ItemRow, isVerified: boolean): ScheduleItem {
     startsAt: toInstant(row.startsAt),
     endsAt: toInstant(row.endsAt),
     timeZone: row.zone,
-    schoolName: row.schoolName ?? null,
+    schoolName: row.schoolName,
     location: row.location,
     videoUrl: row.lacksConsent ? null : row.videoUrl,
     volunteerIds: [],
     volunteerNames: [],
-    audience: row.audience ? fromRoleMask(row.audience) : [],
+    audience: fromRoleMask(row.audience),
     resources: [],
-    going: row.going === 1,
+    going: Boolean(row.going),
     withheld: row.lacksConsent ? 'consent' : null,
   };
-  if (isVerified) return item;
-  if (kind === 'session')
-    return { ...item, schoolName: null, location: null, videoUrl: null, withheld: 'unverified' };
-  return row.videoUrl === null ? item : { ...item, videoUrl: null, withheld: 'unverified' };
+  if (!mayKnowDetails(viewer, row))
+    return {
+      ...item,
+      description: null,
+      schoolName: null,
+      location: null,
+      videoUrl: null,
+      withheld: 'unverified',
+    };
+  return viewer.verified || row.videoUrl === null
+    ? item
+    : { ...item, videoUrl: null, withheld: 'unverified' };
 }
 
-/** Rows as this viewer may have them, with their volunteers. What is withheld from her is dropped here. */
+/** Rows as this viewer may have them. What is withheld from her is dropped here. */
 export async function toItems(
   db: Database,
   viewer: Viewer,
   rows: readonly ItemRow[],
+  { withResources } = { withResources: false },
 ): Promise<ScheduleItem[]> {
-  const isVerified = viewer.verified || viewer.role === 'staff';
-  const items = rows.map((row) => toItem(row, isVerified));
-  await attachVolunteers(db, isVerified ? items : items.filter(({ kind }) => kind === 'career_event'));
+  const items = rows.map((row) => toItem(row, viewer));
+  const open = items.filter((_, index) => mayKnowDetails(viewer, rows[index] as ItemRow));
+  await attachVolunteers(db, open);
+  if (withResources) await attachResources(db, open, viewer.role);
   return items;
 }

@@ -1,101 +1,79 @@
-// The most frequent read of all. Each way that a session can be hers is one short indexed query, compiled once;
-// together they select what `isMeantFor` allows, and a test holds the two to each other.
+// The most frequent read of all. Each way that a session can be hers is one short indexed query, compiled once.
+
 import type { PageOf } from '@finlit/shared/api/types';
 import type { PageQuery } from '@finlit/shared/input/fields';
 import { limits } from '@finlit/shared/limits';
-import type { Role } from '@finlit/shared/people/roles';
+import { minorsBornSince } from '@finlit/shared/people/age';
 import type { ScheduleItem } from '@finlit/shared/schedule/contract';
 import { longestDuration } from '@finlit/shared/schedule/rules';
-import { type SelectQueryBuilder, type SqlBool, sql } from 'kysely';
+import type { SelectQueryBuilder, SqlBool } from 'kysely';
+import { sql } from 'kysely';
+import { reaches } from '../../belonging/reach';
+import { tiesThatShow } from '../../belonging/sessions';
+import { lacksSessionConsent } from '../../belonging/standing';
+import type { Tie } from '../../belonging/ties';
+import { goingToIt, hasTie, inItsCohortThen, selectSessionsOf } from '../../belonging/ties';
 import { preparedQuery } from '../../db/prepared';
-import type { Database } from '../../db/tables';
-
+import type { Database, Tables } from '../../db/tables';
 import type { Viewer } from '../../db/viewers';
 import { decodeCursor, encodeCursor } from '../../http/paging';
-import { attachResources } from './attachments';
-import { type ItemRow, isGoing, itemColumns, lacksConsentForLink, toItems } from './items';
-import { sessionsInPlace } from './store';
-import { maskSeenBy } from './visibility';
+import type { ItemRow } from './items';
+import { itemColumns, toItems } from './items';
+import { withPlace } from './store';
 
 type When = 'coming' | 'past';
 
 interface Given {
   userId: string;
-  roleMask: number;
   now: number;
+  bornSince: string;
   /** The page begins just beyond this start and id. */
   fromStart: number;
   fromId: string;
   limit: number;
 }
 
-interface Source {
-  /** How long before now something of this source can have started and still be under way. */
-  lookBack: number;
-  read: Record<When, (db: Database, given: Given) => Promise<ItemRow[]>>;
-}
-
-function source<DB, Table extends keyof DB>(
-  lookBack: number,
-  select: (db: Database, given: Given) => SelectQueryBuilder<DB, Table, ItemRow>,
-): Source {
-  const prepare = (when: When) =>
-    preparedQuery((db, given: Given) => {
-      const direction = when === 'coming' ? 'asc' : 'desc';
-      const beyond = sql.raw(when === 'coming' ? '>' : '<');
-      return select(db, given)
-        .where(
-          sql<SqlBool>`sessions.startsAt ${beyond}= ${given.fromStart}
-            and sessions.endsAt ${sql.raw(when === 'coming' ? '>' : '<=')} ${given.now}
-            and (sessions.startsAt ${beyond} ${given.fromStart} or sessions.id ${beyond} ${given.fromId})
-            and sessions.cancelledAt is null`,
-        )
-        .orderBy(sql.ref('sessions.startsAt'), direction)
-        .orderBy(sql.ref('sessions.id'), direction)
-        .limit(given.limit);
-    });
-  return { lookBack, read: { coming: prepare('coming'), past: prepare('past') } };
-}
-
-const ofHerCohorts = source(longestDuration.session, (db, { userId }) =>
-  db
-    .selectFrom('cohortMembers')
-    .innerJoin('cohorts', 'cohorts.id', 'cohortMembers.cohortId')
-    .innerJoin('programs', 'programs.id', 'cohorts.programId')
-    .innerJoin('schools', 'schools.id', 'programs.schoolId')
-    .innerJoin('sessions', 'sessions.cohortId', 'cohortMembers.cohortId')
-    .select([...itemColumns, 'schools.timeZone as zone', 'schools.name as schoolName'])
-    .select(lacksConsentForLink(userId, sql.ref('programs.id')).as('lacksConsent'))
-    .where('cohortMembers.userId', '=', userId),
-);
-
-const forHerRole = source(longestDuration.career_event, (db, { userId, roleMask }) =>
-  db
-    .selectFrom('sessions')
-    .select([...itemColumns, 'audience', sql<string>`timeZone`.as('zone'), isGoing(userId).as('going')])
-    .select(lacksConsentForLink(userId, sql`null`).as('lacksConsent'))
-    .where('cohortId', 'is', null)
-    .where(sql<SqlBool>`(audience & ${roleMask}) <> 0`),
-);
-
-const thatSheTeaches = source(longestDuration.career_event, (db, { userId }) =>
-  sessionsInPlace(db)
-    .innerJoin('sessionVolunteers', 'sessionVolunteers.sessionId', 'sessions.id')
-    .select([...itemColumns, 'audience', 'schools.name as schoolName', isGoing(userId).as('going')])
-    .where('sessionVolunteers.userId', '=', userId),
-);
-
-const ofEveryCohort = source(longestDuration.session, (db) =>
-  sessionsInPlace(db)
+function selectPage(sessions: SelectQueryBuilder<Tables, 'sessions', object>, when: When, given: Given) {
+  const { userId, bornSince } = given;
+  const direction = when === 'coming' ? 'asc' : 'desc';
+  const beyond = sql.raw(when === 'coming' ? '>' : '<');
+  return withPlace(sessions)
     .select([...itemColumns, 'schools.name as schoolName'])
-    .where('sessions.kind', '=', 'session'),
-);
+    .select([
+      sql<SqlBool>`case when sessions.cohortId is null then ${hasTie(goingToIt(bornSince), userId)} else 0 end`.as(
+        'going',
+      ),
+      // In a list, consent holds back only the link, so a session without one is not asked about.
+      sql<SqlBool>`case when sessions.videoUrl is null then 0 else ${lacksSessionConsent(userId, bornSince)} end`.as(
+        'lacksConsent',
+      ),
+    ])
+    .where('sessions.startsAt', when === 'coming' ? '>=' : '<=', given.fromStart)
+    .where('sessions.endsAt', when === 'coming' ? '>' : '<=', given.now)
+    .where(
+      sql<SqlBool>`(sessions.startsAt ${beyond} ${given.fromStart} or sessions.id ${beyond} ${given.fromId})`,
+    )
+    .where('sessions.cancelledAt', 'is', null)
+    .orderBy('sessions.startsAt', direction)
+    .orderBy('sessions.id', direction)
+    .limit(given.limit);
+}
 
-const sources: Record<Role, Source[]> = {
-  student: [ofHerCohorts, forHerRole],
-  volunteer: [ofHerCohorts, forHerRole, thatSheTeaches],
-  alumna: [ofHerCohorts, forHerRole, thatSheTeaches],
-  staff: [ofEveryCohort, forHerRole],
+const prepare = (when: When, ties: Tie[]) =>
+  ties.map((tie) => ({
+    tie,
+    read: preparedQuery((db, given: Given) =>
+      selectPage(selectSessionsOf(db, tie, given.userId), when, given),
+    ),
+  }));
+
+const readers = {
+  // A class that she had in an earlier cohort has begun, so it is not looked for among those to come.
+  coming: prepare(
+    'coming',
+    tiesThatShow.filter((tie) => tie !== inItsCohortThen),
+  ),
+  past: prepare('past', tiesThatShow),
 };
 
 /** Coming items run from the soonest, and past ones from the latest. One that is under way counts as coming. */
@@ -106,22 +84,37 @@ export async function readSchedule(
   { when = 'coming', limit = limits.defaultPageSize, cursor }: PageQuery & { when?: When },
 ): Promise<PageOf<ScheduleItem>> {
   const [lastStart, fromId = ''] = cursor ? decodeCursor(cursor) : [];
-  const roleMask = maskSeenBy(viewer.role);
-  const found = await Promise.all(
-    sources[viewer.role].map(({ lookBack, read }) => {
-      const firstStart = when === 'coming' ? now - lookBack : now;
-      const fromStart = typeof lastStart === 'number' ? lastStart : firstStart;
-      return read[when](db, { userId: viewer.id, roleMask, now, fromStart, fromId, limit: limit + 1 });
-    }),
-  );
+  const bornSince = minorsBornSince(now);
+  const lookingBack = (longest: number): Given => {
+    const firstStart = when === 'coming' ? now - longest : now;
+    return {
+      userId: viewer.id,
+      now,
+      bornSince,
+      fromStart: typeof lastStart === 'number' ? lastStart : firstStart,
+      fromId,
+      limit: limit + 1,
+    };
+  };
+  const reads: Promise<ItemRow[]>[] = readers[when]
+    .filter(({ tie }) => tie.roles.includes(viewer.role))
+    .map(({ read }) => read(db, lookingBack(longestDuration.career_event)));
+  if (viewer.role === 'staff') {
+    const classes = db
+      .selectFrom('sessions')
+      .where('kind', '=', 'session')
+      .where(reaches(viewer, 'cohort', 'sessions.cohortId'));
+    reads.push(selectPage(classes, when, lookingBack(longestDuration.session)).execute());
+  }
 
   const sign = when === 'coming' ? 1 : -1;
-  const rows = ([] as ItemRow[])
-    .concat(...found)
+  const rows = (await Promise.all(reads))
+    .flat()
     .sort((a, b) => sign * (a.startsAt - b.startsAt || Number(a.id > b.id) - Number(a.id < b.id)))
     .filter((row, index, all) => row.id !== all[index - 1]?.id);
   const last = rows.length > limit ? rows[limit - 1] : undefined;
-  const items = await toItems(db, viewer, rows.slice(0, limit));
-  await attachResources(db, items, viewer.role);
-  return { items, nextCursor: last ? encodeCursor([last.startsAt, last.id]) : null };
+  return {
+    items: await toItems(db, viewer, rows.slice(0, limit), { withResources: true }),
+    nextCursor: last ? encodeCursor([last.startsAt, last.id]) : null,
+  };
 }

@@ -1,8 +1,8 @@
 import { dayAt } from '@finlit/shared/time/days';
 import { formatDay, formatZonedTime } from '@finlit/shared/time/format';
+import { readExpected } from '../../belonging/sessions';
 import type { Work } from '../../db/transact';
 import { notify } from '../notifications/public';
-import { readPeople } from './people';
 import type { ZonedSession } from './store';
 
 /** "Tuesday, January 12 at 3:30 PM ET" */
@@ -18,10 +18,12 @@ type Wording = (first: ZonedSession, others: number) => { title: string; body: s
  */
 async function tellOnce(work: Work, sessions: readonly ZonedSession[], word: Wording): Promise<void> {
   const inOrder = [...sessions].sort((a, b) => a.startsAt - b.startsAt);
-  const people = await readPeople(
+  const people = await readExpected(
     work.tx,
     inOrder.map(({ id }) => id),
+    work.now,
   );
+  work.effects.touch(people.keys());
   const groups = new Map<string, { first: ZonedSession; others: number; userIds: string[] }>();
   for (const [userId, hers] of people) {
     const first = inOrder.find(({ id }) => hers.has(id));
@@ -34,7 +36,7 @@ async function tellOnce(work: Work, sessions: readonly ZonedSession[], word: Wor
   for (const { first, others, userIds } of groups.values()) {
     await notify(work, userIds, {
       ...word(first, others),
-      kind: 'announcement',
+      kind: 'essential',
       targetType: 'session',
       targetId: first.id,
     });

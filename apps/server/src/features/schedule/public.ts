@@ -3,4 +3,3 @@ export { cancelCohortSessions } from './cancel';
 export { copySessions } from './copy';
 export { readSession } from './records';
 export { sessionsInPlace } from './store';
-export { canSeeSession } from './visibility';

@@ -1,42 +1,44 @@
 import type { PageOf } from '@finlit/shared/api/types';
 import type { PageQuery } from '@finlit/shared/input/fields';
+import { minorsBornSince } from '@finlit/shared/people/age';
 import type { Session, SessionFilters, SessionSummary } from '@finlit/shared/schedule/contract';
 import { longestDuration } from '@finlit/shared/schedule/rules';
 import { toInstant } from '@finlit/shared/time/units';
 import { type InferResult, sql } from 'kysely';
+import { isMeantFor } from '../../belonging/sessions';
+import { lacksSessionConsent } from '../../belonging/standing';
+import { countTied, goingToIt, hasTie } from '../../belonging/ties';
 import { unindexed } from '../../db/dialect';
 import type { Database } from '../../db/tables';
 import type { Viewer } from '../../db/viewers';
 import { readPage } from '../../http/paging';
 import { found } from '../../http/problem';
-import { attachResources } from './attachments';
 import { findDoubleBookings } from './double-bookings';
-import { isGoing, itemColumns, lacksConsent, toItems } from './items';
-import { isStillInvited } from './people';
+import { itemColumns, toItems } from './items';
 import { searchSessions } from './search';
 import { sessionsInPlace } from './store';
-import { isMeantFor } from './visibility';
 
-export function selectRecords(db: Database) {
+export function selectSessionRecords(db: Database, now: number) {
   return sessionsInPlace(db)
-    .select([...itemColumns, 'audience', 'seriesId', 'cancelledAt', 'sessions.version', 'cohorts.programId'])
+    .select([...itemColumns, 'seriesId', 'cancelledAt', 'sessions.version', 'cohorts.programId'])
     .select(['programs.title as programTitle', 'cohorts.name as cohortName', 'schools.name as schoolName'])
     .select(
       sql<number>`case when sessions.cohortId is null
-        then (select count(*) from rsvps where rsvps.sessionId = sessions.id and ${isStillInvited})
+        then ${countTied(goingToIt(minorsBornSince(now)))}
         else 0 end`.as('rsvpCount'),
     );
 }
 
 /** The sessions that are meant for her, cancelled ones included, with what depends on who she is. */
-export function selectHers(db: Database, viewer: Viewer) {
-  return selectRecords(db)
-    .select(isGoing(viewer.id).as('going'))
-    .select(lacksConsent(viewer.id, sql.ref('cohorts.programId')).as('lacksConsent'))
+export function selectSessionsSeenBy(db: Database, viewer: Viewer, now: number) {
+  const bornSince = minorsBornSince(now);
+  return selectSessionRecords(db, now)
+    .select(hasTie(goingToIt(bornSince), viewer.id).as('going'))
+    .select(lacksSessionConsent(viewer.id, bornSince).as('lacksConsent'))
     .where(isMeantFor(viewer));
 }
 
-type RecordRow = InferResult<ReturnType<typeof selectRecords>>[number];
+type RecordRow = InferResult<ReturnType<typeof selectSessionRecords>>[number];
 
 function recordFields(row: RecordRow) {
   const { seriesId, programId, programTitle, cohortName, rsvpCount, version } = row;
@@ -65,11 +67,16 @@ export async function readSession(
   db: Database,
   viewer: Viewer,
   id: string,
+  now: number,
   changedIds = [id],
 ): Promise<Session> {
-  const row = found(await selectHers(db, viewer).where('sessions.id', '=', id).executeTakeFirst(), 'session');
-  const items = await toItems(db, viewer, [row]);
-  if (row.cancelledAt === null || viewer.role === 'staff') await attachResources(db, items, viewer.role);
+  const row = found(
+    await selectSessionsSeenBy(db, viewer, now).where('sessions.id', '=', id).executeTakeFirst(),
+    'session',
+  );
+  const items = await toItems(db, viewer, [row], {
+    withResources: row.cancelledAt === null || viewer.role === 'staff',
+  });
   const warnings = viewer.role === 'staff' ? await findDoubleBookings(db, changedIds) : [];
   return { ...found(items[0], 'session'), ...recordFields(row), warnings };
 }
@@ -84,7 +91,9 @@ export async function listSessions(
   const named = search ? await searchSessions(db, search) : undefined;
   const isNarrow = Boolean(schoolId || programId || named?.isNarrow) || when === 'cancelled';
   const start = isNarrow ? unindexed('startsAt') : sql.ref('startsAt');
-  let sessions = selectRecords(db).where('cancelledAt', when === 'cancelled' ? 'is not' : 'is', null);
+  let sessions = selectSessionRecords(db, now)
+    .where(isMeantFor(viewer))
+    .where('cancelledAt', when === 'cancelled' ? 'is not' : 'is', null);
   if (when === 'past') sessions = sessions.where(start, '<', now).where('endsAt', '<=', now);
   if (when === 'coming')
     sessions = sessions.where(start, '>=', await earliestUnderWay(db, now)).where('endsAt', '>', now);

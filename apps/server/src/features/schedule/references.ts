@@ -1,13 +1,19 @@
 import type { Role } from '@finlit/shared/people/roles';
 import type { SessionKind } from '@finlit/shared/schedule/kinds';
 import { durationProblem } from '@finlit/shared/schedule/rules';
+import {
+  addAssignments,
+  findAbleToTeach,
+  readAssignments,
+  removeAssignments,
+} from '../../belonging/teaching';
 import { forUpdate } from '../../db/dialect';
 import type { Work } from '../../db/transact';
-import { inBatches, toRoleMask } from '../../db/values';
+import { toRoleMask } from '../../db/values';
 import { badFields } from '../../http/problem';
 import { liveLessons } from '../learning/public';
 import { verifyPeople } from '../people/public';
-import { readAssignments, selectCohortPlace } from './store';
+import { selectCohortPlace } from './store';
 
 export function checkDuration(
   kind: SessionKind,
@@ -40,30 +46,23 @@ export async function checkLesson({ tx }: Work, lessonId: string | null | undefi
   if (!lesson) throw badFields({ lessonId: "We couldn't find that lesson. It may have been removed." });
 }
 
-export async function findAbleToTeach({ tx }: Work, userIds: string[]): Promise<Set<string>> {
-  if (userIds.length === 0) return new Set();
-  const able = await tx
-    .selectFrom('users')
-    .select('id')
-    .where('id', 'in', userIds)
-    .where('role', '!=', 'student')
-    .where('suspendedAt', 'is', null)
-    .execute();
-  return new Set(able.map(({ id }) => id));
-}
-
 /** Makes these the volunteers of each session. Assigning someone vouches for her. */
 export async function assignVolunteers(work: Work, sessionIds: string[], userIds: string[]): Promise<void> {
   const { tx } = work;
-  const assigned = new Set((await readAssignments(tx, sessionIds)).map(({ userId }) => userId));
+  const before = await readAssignments(tx, sessionIds);
+  const assigned = new Set(before.map(({ userId }) => userId));
   const added = userIds.filter((userId) => !assigned.has(userId));
   if (added.length > 0) {
-    if ((await findAbleToTeach(work, added)).size < added.length)
+    if ((await findAbleToTeach(tx, added)).size < added.length)
       throw badFields({ volunteerIds: 'Choose volunteers, alumnae or staff whose accounts are active.' });
     await verifyPeople(work, added);
   }
-  if (assigned.size > 0)
-    await tx.deleteFrom('sessionVolunteers').where('sessionId', 'in', sessionIds).execute();
-  const rows = sessionIds.flatMap((sessionId) => userIds.map((userId) => ({ sessionId, userId })));
-  for (const batch of inBatches(rows)) await tx.insertInto('sessionVolunteers').values(batch).execute();
+  await removeAssignments(
+    work,
+    before.filter(({ userId }) => !userIds.includes(userId)),
+  );
+  await addAssignments(
+    work,
+    sessionIds.flatMap((sessionId) => userIds.map((userId) => ({ sessionId, userId }))),
+  );
 }

@@ -1,12 +1,12 @@
 import { dueReminderOffset, formatTimeLeft, reminderOffsets } from '@finlit/shared/schedule/rules';
 import { second } from '@finlit/shared/time/units';
+import { readExpected } from '../../belonging/sessions';
 import { letOthersIn } from '../../db/pace';
 import type { Database } from '../../db/tables';
 import { transact, type Work } from '../../db/transact';
 import type { Job } from '../../jobs/job';
 import { notify } from '../notifications/public';
 import { describeStart } from './notices';
-import { readPeople } from './people';
 import { selectZoned } from './store';
 
 /** It walks the index over the next 24 hours only, however many sessions there are. */
@@ -52,7 +52,7 @@ async function remind(work: Work, due: { id: string; startsAt: number; scheduled
   if (numUpdatedRows === 0n) return;
 
   const session = await selectZoned(tx).where('sessions.id', '=', id).executeTakeFirstOrThrow();
-  await notify(work, [...(await readPeople(tx, [id])).keys()], {
+  await notify(work, [...(await readExpected(tx, [id], now)).keys()], {
     kind: 'reminder',
     title: `Reminder: ${session.title}`,
     body: `Starts in ${formatTimeLeft(startsAt - now)}, on ${describeStart(session)}.`,

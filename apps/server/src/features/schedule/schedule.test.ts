@@ -1,9 +1,10 @@
 import { day, hour, minute } from '@finlit/shared/time/units';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { isMeantFor } from '../../belonging/sessions';
+import { reachOf } from '../../db/viewers';
 import { createClass } from '../../testing/schedule';
 import { startTestServer } from '../../testing/test-server';
-import { canSeeSession } from './visibility';
 
 const start = async () => createClass(await startTestServer());
 const scheduleOf = async (person, query = {}) => (await person.call('GET /me/schedule', { query })).items;
@@ -68,7 +69,7 @@ test('an item holds the resources that are for her role, until it is cancelled',
   expect((await ana.call('GET /sessions/:id', { params: { id } })).resources).toEqual([]);
 });
 
-test("an unverified student gets no link, and no place or names for her cohort's sessions", async () => {
+test('an unverified student gets no link, and no place or names for anything that students attend', async () => {
   const { server, program, ana, volunteer, addSession, addEvent } = await start();
   const promoted = await server.add.person('student', { verifiedAt: null });
   await server.add.seat(program, promoted.id);
@@ -83,7 +84,7 @@ test("an unverified student gets no link, and no place or names for her cohort's
     volunteerNames: [],
     withheld: 'unverified',
   };
-  expect(await scheduleOf(promoted)).toMatchObject([hidden, { ...details, videoUrl: null }]);
+  expect(await scheduleOf(promoted)).toMatchObject([hidden, hidden]);
   expect(await promoted.call('GET /sessions/:id', { params: { id } })).toMatchObject(hidden);
   expect((await scheduleOf(ana))[0]).toMatchObject({
     ...details,
@@ -190,7 +191,7 @@ test('paging through a schedule gives exactly what the visibility rule allows, i
     const allowed = await context.db
       .selectFrom('sessions')
       .select('id')
-      .where(canSeeSession({ id: person.id, role }))
+      .where(isMeantFor({ id: person.id, role, reach: reachOf({ role }) }))
       .where('cancelledAt', 'is', null)
       .orderBy('startsAt')
       .orderBy('id')

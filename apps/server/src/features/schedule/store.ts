@@ -1,20 +1,22 @@
-import type { Selectable } from 'kysely';
-import type { Database } from '../../db/tables';
+import type { Selectable, SelectQueryBuilder } from 'kysely';
+import type { Database, Tables } from '../../db/tables';
 import type { SessionsTable } from '../../db/tables/schedule';
-import { inBatches } from '../../db/values';
 import { found } from '../../http/problem';
 
 /** A session's row, with the zone that it is in whatever its kind. */
 export type ZonedSession = Selectable<SessionsTable> & { zone: string };
 
-/** Sessions with where they are held. A career event has no cohort, program or school. */
-export function sessionsInPlace(db: Database) {
-  return db
-    .selectFrom('sessions')
+/** Adds where each session is held. A career event has no cohort, program or school. */
+export function withPlace(sessions: SelectQueryBuilder<Tables, 'sessions', object>) {
+  return sessions
     .leftJoin('cohorts', 'cohorts.id', 'sessions.cohortId')
     .leftJoin('programs', 'programs.id', 'cohorts.programId')
     .leftJoin('schools', 'schools.id', 'programs.schoolId')
     .select(({ fn, val }) => fn.coalesce('sessions.timeZone', 'schools.timeZone', val('UTC')).as('zone'));
+}
+
+export function sessionsInPlace(db: Database) {
+  return withPlace(db.selectFrom('sessions'));
 }
 
 export function selectZoned(db: Database) {
@@ -44,16 +46,4 @@ export async function readFollowing(db: Database, session: ZonedSession): Promis
     .where('cancelledAt', 'is', null)
     .orderBy('startsAt')
     .execute();
-}
-
-export async function readAssignments(
-  db: Database,
-  sessionIds: readonly string[],
-): Promise<{ sessionId: string; userId: string }[]> {
-  const assignments = [];
-  for (const batch of inBatches(sessionIds))
-    assignments.push(
-      ...(await db.selectFrom('sessionVolunteers').selectAll().where('sessionId', 'in', batch).execute()),
-    );
-  return assignments;
 }

@@ -1,4 +1,6 @@
-import { matchesSearch, toBit } from '../../db/values';
+import { everywhereOnly, overRecord, reaches } from '../../belonging/reach';
+import { matchesSearch } from '../../db/search';
+import { toBit } from '../../db/values';
 import { signedIn, staff } from '../../http/access';
 import { readPage } from '../../http/paging';
 import { route } from '../../http/route';
@@ -11,8 +13,8 @@ export const schoolRoutes = [
     handle({ db }, { viewer, query }) {
       const isStaff = viewer?.role === 'staff';
       let schools = selectSchools(db, { archived: isStaff && query.archived === true });
-      if (!isStaff)
-        schools = schools.where((eb) => eb('active', '=', 1).or('id', '=', viewer?.schoolId ?? ''));
+      if (isStaff) schools = schools.where(reaches(viewer, 'school', 'schools.id'));
+      else schools = schools.where((eb) => eb('active', '=', 1).or('id', '=', viewer?.schoolId ?? ''));
       if (query.search) schools = schools.where(matchesSearch('searchText', query.search));
       if (query.active !== undefined) schools = schools.where('active', '=', toBit(query.active));
       return readPage(schools, query, { by: 'searchText', id: 'id' }, toSchool);
@@ -21,26 +23,31 @@ export const schoolRoutes = [
 
   route('POST /schools', {
     access: staff,
+    reach: everywhereOnly,
     handle: (_, { body, write }) => write((work) => createSchool(work, body)),
   }),
 
   route('GET /schools/:id', {
     access: staff,
+    reach: overRecord('school'),
     handle: ({ db }, { params }) => readSchool(db, params.id),
   }),
 
   route('GET /schools/:id/usage', {
     access: staff,
+    reach: overRecord('school'),
     handle: ({ db }, { params }) => countUsage(db, params.id),
   }),
 
   route('PATCH /schools/:id', {
     access: staff,
+    reach: overRecord('school'),
     handle: (_, { params, body, write }) => write((work) => editSchool(work, params.id, body)),
   }),
 
   route('POST /schools/:id/confirm', {
     access: staff,
+    reach: overRecord('school'),
     handle: (_, { params, write }) =>
       write(async (work) => {
         await confirmSchool(work, params.id);
@@ -50,12 +57,14 @@ export const schoolRoutes = [
 
   route('DELETE /schools/:id', {
     access: staff,
+    reach: overRecord('school'),
     handle: (_, { params, write, noteForAudit }) =>
       write(async (work) => noteForAudit(await removeSchool(work, params.id))),
   }),
 
   route('POST /schools/:id/restore', {
     access: staff,
+    reach: overRecord('school'),
     handle: (_, { params, write }) =>
       write(async (work) => {
         await setArchived(work, params.id, false);

@@ -1,9 +1,10 @@
 import type { School } from '@finlit/shared/schools/contract';
 import type { SchoolChanges, SchoolInput } from '@finlit/shared/schools/inputs';
+import { searchColumn } from '../../db/search';
 import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
 import { updateMany } from '../../db/update-many';
-import { inBatches, searchColumn, toBit } from '../../db/values';
+import { inBatches, toBit } from '../../db/values';
 import { badFields } from '../../http/problem';
 import { updateVersioned } from '../../http/versions';
 import { countUsage, lockSchool, readSchool } from './store';

@@ -32,11 +32,6 @@ export async function forgetClerkPerson(work: Work, clerkId: string): Promise<vo
   await enqueue(work, deleteAtClerkJob, { clerkId }, { uniqueKey: `${deleteAtClerkJob.kind}:${clerkId}` });
 }
 
-/** `users.clerkId` is sign-in's own column. */
-export async function setClerkId({ tx }: Work, userId: string, clerkId: string | null): Promise<void> {
-  await tx.updateTable('users').set({ clerkId }).where('id', '=', userId).execute();
-}
-
 export async function saveMirror({ tx }: Work, mirror: Tables['clerkMirrors']): Promise<void> {
   await upsert(tx, tx.insertInto('clerkMirrors').values(mirror), mirror);
 }

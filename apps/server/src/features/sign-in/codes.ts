@@ -6,6 +6,7 @@ import { upsert } from '../../db/dialect';
 import type { Tables } from '../../db/tables';
 import { newId } from '../../db/tokens';
 import { transact, type Work } from '../../db/transact';
+import type { WriteStep } from '../../http/ledger';
 import { badFields, type Problem, tooMany } from '../../http/problem';
 import type { Context } from '../../ports/context';
 import { describeFault } from '../../ports/faults';
@@ -75,6 +76,7 @@ export async function sendCode(context: Context, email: string): Promise<void> {
 export async function redeemCode<Result>(
   context: Context,
   { email, code }: { email: string; code: string },
+  writeStep: WriteStep,
   task: (work: Work) => Promise<Result>,
 ): Promise<Result> {
   // The try is counted, and committed, before the code is compared, so parallel guesses gain nothing.
@@ -88,7 +90,7 @@ export async function redeemCode<Result>(
   if (!timingSafeEqual(Buffer.from(given), Buffer.from(codeHash)))
     throw badFields({ code: "That code isn't right. Check it and try again." });
 
-  return transact(context, async (work) => {
+  return writeStep(async (work) => {
     const { numUpdatedRows } = await work.tx
       .updateTable('signInCodes')
       .set((eb) => ({ codeHash: null, failures: eb('failures', '-', 1) }))

@@ -1,4 +1,4 @@
-export { forgetClerkPerson, retireClerkId, saveMirror, setClerkId } from './clerk-records';
+export { forgetClerkPerson, retireClerkId, saveMirror } from './clerk-records';
 export { redeemCode, sendCode } from './codes';
 export { printSetupLink } from './first-staff';
 export { moveSignIn } from './move-sign-in';

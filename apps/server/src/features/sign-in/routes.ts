@@ -42,10 +42,10 @@ export const signInRoutes = [
   route('POST /auth/session', {
     access: anyone,
     audited: false,
-    async handle(context, { body, http }) {
+    async handle(context, { body, http, writeStep }) {
       requireBuiltInSignIn(context);
       if (body.cookie) refuseCrossSite(http.request);
-      const token = await redeemCode(context, body, (work) => startSignIn(work, body.email));
+      const token = await redeemCode(context, body, writeStep, (work) => startSignIn(work, body.email));
       if (!body.cookie) return { token };
       setTokenCookie(context.config, http.reply, token, signInLifetime);
       return { token: null };

@@ -1,11 +1,13 @@
 import { interestNames } from '@finlit/shared/surveys/names';
 import { toInstant } from '@finlit/shared/time/units';
+import { upgradeOfSearchText } from '../../db/upgrade';
 import type { Feature } from '../feature';
 import { inviteToSurvey } from './invite';
 import { surveyRoutes } from './routes';
 import { parseQuestions } from './store';
 
 export const surveysFeature: Feature = {
+  upgrades: [upgradeOfSearchText('surveys', ({ title, term }) => [title, term])],
   routes: surveyRoutes,
   jobs: [inviteToSurvey],
 

@@ -36,7 +36,7 @@ export const inviteToSurvey: Job<{ surveyId: string; round: Round; afterId: stri
         .execute();
       const invited = people.filter(({ schoolId }) => schoolId !== null).map(({ id }) => id);
       await notify(work, invited, {
-        kind: 'announcement',
+        kind: 'essential',
         title: survey.title,
         body: invitation(survey, round),
         targetType: 'survey',

@@ -1,6 +1,7 @@
 import { openRound, rounds } from '@finlit/shared/surveys/names';
 import { type SqlBool, sql } from 'kysely';
-import { matchesSearch } from '../../db/values';
+import { everywhereOnly } from '../../belonging/reach';
+import { matchesSearch } from '../../db/search';
 import { members, only, staff } from '../../http/access';
 import { readPage } from '../../http/paging';
 import { route } from '../../http/route';
@@ -14,6 +15,7 @@ const newestFirst = { by: 'createdAt', id: 'id', descending: true } as const;
 export const surveyRoutes = [
   route('GET /surveys', {
     access: staff,
+    reach: everywhereOnly,
     handle({ db }, { query }) {
       const surveys = db.selectFrom('surveys').selectAll();
       const matches = query.search ? surveys.where(matchesSearch('searchText', query.search)) : surveys;
@@ -23,16 +25,19 @@ export const surveyRoutes = [
 
   route('POST /surveys', {
     access: staff,
+    reach: everywhereOnly,
     handle: (_, { body, write }) => write((work) => createSurvey(work, body)),
   }),
 
   route('PUT /surveys/:id', {
     access: staff,
+    reach: everywhereOnly,
     handle: (_, { params, body, write }) => write((work) => editSurvey(work, params.id, body)),
   }),
 
   route('POST /surveys/:id/stage', {
     access: staff,
+    reach: everywhereOnly,
     handle(_, { params, body, write, noteForAudit }) {
       noteForAudit(body.stage);
       return write((work) => advanceSurvey(work, params.id, body.stage));
@@ -41,6 +46,7 @@ export const surveyRoutes = [
 
   route('DELETE /surveys/:id', {
     access: staff,
+    reach: everywhereOnly,
     handle: (_, { params, write }) => write((work) => deleteSurvey(work, params.id)),
   }),
 

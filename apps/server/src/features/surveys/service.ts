@@ -1,9 +1,10 @@
 import type { Survey } from '@finlit/shared/surveys/contract';
 import type { SurveyInput } from '@finlit/shared/surveys/inputs';
 import { nextStage, openRound, type Stage } from '@finlit/shared/surveys/names';
+import { searchColumn } from '../../db/search';
 import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
-import { searchColumn, toBit } from '../../db/values';
+import { toBit } from '../../db/values';
 import { badFields, conflict } from '../../http/problem';
 import { updateVersioned } from '../../http/versions';
 import { enqueue } from '../../jobs/job';

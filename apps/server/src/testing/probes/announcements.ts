@@ -1,6 +1,6 @@
 import { hour } from '@finlit/shared/time/units';
+import { searchColumn } from '../../db/search';
 import { newId } from '../../db/tokens';
-import { searchColumn } from '../../db/values';
 import { insertBulk } from '../database';
 import type { Bulk, Probes } from '../probe';
 import type { World } from '../world';

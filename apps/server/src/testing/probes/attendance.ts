@@ -1,9 +1,6 @@
 import { day } from '@finlit/shared/time/units';
 import { sql } from 'kysely';
-import { transact } from '../../db/transact';
 import { inBatches } from '../../db/values';
-import { refreshWatchList } from '../../features/attendance/watch-list';
-import { refreshStatistics } from '../database';
 import type { Bulk, Probes } from '../probe';
 import { memberPersonas } from '../world';
 
@@ -68,7 +65,4 @@ export async function fill({ world, cohorts, sessions }: Bulk): Promise<void> {
       .expression(marks)
       .execute();
   }
-  await refreshStatistics(db);
-  for (const { id, programId } of underWay)
-    await transact(world.server.context, (work) => refreshWatchList(work, programId, id));
 }

@@ -1,6 +1,6 @@
 import { roles } from '@finlit/shared/people/roles';
+import { searchColumn } from '../../db/search';
 import { newId } from '../../db/tokens';
-import { searchColumn } from '../../db/values';
 import { samplePdf, uploadPdf } from '../pdf';
 import type { Bulk, Probes } from '../probe';
 import { memberPersonas, type World } from '../world';

@@ -1,10 +1,11 @@
 import type { ImportOptions } from '@finlit/shared/imports/inputs';
+import { groupBy } from '@finlit/shared/lists/group-by';
 import type { Role } from '@finlit/shared/people/roles';
 import type { Database } from '../../../db/tables';
 import { badFields, conflict } from '../../../http/problem';
 import type { ProgramRow } from '../../programs/public';
 import { selectPrograms } from '../../programs/public';
-import { groupBy, keyOf, type Setting } from '../importer';
+import { keyOf, type Setting } from '../importer';
 import { quote, RowProblem } from '../reading/values';
 
 /** The programs that the options send people to: one, a term's, or none. */

@@ -1,8 +1,8 @@
-import { toSearchText } from '@finlit/shared/text/search';
+import { groupBy } from '@finlit/shared/lists/group-by';
+import { toNameKey } from '@finlit/shared/text/search';
 import type { Selectable } from 'kysely';
 import type { Database } from '../../../db/tables';
 import type { SchoolsTable } from '../../../db/tables/people';
-import { groupBy } from '../importer';
 import { idKey, quote, RowProblem } from '../reading/values';
 
 export type KnownSchool = Selectable<SchoolsTable>;
@@ -47,7 +47,7 @@ export async function schoolFinder(
   const { all, byExternalId } = await readSchools(db);
   const byName = groupBy(
     all.filter(({ archivedAt, active }) => archivedAt === null && active),
-    ({ name }) => toSearchText(name),
+    ({ name }) => toNameKey(name),
   );
 
   return ({ school, schoolCity, schoolExternalId }) => {
@@ -59,8 +59,8 @@ export async function schoolFinder(
       );
     if (!school) return undefined;
 
-    const namesakes = (byName.get(toSearchText(school)) ?? []).filter(
-      ({ city }) => !schoolCity || toSearchText(city) === toSearchText(schoolCity),
+    const namesakes = (byName.get(toNameKey(school)) ?? []).filter(
+      ({ city }) => !schoolCity || toNameKey(city) === toNameKey(schoolCity),
     );
     if (namesakes.length === 0)
       throw new RowProblem(

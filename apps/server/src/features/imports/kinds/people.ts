@@ -3,6 +3,7 @@ import { type Role, roleNames } from '@finlit/shared/people/roles';
 import { forUpdate } from '../../../db/dialect';
 import { inBatches } from '../../../db/values';
 import { badFields } from '../../../http/problem';
+import { withdrawIneligible } from '../../enrollment/public';
 import type { NewUser, UserUpdate } from '../../people/public';
 import { createUsers, updateUsers, verifyPeople } from '../../people/public';
 import { findSchool } from '../../schools/public';
@@ -104,7 +105,26 @@ export const peopleImporter: Importer<'people', Input> = {
   ],
   reader: () => readRow,
   identify: ({ email, name }) => ({ key: email, name, by: 'email' }),
-  programsToLock: async (db, options) => (await readDestinations(db, options)).map(({ id }) => id),
+  async programsToLock(db, options, entries) {
+    const programIds = (await readDestinations(db, options)).map(({ id }) => id);
+    // Any of these people may be changing school, and so freeing a seat.
+    for (const batch of inBatches(entries, 2000)) {
+      const held = await db
+        .selectFrom('users')
+        .innerJoin('enrollments', 'enrollments.userId', 'users.id')
+        .select('programId')
+        .distinct()
+        .where(
+          'email',
+          'in',
+          batch.map(({ input }) => input.email),
+        )
+        .where('active', '=', 1)
+        .execute();
+      programIds.push(...held.map(({ programId }) => programId));
+    }
+    return programIds;
+  },
 
   async plan(entries, setting) {
     const { db, now, options, findings } = setting;
@@ -166,6 +186,11 @@ export const peopleImporter: Importer<'people', Input> = {
           (step) => updateUsers(work, step),
         );
         await verifyPeople(work, unverified);
+        work.effects.touch(unverified);
+        await withdrawIneligible(
+          work,
+          updates.filter(({ changes }) => changes.schoolId).map(({ before }) => before.id),
+        );
         await inSteps(
           additions,
           (done) => advance(0.1 + 0.5 * done),

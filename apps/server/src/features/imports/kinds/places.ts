@@ -1,11 +1,13 @@
+import { groupBy } from '@finlit/shared/lists/group-by';
 import type { Role } from '@finlit/shared/people/roles';
 import { countOf } from '@finlit/shared/text/counts';
+import { selectMemberships } from '../../../belonging/membership';
+import { joinCohort } from '../../../belonging/membership-changes';
 import type { Work } from '../../../db/transact';
 import type { Placements } from '../../enrollment/public';
 import { enrollApproved, previewEnrollApproved } from '../../enrollment/public';
 import type { ProgramRow } from '../../programs/public';
-import { addMembers } from '../../programs/public';
-import { groupBy, type RowResult, type Setting } from '../importer';
+import type { RowResult, Setting } from '../importer';
 
 export interface Member {
   /** A stand-in until a new person has been saved. */
@@ -35,16 +37,23 @@ async function placeAdults(
 ): Promise<void> {
   const rows = await db
     .selectFrom('cohorts')
-    .leftJoin('cohortMembers', 'cohortMembers.cohortId', 'cohorts.id')
-    .select(['cohorts.id', 'cohorts.name', 'cohortMembers.userId'])
-    .where('cohorts.programId', '=', programId)
-    .where('cohorts.archivedAt', 'is', null)
-    .$if(Boolean(options.cohortId), (query) => query.where('cohorts.id', '=', options.cohortId ?? ''))
-    .orderBy('cohorts.id')
+    .select(['id', 'name'])
+    .where('programId', '=', programId)
+    .where('archivedAt', 'is', null)
+    .$if(Boolean(options.cohortId), (query) => query.where('id', '=', options.cohortId ?? ''))
+    .orderBy('id')
     .execute();
   const [cohort] = rows;
   if (!cohort) return;
-  const present = new Set(rows.map(({ userId }) => userId));
+  const members = await selectMemberships(db)
+    .select('membership.userId')
+    .where(
+      'membership.cohortId',
+      'in',
+      rows.map(({ id }) => id),
+    )
+    .execute();
+  const present = new Set(members.map(({ userId }) => userId));
   const joining = adults.filter(({ id }) => !present.has(id));
   await placer.join(
     cohort.id,
@@ -102,7 +111,7 @@ export function givePlaces(
 ): Promise<void> {
   return place(setting, members, {
     seat: (programId, ids) => enrollApproved(work, programId, ids, setting.options.cohortId),
-    join: (cohortId, ids) => addMembers(work, cohortId, ids),
+    join: (cohortId, ids) => joinCohort(work, cohortId, ids),
     advance,
   });
 }

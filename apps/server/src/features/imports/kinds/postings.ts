@@ -1,6 +1,7 @@
 import { type PostingInput, postingInput } from '@finlit/shared/careers/inputs';
 import { backwardRanges } from '@finlit/shared/careers/rules';
-import { inBatches, searchColumn } from '../../../db/values';
+import { searchColumn } from '../../../db/search';
+import { inBatches } from '../../../db/values';
 import type { PostingRow, PostingUpdate } from '../../careers/public';
 import { createPostings, selectPostings, toPosting, updatePostings } from '../../careers/public';
 import { changesTo, describeChanges, type Importer, inSteps, keyOf, missingColumn } from '../importer';

@@ -1,15 +1,8 @@
+import { groupBy } from '@finlit/shared/lists/group-by';
 import { type SchoolInput, schoolInput } from '@finlit/shared/schools/inputs';
 import type { SchoolUpdate } from '../../schools/public';
 import { createSchools, updateSchools } from '../../schools/public';
-import {
-  changesTo,
-  describeChanges,
-  groupBy,
-  type Importer,
-  inSteps,
-  keyOf,
-  missingColumn,
-} from '../importer';
+import { changesTo, describeChanges, type Importer, inSteps, keyOf, missingColumn } from '../importer';
 import { fieldsOf } from '../reading/columns';
 import { checkRow, idKey, RowProblem, readId, readTimeZone, tidyCase } from '../reading/values';
 import { type KnownSchool, readSchools } from './known-schools';

@@ -1,5 +1,5 @@
 import type { ImportKind, Matching } from '@finlit/shared/imports/names';
-import { toSearchText } from '@finlit/shared/text/search';
+import { toWords } from '@finlit/shared/text/search';
 
 export interface Field {
   label: string;
@@ -108,8 +108,8 @@ export function listFields(kind: ImportKind): [string, Field][] {
 
 /** Letters and digits alone, so that `E-mail*`, `email (required)` and `EMAIL` are one word. */
 export function toWord(text: string): string {
-  return toSearchText(text.slice(0, 200).normalize('NFKC'))
-    .replace(/\((required|optional)\)|\[.*/g, '')
+  return toWords(text.slice(0, 200).replace(/\((required|optional)\)|\[.*/gi, ''))
+    .join('')
     .replace(/[^\p{L}\d]/gu, '');
 }
 

@@ -1,0 +1,70 @@
+// Who is in a cohort, and who was. Nothing outside this folder names these tables.
+
+import { sql } from 'kysely';
+import { isAmong } from '../db/narrowing';
+import type { Database } from '../db/tables';
+
+/** Everyone who is in a cohort now, as `membership`, with the cohort and its program. */
+export function selectMemberships(db: Database) {
+  return db
+    .selectFrom('cohortMembers as membership')
+    .innerJoin('cohorts', 'cohorts.id', 'membership.cohortId')
+    .innerJoin('programs', 'programs.id', 'cohorts.programId');
+}
+
+export function selectPastMemberships(db: Database) {
+  return db
+    .selectFrom('pastMemberships as membership')
+    .innerJoin('cohorts', 'cohorts.id', 'membership.cohortId')
+    .innerJoin('programs', 'programs.id', 'cohorts.programId');
+}
+
+/** A time during which a cohort's classes counted for a student. */
+export interface SeatPeriod {
+  userId: string;
+  cohortId: string;
+  startedAt: number;
+  /** Null while she has the seat. */
+  endedAt: number | null;
+}
+
+export function selectSeatPeriods(db: Database, by: 'userId' | 'cohortId', ids: readonly string[]) {
+  return db
+    .selectFrom('cohortMembers')
+    .select([
+      'userId',
+      'cohortId',
+      sql<number>`seatedAt`.as('startedAt'),
+      sql<number | null>`null`.as('endedAt'),
+    ])
+    .where(isAmong(by, ids))
+    .where('seatedAt', 'is not', null)
+    .unionAll(
+      db
+        .selectFrom('pastMemberships')
+        .select(['userId', 'cohortId', 'startedAt', 'endedAt'])
+        .where(isAmong(by, ids))
+        .where('seated', '=', 1),
+    );
+}
+
+/** A class is hers if she had a seat in its cohort as it began. */
+export function coversClass(
+  period: SeatPeriod,
+  session: { cohortId: string | null; startsAt: number },
+): boolean {
+  return (
+    period.cohortId === session.cohortId &&
+    period.startedAt <= session.startsAt &&
+    session.startsAt < (period.endedAt ?? Number.POSITIVE_INFINITY)
+  );
+}
+
+/** The students who have a seat in a cohort at any moment between two. */
+export function selectSeatedDuring(db: Database, cohortId: string, from: number, to: number) {
+  return db
+    .selectFrom(selectSeatPeriods(db, 'cohortId', [cohortId]).as('period'))
+    .select('period.userId')
+    .where('startedAt', '<', to)
+    .where((eb) => eb('endedAt', 'is', null).or('endedAt', '>', from));
+}

@@ -1,0 +1,75 @@
+// What follows from the ties: who sees a session, who takes its attendance, and who hears of it.
+
+import { minorsBornSince } from '@finlit/shared/people/age';
+import type { RawBuilder, SqlBool } from 'kysely';
+import { sql } from 'kysely';
+import type { Database } from '../db/tables';
+import type { SessionsTable } from '../db/tables/schedule';
+import { inBatches, roleBits } from '../db/values';
+import type { Viewer } from '../db/viewers';
+import { reaches } from './reach';
+import {
+  goingToIt,
+  hasAnyTie,
+  inItsCohort,
+  inItsCohortThen,
+  invitedToIt,
+  isAttendedByStudents,
+  mayStandIn,
+  selectPeopleOf,
+  teachesIt,
+} from './ties';
+
+export const tiesThatShow = [inItsCohort, inItsCohortThen, teachesIt, invitedToIt];
+export const tiesThatTakeAttendance = [teachesIt, mayStandIn];
+
+/** On `sessions`. It holds after a cancellation too. */
+export function isMeantFor(viewer: Viewer): RawBuilder<SqlBool> {
+  if (viewer.reach === 'everywhere') return sql`(1 = 1)`;
+  const isHers = hasAnyTie(tiesThatShow, viewer);
+  return viewer.role === 'staff' ? sql`(${reaches(viewer, 'session', 'sessions.id')} or ${isHers})` : isHers;
+}
+
+/** Anyone can claim any role, so what says where minors will be waits until she is verified. */
+export function mayKnowDetails(
+  { verified }: Viewer,
+  session: Pick<SessionsTable, 'cohortId'> & { audience: number },
+): boolean {
+  return verified || (session.cohortId === null && (session.audience & roleBits.student) === 0);
+}
+
+/** On `sessions`, for what is attached to one. Once it is cancelled, only staff pass. */
+export function maySeeMaterials(viewer: Viewer): RawBuilder<SqlBool> {
+  if (viewer.role === 'staff') return isMeantFor(viewer);
+  const isOpen = viewer.verified ? sql`1 = 1` : sql`not ${isAttendedByStudents}`;
+  return sql`(sessions.cancelledAt is null and ${isOpen} and ${isMeantFor(viewer)})`;
+}
+
+export async function mayTakeAttendance(db: Database, viewer: Viewer, sessionId: string): Promise<boolean> {
+  if (viewer.role === 'staff') return true;
+  const hers = db
+    .selectFrom('sessions')
+    .select('id')
+    .where('id', '=', sessionId)
+    .where(hasAnyTie(tiesThatTakeAttendance, viewer));
+  return viewer.verified && (await hers.executeTakeFirst()) !== undefined;
+}
+
+/** Each person who is expected at any of these sessions, with the ids of those that are hers. */
+export async function readExpected(
+  db: Database,
+  sessionIds: readonly string[],
+  now: number,
+): Promise<Map<string, Set<string>>> {
+  const people = new Map<string, Set<string>>();
+  for (const batch of inBatches(sessionIds)) {
+    for (const tie of [inItsCohort, teachesIt, goingToIt(minorsBornSince(now))]) {
+      const rows = await selectPeopleOf(db, tie, batch)
+        .select(['sessions.id as sessionId', 'users.id as userId'])
+        .execute();
+      for (const { sessionId, userId } of rows)
+        people.set(userId, (people.get(userId) ?? new Set<string>()).add(sessionId));
+    }
+  }
+  return people;
+}

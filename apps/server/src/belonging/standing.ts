@@ -1,0 +1,47 @@
+// Who is protected, and which adults may be with them. `bornSince` is `minorsBornSince(now)`.
+import type { RawBuilder, SqlBool } from 'kysely';
+import { sql } from 'kysely';
+import type { Operand } from '../db/values';
+
+/** On a row of `users`. A student of any age, or an alumna under 18. Volunteers and staff are adults by rule. */
+export function isProtected(users: string, bornSince: string): RawBuilder<SqlBool> {
+  const [role, birthMonth] = [sql.ref(`${users}.role`), sql.ref(`${users}.birthMonth`)];
+  return sql`(${role} = 'student' or (${role} = 'alumna' and (${birthMonth} is null or ${birthMonth} >= ${bornSince})))`;
+}
+
+/** On a row of `users`. Staff have vouched for her, and have not suspended her. */
+export function isVouchedFor(users: string): RawBuilder<SqlBool> {
+  return sql`(${sql.ref(`${users}.verifiedAt`)} is not null and ${sql.ref(`${users}.suspendedAt`)} is null)`;
+}
+
+/** Her background check covers `day`, which is in the organization's zone. */
+export function isCleared(userId: Operand, day: Operand): RawBuilder<SqlBool> {
+  return sql`exists (select 1 from backgroundChecks as heldCheck
+    where heldCheck.userId = ${userId} and heldCheck.expiresOn >= ${day})`;
+}
+
+/** On a row of `users`. She counts toward the adults that a class needs on that day. */
+export function isClearedAdult(users: string, day: Operand, bornSince: string): RawBuilder<SqlBool> {
+  return sql`(${isVouchedFor(users)} and not ${isProtected(users, bornSince)} and ${isCleared(sql.ref(`${users}.id`), day)})`;
+}
+
+/** The program or session requires a guardian's consent, she is protected, and it is missing, refused or withdrawn. */
+export function lacksConsent(userId: Operand, subjectId: Operand, bornSince: string): RawBuilder<SqlBool> {
+  return sql`exists (select 1 from consentRequirements as gateRule
+    where gateRule.id = ${subjectId} and gateRule.required = 1
+    and exists (select 1 from users as gateUser where gateUser.id = ${userId} and ${isProtected('gateUser', bornSince)})
+    and not exists (select 1 from consents as gateConsent
+      where gateConsent.userId = ${userId} and gateConsent.subjectId = gateRule.id and gateConsent.status = 'signed'))`;
+}
+
+/** For a query with `sessions` and `cohorts` in scope. A class needs its program's consent as well as its own. */
+export function lacksSessionConsent(userId: Operand, bornSince: string): RawBuilder<SqlBool> {
+  return sql`(${lacksConsent(userId, sql.ref('cohorts.programId'), bornSince)} or ${lacksConsent(userId, sql.ref('sessions.id'), bornSince)})`;
+}
+
+/** Her guardian's last word on a consent that is still required was no. */
+export function hasGuardianRefused(userId: Operand, subjectId: Operand): RawBuilder<SqlBool> {
+  return sql`exists (select 1 from consents as refusal
+    join consentRequirements as refusedRule on refusedRule.id = refusal.subjectId and refusedRule.required = 1
+    where refusal.userId = ${userId} and refusal.subjectId = ${subjectId} and refusal.status in ('refused', 'withdrawn'))`;
+}

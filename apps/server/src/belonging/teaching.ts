@@ -1,0 +1,78 @@
+// Who teaches a session. Nothing outside this folder names the table.
+
+import type { Expression, RawBuilder, SqlBool } from 'kysely';
+import { sql } from 'kysely';
+import { insertUnlessPresent } from '../db/dialect';
+import { isAmong } from '../db/narrowing';
+import type { Database } from '../db/tables';
+import type { Work } from '../db/transact';
+import { inBatches } from '../db/values';
+
+export interface Assignment {
+  sessionId: string;
+  userId: string;
+}
+
+/** Every assignment, as `teaching`, with its session. */
+export function selectTeaching(db: Database) {
+  return db
+    .selectFrom('sessionVolunteers as teaching')
+    .innerJoin('sessions', 'sessions.id', 'teaching.sessionId');
+}
+
+export function selectTeachers(db: Database) {
+  return db.selectFrom('sessionVolunteers as teaching').innerJoin('users', 'users.id', 'teaching.userId');
+}
+
+/** For a query with `sessions` in scope. The condition is on a row of `users` named `teacher`. */
+export function countTeachers(condition: Expression<SqlBool> = sql`1 = 1`): RawBuilder<number> {
+  // A cross join keeps SQLite from starting at the users.
+  return sql`(select count(*) from sessionVolunteers as counted cross join users as teacher
+    where counted.sessionId = sessions.id and teacher.id = counted.userId and ${condition})`;
+}
+
+export async function readAssignments(db: Database, sessionIds: readonly string[]): Promise<Assignment[]> {
+  const assignments = [];
+  for (const batch of inBatches(sessionIds))
+    assignments.push(
+      ...(await db.selectFrom('sessionVolunteers').selectAll().where('sessionId', 'in', batch).execute()),
+    );
+  return assignments;
+}
+
+export async function findAbleToTeach(db: Database, userIds: readonly string[]): Promise<Set<string>> {
+  const able = await db
+    .selectFrom('users')
+    .select('id')
+    .where(isAmong('id', userIds))
+    .where('role', '!=', 'student')
+    .where('suspendedAt', 'is', null)
+    .execute();
+  return new Set(able.map(({ id }) => id));
+}
+
+export async function addAssignments(
+  { tx, effects }: Work,
+  assignments: readonly Assignment[],
+): Promise<void> {
+  for (const batch of inBatches(assignments))
+    await insertUnlessPresent(tx, tx.insertInto('sessionVolunteers').values(batch));
+  effects.touch(assignments.map(({ userId }) => userId));
+}
+
+export async function removeAssignments(
+  { tx, effects }: Work,
+  assignments: readonly Assignment[],
+): Promise<void> {
+  for (const { sessionId, userId } of assignments)
+    await tx
+      .deleteFrom('sessionVolunteers')
+      .where('sessionId', '=', sessionId)
+      .where('userId', '=', userId)
+      .execute();
+  effects.touch(assignments.map(({ userId }) => userId));
+}
+
+export async function eraseAssignments({ tx }: Work, userId: string): Promise<void> {
+  await tx.deleteFrom('sessionVolunteers').where('userId', '=', userId).execute();
+}

@@ -1,1 +1,0 @@
-export { recordAction } from './store';

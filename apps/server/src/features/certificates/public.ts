@@ -1,1 +1,0 @@
-export { sharingColumns, toLink } from './links';

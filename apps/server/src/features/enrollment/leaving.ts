@@ -1,0 +1,125 @@
+// For these, the caller has locked the people's programs. A seat in a program that has ended is history, and stays.
+
+import { findSeatObstacle } from '@finlit/shared/enrollment/rules';
+import type { Program } from '@finlit/shared/programs/contract';
+import { hasEnded } from '@finlit/shared/programs/rules';
+import type { InferResult } from 'kysely';
+import { selectSeatPeriods } from '../../belonging/membership';
+import { joinCohort, leaveCohort } from '../../belonging/membership-changes';
+import type { Database } from '../../db/tables';
+import type { EnrollmentsTable } from '../../db/tables/programs';
+import type { Work } from '../../db/transact';
+import { inBatches } from '../../db/values';
+import { readLiveProgram } from '../programs/public';
+import { tellStudents } from './news';
+import { offerSeats } from './promotion';
+import { seat, setStatus } from './seats';
+import { selectEnrollments } from './store';
+
+function selectOfPeople(db: Database, userIds: readonly string[]) {
+  return selectEnrollments(db)
+    .innerJoin('users', 'users.id', 'enrollments.userId')
+    .select([
+      'users.role',
+      'users.schoolId as ownSchoolId',
+      'programs.schoolId',
+      'schools.name as schoolName',
+    ])
+    .where('enrollments.userId', 'in', userIds)
+    .where('programs.archivedAt', 'is', null);
+}
+
+type Held = InferResult<ReturnType<typeof selectOfPeople>>[number];
+
+/** A suspension is meant to be lifted, so it ends nothing. */
+function belongsThere({ role, ownSchoolId, schoolId }: Held): boolean {
+  return findSeatObstacle({ role, schoolId: ownSchoolId, suspended: false }, { schoolId }) === null;
+}
+
+/** Their registrations, and their seats in programs that have not ended. */
+export async function findHeldPlaces(db: Database, userIds: readonly string[], now: number): Promise<Held[]> {
+  const held: Held[] = [];
+  for (const batch of inBatches(userIds))
+    held.push(...(await selectOfPeople(db, batch).where('enrollments.active', '=', 1).execute()));
+  return held.filter((row) => row.status !== 'approved' || !hasEnded(row, now));
+}
+
+/** All leave before any seat is offered, so that none of them is given one on her way out. */
+async function withdraw(work: Work, leaving: readonly Held[]): Promise<void> {
+  const freed = new Map<string, number>();
+  for (const { id, userId, role, programId, cohortId, status } of leaving) {
+    await setStatus(work, [id], {
+      status: 'withdrawn',
+      lapsedFrom: status as EnrollmentsTable['lapsedFrom'],
+    });
+    freed.set(programId, (freed.get(programId) ?? 0) + Number(status === 'approved'));
+    if (!cohortId) continue;
+    await leaveCohort(work, cohortId, [userId]);
+    // A graduate keeps her cohort, though its classes no longer count for her.
+    if (role === 'alumna') await joinCohort(work, cohortId, [userId]);
+  }
+  for (const [programId, count] of freed) await offerSeats(work, programId, count);
+}
+
+/** Call it once people's new roles or schools are saved. They leave the programs where they no longer belong. */
+export async function withdrawIneligible(work: Work, userIds: readonly string[]): Promise<void> {
+  const leaving = (await findHeldPlaces(work.tx, userIds, work.now)).filter((row) => !belongsThere(row));
+  for (const row of leaving.filter((one) => !hasEnded(one, work.now))) {
+    const program = { id: row.programId, title: row.programTitle, schoolName: row.schoolName };
+    await tellStudents(work, [row.userId], program, row.status === 'approved' ? 'seatLapsed' : 'placeLapsed');
+  }
+  await withdraw(work, leaving);
+}
+
+/** For an account that is being deleted. */
+export async function withdrawEverywhere(work: Work, userId: string): Promise<void> {
+  await withdraw(work, await findHeldPlaces(work.tx, [userId], work.now));
+}
+
+/**
+ * The way back from a mistaken change of role. She gets what she had, in the cohort that she had. If her seat has
+ * gone to someone else, she waits at her old place in line.
+ */
+export async function reinstate(work: Work, userId: string): Promise<void> {
+  const { tx, now } = work;
+  const lapsed = await selectOfPeople(tx, [userId]).where('lapsedFrom', 'is not', null).execute();
+  const periods = (await selectSeatPeriods(tx, 'userId', [userId]).execute()).sort(
+    (a, b) => b.startedAt - a.startedAt,
+  );
+  for (const row of lapsed.filter((one) => belongsThere(one) && !hasEnded(one, now))) {
+    const program = await readLiveProgram(tx, row.programId, now);
+    if (row.lapsedFrom === 'approved' && program.seatsLeft > 0) {
+      const last = periods.find(({ cohortId }) => program.cohorts.some(({ id }) => id === cohortId));
+      await seat(work, program, [row], last?.cohortId);
+      await tellStudents(work, [userId], program, 'approved');
+    } else {
+      const status = row.lapsedFrom === 'pending' ? 'pending' : 'waitlisted';
+      await setStatus(work, [row.id], { status });
+      await tellStudents(work, [userId], program, status);
+    }
+    await offerSeats(work, program.id);
+  }
+}
+
+/** For a locked program that is about to be archived. Approved enrollments stay, as its history. */
+export async function closeEnrollment(work: Work, program: Program): Promise<void> {
+  const active = await work.tx
+    .selectFrom('enrollments')
+    .select(['id', 'userId', 'status'])
+    .where('programId', '=', program.id)
+    .where('active', '=', 1)
+    .execute();
+  const waiting = active.filter(({ status }) => status !== 'approved');
+  await setStatus(
+    work,
+    waiting.map(({ id }) => id),
+    { status: 'withdrawn' },
+  );
+  if (!program.ended)
+    await tellStudents(
+      work,
+      active.map(({ userId }) => userId),
+      program,
+      'cancelled',
+    );
+}

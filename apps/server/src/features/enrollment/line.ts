@@ -1,0 +1,53 @@
+// The line is everyone who is pending or waitlisted, in the order in which they registered.
+
+import { findSeatObstacle } from '@finlit/shared/enrollment/rules';
+import type { Program } from '@finlit/shared/programs/contract';
+import { sql } from 'kysely';
+import { hasGuardianRefused } from '../../belonging/standing';
+import type { Database } from '../../db/tables';
+
+export const lineStatuses = ['pending', 'waitlisted'] as const;
+
+/** For a query on `enrollments`. Null unless she is waitlisted. */
+export const placeInLine = sql<number | null>`case when enrollments.status = 'waitlisted' then (
+  select count(*) from enrollments as ahead
+  where ahead.programId = enrollments.programId and ahead.status in (${sql.join(lineStatuses.map((status) => sql.lit(status)))})
+    and ahead.createdAt <= enrollments.createdAt
+    and (ahead.createdAt < enrollments.createdAt or ahead.id <= enrollments.id)) end`;
+
+export async function readLine(db: Database, program: Program) {
+  const rows = await db
+    .selectFrom('enrollments')
+    .innerJoin('users', 'users.id', 'enrollments.userId')
+    .select(['enrollments.id', 'userId', 'status', 'role', 'schoolId', 'suspendedAt', 'verifiedAt'])
+    .select(hasGuardianRefused(sql.ref('enrollments.userId'), program.id).as('isRefused'))
+    .where('programId', '=', program.id)
+    .where('status', 'in', lineStatuses)
+    .orderBy('enrollments.createdAt')
+    .orderBy('enrollments.id')
+    .execute();
+  return rows.map((row) => ({
+    ...row,
+    couldAttend:
+      !row.isRefused && findSeatObstacle({ ...row, suspended: row.suspendedAt !== null }, program) === null,
+  }));
+}
+
+export type InLine = Awaited<ReturnType<typeof readLine>>[number];
+
+/** Who gets the seats on offer, and the pending student, if any, for whom one is kept from the waitlist. */
+export function chooseFromLine(
+  line: readonly InLine[],
+  seatsLeft: number,
+  seatsOnOffer: number,
+): { promoted: InLine[]; keptFor?: InLine } {
+  const promoted: InLine[] = [];
+  const pendingAhead: InLine[] = [];
+  for (const next of line.filter(({ couldAttend }) => couldAttend)) {
+    if (promoted.length === seatsOnOffer) break;
+    if (next.status === 'pending') pendingAhead.push(next);
+    else if (pendingAhead.length + promoted.length < seatsLeft) promoted.push(next);
+    else return { promoted, keptFor: pendingAhead[0] };
+  }
+  return { promoted };
+}

@@ -1,0 +1,122 @@
+import type { Program } from '@finlit/shared/programs/contract';
+import { countOf } from '@finlit/shared/text/counts';
+import type { Consequence } from '../../db/effects';
+import type { Work } from '../../db/transact';
+import { notify } from '../notifications/public';
+
+interface Wording {
+  heading: string;
+  body: string;
+  /** What staff are shown beforehand. */
+  consequence?: Consequence;
+}
+
+const students = (count: number, one: string, many: string): string =>
+  `${countOf(count, `student ${one}`, `students ${many}`)}.`;
+
+const getsSeat: Consequence = {
+  code: 'gets-seat',
+  say: (count) => students(count, 'gets a seat', 'get seats'),
+};
+const losesSeat: Consequence = {
+  code: 'loses-seat',
+  isWarning: true,
+  say: (count) => students(count, 'loses her seat', 'lose their seats'),
+};
+const leavesLine: Consequence = {
+  code: 'leaves-line',
+  say: (count) => students(count, 'loses her place in line', 'lose their places in line'),
+};
+const movesUp: Consequence = {
+  code: 'promoted',
+  say: (count) => students(count, 'on the waitlist gets a seat', 'on the waitlist get seats'),
+};
+
+const wordings = {
+  pending: {
+    heading: 'Pending',
+    body: 'Program staff reopened your registration and will look at it again.',
+  },
+  approved: {
+    heading: 'Approved',
+    body: "You're in! Your sessions will show in your schedule.",
+    consequence: getsSeat,
+  },
+  promoted: {
+    heading: 'Approved',
+    body: "A seat opened up and it's yours. Your sessions will show in your schedule.",
+    consequence: movesUp,
+  },
+  promotedUnverified: {
+    heading: 'Approved',
+    body: "A seat opened up and it's yours. You'll see your cohort and where it meets once program staff have confirmed who you are.",
+    consequence: movesUp,
+  },
+  waitlisted: {
+    heading: 'Waitlisted',
+    body: "You're on the waitlist. We'll tell you as soon as a seat opens for you.",
+    consequence: {
+      code: 'waitlisted',
+      say: (count) => students(count, 'joins a waitlist', 'join a waitlist'),
+    },
+  },
+  declined: {
+    heading: 'Declined',
+    body: "We can't offer you a seat this time. Program staff can tell you more.",
+  },
+  removed: {
+    heading: 'Removed',
+    body: 'You no longer have a seat in this program. Program staff can tell you more.',
+    consequence: losesSeat,
+  },
+  withdrawn: { heading: 'Withdrawn', body: 'Your registration has been withdrawn.' },
+  seatLapsed: {
+    heading: 'Withdrawn',
+    body: "You no longer have a seat, because you aren't listed as a student at this school. If that's a mistake, tell program staff.",
+    consequence: losesSeat,
+  },
+  placeLapsed: {
+    heading: 'Withdrawn',
+    body: "Your registration ended, because you aren't listed as a student at this school. If that's a mistake, tell program staff.",
+    consequence: leavesLine,
+  },
+  moved: {
+    heading: 'New cohort',
+    body: 'Program staff moved you to another cohort. Check your schedule for its sessions.',
+  },
+  cancelled: {
+    heading: 'Cancelled',
+    body: 'This program is no longer running. Look for another at your school.',
+    consequence: {
+      code: 'program-cancelled',
+      isWarning: true,
+      say: (count) => students(count, 'loses her place in it', 'lose their places in it'),
+    },
+  },
+} satisfies Record<string, Wording>;
+
+export type News = keyof typeof wordings;
+
+/** States the change for a preview and the audit log, and tells the students. */
+export function tellStudents(
+  work: Work,
+  userIds: readonly string[],
+  program: Pick<Program, 'id' | 'title' | 'schoolName'>,
+  news: News,
+): Promise<void> {
+  const { heading, body, consequence }: Wording = wordings[news];
+  const detail = `${program.title} at ${program.schoolName}`;
+  work.effects.touch(userIds);
+  if (consequence)
+    work.effects.state(
+      consequence,
+      userIds.map((userId) => ({ userId, detail })),
+    );
+  return notify(work, userIds, {
+    kind: 'enrollment',
+    title: `${heading}: ${program.title}`,
+    body,
+    targetType: 'program',
+    targetId: program.id,
+  });
+}

@@ -1,0 +1,20 @@
+import type { RecordKind } from '../../belonging/reach';
+import { findStaffWhoReach } from '../../belonging/reach';
+import type { Work } from '../../db/transact';
+import type { Notice } from './notify';
+import { notify } from './notify';
+
+/** Tells the staff whose reach holds the record that the notice is about. */
+export async function tellStaff(
+  work: Work,
+  about: [kind: RecordKind, id: string],
+  notice: Omit<Notice, 'kind'>,
+  except: string | null = null,
+): Promise<void> {
+  const staffIds = await findStaffWhoReach(work.tx, ...about);
+  await notify(
+    work,
+    staffIds.filter((id) => id !== except),
+    { ...notice, kind: 'essential' },
+  );
+}

@@ -1,0 +1,68 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, test } from 'vitest';
+import { startTestServer } from './testing/test-server';
+
+/** The one folder that may change each table. A feature that is missing here owns nothing. */
+const tablesOf = {
+  belonging: 'cohortMembers pastMemberships sessionVolunteers',
+  db: 'auditEntries auditSubjects upgrades',
+  http: 'idempotencyKeys',
+  jobs: 'jobs',
+  'features/announcements': 'announcements',
+  'features/attendance': 'attendance attendanceMarks attendanceThresholds',
+  'features/calendar': 'calendarFeeds',
+  'features/careers': 'postings savedPostings',
+  'features/certificates': 'certificates',
+  'features/consent': 'consents consentDecisions consentRequirements consentTexts',
+  'features/delivery': 'deliveries deliveryTallies devices unsubscribeLinks',
+  'features/enrollment': 'enrollments',
+  'features/impact': 'pastStudentTotals pastVolunteerTotals',
+  'features/imports': 'imports importLocks invitations',
+  'features/learning': 'modules lessons lessonQuestions lessonAnswers lessonProgress',
+  'features/markets': 'seriesCache',
+  'features/notifications': 'notifications',
+  'features/organization': 'organization',
+  'features/people': 'users userWords',
+  'features/programs': 'programs cohorts',
+  'features/resources': 'resources uploads',
+  'features/safeguarding': 'backgroundChecks concerns concernNotes conductAcceptances conductCode',
+  'features/schedule': 'sessions rsvps',
+  'features/schools': 'schools',
+  'features/sign-in': 'signIns signInCodes setupLinks retiredClerkIds clerkMirrors',
+  'features/surveys': 'surveys surveyAnswers surveyTotals',
+};
+
+const ownerOf = new Map(
+  Object.entries(tablesOf).flatMap(([folder, tables]) => tables.split(' ').map((table) => [table, folder])),
+);
+const sources = readdirSync(import.meta.dirname, { recursive: true, encoding: 'utf8' })
+  .map((path) => path.replaceAll('\\', '/'))
+  .filter(
+    (path) => path.endsWith('.ts') && !/\.test\.ts$|^(testing|demo|db\/migrations|db\/tables)\//.test(path),
+  )
+  .map((path) => ({ path, text: readFileSync(join(import.meta.dirname, path), 'utf8') }));
+
+test('every table has an owner', async () => {
+  const tables = await (await startTestServer()).context.db.introspection.getTables();
+  expect(tables.map(({ name }) => name).sort()).toEqual([...ownerOf.keys()].sort());
+});
+
+test("only a table's owner changes its rows", () => {
+  const change =
+    /(?:insertInto|updateTable|deleteFrom|updateVersioned|updateMany|upgradeOfSearchText)\(\s*(?:[\w.]+,\s*)?'(\w+)'/g;
+  const changes = sources.flatMap(({ path, text }) =>
+    [...text.matchAll(change)].map(([, table]) => ({ path, table })),
+  );
+  expect(changes.length).toBeGreaterThan(100);
+  expect(changes.filter(({ path, table }) => !path.startsWith(`${ownerOf.get(table)}/`))).toEqual([]);
+});
+
+test('membership and teaching are read only through belonging', () => {
+  const mention = new RegExp(`\\b(${tablesOf.belonging.replaceAll(' ', '|')})\\b`);
+  expect(
+    sources
+      .filter(({ path, text }) => !path.startsWith('belonging/') && mention.test(text))
+      .map(({ path }) => path),
+  ).toEqual([]);
+});
