@@ -2,7 +2,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useOffline } from '#/api/connection';
 import { describeFailure } from '#/api/failure';
-import { tell } from './ask';
+import { Declined, tell } from './ask';
 import { type Glyph, Icon } from './icon';
 import { Tap } from './tap';
 import { Text } from './text';
@@ -80,7 +80,9 @@ export function Button({
     if (!(work instanceof Promise)) return;
     isUnderWay.current = true;
     setWorking(true);
-    await work.catch((error: unknown) => tell("That didn't work", describeFailure(error)));
+    await work.catch((error: unknown) => {
+      if (!(error instanceof Declined)) tell("That didn't work", describeFailure(error));
+    });
     isUnderWay.current = false;
     setWorking(false);
   }

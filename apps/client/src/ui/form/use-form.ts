@@ -10,6 +10,7 @@ import {
   useForm as useHookForm,
 } from 'react-hook-form';
 import { ApiFailure, describeFailure, hasCode } from '#/api/failure';
+import { Declined } from '../ask';
 import type { Binding } from './field';
 
 /** A number is typed as text, and the schema converts it. */
@@ -85,7 +86,7 @@ export function useForm<Values extends FieldValues>({
       setFailure(null);
       form.reset(typed, { keepValues: true });
     } catch (error) {
-      place(error);
+      if (!(error instanceof Declined)) place(error);
     }
     isUnderWay.current = false;
     setSubmitting(false);
