@@ -41,19 +41,25 @@ test('each student screen asks for everything in one round', async () => {
     '/attendance',
   ];
 
+  // Saving for offline use begins with these once a screen has loaded. With either unanswered, it goes no further.
+  const savedAhead = ['/me/notifications', '/me/schedule'];
+
   for (const path of paths) {
     const { page, open } = await device(student);
     const asked = [];
     const underWay = new Set();
     const held = new Map();
-    let isHolding = true;
+    let isFirstRound = true;
     page.on('request', (request) => underWay.add(request));
     for (const ending of ['requestfinished', 'requestfailed'])
       page.on(ending, (request) => underWay.delete(request));
     // Only her profile is let through at first, as it is already saved on any later visit.
     await page.route(/\/api\/v1\/(?!me$)/, (route) => {
-      asked.push(route.request().url().split('/api/v1')[1]);
-      return isHolding ? held.set(route.request(), route) : route.continue();
+      const address = route.request().url().split('/api/v1')[1];
+      asked.push(address);
+      return isFirstRound || savedAhead.includes(address)
+        ? held.set(route.request(), route)
+        : route.continue();
     });
 
     /** Until the page has drawn all that it can with the replies that it has. */
@@ -72,19 +78,19 @@ test('each student screen asks for everything in one round', async () => {
     await page.getByRole('heading', { level: 1 }).filter({ hasNotText: 'One moment' }).first().waitFor();
     await settle();
     const firstRound = [...asked];
-    isHolding = false;
-    const routes = [...held.values()];
-    held.clear();
-    await Promise.all(routes.map((route) => route.continue()));
+    isFirstRound = false;
+    const unanswered = savedAhead.find((address) => address !== `/me${path}`);
+    const answered = [...held].filter(([request]) => !request.url().endsWith(unanswered));
+    for (const [request] of answered) held.delete(request);
+    await Promise.all(answered.map(([, route]) => route.continue()));
     await settle();
-    // Once it has rested, Home saves these for other screens.
-    const expected = [...firstRound, ...(path === '/' ? ['/me/cohorts', '/resources', '/programs'] : [])];
     expect
       .soft(
-        asked.filter((address) => !expected.includes(address)),
+        asked.filter((address) => !firstRound.includes(address) && !savedAhead.includes(address)),
         path,
       )
       .toEqual([]);
+    expect.soft(await page.locator('[aria-label=Loading]:visible').count(), path).toBe(0);
     await page.context().close();
   }
 });
@@ -94,7 +100,7 @@ test('unchanged data answers 304, and stays on the screen', async () => {
   const app = await device((await createWorld(server)).student);
   await app.open('/');
   await app.see('Next session');
-  const again = app.page.waitForResponse(/me\/schedule/);
+  const again = app.page.waitForResponse(/me\/schedule$/);
   await app.press('Schedule');
   expect((await again).status()).toBe(304);
   await app.see('Your first budget');

@@ -4,49 +4,8 @@ import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { createWorld } from '../../apps/server/src/testing/world';
 import { signIn } from '../driver';
+import { untilInstalled, withWorker } from './saved-copy';
 import { startStage } from './stage';
-
-const untilInstalled = ({ page }) => page.waitForFunction(() => navigator.serviceWorker.controller !== null);
-const withWorker = { serviceWorkers: 'allow' } as const;
-
-test('her screens open from a cold start with no network, though she had opened only Home', async () => {
-  const { server, device } = await startStage();
-  const world = await createWorld(server);
-  const resource = {
-    title: 'Budget worksheet',
-    url: 'https://example.org/a',
-    fileType: 'link',
-    topic: 'budgeting',
-    roles: ['student'],
-  };
-  await world.staff.call('POST /resources', { body: resource });
-  const screens = {
-    '/': 'Next session',
-    '/schedule': 'Your first budget',
-    [`/sessions/${world.sessionId}`]: 'Room 204',
-    '/cohort': world.volunteer.name,
-    '/programs': 'Money Basics',
-    [`/programs/${world.programId}`]: 'Class size',
-    '/learn?view=resources': 'Budget worksheet',
-  };
-  const app = await device(world.student, withWorker);
-  await app.open('/');
-  await app.page.waitForFunction(() =>
-    ['"GET /me/cohorts"', '"GET /programs"', '"GET /resources",{}'].every((list) =>
-      Object.keys(localStorage).some((key) => key.includes(list)),
-    ),
-  );
-  await untilInstalled(app);
-
-  await app.setOffline(true);
-  for (const [path, words] of Object.entries(screens)) {
-    await app.open(path);
-    await app.see(words);
-    await app.see('Offline — last updated');
-  }
-  await app.setOffline(false);
-  await app.notSee('Offline');
-});
 
 test('signing out offline leaves nothing for the next person, and revokes the cookie first', async () => {
   const { server, backstage, device } = await startStage();

@@ -55,8 +55,16 @@ async function openFile(request: Request): Promise<Response> {
   return response;
 }
 
+/** Its fonts and picture decoders too, since only opening a PDF would tell which of them it needs. */
+async function keepPdfReader(): Promise<void> {
+  await Promise.all(build.pdfReader.map((file) => openFile(new Request(file))));
+}
+
 self.addEventListener('install', (event) => event.waitUntil(install()));
 self.addEventListener('activate', (event) => event.waitUntil(activate()));
+self.addEventListener('message', (event) => {
+  if (event.data === 'keep-pdf-reader') event.waitUntil(keepPdfReader().catch(() => {}));
+});
 self.addEventListener('fetch', (event) => {
   const { request } = event;
   const { origin, pathname } = new URL(request.url);

@@ -9,11 +9,9 @@ import type {
   ResponseOf,
   RouteKey,
 } from '@finlit/shared/api/types';
-import { minute } from '@finlit/shared/time/units';
 import {
   infiniteQueryOptions,
   keepPreviousData,
-  type QueryClient,
   queryOptions,
   useInfiniteQuery,
   useQuery,
@@ -41,6 +39,8 @@ export interface Loaded<Data> {
   data: Data | undefined;
   error: Error | null;
   refetch(): Promise<unknown>;
+  /** When the server gave a list. */
+  fetchedAt?: number;
   /** Set on a list that has more pages. */
   more?: { load(): void; isLoading: boolean };
 }
@@ -55,11 +55,11 @@ const loosely = request as (key: RouteKey, call: LooseCall) => Promise<unknown>;
 /** The options of a query whose answers are saved on the device. */
 export const keptOffline = { meta: { keepOffline: true }, gcTime: Number.POSITIVE_INFINITY };
 
-function readQuery(key: RouteKey, values: LooseCall) {
+export function readQuery(key: RouteKey, values: LooseCall) {
   return queryOptions({ queryKey: [key, values], queryFn: () => loosely(key, values) });
 }
 
-function listQuery<Key extends ListKey>(key: Key, values: LooseCall) {
+export function listQuery<Key extends ListKey>(key: Key, values: LooseCall) {
   return infiniteQueryOptions({
     queryKey: [key, values, 'pages'],
     initialPageParam: null as string | null,
@@ -90,7 +90,7 @@ export function useRead<Key extends ReadKey>(
     ...useSharedOptions(options),
     ...readQuery(key, values),
   });
-  return { data: isWithdrawn(error) ? undefined : (data as ResponseOf<Key> | undefined), error, refetch };
+  return { data: data as ResponseOf<Key> | undefined, error, refetch };
 }
 
 /** A paged list, as one growing array. */
@@ -99,12 +99,14 @@ export function useList<Key extends ListKey>(
   ...[call, options = {}]: ReadArguments<Key>
 ): Loaded<ItemOf<Key>[]> {
   const values = (call ?? {}) as LooseCall;
-  const { data, error, refetch, hasNextPage, fetchNextPage, isFetchingNextPage } = useInfiniteQuery({
-    ...useSharedOptions(options),
-    ...listQuery(key, values),
-  });
+  const { data, dataUpdatedAt, error, refetch, hasNextPage, fetchNextPage, isFetchingNextPage } =
+    useInfiniteQuery({
+      ...useSharedOptions(options),
+      ...listQuery(key, values),
+    });
   return {
-    data: isWithdrawn(error) ? undefined : data?.pages.flatMap((page) => page.items),
+    data: data?.pages.flatMap((page) => page.items),
+    fetchedAt: dataUpdatedAt,
     error,
     refetch,
     more: hasNextPage ? { load: () => void fetchNextPage(), isLoading: isFetchingNextPage } : undefined,
@@ -119,22 +121,6 @@ export function orFromList<Item extends { id: string }>(
 ): Loaded<Item> {
   if (own.data || isWithdrawn(own.error)) return own;
   return { ...own, data: list.data?.find((item) => item.id === id) };
-}
-
-const savedAhead = { ...keptOffline, staleTime: 10 * minute };
-
-/** Saves on the device what `useRead` would show, before she has opened its screen. */
-export function saveRead<Key extends ReadKey>(
-  client: QueryClient,
-  key: Key,
-  call: CallOf<Key>,
-): Promise<void> {
-  return client.prefetchQuery({ ...readQuery(key, call as LooseCall), ...savedAhead });
-}
-
-/** The same for an unfiltered `useList`. */
-export function saveList(client: QueryClient, key: ListKey): Promise<void> {
-  return client.prefetchInfiniteQuery({ ...listQuery(key, {}), ...savedAhead });
 }
 
 // It only has to differ among one person's own requests.

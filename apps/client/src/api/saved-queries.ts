@@ -1,4 +1,4 @@
-import { type DehydratedState, hydrate, type QueryClient } from '@tanstack/react-query';
+import { type DehydratedState, hydrate, type Query, type QueryClient } from '@tanstack/react-query';
 import { accountStore } from '#/platform/storage';
 import { isWithdrawn } from './failure';
 
@@ -18,18 +18,35 @@ export async function restoreQueries(client: QueryClient): Promise<void> {
   );
 }
 
+// A query's `meta` is that of its latest reader, and a screen that saves nothing can share it with one that does.
+const keptQueries = new WeakSet<Query>();
+
+export const isKept = (query: Query): boolean => keptQueries.has(query);
+
+function save({ queryKey, queryHash, state }: Query): void {
+  const answer = { ...state, status: 'success', error: null, fetchFailureReason: null };
+  // A full disk must not break the screen that has just loaded.
+  accountStore
+    .set(prefix + queryHash, { queryKey, queryHash, state: answer, meta: { keepOffline: true } })
+    .catch(() => {});
+}
+
+/** Merely hidden, the answer would be back on the screen as soon as a lost signal replaced the refusal. */
+export function forgetIfWithdrawn(error: Error, query: Query<unknown, unknown>): void {
+  if (!isWithdrawn(error)) return;
+  query.setState({ data: undefined, dataUpdatedAt: 0 });
+  void accountStore.remove(prefix + query.queryHash);
+}
+
 /**
- * Saves each good answer of a `keepOffline` query as it arrives, until the returned function is called.
+ * Saves each good or corrected answer of a `keepOffline` query as it arrives, until the returned function is called.
  * TanStack's own persister rewrites the whole cache each time, and drops a query whose refetch failed.
  */
 export function keepSavingQueries(client: QueryClient): () => void {
   return client.getQueryCache().subscribe((event) => {
-    if (event.type !== 'updated' || !event.query.meta?.keepOffline) return;
-    const { queryKey, queryHash, state, meta } = event.query;
-    // A full disk must not break the screen that has just loaded.
-    if (event.action.type === 'success')
-      accountStore.set(prefix + queryHash, { queryKey, queryHash, state, meta }).catch(() => {});
-    if (event.action.type === 'error' && isWithdrawn(state.error))
-      void accountStore.remove(prefix + queryHash);
+    const { query } = event;
+    if (query.meta?.keepOffline) keptQueries.add(query);
+    const hasChanged = event.type === 'updated' && ['success', 'setState'].includes(event.action.type);
+    if (hasChanged && isKept(query) && query.state.data !== undefined) save(query);
   });
 }

@@ -1,5 +1,5 @@
 import { minute, second } from '@finlit/shared/time/units';
-import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
 import { atom, getDefaultStore } from 'jotai';
 import { credentials } from '#/platform/credentials';
 import { lifecycle } from '#/platform/lifecycle';
@@ -11,7 +11,7 @@ import { accountStore, deviceStore } from '#/platform/storage';
 import { clerkHeaders, clerkKeyAtom, withClerk } from './clerk-link';
 import { hasNetworkAtom } from './connection';
 import { isWithdrawn } from './failure';
-import { keepSavingQueries, restoreQueries } from './saved-queries';
+import { forgetIfWithdrawn, keepSavingQueries, restoreQueries } from './saved-queries';
 import { send } from './transport';
 
 /** Each sign-in gets its own caches, so a late reply has nowhere to land once she has left. */
@@ -34,6 +34,7 @@ const store = getDefaultStore();
 
 function createSession(signedIn: boolean, leftByChoice = false): Session {
   const queryClient = new QueryClient({
+    queryCache: new QueryCache({ onError: forgetIfWithdrawn }),
     defaultOptions: {
       queries: {
         networkMode: 'always',

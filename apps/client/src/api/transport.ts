@@ -8,13 +8,11 @@ import { serverAnsweredAtom } from './connection';
 import { ApiFailure } from './failure';
 
 async function toFailure(response: Response): Promise<ApiFailure> {
-  // A proxy in front of the server answers with a page of its own.
-  const isOurs = response.headers.get('content-type')?.includes('problem+json');
-  return new ApiFailure(
-    isOurs
-      ? await response.json()
-      : { status: response.status, detail: "The server isn't answering. Try again in a moment." },
-  );
+  if (response.headers.get('content-type')?.includes('problem+json'))
+    return new ApiFailure(await response.json());
+  // A proxy or a school's filter answers with a page of its own. Its 401, 403 or 404 says nothing about her
+  // sign-in or her saved data.
+  return new ApiFailure({ status: 502, detail: "The server isn't answering. Try again in a moment." });
 }
 
 /** One HTTP exchange. It throws an ApiFailure for anything but success or 304. Clerk's token comes in `extraHeaders`. */

@@ -15,7 +15,6 @@ import { deviceDay } from '#/platform/time-zone';
 import { Button } from '#/ui/button';
 import { Columns, Stack } from '#/ui/layout';
 import { Screen } from '#/ui/screen';
-import { SaveAhead } from './save-ahead';
 import { Shortcuts } from './shortcuts';
 import { UpdateNotice } from './update-notice';
 
@@ -37,7 +36,6 @@ export function HomeScreen(): ReactNode {
       width="wide"
     >
       <UpdateNotice />
-      <SaveAhead />
       <Columns shares={[6, 5]} gap="xl">
         <Stack gap="xl">
           {/* With nothing coming, a student is told about her enrollment, and a newcomer what she is waiting for. */}

@@ -1,37 +1,86 @@
-import type { ListKey } from '@finlit/shared/api/types';
-import type { Role } from '@finlit/shared/people/roles';
-import { second } from '@finlit/shared/time/units';
-import { useIsFetching, useQueryClient } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
-import { useOffline } from '#/api/connection';
-import { saveList } from '#/api/hooks';
-import { useMe } from '#/api/me';
+import type { ResponseOf } from '@finlit/shared/api/types';
+import type { Notification } from '@finlit/shared/notifications/contract';
+import type { TargetType } from '@finlit/shared/notifications/targets';
+import type { User } from '@finlit/shared/profile/contract';
+import type { ScheduleItem } from '@finlit/shared/schedule/contract';
+import { day, minute } from '@finlit/shared/time/units';
+import type { QueryClient } from '@tanstack/react-query';
+import { readQuery } from '#/api/hooks';
+import { createSaver, type Saver } from '#/api/saver';
+import { openings } from '#/features/careers/queries';
+import { allEnrollments } from '#/features/enrollment/queries';
+import { newestResources } from '#/features/resources/newest-resources';
+import { pastSchedule } from '#/features/schedule/queries';
+import { saveClasses } from './save-classes';
 
-/** Home reads the schedule itself. */
-const lists: Record<Role, ListKey[]> = {
-  student: ['GET /me/cohorts', 'GET /resources', 'GET /programs'],
-  volunteer: ['GET /me/cohorts', 'GET /resources'],
-  alumna: ['GET /me/cohorts', 'GET /resources'],
-  staff: ['GET /resources'],
-};
+const usualAge = 5 * minute;
+const mostTargets = 10;
 
-const pause = 3 * second;
+function saveTabs(save: Saver, { role }: User): Promise<unknown> {
+  return Promise.all([
+    role !== 'staff' && save.list('GET /me/cohorts'),
+    role === 'student' && save.list('GET /me/enrollments', allEnrollments),
+    role === 'student' && save.list('GET /programs'),
+    save.list('GET /resources'),
+    save.read('GET /resources', newestResources),
+    save.list('GET /postings', openings()),
+  ]);
+}
 
-/** Once Home has loaded and rested, saves her other screens for when she has no signal. */
-export function SaveAhead(): null {
-  const { role } = useMe();
-  const queryClient = useQueryClient();
-  const isLoading = useIsFetching({ type: 'active' }) > 0;
-  const isOffline = useOffline();
-  const isIdle = useIsFocused() && !isLoading && !isOffline;
+/** What her notifications open, where no saved list holds it: announcements, and sessions that were cancelled. */
+function saveTargets(save: Saver, notifications: Notification[], listed: ScheduleItem[]): Promise<unknown> {
+  const newest = (type: TargetType): string[] =>
+    [
+      ...new Set(
+        notifications.filter(({ targetType }) => targetType === type).map(({ targetId }) => targetId),
+      ),
+    ].slice(0, mostTargets);
+  return Promise.all([
+    ...newest('announcement').map((id) => save.read('GET /announcements/:id', { params: { id } })),
+    ...newest('session')
+      .filter((id) => !listed.some((item) => item.id === id))
+      .map((id) => save.read('GET /sessions/:id', { params: { id } })),
+  ]);
+}
 
-  useEffect(() => {
-    if (!isIdle) return;
-    const timer = setTimeout(() => {
-      for (const key of lists[role]) void saveList(queryClient, key);
-    }, pause);
-    return () => clearTimeout(timer);
-  }, [isIdle, role, queryClient]);
-  return null;
+/**
+ * Gives a function that saves what she is likely to want with no signal. It asks only for what is due, so it
+ * can be called often. Everything is due when the app starts, and when her schedule or notifications change,
+ * as they do with nearly anything that happens to her.
+ */
+export function createSaveAhead(client: QueryClient): (me: User) => Promise<void> {
+  let changedAt = Date.now();
+  const lastSeen = new Map<string, unknown>();
+
+  function hasChanged(name: string, value: unknown): boolean {
+    const last = lastSeen.get(name);
+    lastSeen.set(name, value);
+    return last !== undefined && last !== value;
+  }
+
+  return async (me) => {
+    const now = Date.now();
+    const saver = (heedsChanges = false): Saver =>
+      createSaver(client, { since: Math.max(changedAt, now - usualAge), heedsChanges });
+
+    const unread = client.getQueryData(readQuery('GET /me/notifications/unread', {}).queryKey);
+    if (hasChanged('unread', (unread as ResponseOf<'GET /me/notifications/unread'> | undefined)?.count))
+      changedAt = now;
+    const [coming, notifications] = await Promise.all([
+      saver(true).list('GET /me/schedule'),
+      saver().list('GET /me/notifications'),
+    ]);
+    if (hasChanged('news', [notifications[0], ...coming].map((item) => item?.id).join())) changedAt = now;
+
+    const savers = { often: saver(), daily: createSaver(client, { since: now - day }) };
+    const [past] = await Promise.all([
+      savers.often.list('GET /me/schedule', pastSchedule),
+      saveTabs(savers.often, me),
+    ]);
+    const sessions = [...coming, ...past];
+    await Promise.all([
+      saveTargets(savers.daily, notifications, sessions),
+      saveClasses(savers, me, sessions),
+    ]);
+  };
 }

@@ -6,6 +6,7 @@ export type PdfSource = string | Uint8Array<ArrayBuffer>;
 
 /** Get it before a download starts. If saved files are wiped meanwhile, `save` keeps nothing. */
 export interface SavedPdf {
+  exists(): Promise<boolean>;
   find(): Promise<PdfSource | null>;
   save(bytes: Uint8Array<ArrayBuffer>): Promise<PdfSource>;
   forget(): Promise<void>;
@@ -16,6 +17,7 @@ export async function savedPdf(name: string): Promise<SavedPdf> {
   if (!folder.exists) folder.create({ intermediates: true });
   const file = new File(folder, `${name}.pdf`);
   return {
+    exists: async () => file.exists,
     find: async () => (file.exists ? file.uri : null),
     async save(bytes) {
       if (!folder.exists) throw new Error('Saved files were wiped during the download');

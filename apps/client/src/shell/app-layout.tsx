@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAttendanceSync } from '#/features/attendance/use-attendance-sync';
 import { usePush } from '#/features/notifications/use-push';
+import { OfflineCopy } from '#/home/offline-copy';
 import { useColors, useWide } from '#/ui/theme';
 import { MemberGate } from './member-gate';
 import { Sidebar } from './sidebar';
@@ -11,6 +12,7 @@ export function AppLayout(): ReactNode {
   return (
     <MemberGate>
       <Shell />
+      <OfflineCopy />
     </MemberGate>
   );
 }

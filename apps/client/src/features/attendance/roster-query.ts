@@ -2,6 +2,7 @@ import { limits } from '@finlit/shared/limits';
 import { queryOptions } from '@tanstack/react-query';
 import { request } from '#/api/client';
 import { keptOffline } from '#/api/hooks';
+import { unlist } from '#/api/newer-answers';
 import { type Roster, rosterKey } from '#/api/outbox';
 
 /** Every page at once, since there is no "Show more" in a room with no signal. */
@@ -17,7 +18,11 @@ async function readRoster(id: string, cursor?: string): Promise<Roster> {
 export function rosterQuery(sessionId: string) {
   return queryOptions({
     queryKey: rosterKey(sessionId),
-    queryFn: () => readRoster(sessionId),
+    async queryFn({ client }) {
+      const roster = await readRoster(sessionId);
+      if (roster.session.cancelled) unlist(client, 'GET /sessions/:id', sessionId);
+      return roster;
+    },
     ...keptOffline,
   });
 }

@@ -10,7 +10,6 @@ import { useAtomValue } from 'jotai';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { isWithdrawn } from '#/api/failure';
 import { useMe } from '#/api/me';
 import { countMarks, queueMark, type Roster, sendUnsentMarks, unsentMarksAtom } from '#/api/outbox';
 import { deviceTimeZone } from '#/platform/time-zone';
@@ -131,8 +130,7 @@ function describeSession({ startsAt, timeZone, location, cohortName }: Roster['s
 
 export function RosterScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { data, error, refetch } = useQuery({ ...rosterQuery(id), subscribed: useIsFocused() });
-  const roster = isWithdrawn(error) ? undefined : data;
+  const { data: roster, error, refetch } = useQuery({ ...rosterQuery(id), subscribed: useIsFocused() });
   return (
     <Screen
       title={roster?.session.title ?? 'Attendance'}

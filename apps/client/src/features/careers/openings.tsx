@@ -5,7 +5,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { useList } from '#/api/hooks';
 import { useMe } from '#/api/me';
-import { deviceDay, deviceTimeZone } from '#/platform/time-zone';
+import { deviceDay } from '#/platform/time-zone';
 import { Button } from '#/ui/button';
 import { Chip } from '#/ui/chips';
 import { EmptyState } from '#/ui/empty-state';
@@ -15,6 +15,7 @@ import { QueryView } from '#/ui/query-view';
 import { SearchBox } from '#/ui/search-box';
 import { space } from '#/ui/theme';
 import { PostingRow } from './posting-parts';
+import { openings } from './queries';
 import { SaveButton } from './save-button';
 import { TypeFilter } from './type-filter';
 
@@ -29,11 +30,7 @@ export function Openings(): ReactNode {
   const [filters, setFilters] = useState<SeekerFilters>({});
   const change = (changes: SeekerFilters): void => setFilters((others) => ({ ...others, ...changes }));
   const isFiltered = Object.values(filters).some(Boolean);
-  const list = useList(
-    'GET /postings',
-    { query: { ...filters, timeZone: deviceTimeZone() } },
-    { keepOffline: !isFiltered, keepPrevious: true },
-  );
+  const list = useList('GET /postings', openings(filters), { keepOffline: !isFiltered, keepPrevious: true });
   // A list saved on the device can outlive a deadline.
   const open = { ...list, data: list.data?.filter(({ deadline }) => !isPastDeadline(deadline, deviceDay())) };
 

@@ -8,7 +8,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { orFromList, useList, useRead } from '#/api/hooks';
-import { deviceDay, deviceTimeZone } from '#/platform/time-zone';
+import { deviceDay } from '#/platform/time-zone';
 import { Button } from '#/ui/button';
 import { BrandPanel, Figure } from '#/ui/figures';
 import { Row } from '#/ui/layout';
@@ -19,6 +19,7 @@ import { Badge, Notice } from '#/ui/status';
 import { Text } from '#/ui/text';
 import { describePay } from './posting-parts';
 import { Progress } from './progress';
+import { openings } from './queries';
 import { SaveButton } from './save-button';
 
 function headline({ deadline, removed }: PostingForMe): { value: string; label: string } {
@@ -84,11 +85,7 @@ export function PostingScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = orFromList(
     useRead('GET /postings/:id', { params: { id } }, { keepOffline: true }),
-    useList(
-      'GET /postings',
-      { query: { timeZone: deviceTimeZone() } },
-      { keepOffline: true, enabled: false },
-    ),
+    useList('GET /postings', openings(), { keepOffline: true, enabled: false }),
     id,
   );
   return (

@@ -12,7 +12,8 @@ import { Row } from '#/ui/layout';
 import { QueryView } from '#/ui/query-view';
 import { Screen } from '#/ui/screen';
 import { Text } from '#/ui/text';
-import { isEmbedded, MaterialView } from '../resources/material-view';
+import { isEmbedded, lessonMaterial } from '../resources/material';
+import { MaterialView } from '../resources/material-view';
 import { FinishButton, LessonEnding, Questions } from './lesson-ending';
 import { describeLesson } from './lesson-row';
 import { Markdown } from './markdown';
@@ -63,8 +64,7 @@ function LessonPart({ lesson, part }: { lesson: Lesson; part: Part }): ReactNode
       </>
     );
   }
-  if (lesson.kind !== 'text')
-    return <MaterialView material={{ ...lesson, owner: 'lessons', isPdf: lesson.kind === 'pdf' }} />;
+  if (lesson.kind !== 'text') return <MaterialView material={lessonMaterial(lesson)} />;
   return (
     <>
       <Markdown source={lesson.body} />

@@ -2,9 +2,12 @@ import type { CurriculumModule, LessonSummary } from '@finlit/shared/learning/co
 import { lessonLimits } from '@finlit/shared/learning/names';
 import { type Loaded, useList } from '#/api/hooks';
 
-/** The whole curriculum fits one page, and Home, Learn and each lesson share the one saved copy. */
+/** The whole curriculum fits one page. */
+export const wholeCurriculum = { query: { limit: lessonLimits.modules } };
+
+/** Home, Learn and each lesson share the one saved copy. */
 export function useCurriculum(): Loaded<CurriculumModule[]> {
-  return useList('GET /curriculum', { query: { limit: lessonLimits.modules } }, { keepOffline: true });
+  return useList('GET /curriculum', wholeCurriculum, { keepOffline: true });
 }
 
 /** "3 of 16" */

@@ -3,16 +3,7 @@ import { getDefaultStore } from 'jotai';
 import { requestFile } from '#/api/client';
 import { isCurrent, sessionAtom } from '#/api/session';
 import { type PdfSource, type SavedPdf, savedPdf } from '#/platform/saved-pdfs';
-
-/** A resource or a lesson that is a PDF, a page or a video. */
-export interface Material {
-  owner: 'resources' | 'lessons';
-  id: string;
-  title: string;
-  url: string;
-  fileKey: string | null;
-  isPdf: boolean;
-}
+import type { Material } from './material';
 
 function savedCopyOf({ id, fileKey }: Material): Promise<SavedPdf> {
   return savedPdf(fileKey ?? id);
@@ -44,6 +35,11 @@ export async function loadPdf(material: Material): Promise<PdfSource> {
     if (saved) return saved;
     throw error;
   }
+}
+
+/** For a PDF that she has yet to open. */
+export async function keepPdf(material: Material): Promise<void> {
+  if (!(await (await savedCopyOf(material)).exists())) await loadPdf(material);
 }
 
 export async function forgetPdf(material: Material): Promise<void> {

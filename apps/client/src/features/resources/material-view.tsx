@@ -15,7 +15,8 @@ import { Row } from '#/ui/layout';
 import { Skeleton } from '#/ui/query-view';
 import { Text } from '#/ui/text';
 import { radius, useColors } from '#/ui/theme';
-import { forgetPdf, loadPdf, type Material } from './load-pdf';
+import { forgetPdf, loadPdf } from './load-pdf';
+import { isEmbedded, type Material } from './material';
 
 const isWeb = process.env.EXPO_OS === 'web';
 
@@ -49,11 +50,6 @@ function PdfLoader({ material, onError }: { material: Material; onError(): void 
   const load = useEffectEvent(() => void loadPdf(material).then(setSource, onError));
   useEffect(() => load(), []);
   return source ? <PdfView source={source} title={material.title} onError={onError} /> : <Skeleton />;
-}
-
-/** Whether it is shown inside the app, and so wants a screen's whole height. */
-export function isEmbedded({ fileKey }: Pick<Material, 'fileKey'>): boolean {
-  return fileKey !== null || !isWeb;
 }
 
 export function MaterialView({ material }: { material: Material }): ReactNode {

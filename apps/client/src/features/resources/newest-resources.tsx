@@ -6,8 +6,10 @@ import { Section } from '#/ui/list';
 import { QueryView } from '#/ui/query-view';
 import { ResourceRow } from './resource-row';
 
+export const newestResources = { query: { limit: 3 } };
+
 export function NewestResources(): ReactNode {
-  const newest = useRead('GET /resources', { query: { limit: 3 } }, { keepOffline: true });
+  const newest = useRead('GET /resources', newestResources, { keepOffline: true });
   return (
     <Section
       title="New resources"

@@ -1,20 +1,24 @@
+import type { Resource } from '@finlit/shared/resources/contract';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useRead } from '#/api/hooks';
+import { orFromList, useList, useRead } from '#/api/hooks';
 import { QueryView } from '#/ui/query-view';
 import { Screen } from '#/ui/screen';
-import { isEmbedded, MaterialView } from './material-view';
+import { isEmbedded, resourceMaterial } from './material';
+import { MaterialView } from './material-view';
 
 export function ResourceScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useRead('GET /resources/:id', { params: { id } }, { keepOffline: true });
+  const query = orFromList<Resource>(
+    useRead('GET /resources/:id', { params: { id } }, { keepOffline: true }),
+    useList('GET /resources', {}, { keepOffline: true, enabled: false }),
+    id,
+  );
   const { data } = query;
   return (
     <Screen title={data?.title ?? 'Resource'} back="/learn?view=resources" fill={data && isEmbedded(data)}>
       <QueryView query={query}>
-        {(resource) => (
-          <MaterialView material={{ ...resource, owner: 'resources', isPdf: resource.fileType === 'pdf' }} />
-        )}
+        {(resource) => <MaterialView material={resourceMaterial(resource)} />}
       </QueryView>
     </Screen>
   );

@@ -1,29 +1,39 @@
 import type { ScheduleItem, Session } from '@finlit/shared/schedule/contract';
-import { useQueryClient } from '@tanstack/react-query';
-import { isWithdrawn } from '#/api/failure';
-import { type Loaded, useList, useRead } from '#/api/hooks';
+import { type Loaded, orFromList, useList, useRead } from '#/api/hooks';
+
+export const pastSchedule = { query: { when: 'past' } } as const;
+
+const byStart = (a: ScheduleItem, b: ScheduleItem): number => Date.parse(a.startsAt) - Date.parse(b.startsAt);
 
 /** What is coming, soonest first. Home, Schedule and a session's screen share this one saved list. */
 export function useSchedule({ enabled } = { enabled: true }): Loaded<ScheduleItem[]> {
-  return useList('GET /me/schedule', {}, { keepOffline: true, enabled });
+  const list = useList('GET /me/schedule', {}, { keepOffline: true, enabled });
+  // A session that she has since seen moved is out of place in the saved list.
+  return { ...list, data: list.data && [...list.data].sort(byStart) };
 }
 
-export function usePastSchedule({ enabled } = { enabled: true }): Loaded<ScheduleItem[]> {
-  return useList('GET /me/schedule', { query: { when: 'past' } }, { keepOffline: true, enabled });
+function usePastSchedule({ enabled }: { enabled: boolean }): Loaded<ScheduleItem[]> {
+  return useList('GET /me/schedule', pastSchedule, { keepOffline: true, enabled });
+}
+
+/** One of the two lists. What has ended since they were saved moves across, as it would with a signal. */
+export function useScheduleAt(now: number, { isPast }: { isPast: boolean }): Loaded<ScheduleItem[]> {
+  const coming = useSchedule({ enabled: !isPast });
+  const past = usePastSchedule({ enabled: isPast });
+  const endedAfter = ({ endsAt }: ScheduleItem, { fetchedAt = 0 }: Loaded<unknown>): boolean =>
+    fetchedAt < Date.parse(endsAt) && Date.parse(endsAt) <= now;
+  if (!isPast) return { ...coming, data: coming.data?.filter((item) => !endedAfter(item, coming)) };
+  const justEnded = (coming.data ?? []).filter(
+    (item) => endedAfter(item, past) && !past.data?.some(({ id }) => id === item.id),
+  );
+  return { ...past, data: past.data && [...justEnded.reverse(), ...past.data] };
 }
 
 export type OpenedSession = ScheduleItem & Partial<Session>;
 
-/** The saved schedule stands in until the server answers, so a session opens offline, as last seen, even the first time. */
 export function useSession(id: string): Loaded<OpenedSession> {
   const own = useRead('GET /sessions/:id', { params: { id } }, { keepOffline: true });
-  const coming = useSchedule({ enabled: false }).data ?? [];
-  const past = usePastSchedule({ enabled: false }).data ?? [];
-  const cache = useQueryClient().getQueryCache();
-  if (isWithdrawn(own.error)) return own;
-  const listed = [...coming, ...past].find((item) => item.id === id);
-  const savedAt = (...queryKey: unknown[]): number =>
-    Math.max(0, ...cache.findAll({ queryKey }).map(({ state }) => state.dataUpdatedAt));
-  const listIsNewer = savedAt('GET /me/schedule') > savedAt('GET /sessions/:id', { params: { id } });
-  return { ...own, data: listed && listIsNewer ? { ...own.data, ...listed } : own.data };
+  const coming = useSchedule({ enabled: false });
+  const past = usePastSchedule({ enabled: false });
+  return orFromList<OpenedSession>(orFromList<OpenedSession>(own, coming, id), past, id);
 }

@@ -12,7 +12,7 @@ import { EmptyState } from '#/ui/empty-state';
 import { Section } from '#/ui/list';
 import { QueryView } from '#/ui/query-view';
 import { Screen } from '#/ui/screen';
-import { usePastSchedule, useSchedule } from './queries';
+import { useScheduleAt } from './queries';
 import { ScheduleRow } from './schedule-row';
 import { useNow } from './use-now';
 import { groupByWeek } from './weeks';
@@ -57,9 +57,8 @@ const nothingPast = (
 
 export function ScheduleScreen(): ReactNode {
   const isPast = useLocalSearchParams<{ when?: string }>().when === 'past';
-  const coming = useSchedule({ enabled: !isPast });
-  const past = usePastSchedule({ enabled: isPast });
   const now = useNow();
+  const schedule = useScheduleAt(now, { isPast });
   return (
     <Screen
       title="Schedule"
@@ -80,8 +79,8 @@ export function ScheduleScreen(): ReactNode {
         value={isPast ? 'past' : 'coming'}
         onChange={(when) => router.setParams({ when })}
       />
-      {coming.data?.some(({ withheld }) => withheld === 'unverified') && <UnverifiedNotice />}
-      <QueryView query={isPast ? past : coming} empty={isPast ? nothingPast : <NothingComing />}>
+      {schedule.data?.some(({ withheld }) => withheld === 'unverified') && <UnverifiedNotice />}
+      <QueryView query={schedule} empty={isPast ? nothingPast : <NothingComing />}>
         {(items) =>
           groupByWeek(items, deviceDay(now)).map((week) => (
             <Section key={week.monday} title={week.title} note={week.dates}>

@@ -1,0 +1,65 @@
+import type { User } from '@finlit/shared/profile/contract';
+import type { ScheduleItem } from '@finlit/shared/schedule/contract';
+import { day } from '@finlit/shared/time/units';
+import type { Saver } from '#/api/saver';
+import { rosterQuery } from '#/features/attendance/roster-query';
+import { lessonsIn, wholeCurriculum } from '#/features/learning/queries';
+import { keepPdf } from '#/features/resources/load-pdf';
+import { isEmbedded, lessonMaterial, type Material, resourceMaterial } from '#/features/resources/material';
+
+type Savers = Record<'often' | 'daily', Saver>;
+
+/** PDFs can be large and her data plan small, so only those of a few classes are fetched unasked. */
+const mostClasses = 5;
+
+/** Hers from the last day and the next week, nearest first. */
+function nearest(sessions: ScheduleItem[], me: User): ScheduleItem[] {
+  const now = Date.now();
+  const distance = ({ startsAt }: ScheduleItem): number => Math.abs(Date.parse(startsAt) - now);
+  const isHers = ({ kind, going, volunteerIds }: ScheduleItem): boolean =>
+    going || volunteerIds.includes(me.id) || (kind === 'session' && me.role !== 'staff');
+  return sessions
+    .filter((item) => isHers(item) && Date.parse(item.endsAt) > now - day && distance(item) < 7 * day)
+    .sort((a, b) => distance(a) - distance(b))
+    .slice(0, mostClasses);
+}
+
+async function savePdf(savers: Savers, material: Material | undefined): Promise<void> {
+  if (!material?.isPdf || !isEmbedded(material)) return;
+  // Another site's file may be too large to keep, and a phone learns that only by downloading it.
+  await (material.fileKey ? savers.often : savers.daily).query({
+    queryKey: ['saved-pdf', material.fileKey ?? material.id],
+    queryFn: () => keepPdf(material).then(() => true),
+    gcTime: Number.POSITIVE_INFINITY,
+  });
+}
+
+async function saveRosters(save: Saver): Promise<void> {
+  const classes = await save.read('GET /me/classes', {});
+  await Promise.all(
+    (classes?.sessionIds ?? []).map(async (sessionId) => {
+      const id = (await save.query(rosterQuery(sessionId)))?.session.lessonId;
+      if (id) await save.read('GET /lessons/:id', { params: { id } });
+    }),
+  );
+}
+
+/** Saves what she needs in a classroom with no signal: the roster, the lesson and the handouts. */
+export async function saveClasses(savers: Savers, me: User, sessions: ScheduleItem[]): Promise<void> {
+  const save = savers.often;
+  const [curriculum] = await Promise.all([
+    save.list('GET /curriculum', wholeCurriculum),
+    me.role !== 'student' && saveRosters(save),
+  ]);
+  for (const { lessonId, resources } of nearest(sessions, me)) {
+    // A lesson that is only for facilitators is not in a student's curriculum.
+    if (lessonId && lessonsIn(curriculum).some(({ id }) => id === lessonId)) {
+      const lesson = await save.read('GET /lessons/:id', { params: { id: lessonId } });
+      await savePdf(savers, lesson && lessonMaterial(lesson));
+    }
+    for (const { id } of resources.filter(({ fileType }) => fileType === 'pdf')) {
+      const resource = await save.read('GET /resources/:id', { params: { id } });
+      await savePdf(savers, resource && resourceMaterial(resource));
+    }
+  }
+}
