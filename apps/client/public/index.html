@@ -44,6 +44,11 @@
       #root {
         display: flex;
       }
+      /* The chart library claims every touch, which would stop the page from scrolling under a chart. */
+      [role="img"] * {
+        /* biome-ignore lint/complexity/noImportantStyles: the library sets its own inline */
+        touch-action: pan-y pinch-zoom !important;
+      }
       :focus-visible {
         outline: 3px solid #1683c8;
         outline-offset: 2px;

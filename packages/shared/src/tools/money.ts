@@ -28,9 +28,11 @@ export function formatMoney(amount: Cents): string {
   return `${amount < 0 ? '−' : ''}$${dollars}.${String(size % 100).padStart(2, '0')}`;
 }
 
+const magnitudes = { T: 1e12, B: 1e9, M: 1e6, K: 1e3 };
+
 /** "$950", "$12.5K" or "$1.2M", for a chart's axis. */
 export function formatRoundMoney(amount: Cents): string {
   const dollars = amount / 100;
-  if (dollars >= 1_000_000) return `$${Number((dollars / 1_000_000).toFixed(2))}M`;
-  return dollars >= 1000 ? `$${Number((dollars / 1000).toFixed(2))}K` : `$${dollars}`;
+  const [letter, size] = Object.entries(magnitudes).find(([, size]) => dollars >= size) ?? ['', 1];
+  return `$${Number((dollars / size).toFixed(2))}${letter}`;
 }

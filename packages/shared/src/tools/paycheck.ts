@@ -1,4 +1,4 @@
-import { type BasisPoints, type Cents, shareOf, wholeInBasisPoints } from './money';
+import { type BasisPoints, type Cents, divideAndRound, shareOf, wholeInBasisPoints } from './money';
 
 const socialSecurityRate: BasisPoints = 620;
 const medicareRate: BasisPoints = 145;
@@ -6,6 +6,7 @@ export const weeksPerPaycheck = 2;
 
 export interface Job {
   hourlyPay: Cents;
+  /** To two places. */
   hoursPerWeek: number;
   incomeTaxRate: BasisPoints;
 }
@@ -13,7 +14,10 @@ export interface Job {
 export type Paycheck = Record<'gross' | 'socialSecurity' | 'medicare' | 'incomeTax' | 'takeHome', Cents>;
 
 export function workOutPaycheck({ hourlyPay, hoursPerWeek, incomeTaxRate }: Job): Paycheck {
-  const gross = hourlyPay * hoursPerWeek * weeksPerPaycheck;
+  const gross = divideAndRound(
+    BigInt(hourlyPay * Math.round(hoursPerWeek * 100) * weeksPerPaycheck),
+    BigInt(100),
+  );
   const socialSecurity = shareOf(gross, socialSecurityRate);
   const medicare = shareOf(gross, medicareRate);
   const incomeTax = shareOf(gross, incomeTaxRate);

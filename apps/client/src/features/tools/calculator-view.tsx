@@ -11,6 +11,7 @@ import { Text } from '#/ui/text';
 import { space, typeScale, useColors, useWide } from '#/ui/theme';
 import type { Calculator, Outcome } from './calculator';
 import { DialField } from './dial-field';
+import { numberIn, type Setting } from './setting';
 
 /** A long figure is set smaller on a phone. If it wrapped, the sliders would move under her thumb. */
 function Headline({
@@ -80,15 +81,28 @@ interface Props {
 
 export function CalculatorView({ calculator, standalone }: Props): ReactNode {
   const isSideBySide = useWide() && standalone;
-  const [changed, setChanged] = useState<Record<string, number>>({});
-  const dials = Object.entries(calculator.dials);
-  const values = Object.fromEntries(dials.map(([name, { initial }]) => [name, changed[name] ?? initial]));
-  const { figure, caption, takeaway, isImpossible, chart, facts } = calculator.work(values);
+  const [changed, setChanged] = useState<Record<string, Setting>>({});
+  const dials = Object.entries(calculator.dials).map(([name, dial]) => {
+    const setting = changed[name] ?? { settled: dial.initial };
+    return { name, dial, setting, value: numberIn(dial, setting) };
+  });
+  const unreadable = dials.find(({ value }) => value === null)?.dial;
+  const { figure, caption, takeaway, isImpossible, chart, facts } = calculator.work(
+    Object.fromEntries(dials.map(({ name, setting, value }) => [name, value ?? setting.settled])),
+  );
 
-  const headline = <Headline figure={figure} caption={caption} onBrand={standalone} />;
-  const picture =
-    'bars' in chart ? <BarChart {...chart} /> : <LineChart {...chart} height={isSideBySide ? 260 : 140} />;
-  const lesson = (
+  const headline = unreadable ? (
+    <Headline figure="?" caption={`Check "${unreadable.label}"`} onBrand={standalone} />
+  ) : (
+    <Headline figure={figure} caption={caption} onBrand={standalone} />
+  );
+  // With no answer to show it keeps its room, so that the box that she is typing in stays put.
+  const picture = (
+    <View aria-hidden={Boolean(unreadable)} style={unreadable && { opacity: 0 }}>
+      {'bars' in chart ? <BarChart {...chart} /> : <LineChart {...chart} height={isSideBySide ? 260 : 140} />}
+    </View>
+  );
+  const lesson = !unreadable && (
     <Notice
       status={isImpossible ? 'warning' : 'info'}
       title={isImpossible ? "This plan doesn't work" : undefined}
@@ -98,12 +112,12 @@ export function CalculatorView({ calculator, standalone }: Props): ReactNode {
   );
   const controls = (
     <Stack gap="xs">
-      {dials.map(([name, dial]) => (
+      {dials.map(({ name, dial, setting }) => (
         <DialField
           key={name}
           dial={dial}
-          value={values[name] ?? dial.initial}
-          onChange={(value) => setChanged((others) => ({ ...others, [name]: value }))}
+          setting={setting}
+          onChange={(next) => setChanged((others) => ({ ...others, [name]: next }))}
         />
       ))}
       <Row>
@@ -119,7 +133,7 @@ export function CalculatorView({ calculator, standalone }: Props): ReactNode {
       </Row>
     </Stack>
   );
-  const numbers = (
+  const numbers = !unreadable && (
     <Stack gap="xs">
       <Facts facts={facts} />
       {'lines' in chart && <LineChartTable {...chart} />}

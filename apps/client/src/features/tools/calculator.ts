@@ -3,11 +3,13 @@ import type { LineChartData } from '#/ui/charts/line-chart';
 
 export interface Dial {
   label: string;
-  /** Dollars and percentages can be typed to two places. A count is whole. */
-  unit: 'dollars' | 'percent' | 'count';
+  /** A count is whole. The rest can be typed to two places. */
+  unit: 'dollars' | 'percent' | 'hours' | 'count';
+  /** The usual values, in steps that a thumb can find. */
+  slider: { min: number; max: number; step: number };
+  /** What can be typed, which takes in the unusual too. */
   min: number;
   max: number;
-  step: number;
   initial: number;
 }
 
@@ -35,18 +37,24 @@ export function calculator<Name extends string>(definition: Calculator<Name>): C
   return definition;
 }
 
-type Range = [min: number, max: number, step: number];
+type Slide = [min: number, max: number, step: number];
 const dial =
   (unit: Dial['unit']) =>
-  (label: string, initial: number, [min, max, step]: Range): Dial => ({
+  (
+    label: string,
+    initial: number,
+    [min, max, step]: Slide,
+    typed: [min: number, max: number] = [min, max],
+  ): Dial => ({
     label,
     unit,
-    min,
-    max,
-    step,
+    slider: { min, max, step },
+    min: typed[0],
+    max: typed[1],
     initial,
   });
 
 export const dollars = dial('dollars');
 export const percent = dial('percent');
+export const hours = dial('hours');
 export const count = dial('count');

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 import { Slider } from '#/platform/slider';
 import { useInputStyle } from '#/ui/form/field';
@@ -6,46 +6,32 @@ import { Row } from '#/ui/layout';
 import { Text } from '#/ui/text';
 import { touchTarget, useColors } from '#/ui/theme';
 import type { Dial } from './calculator';
+import { formatValue, numberIn, type Setting } from './setting';
 
-function formatValue({ unit }: Dial, value: number): string {
-  if (unit === 'percent') return `${value}%`;
-  if (unit === 'count') return String(value);
-  return `$${value.toLocaleString('en-US', { minimumFractionDigits: Number.isInteger(value) ? 0 : 2 })}`;
-}
-
-/** Null unless the text is a number that the dial can take. */
-function readTyped({ unit, min, max }: Dial, text: string): number | null {
-  // Some keypads have a comma where the decimal point would be.
-  const digits = text.replace(/,(?=\d{1,2}$)/, '.').replace(/[$%,\s]/g, '');
-  const shape = unit === 'count' ? /^\d+$/ : /^(\d+\.?\d{0,2}|\.\d{1,2})$/;
-  return shape.test(digits) && Number(digits) >= min && Number(digits) <= max ? Number(digits) : null;
+function describeRange(dial: Dial): string {
+  const kind = dial.unit === 'count' ? 'whole number' : 'number';
+  return `Use a ${kind} from ${formatValue(dial, dial.min)} to ${formatValue(dial, dial.max)}.`;
 }
 
 interface Props {
   dial: Dial;
-  value: number;
-  onChange(value: number): void;
+  setting: Setting;
+  onChange(setting: Setting): void;
 }
 
 /** A slider to explore with, and a box for an exact number. */
-export function DialField({ dial, value, onChange }: Props): ReactNode {
+export function DialField({ dial, setting, onChange }: Props): ReactNode {
   const colors = useColors();
-  const [typed, setTyped] = useState<string | null>(null);
-  const error =
-    typed && readTyped(dial, typed) === null
-      ? `Use a ${dial.unit === 'count' ? 'whole ' : ''}number from ${formatValue(dial, dial.min)} to ${formatValue(dial, dial.max)}.`
-      : undefined;
+  const number = numberIn(dial, setting);
+  const value = number ?? setting.settled;
+  const error = setting.typed && number === null ? describeRange(dial) : undefined;
 
-  function type(text: string): void {
-    setTyped(text);
-    const number = readTyped(dial, text);
-    if (number !== null) onChange(number);
-  }
+  // Phones report steps such as 0.1 with a floating-point tail.
+  const slide = (position: number): void => onChange({ settled: Math.round(position * 100) / 100 });
 
-  function slide(position: number): void {
-    setTyped(null);
-    // Phones report steps such as 0.1 with a floating-point tail.
-    onChange(Math.round(position * 100) / 100);
+  /** Text that cannot be used stays, beside the reason. */
+  function leaveBox(): void {
+    if (setting.typed !== undefined && !error) onChange({ settled: value });
   }
 
   return (
@@ -57,15 +43,14 @@ export function DialField({ dial, value, onChange }: Props): ReactNode {
           aria-invalid={error !== undefined}
           inputMode={dial.unit === 'count' ? 'numeric' : 'decimal'}
           selectTextOnFocus
-          maxLength={12}
           maxFontSizeMultiplier={1.3}
-          value={typed ?? formatValue(dial, value)}
-          onChangeText={type}
-          onBlur={() => setTyped(null)}
+          value={setting.typed ?? formatValue(dial, value)}
+          onChangeText={(typed) => onChange({ ...setting, typed })}
+          onBlur={leaveBox}
           style={[
             useInputStyle(error),
             {
-              width: 120,
+              width: 132,
               minHeight: touchTarget,
               textAlign: 'right',
               fontWeight: '800',
@@ -76,9 +61,7 @@ export function DialField({ dial, value, onChange }: Props): ReactNode {
       </Row>
       <Slider
         label={dial.label}
-        min={dial.min}
-        max={dial.max}
-        step={dial.step}
+        {...dial.slider}
         value={value}
         valueText={formatValue(dial, value)}
         colors={{ filled: colors.primary, empty: colors.border }}

@@ -59,9 +59,9 @@ function explainUnpaid(debt: Debt, payment: number, plan: Repayment): Outcome {
 export const creditCard = calculator({
   name: 'Credit card payoff',
   dials: {
-    payment: dollars('Monthly payment', 75, [5, 1000, 5]),
-    balance: dollars('Card balance', 1500, [100, 10_000, 50]),
-    rate: percent('Yearly rate (APR)', 24, [0, 36, 0.25]),
+    payment: dollars('Monthly payment', 75, [5, 1000, 5], [1, 100_000]),
+    balance: dollars('Card balance', 1500, [100, 20_000, 50], [1, 100_000]),
+    rate: percent('Yearly rate (APR)', 24, [0, 36, 0.25], [0, 100]),
   },
   assumptions: [
     'You buy nothing more, and pay no late fees.',
@@ -98,10 +98,10 @@ export const creditCard = calculator({
 export const studentLoan = calculator({
   name: 'Student loan',
   dials: {
-    borrowed: dollars('Amount owed', 27_000, [1000, 150_000, 500]),
-    rate: percent('Yearly interest', 6.5, [0, 15, 0.25]),
-    years: count('Years to repay', 10, [5, 25, 1]),
-    extra: dollars('Extra each month', 0, [0, 500, 5]),
+    borrowed: dollars('Amount owed', 27_000, [1000, 150_000, 500], [100, 500_000]),
+    rate: percent('Yearly interest', 6.5, [0, 15, 0.25], [0, 30]),
+    years: count('Years to repay', 10, [1, 30, 1]),
+    extra: dollars('Extra each month', 0, [0, 500, 5], [0, 10_000]),
   },
   assumptions: [
     'The amount is what you owe when payments start. Some loans gather interest while you study.',

@@ -1,12 +1,12 @@
 import { countOf } from '@finlit/shared/text/counts';
 import { finalBalance, growByYear } from '@finlit/shared/tools/growth';
 import { type Cents, formatMoney, toBasisPoints, toCents } from '@finlit/shared/tools/money';
-import { calculator, count, dollars, percent } from '../calculator';
+import { calculator, count, dollars, type Outcome, percent } from '../calculator';
 import { moneyLines } from './money-lines';
 
 const retirementAge = 65;
-const monthly = dollars('Invested each month', 50, [5, 500, 5]);
-const yearlyReturn = percent('Yearly return', 7, [0, 12, 0.25]);
+const monthly = dollars('Invested each month', 50, [5, 500, 5], [1, 10_000]);
+const yearlyReturn = percent('Yearly return', 7, [0, 12, 0.25], [0, 20]);
 const investing = [
   'You add the same amount at the end of every month, and take nothing out.',
   'A twelfth of the yearly return is added each month. Real returns rise and fall, and you can lose money.',
@@ -28,11 +28,13 @@ export const startEarly = calculator({
   dials: {
     monthly,
     yearlyReturn,
-    early: count('Age you start', 16, [14, 29, 1]),
-    late: count('Age if you wait', 30, [30, 55, 1]),
+    early: count('Age you start', 16, [14, 55, 1], [1, retirementAge - 1]),
+    late: count('Age if you wait', 30, [14, 55, 1], [1, retirementAge - 1]),
   },
   assumptions: investing,
-  work({ monthly, yearlyReturn, early, late }) {
+  work({ monthly, yearlyReturn, early, late: asked }) {
+    const isImpossible = asked <= early;
+    const late = Math.max(asked, early);
     const sooner = investMonthly(monthly, yearlyReturn, retirementAge - early);
     const later = [
       ...Array<Cents>(late - early).fill(0),
@@ -40,24 +42,24 @@ export const startEarly = calculator({
     ];
     const paidOver = (years: number): Cents => toCents(monthly) * 12 * years;
     const total = finalBalance(sooner);
+    const lines: [string, Cents[]][] = [
+      [`Start at ${early}`, sooner],
+      [`Start at ${late}`, later],
+    ];
+    const facts: Outcome['facts'] = [
+      ['You put in', formatMoney(paidOver(retirementAge - early))],
+      ['Growth adds', formatMoney(total - paidOver(retirementAge - early))],
+    ];
+    if (!isImpossible) facts.push([`Balance if you wait until ${late}`, formatMoney(finalBalance(later))]);
     return {
       figure: formatMoney(total),
       caption: `at ${retirementAge}, if you start at ${early}`,
-      takeaway: `Starting at ${early} instead of ${late}, you put in ${formatMoney(paidOver(late - early))} more and end with ${formatMoney(total - finalBalance(later))} more.`,
-      chart: moneyLines(
-        'Your balance by age',
-        'Age',
-        [
-          [`Start at ${early}`, sooner],
-          [`Start at ${late}`, later],
-        ],
-        early,
-      ),
-      facts: [
-        ['You put in', formatMoney(paidOver(retirementAge - early))],
-        ['Growth adds', formatMoney(total - paidOver(retirementAge - early))],
-        [`Balance if you wait until ${late}`, formatMoney(finalBalance(later))],
-      ],
+      isImpossible,
+      takeaway: isImpossible
+        ? `Waiting means starting later. Set "Age if you wait" above ${early} to compare.`
+        : `Starting at ${early} instead of ${late}, you put in ${formatMoney(paidOver(late - early))} more and end with ${formatMoney(total - finalBalance(later))} more.`,
+      chart: moneyLines('Your balance by age', 'Age', lines.slice(0, isImpossible ? 1 : 2), early),
+      facts,
     };
   },
 });
@@ -65,10 +67,10 @@ export const startEarly = calculator({
 export const costOfFees = calculator({
   name: 'Fees',
   dials: {
-    fee: percent('Yearly fee', 1, [0, 3, 0.05]),
+    fee: percent('Yearly fee', 1, [0, 3, 0.05], [0, 10]),
     monthly,
     yearlyReturn,
-    years: count('Years', 40, [1, 50, 1]),
+    years: count('Years', 40, [1, 50, 1], [1, 70]),
   },
   assumptions: [...investing, 'The fee is taken from the return: a 7% return with a 1% fee grows at 6%.'],
   work({ fee, monthly, yearlyReturn, years }) {
@@ -98,9 +100,9 @@ export const costOfFees = calculator({
 export const oneDeposit = calculator({
   name: 'One deposit',
   dials: {
-    amount: dollars('Deposit', 365, [5, 5000, 5]),
-    rate: percent('Yearly interest', 5, [0, 12, 0.25]),
-    years: count('Years', 5, [1, 50, 1]),
+    amount: dollars('Deposit', 365, [5, 10_000, 5], [1, 1_000_000]),
+    rate: percent('Yearly interest', 5, [0, 12, 0.25], [0, 20]),
+    years: count('Years', 5, [1, 50, 1], [1, 70]),
   },
   assumptions: [
     'You make one deposit and leave it alone. The rate never changes.',

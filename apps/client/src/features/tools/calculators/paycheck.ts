@@ -1,7 +1,7 @@
 import { type Cents, formatMoney, toBasisPoints, toCents } from '@finlit/shared/tools/money';
 import { isOverBudget, splitBudget, weeksPerPaycheck, workOutPaycheck } from '@finlit/shared/tools/paycheck';
 import type { Bar } from '#/ui/charts/bar-chart';
-import { calculator, count, dollars, percent } from '../calculator';
+import { calculator, dollars, hours, percent } from '../calculator';
 
 const paychecksPerYear = 52 / weeksPerPaycheck;
 const bar = (label: string, value: Cents): Bar => ({ label, value, text: formatMoney(value) });
@@ -9,14 +9,15 @@ const bar = (label: string, value: Cents): Bar => ({ label, value, text: formatM
 export const firstPaycheck = calculator({
   name: 'First paycheck',
   dials: {
-    hourly: dollars('Hourly pay', 15, [7, 40, 0.25]),
-    hours: count('Hours a week', 15, [1, 40, 1]),
+    hourly: dollars('Hourly pay', 15, [7, 40, 0.25], [1, 500]),
+    hours: hours('Hours a week', 15, [1, 60, 1], [1, 100]),
     savings: percent('Share for savings', 20, [0, 100, 1]),
     needs: percent('Share for needs', 50, [0, 100, 1]),
-    incomeTax: percent('Income tax withheld', 3, [0, 25, 0.5]),
+    incomeTax: percent('Income tax withheld', 3, [0, 25, 0.5], [0, 50]),
   },
   assumptions: [
-    'You are paid every two weeks, all year, with no tips or overtime.',
+    'You are paid every two weeks, all year, with no tips.',
+    'Every hour pays the same. Many jobs pay time and a half past 40 hours a week, so you could earn more.',
     'Social Security takes 6.2% and Medicare takes 1.45%.',
     'Income tax is your own estimate. The real amount depends on your state, your pay and your Form W-4, and some may come back as a refund.',
     'Wants get whatever is left after savings and needs.',

@@ -1,0 +1,115 @@
+import { expect, test } from 'vitest';
+import { sampleSeries } from '../../apps/server/src/demo/sample-series';
+import { startStage } from './stage';
+
+test('the tools follow the keyboard, take exact numbers offline, and explain an impossible plan', async () => {
+  const { server, device } = await startStage();
+  const app = await device(await server.add.person('student'));
+  await app.open('/tools/credit-card');
+  await app.type('Monthly payment, exact', '30');
+  await app.see('the debt never shrinks');
+  await app.page.getByRole('slider', { name: 'Monthly payment' }).press('ArrowRight');
+  await app.see('99 months');
+
+  await app.open('/tools/compound-growth');
+  await app.press('One deposit');
+  await app.setOffline(true);
+  await app.see('$465.84');
+  await app.type('Deposit, exact', '1,000');
+  await app.type('Yearly interest, exact', '5.25');
+  await app.type('Years, exact', '1');
+  await app.see('$53.90');
+  await app.type('Years, exact', '900');
+  await app.see('Use a whole number from 1 to 70.');
+});
+
+test('the market card says when it has nothing, follows the pointer, and dates saved figures', async () => {
+  const { server, device } = await startStage({ overrides: { series: sampleSeries } });
+  const app = await device(await server.add.person('student'));
+  await app.open('/learn?view=resources');
+  await app.see('Market data unavailable');
+
+  await server.drain();
+  server.clock.advance(2 * 24 * 60 * 60 * 1000);
+  await app.press('Weekly pay');
+  await app.see('Sample data');
+  await app.see('These were saved on');
+  const chart = app.page.getByRole('img', { name: /^Median weekly pay/ });
+  await chart.locator('path').first().waitFor({ state: 'attached' });
+  const caption = app.page.getByText(/^Women, /);
+  const latest = await caption.innerText();
+  await chart.hover({ position: { x: 100, y: 80 } });
+  await expect.poll(() => caption.innerText(), { timeout: 20_000 }).not.toBe(latest);
+});
+
+test('a number typed key by key is answered whole, or not at all', async () => {
+  const { server, device } = await startStage();
+  const app = await device(await server.add.person('student'));
+  const box = (label) => app.page.getByLabel(`${label}, exact`);
+  async function typeAndLeave(label, keys) {
+    await box(label).click();
+    await box(label).selectText();
+    await box(label).pressSequentially(keys);
+    await box(label).blur();
+  }
+
+  await app.open('/tools/first-paycheck');
+  await typeAndLeave('Hours a week', '45');
+  await app.see('$1,350.00');
+
+  await app.open('/tools/credit-card');
+  await typeAndLeave('Card balance', '12000');
+  await app.see('Interest adds $240.00 in the first month');
+  await typeAndLeave('Card balance', '1200000');
+  await app.see('Use a number from $1 to $100,000.');
+  await app.see('Check "Card balance"');
+  await app.notSee('in the first month');
+  expect(await box('Card balance').inputValue()).toBe('1200000');
+
+  for (const _ of '1200000')
+    await box('Card balance')
+      .press('End')
+      .then(() => box('Card balance').press('Backspace'));
+  await box('Card balance').blur();
+  await expect.poll(() => box('Card balance').inputValue()).toBe('$12,000');
+});
+
+test('a finger on the market chart scrolls the page up and down, and reads the chart sideways', async () => {
+  const { server, device } = await startStage({ overrides: { series: sampleSeries } });
+  const student = await server.add.person('student');
+  const app = await device(student, {
+    hasTouch: true,
+    isMobile: true,
+    viewport: { width: 390, height: 600 },
+  });
+  await app.open('/learn?view=resources');
+  await app.see('Market data unavailable');
+  await server.drain();
+  await app.press('Weekly pay');
+  const chart = app.page.getByRole('img', { name: /^Median weekly pay/ });
+  await chart.locator('path').first().waitFor({ state: 'attached' });
+  await chart.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+
+  const screen = await app.page.context().newCDPSession(app.page);
+  const touch = (type, ...touchPoints) => screen.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const before = await chart.boundingBox();
+  async function drag(across, down) {
+    const [x, y] = [before.x + 100, before.y + 60];
+    await touch('touchStart', { x, y });
+    for (let step = 1; step <= 10; step++)
+      await touch('touchMove', { x: x + (across * step) / 10, y: y + (down * step) / 10 });
+  }
+
+  const caption = app.page.getByText(/^Women, /);
+  const latest = await caption.innerText();
+  await drag(100, 0);
+  await expect.poll(() => caption.innerText(), { timeout: 20_000 }).not.toBe(latest);
+  await touch('touchEnd');
+
+  await drag(0, 150);
+  await touch('touchEnd');
+  await expect
+    .poll(async () => (await chart.boundingBox()).y, { timeout: 20_000 })
+    .toBeGreaterThan(before.y + 100);
+  await expect.poll(() => caption.innerText(), { timeout: 20_000 }).toBe(latest);
+});
