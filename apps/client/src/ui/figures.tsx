@@ -1,6 +1,7 @@
-import { type DayStyle, formatDay } from '@finlit/shared/time/format';
+import { type DayStyle, formatDay, yearOf } from '@finlit/shared/time/format';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { deviceDay } from '#/platform/time-zone';
 import { Stack } from './layout';
 import { Text } from './text';
 import { radius, space, useColors } from './theme';
@@ -44,7 +45,7 @@ export function Figure({
   );
 }
 
-/** A calendar day as a large numeral, to lead a row. */
+/** A calendar day as a large numeral, to lead a row. Under a month, it names any year but this one. */
 export function DateBlock({ day, above = 'weekdayOnly' }: { day: string; above?: DayStyle }): ReactNode {
   return (
     <Stack gap="none" align="center" style={{ minWidth: 44 }}>
@@ -54,6 +55,11 @@ export function DateBlock({ day, above = 'weekdayOnly' }: { day: string; above?:
       <Text variant="title" color="primary" tabular>
         {Number(day.slice(8))}
       </Text>
+      {above === 'monthOnly' && yearOf(day) !== yearOf(deviceDay()) && (
+        <Text variant="caption" color="muted">
+          {yearOf(day)}
+        </Text>
+      )}
     </Stack>
   );
 }

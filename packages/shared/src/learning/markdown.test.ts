@@ -21,6 +21,7 @@ test.each([
   '[press](https://bank.example@other.example/)',
   '![picture](file:///etc/hosts)',
   '<javascript:alert(1)>',
+  '[press](https://bank.example&commat;other.example/)',
 ])('%s is shown as it was typed', (source) => {
   const spans = spansIn(parseMarkdown(source));
   expect(spans.map(({ text }) => text).join('')).toBe(source);
@@ -35,21 +36,49 @@ test('emphasis, links, lists and tables keep their shape', () => {
       kind: 'list',
       start: 3,
       items: [
-        [
-          {
-            kind: 'paragraph',
-            spans: [
-              { text: 'Net ', bold: true },
-              { text: 'pay', bold: true, italic: true },
-              { text: ' at ' },
-              { text: 'IRS', href: 'https://irs.gov' },
-            ],
-          },
-        ],
+        {
+          blocks: [
+            {
+              kind: 'paragraph',
+              spans: [
+                { text: 'Net ', bold: true },
+                { text: 'pay', bold: true, italic: true },
+                { text: ' at ' },
+                { text: 'IRS', href: 'https://irs.gov' },
+              ],
+            },
+          ],
+        },
       ],
     },
-    { kind: 'table', header: [[{ text: 'A' }]], rows: [[[{ text: '$1 < $2' }]]] },
+    { kind: 'table', header: [[{ text: 'A' }]], align: [null], rows: [[[{ text: '$1 < $2' }]]] },
   ]);
+});
+
+test.each([
+  ['S&amp;P &mdash; &#36;5 &lt;b&gt;', 'S&P — $5 <b>'],
+  ['AT&T, R&D; &nothing; &copy', 'AT&T, R&D; &nothing; &copy'],
+  ['&amp;amp; &#38;amp; \\&amp; `&amp;`', '&amp; &amp; &amp; &amp;'],
+])('%s reads as %s', (source, shown) => {
+  expect(
+    spansIn(parseMarkdown(source))
+      .map(({ text }) => text)
+      .join(''),
+  ).toBe(shown);
+});
+
+test('an entity is decoded in a written link, and left alone in a bare address', () => {
+  const spans = spansIn(parseMarkdown('[Q&amp;A](https://a.org/?a=1&amp;b=2) https://a.org/?a=1&copy=2'));
+  expect(spans.filter(({ href }) => href)).toEqual([
+    { text: 'Q&A', href: 'https://a.org/?a=1&b=2' },
+    { text: 'https://a.org/?a=1&copy=2', href: 'https://a.org/?a=1&copy=2' },
+  ]);
+});
+
+test.each(['\n', '\n\n'])('tasks parted by %j have a box in place of their brackets', (gap) => {
+  const [list] = parseMarkdown(['- [ ] Save', '- [x] Earn', '- Spend'].join(gap));
+  expect(list.items.map(({ isDone }) => isDone)).toEqual([false, true, undefined]);
+  expect(spansIn(list).map(({ text }) => text)).toEqual(['Save', 'Earn', 'Spend']);
 });
 
 test('a marker places a tool only on a line of its own', () => {

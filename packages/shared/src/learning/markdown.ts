@@ -1,4 +1,5 @@
-import { Lexer, type MarkedToken, type Token } from 'marked';
+import { decodeHTMLStrict } from 'entities/decode';
+import { Lexer, type MarkedToken, type Token, type Tokens } from 'marked';
 import { siteOf } from '../resources/links';
 
 /** A run of text. Nothing in it is markup, so whatever draws it cannot be made to run or load anything. */
@@ -12,12 +13,18 @@ export interface Span {
   href?: string;
 }
 
+export interface ListItem {
+  blocks: Block[];
+  /** Set on a task: `- [ ]` or `- [x]`. */
+  isDone?: boolean;
+}
+
 export type Block =
   | { kind: 'paragraph'; spans: Span[] }
   | { kind: 'heading'; minor: boolean; spans: Span[] }
-  | { kind: 'list'; start: number | null; items: Block[][] }
+  | { kind: 'list'; start: number | null; items: ListItem[] }
   | { kind: 'quote'; blocks: Block[] }
-  | { kind: 'table'; header: Span[][]; rows: Span[][][] }
+  | { kind: 'table'; header: Span[][]; align: ('left' | 'center' | 'right' | null)[]; rows: Span[][][] }
   | { kind: 'code'; text: string }
   | { kind: 'rule' }
   | { kind: 'tool'; id: string };
@@ -25,6 +32,16 @@ export type Block =
 /** The line that places a money tool in a lesson. */
 export function toolMarker(id: string): string {
   return `{{tool:${id}}}`;
+}
+
+/** Loading a picture would tell another site who is reading, so it becomes a link too. */
+function toLink(token: Tokens.Link | Tokens.Image, marks: Omit<Span, 'text'>): Span[] {
+  // A bare address has no markup in it, entities included.
+  const isBare = token.type === 'link' && token.autolink;
+  const href = isBare ? token.href : decodeHTMLStrict(token.href);
+  if (!siteOf(href)) return [{ ...marks, text: token.raw }];
+  if (isBare || token.text === '') return [{ ...marks, text: token.text || href, href }];
+  return toSpans(token.tokens, { ...marks, href });
 }
 
 function toSpans(tokens: Token[], marks: Omit<Span, 'text'> = {}): Span[] {
@@ -40,20 +57,15 @@ function toSpans(tokens: Token[], marks: Omit<Span, 'text'> = {}): Span[] {
         return [{ ...marks, text: token.text, code: true }];
       case 'br':
         return [{ text: '\n' }];
+      case 'checkbox':
+        return [];
       case 'escape':
+        return [{ ...marks, text: token.text }];
       case 'text':
-        return [{ ...marks, text: token.text.replace(/\n/g, ' ') }];
+        return [{ ...marks, text: decodeHTMLStrict(token.text).replace(/\n/g, ' ') }];
       case 'link':
-        return siteOf(token.href)
-          ? toSpans(token.tokens, { ...marks, href: token.href })
-          : [{ ...marks, text: token.raw }];
-      // Loading a picture would tell another site who is reading, so it becomes a link.
       case 'image':
-        return [
-          siteOf(token.href)
-            ? { ...marks, text: token.text || token.href, href: token.href }
-            : { ...marks, text: token.raw },
-        ];
+        return toLink(token, marks);
       default:
         return [{ ...marks, text: token.raw }];
     }
@@ -67,6 +79,7 @@ function toBlocks(tokens: Token[]): Block[] {
     switch (token.type) {
       case 'space':
       case 'def':
+      case 'checkbox':
         return [];
       case 'paragraph':
       case 'text': {
@@ -79,7 +92,7 @@ function toBlocks(tokens: Token[]): Block[] {
         return {
           kind: 'list',
           start: token.ordered ? Number(token.start) : null,
-          items: token.items.map((item) => toBlocks(item.tokens)),
+          items: token.items.map(({ tokens, checked }) => ({ blocks: toBlocks(tokens), isDone: checked })),
         };
       case 'blockquote':
         return { kind: 'quote', blocks: toBlocks(token.tokens) };
@@ -87,6 +100,7 @@ function toBlocks(tokens: Token[]): Block[] {
         return {
           kind: 'table',
           header: token.header.map((cell) => toSpans(cell.tokens)),
+          align: token.align,
           rows: token.rows.map((row) => row.map((cell) => toSpans(cell.tokens))),
         };
       case 'code':

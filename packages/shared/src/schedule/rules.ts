@@ -27,14 +27,13 @@ export function dueReminderOffset(
   return latest !== undefined && startsAt - latest >= scheduledAt ? latest : null;
 }
 
-/** "40 minutes", "1 hour 20 minutes", "24 hours", "3 days". */
+/** "40 minutes", "1 hour 20 minutes", "24 hours". Further off, people count calendar days: see `formatDaysAhead`. */
 export function formatTimeLeft(milliseconds: number): string {
   const minutes = Math.max(1, Math.round(milliseconds / minute));
   if (minutes < 60) return countOf(minutes, 'minute');
   if (minutes < 180 && minutes % 60 > 0)
     return `${countOf(Math.floor(minutes / 60), 'hour')} ${countOf(minutes % 60, 'minute')}`;
-  const hours = Math.round(minutes / 60);
-  return hours < 48 ? countOf(hours, 'hour') : countOf(Math.round(hours / 24), 'day');
+  return countOf(Math.round(minutes / 60), 'hour');
 }
 
 export interface SeriesPattern {

@@ -1,4 +1,4 @@
-import { dayAt } from './days';
+import { dayAt, daysBetween } from './days';
 import { formatter } from './formatter';
 
 const dayStyles = {
@@ -20,8 +20,12 @@ const dayStyles = {
 
 export type DayStyle = keyof typeof dayStyles;
 
-export function formatDay(day: string, style: DayStyle = 'long'): string {
-  return formatter('UTC', dayStyles[style]).format(new Date(day));
+export const yearOf = (day: string): string => day.slice(0, 4);
+
+/** Given `today`, a day in any other year says which. */
+export function formatDay(day: string, style: DayStyle = 'long', today = day): string {
+  const year = yearOf(day) !== yearOf(today) && ({ year: 'numeric' } as const);
+  return formatter('UTC', { ...dayStyles[style], ...year }).format(new Date(day));
 }
 
 /** "3:30 PM" */
@@ -54,7 +58,20 @@ export function formatZonedTime(
   return here === there ? named : `${named} (${here} your time)`;
 }
 
-/** "Oct 6, 3:30 PM", for when something happened. */
-export function formatMoment(moment: number | string, timeZone: string): string {
-  return `${formatDay(dayAt(moment, timeZone), 'short')}, ${formatTime(moment, timeZone)}`;
+/** "Oct 6, 3:30 PM", or "Oct 6, 2026, 3:30 PM" in another year, for when something happened. */
+export function formatMoment(moment: number | string, timeZone: string, now = Date.now()): string {
+  return `${formatDay(dayAt(moment, timeZone), 'short', dayAt(now, timeZone))}, ${formatTime(moment, timeZone)}`;
+}
+
+/** "Tomorrow, 3:30 PM" or "Starts in 7 days". Today and tomorrow are the viewer's, so it goes by her calendar and clock. */
+export function formatDaysAhead(
+  { startsAt, timeZone }: { startsAt: string; timeZone: string },
+  now: number,
+  viewerZone: string,
+): string {
+  const days = daysBetween(dayAt(now, viewerZone), dayAt(startsAt, viewerZone));
+  const name = ['Today', 'Tomorrow'][days];
+  if (!name) return `Starts in ${days} days`;
+  const time = formatTime(startsAt, viewerZone);
+  return `${name}, ${time}${time === formatTime(startsAt, timeZone) ? '' : ' your time'}`;
 }

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { dayAt, mondayOf } from './days';
-import { formatDay, formatZonedTime } from './format';
+import { formatDay, formatDaysAhead, formatMoment, formatZonedTime } from './format';
 import { toInstant } from './units';
 import { momentAt, wallClockAt } from './wall-clock';
 
@@ -28,4 +28,27 @@ test('a calendar day is shown as itself', () => {
 test('the day depends on the zone, and weeks start on Monday', () => {
   expect(dayAt('2027-01-16T07:30:00Z', 'America/Los_Angeles')).toBe('2027-01-15');
   expect(mondayOf('2027-01-10')).toBe('2027-01-04');
+});
+
+test('a date names its year unless it is this one', () => {
+  expect(formatDay('2027-03-01', 'short', '2027-01-05')).toBe('Mar 1');
+  expect(formatDay('2028-03-01', 'short', '2027-01-05')).toBe('Mar 1, 2028');
+  expect(formatDay('2026-12-29', 'weekday', '2027-01-05')).toBe('Tuesday, December 29, 2026');
+  const now = Date.parse('2027-01-05T12:00:00Z');
+  expect(formatMoment('2027-01-01T03:00:00Z', 'America/New_York', now)).toBe('Dec 31, 2026, 10:00 PM');
+  expect(formatMoment('2027-01-01T03:00:00Z', 'UTC', now)).toBe('Jan 1, 3:00 AM');
+});
+
+test.each([
+  ['2027-01-05T00:30-05:00', '2027-01-12', 'America/New_York', 'Starts in 7 days'],
+  ['2027-01-05T23:30-05:00', '2027-01-12', 'America/New_York', 'Starts in 7 days'],
+  ['2027-01-05T23:30-05:00', '2027-01-07', 'America/New_York', 'Starts in 2 days'],
+  ['2027-01-05T00:30-05:00', '2027-01-06', 'America/New_York', 'Tomorrow, 3:30 PM'],
+  ['2027-01-05T08:00-05:00', '2027-01-05', 'America/New_York', 'Today, 3:30 PM'],
+  ['2027-01-05T22:00-08:00', '2027-01-06', 'America/Los_Angeles', 'Tomorrow, 12:30 PM your time'],
+  ['2027-03-13T23:30-05:00', '2027-03-15', 'America/New_York', 'Starts in 2 days'],
+])('at %s, a New York class on %s, seen from %s, reads "%s"', (now, day, viewerZone, words) => {
+  const timeZone = 'America/New_York';
+  const startsAt = toInstant(momentAt(day, '15:30', timeZone));
+  expect(formatDaysAhead({ startsAt, timeZone }, Date.parse(now), viewerZone)).toBe(words);
 });

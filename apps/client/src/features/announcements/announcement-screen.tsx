@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { useRead } from '#/api/hooks';
 import { deviceTimeZone } from '#/platform/time-zone';
 import { DoubleRule } from '#/ui/figures';
+import { LinkedText } from '#/ui/linked-text';
 import { QueryView } from '#/ui/query-view';
 import { Screen } from '#/ui/screen';
-import { Text } from '#/ui/text';
 
 export function AnnouncementScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -23,7 +23,7 @@ export function AnnouncementScreen(): ReactNode {
         {({ body }) => (
           <>
             <DoubleRule />
-            <Text selectable>{body}</Text>
+            <LinkedText>{body}</LinkedText>
           </>
         )}
       </QueryView>

@@ -12,7 +12,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useMe } from '#/api/me';
 import { countMarks, queueMark, type Roster, sendUnsentMarks, unsentMarksAtom } from '#/api/outbox';
-import { deviceTimeZone } from '#/platform/time-zone';
+import { deviceDay, deviceTimeZone } from '#/platform/time-zone';
 import { tell } from '#/ui/ask';
 import { Button } from '#/ui/button';
 import { EmptyState } from '#/ui/empty-state';
@@ -124,7 +124,7 @@ function Register({ session, students }: Roster): ReactNode {
 }
 
 function describeSession({ startsAt, timeZone, location, cohortName }: Roster['session']): string {
-  const when = `${formatDay(dayAt(startsAt, timeZone), 'weekday')}, ${formatZonedTime(startsAt, timeZone, deviceTimeZone())}`;
+  const when = `${formatDay(dayAt(startsAt, timeZone), 'weekday', deviceDay())}, ${formatZonedTime(startsAt, timeZone, deviceTimeZone())}`;
   return joinDetails(when, location, cohortName);
 }
 

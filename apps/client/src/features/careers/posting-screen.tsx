@@ -12,6 +12,7 @@ import { deviceDay } from '#/platform/time-zone';
 import { Button } from '#/ui/button';
 import { BrandPanel, Figure } from '#/ui/figures';
 import { Row } from '#/ui/layout';
+import { LinkedText } from '#/ui/linked-text';
 import { Fact, Section } from '#/ui/list';
 import { QueryView } from '#/ui/query-view';
 import { Screen } from '#/ui/screen';
@@ -28,7 +29,7 @@ function headline({ deadline, removed }: PostingForMe): { value: string; label: 
   if (isPastDeadline(deadline, deviceDay()))
     return { value: 'Closed', label: `The deadline was ${formatDay(deadline)}.` };
   return {
-    value: formatDay(deadline, 'short'),
+    value: formatDay(deadline, 'short', deviceDay()),
     label: `Applications close ${describeDue(deadline, deviceDay())}.`,
   };
 }
@@ -71,7 +72,12 @@ function Details({ posting }: { posting: PostingForMe }): ReactNode {
       </Section>
       {description && (
         <Section title="About the role" padded>
-          <Text selectable>{description}</Text>
+          {/* Staff have yet to vouch for a suggestion, and may have removed a posting for its links. */}
+          {suggested || posting.removed ? (
+            <Text selectable>{description}</Text>
+          ) : (
+            <LinkedText>{description}</LinkedText>
+          )}
         </Section>
       )}
       <Notice status="neutral" icon={ShieldCheck}>

@@ -26,7 +26,7 @@ export function Progress({
   const reminder =
     remindAt &&
     (notifyReminders
-      ? `We'll remind you on ${formatDay(deviceDay(remindAt), 'weekday')}. `
+      ? `We'll remind you on ${formatDay(deviceDay(remindAt), 'weekday', deviceDay())}. `
       : 'Turn on reminders in Profile to hear before it closes. ');
   return (
     <Section title="Your progress" padded>

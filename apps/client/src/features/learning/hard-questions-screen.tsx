@@ -15,6 +15,7 @@ import { Badge, ProgressBar } from '#/ui/status';
 import { Text } from '#/ui/text';
 import { space, useColors } from '#/ui/theme';
 import { CohortField } from '../programs/cohort-field';
+import { useCurriculum } from './queries';
 
 function QuestionResults({ question }: { question: HardQuestion }): ReactNode {
   const { prompt, lessonTitle, choices, picks, answer, answered, explanation } = question;
@@ -50,6 +51,24 @@ function QuestionResults({ question }: { question: HardQuestion }): ReactNode {
   );
 }
 
+function LessonFilter({ lessonId }: { lessonId: string | undefined }): ReactNode {
+  const options = (useCurriculum().data ?? []).flatMap((module) =>
+    module.lessons.map(({ id, title }) => ({ value: id, label: title, detail: module.title })),
+  );
+  const choose = (id?: string): void => router.setParams({ lessonId: id });
+  return (
+    <SelectField
+      label="Lesson"
+      options={options}
+      value={lessonId}
+      onChange={choose}
+      // A link may name a lesson that has since been deleted.
+      placeholder={lessonId ? 'One lesson' : 'All lessons'}
+      otherwise={{ label: 'All lessons', onPress: () => choose() }}
+    />
+  );
+}
+
 export function HardQuestionsScreen(): ReactNode {
   const { cohortId, lessonId } = useLocalSearchParams<{ cohortId?: string; lessonId?: string }>();
   const query = useRead('GET /hard-questions', { query: { cohortId, lessonId } }, { keepOffline: true });
@@ -80,7 +99,7 @@ export function HardQuestionsScreen(): ReactNode {
   const nothingHard = (
     <EmptyState
       icon={ChartBar}
-      title="Nothing stands out yet"
+      title={lessonId ? 'Nothing stands out in this lesson yet' : 'Nothing stands out yet'}
       message={`A question shows here once at least ${lessonLimits.answersToReport} students have answered it and someone has missed it.`}
     />
   );
@@ -96,6 +115,7 @@ export function HardQuestionsScreen(): ReactNode {
       ) : (
         options.length > 0 && <SelectField label="Cohort" options={options} {...picker} />
       )}
+      {(picker.value || lessonId) && <LessonFilter lessonId={lessonId} />}
       <QueryView
         query={{ ...query, data: query.data?.questions }}
         empty={picker.value ? nothingHard : noCohort}

@@ -1,81 +1,42 @@
-import { type Block, parseMarkdown, type Span } from '@finlit/shared/learning/markdown';
-import { type ComponentProps, createElement, Fragment, type ReactNode, useMemo } from 'react';
-import { Linking, Text as NativeText, Platform, type TextStyle, View } from 'react-native';
+import { type Block, type ListItem, parseMarkdown } from '@finlit/shared/learning/markdown';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import { type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
+import { Icon } from '#/ui/icon';
 import { Row, Stack } from '#/ui/layout';
 import { Text } from '#/ui/text';
 import { radius, space, useColors } from '#/ui/theme';
 import { LessonTool } from './lesson-tool';
+import { inOrder, Line, monospace } from './markdown-line';
+import { MarkdownTable } from './markdown-table';
 
-const monospace = Platform.select({ ios: 'Menlo', default: 'monospace' });
-
-/** Parsed text has no ids and is redrawn whole, so its parts are known by their position. */
-function inOrder(parts: ReactNode[]): ReactNode {
-  return createElement(Fragment, null, ...parts);
-}
-
-function linkProps(href: string): object {
-  if (process.env.EXPO_OS === 'web')
-    return { href, hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' } };
-  return { role: 'link', onPress: () => void Linking.openURL(href) };
-}
-
-function Line({ spans, ...props }: { spans: Span[] } & ComponentProps<typeof Text>): ReactNode {
-  const colors = useColors();
-  const styleOf = ({ bold, italic, struck, code, href }: Span): TextStyle => ({
-    ...(bold && { fontWeight: '800' }),
-    ...(italic && { fontStyle: 'italic' }),
-    ...(struck && { textDecorationLine: 'line-through' }),
-    ...(code && { fontFamily: monospace, backgroundColor: colors.wash }),
-    ...(href && { color: colors.primary, textDecorationLine: 'underline' }),
-  });
+function Marker({ label }: { label: string }): ReactNode {
   return (
-    <Text {...props}>
-      {inOrder(
-        spans.map((span) =>
-          createElement(
-            NativeText,
-            { style: styleOf(span), ...(span.href && linkProps(span.href)) },
-            span.text,
-          ),
-        ),
-      )}
+    <Text
+      color="primary"
+      tabular
+      style={{ minWidth: space.lg + space.xs, flexShrink: 0, fontWeight: '800', lineHeight: 26 }}
+    >
+      {label}
     </Text>
   );
 }
 
-function TableRow({ cells, isHeader }: { cells: Span[][]; isHeader?: boolean }): ReactNode {
-  const colors = useColors();
-  const toCell = (spans: Span[]): ReactNode => (
-    <View role={isHeader ? 'columnheader' : 'cell'} style={{ flex: 1, minWidth: 0 }}>
-      <Line spans={spans} variant={isHeader ? 'label' : 'small'} tabular />
-    </View>
-  );
+/** Part of the text, and not a control. */
+function TaskBox({ isDone }: { isDone: boolean }): ReactNode {
   return (
-    <Row
-      role="row"
-      gap="md"
-      align="flex-start"
-      style={{
-        paddingVertical: space.sm,
-        borderBottomWidth: isHeader ? 2 : 1,
-        borderColor: isHeader ? colors.ink : colors.rule,
-      }}
-    >
-      {inOrder(cells.map(toCell))}
-    </Row>
+    <View accessible role="img" aria-label={isDone ? 'Done' : 'To do'} style={{ paddingTop: 3 }}>
+      <Icon glyph={isDone ? SquareCheck : Square} color="primary" size={20} />
+    </View>
   );
 }
 
 function List({ start, items }: Extract<Block, { kind: 'list' }>): ReactNode {
-  const toItem = (blocks: Block[], index: number): ReactNode => (
+  const toItem = ({ blocks, isDone }: ListItem, index: number): ReactNode => (
     <Row role="listitem" align="flex-start">
-      <Text
-        color="primary"
-        tabular
-        style={{ minWidth: space.lg + space.xs, flexShrink: 0, fontWeight: '800', lineHeight: 26 }}
-      >
-        {start === null ? '•' : `${start + index}.`}
-      </Text>
+      {start !== null && <Marker label={`${start + index}.`} />}
+      {isDone === undefined ? start === null && <Marker label="•" /> : <TaskBox isDone={isDone} />}
       <Stack gap="sm" grow>
         <Blocks blocks={blocks} />
       </Stack>
@@ -91,7 +52,6 @@ function List({ start, items }: Extract<Block, { kind: 'list' }>): ReactNode {
 function Blocks({ blocks }: { blocks: Block[] }): ReactNode {
   const colors = useColors();
   const panel = { padding: space.lg, borderRadius: radius.control, backgroundColor: colors.wash };
-  const toRow = (cells: Span[][]): ReactNode => <TableRow cells={cells} />;
 
   function draw(block: Block): ReactNode {
     switch (block.kind) {
@@ -115,12 +75,7 @@ function Blocks({ blocks }: { blocks: Block[] }): ReactNode {
           </Stack>
         );
       case 'table':
-        return (
-          <View role="table">
-            <TableRow cells={block.header} isHeader />
-            {inOrder(block.rows.map(toRow))}
-          </View>
-        );
+        return <MarkdownTable {...block} />;
       case 'code':
         return (
           <Text variant="small" style={[panel, { fontFamily: monospace }]}>

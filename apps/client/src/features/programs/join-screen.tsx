@@ -9,10 +9,10 @@ import { sessionAtom } from '#/api/session';
 import { FrontDoor } from '#/features/sign-in/front-door';
 import { needsSetUp, withNext } from '#/features/sign-in/next';
 import { Button } from '#/ui/button';
+import { LinkedText } from '#/ui/linked-text';
 import { Fact } from '#/ui/list';
 import { QueryView } from '#/ui/query-view';
 import { Notice } from '#/ui/status';
-import { Text } from '#/ui/text';
 import { formatDates } from './wording';
 
 /** Sends someone who has signed in to her next step: her profile with the school filled in, or the program. */
@@ -51,7 +51,7 @@ export function JoinScreen(): ReactNode {
       <QueryView query={query}>
         {(invitation) => (
           <>
-            {invitation.description !== '' && <Text>{invitation.description}</Text>}
+            {invitation.description !== '' && <LinkedText>{invitation.description}</LinkedText>}
             <View>
               <Fact label="Term">{invitation.term}</Fact>
               <Fact label="Dates">{formatDates(invitation)}</Fact>

@@ -9,10 +9,10 @@ import { ConsentNotice } from '#/features/consent/consent-notice';
 import { useMyEnrollments } from '#/features/enrollment/queries';
 import { RegistrationPanel, WithdrawButton } from '#/features/enrollment/registration-panel';
 import { Button } from '#/ui/button';
+import { LinkedText } from '#/ui/linked-text';
 import { Fact, Section } from '#/ui/list';
 import { QueryView } from '#/ui/query-view';
 import { Screen } from '#/ui/screen';
-import { Text } from '#/ui/text';
 
 /** Only the program's own answer counts its sessions. */
 function useProgram(id: string): Loaded<Program & { sessionCount?: number }> {
@@ -45,7 +45,7 @@ export function ProgramScreen(): ReactNode {
             <QueryView query={enrollments} skeletonRows={1}>
               {() => <RegistrationPanel program={program} mine={mine} />}
             </QueryView>
-            {program.description !== '' && <Text>{program.description}</Text>}
+            {program.description !== '' && <LinkedText>{program.description}</LinkedText>}
             <Section title="Details">
               <Fact label="Starts">{formatDay(program.startDate)}</Fact>
               <Fact label="Ends">{formatDay(program.endDate)}</Fact>

@@ -1,5 +1,4 @@
 import type { ScheduleItem } from '@finlit/shared/schedule/contract';
-import { formatDay } from '@finlit/shared/time/format';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -9,7 +8,7 @@ import { View } from 'react-native';
 import { type Glyph, Icon } from '#/ui/icon';
 import { Row, Stack } from '#/ui/layout';
 import { Text } from '#/ui/text';
-import { dayOf, describeEnd, describePlace, describeStartTime } from './wording';
+import { describeDay, describeEnd, describePlace, describeStartTime } from './wording';
 
 function Line({ glyph, text, detail }: { glyph: Glyph; text: string; detail?: string | null }): ReactNode {
   return (
@@ -34,7 +33,7 @@ export function SessionFacts({ item, inFull }: { item: ScheduleItem; inFull?: bo
   const place = describePlace(item);
   return (
     <Stack gap={inFull ? 'md' : 'sm'}>
-      <Line glyph={CalendarDays} text={formatDay(dayOf(item), 'weekday')} />
+      <Line glyph={CalendarDays} text={describeDay(item)} />
       <Line glyph={Clock} text={describeStartTime(item)} detail={inFull ? describeEnd(item) : null} />
       {place && (
         <Line glyph={item.location ? MapPin : Video} text={place} detail={inFull ? item.schoolName : null} />

@@ -2,7 +2,6 @@ import type { LessonSummary } from '@finlit/shared/learning/contract';
 import type { Session } from '@finlit/shared/schedule/contract';
 import { sessionKindNames } from '@finlit/shared/schedule/kinds';
 import { joinDetails } from '@finlit/shared/text/details';
-import { formatDay } from '@finlit/shared/time/format';
 import { useLocalSearchParams } from 'expo-router';
 import { lazy, type ReactNode, Suspense } from 'react';
 import { useMe } from '#/api/me';
@@ -10,16 +9,16 @@ import { ConsentNotice } from '#/features/consent/consent-notice';
 import { lessonsIn, useCurriculum } from '#/features/learning/queries';
 import { UnverifiedNotice } from '#/features/profile/unverified-notice';
 import { Button } from '#/ui/button';
+import { LinkedText } from '#/ui/linked-text';
 import { QueryView, Skeleton } from '#/ui/query-view';
 import { Screen } from '#/ui/screen';
 import { Notice } from '#/ui/status';
-import { Text } from '#/ui/text';
 import { type OpenedSession, useSession } from './queries';
 import { Rsvp } from './rsvp';
 import { SessionPanel } from './session-panel';
 import { Lesson, Resources, Volunteers } from './session-sections';
 import { useNow } from './use-now';
-import { dayOf, describeStartTime, isOver } from './wording';
+import { describeDay, describeStartTime, isOver } from './wording';
 
 // Staff's forms are large, and a student never needs them.
 const StaffActions = lazy(async () => ({ default: (await import('./staff/session-tools')).StaffActions }));
@@ -39,7 +38,7 @@ function Details({ session, lessons }: { session: OpenedSession; lessons: Lesson
         title="Cancelled"
         action={<Button kind="secondary" compact label="See your schedule" href="/schedule" />}
       >
-        {`This was planned for ${formatDay(dayOf(session), 'weekday')} at ${describeStartTime(session)}. It will not take place.`}
+        {`This was planned for ${describeDay(session)} at ${describeStartTime(session)}. It will not take place.`}
       </Notice>
     );
   }
@@ -53,7 +52,7 @@ function Details({ session, lessons }: { session: OpenedSession; lessons: Lesson
       ) : null}
       {session.withheld === 'unverified' && <UnverifiedNotice />}
 
-      {session.description && <Text>{session.description}</Text>}
+      {session.description && <LinkedText>{session.description}</LinkedText>}
       {session.kind === 'career_event' && !isStaff && !isOver(session, now) && <Rsvp event={session} />}
       <Lesson item={session} lessons={lessons} />
 

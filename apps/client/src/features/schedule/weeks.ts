@@ -15,8 +15,7 @@ const nearWeeks: Record<number, string> = { [-7]: 'Last week', 0: 'This week', 7
 
 function nameWeek(monday: string, today: string): Pick<Week, 'title' | 'dates'> {
   const sunday = addDays(monday, 6);
-  const lastStyle = sunday.slice(0, 4) === today.slice(0, 4) ? 'short' : 'medium';
-  const dates = `${formatDay(monday, 'short')} – ${formatDay(sunday, lastStyle)}`;
+  const dates = `${formatDay(monday, 'short')} – ${formatDay(sunday, 'short', today)}`;
   const name = nearWeeks[daysBetween(mondayOf(today), monday)];
   return name ? { title: name, dates } : { title: dates, dates: null };
 }

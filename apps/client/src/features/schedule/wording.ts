@@ -1,14 +1,19 @@
 import type { ScheduleItem } from '@finlit/shared/schedule/contract';
 import { formatTimeLeft } from '@finlit/shared/schedule/rules';
 import { dayAt } from '@finlit/shared/time/days';
-import { formatDay, formatTime, formatZonedTime } from '@finlit/shared/time/format';
-import { deviceTimeZone } from '#/platform/time-zone';
+import { formatDay, formatDaysAhead, formatTime, formatZonedTime } from '@finlit/shared/time/format';
+import { hour } from '@finlit/shared/time/units';
+import { deviceDay, deviceTimeZone } from '#/platform/time-zone';
 
 type Timed = Pick<ScheduleItem, 'startsAt' | 'endsAt' | 'timeZone'>;
 
 /** The calendar day on which it starts, where it is held. */
 export function dayOf({ startsAt, timeZone }: Timed): string {
   return dayAt(startsAt, timeZone);
+}
+
+export function describeDay(item: Timed): string {
+  return formatDay(dayOf(item), 'weekday', deviceDay());
 }
 
 export function describeStartTime({ startsAt, timeZone }: Timed): string {
@@ -18,7 +23,9 @@ export function describeStartTime({ startsAt, timeZone }: Timed): string {
 export function describeEnd(item: Timed): string {
   const lastDay = dayAt(item.endsAt, item.timeZone);
   const time = formatTime(item.endsAt, item.timeZone);
-  return lastDay === dayOf(item) ? `Ends at ${time}` : `Ends ${formatDay(lastDay, 'short')} at ${time}`;
+  return lastDay === dayOf(item)
+    ? `Ends at ${time}`
+    : `Ends ${formatDay(lastDay, 'short', deviceDay())} at ${time}`;
 }
 
 export function describePlace({
@@ -34,6 +41,7 @@ export function isOver({ endsAt }: Timed, now: number): boolean {
 
 export function describeCountdown(item: Timed, now: number): string {
   const left = Date.parse(item.startsAt) - now;
+  if (left >= 3 * hour) return formatDaysAhead(item, now, deviceTimeZone());
   if (left > 0) return `Starts in ${formatTimeLeft(left)}`;
   return isOver(item, now) ? 'This has ended' : 'Happening now';
 }

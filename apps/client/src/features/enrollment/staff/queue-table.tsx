@@ -16,7 +16,7 @@ import { touchTarget } from '#/ui/theme';
 import { type Decision, decisionsFor } from './decisions';
 import { useDecide } from './use-decide';
 
-const dayOf = (moment: string): string => formatDay(deviceDay(moment), 'short');
+const dayOf = (moment: string): string => formatDay(deviceDay(moment), 'short', deviceDay());
 
 const program: Column<QueueEntry> = {
   title: 'Program',
