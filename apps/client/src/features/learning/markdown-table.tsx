@@ -9,9 +9,9 @@ import { inOrder, Line } from './markdown-line';
 type Table = Extract<Block, { kind: 'table' }>;
 
 /** A generous guess, since text cannot be measured before it is laid out. */
-const letterWidth = 9;
+const letterWidth = 10;
 /** In letters. A sentence wraps at about the first, and only a word longer than the second is ever broken. */
-const wrapsAt = 11;
+const wrapsAt = 10;
 const longestWord = 24;
 
 /** How many letters a column needs, so that no figure or word in it is broken. */

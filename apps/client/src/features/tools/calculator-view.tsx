@@ -1,6 +1,6 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '#/ui/button';
 import { BarChart } from '#/ui/charts/bar-chart';
 import { LineChart, LineChartTable } from '#/ui/charts/line-chart';
@@ -19,11 +19,12 @@ function Headline({
   caption,
   onBrand,
 }: Pick<Outcome, 'figure' | 'caption'> & { onBrand: boolean }): ReactNode {
+  const smaller = figure.length <= 14 ? 'title' : 'lead';
   const fits = useWide() || figure.length <= 9;
   const words = (
     <Stack gap="xs" aria-live="polite">
       <Text
-        variant={fits ? 'figure' : 'title'}
+        variant={fits ? 'figure' : smaller}
         color={onBrand ? 'onBrand' : 'ink'}
         tabular
         style={{ lineHeight: typeScale.figure.lineHeight }}
@@ -73,6 +74,22 @@ function Assumptions({ assumptions }: Pick<Calculator, 'assumptions'>): ReactNod
   );
 }
 
+/** With no answer to show, the chart keeps its room, so that the box that she is typing in stays put. */
+function ChartFrame({ isBlank, children }: { isBlank: boolean; children: ReactNode }): ReactNode {
+  return (
+    <View>
+      <View aria-hidden={isBlank} style={isBlank && { opacity: 0 }}>
+        {children}
+      </View>
+      {isBlank && (
+        <Stack align="center" justify="center" style={StyleSheet.absoluteFill}>
+          <Text color="muted">The chart is waiting for your number.</Text>
+        </Stack>
+      )}
+    </View>
+  );
+}
+
 interface Props {
   calculator: Calculator;
   /** It has the screen to itself, so it takes the oxblood panel and the full width. */
@@ -96,11 +113,10 @@ export function CalculatorView({ calculator, standalone }: Props): ReactNode {
   ) : (
     <Headline figure={figure} caption={caption} onBrand={standalone} />
   );
-  // With no answer to show it keeps its room, so that the box that she is typing in stays put.
   const picture = (
-    <View aria-hidden={Boolean(unreadable)} style={unreadable && { opacity: 0 }}>
+    <ChartFrame isBlank={unreadable !== undefined}>
       {'bars' in chart ? <BarChart {...chart} /> : <LineChart {...chart} height={isSideBySide ? 260 : 140} />}
-    </View>
+    </ChartFrame>
   );
   const lesson = !unreadable && (
     <Notice
