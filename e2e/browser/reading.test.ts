@@ -3,6 +3,7 @@ import { addDays, dayAt } from '@finlit/shared/time/days';
 import { momentAt } from '@finlit/shared/time/wall-clock';
 import { expect, test } from 'vitest';
 import { createWorld } from '../../apps/server/src/testing/world';
+import { samplePosting } from './sample-posting';
 import { startStage } from './stage';
 
 const zone = 'America/New_York';
@@ -89,11 +90,7 @@ test('a countdown goes by calendar days, and a deadline in another year says whi
   const nextYear = Number(today.slice(0, 4)) + 1;
   await (await add.person('staff')).call('POST /postings', {
     body: {
-      title: 'Summer teller',
-      employer: 'Harborline Bank',
-      location: 'Albany',
-      type: 'internship',
-      applyUrl: 'https://example.org/apply',
+      ...samplePosting,
       deadline: `${nextYear}-03-01`,
     },
   });

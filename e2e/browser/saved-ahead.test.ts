@@ -3,6 +3,7 @@ import { hour, minute } from '@finlit/shared/time/units';
 import { expect, test } from 'vitest';
 import { samplePdf } from '../../apps/server/src/testing/pdf';
 import { createWorld } from '../../apps/server/src/testing/world';
+import { samplePosting } from './sample-posting';
 import { untilInstalled, untilSaved, withWorker } from './saved-copy';
 import { startStage } from './stage';
 
@@ -13,15 +14,7 @@ test('her screens open from a cold start, though she had opened only her profile
   await world.staff.call('POST /resources', {
     body: { title: 'Budget worksheet', url: 'https://example.org/a', roles: ['student'] },
   });
-  await world.staff.call('POST /postings', {
-    body: {
-      title: 'Summer teller',
-      employer: 'Harborline Bank',
-      location: 'Albany',
-      type: 'internship',
-      applyUrl: 'https://example.org/apply',
-    },
-  });
+  await world.staff.call('POST /postings', { body: samplePosting });
   const screens = {
     '/': 'Next session',
     '/schedule': 'Your first budget',

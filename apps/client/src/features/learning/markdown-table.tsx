@@ -1,9 +1,10 @@
 import type { Block, Span } from '@finlit/shared/learning/markdown';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { Row, Stack } from '#/ui/layout';
+import { Stack } from '#/ui/layout';
+import { RuledRow } from '#/ui/ruled-row';
 import { Text } from '#/ui/text';
-import { space, useColors } from '#/ui/theme';
+import { space } from '#/ui/theme';
 import { inOrder, Line } from './markdown-line';
 
 type Table = Extract<Block, { kind: 'table' }>;
@@ -24,7 +25,6 @@ function lettersFor(cells: Span[][]): number {
 
 /** Where its columns do not fit, it scrolls sideways. */
 export function MarkdownTable({ header, align, rows }: Table): ReactNode {
-  const colors = useColors();
   const { fontScale } = useWindowDimensions();
   const [room, setRoom] = useState(0);
   const widths = header.map(
@@ -48,20 +48,7 @@ export function MarkdownTable({ header, align, rows }: Table): ReactNode {
         />
       </View>
     );
-    return (
-      <Row
-        role="row"
-        gap="md"
-        align="flex-start"
-        style={{
-          paddingVertical: space.sm,
-          borderBottomWidth: isHeader ? 2 : 1,
-          borderColor: isHeader ? colors.ink : colors.rule,
-        }}
-      >
-        {inOrder(cells.map(drawCell))}
-      </Row>
-    );
+    return <RuledRow isHeader={isHeader}>{inOrder(cells.map(drawCell))}</RuledRow>;
   }
 
   return (

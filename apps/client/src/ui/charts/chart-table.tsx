@@ -3,8 +3,8 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../button';
 import { Row } from '../layout';
+import { RuledRow } from '../ruled-row';
 import { Text } from '../text';
-import { space, useColors } from '../theme';
 
 interface Props {
   title: string;
@@ -15,20 +15,10 @@ interface Props {
 
 /** A chart's numbers as a table, behind a button. */
 export function ChartTable({ title, headings, rows }: Props): ReactNode {
-  const colors = useColors();
   const [isOpen, setOpen] = useState(false);
   const label = isOpen ? 'Hide the numbers' : 'Show the numbers';
   const line = (cells: string[], isHead: boolean): ReactNode => (
-    <Row
-      key={cells[0]}
-      role="row"
-      align="flex-end"
-      style={{
-        paddingVertical: space.sm,
-        borderBottomWidth: isHead ? 2 : 1,
-        borderColor: isHead ? colors.ink : colors.rule,
-      }}
-    >
+    <RuledRow key={cells[0]} isHeader={isHead}>
       {headings.map((heading, column) => (
         <View key={heading} role={isHead ? 'columnheader' : 'cell'} style={{ flex: 1 }}>
           <Text
@@ -40,7 +30,7 @@ export function ChartTable({ title, headings, rows }: Props): ReactNode {
           </Text>
         </View>
       ))}
-    </Row>
+    </RuledRow>
   );
   return (
     <View>
