@@ -1,4 +1,5 @@
 import type { Preview } from '@finlit/shared/api/preview';
+import type { LooseCall } from '@finlit/shared/api/request';
 import type { CallOf, PreviewKey, ResponseOf } from '@finlit/shared/api/types';
 import { request } from '#/api/client';
 import { useWrite } from '#/api/hooks';
@@ -10,7 +11,7 @@ export interface ChangeQuestion extends Omit<Question, 'message'> {
   message?: string;
 }
 
-type Send<Key extends PreviewKey, Answer = ResponseOf<Key>> = (call: CallOf<Key>) => Promise<Answer>;
+
 
 /**
  * `useWrite` for a change that can touch other records or people: she sees what it will do, and is asked.
@@ -19,13 +20,14 @@ type Send<Key extends PreviewKey, Answer = ResponseOf<Key>> = (call: CallOf<Key>
 export function useChange<Key extends PreviewKey>(
   key: Key,
 ): (call: CallOf<Key>, question: ChangeQuestion) => Promise<ResponseOf<Key>> {
-  const write = useWrite(key) as Send<Key>;
-  const tryOut = request.bind(null, key) as unknown as Send<Key, Preview>;
+  const write = useWrite(key) as unknown as (call: LooseCall) => Promise<ResponseOf<Key>>;
+const tryOut = request as (key: PreviewKey, call: LooseCall) => Promise<unknown>;
   return async (call, { message, ...question }) => {
-    const preview = await tryOut({ ...call, query: { ...call.query, preview: true } });
+    const values = call as LooseCall;
+const preview = (await tryOut(key, { ...values, query: { ...values.query, preview: true } })) as Preview;
     const isPlain = message === undefined && preview.consequences.length === 0;
     if (!isPlain && !(await ask({ ...question, message: <Consequences lead={message} preview={preview} /> })))
       throw new Declined();
-    return write(call);
+    return write(values);
   };
 }

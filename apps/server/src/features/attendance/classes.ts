@@ -4,7 +4,6 @@ import type { SqlBool } from 'kysely';
 import { sql } from 'kysely';
 import type { SeatPeriod } from '../../belonging/membership';
 import { selectSeatPeriods } from '../../belonging/membership';
-import { unindexed } from '../../db/dialect';
 import type { Database } from '../../db/tables';
 import { inBatches } from '../../db/values';
 import type { CountedClass, HeldClass } from './tally';
@@ -20,7 +19,7 @@ export function selectHeldClasses(db: Database, now: number) {
   return db
     .selectFrom('cohorts')
     .innerJoin('sessions', 'sessions.cohortId', 'cohorts.id')
-    .where(unindexed('sessions.startsAt'), '<=', now)
+    .where('sessions.startsAt', '<=', now)
     .where('sessions.cancelledAt', 'is', null);
 }
 

@@ -26,21 +26,27 @@ export async function listRecords(
   if (programId) students = students.where('programs.id', '=', programId);
   const order = programId
     ? ({ by: 'users.searchText', id: 'enrollments.id' } as const)
-    : ({ by: 'programs.id', id: 'enrollments.id', descending: true, isNarrow } as const);
+    : ({ by: 'enrollments.programId', id: 'enrollments.id', descending: true, isNarrow } as const);
   if (!only) {
     const { items, nextCursor } = await readPage(students, query, order, (row) => row);
     return { items: await toRecords(db, items, now), nextCursor };
   }
 
   // Programs where nobody could qualify are passed over whole. The records then decide.
-  students = students.where(await readEndedCondition(db, now), '=', sql.lit(only === 'completed'));
+  let programs = db
+    .selectFrom('programs')
+    .innerJoin('schools', 'schools.id', 'programs.schoolId')
+    .select('programs.id')
+    .where(await readEndedCondition(db, now), '=', sql.lit(only === 'completed'));
+  if (programId) programs = programs.where('programs.id', '=', programId);
   if (only === 'drifting') {
     const taken = selectHeldClasses(db, now)
       .select(db.fn.countAll().as('count'))
       .where('cohorts.programId', '=', sql.ref<string>('programs.id'))
       .where(wasTaken);
-    students = students.where(taken, '>=', missesThatMeanDrifting);
+    programs = programs.where(taken, '>=', missesThatMeanDrifting);
   }
+  students = students.where('enrollments.programId', 'in', programs);
   return readSiftedPage(students, query, order, async (rows) =>
     (await toRecords(db, rows, now)).filter((record) => record[only]),
   );
