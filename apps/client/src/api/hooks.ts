@@ -18,7 +18,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useRef } from 'react';
+import { useId } from 'react';
 import { request } from './client';
 import { isWithdrawn } from './failure';
 
@@ -126,17 +126,26 @@ export function orFromList<Item extends { id: string }>(
 // It only has to differ among one person's own requests.
 const newIdempotencyKey = (): string => `${Date.now()}-${Math.random()}`;
 
-/** Gives a function that sends a change and then refreshes whatever is shown. A retry after a failure makes one record. */
+/** The latest change on this device, while it has not been seen to work. */
+let unconfirmed: { sender: string; idempotencyKey: string } | null = null;
+
+/**
+ * Gives a function that sends a change and then refreshes whatever is shown. A retry after a failure makes one record.
+ * Once she has made some other change, which may have undone the first, the same request is a new one.
+ */
 export function useWrite<Key extends RouteKey>(
   key: Key,
 ): (...call: CallArguments<Key>) => Promise<ResponseOf<Key>> {
   const queryClient = useQueryClient();
-  const idempotencyKey = useRef(newIdempotencyKey());
+  const sender = useId();
   return async (...[call]) => {
+    const attempt =
+      unconfirmed?.sender === sender ? unconfirmed : { sender, idempotencyKey: newIdempotencyKey() };
+    unconfirmed = attempt;
     try {
-      const keyed = key.startsWith('POST') ? { idempotencyKey: idempotencyKey.current } : {};
+      const keyed = key.startsWith('POST') ? { idempotencyKey: attempt.idempotencyKey } : {};
       const answer = await loosely(key, { ...keyed, ...(call as LooseCall) });
-      idempotencyKey.current = newIdempotencyKey();
+      if (unconfirmed === attempt) unconfirmed = null;
       return answer as ResponseOf<Key>;
     } finally {
       // A refusal often means that the screen was out of date, so it refreshes then too.

@@ -42,8 +42,9 @@ export function ProgramScreen(): ReactNode {
       <QueryView query={query}>
         {(program) => (
           <>
+            {/* The key makes Register a new request, and no retry, once she has seen her status change. */}
             <QueryView query={enrollments} skeletonRows={1}>
-              {() => <RegistrationPanel program={program} mine={mine} />}
+              {() => <RegistrationPanel key={mine?.status} program={program} mine={mine} />}
             </QueryView>
             {program.description !== '' && <LinkedText>{program.description}</LinkedText>}
             <Section title="Details">
