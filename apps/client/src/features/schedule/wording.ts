@@ -1,7 +1,7 @@
 import type { ScheduleItem } from '@finlit/shared/schedule/contract';
 import { formatTimeLeft } from '@finlit/shared/schedule/rules';
 import { dayAt } from '@finlit/shared/time/days';
-import { formatDay, formatDaysAhead, formatTime, formatZonedTime } from '@finlit/shared/time/format';
+import { formatDay, formatDaysAhead, formatZonedTime } from '@finlit/shared/time/format';
 import { hour } from '@finlit/shared/time/units';
 import { deviceDay, deviceTimeZone } from '#/platform/time-zone';
 
@@ -22,7 +22,7 @@ export function describeStartTime({ startsAt, timeZone }: Timed): string {
 
 export function describeEnd(item: Timed): string {
   const lastDay = dayAt(item.endsAt, item.timeZone);
-  const time = formatTime(item.endsAt, item.timeZone);
+  const time = formatZonedTime(item.endsAt, item.timeZone, deviceTimeZone());
   return lastDay === dayOf(item)
     ? `Ends at ${time}`
     : `Ends ${formatDay(lastDay, 'short', deviceDay())} at ${time}`;
