@@ -72,6 +72,7 @@ test("the browser's history does not tell the next person who a concern was abou
   await app.type('What happened?', 'Something private');
   await app.see(volunteer.name);
   await app.press('Profile');
+  await app.press('Discard');
   await app.press('Sign out');
   await signIn(app, backstage, outsider.email);
   await app.see('New resources');

@@ -6,6 +6,7 @@ import { navigationRef } from 'expo-router/build/global-state/navigationRef';
 import { getMockContext } from 'expo-router/testing-library';
 import { getDefaultStore } from 'jotai';
 import { createElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { sessionAtom } from '#/api/session';
 import type { Driver } from '../driver';
 import { current, newHardware } from './hardware';
@@ -62,6 +63,10 @@ function findControl(name: string | RegExp) {
 const isDisabled = (control: ReturnType<typeof findControl>): boolean =>
   Boolean(control.props.accessibilityState?.disabled);
 
+/** Rows that have just moved take no press for a moment. */
+const isResting = (control: ReturnType<typeof findControl>): boolean =>
+  StyleSheet.flatten(control.props.style)?.pointerEvents === 'none';
+
 /** One JavaScript engine runs every phone, so turning to another phone quits this one's app and launches hers. */
 export function createPhoneDriver(): PhoneDriver {
   const hardware = newHardware();
@@ -89,7 +94,7 @@ export function createPhoneDriver(): PhoneDriver {
 
   async function press(name: string | RegExp): Promise<void> {
     const control = await look(`press "${name}"`, () =>
-      last([findControl(name)].filter((found) => !isDisabled(found))),
+      last([findControl(name)].filter((found) => !isDisabled(found) && !isResting(found))),
     );
     await fireEvent.press(control);
   }

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { describeFailure, hasCode, isWithdrawn } from '#/api/failure';
 import type { Loaded } from '#/api/hooks';
 import { Button } from './button';
+import { MovingRows } from './double-press';
 import { EmptyState } from './empty-state';
 import { Row, Stack } from './layout';
 import { Notice } from './status';
@@ -57,7 +58,7 @@ export function QueryView<Data>({ query, empty, skeletonRows, children }: Props<
           {describeFailure(error)}
         </Notice>
       )}
-      {isEmpty ? empty : children(data)}
+      <MovingRows rows={data}>{isEmpty ? empty : children(data)}</MovingRows>
       {more && (
         <Row justify="center" style={{ paddingTop: space.md }}>
           <Button kind="secondary" label="Show more" onPress={more.load} busy={more.isLoading} needsNetwork />

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useId } from 'react';
 import {
   type GestureResponderEvent,
   Pressable,
@@ -7,7 +7,9 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { isDoublePress, useRowsJustMoved } from './double-press';
 import { type Color, useColors } from './theme';
+import { leave } from './unsaved';
 
 export interface TapProps extends Omit<PressableProps, 'style' | 'onPress'> {
   /** A screen of this app. On the web it makes a real link. */
@@ -23,14 +25,17 @@ const isWeb = process.env.EXPO_OS === 'web';
 /** The base of everything that can be pressed. */
 export function Tap({ href, onPress, style, highlight, ...props }: TapProps): ReactNode {
   const colors = useColors();
+  const id = useId();
+  const isResting = useRowsJustMoved();
+  const isChoice = ['checkbox', 'radio', 'switch'].includes(props.role ?? '');
 
   function press(event?: GestureResponderEvent): void {
     const { ctrlKey, metaKey } = (event ?? {}) as Partial<MouseEvent>;
     if (href && (ctrlKey || metaKey)) return;
+    if (href) event?.preventDefault();
+    if (event && isDoublePress(id, event.nativeEvent ?? {}, isChoice)) return;
     onPress?.();
-    if (!href) return;
-    event?.preventDefault();
-    router.navigate(href);
+    if (href) void leave(() => router.navigate(href));
   }
 
   // react-native-web presses only buttons with the space bar, but people expect it of these roles too.
@@ -39,19 +44,19 @@ export function Tap({ href, onPress, style, highlight, ...props }: TapProps): Re
     event.preventDefault();
     press();
   }
-  const takesSpace = ['checkbox', 'radio', 'switch'].includes(props.role ?? '');
 
   return (
     <Pressable
       role={href ? 'link' : 'button'}
       {...(isWeb && {
         href: props.disabled ? undefined : href,
-        onKeyDown: takesSpace ? pressWithSpace : undefined,
+        onKeyDown: isChoice ? pressWithSpace : undefined,
       })}
       {...props}
       onPress={press}
       style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
         style,
+        isResting && { pointerEvents: 'none' },
         (pressed || hovered) &&
           (highlight ? { backgroundColor: colors[highlight] } : { opacity: pressed ? 0.75 : 0.92 }),
       ]}

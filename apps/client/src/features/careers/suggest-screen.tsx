@@ -1,8 +1,8 @@
 import { postingInput } from '@finlit/shared/careers/inputs';
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useWrite } from '#/api/hooks';
 import { toast } from '#/platform/toast';
-import { FormFailure, SubmitButton, useLeaveGuard } from '#/ui/form/form-parts';
+import { FormFailure, SubmitButton } from '#/ui/form/form-parts';
 import { useForm } from '#/ui/form/use-form';
 import { Stack } from '#/ui/layout';
 import { goBack, Screen } from '#/ui/screen';
@@ -12,21 +12,15 @@ const back = '/careers?view=suggestions';
 
 export function SuggestScreen(): ReactNode {
   const suggest = useWrite('POST /me/suggested-postings');
-  const [isSent, setSent] = useState(false);
   const form = useForm({
     schema: postingInput,
     initial: blankPosting,
     async onSubmit(body) {
       await suggest({ body });
       toast('Sent to staff. Thank you!');
-      setSent(true);
+      goBack(back);
     },
   });
-  useLeaveGuard({ ...form, isDirty: form.isDirty && !isSent });
-  // She leaves only after the guard has seen that there is nothing left to lose.
-  useEffect(() => {
-    if (isSent) goBack(back);
-  }, [isSent]);
 
   return (
     <Screen

@@ -14,8 +14,8 @@ export function DetailsDialog({ onClose }: { onClose(): void }): ReactNode {
   const form = useForm({
     schema: profileChanges,
     initial: { name, phone, employer, version },
-    async onSubmit(body) {
-      await save({ body });
+    async onSubmit(_, changes) {
+      await save({ body: changes });
       toast('Profile saved');
       onClose();
     },

@@ -23,6 +23,7 @@ import { useForm } from '#/ui/form/use-form';
 import { Stack } from '#/ui/layout';
 import { QueryView } from '#/ui/query-view';
 import { Text } from '#/ui/text';
+import { leave } from '#/ui/unsaved';
 import { BirthMonthField } from './birth-month-field';
 
 function ProfileForm({ imported }: { imported: User | undefined }): ReactNode {
@@ -119,7 +120,7 @@ export function WelcomeScreen(): ReactNode {
       subtitle={user ? 'Your place is ready. Just one question first.' : undefined}
     >
       <QueryView query={profile}>{() => <ProfileForm imported={user ?? undefined} />}</QueryView>
-      <Button kind="quiet" compact label="Sign out" onPress={signOut} />
+      <Button kind="quiet" compact label="Sign out" onPress={() => leave(signOut)} />
     </FrontDoor>
   );
 }

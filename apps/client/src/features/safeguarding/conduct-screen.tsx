@@ -2,6 +2,7 @@ import type { Conduct } from '@finlit/shared/safeguarding/contract';
 import { conductInput } from '@finlit/shared/safeguarding/inputs';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import { request } from '#/api/client';
 import { useRead, useWrite } from '#/api/hooks';
 import { useMe } from '#/api/me';
 import { toast } from '#/platform/toast';
@@ -29,6 +30,7 @@ function EditDialog({
   const form = useForm({
     schema: conductInput,
     initial: { text, version, askAgain: false },
+    readNewest: () => request('GET /conduct'),
     async onSubmit(body) {
       await save({ body });
       toast('Code of conduct saved');

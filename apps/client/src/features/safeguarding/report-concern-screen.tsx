@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useWrite } from '#/api/hooks';
 import { Button } from '#/ui/button';
 import { EmptyState } from '#/ui/empty-state';
-import { FormFailure, SubmitButton, useLeaveGuard } from '#/ui/form/form-parts';
+import { FormFailure, SubmitButton } from '#/ui/form/form-parts';
 import { TextField } from '#/ui/form/text-field';
 import { useForm } from '#/ui/form/use-form';
 import { Stack } from '#/ui/layout';
@@ -25,7 +25,6 @@ function ConcernForm({ onSent }: { onSent(): void }): ReactNode {
       onSent();
     },
   });
-  useLeaveGuard(form);
   return (
     <Stack gap="lg">
       {subject ? (

@@ -18,6 +18,7 @@ export function EmailForm({ method, email, onSent }: Props & { onSent(email: str
   const form = useForm({
     schema: codeRequestInput,
     initial: { email },
+    leavesFreely: true,
     async onSubmit(values) {
       await method.sendCode(values.email);
       onSent(values.email);
@@ -37,6 +38,7 @@ export function CodeForm({ method, email, onChangeEmail }: Props & { onChangeEma
   const form = useForm({
     schema: signInInput,
     initial: { email, code: '' },
+    leavesFreely: true,
     onSubmit: ({ code }) => method.verifyCode(email, code),
   });
 

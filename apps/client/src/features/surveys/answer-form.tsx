@@ -12,7 +12,7 @@ import type { ReactNode } from 'react';
 import { useWrite } from '#/api/hooks';
 import { toast } from '#/platform/toast';
 import { optionsOf } from '#/ui/chips';
-import { FormFailure, SubmitButton, useLeaveGuard } from '#/ui/form/form-parts';
+import { FormFailure, SubmitButton } from '#/ui/form/form-parts';
 import { useForm } from '#/ui/form/use-form';
 import { Stack } from '#/ui/layout';
 import { Section } from '#/ui/list';
@@ -36,7 +36,6 @@ export function AnswerForm({ survey, round }: { survey: SurveyForm; round: Round
       toast('Answers sent');
     },
   });
-  useLeaveGuard(form);
   const required = ['interest', ...survey.questions.map((_, index) => `choices.${index}` as const)] as const;
   const hasSkipped = required.some((name) => form.field(name).error);
 

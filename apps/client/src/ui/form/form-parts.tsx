@@ -1,5 +1,5 @@
-import { usePreventRemove } from 'expo-router';
-import { Children, type ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { Children, type ReactNode, useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 import { askToDiscard } from '../ask';
 import { Button } from '../button';
@@ -55,7 +55,12 @@ export function FormDialog({
   extra,
   children,
 }: FormDialogProps): ReactNode {
-  useLeaveGuard(form);
+  // Closing may change the address, so it waits until this screen is the one that the address names.
+  const isAbandoned = useIsFocused() && form.wasDiscarded;
+  const closeAbandoned = useEffectEvent(onClose);
+  useEffect(() => {
+    if (isAbandoned) closeAbandoned();
+  }, [isAbandoned]);
 
   async function close(): Promise<void> {
     if (!form.isDirty || (await askToDiscard())) onClose();
@@ -76,11 +81,4 @@ export function FormDialog({
       {children}
     </Dialog>
   );
-}
-
-/** Asks before Back or a reload takes her away from an unsaved form. */
-export function useLeaveGuard(form: FormStatus): void {
-  usePreventRemove(form.isDirty && !form.isSubmitting, async ({ repeat }) => {
-    if (await askToDiscard()) repeat();
-  });
 }

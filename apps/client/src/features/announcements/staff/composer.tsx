@@ -3,7 +3,7 @@ import { checkInput } from '@finlit/shared/input/check';
 import { roleGroupNames, roles } from '@finlit/shared/people/roles';
 import { countOf, formatCount } from '@finlit/shared/text/counts';
 import { useQuery } from '@tanstack/react-query';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { request } from '#/api/client';
 import { ApiFailure } from '#/api/failure';
 import { useWrite } from '#/api/hooks';
@@ -11,11 +11,11 @@ import { useCohortOptions } from '#/features/programs/cohort-field';
 import { useProgramOptions } from '#/features/programs/program-field';
 import { useSchoolOptions } from '#/features/schools/school-field';
 import { toast } from '#/platform/toast';
-import { ask } from '#/ui/ask';
+import { ask, Declined } from '#/ui/ask';
 import { optionsOf } from '#/ui/chips';
 import { Figure } from '#/ui/figures';
 import { ChoiceField, MultiChoiceField } from '#/ui/form/choice-fields';
-import { FormFailure, SubmitButton, useLeaveGuard } from '#/ui/form/form-parts';
+import { FormFailure, SubmitButton } from '#/ui/form/form-parts';
 import { MultiSelectField } from '#/ui/form/select-field';
 import { TextField } from '#/ui/form/text-field';
 import { useForm } from '#/ui/form/use-form';
@@ -32,6 +32,7 @@ const places = {
   programIds: { label: 'Programs', options: useProgramOptions, hint: membersOnly },
   cohortIds: { label: 'Cohorts', options: useCohortOptions, hint: 'Verified members only.' },
 };
+const placeKinds = Object.keys(places) as (keyof typeof places)[];
 const scopeNames = {
   everywhere: 'Everywhere',
   schoolIds: 'Schools',
@@ -60,7 +61,6 @@ function HeadCount({ audience }: { audience: Audience }): ReactNode {
 
 export function Composer({ onSent }: { onSent(): void }): ReactNode {
   const send = useWrite('POST /announcements');
-  const [scope, setScope] = useState<Scope>('everywhere');
   const form = useForm({
     schema: announcementInput,
     initial: { title: '', body: '', audience: { roles: [...roles] } },
@@ -70,18 +70,16 @@ export function Composer({ onSent }: { onSent(): void }): ReactNode {
       const people = countOf(headCount, 'person', 'people');
       const message = `${audienceLabel}. Once it is sent, it can't be changed or taken back.`;
       if (!(await ask({ title: `Send to ${people}?`, message, action: 'Send now', cancel: 'Keep editing' })))
-        return;
+        throw new Declined();
       await send({ body });
       toast(`Sending to ${people}`);
       onSent();
     },
   });
-  // Backing out of the question counts as a save to the form, though nothing was sent.
-  useLeaveGuard({ ...form, isDirty: Boolean(form.values.title || form.values.body) });
+  const scope = placeKinds.find((kind) => form.values.audience?.[kind]) ?? 'everywhere';
 
   function chooseScope(next: Scope): void {
     if (next === scope) return;
-    setScope(next);
     form.set('audience', {
       roles: form.values.audience?.roles,
       ...(next !== 'everywhere' && { [next]: [] }),

@@ -1,6 +1,7 @@
 import { type ThresholdInput, thresholdInput } from '@finlit/shared/attendance/inputs';
 import Award from 'lucide-react-native/icons/award';
 import { type ReactNode, useState } from 'react';
+import { request } from '#/api/client';
 import { useRead, useWrite } from '#/api/hooks';
 import { toast } from '#/platform/toast';
 import { Button } from '#/ui/button';
@@ -20,6 +21,7 @@ function ThresholdDialog({ programId, initial, onClose }: DialogProps): ReactNod
   const form = useForm({
     schema: thresholdInput,
     initial,
+    readNewest: () => request('GET /programs/:id/attendance-threshold', { params: { id: programId } }),
     async onSubmit(body) {
       await save({ params: { id: programId }, body });
       toast('Threshold saved');

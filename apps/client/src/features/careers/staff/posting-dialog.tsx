@@ -24,8 +24,8 @@ export function PostingDialog({ posting, onClose }: { posting?: Posting; onClose
   const form = useForm({
     schema,
     initial: posting ? valuesOf(posting) : blankPosting,
-    async onSubmit(body) {
-      await (posting ? update({ params: { id: posting.id }, body }) : create({ body }));
+    async onSubmit(body, changes) {
+      await (posting ? update({ params: { id: posting.id }, body: changes }) : create({ body }));
       toast(posting ? 'Posting saved' : 'Posting added');
       onClose();
     },

@@ -4,12 +4,13 @@ import * as field from '@finlit/shared/input/fields';
 import { router } from 'expo-router';
 import type { ObjectSchema } from 'joi';
 import { type ReactNode, useState } from 'react';
+import { request } from '#/api/client';
 import { hasCode } from '#/api/failure';
 import { useWrite } from '#/api/hooks';
 import { ProgramField } from '#/features/programs/program-field';
 import { SessionField } from '#/features/schedule/session-field';
 import { toast } from '#/platform/toast';
-import { ask } from '#/ui/ask';
+import { ask, Declined } from '#/ui/ask';
 import { Chips, optionsOf } from '#/ui/chips';
 import { FormDialog } from '#/ui/form/form-parts';
 import { TextField } from '#/ui/form/text-field';
@@ -42,7 +43,7 @@ export function NewRequirementDialog({ onClose }: { onClose(): void }): ReactNod
         if (!hasCode(error, 'stale')) throw error;
         const message = 'Signatures so far stay valid, and keep the text that was signed.';
         if (!(await ask({ title: 'It already has a consent form', message, action: 'Replace its text' })))
-          return;
+          throw new Declined();
         await save({ params: { id }, body: { text } });
       }
       toast('Consent is now required');
@@ -86,6 +87,7 @@ export function EditRequirementDialog({
   const form = useForm({
     schema: requirementInput,
     initial: { text, required, version },
+    readNewest: () => request('GET /consent-requirements/:id', { params: { id } }),
     async onSubmit(body) {
       await save({ params: { id }, body });
       toast('Consent form saved');

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useReducer } from 'react';
+import type { ReactNode } from 'react';
 import { useRead } from '#/api/hooks';
 import { QueryView } from '#/ui/query-view';
 import { Screen } from '#/ui/screen';
@@ -10,16 +10,13 @@ export function LessonEditorScreen(): ReactNode {
   const { id, moduleId } = useLocalSearchParams<{ id: string; moduleId?: string }>();
   const isNew = id === 'new';
   const query = useRead('GET /lessons/:id/draft', { params: { id } }, { enabled: !isNew });
-  const [restarts, restart] = useReducer((count: number) => count + 1, 0);
   return (
     <Screen title={isNew ? 'New lesson' : 'Edit lesson'} width="wide" back={curriculumPath}>
       {query.data?.starter && <StarterNotice />}
       {isNew ? (
-        <LessonForm moduleId={moduleId} onOutdated={restart} />
+        <LessonForm moduleId={moduleId} />
       ) : (
-        <QueryView query={query}>
-          {(draft) => <LessonForm key={`${id}-${restarts}`} draft={draft} onOutdated={restart} />}
-        </QueryView>
+        <QueryView query={query}>{(draft) => <LessonForm key={id} draft={draft} />}</QueryView>
       )}
     </Screen>
   );

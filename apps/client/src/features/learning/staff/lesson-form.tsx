@@ -2,14 +2,14 @@ import type { LessonDraft } from '@finlit/shared/learning/contract';
 import { type LessonChanges, type LessonInput, lessonChanges } from '@finlit/shared/learning/inputs';
 import { lessonKindNames } from '@finlit/shared/learning/names';
 import { countOf } from '@finlit/shared/text/counts';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useWrite } from '#/api/hooks';
 import { toast } from '#/platform/toast';
 import type { Question } from '#/ui/ask';
 import { optionsOf } from '#/ui/chips';
 import { DeleteButton } from '#/ui/delete-button';
 import { ChoiceField } from '#/ui/form/choice-fields';
-import { FormFailure, SubmitButton, useLeaveGuard } from '#/ui/form/form-parts';
+import { FormFailure, SubmitButton } from '#/ui/form/form-parts';
 import { SelectField } from '#/ui/form/select-field';
 import { TextField } from '#/ui/form/text-field';
 import { Toggle } from '#/ui/form/toggles';
@@ -62,11 +62,9 @@ interface Props {
   /** Left out for a new lesson. */
   draft?: LessonDraft;
   moduleId?: string;
-  /** A newer draft has arrived and nothing has been typed, so the form can start again from it. */
-  onOutdated(): void;
 }
 
-export function LessonForm({ draft, moduleId, onOutdated }: Props): ReactNode {
+export function LessonForm({ draft, moduleId }: Props): ReactNode {
   const create = useWrite('POST /lessons');
   const update = useWrite('PATCH /lessons/:id');
   const remove = useWrite('DELETE /lessons/:id');
@@ -74,18 +72,20 @@ export function LessonForm({ draft, moduleId, onOutdated }: Props): ReactNode {
   const form = useForm({
     schema: lessonChanges,
     initial: startingValues(draft, moduleId),
-    async onSubmit(body) {
-      await (draft ? update({ params: { id: draft.id }, body }) : create({ body: body as LessonInput }));
+    async onSubmit(values, changes) {
+      // Given a new link alone, the server would guess the format from it.
+      const body = changes.url ? { ...changes, kind: values.kind } : changes;
+      await (draft ? update({ params: { id: draft.id }, body }) : create({ body: values as LessonInput }));
       toast('Lesson saved');
       goBack(curriculumPath);
     },
   });
-  useLeaveGuard(form);
-  const { kind, version } = form.values;
-  const isOutdated = version !== draft?.version && !form.isDirty;
-  useEffect(() => {
-    if (isOutdated) onOutdated();
-  }, [isOutdated, onOutdated]);
+  const { kind } = form.values;
+
+  function leaveDeleted(): void {
+    form.discard();
+    goBack(curriculumPath);
+  }
 
   return (
     <Stack gap="xl">
@@ -105,7 +105,7 @@ export function LessonForm({ draft, moduleId, onOutdated }: Props): ReactNode {
               {...form.field('body')}
             />
           )}
-          {kind === 'pdf' && <SourceField url={form.field('url')} fileKey={form.field('fileKey')} />}
+          {kind === 'pdf' && <SourceField form={form} />}
           {kind === 'page' && <TextField label="Link" kind="link" {...form.field('url')} />}
         </Stack>
         <Stack gap="xl">
@@ -131,7 +131,7 @@ export function LessonForm({ draft, moduleId, onOutdated }: Props): ReactNode {
             question={deleteQuestion(draft)}
             remove={() => remove({ params: { id: draft.id } })}
             done="Lesson deleted"
-            onDone={() => goBack(curriculumPath)}
+            onDone={leaveDeleted}
           />
         )}
       </Row>

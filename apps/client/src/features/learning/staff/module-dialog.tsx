@@ -25,8 +25,10 @@ export function ModuleDialog({ module, onClose }: { module?: CurriculumModule; o
   const form = useForm({
     schema: moduleChanges,
     initial: { title: module?.title ?? '', summary: module?.summary ?? '', version: module?.version },
-    async onSubmit(body) {
-      await (module ? update({ params: { id: module.id }, body }) : create({ body: body as ModuleInput }));
+    async onSubmit(body, changes) {
+      await (module
+        ? update({ params: { id: module.id }, body: changes })
+        : create({ body: body as ModuleInput }));
       toast('Module saved');
       onClose();
     },

@@ -1,30 +1,36 @@
 import type { Organization } from '@finlit/shared/organization/contract';
-import { type OrganizationInput, organizationInput } from '@finlit/shared/organization/inputs';
-import { type ReactNode, useState } from 'react';
+import { organizationInput } from '@finlit/shared/organization/inputs';
+import type { ReactNode } from 'react';
+import { request } from '#/api/client';
 import { useRead, useWrite } from '#/api/hooks';
 import { toast } from '#/platform/toast';
-import { FormFailure, SubmitButton, useLeaveGuard } from '#/ui/form/form-parts';
+import { FormFailure, SubmitButton } from '#/ui/form/form-parts';
 import { TextField } from '#/ui/form/text-field';
 import { TimeZoneField } from '#/ui/form/time-zone-field';
-import { type Form, useForm } from '#/ui/form/use-form';
+import { useForm } from '#/ui/form/use-form';
 import { Row, Stack } from '#/ui/layout';
 import { QueryView } from '#/ui/query-view';
 import { Screen } from '#/ui/screen';
 import { NextStep } from './next-step';
 
-function OrganizationForm({ organization }: { organization: Organization }): ReactNode {
+interface Props {
+  organization: Organization;
+  reload(): Promise<unknown>;
+}
+
+function OrganizationForm({ organization, reload }: Props): ReactNode {
   const save = useWrite('PUT /organization');
-  // The form stays open after a save, so its next edit starts from the version that the save gave.
-  const [version, setVersion] = useState(organization.version);
-  const form: Form<OrganizationInput> = useForm({
+  const form = useForm({
     schema: organizationInput,
     initial: organization,
+    readNewest: () => request('GET /organization'),
     async onSubmit(body) {
-      setVersion((await save({ body: { ...body, version: form.isStale ? undefined : version } })).version);
+      await save({ body });
+      // The form stays open, and its next edit must start from what was saved.
+      await reload();
       toast('Organization saved');
     },
   });
-  useLeaveGuard(form);
   return (
     <Stack gap="lg" style={{ maxWidth: 480 }}>
       <TextField
@@ -45,10 +51,11 @@ function OrganizationForm({ organization }: { organization: Organization }): Rea
 }
 
 export function OrganizationScreen(): ReactNode {
+  const query = useRead('GET /organization');
   return (
     <Screen title="Organization" back="/console" width="wide">
-      <QueryView query={useRead('GET /organization')} skeletonRows={2}>
-        {(organization) => <OrganizationForm organization={organization} />}
+      <QueryView query={query} skeletonRows={2}>
+        {(organization) => <OrganizationForm organization={organization} reload={query.refetch} />}
       </QueryView>
       <NextStep after="named" />
     </Screen>

@@ -70,9 +70,9 @@ export function PersonDialog({ person, suggestedRole = 'student', onSaved, onClo
   const form = useForm<PersonChanges>({
     schema: person ? personChanges : personInput,
     initial: person ? valuesOf(person) : { name: '', email: '', role: suggestedRole },
-    async onSubmit(body) {
+    async onSubmit(body, changes) {
       const saved = await (person
-        ? edit({ params: { id: person.id }, body })
+        ? edit({ params: { id: person.id }, body: changes })
         : add({ body: body as PersonInput }));
       toast(person ? 'Person saved' : 'Person added');
       onSaved?.(saved);

@@ -2,6 +2,7 @@ import type { Program } from '@finlit/shared/programs/contract';
 import { cohortInput } from '@finlit/shared/programs/inputs';
 import { countOf } from '@finlit/shared/text/counts';
 import type { ReactNode } from 'react';
+import { request } from '#/api/client';
 import { useWrite } from '#/api/hooks';
 import { toast } from '#/platform/toast';
 import { ask, tell } from '#/ui/ask';
@@ -26,6 +27,7 @@ export function CohortDialog({ program, cohort, onClose }: Props): ReactNode {
   const form = useForm({
     schema: cohortInput,
     initial: { name: cohort?.name ?? `Cohort ${program.cohorts.length + 1}`, version: cohort?.version },
+    readNewest: cohort && (() => request('GET /cohorts/:id', { params: { id: cohort.id } })),
     async onSubmit(body) {
       await (cohort
         ? rename({ params: { id: cohort.id }, body })

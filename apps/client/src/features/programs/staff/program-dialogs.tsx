@@ -83,8 +83,8 @@ export function EditProgramDialog({ program, onClose }: { program: Program; onCl
   const form = useForm({
     schema: programChanges,
     initial: { title, term, description, capacity, registrationOpen, startDate, endDate, version },
-    async onSubmit(body) {
-      await save({ params: { id }, body });
+    async onSubmit(_, changes) {
+      await save({ params: { id }, body: changes });
       toast('Program saved');
       onClose();
     },

@@ -39,14 +39,20 @@ export function ResourceDialog({ resource, sessionId, onClose }: Props): ReactNo
       sessionId: resource?.sessionId ?? sessionId ?? '',
       version: resource?.version,
     },
-    async onSubmit(body) {
+    async onSubmit(values, changes) {
+      // A new link goes with the type that she sees, even where that is the old link's.
+      const body = changes.url ? { ...changes, fileType: values.fileType } : changes;
       if (resource) await update({ params: { id: resource.id }, body });
-      else await create({ body: body as ResourceInput });
+      else await create({ body: values as ResourceInput });
       toast('Resource saved');
       onClose();
     },
   });
   const { url, fileType } = form.values;
+
+  function guessTypeAgain(link: string): void {
+    form.set('fileType', link === resource?.url ? resource.fileType : undefined);
+  }
 
   const deleteButton = resource && (
     <DeleteButton
@@ -69,7 +75,7 @@ export function ResourceDialog({ resource, sessionId, onClose }: Props): ReactNo
       extra={deleteButton}
     >
       <TextField label="Title" {...form.field('title')} />
-      <SourceField url={form.field('url')} fileKey={form.field('fileKey')} />
+      <SourceField form={form} onNewLink={guessTypeAgain} />
       {url ? (
         <ChoiceField
           label="Type"

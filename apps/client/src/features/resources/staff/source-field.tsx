@@ -1,19 +1,27 @@
 import { limits } from '@finlit/shared/limits';
+import type { Source } from '@finlit/shared/resources/inputs';
 import Upload from 'lucide-react-native/icons/upload';
 import { type ReactNode, useState } from 'react';
 import { request } from '#/api/client';
 import { describeFailure } from '#/api/failure';
 import { pickFile } from '#/platform/pick-file';
 import { Button } from '#/ui/button';
-import { type Binding, Field } from '#/ui/form/field';
+import { Field } from '#/ui/form/field';
 import { TextField } from '#/ui/form/text-field';
+import type { Form } from '#/ui/form/use-form';
 import { Row, Stack } from '#/ui/layout';
 import { Notice } from '#/ui/status';
 
 const mostSize = `${limits.uploadBytes / 1024 / 1024} MB`;
 
+interface Props {
+  form: Pick<Form<Source>, 'field' | 'set'>;
+  onNewLink?(url: string): void;
+}
+
 /** A link, or a PDF that is uploaded as soon as it is chosen. */
-export function SourceField({ url, fileKey }: { url: Binding<string>; fileKey: Binding<string> }): ReactNode {
+export function SourceField({ form, onNewLink }: Props): ReactNode {
+  const fileKey = form.field('fileKey');
   const [fileName, setFileName] = useState<string>();
   const [problem, setProblem] = useState<string>();
 
@@ -23,7 +31,7 @@ export function SourceField({ url, fileKey }: { url: Binding<string>; fileKey: B
     if (file.size > limits.uploadBytes) return setProblem(`A file can be at most ${mostSize}.`);
     try {
       fileKey.onChange((await request('POST /uploads', { file: await file.read() })).fileKey);
-      url.onChange('');
+      form.set('url', '');
       setFileName(file.name);
       setProblem(undefined);
     } catch (error) {
@@ -43,9 +51,14 @@ export function SourceField({ url, fileKey }: { url: Binding<string>; fileKey: B
       </Field>
     );
   }
+  const url = form.field('url');
+  function changeLink(text: string): void {
+    url.onChange(text);
+    onNewLink?.(text);
+  }
   return (
     <Stack gap="lg">
-      <TextField label="Link" kind="link" {...url} />
+      <TextField label="Link" kind="link" {...url} onChange={changeLink} />
       <Field
         label="Or use a file"
         hint={`Up to ${mostSize}. It stays readable offline once opened.`}

@@ -1,6 +1,7 @@
 import type { Clearance } from '@finlit/shared/safeguarding/contract';
 import { backgroundCheckInput } from '@finlit/shared/safeguarding/inputs';
 import type { ReactNode } from 'react';
+import { request } from '#/api/client';
 import { useWrite } from '#/api/hooks';
 import { toast } from '#/platform/toast';
 import { DeleteButton } from '#/ui/delete-button';
@@ -9,13 +10,19 @@ import { FieldRow, FormDialog } from '#/ui/form/form-parts';
 import { useForm } from '#/ui/form/use-form';
 import { Text } from '#/ui/text';
 
+const datesOf = ({ clearedOn, expiresOn }: Clearance) => ({
+  clearedOn: clearedOn ?? '',
+  expiresOn: expiresOn ?? '',
+});
+
 export function CheckDialog({ clearance, onClose }: { clearance: Clearance; onClose(): void }): ReactNode {
-  const { id, name, clearedOn, expiresOn } = clearance;
+  const { id, name, expiresOn } = clearance;
   const save = useWrite('PUT /users/:id/background-check');
   const remove = useWrite('DELETE /users/:id/background-check');
   const form = useForm({
     schema: backgroundCheckInput,
-    initial: { clearedOn: clearedOn ?? '', expiresOn: expiresOn ?? '' },
+    initial: datesOf(clearance),
+    readNewest: () => request('GET /users/:id/background-check', { params: { id } }).then(datesOf),
     async onSubmit(body) {
       await save({ params: { id }, body });
       toast('Background check saved');

@@ -1,5 +1,5 @@
 import type { Concern } from '@finlit/shared/safeguarding/contract';
-import { concernUpdate } from '@finlit/shared/safeguarding/inputs';
+import { type ConcernUpdate, concernUpdate } from '@finlit/shared/safeguarding/inputs';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useList, useRead, useWrite } from '#/api/hooks';
@@ -9,7 +9,7 @@ import { optionsOf } from '#/ui/chips';
 import { ChoiceField } from '#/ui/form/choice-fields';
 import { FormDialog } from '#/ui/form/form-parts';
 import { TextField } from '#/ui/form/text-field';
-import { useForm } from '#/ui/form/use-form';
+import { type Form, useForm } from '#/ui/form/use-form';
 import { Columns, Stack } from '#/ui/layout';
 import { Avatar, ListRow, Section } from '#/ui/list';
 import { QueryView } from '#/ui/query-view';
@@ -26,11 +26,12 @@ function UpdateDialog({
   onClose(): void;
 }): ReactNode {
   const save = useWrite('PATCH /concerns/:id');
-  const form = useForm({
+  const form: Form<ConcernUpdate> = useForm({
     schema: concernUpdate,
     initial: { status: status === 'open' ? 'reviewing' : status, note: '', version },
-    async onSubmit(body) {
-      await save({ params: { id }, body });
+    async onSubmit(values, changes) {
+      // The status that the form suggests must not replace one that a colleague has since chosen.
+      await save({ params: { id }, body: form.isStale ? changes : values });
       toast('Concern updated');
       onClose();
     },

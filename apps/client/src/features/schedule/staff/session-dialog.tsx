@@ -1,7 +1,7 @@
 import { roleGroupNames, signUpRoles } from '@finlit/shared/people/roles';
 import type { Session, SessionSummary } from '@finlit/shared/schedule/contract';
 import { type SessionKind, sessionKindNames, sessionNouns } from '@finlit/shared/schedule/kinds';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { request } from '#/api/client';
 import { useRead, useWrite } from '#/api/hooks';
 import { LessonField } from '#/features/learning/lesson-field';
@@ -33,22 +33,20 @@ async function readZone({ cohortId, timeZone }: SessionValues): Promise<string> 
   return (await place).timeZone;
 }
 
-export function SessionDialog({ kind, cohortId, onClose, ...props }: Props): ReactNode {
-  // Her changes are measured against the session as it was when she began.
-  const [session] = useState(props.session);
+export function SessionDialog({ kind, session, cohortId, onClose }: Props): ReactNode {
   const isEvent = kind === 'career_event';
   const create = useWrite('POST /sessions');
   const update = useWrite('PATCH /sessions/:id');
 
-  async function save(values: SessionValues): Promise<Session> {
-    const input = toInput(values, await readZone(values));
-    if (!session) return create({ body: input });
-    const changes = changesBetween(toInput(valuesOf(session), session.timeZone), input);
-    return update({
-      params: { id: session.id },
-      query: { scope: values.scope },
-      body: { ...changes, version: values.version },
-    });
+  async function save(values: SessionValues, edits: Partial<SessionValues>): Promise<Session> {
+    if (!session) return create({ body: toInput(values, await readZone(values)) });
+    // A new end time needs its day, which a colleague may have changed.
+    const params = { id: session.id };
+    const newest = await request('GET /sessions/:id', { params });
+    const before = valuesOf(newest);
+    const after = { ...before, ...edits };
+    const changes = changesBetween(toInput(before, newest.timeZone), toInput(after, await readZone(after)));
+    return update({ params, query: { scope: values.scope }, body: { ...changes, version: edits.version } });
   }
 
   const form = useForm<SessionValues>({
@@ -56,8 +54,8 @@ export function SessionDialog({ kind, cohortId, onClose, ...props }: Props): Rea
     initial: session
       ? valuesOf(session)
       : { kind, cohortId: isEvent ? null : cohortId, title: '', audience: [] },
-    async onSubmit(values) {
-      const { warnings } = await save(values);
+    async onSubmit(values, edits) {
+      const { warnings } = await save(values, edits);
       onClose();
       reportSaved(`${sessionKindNames[kind]} ${session ? 'saved' : 'added'}`, warnings);
     },

@@ -32,9 +32,9 @@ export function SchoolDialog({ school, onSaved, onClose }: Props): ReactNode {
   const form = useForm<SchoolChanges>({
     schema: school ? schoolChanges : schoolInput,
     initial: { name, city, timeZone, externalId, ...(school && { version }) },
-    async onSubmit(body) {
+    async onSubmit(body, changes) {
       const saved = await (school
-        ? edit({ params: { id: school.id }, body })
+        ? edit({ params: { id: school.id }, body: changes })
         : add({ body: body as SchoolInput }));
       toast(school ? 'School saved' : 'School added');
       onSaved?.(saved);

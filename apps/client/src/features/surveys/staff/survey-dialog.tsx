@@ -2,6 +2,7 @@ import type { Survey } from '@finlit/shared/surveys/contract';
 import { type SurveyInput, surveyInput } from '@finlit/shared/surveys/inputs';
 import { interestPrompt, privateQuestions, privateQuestionsOf } from '@finlit/shared/surveys/names';
 import type { ReactNode } from 'react';
+import { request } from '#/api/client';
 import { useWrite } from '#/api/hooks';
 import { TermField } from '#/features/programs/term-field';
 import { toast } from '#/platform/toast';
@@ -39,6 +40,17 @@ function FixedQuestions({ values, isDraft }: { values: Partial<SurveyInput>; isD
   );
 }
 
+function valuesOf(survey: Survey | undefined): SurveyInput {
+  const { title = '', audience = 'students', questions = [], asksRace = false, term, version } = survey ?? {};
+  return { title, audience, questions, asksRace, term: term ?? undefined, version };
+}
+
+/** Surveys can be read only as a list. */
+async function findSurvey(id: string, cursor?: string): Promise<Survey | undefined> {
+  const { items, nextCursor } = await request('GET /surveys', { query: { cursor } });
+  return items.find((survey) => survey.id === id) ?? (nextCursor ? findSurvey(id, nextCursor) : undefined);
+}
+
 export interface Editing {
   survey?: Survey;
   /** A survey whose questions a new one starts with. */
@@ -49,17 +61,10 @@ export function SurveyDialog({ survey, copyOf, onClose }: Editing & { onClose():
   const add = useWrite('POST /surveys');
   const edit = useWrite('PUT /surveys/:id');
   const remove = useWrite('DELETE /surveys/:id');
-  const { title = '', audience = 'students', questions = [], asksRace = false } = survey ?? copyOf ?? {};
   const form = useForm<SurveyInput>({
     schema: surveyInput,
-    initial: {
-      title,
-      audience,
-      questions,
-      asksRace,
-      term: survey?.term ?? undefined,
-      version: survey?.version,
-    },
+    initial: survey ? valuesOf(survey) : { ...valuesOf(copyOf), term: undefined, version: undefined },
+    readNewest: survey && (() => findSurvey(survey.id).then((newest) => valuesOf(newest ?? survey))),
     async onSubmit(body) {
       await (survey ? edit({ params: { id: survey.id }, body }) : add({ body }));
       toast('Survey saved');
