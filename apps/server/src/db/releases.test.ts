@@ -12,7 +12,7 @@ import { withSqlite } from './open';
 import type { Database } from './tables';
 
 const folder = join(import.meta.dirname, '../../fixtures');
-const fixtures = readdirSync(folder);
+const fixtures = readdirSync(folder).filter((name) => name.endsWith('.tar.gz'));
 
 /** What a release worked out from other rows, and later ones have no use for. */
 const retired = ['attendanceWatch', 'waitlistOrder'];

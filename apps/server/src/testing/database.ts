@@ -13,7 +13,7 @@ export const mysqlServerUrl = process.env.TEST_MYSQL_URL;
 // Creating tables is slow on MySQL, so a database that a test has finished with is emptied and used again.
 const spares: string[] = [];
 
-async function createMysqlDatabase(serverUrl: string): Promise<string> {
+export async function createMysqlDatabase(serverUrl: string): Promise<string> {
   const name = `finlit_test_${randomBytes(6).toString('hex')}`;
   const connection = await createConnection(serverUrl);
   await connection.query(`create database ${name}`);

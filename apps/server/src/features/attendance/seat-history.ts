@@ -64,6 +64,12 @@ function tallyAsReleased(
   return { attended: having('present'), counted: Math.max(taken.length, hers.length) - having('excused') };
 }
 
+function beginningAfter(periods: SeatPeriod[], moment: number): SeatPeriod[] {
+  return periods
+    .filter(({ endedAt }) => endedAt === null || endedAt > moment)
+    .map((period) => ({ ...period, startedAt: Math.max(period.startedAt, moment + 1) }));
+}
+
 async function deriveForProgram(work: Work, programId: string): Promise<void> {
   const { tx, now } = work;
   const enrollments = await selectEnrolled(tx)
@@ -100,13 +106,18 @@ async function deriveForProgram(work: Work, programId: string): Promise<void> {
     });
 
     const threshold = approved?.percent ?? defaultThreshold;
-    const wouldLoseCertificate =
-      approved &&
-      hasEnded(approved, now) &&
-      meetsThreshold(tallyAsReleased(held, marks, approved.cohortId, now), threshold) &&
-      !meetsThreshold(tallyOf(countClasses(held, periods, marks, now)), threshold);
-    // With no period over its classes only her marks count, and those alone always earn what 1.0.0 gave her.
-    await recordSeatPeriods(work, seat && wouldLoseCertificate ? [{ ...seat, startedAt: now }] : periods);
+    const released =
+      approved && hasEnded(approved, now) && tallyAsReleased(held, marks, approved.cohortId, now);
+    const classes = countClasses(held, periods, marks, now);
+    const tally = tallyOf(classes);
+    if (released && meetsThreshold(released, threshold) && !meetsThreshold(tally, threshold)) {
+      // A certificate that 1.0.0 gave stands, with its figures: her history begins after the misses that it overlooked.
+      const missed = held.filter(({ id }) => classes.some((one) => one.id === id && one.status === null));
+      const lastOverlooked = missed[tally.counted - released.counted - 1];
+      await recordSeatPeriods(work, beginningAfter(periods, lastOverlooked?.startsAt ?? now));
+    } else {
+      await recordSeatPeriods(work, periods);
+    }
   }
 }
 
