@@ -11,8 +11,6 @@ export interface ChangeQuestion extends Omit<Question, 'message'> {
   message?: string;
 }
 
-
-
 /**
  * `useWrite` for a change that can touch other records or people: she sees what it will do, and is asked.
  * If she says no it throws `Declined`, which buttons and forms take quietly.
@@ -21,10 +19,10 @@ export function useChange<Key extends PreviewKey>(
   key: Key,
 ): (call: CallOf<Key>, question: ChangeQuestion) => Promise<ResponseOf<Key>> {
   const write = useWrite(key) as unknown as (call: LooseCall) => Promise<ResponseOf<Key>>;
-const tryOut = request as (key: PreviewKey, call: LooseCall) => Promise<unknown>;
+  const tryOut = request as (key: PreviewKey, call: LooseCall) => Promise<unknown>;
   return async (call, { message, ...question }) => {
     const values = call as LooseCall;
-const preview = (await tryOut(key, { ...values, query: { ...values.query, preview: true } })) as Preview;
+    const preview = (await tryOut(key, { ...values, query: { ...values.query, preview: true } })) as Preview;
     const isPlain = message === undefined && preview.consequences.length === 0;
     if (!isPlain && !(await ask({ ...question, message: <Consequences lead={message} preview={preview} /> })))
       throw new Declined();

@@ -11,6 +11,8 @@ export interface Consequence {
 export interface Affected {
   userId?: string;
   detail?: string;
+  /** Tells apart two records whose details read alike. */
+  id?: string;
 }
 
 /**
@@ -29,7 +31,7 @@ export class Effects {
     const stated = this.bySentence.get(sentence) ?? { consequence, cases: new Map<string, Affected>() };
     this.bySentence.set(sentence, stated);
     for (const one of affected) {
-      stated.cases.set(`${one.userId} ${one.detail}`, one);
+      stated.cases.set(`${one.userId} ${one.id ?? one.detail}`, one);
       if (one.userId) this.touchedIds.add(one.userId);
     }
   }

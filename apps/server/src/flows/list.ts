@@ -3,6 +3,7 @@ import type { Feature } from '../features/feature';
 import { features } from '../features/list';
 import { accountFlows } from './account';
 import { clerkFlows } from './clerk';
+import { editSchoolFlow } from './edit-school';
 import { peopleFlows } from './people';
 import { programsFlows } from './programs';
 
@@ -12,5 +13,6 @@ export const flows: Feature[] = [
   clerkFlows,
   peopleFlows,
   programsFlows,
+  editSchoolFlow,
   exportsOf([...features, peopleFlows, programsFlows]),
 ];

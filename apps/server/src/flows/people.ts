@@ -59,7 +59,7 @@ export const peopleFlows: Feature = {
     route('POST /schools/:id/merge', {
       access: staff,
       reach: overRecords(({ params, body }) => ({ school: [params.id, body.intoId] })),
-      handle: (_, { params, body, write }) => write((work) => mergeSchool(work, params.id, body.intoId)),
+      handle: (_, { params, body, write }) => write((work) => mergeSchool(work, params.id, body)),
     }),
   ],
 };

@@ -2,10 +2,11 @@ import Joi from 'joi';
 import { type PostingType, postingTypes } from '../careers/names';
 import * as field from '../input/fields';
 import { type SignUpRole, signUpRoles } from '../people/roles';
+import { type ZoneChoice, zoneChoice } from '../schools/inputs';
 import { type DateOrder, dateOrders } from './names';
 
 /** Values such as `role` fill what the file lacks. They never replace what a record already has. */
-export interface ImportOptions {
+export interface ImportOptions extends ZoneChoice {
   commit?: boolean;
   /** Saves the other rows. Without it, one problem row stops the whole commit. */
   skipProblems?: boolean;
@@ -34,6 +35,7 @@ export const importOptions = Joi.object<ImportOptions>({
     '{#label} should look like name:3,phone:0.',
   ),
   timeZone: field.timeZone(),
+  ...zoneChoice,
   city: field.line('City', 100),
   role: field.choice('Role', signUpRoles).messages({
     'any.only': 'Role must be student, volunteer or alumna. An import never grants the staff role.',

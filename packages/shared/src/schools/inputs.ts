@@ -22,10 +22,29 @@ export const schoolInput = Joi.object<SchoolInput>({ ...schoolFields, active: fi
   (schema) => schema.required(),
 );
 
-export interface SchoolChanges extends Partial<Omit<SchoolInput, 'active'>> {
+/** For a change that may put a school's sessions in another time zone. */
+export interface ZoneChoice {
+  /** True unless given: a coming 3:30 PM class stays at 3:30 PM. With false it stays at the same moment. */
+  keepClockTimes?: boolean;
+}
+
+export const zoneChoice = { keepClockTimes: field.flag('Keep clock times') };
+
+export interface SchoolChanges extends Partial<Omit<SchoolInput, 'active'>>, ZoneChoice {
   version?: number;
 }
 
-export const schoolChanges = Joi.object<SchoolChanges>({ ...schoolFields, version: field.version });
+export const schoolChanges = Joi.object<SchoolChanges>({
+  ...schoolFields,
+  ...zoneChoice,
+  version: field.version,
+});
 
-export const mergeInput = Joi.object<{ intoId: string }>({ intoId: field.id('School to keep').required() });
+export interface MergeInput extends ZoneChoice {
+  intoId: string;
+}
+
+export const mergeInput = Joi.object<MergeInput>({
+  intoId: field.id('School to keep').required(),
+  ...zoneChoice,
+});

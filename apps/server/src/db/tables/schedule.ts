@@ -11,7 +11,7 @@ export interface SessionsTable {
   description: string | null;
   startsAt: number;
   endsAt: number;
-  /** A career event's own zone. Null for a session, which is in its school's. */
+  /** A career event's own zone. A session is in its school's, unless that has changed since it was held. */
   timeZone: string | null;
   location: string | null;
   videoUrl: string | null;

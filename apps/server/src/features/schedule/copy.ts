@@ -42,7 +42,7 @@ export async function copySessions(
   };
 
   const copies = originals.map((original) => {
-    const { day, time } = wallClockAt(original.startsAt, from.timeZone);
+    const { day, time } = wallClockAt(original.startsAt, original.timeZone ?? from.timeZone);
     const startsAt = momentAt(addDays(day, shiftDays), time, to.timeZone);
     return {
       ...original,
@@ -50,6 +50,7 @@ export async function copySessions(
       id: idOfCopy(sessionIds, original.id),
       seriesId: original.seriesId && idOfCopy(seriesIds, original.seriesId),
       cohortId: toCohortId,
+      timeZone: null,
       startsAt,
       endsAt: startsAt + original.endsAt - original.startsAt,
       scheduledAt: now,

@@ -24,9 +24,10 @@ async function tellOnce(work: Work, sessions: readonly ZonedSession[], word: Wor
     work.now,
   );
   work.effects.touch(people.keys());
+  const ranks = new Map(inOrder.map(({ id }, rank) => [id, rank]));
   const groups = new Map<string, { first: ZonedSession; others: number; userIds: string[] }>();
   for (const [userId, hers] of people) {
-    const first = inOrder.find(({ id }) => hers.has(id));
+    const first = inOrder[[...hers].reduce((least, id) => Math.min(least, ranks.get(id) ?? least), Infinity)];
     if (!first) continue;
     const key = `${first.id} ${hers.size}`;
     const group = groups.get(key) ?? { first, others: hers.size - 1, userIds: [] };
@@ -76,5 +77,12 @@ export function tellOfCancellations(work: Work, sessions: readonly ZonedSession[
   return tellOnce(work, coming, (first, others) => ({
     title: `Cancelled: ${first.title}`,
     body: `It will not take place on ${describeStart(first)}.${andLater(others, 'been cancelled')}`,
+  }));
+}
+
+export function tellOfNewZone(work: Work, sessions: readonly ZonedSession[]): Promise<void> {
+  return tellOnce(work, sessions, (first, others) => ({
+    title: `New time zone: ${first.title}`,
+    body: `The school's time zone has changed. It is now on ${describeStart(first)}.${andLater(others, 'changed')}`,
   }));
 }

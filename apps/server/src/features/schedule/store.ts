@@ -27,13 +27,16 @@ export async function readZoned(db: Database, id: string): Promise<ZonedSession>
   return found(await selectZoned(db).where('sessions.id', '=', id).executeTakeFirst(), 'session');
 }
 
-export function selectCohortPlace(db: Database, cohortId: string) {
+export function selectCohortPlaces(db: Database) {
   return db
     .selectFrom('cohorts')
     .innerJoin('programs', 'programs.id', 'cohorts.programId')
     .innerJoin('schools', 'schools.id', 'programs.schoolId')
-    .select(['programs.schoolId', 'schools.timeZone'])
-    .where('cohorts.id', '=', cohortId);
+    .select(['cohorts.id', 'programs.schoolId', 'schools.timeZone']);
+}
+
+export function selectCohortPlace(db: Database, cohortId: string) {
+  return selectCohortPlaces(db).where('cohorts.id', '=', cohortId);
 }
 
 /** The later sessions of its series that are not cancelled. */

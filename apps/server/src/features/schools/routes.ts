@@ -4,7 +4,7 @@ import { toBit } from '../../db/values';
 import { signedIn, staff } from '../../http/access';
 import { readPage } from '../../http/paging';
 import { route } from '../../http/route';
-import { confirmSchool, createSchool, editSchool, removeSchool, setArchived } from './service';
+import { confirmSchool, createSchool, removeSchool, setArchived } from './service';
 import { countUsage, readSchool, selectSchools, toSchool } from './store';
 
 export const schoolRoutes = [
@@ -37,12 +37,6 @@ export const schoolRoutes = [
     access: staff,
     reach: overRecord('school'),
     handle: ({ db }, { params }) => countUsage(db, params.id),
-  }),
-
-  route('PATCH /schools/:id', {
-    access: staff,
-    reach: overRecord('school'),
-    handle: (_, { params, body, write }) => write((work) => editSchool(work, params.id, body)),
   }),
 
   route('POST /schools/:id/confirm', {

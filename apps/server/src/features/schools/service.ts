@@ -66,7 +66,7 @@ export async function createSchool(work: Work, input: SchoolInput): Promise<Scho
 export async function editSchool(
   work: Work,
   id: string,
-  { version, ...changes }: SchoolChanges,
+  { version, ...changes }: Omit<SchoolChanges, 'keepClockTimes'>,
 ): Promise<School> {
   await refuseTakenOutsideId(work, changes.externalId, id);
   await updateVersioned(work, 'schools', { id, version, thing: 'school' }, changes);

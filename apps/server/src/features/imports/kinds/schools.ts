@@ -1,5 +1,6 @@
 import { groupBy } from '@finlit/shared/lists/group-by';
 import { type SchoolInput, schoolInput } from '@finlit/shared/schools/inputs';
+import { describeZoneChange, withZoneChange } from '../../schedule/public';
 import type { SchoolUpdate } from '../../schools/public';
 import { createSchools, updateSchools } from '../../schools/public';
 import { changesTo, describeChanges, type Importer, inSteps, keyOf, missingColumn } from '../importer';
@@ -36,7 +37,7 @@ export const schoolsImporter: Importer<'schools', Input> = {
       : { key: placeOf(input), by: 'name and city' }),
   }),
 
-  async plan(entries, { db, options, findings }) {
+  async plan(entries, { db, now, options, findings }) {
     const { all, byExternalId } = await readSchools(db);
     const byPlace = groupBy(all, placeOf);
     const claimed = new Set<string>();
@@ -89,9 +90,12 @@ export const schoolsImporter: Importer<'schools', Input> = {
       return findings.record(row, input.name, details.length > 0 ? 'updated' : 'unchanged', ...details);
     });
 
+    const rezonedIds = updates.filter(({ changes }) => changes.timeZone).map(({ before }) => before.id);
+    findings.notes.push(...(await describeZoneChange(db, rezonedIds, options, now)));
+
     return {
       async save(work, _, advance) {
-        await updateSchools(work, updates);
+        await withZoneChange(work, rezonedIds, options, () => updateSchools(work, updates));
         await inSteps(additions, advance, (step) => createSchools(work, step));
       },
     };
