@@ -1,3 +1,4 @@
+import { firstNameOf } from '@finlit/shared/people/names';
 import { formatDay } from '@finlit/shared/time/format';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import type { ReactNode } from 'react';
@@ -29,7 +30,7 @@ export function HomeScreen(): ReactNode {
   );
   return (
     <Screen
-      title={`Hi, ${name.split(' ')[0]}`}
+      title={`Hi, ${firstNameOf(name)}`}
       historyTitle="Home"
       subtitle={formatDay(deviceDay(), 'weekday')}
       actions={actions}

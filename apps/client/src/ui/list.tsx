@@ -1,3 +1,4 @@
+import { wordsOfName } from '@finlit/shared/people/names';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { cloneElement, isValidElement, type ReactNode } from 'react';
@@ -159,8 +160,7 @@ export function IconTile({ glyph }: { glyph: Glyph }): ReactNode {
 }
 
 export function Avatar({ name }: { name: string }): ReactNode {
-  const initials = name
-    .split(/\s+/)
+  const initials = wordsOfName(name)
     .slice(0, 2)
     .map((word) => [...word][0])
     .join('')

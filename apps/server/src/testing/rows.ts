@@ -9,6 +9,7 @@ import type { Tables } from '../db/tables';
 import { newId } from '../db/tokens';
 import { transact } from '../db/transact';
 import { createUser } from '../features/people/service';
+import { nameColumns, relabelSchools } from '../features/schools/labels';
 import { startSignIn } from '../features/sign-in/service';
 import type { Context } from '../ports/context';
 import { type Client, createClient } from './client';
@@ -37,10 +38,9 @@ export function createRows(context: Pick<Context, 'db' | 'clock'>, url: string) 
         active: 1 as const,
         ...values,
       };
-      await db
-        .insertInto('schools')
-        .values({ ...row, searchText: searchColumn(row.name, row.city) })
-        .execute();
+      const named = { ...row, ...nameColumns(row) };
+      await db.insertInto('schools').values(named).execute();
+      await transact(context, (work) => relabelSchools(work, [named]));
       return row.id;
     },
 

@@ -6,6 +6,8 @@ import { mergeInput, schoolChanges, schoolInput } from './inputs';
 export const School = Type.Object({
   id: Id,
   name: Text,
+  /** Its name, with its city if another school has that name. Every `schoolName` is this. */
+  label: Text,
   city: Text,
   timeZone: Text,
   externalId: Nullable(Text),

@@ -5,7 +5,7 @@ import { asOptions, SelectField, type SingleSelectProps } from '#/ui/form/select
 
 export function useSchoolOptions(search: string): Loaded<Option[]> {
   const schools = useList('GET /schools', { query: { search, limit: 25 } }, { keepPrevious: true });
-  return asOptions(schools, ({ id, name, city }) => ({ value: id, label: name, detail: city }));
+  return asOptions(schools, ({ id, label, city }) => ({ value: id, label, detail: city }));
 }
 
 export function SchoolField(

@@ -14,6 +14,7 @@ import * as safeguarding from './012-safeguarding';
 import * as attendance from './013-attendance';
 import * as surveys from './014-surveys';
 import * as belonging from './015-belonging';
+import * as namesAndReceipts from './018-names-and-receipts';
 
 /** A released migration is never edited: a change is a new one at the end. */
 export const migrations: Record<string, Migration> = {
@@ -32,4 +33,5 @@ export const migrations: Record<string, Migration> = {
   '013-attendance': attendance,
   '014-surveys': surveys,
   '015-belonging': belonging,
+  '018-names-and-receipts': namesAndReceipts,
 };

@@ -35,6 +35,9 @@ export interface SchoolsTable {
   externalId: string | null;
   /** 0 until staff confirm a school that someone typed in. */
   active: Bit;
+  /** What it is called wherever it is shown: its name, with its city if another school has that name. */
+  label: string;
+  nameKey: string;
   /** Its name, then its city. */
   searchText: string;
   archivedAt: number | null;

@@ -9,7 +9,7 @@ async function namePlaces(db: Database, { schoolIds, programIds, cohortIds }: Au
   const programs = db
     .selectFrom('programs')
     .innerJoin('schools', 'schools.id', 'programs.schoolId')
-    .select(['programs.title', 'schools.name as school']);
+    .select(['programs.title', 'schools.label as school']);
   const cohorts = programs.innerJoin('cohorts', 'cohorts.programId', 'programs.id').select('cohorts.name');
 
   async function nameEach<Row>(
@@ -28,8 +28,8 @@ async function namePlaces(db: Database, { schoolIds, programIds, cohortIds }: Au
     ...(await nameEach(
       'schoolIds',
       schoolIds,
-      (ids) => db.selectFrom('schools').select('name').where('id', 'in', ids),
-      (row) => row.name,
+      (ids) => db.selectFrom('schools').select('label').where('id', 'in', ids),
+      (row) => row.label,
     )),
     ...(await nameEach(
       'programIds',

@@ -33,7 +33,7 @@ export function selectEnrolled(db: Database) {
       'programs.endDate',
       'programs.archivedAt',
       'programs.schoolId',
-      'schools.name as schoolName',
+      'schools.label as schoolName',
       'schools.timeZone',
       'attendanceThresholds.percent',
       wasCalledOff.as('calledOff'),

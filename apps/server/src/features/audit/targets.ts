@@ -6,7 +6,7 @@ type Target = NonNullable<AuditEntry['target']>;
 
 const sources: [kind: Target['kind'], table: keyof Tables, nameColumn: string][] = [
   ['person', 'users', 'name'],
-  ['school', 'schools', 'name'],
+  ['school', 'schools', 'label'],
   ['program', 'programs', 'title'],
   ['cohort', 'cohorts', 'name'],
   ['session', 'sessions', 'title'],

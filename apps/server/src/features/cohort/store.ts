@@ -76,7 +76,7 @@ function selectListEntries(db: Database, cohortIds: string[], { today, now }: On
       'users.shareEmail',
       'users.sharePhone',
       'membership.cohortId',
-      'schools.name as schoolName',
+      'schools.label as schoolName',
       isCleared(sql.ref('users.id'), today).as('cleared'),
       isProtected('users', minorsBornSince(now)).as('isProtected'),
     ])
@@ -140,7 +140,7 @@ export async function listOwnCohorts(
       'programs.term',
       'programs.endDate',
       'programs.archivedAt',
-      'schools.name as schoolName',
+      'schools.label as schoolName',
       'schools.timeZone',
       lacksProgramConsent(viewer.now).as('needsConsent'),
     ])

@@ -40,7 +40,7 @@ export function selectInFull(db: Database) {
       'rule.version',
       'consentTexts.text',
       'programs.term',
-      'schools.name as schoolName',
+      'schools.label as schoolName',
       'sessions.startsAt',
     ]);
 }

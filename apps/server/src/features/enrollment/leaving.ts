@@ -23,7 +23,7 @@ function selectOfPeople(db: Database, userIds: readonly string[]) {
       'users.role',
       'users.schoolId as ownSchoolId',
       'programs.schoolId',
-      'schools.name as schoolName',
+      'schools.label as schoolName',
     ])
     .where('enrollments.userId', 'in', userIds)
     .where('programs.archivedAt', 'is', null);

@@ -31,7 +31,7 @@ export async function readQueue(
       'users.email',
       'users.gradYear',
       'users.verifiedAt',
-      'schools.name as schoolName',
+      'schools.label as schoolName',
       'programs.capacity',
     ])
     .where('programs.archivedAt', 'is', null)

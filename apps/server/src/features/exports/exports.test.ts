@@ -29,3 +29,24 @@ test('an export holds every page that the filters match, is audited, and imports
   });
   expect(await commit(bytes.toString())).toMatchObject({ created: 0, updated: 0, unchanged: 450 });
 });
+
+test('people at namesake, archived and unconfirmed schools import back, here and into a new installation', async () => {
+  const [first, second] = [await startImporting('people'), await startImporting('people')];
+  for (const { server } of [first, second])
+    for (const city of ['Seattle', 'Tacoma']) {
+      const schoolId = await server.add.school({ city });
+      if (server === first.server) await server.add.person('student', { name: `Ana ${city}`, schoolId });
+    }
+  const exported = async () =>
+    (await first.staff.send('POST /exports/people', { query: { role: 'student' } })).bytes.toString();
+  await second.commit(await exported());
+  expect((await second.staff.call('GET /users', { query: { role: 'student' } })).items).toMatchObject([
+    { name: 'Ana Seattle', schoolName: 'Lincoln High (Seattle)' },
+    { name: 'Ana Tacoma', schoolName: 'Lincoln High (Tacoma)' },
+  ]);
+
+  const { add } = first.server;
+  await add.person('student', { schoolId: await add.school({ name: 'Old High', archivedAt: 1 }) });
+  await add.person('student', { schoolId: await add.school({ name: 'Typed High', active: 0 }) });
+  expect(await first.commit(await exported())).toMatchObject({ updated: 0, unchanged: 4, problems: [] });
+});

@@ -43,7 +43,7 @@ async function readPrograms(db: Database, { term, schoolId }: ReportFilters) {
   let programs = db
     .selectFrom('programs')
     .innerJoin('schools', 'schools.id', 'programs.schoolId')
-    .select(['programs.id', 'term', 'schoolId', 'schools.name as schoolName'])
+    .select(['programs.id', 'term', 'schoolId', 'schools.label as schoolName'])
     .orderBy('startDate')
     .orderBy('programs.id');
   if (term) programs = programs.where('term', '=', term);
@@ -53,9 +53,9 @@ async function readPrograms(db: Database, { term, schoolId }: ReportFilters) {
 
 async function readSchoolName(db: Database, id?: string): Promise<string | null> {
   if (!id) return null;
-  const school = await db.selectFrom('schools').select('name').where('id', '=', id).executeTakeFirst();
+  const school = await db.selectFrom('schools').select('label').where('id', '=', id).executeTakeFirst();
   if (!school) throw badFields({ schoolId: 'Choose a school from the list.' });
-  return school.name;
+  return school.label;
 }
 
 export async function makeReport(db: Database, now: number, filters: ReportFilters): Promise<ImpactReport> {

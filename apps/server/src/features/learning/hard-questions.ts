@@ -23,7 +23,7 @@ export function findTaughtCohorts(
     .innerJoin('cohorts', 'cohorts.id', 'hers.cohortId')
     .innerJoin('programs', 'programs.id', 'cohorts.programId')
     .innerJoin('schools', 'schools.id', 'programs.schoolId')
-    .select(['cohorts.id', 'cohorts.name', 'programs.title as programTitle', 'schools.name as schoolName'])
+    .select(['cohorts.id', 'cohorts.name', 'programs.title as programTitle', 'schools.label as schoolName'])
     .where('cohorts.archivedAt', 'is', null)
     .where('programs.archivedAt', 'is', null)
     .orderBy('programs.startDate', 'desc')

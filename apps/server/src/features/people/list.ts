@@ -59,7 +59,7 @@ export function listPeople(
     .crossJoin('users')
     .leftJoin('schools', 'schools.id', 'users.schoolId')
     .selectAll('users')
-    .select('schools.name as schoolName')
+    .select('schools.label as schoolName')
     .whereRef('users.id', '=', 'userWords.userId')
     .where(matchesFilters(query))
     .where(reaches(viewer, 'school', 'users.schoolId'));

@@ -23,7 +23,7 @@ export function selectUsers(db: Database) {
     .selectFrom('users')
     .leftJoin('schools', 'schools.id', 'users.schoolId')
     .selectAll('users')
-    .select('schools.name as schoolName');
+    .select('schools.label as schoolName');
 }
 
 export function toUser(row: UserRow & { schoolName: string | null }, now: number): User {

@@ -25,7 +25,7 @@ export function selectCohorts(db: Database) {
       'programs.startDate',
       'programs.endDate',
       'programs.schoolId',
-      'schools.name as schoolName',
+      'schools.label as schoolName',
       'schools.timeZone',
     ])
     .where('cohorts.archivedAt', 'is', null)

@@ -11,7 +11,7 @@ export function selectPrograms(db: Database) {
     .selectFrom('programs')
     .innerJoin('schools', 'schools.id', 'programs.schoolId')
     .selectAll('programs')
-    .select(['schools.name as schoolName', 'schools.timeZone', 'schools.archivedAt as schoolArchivedAt']);
+    .select(['schools.label as schoolName', 'schools.timeZone', 'schools.archivedAt as schoolArchivedAt']);
 }
 
 export type ProgramRow = Awaited<ReturnType<ReturnType<typeof selectPrograms>['execute']>>[number];

@@ -71,7 +71,7 @@ export async function listUncoveredSessions(
       'sessions.startsAt',
       'sessions.timeZone',
       'schools.timeZone as schoolZone',
-      'schools.name as schoolName',
+      'schools.label as schoolName',
       clearedAdults(now, timeZone).as('cleared'),
       countTeachers().as('assigned'),
     ]);

@@ -13,7 +13,7 @@ export async function findDoubleBookings(db: Database, sessionIds: string[]): Pr
     .innerJoin(assignments.as('here'), 'here.userId', 'there.userId')
     .innerJoin('sessions as own', 'own.id', 'here.sessionId')
     .innerJoin('users', 'users.id', 'here.userId')
-    .select(['users.name', 'sessions.title', 'sessions.startsAt', 'schools.name as schoolName'])
+    .select(['users.name', 'sessions.title', 'sessions.startsAt', 'schools.label as schoolName'])
     .where('here.sessionId', 'in', sessionIds)
     .whereRef('sessions.id', '!=', 'own.id')
     .whereRef('sessions.startsAt', '<', 'own.endsAt')

@@ -38,7 +38,7 @@ function selectPage(sessions: SelectQueryBuilder<Tables, 'sessions', object>, wh
   const direction = when === 'coming' ? 'asc' : 'desc';
   const beyond = sql.raw(when === 'coming' ? '>' : '<');
   return withPlace(sessions)
-    .select([...itemColumns, 'schools.name as schoolName'])
+    .select([...itemColumns, 'schools.label as schoolName'])
     .select([
       sql<SqlBool>`case when sessions.cohortId is null then ${hasTie(goingToIt(bornSince), userId)} else 0 end`.as(
         'going',

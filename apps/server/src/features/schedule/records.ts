@@ -21,7 +21,7 @@ import { sessionsInPlace } from './store';
 export function selectSessionRecords(db: Database, now: number) {
   return sessionsInPlace(db)
     .select([...itemColumns, 'seriesId', 'cancelledAt', 'sessions.version', 'cohorts.programId'])
-    .select(['programs.title as programTitle', 'cohorts.name as cohortName', 'schools.name as schoolName'])
+    .select(['programs.title as programTitle', 'cohorts.name as cohortName', 'schools.label as schoolName'])
     .select(
       sql<number>`case when sessions.cohortId is null
         then ${countTied(goingToIt(minorsBornSince(now)))}

@@ -1,10 +1,10 @@
-import { upgradeOfSearchText } from '../../db/upgrade';
 import type { Feature } from '../feature';
+import { labelsUpgrade } from './labels';
 import { schoolRoutes } from './routes';
 import { eraseSuggestedSchool } from './service';
 
 export const schoolsFeature: Feature = {
-  upgrades: [upgradeOfSearchText('schools', ({ name, city }) => [name, city])],
+  upgrades: [labelsUpgrade],
   routes: schoolRoutes,
   erasePerson: (work, { id }) => eraseSuggestedSchool(work, id),
 };

@@ -1,42 +1,49 @@
 import type { School } from '@finlit/shared/schools/contract';
 import type { SchoolChanges, SchoolInput } from '@finlit/shared/schools/inputs';
-import { searchColumn } from '../../db/search';
 import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
 import { updateMany } from '../../db/update-many';
 import { inBatches, toBit } from '../../db/values';
 import { badFields } from '../../http/problem';
 import { updateVersioned } from '../../http/versions';
+import { nameColumns, refreshNames, relabelSchools } from './labels';
 import { countUsage, lockSchool, readSchool } from './store';
 
+const selectById = ({ tx }: Work, id: string) => tx.selectFrom('schools').selectAll().where('id', '=', id);
+
 /** Gives their ids, in the same order. */
-export async function createSchools({ tx, now }: Work, inputs: readonly SchoolInput[]): Promise<string[]> {
+export async function createSchools(work: Work, inputs: readonly SchoolInput[]): Promise<string[]> {
+  const { tx, now } = work;
   const rows = inputs.map((input) => ({
     ...input,
     id: newId(),
     active: toBit(input.active ?? true),
-    searchText: searchColumn(input.name, input.city),
+    ...nameColumns(input),
     createdAt: now,
   }));
   for (const batch of inBatches(rows)) await tx.insertInto('schools').values(batch).execute();
+  await relabelSchools(work, rows);
   return rows.map(({ id }) => id);
 }
 
 export interface SchoolUpdate {
-  before: Pick<School, 'id' | 'name' | 'city' | 'version'>;
+  before: Pick<School, 'id' | 'name' | 'city' | 'version'> & { nameKey: string };
   changes: Partial<SchoolInput>;
 }
 
 /** Changes and confirms any number of schools in a few statements. */
-export function updateSchools({ tx }: Work, updates: readonly SchoolUpdate[]): Promise<void> {
+export async function updateSchools(work: Work, updates: readonly SchoolUpdate[]): Promise<void> {
   const rows = updates.map(({ before, changes }) => ({
     ...changes,
     id: before.id,
     active: 1 as const,
-    searchText: searchColumn(changes.name ?? before.name, changes.city ?? before.city),
     version: before.version + 1,
   }));
-  return updateMany(tx, 'schools', rows);
+  await updateMany(work.tx, 'schools', rows);
+  await refreshNames(
+    work,
+    updates.map(({ before, changes }) => ({ ...before, ...changes })),
+  );
 }
 
 async function refuseTakenOutsideId(
@@ -47,13 +54,13 @@ async function refuseTakenOutsideId(
   if (!externalId) return;
   const holder = await tx
     .selectFrom('schools')
-    .select(['name', 'archivedAt'])
+    .select(['label', 'archivedAt'])
     .where('externalId', '=', externalId)
     .where('id', '!=', ownId)
     .executeTakeFirst();
   if (holder) {
     const archived = holder.archivedAt === null ? '' : ', which is archived,';
-    throw badFields({ externalId: `${holder.name}${archived} already has this id.` });
+    throw badFields({ externalId: `${holder.label}${archived} already has this id.` });
   }
 }
 
@@ -70,13 +77,8 @@ export async function editSchool(
 ): Promise<School> {
   await refuseTakenOutsideId(work, changes.externalId, id);
   await updateVersioned(work, 'schools', { id, version, thing: 'school' }, changes);
-  const school = await readSchool(work.tx, id);
-  await work.tx
-    .updateTable('schools')
-    .set({ searchText: searchColumn(school.name, school.city) })
-    .where('id', '=', id)
-    .execute();
-  return school;
+  await refreshNames(work, await selectById(work, id).execute());
+  return readSchool(work.tx, id);
 }
 
 /** For someone who chooses her own school, which must be one that everyone can find. */
@@ -87,8 +89,14 @@ export async function requireListedSchool(work: Work, id: string | null | undefi
 }
 
 /** Puts a school that someone typed in on the list for everyone. */
-export async function confirmSchool({ tx }: Work, id: string): Promise<void> {
-  await tx.updateTable('schools').set({ active: 1 }).where('id', '=', id).where('active', '=', 0).execute();
+export async function confirmSchool(work: Work, id: string): Promise<void> {
+  const { numUpdatedRows } = await work.tx
+    .updateTable('schools')
+    .set({ active: 1 })
+    .where('id', '=', id)
+    .where('active', '=', 0)
+    .executeTakeFirst();
+  if (numUpdatedRows > 0) await relabelSchools(work, await selectById(work, id).execute());
 }
 
 export function setArchived(work: Work, id: string, isArchived: boolean): Promise<void> {
@@ -101,7 +109,9 @@ export async function removeSchool(work: Work, id: string): Promise<'archived' |
   await setArchived(work, id, true);
   const { people, programs } = await countUsage(work.tx, id);
   if (people + programs > 0) return 'archived';
+  const deleted = await selectById(work, id).execute();
   await work.tx.deleteFrom('schools').where('id', '=', id).execute();
+  await relabelSchools(work, deleted);
   return 'deleted';
 }
 

@@ -18,17 +18,17 @@ export function MergeDialog({ school, onClose }: { school: School; onClose(): vo
     schema: mergeInput,
     initial: { intoId: '' },
     async onSubmit(body) {
-      toast(`Merged into ${(await merge({ params, body })).name}`);
+      toast(`Merged into ${(await merge({ params, body })).label}`);
       onClose();
     },
   });
   return (
-    <FormDialog title={`Merge ${school.name}`} form={form} submitLabel="Merge schools" onClose={onClose}>
+    <FormDialog title={`Merge ${school.label}`} form={form} submitLabel="Merge schools" onClose={onClose}>
       <SchoolField {...form.field('intoId')} label="School to keep" />
       <QueryView query={usage} skeletonRows={1}>
         {(counts) => (
           <Notice status="warning" title="This can't be undone">
-            {`${describeUsage(counts)} will move to the school that you keep, and take its time zone. ${school.name} will be removed.`}
+            {`${describeUsage(counts)} will move to the school that you keep, and take its time zone. ${school.label} will be removed.`}
           </Notice>
         )}
       </QueryView>

@@ -7,5 +7,5 @@ import { useSchoolOptions } from '../school-field';
 export function SchoolFilter(filter: Filter): ReactNode {
   const id = filter.value ?? '';
   const school = useRead('GET /schools/:id', { params: { id } }, { enabled: id !== '' }).data;
-  return <FilterMenu {...filter} label="School" options={useSchoolOptions} chosenName={school?.name} />;
+  return <FilterMenu {...filter} label="School" options={useSchoolOptions} chosenName={school?.label} />;
 }

@@ -65,7 +65,7 @@ function SchoolActions({ school, onMerge }: { school: School; onMerge(): void })
       needsNetwork
       kind={kind}
       label={label}
-      fullLabel={`${label} ${school.name}`}
+      fullLabel={`${label} ${school.label}`}
       onPress={onPress}
     />
   );
@@ -117,7 +117,7 @@ export function SchoolsScreen(): ReactNode {
         lead={{
           title: 'School',
           share: 3,
-          name: ({ name }) => name,
+          name: ({ label }) => label,
           detail: ({ city }) => city,
           onPress: view === 'archived' ? undefined : (school) => setEditing({ school }),
         }}

@@ -12,7 +12,7 @@ export function describeUsage({ people, programs }: SchoolUsage): string {
 /** Says what would be affected, asks, and gives whether she went ahead. */
 export function useRemoveSchool(): (school: School) => Promise<boolean> {
   const remove = useWrite('DELETE /schools/:id');
-  return async ({ id, name }) => {
+  return async ({ id, label: name }) => {
     const usage = await request('GET /schools/:id/usage', { params: { id } });
     const hasHistory = usage.people + usage.programs > 0;
     const question = hasHistory

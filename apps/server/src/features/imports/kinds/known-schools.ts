@@ -39,37 +39,63 @@ export interface SchoolClues {
   schoolExternalId?: string;
 }
 
-/** Gives the function that finds the school that a row names. Among namesakes, a `likely` one wins. */
+/** A cell may hold a school's label, as exports write it, or a name and a city in any such form. */
+function keysOfLabels({ name, city, externalId }: KnownSchool): string[] {
+  return [`${name} ${city}`, `${name} ${city} ${externalId ?? ''}`].map(toNameKey);
+}
+
+function indexByLabel(schools: KnownSchool[]): Map<string, { school: KnownSchool }[]> {
+  const keyed = schools.flatMap((school) =>
+    [...new Set(keysOfLabels(school))].map((key) => ({ key, school })),
+  );
+  return groupBy(keyed, ({ key }) => key);
+}
+
+/** Gives the function that finds the school that a row names. Among namesakes her own wins, and then a `likely` one. */
 export async function schoolFinder(
   db: Database,
   likely: (id: string) => boolean,
-): Promise<(clues: SchoolClues) => string | undefined> {
+): Promise<(clues: SchoolClues, ownId: string | null | undefined) => string | undefined> {
   const { all, byExternalId } = await readSchools(db);
-  const byName = groupBy(
-    all.filter(({ archivedAt, active }) => archivedAt === null && active),
-    ({ name }) => toNameKey(name),
-  );
+  const byName = groupBy(all, ({ name }) => toNameKey(name));
+  let byLabel: ReturnType<typeof indexByLabel> | undefined;
 
-  return ({ school, schoolCity, schoolExternalId }) => {
+  function findNamed(text: string): KnownSchool[] {
+    const key = toNameKey(text);
+    const named = byName.get(key);
+    if (named) return named;
+    byLabel ??= indexByLabel(all);
+    return byLabel.get(key)?.map(({ school }) => school) ?? [];
+  }
+
+  return ({ school, schoolCity, schoolExternalId }, ownId) => {
     const holder = byExternalId.get(idKey(schoolExternalId ?? school ?? ''));
-    if (holder?.archivedAt === null) return holder.id;
+    if (holder && (holder.archivedAt === null || holder.id === ownId)) return holder.id;
     if (schoolExternalId && !school)
       throw new RowProblem(
         `No school has the outside id ${quote(schoolExternalId)}. Import the schools first.`,
       );
     if (!school) return undefined;
 
-    const namesakes = (byName.get(toNameKey(school)) ?? []).filter(
+    const named = findNamed(school).filter(
       ({ city }) => !schoolCity || toNameKey(city) === toNameKey(schoolCity),
     );
-    if (namesakes.length === 0)
+    const listed = named.filter(({ archivedAt, active }) => archivedAt === null && active);
+    // She may stay at a school that is archived or unconfirmed, though nobody is moved to one.
+    const own = named.find(({ id }) => id === ownId);
+    if (own && (listed.length === 0 || listed.includes(own))) return own.id;
+    if (named[0] && listed.length === 0)
+      throw new RowProblem(
+        `${named[0].label} is ${named[0].archivedAt === null ? 'not confirmed yet. Confirm' : 'archived. Restore'} it under Schools first.`,
+      );
+    if (listed.length === 0)
       throw new RowProblem(
         `No school is named ${quote(school)}${schoolCity ? ` in ${quote(schoolCity)}` : ''}. Check the spelling, or add the school first.`,
       );
-    const [match, rival] = namesakes.length > 1 ? namesakes.filter(({ id }) => likely(id)) : namesakes;
+    const [match, rival] = listed.length > 1 ? listed.filter(({ id }) => likely(id)) : listed;
     if (!match || rival)
       throw new RowProblem(
-        `${namesakes.length} schools are named ${quote(school)}. Add a “School city” or “School id” column.`,
+        `${listed.length} schools are named ${quote(school)}. Add a “School city” or “School id” column.`,
       );
     return match.id;
   };

@@ -147,7 +147,7 @@ export const peopleImporter: Importer<'people', Input> = {
 
       const role = chooseRole(input.role ?? options.role, before?.role);
       const schoolId =
-        findSchoolId(input) ??
+        findSchoolId(input, before?.schoolId) ??
         before?.schoolId ??
         options.schoolId ??
         (role === 'volunteer' ? undefined : destinations.onlySchoolId);

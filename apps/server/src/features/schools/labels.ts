@@ -1,0 +1,63 @@
+// A school is named everywhere by its label, which says only as much as tells it from its namesakes.
+
+import { groupBy } from '@finlit/shared/lists/group-by';
+import { toNameKey } from '@finlit/shared/text/search';
+import type { Selectable } from 'kysely';
+import { forUpdate } from '../../db/dialect';
+import { searchColumn } from '../../db/search';
+import type { SchoolsTable } from '../../db/tables/people';
+import type { Work } from '../../db/transact';
+import { updateMany } from '../../db/update-many';
+import { upgradeOfRows } from '../../db/upgrade';
+import { inBatches } from '../../db/values';
+
+type Row = Selectable<SchoolsTable>;
+
+const toKeyColumn = (name: string): string => [...toNameKey(name)].slice(0, 255).join('');
+
+/** The columns that follow from a name and a city. Call `relabelSchools` once they are saved. */
+export function nameColumns({ name, city }: Pick<Row, 'name' | 'city'>) {
+  return { label: name, nameKey: toKeyColumn(name), searchText: searchColumn(name, city) };
+}
+
+/** A school that someone typed in is hidden from others until it is confirmed, so it changes no label but its own. */
+function withLabels(namesakes: Row[]): (Row & { newLabel: string })[] {
+  const confirmed = namesakes.filter(({ active }) => active);
+  const byCity = groupBy(confirmed, ({ city }) => toNameKey(city));
+  return namesakes.map((school) => {
+    const { name, city, externalId, active } = school;
+    const inItsCity = byCity.get(toNameKey(city))?.length ?? 0;
+    if (externalId && inItsCity > active) return { ...school, newLabel: `${name} (${city}, ${externalId})` };
+    return { ...school, newLabel: confirmed.length > inItsCity ? `${name} (${city})` : name };
+  });
+}
+
+/** Call it after any change to schools, with the keys of the names that they had and have. */
+export async function relabelSchools({ tx }: Work, schools: readonly Pick<Row, 'nameKey'>[]): Promise<void> {
+  for (const keys of inBatches([...new Set(schools.map(({ nameKey }) => nameKey))])) {
+    const rows = await forUpdate(
+      tx,
+      tx.selectFrom('schools').selectAll().where('nameKey', 'in', keys),
+    ).execute();
+    const changed = [...groupBy(rows, ({ nameKey }) => nameKey).values()]
+      .flatMap(withLabels)
+      .filter(({ label, newLabel }) => label !== newLabel);
+    await updateMany(
+      tx,
+      'schools',
+      changed.map(({ id, newLabel }) => ({ id, label: newLabel })),
+    );
+  }
+}
+
+/** For schools whose own rows have just changed. Each still holds the key of the name that it had. */
+export async function refreshNames(
+  work: Work,
+  schools: readonly Pick<Row, 'id' | 'name' | 'city' | 'nameKey'>[],
+): Promise<void> {
+  const rows = schools.map((school) => ({ id: school.id, ...nameColumns(school) }));
+  await updateMany(work.tx, 'schools', rows);
+  await relabelSchools(work, [...schools.filter(({ nameKey }) => nameKey !== ''), ...rows]);
+}
+
+export const labelsUpgrade = upgradeOfRows('school-labels', 'schools', refreshNames);
