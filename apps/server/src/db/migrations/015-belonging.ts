@@ -35,6 +35,7 @@ export async function up(db: AnyDatabase): Promise<void> {
   await addColumn(db, 'programs', 'seatsToOffer', counter);
   await addColumn(db, 'enrollments', 'lapsedFrom', optional(text(16)));
   await addIndex(db, 'enrollments', ['programId', 'status', 'createdAt', 'id']);
+  await addIndex(db, 'enrollments', ['programId', 'id']);
   await addIndex(db, 'schools', ['timeZone']);
 
   // The line goes by time of registration, and drifting is worked out from the marks alone.

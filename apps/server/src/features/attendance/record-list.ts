@@ -5,6 +5,8 @@ import type { PageQuery } from '@finlit/shared/input/fields';
 import { sql } from 'kysely';
 import { readEndedCondition } from '../../belonging/program-end';
 import { reaches } from '../../belonging/reach';
+import { inIndexOrder } from '../../db/dialect';
+import { isAmong } from '../../db/narrowing';
 import type { Database } from '../../db/tables';
 import type { Viewer } from '../../db/viewers';
 import { readPage, readSiftedPage } from '../../http/paging';
@@ -24,6 +26,8 @@ export async function listRecords(
     .where(condition)
     .where(reaches(viewer, 'school', 'programs.schoolId'));
   if (programId) students = students.where('programs.id', '=', programId);
+  if (!programId && !isNarrow)
+    students = students.modifyFront(inIndexOrder('enrollments', ['programId', 'id']));
   const order = programId
     ? ({ by: 'users.searchText', id: 'enrollments.id' } as const)
     : ({ by: 'enrollments.programId', id: 'enrollments.id', descending: true, isNarrow } as const);
@@ -46,7 +50,12 @@ export async function listRecords(
       .where(wasTaken);
     programs = programs.where(taken, '>=', missesThatMeanDrifting);
   }
-  students = students.where('enrollments.programId', 'in', programs);
+  students = students.where(
+    isAmong(
+      'enrollments.programId',
+      (await programs.execute()).map(({ id }) => id),
+    ),
+  );
   return readSiftedPage(students, query, order, async (rows) =>
     (await toRecords(db, rows, now)).filter((record) => record[only]),
   );
