@@ -15,7 +15,7 @@ async function setUp() {
   };
 }
 
-test('the city tells namesakes apart in lists, notices and exports', async () => {
+test('the city tells namesakes apart in lists, previews and exports', async () => {
   const { server, staff, addSchool } = await setUp();
   const { id: schoolId } = await addSchool('Lincoln High', 'Seattle');
   const tacoma = await addSchool('Lincoln High', 'Tacoma');
@@ -26,15 +26,18 @@ test('the city tells namesakes apart in lists, notices and exports', async () =>
 
   const answers = [
     await ana.call('GET /me'),
+    await staff.call('PATCH /users/:id', {
+      params: { id: ana.id },
+      query: { preview: true },
+      body: { schoolId: tacoma.id },
+    }),
     await staff.call('GET /programs'),
     await staff.call('GET /enrollments'),
     await staff.call('GET /reports/impact', { query: { schoolId } }),
     (await staff.send('POST /exports/people')).bytes.toString(),
     (await staff.send('POST /exports/programs')).bytes.toString(),
   ];
-  await staff.call('PATCH /users/:id', { params: { id: ana.id }, body: { schoolId: tacoma.id } });
-  for (const answer of [...answers, await ana.call('GET /me/notifications')])
-    expect(JSON.stringify(answer)).toContain('Lincoln High (Seattle)');
+  for (const answer of answers) expect(JSON.stringify(answer)).toContain('Lincoln High (Seattle)');
 });
 
 test('a label says more only while its name is shared', async () => {
