@@ -5,7 +5,7 @@ import { startTestServer } from './testing/test-server';
 
 /** The one folder that may change each table. A feature that is missing here owns nothing. */
 const tablesOf = {
-  belonging: 'cohortMembers pastMemberships sessionVolunteers',
+  belonging: 'cohortMembers pastMemberships sessionVolunteers termLocks',
   db: 'auditEntries auditSubjects upgrades',
   http: 'idempotencyKeys',
   jobs: 'jobs',
@@ -24,11 +24,11 @@ const tablesOf = {
   'features/notifications': 'notifications',
   'features/organization': 'organization',
   'features/people': 'users userWords',
-  'features/programs': 'programs cohorts',
+  'features/programs': 'programs formerPrograms cohorts',
   'features/resources': 'resources uploads',
   'features/safeguarding': 'backgroundChecks concerns concernNotes conductAcceptances conductCode',
   'features/schedule': 'sessions rsvps',
-  'features/schools': 'schools',
+  'features/schools': 'schools formerSchools',
   'features/sign-in': 'signIns signInCodes setupLinks retiredClerkIds clerkMirrors',
   'features/surveys': 'surveys surveyAnswers surveyTotals',
 };

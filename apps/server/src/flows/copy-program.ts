@@ -4,12 +4,19 @@ import type { Program } from '@finlit/shared/programs/contract';
 import type { CopyInput, ProgramDetails } from '@finlit/shared/programs/inputs';
 import { formatCount } from '@finlit/shared/text/counts';
 import { addDays, daysBetween, isDay } from '@finlit/shared/time/days';
-import { searchColumn } from '../db/search';
+import { lockTerms } from '../belonging/terms';
+import { isAmong } from '../db/narrowing';
 import type { Database } from '../db/tables';
 import type { Work } from '../db/transact';
 import { readThreshold, setThreshold } from '../features/attendance/public';
 import { copyConsentRequirements } from '../features/consent/public';
-import { checkDates, createProgram, lockPrograms, readLiveProgram } from '../features/programs/public';
+import {
+  checkDates,
+  createProgram,
+  findProgramsTitled,
+  lockPrograms,
+  readLiveProgram,
+} from '../features/programs/public';
 import { copySessionResources } from '../features/resources/public';
 import { copySessions } from '../features/schedule/public';
 import { selectSchools } from '../features/schools/public';
@@ -19,18 +26,8 @@ import type { Context } from '../ports/context';
 
 const alreadyThere = 'This school already has a program with that title in that term.';
 
-function selectSchoolsWith(db: Database, { title, term }: ProgramDetails) {
-  return db
-    .selectFrom('programs')
-    .select('schoolId')
-    .where('searchText', '=', searchColumn(title, term))
-    .where('archivedAt', 'is', null);
-}
-
 async function hasProgram(db: Database, schoolId: string, details: ProgramDetails): Promise<boolean> {
-  return (
-    (await selectSchoolsWith(db, details).where('schoolId', '=', schoolId).executeTakeFirst()) !== undefined
-  );
+  return (await findProgramsTitled(db, { ...details, schoolId })).length > 0;
 }
 
 function detailsOfCopy(original: Program, input: CopyInput): ProgramDetails {
@@ -66,9 +63,10 @@ async function findSchools(
   }
 
   if (schoolIds) throw badFields({ schoolIds: 'Choose either some schools or all of them.' });
+  const having = (await findProgramsTitled(db, details)).map(({ schoolId }) => schoolId);
   const lacking = await schools
     .where('active', '=', 1)
-    .where('id', 'not in', selectSchoolsWith(db, details))
+    .where((eb) => eb.not(eb.parens(isAmong('id', having))))
     .limit(limits.bulkItems + 1)
     .execute();
   if (lacking.length === 0) throw badFields({ term: 'Every school already has this program in that term.' });
@@ -87,7 +85,8 @@ async function copyTo(
   schoolId: string,
   details: ProgramDetails,
 ): Promise<void> {
-  // Two copies of one program take turns, so the second sees what the first made.
+  // Copies take turns, so the second sees what the first made.
+  await lockTerms(work);
   await lockPrograms(work, [original.id]);
   if (await hasProgram(work.tx, schoolId, details)) throw conflict(alreadyThere);
   const copy = await createProgram(

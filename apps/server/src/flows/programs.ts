@@ -1,15 +1,9 @@
-import { overRecord, overRecords } from '../belonging/reach';
-import {
-  closeEnrollment,
-  findSeatHolders,
-  offerSeats,
-  withdrawIneligible,
-} from '../features/enrollment/public';
+import { everywhereOnly, overRecord, overRecords } from '../belonging/reach';
+import { closeEnrollment } from '../features/enrollment/public';
 import type { Feature } from '../features/feature';
 import {
   archiveCohort,
   archiveProgram,
-  editProgram,
   lockPrograms,
   readCohort,
   readLiveProgram,
@@ -18,29 +12,37 @@ import { cancelCohortSessions } from '../features/schedule/public';
 import { staff } from '../http/access';
 import { route } from '../http/route';
 import { copyProgram } from './copy-program';
+import { changeProgram } from './edit-program';
+import { joinPrograms } from './join-programs';
+import { renameTerm, upgradeOfTermSpellings } from './terms';
 
 /** Changes to a program that reach its seats, sessions or resources. */
 export const programsFlows: Feature = {
+  upgrades: [upgradeOfTermSpellings],
   routes: [
     route('PATCH /programs/:id', {
       access: staff,
       reach: overRecord('program'),
-      handle: (_, { params: { id }, body, write }) =>
+      handle: (_, { params, body, write }) => write((work) => changeProgram(work, params.id, body)),
+    }),
+
+    route('POST /programs/:id/merge', {
+      access: staff,
+      reach: overRecords(({ params, body }) => ({ program: [params.id, body.intoId] })),
+      handle: (_, { params: { id }, body: { intoId }, write }) =>
         write(async (work) => {
-          await lockPrograms(work, [id]);
-          const before = await readLiveProgram(work.tx, id, work.now);
-          await editProgram(work, before, body);
-          // A later end date reopens it, and those who have since graduated or moved away give up their seats.
-          if (before.ended) await withdrawIneligible(work, await findSeatHolders(work.tx, id));
-          // Seats that freed after the end were offered to nobody, so a later end date offers them now.
-          const offered = before.ended ? before.seatsLeft : 0;
-          await offerSeats(
-            work,
-            id,
-            offered + Math.max(0, (body.capacity ?? before.capacity) - before.capacity),
-          );
-          return readLiveProgram(work.tx, id, work.now);
+          await lockPrograms(work, [id, intoId]);
+          return joinPrograms(work, id, intoId);
         }),
+    }),
+
+    route('POST /terms/rename', {
+      access: staff,
+      reach: everywhereOnly,
+      handle(_, { body, write, noteForAudit }) {
+        noteForAudit(`${body.term} to ${body.name}`);
+        return write(async (work) => ({ name: await renameTerm(work, body.term, body.name) }));
+      },
     }),
 
     route('DELETE /programs/:id', {

@@ -2,7 +2,15 @@ import { type Static, Type } from '@sinclair/typebox';
 import { BulkResult, Count, Day, type Endpoints, Flag, Id, OneOf, Page, Text } from '../api/endpoint';
 import * as field from '../input/fields';
 import { roles } from '../people/roles';
-import { cohortInput, copyInput, programChanges, programInput, registrationSwitch } from './inputs';
+import {
+  cohortInput,
+  copyInput,
+  programChanges,
+  programInput,
+  programJoin,
+  registrationSwitch,
+  termRename,
+} from './inputs';
 import { type ProgramPeriod, programPeriods } from './rules';
 
 const place = { schoolId: Id, schoolName: Text, timeZone: Text };
@@ -98,6 +106,18 @@ export const programsContract = {
     previews: true,
     body: copyInput,
     response: BulkResult,
+  },
+  'POST /programs/:id/merge': {
+    summary: 'Join a program into another',
+    previews: true,
+    body: programJoin,
+    response: Program,
+  },
+  'POST /terms/rename': {
+    summary: 'Rename a term',
+    previews: true,
+    body: termRename,
+    response: Type.Object({ name: Text }),
   },
   'POST /programs/registration': {
     summary: 'Open or close registration for several programs',

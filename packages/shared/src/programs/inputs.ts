@@ -1,7 +1,7 @@
 import Joi from 'joi';
 import * as field from '../input/fields';
 
-const mostSeats = 100_000;
+export const mostSeats = 100_000;
 export const mostCohorts = 100;
 
 export interface ProgramDetails {
@@ -39,6 +39,19 @@ export const programInput = Joi.object<ProgramInput>(details).fork(
 );
 
 export const programChanges = Joi.object<ProgramChanges>({ ...details, version: field.version });
+
+export interface TermRename {
+  term: string;
+  /** Where it is another term's name, the two are joined. */
+  name: string;
+}
+
+export const termRename = Joi.object<TermRename>({
+  term: field.line('Term').required(),
+  name: details.term.label('New name').required(),
+});
+
+export const programJoin = Joi.object<{ intoId: string }>({ intoId: field.id('Program to keep').required() });
 
 export const registrationSwitch = Joi.object<{ ids: string[]; registrationOpen: boolean }>({
   ids: field.ids('Programs').min(1).required(),

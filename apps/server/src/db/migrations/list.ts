@@ -15,6 +15,7 @@ import * as attendance from './013-attendance';
 import * as surveys from './014-surveys';
 import * as belonging from './015-belonging';
 import * as namesAndReceipts from './018-names-and-receipts';
+import * as termsAndMerges from './019-terms-and-merges';
 
 /** A released migration is never edited: a change is a new one at the end. */
 export const migrations: Record<string, Migration> = {
@@ -34,4 +35,5 @@ export const migrations: Record<string, Migration> = {
   '014-surveys': surveys,
   '015-belonging': belonging,
   '018-names-and-receipts': namesAndReceipts,
+  '019-terms-and-merges': termsAndMerges,
 };

@@ -38,7 +38,7 @@ export interface SchoolsTable {
   /** What it is called wherever it is shown: its name, with its city if another school has that name. */
   label: string;
   nameKey: string;
-  /** Its name, then its city. */
+  /** Its name, then its city, then those of the schools that were merged into it. */
   searchText: string;
   archivedAt: number | null;
   version: Generated<number>;
@@ -57,6 +57,8 @@ export interface PeopleTables {
     userId: string;
   };
   schools: SchoolsTable;
+  /** Schools that were merged into another, which search and imports still know by these details. */
+  formerSchools: { id: string; schoolId: string; name: string; city: string; externalId: string | null };
   /** At most one row. */
   organization: { id: string; name: string; timeZone: string; version: Generated<number> };
 }

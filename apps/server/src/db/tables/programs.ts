@@ -39,6 +39,10 @@ export interface EnrollmentsTable {
 
 export interface ProgramTables {
   programs: ProgramsTable;
+  /** Programs that were joined into another, under the ids that posters and notifications still hold. */
+  formerPrograms: { id: string; programId: string };
+  /** One row, which is locked by whatever stores a term. */
+  termLocks: { id: string; lockedAt: number };
   cohorts: {
     id: string;
     programId: string;

@@ -1,2 +1,2 @@
 export { selectEnrolled, selectSeated, toRecords } from './records';
-export { readThreshold, setThreshold } from './thresholds';
+export { joinThresholds, readThreshold, setThreshold } from './thresholds';

@@ -84,6 +84,14 @@ const wordings = {
     heading: 'New cohort',
     body: 'Program staff moved you to another cohort. Check your schedule for its sessions.',
   },
+  joined: {
+    heading: 'Program update',
+    body: 'Two programs at your school became one. Your registration came along, so there is nothing to do.',
+  },
+  oneSeat: {
+    heading: 'One cohort',
+    body: "You had a seat in two programs that are now one. Check your schedule for your cohort's sessions.",
+  },
   cancelled: {
     heading: 'Cancelled',
     body: 'This program is no longer running. Look for another at your school.',

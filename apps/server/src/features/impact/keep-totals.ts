@@ -2,9 +2,20 @@
 
 import { sql } from 'kysely';
 import { upsert } from '../../db/dialect';
+import type { Database, Tables } from '../../db/tables';
 import type { Work } from '../../db/transact';
 import { reachedMeasure, readPlaces } from './places';
 import { selectTimeGiven } from './volunteer-time';
+
+function addStudentTotal(db: Database, row: Tables['pastStudentTotals']): Promise<void> {
+  return upsert(db, db.insertInto('pastStudentTotals').values(row), { total: sql`total + ${row.total}` });
+}
+
+function addVolunteerTotal(db: Database, row: Tables['pastVolunteerTotals']): Promise<void> {
+  return upsert(db, db.insertInto('pastVolunteerTotals').values(row), {
+    minutes: sql`minutes + ${row.minutes}`,
+  });
+}
 
 export async function keepStudentTotals({ tx, now }: Work, userId: string): Promise<void> {
   const reachedIn = new Set<string>();
@@ -15,10 +26,8 @@ export async function keepStudentTotals({ tx, now }: Work, userId: string): Prom
       if (!reachedIn.has(key)) counts[reachedMeasure(scope)] = 1;
       reachedIn.add(key);
     }
-    for (const [measure, total] of Object.entries(counts)) {
-      const row = { programId, measure, total };
-      await upsert(tx, tx.insertInto('pastStudentTotals').values(row), { total: sql`total + ${total}` });
-    }
+    for (const [measure, total] of Object.entries(counts))
+      await addStudentTotal(tx, { programId, measure, total });
   }
 }
 
@@ -34,10 +43,24 @@ export async function keepVolunteerTotals({ tx, now }: Work, userId: string): Pr
     .where('id', '!=', userId)
     .limit(1)
     .executeTakeFirst();
-  for (const { programId, employer, minutes } of rows) {
-    const row = { programId, employer: colleague ? employer : '', minutes };
-    await upsert(tx, tx.insertInto('pastVolunteerTotals').values(row), {
-      minutes: sql`minutes + ${minutes}`,
-    });
-  }
+  for (const { programId, employer, minutes } of rows)
+    await addVolunteerTotal(tx, { programId, employer: colleague ? employer : '', minutes });
+}
+
+/** For two programs that become one. */
+export async function movePastTotals({ tx }: Work, fromId: string, programId: string): Promise<void> {
+  for (const row of await tx
+    .selectFrom('pastStudentTotals')
+    .selectAll()
+    .where('programId', '=', fromId)
+    .execute())
+    await addStudentTotal(tx, { ...row, programId });
+  for (const row of await tx
+    .selectFrom('pastVolunteerTotals')
+    .selectAll()
+    .where('programId', '=', fromId)
+    .execute())
+    await addVolunteerTotal(tx, { ...row, programId });
+  await tx.deleteFrom('pastStudentTotals').where('programId', '=', fromId).execute();
+  await tx.deleteFrom('pastVolunteerTotals').where('programId', '=', fromId).execute();
 }

@@ -1,4 +1,5 @@
 import type { ImpactReport, Reach, ReportFilters } from '@finlit/shared/impact/contract';
+import { spellTerm } from '../../belonging/terms';
 import { readToday } from '../../db/organization';
 import { letOthersIn } from '../../db/pace';
 import type { Database } from '../../db/tables';
@@ -58,7 +59,8 @@ async function readSchoolName(db: Database, id?: string): Promise<string | null>
   return school.label;
 }
 
-export async function makeReport(db: Database, now: number, filters: ReportFilters): Promise<ImpactReport> {
+export async function makeReport(db: Database, now: number, asked: ReportFilters): Promise<ImpactReport> {
+  const filters = { ...asked, term: asked.term && (await spellTerm(db, asked.term)) };
   const schoolName = await readSchoolName(db, filters.schoolId);
   const programs = await readPrograms(db, filters);
 

@@ -1,7 +1,9 @@
 import type { ImpactReport } from '@finlit/shared/impact/contract';
 import { describeScope, headlines, sections } from '@finlit/shared/impact/sections';
+import { matchesText } from '@finlit/shared/text/search';
 import { anyReach, overRecords } from '../../belonging/reach';
-import { matchesSearch } from '../../db/search';
+import { readTermNames, selectTerms } from '../../belonging/terms';
+import { isAmong } from '../../db/narrowing';
 import { staff } from '../../http/access';
 import { readPage } from '../../http/paging';
 import { route } from '../../http/route';
@@ -48,14 +50,11 @@ export const impactRoutes = [
   route('GET /reports/terms', {
     access: staff,
     reach: anyReach,
-    handle({ db }, { query }) {
-      const programs = db
-        .selectFrom('programs')
-        .select(({ fn }) => ['term', fn.min('startDate').as('startDate')])
-        .$if(Boolean(query.search), (all) => all.where(matchesSearch('searchText', query.search ?? '')))
-        .groupBy('term');
-      const terms = db.selectFrom(programs.as('terms')).select('term as name');
-      return readPage(terms, query, { by: 'startDate', id: 'term', descending: true }, (term) => term);
+    async handle({ db }, { query }) {
+      const { search } = query;
+      const named = search && (await readTermNames(db)).filter((name) => matchesText(name, search));
+      const terms = named ? selectTerms(db).where(isAmong('name', named)) : selectTerms(db);
+      return readPage(terms, query, { by: 'startDate', id: 'name', descending: true }, (term) => term);
     },
   }),
 ];

@@ -1,4 +1,7 @@
+import { forUpdate } from '../../db/dialect';
+import { searchColumn } from '../../db/search';
 import type { Work } from '../../db/transact';
+import { updateMany } from '../../db/update-many';
 
 /** For a merge of two schools. */
 export async function movePrograms({ tx }: Work, fromSchoolId: string, toSchoolId: string): Promise<void> {
@@ -7,4 +10,29 @@ export async function movePrograms({ tx }: Work, fromSchoolId: string, toSchoolI
     .set((eb) => ({ schoolId: toSchoolId, version: eb('version', '+', 1) }))
     .where('schoolId', '=', fromSchoolId)
     .execute();
+}
+
+/** For renaming a term, so archived programs go too. Gives their ids. */
+export async function moveProgramsToTerm(
+  { tx, effects }: Work,
+  from: string,
+  term: string,
+): Promise<string[]> {
+  const programs = await forUpdate(
+    tx,
+    tx.selectFrom('programs').select(['id', 'title', 'version']).where('term', '=', from),
+  ).execute();
+  await updateMany(
+    tx,
+    'programs',
+    programs.map(({ id, title, version }) => ({
+      id,
+      term,
+      searchText: searchColumn(title, term),
+      version: version + 1,
+    })),
+  );
+  const ids = programs.map(({ id }) => id);
+  effects.touch(ids);
+  return ids;
 }

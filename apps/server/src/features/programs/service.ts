@@ -2,6 +2,7 @@ import type { BulkResult } from '@finlit/shared/api/endpoint';
 import type { Program } from '@finlit/shared/programs/contract';
 import type { ProgramChanges, ProgramInput } from '@finlit/shared/programs/inputs';
 import { countOf } from '@finlit/shared/text/counts';
+import { lockTerms, spellTerm } from '../../belonging/terms';
 import { searchColumn } from '../../db/search';
 import type { Database } from '../../db/tables';
 import { newId } from '../../db/tokens';
@@ -27,19 +28,22 @@ export async function createProgram(
 ): Promise<Program> {
   const { tx, now } = work;
   checkDates(input);
+  await lockTerms(work);
   if (!(await lockSchool(work, input.schoolId)))
     throw badFields({ schoolId: 'Choose a school from the list.' });
   await confirmSchool(work, input.schoolId);
 
   const id = newId();
+  const term = await spellTerm(tx, input.term);
   await tx
     .insertInto('programs')
     .values({
       ...input,
       id,
+      term,
       description: input.description ?? '',
       registrationOpen: toBit(input.registrationOpen ?? true),
-      searchText: searchColumn(input.title, input.term),
+      searchText: searchColumn(input.title, term),
       createdAt: now,
     })
     .execute();
@@ -47,7 +51,7 @@ export async function createProgram(
   return readLiveProgram(tx, id, now);
 }
 
-/** The caller has locked the program and then read it, and fills any seats that this adds. */
+/** The caller has locked the program and then read it, has spelled any new term, and fills any seats that this adds. */
 export async function editProgram(
   work: Work,
   program: Program,

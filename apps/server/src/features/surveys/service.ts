@@ -1,15 +1,17 @@
 import type { Survey } from '@finlit/shared/surveys/contract';
 import type { SurveyInput } from '@finlit/shared/surveys/inputs';
 import { nextStage, openRound, type Stage } from '@finlit/shared/surveys/names';
+import { findTerm, isSameTerm, lockTerms } from '../../belonging/terms';
 import { searchColumn } from '../../db/search';
 import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
 import { toBit } from '../../db/values';
-import { badFields, conflict } from '../../http/problem';
+import { badFields, conflict, Problem } from '../../http/problem';
 import { updateVersioned } from '../../http/versions';
 import { enqueue } from '../../jobs/job';
 import { inviteToSurvey } from './invite';
 import { readSurvey } from './store';
+import { lockSurveysOf } from './terms';
 import { sealTotals } from './totals';
 
 async function lockSurvey(work: Work, id: string, version?: number): Promise<Survey> {
@@ -17,12 +19,21 @@ async function lockSurvey(work: Work, id: string, version?: number): Promise<Sur
   return readSurvey(work.tx, id);
 }
 
-async function checkTerm({ tx }: Work, { term }: SurveyInput, ownId = ''): Promise<void> {
-  if (term === undefined) return;
-  if (!(await tx.selectFrom('programs').select('id').where('term', '=', term).limit(1).executeTakeFirst()))
-    throw badFields({ term: 'No program is in that term.' });
-  const others = tx.selectFrom('surveys').select('id').where('term', '=', term).where('id', '!=', ownId);
-  if (await others.executeTakeFirst()) throw badFields({ term: 'That term already has a survey.' });
+/** Gives the term's stored spelling. */
+async function requireFreeTerm(work: Work, typed: string): Promise<string> {
+  const term = await findTerm(work.tx, typed);
+  if (term === undefined) throw badFields({ term: 'No program is in that term.' });
+  if ((await lockSurveysOf(work, term)).length > 0)
+    throw badFields({ term: 'That term already has a survey.' });
+  return term;
+}
+
+async function termAfterEdit(work: Work, survey: Survey, typed?: string): Promise<string | undefined> {
+  if (typed === undefined) return undefined;
+  if (survey.term !== null && isSameTerm(survey.term, typed)) return survey.term;
+  if (survey.stage === 'draft') return requireFreeTerm(work, typed);
+  const term = 'Its term cannot change once it has opened. To fix a spelling, rename the term in Programs.';
+  throw new Problem(409, term, { code: 'opened', fields: { term } });
 }
 
 function toColumns({ title, audience, term, questions = [], asksRace = false }: SurveyInput) {
@@ -37,25 +48,26 @@ function toColumns({ title, audience, term, questions = [], asksRace = false }: 
 }
 
 export async function createSurvey(work: Work, input: SurveyInput): Promise<Survey> {
-  await checkTerm(work, input);
+  await lockTerms(work);
+  const term = input.term && (await requireFreeTerm(work, input.term));
   const id = newId();
   await work.tx
     .insertInto('surveys')
-    .values({ ...toColumns(input), id, stage: 'draft', createdAt: work.now })
+    .values({ ...toColumns({ ...input, term }), id, stage: 'draft', createdAt: work.now })
     .execute();
   return readSurvey(work.tx, id);
 }
 
 export async function editSurvey(work: Work, id: string, input: SurveyInput): Promise<Survey> {
+  await lockTerms(work);
   const survey = await lockSurvey(work, id, input.version);
-  const columns = toColumns(input);
+  const columns = toColumns({ ...input, term: await termAfterEdit(work, survey, input.term) });
   const isAskingTheSame =
     columns.audience === survey.audience &&
     columns.questions === JSON.stringify(survey.questions) &&
     columns.asksRace === toBit(survey.asksRace);
   if (survey.stage !== 'draft' && !isAskingTheSame)
     throw conflict('Its questions cannot change once it has opened, as both rounds must ask the same.');
-  if (columns.term !== survey.term) await checkTerm(work, input, id);
   await work.tx.updateTable('surveys').set(columns).where('id', '=', id).execute();
   return readSurvey(work.tx, id);
 }

@@ -30,6 +30,17 @@ export const probes: Probes = {
     allowed: ['staff'],
     call: (world) => ({ ...program(world), body: { allSchools: true, term: 'Fall 2027' } }),
   },
+  'POST /programs/:id/merge': {
+    allowed: ['staff'],
+    call: async ({ server, schoolId, programId }) => ({
+      params: { id: (await server.add.program(schoolId)).programId },
+      body: { intoId: programId },
+    }),
+  },
+  'POST /terms/rename': {
+    allowed: ['staff'],
+    call: () => ({ body: { term: 'Spring 2027', name: 'Winter 2027' } }),
+  },
   'POST /programs/registration': {
     allowed: ['staff'],
     call: ({ programId }) => ({ body: { ids: [programId], registrationOpen: false } }),

@@ -1,0 +1,68 @@
+// A term is the programs and surveys that bear its name. Spellings with one name key are one term, and only one of them
+// is ever stored, so stored terms can be compared as they are. A term that was typed goes through here first.
+
+import { toNameKey } from '@finlit/shared/text/search';
+import { sql } from 'kysely';
+import { upsert } from '../db/dialect';
+import { readToday } from '../db/organization';
+import type { Database } from '../db/tables';
+import type { Work } from '../db/transact';
+import { readEndedCondition } from './program-end';
+
+export function isSameTerm(one: string, other: string): boolean {
+  return toNameKey(one) === toNameKey(other);
+}
+
+/** Whatever stores a term starts here, before it locks programs or reads, so that two spellings cannot arrive at once. */
+export async function lockTerms({ tx, now }: Work): Promise<void> {
+  await upsert(tx, tx.insertInto('termLocks').values({ id: 'terms', lockedAt: now }), { lockedAt: now });
+}
+
+/** Every term, with its first day. That is '' for a term that only a survey still bears. */
+export function selectTerms(db: Database) {
+  const ofPrograms = db
+    .selectFrom('programs')
+    .select(({ fn }) => ['term as name', fn.min<string>('startDate').as('startDate')])
+    .groupBy('term');
+  const ofSurveysAlone = db
+    .selectFrom('surveys')
+    .select([sql<string>`term`.as('name'), sql<string>`''`.as('startDate')])
+    .distinct()
+    .where('term', 'is not', null)
+    .where((eb) =>
+      eb.not(
+        eb.exists(eb.selectFrom('programs').select('id').whereRef('programs.term', '=', 'surveys.term')),
+      ),
+    );
+  return db.selectFrom(ofPrograms.unionAll(ofSurveysAlone).as('terms')).select(['name', 'startDate']);
+}
+
+export async function readTermNames(db: Database): Promise<string[]> {
+  return (await selectTerms(db).execute()).map(({ name }) => name);
+}
+
+/** The stored spelling of a term, if there is such a term. */
+export async function findTerm(db: Database, typed: string): Promise<string | undefined> {
+  return (await readTermNames(db)).find((name) => isSameTerm(name, typed));
+}
+
+/** The stored spelling, or what was typed if the term is new. */
+export async function spellTerm(db: Database, typed: string): Promise<string> {
+  return (await findTerm(db, typed)) ?? typed;
+}
+
+/** The running term, or else the next. Where several run, it is the one that began last. */
+export async function findCurrentTerm(db: Database, now: number): Promise<string | undefined> {
+  const unfinished = await db
+    .selectFrom('programs')
+    .innerJoin('schools', 'schools.id', 'programs.schoolId')
+    .select(({ fn }) => ['term', fn.min<string>('startDate').as('firstDay')])
+    .where('programs.archivedAt', 'is', null)
+    .where(await readEndedCondition(db, now), '=', sql.lit(false))
+    .groupBy('term')
+    .orderBy('firstDay')
+    .orderBy('term')
+    .execute();
+  const today = await readToday(db, now);
+  return (unfinished.findLast(({ firstDay }) => firstDay <= today) ?? unfinished[0])?.term;
+}

@@ -1,0 +1,60 @@
+import { groupBy } from '@finlit/shared/lists/group-by';
+import type { Consequence } from '../../db/effects';
+import type { Work } from '../../db/transact';
+import type { Consent } from './decisions';
+
+const nowRequired: Consequence = {
+  code: 'consent-required',
+  isWarning: true,
+  say: () => "Only one of them requires a guardian's consent. Now all of their students need it.",
+};
+const oneWording: Consequence = {
+  code: 'one-consent-form',
+  say: () =>
+    "Their consent forms differ. Signed forms stay signed, and new ones use the kept program's words.",
+};
+
+/** Of two answers for one student, the lower rank stands, so a no is never lost. */
+const ranks: Record<Consent['status'], number> = { refused: 0, withdrawn: 0, signed: 1, requested: 2 };
+
+async function joinConsents({ tx }: Work, fromId: string, intoId: string): Promise<void> {
+  const consents = await tx
+    .selectFrom('consents')
+    .select(['id', 'userId', 'status'])
+    .where('subjectId', 'in', [fromId, intoId])
+    .orderBy('id')
+    .execute();
+  consents.sort((one, other) => ranks[one.status] - ranks[other.status]);
+  for (const [kept, extra] of groupBy(consents, ({ userId }) => userId).values()) {
+    if (!kept || !extra) continue;
+    await tx
+      .updateTable('consentDecisions')
+      .set({ consentId: kept.id })
+      .where('consentId', '=', extra.id)
+      .execute();
+    await tx.deleteFrom('consents').where('id', '=', extra.id).execute();
+  }
+  await tx.updateTable('consents').set({ subjectId: intoId }).where('subjectId', '=', fromId).execute();
+}
+
+/** For two programs that become one, which requires consent if either did. */
+export async function joinConsentRequirements(work: Work, fromId: string, intoId: string): Promise<void> {
+  const { tx, effects } = work;
+  const rules = await tx
+    .selectFrom('consentRequirements as rule')
+    .innerJoin('consentTexts', 'consentTexts.id', 'rule.textId')
+    .select(['rule.id', 'required', 'text'])
+    .where('rule.id', 'in', [fromId, intoId])
+    .execute();
+  const [from, into] = [fromId, intoId].map((id) => rules.find((rule) => rule.id === id));
+  if (Boolean(from?.required) !== Boolean(into?.required)) effects.state(nowRequired);
+  else if (into?.required && from?.text !== into.text) effects.state(oneWording);
+
+  const keepsOwn = into && (into.required || !from?.required);
+  await tx
+    .deleteFrom('consentRequirements')
+    .where('id', '=', keepsOwn ? fromId : intoId)
+    .execute();
+  await tx.updateTable('consentRequirements').set({ id: intoId }).where('id', '=', fromId).execute();
+  await joinConsents(work, fromId, intoId);
+}

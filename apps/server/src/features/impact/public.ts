@@ -1,0 +1,1 @@
+export { movePastTotals } from './keep-totals';
