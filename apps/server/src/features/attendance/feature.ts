@@ -1,5 +1,6 @@
 import { toInstant } from '@finlit/shared/time/units';
 import type { Feature } from '../feature';
+import { eraseMarks } from './erase-marks';
 import { recordRoutes } from './record-routes';
 import { rosterRoutes } from './roster-routes';
 import { deriveSeatPeriods } from './seat-history';
@@ -8,11 +9,7 @@ export const attendanceFeature: Feature = {
   routes: [...rosterRoutes, ...recordRoutes],
   upgrades: [deriveSeatPeriods],
 
-  // Marks that she made for others stay. They hold only her id, which then names nobody.
-  async erasePerson({ tx }, { id }) {
-    await tx.deleteFrom('attendance').where('userId', '=', id).execute();
-    await tx.deleteFrom('attendanceMarks').where('userId', '=', id).execute();
-  },
+  erasePerson: (work, { id }) => eraseMarks(work, id),
 
   async exportPerson(db, { id }) {
     const marks = await db

@@ -131,3 +131,23 @@ test("a program ends with its last day in its school's zone, in every view", asy
   clock.advance(3 * hour);
   expect(await views()).toEqual(Array(8).fill(true));
 });
+
+test('an absence still counts once the only student who was marked has deleted her account', async () => {
+  const { staff, cohortId, regular, applicant, hold, totalOf } = await setUp();
+  const her = await applicant('approved');
+  const id = await hold(cohortId, [[regular, 'present']]);
+  await regular.call('DELETE /me');
+  expect(await totalOf(her)).toBe('0 of 1');
+  expect((await staff.call('GET /sessions/:id/attendance', { params: { id } })).items).toMatchObject([
+    { id: her.id },
+  ]);
+});
+
+test('archiving a program that has ended takes no certificate back, though a class was left over', async () => {
+  const { server, staff, programId, cohortId, regular, hold, totalOf } = await setUp();
+  await hold(cohortId, [[regular, 'present']]);
+  await server.add.session(cohortId);
+  await staff.call('PATCH /programs/:id', { params: { id: programId }, body: { endDate: '2027-01-11' } });
+  await staff.call('DELETE /programs/:id', { params: { id: programId } });
+  expect(await totalOf(regular)).toBe('1 of 1, completed');
+});

@@ -62,7 +62,8 @@ export async function toRecords<Row extends EnrolledRow>(
     const tally = tallyOf(countedClassesOf(history, row, now));
     const threshold = row.percent ?? defaultThreshold;
     const ended = endedIds.has(row.programId);
-    const calledOff = Boolean(row.calledOff);
+    // A class left over after the last day takes no certificate back.
+    const calledOff = Boolean(row.calledOff) && !hasEnded(row, row.archivedAt ?? now);
     const hasSeat = row.status === 'approved';
     return {
       ...row,
