@@ -3,6 +3,8 @@ export interface Consequence {
   code: string;
   /** It may well be a mistake, or cannot be undone. */
   isWarning?: true;
+  /** Someone who is affected twice, as in two programs, is counted once. */
+  countsPeople?: true;
   /** A sentence in the present tense, such as "2 students lose their seats." */
   say(count: number): string;
 }

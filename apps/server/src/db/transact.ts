@@ -11,6 +11,8 @@ export interface Work {
   effects: Effects;
   /** Who asked for the change, where a request did. */
   actorId?: string;
+  /** People whom the same request takes out, in this transaction or a later one. No seat is offered to them. */
+  leavingIds?: ReadonlySet<string>;
 }
 
 const mostAttempts = 6;

@@ -64,11 +64,12 @@ export async function actOnPeople(
   const rows = ids.map(
     (id) => people.find((person) => person.id === id) ?? { id, name: 'A deleted account' },
   );
+  const leavingIds = new Set(action === 'verify' || action === 'restore' ? [] : ids);
   return writeEach(
     rows,
     async (work, { id }) => {
       if (action === 'delete' && id === actorId) throw conflict('Delete your own account from Profile.');
-      await run(work, id, actorId);
+      await run({ ...work, leavingIds }, id, actorId);
     },
     key,
   );

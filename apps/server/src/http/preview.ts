@@ -28,16 +28,21 @@ async function describe(db: Database, { effects, actorId }: Work): Promise<Previ
   );
   const people = await db.selectFrom('users').select(['id', 'name']).where(isAmong('id', userIds)).execute();
   const names = new Map<string | undefined, string>(people.map(({ id, name }) => [id, name]));
-  const consequences = stated.map(({ consequence, affected }) => ({
-    code: consequence.code,
-    text: consequence.say(affected.length),
-    isWarning: consequence.isWarning ?? false,
-    count: affected.length,
-    examples: affected
-      .slice(0, mostExamples)
-      .map(({ userId, detail }) => joinDetails(names.get(userId), detail))
-      .filter(Boolean),
-  }));
+  const consequences = stated.map(({ consequence, affected }) => {
+    const count = consequence.countsPeople
+      ? new Set(affected.map(({ userId }) => userId)).size
+      : affected.length;
+    return {
+      code: consequence.code,
+      text: consequence.say(count),
+      isWarning: consequence.isWarning ?? false,
+      count,
+      examples: affected
+        .slice(0, mostExamples)
+        .map(({ userId, detail }) => joinDetails(names.get(userId), detail))
+        .filter(Boolean),
+    };
+  });
   return {
     consequences: consequences.sort((one, other) => Number(other.isWarning) - Number(one.isWarning)),
     peopleTold: [...effects.toldIds].filter((id) => id !== actorId).length,

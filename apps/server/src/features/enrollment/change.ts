@@ -43,15 +43,16 @@ async function changeStatus(
   } else {
     await setStatus(work, [id], { status });
   }
+  if (enrollment.cohortId) await leaveCohort(work, enrollment.cohortId, [userId]);
+
+  // If she moves up as soon as she is waitlisted, that is all that she hears.
+  if ((await offerSeats(work, program.id, Number(from === 'approved'))).includes(userId)) return;
   await tellStudents(
     work,
     [userId],
     program,
     from === 'approved' && status === 'declined' ? 'removed' : status,
   );
-
-  if (enrollment.cohortId) await leaveCohort(work, enrollment.cohortId, [userId]);
-  await offerSeats(work, program.id, Number(from === 'approved'));
 }
 
 async function changeCohort(

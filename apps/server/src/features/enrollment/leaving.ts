@@ -88,16 +88,13 @@ export async function reinstate(work: Work, userId: string): Promise<void> {
   );
   for (const row of lapsed.filter((one) => belongsThere(one) && !hasEnded(one, now))) {
     const program = await readLiveProgram(tx, row.programId, now);
-    if (row.lapsedFrom === 'approved' && program.seatsLeft > 0) {
-      const last = periods.find(({ cohortId }) => program.cohorts.some(({ id }) => id === cohortId));
-      await seat(work, program, [row], last?.cohortId);
-      await tellStudents(work, [userId], program, 'approved');
-    } else {
-      const status = row.lapsedFrom === 'pending' ? 'pending' : 'waitlisted';
-      await setStatus(work, [row.id], { status });
+    const hasGone = row.lapsedFrom === 'approved' && program.seatsLeft === 0;
+    const status = hasGone ? 'waitlisted' : (row.lapsedFrom ?? 'pending');
+    const last = periods.find(({ cohortId }) => program.cohorts.some(({ id }) => id === cohortId));
+    if (status === 'approved') await seat(work, program, [row], last?.cohortId);
+    else await setStatus(work, [row.id], { status });
+    if (!(await offerSeats(work, program.id)).includes(userId))
       await tellStudents(work, [userId], program, status);
-    }
-    await offerSeats(work, program.id);
   }
 }
 

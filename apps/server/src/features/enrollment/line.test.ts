@@ -187,3 +187,57 @@ test('each of many decisions is in the audit log under the student whom it touch
       { detail: 'approved', target: { name } },
     ]);
 });
+
+test('a student who moves up as soon as she is waitlisted hears only that, and the preview agrees', async () => {
+  const { first, third, staff, decide, withdraw, noticesOf } = await fiveForTwoSeats();
+  await withdraw(first);
+  const { consequences } = await staff.call('PATCH /enrollments/:id', {
+    params: { id: third.enrollmentId },
+    query: { preview: true },
+    body: { status: 'waitlisted' },
+  });
+  expect(consequences.map(({ code }) => code)).toEqual(['promoted']);
+  await decide(third.enrollmentId, 'waitlisted');
+  expect(await noticesOf(third)).toEqual(['Approved: Money Basics']);
+});
+
+test('a preview does not count staff who have already been asked about a kept seat', async () => {
+  const { server, programId, first, staff, withdraw } = await fiveForTwoSeats();
+  await server.add.person('staff');
+  await withdraw(first);
+  const change = { params: { id: programId }, query: { preview: true }, body: { capacity: 3 } };
+  expect(await staff.call('PATCH /programs/:id', change)).toMatchObject({
+    consequences: [{ code: 'seat-kept' }],
+    peopleTold: 0,
+  });
+});
+
+test.each(['graduate', 'suspend', 'delete'])(
+  'when staff %s several students, none of them is given a seat on her way out',
+  async (action) => {
+    const { staff, applicant, decide, withdraw, statusesOf } = await setUp({ capacity: 1 });
+    const [seated, pending] = [await applicant(), await applicant()];
+    await decide(seated.enrollmentId, 'approved');
+    const [leaving, staying] = [await applicant(), await applicant()];
+    await withdraw(seated);
+    const body = { action, ids: [pending.id, leaving.id] };
+    const { consequences } = await staff.call('POST /users/bulk', { body, query: { preview: true } });
+    expect(consequences.find(({ code }) => code === 'promoted').examples).toEqual([
+      `${staying.name} · Money Basics at Lincoln High`,
+    ]);
+    await staff.call('POST /users/bulk', { body });
+    expect(await statusesOf(staying)).toEqual(['approved']);
+  },
+);
+
+test('a student who loses two seats is one student in the preview', async () => {
+  const { server, schoolId, applicant, edit } = await setUp();
+  const her = await applicant('approved');
+  await server.add.seat(await server.add.program(schoolId, { title: 'Stock Pitch Lab' }), her.id);
+  const { consequences } = await edit(
+    her,
+    { schoolId: await server.add.school({ name: 'Roosevelt High' }) },
+    { preview: true },
+  );
+  expect(consequences).toMatchObject([{ text: '1 student loses her seat.', examples: { length: 2 } }]);
+});

@@ -117,7 +117,7 @@ export function tellStudents(
   work.effects.touch(userIds);
   if (consequence)
     work.effects.state(
-      consequence,
+      { ...consequence, countsPeople: true },
       userIds.map((userId) => ({ userId, detail })),
     );
   return notify(work, userIds, {

@@ -46,20 +46,22 @@ async function welcome(work: Work, program: Program, promoted: InLine[]): Promis
 /**
  * Call it on a locked program after any change to its seats or its line. It offers the seats that have just freed,
  * and those that the waitlist could not take before. Other free seats stay free, or else staff could not waitlist
- * anyone while a program has room.
+ * anyone while a program has room. Gives the ids of the students who move up.
  */
-export async function offerSeats(work: Work, programId: string, freedSeats = 0): Promise<void> {
+export async function offerSeats(work: Work, programId: string, freedSeats = 0): Promise<string[]> {
   const kept = await readSeatsToOffer(work, programId);
-  if (kept + freedSeats <= 0) return;
+  if (kept + freedSeats <= 0) return [];
   const program = found(await findProgram(work.tx, programId, work.now), 'program');
   const onOffer = program.ended || program.archived ? 0 : Math.min(kept + freedSeats, program.seatsLeft);
   const line = onOffer > 0 ? await readLine(work.tx, program) : [];
-  const { promoted, keptFor } = chooseFromLine(line, program.seatsLeft, onOffer);
+  const staying = line.filter(({ userId }) => !work.leavingIds?.has(userId));
+  const { promoted, keptFor } = chooseFromLine(staying, program.seatsLeft, onOffer);
   if (promoted.length > 0) await seat(work, program, promoted);
   await welcome(work, program, promoted);
   if (keptFor) await askStaffToDecide(work, program, keptFor);
   const stillToOffer = Math.min(onOffer, program.waitlistCount) - promoted.length;
   if (stillToOffer !== kept) await saveSeatsToOffer(work, programId, stillToOffer);
+  return promoted.map(({ userId }) => userId);
 }
 
 /** For when she becomes able, or unable, to attend. Her programs are locked. */

@@ -39,8 +39,19 @@ export async function notify(
       const seenAt = userId === actorId ? now : null;
       return { ...notice, kind, id: newId(), userId, sentAt: now, readAt: seenAt, dispatchedAt: seenAt };
     });
-    for (const { id } of willing) effects.toldIds.add(id);
-    if (rows.length > 0) await insertUnlessPresent(tx, tx.insertInto('notifications').values(rows));
+    if (rows.length === 0) continue;
+    const inserted = await insertUnlessPresent(tx, tx.insertInto('notifications').values(rows));
+    // Whoever has had a notice with this key is not told again.
+    const fresh = tx
+      .selectFrom('notifications')
+      .select('userId')
+      .where(
+        'id',
+        'in',
+        rows.map(({ id }) => id),
+      );
+    for (const { userId } of inserted === rows.length ? rows : await fresh.execute())
+      effects.toldIds.add(userId);
   }
 }
 
