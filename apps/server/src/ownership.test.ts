@@ -6,7 +6,7 @@ import { startTestServer } from './testing/test-server';
 /** The one folder that may change each table. A feature that is missing here owns nothing. */
 const tablesOf = {
   belonging: 'cohortMembers pastMemberships sessionVolunteers termLocks',
-  db: 'auditEntries auditSubjects upgrades',
+  db: 'auditEntries auditSubjects mailboxCounts upgrades',
   http: 'idempotencyKeys',
   jobs: 'jobs',
   'features/announcements': 'announcements',
@@ -23,10 +23,11 @@ const tablesOf = {
   'features/markets': 'seriesCache',
   'features/notifications': 'notifications',
   'features/organization': 'organization',
-  'features/people': 'users userWords',
+  'features/people': 'users userWords pastNames',
   'features/programs': 'programs formerPrograms cohorts',
   'features/resources': 'resources uploads',
-  'features/safeguarding': 'backgroundChecks concerns concernNotes conductAcceptances conductCode',
+  'features/safeguarding':
+    'backgroundChecks concerns concernMentions concernNotes conductAcceptances conductCode',
   'features/schedule': 'sessions rsvps',
   'features/schools': 'schools formerSchools',
   'features/sign-in': 'signIns signInCodes setupLinks retiredClerkIds clerkMirrors',

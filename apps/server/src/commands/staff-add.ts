@@ -6,6 +6,7 @@ import { SetupError } from '../config';
 import { transact } from '../db/transact';
 import { lockPerson, withdrawIneligible } from '../features/enrollment/public';
 import { makeStaff } from '../features/people/public';
+import { Problem } from '../http/problem';
 import type { Context } from '../ports/context';
 import { readyDatabase } from './serve';
 
@@ -26,6 +27,8 @@ export async function addStaff(context: Context, email: string, name: string): P
   await transact(context, async (work) => {
     if (known) await lockPerson(work, known.id);
     await withdrawIneligible(work, [await makeStaff(work, input.value)]);
+  }).catch((error: unknown) => {
+    throw error instanceof Problem ? new SetupError(error.message) : error;
   });
   context.print(`${input.value.email} is now staff, and can sign in.`);
 }

@@ -81,6 +81,7 @@ test.each([
     const { staff, applicant, standingOf, noticesOf } = await setUpSeating(server, { capacity: 1 });
     const ana = await applicant('approved');
     const bea = await applicant();
+    await staff.call('PATCH /users/:id', { params: { id: ana.id }, body: { birthMonth: '2008-06' } });
     await leave({ server, staff }, ana);
 
     expect(await noticesOf(ana)).toContain('Withdrawn: Money Basics');

@@ -66,6 +66,14 @@ export const Concern = Type.Object({
 });
 export type Concern = Static<typeof Concern>;
 
+export const ConcernReceipt = Type.Object({
+  id: Id,
+  createdAt: Instant,
+  /** False where it names everyone on staff. It is kept for whoever joins them. */
+  hasReader: Flag,
+});
+export type ConcernReceipt = Static<typeof ConcernReceipt>;
+
 const ConcernNote = Type.Object({
   id: Id,
   authorName: Nullable(Text),
@@ -103,8 +111,13 @@ export const safeguardingContract = {
   'POST /concerns': {
     summary: 'Report a concern',
     body: concernInput,
-    response: Type.Object({ id: Id, createdAt: Instant }),
+    response: ConcernReceipt,
     creates: true,
+  },
+  'GET /staff-names': {
+    summary: 'List staff by name, to say whom a concern is about',
+    query: field.pageQuery(),
+    response: Page(Type.Object({ id: Id, name: Text })),
   },
   'GET /concerns': {
     summary: 'List concerns',
@@ -114,7 +127,11 @@ export const safeguardingContract = {
     }),
     response: Page(Concern),
   },
-  'GET /concerns/:id': { summary: 'Read a concern', response: Concern },
+  'GET /concerns/:id': {
+    summary: 'Read a concern',
+    // `keptFrom` is the staff whom it names, or may name.
+    response: Type.Object({ ...Concern.properties, keptFrom: Type.Array(Text) }),
+  },
   'GET /concerns/:id/notes': {
     summary: "List a concern's notes",
     query: field.pageQuery(),

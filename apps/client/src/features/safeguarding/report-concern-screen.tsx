@@ -1,36 +1,58 @@
+import { limits } from '@finlit/shared/limits';
+import type { ConcernReceipt } from '@finlit/shared/safeguarding/contract';
 import { concernInput } from '@finlit/shared/safeguarding/inputs';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactNode, useState } from 'react';
-import { useWrite } from '#/api/hooks';
+import { useList, useWrite } from '#/api/hooks';
 import { Button } from '#/ui/button';
 import { EmptyState } from '#/ui/empty-state';
 import { FormFailure, SubmitButton } from '#/ui/form/form-parts';
+import { SelectField } from '#/ui/form/select-field';
 import { TextField } from '#/ui/form/text-field';
 import { useForm } from '#/ui/form/use-form';
-import { Stack } from '#/ui/layout';
+import { Row, Stack } from '#/ui/layout';
 import { Fact } from '#/ui/list';
 import { goBack, Screen } from '#/ui/screen';
 import { Notice } from '#/ui/status';
 import { Text } from '#/ui/text';
 import { useConcernSubject } from './concern-subject';
+import { OtherHelp } from './other-help';
 
-function ConcernForm({ onSent }: { onSent(): void }): ReactNode {
+function ConcernForm({ onSent }: { onSent(receipt: ConcernReceipt): void }): ReactNode {
   const subject = useConcernSubject();
   const report = useWrite('POST /concerns');
+  const staff = useList('GET /staff-names', { query: { limit: limits.largestPageSize } }).data ?? [];
   const form = useForm({
     schema: concernInput,
     initial: { aboutUserId: subject?.id, aboutName: subject?.name ?? '', description: '' },
-    async onSubmit(body) {
-      await report({ body });
-      onSent();
-    },
+    onSubmit: async (body) => onSent(await report({ body })),
   });
+  const { aboutUserId } = form.values;
+  const isAboutOnlyStaff = staff.length === 1 && staff[0]?.id === aboutUserId;
   return (
     <Stack gap="lg">
       {subject ? (
         <Fact label="About">{subject.name}</Fact>
       ) : (
-        <TextField {...form.field('aboutName')} label="Who is it about?" hint="Optional." />
+        <>
+          <SelectField
+            {...form.field('aboutUserId')}
+            label="Is it about someone on staff?"
+            placeholder="No, or I'm not sure"
+            hint="If you pick someone, the app never shows them your report, or that there is one."
+            options={staff.map(({ id, name }) => ({ value: id, label: name }))}
+            emptyHint="The list hasn't loaded. You can type the name instead."
+            otherwise={{ label: "No, or I'm not sure", onPress: () => form.set('aboutUserId', undefined) }}
+          />
+          {!aboutUserId && (
+            <TextField {...form.field('aboutName')} label="Who is it about?" hint="Optional." />
+          )}
+        </>
+      )}
+      {isAboutOnlyStaff && (
+        <OtherHelp title="Nobody else is on staff to read it">
+          You can still send it. We'll keep it for the next person who joins the staff.
+        </OtherHelp>
       )}
       <TextField
         {...form.field('description')}
@@ -39,8 +61,8 @@ function ConcernForm({ onSent }: { onSent(): void }): ReactNode {
         hint="Use your own words. Say when and where, if you can."
       />
       <Text variant="small" color="muted">
-        Only program staff can read this. They will see your name, so that they can check on you. The app
-        tells nobody else.
+        Only program staff can read this, but not anyone that you name in it. They will see your name, so that
+        they can check on you. The app tells nobody else.
       </Text>
       <FormFailure form={form} />
       <SubmitButton form={form} label="Send to staff" />
@@ -48,8 +70,31 @@ function ConcernForm({ onSent }: { onSent(): void }): ReactNode {
   );
 }
 
+function Sent({ hasReader }: ConcernReceipt): ReactNode {
+  const done = <Button label="Done" onPress={() => goBack('/')} />;
+  if (hasReader) {
+    return (
+      <EmptyState
+        icon={ShieldCheck}
+        title="Thank you for telling us"
+        message="Program staff have your report, and may get in touch by email."
+        action={done}
+      />
+    );
+  }
+  return (
+    <>
+      <OtherHelp title="Your report is saved, but nobody can read it yet">
+        Everyone on staff has a name like one in your report, so it is hidden from them. We'll keep it for the
+        next person who joins the staff.
+      </OtherHelp>
+      <Row>{done}</Row>
+    </>
+  );
+}
+
 export function ReportConcernScreen(): ReactNode {
-  const [isSent, setSent] = useState(false);
+  const [receipt, setReceipt] = useState<ConcernReceipt | null>(null);
   return (
     <Screen
       title="Report a concern"
@@ -59,16 +104,7 @@ export function ReportConcernScreen(): ReactNode {
       <Notice status="warning" title="If someone is in danger now, call 911">
         Staff may not see this right away. You can also call or text 988 at any hour.
       </Notice>
-      {isSent ? (
-        <EmptyState
-          icon={ShieldCheck}
-          title="Thank you for telling us"
-          message="Program staff have your report, and may get in touch by email."
-          action={<Button label="Done" onPress={() => goBack('/')} />}
-        />
-      ) : (
-        <ConcernForm onSent={() => setSent(true)} />
-      )}
+      {receipt ? <Sent {...receipt} /> : <ConcernForm onSent={setReceipt} />}
     </Screen>
   );
 }

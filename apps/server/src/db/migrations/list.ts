@@ -14,6 +14,7 @@ import * as safeguarding from './012-safeguarding';
 import * as attendance from './013-attendance';
 import * as surveys from './014-surveys';
 import * as belonging from './015-belonging';
+import * as protection from './016-protection';
 import * as namesAndReceipts from './018-names-and-receipts';
 import * as termsAndMerges from './019-terms-and-merges';
 
@@ -34,6 +35,7 @@ export const migrations: Record<string, Migration> = {
   '013-attendance': attendance,
   '014-surveys': surveys,
   '015-belonging': belonging,
+  '016-protection': protection,
   '018-names-and-receipts': namesAndReceipts,
   '019-terms-and-merges': termsAndMerges,
 };

@@ -6,7 +6,11 @@ export interface UsersTable {
   id: string;
   clerkId: string | null;
   email: string;
+  /** See `mailboxOf`. */
+  mailbox: string | null;
   name: string;
+  /** The name that staff last vouched for, while she goes by another that they have yet to accept. */
+  acceptedName: string | null;
   phone: string | null;
   role: Role;
   schoolId: string | null;
@@ -56,9 +60,17 @@ export interface PeopleTables {
     previous: string;
     userId: string;
   };
+  /** What she was called before, since others may still know her by it. */
+  pastNames: { userId: string; name: string };
   schools: SchoolsTable;
   /** Schools that were merged into another, which search and imports still know by these details. */
   formerSchools: { id: string; schoolId: string; name: string; city: string; externalId: string | null };
   /** At most one row. */
-  organization: { id: string; name: string; timeZone: string; version: Generated<number> };
+  organization: {
+    id: string;
+    name: string;
+    timeZone: string;
+    contactEmail: string | null;
+    version: Generated<number>;
+  };
 }

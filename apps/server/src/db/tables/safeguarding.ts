@@ -8,6 +8,8 @@ export interface ConsentsTable {
   userId: string;
   status: 'requested' | 'signed' | 'refused' | 'withdrawn';
   guardianEmail: string | null;
+  /** Staff gave that address, and not the student. */
+  addressedByStaff: Generated<Bit>;
   /** Raised by each request, so that a mail job for an earlier one sends nothing. */
   requestCount: Generated<number>;
   requestedAt: number | null;
@@ -69,6 +71,8 @@ export interface SafeguardingTables {
     createdAt: number;
   };
   concerns: ConcernsTable;
+  /** Each way in which a concern may name someone. See belonging/mentions.ts. */
+  concernMentions: { mention: string; concernId: string };
   concernNotes: {
     id: string;
     concernId: string;

@@ -15,6 +15,8 @@ export interface SystemTables {
     createdAt: number;
   };
   idempotencyKeys: { keyHash: string; userId: string; response: string | null; createdAt: number };
+  /** See db/mailbox-counts.ts. */
+  mailboxCounts: { id: string; mailboxHash: string; kind: string; count: number; expiresAt: number };
   /** How far each upgrade of stored rows has got. See db/upgrade.ts. */
   upgrades: { id: string; position: string; finishedAt: number | null };
   /** The people and records, besides its target, that an audited change touched. */

@@ -9,7 +9,7 @@ export const auditFeature: Feature = {
     route('GET /audit', {
       access: staff,
       reach: everywhereOnly,
-      handle: ({ db }, { query }) => listEntries(db, query),
+      handle: ({ db }, { viewer, query }) => listEntries(db, viewer.id, query),
     }),
   ],
 };

@@ -3,6 +3,7 @@ import type { AuditEntry, AuditFilters } from '@finlit/shared/audit/contract';
 import type { PageQuery } from '@finlit/shared/input/fields';
 import { searchWords } from '@finlit/shared/text/search';
 import { toInstant } from '@finlit/shared/time/units';
+import { readConcernsAbout } from '../../belonging/concerns';
 import type { Database } from '../../db/tables';
 import { readPage } from '../../http/paging';
 import { findMentions } from './search';
@@ -10,13 +11,16 @@ import { findTargets } from './targets';
 
 export async function listEntries(
   db: Database,
+  readerId: string,
   query: PageQuery & AuditFilters,
 ): Promise<PageOf<AuditEntry>> {
+  const isConcernAboutHer = await readConcernsAbout(db, readerId);
   let entries = db
     .selectFrom('auditEntries')
     .leftJoin('users as actor', 'actor.id', 'auditEntries.actorId')
     .selectAll('auditEntries')
-    .select('actor.name as actorName');
+    .select('actor.name as actorName')
+    .where((eb) => eb.not(isConcernAboutHer('auditEntries.targetId')));
   if (query.actorId) entries = entries.where('actorId', '=', query.actorId);
   if (query.targetId) {
     // What was done to a person includes what was done to her enrollments.

@@ -2,12 +2,12 @@ import type { BulkResult } from '@finlit/shared/api/endpoint';
 import type { StudentConsent } from '@finlit/shared/consent/contract';
 import type { ConsentRequestInput, PaperFormInput } from '@finlit/shared/consent/inputs';
 import {
-  isSameMailbox,
   linkLifeDays,
   requestsPerStudent,
   statusOfConsent,
   studentMayAsk,
 } from '@finlit/shared/consent/rules';
+import { isSameMailbox } from '@finlit/shared/people/mailbox';
 import { day } from '@finlit/shared/time/units';
 import { forUpdate, insertUnlessPresent } from '../../db/dialect';
 import type { Database } from '../../db/tables';

@@ -9,12 +9,6 @@ export async function tellStaff(
   work: Work,
   about: [kind: RecordKind, id: string],
   notice: Omit<Notice, 'kind'>,
-  except: string | null = null,
 ): Promise<void> {
-  const staffIds = await findStaffWhoReach(work.tx, ...about);
-  await notify(
-    work,
-    staffIds.filter((id) => id !== except),
-    { ...notice, kind: 'essential' },
-  );
+  await notify(work, await findStaffWhoReach(work.tx, ...about), { ...notice, kind: 'essential' });
 }

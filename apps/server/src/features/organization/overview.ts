@@ -16,6 +16,7 @@ function countUpTo<DB, Table extends keyof DB, Row>(
 
 export async function readOverview(db: Database, viewer: Viewer, now: number): Promise<Overview> {
   const { timeZone } = await readOrganization(db);
+  const concerns = await selectConcerns(db, viewer);
   const schools = db
     .selectFrom('schools')
     .where(reaches(viewer, 'school', 'schools.id'))
@@ -36,9 +37,7 @@ export async function readOverview(db: Database, viewer: Viewer, now: number): P
 
   const { named, confirmedSchools, anyPrograms, openPrograms, enrollments, ...waiting } = await db
     .selectNoFrom([
-      countUpTo(mostCounted, selectConcerns(db, viewer).where('status', 'in', ['open', 'reviewing'])).as(
-        'concerns',
-      ),
+      countUpTo(mostCounted, concerns.where('status', 'in', ['open', 'reviewing'])).as('concerns'),
       countUpTo(mostCounted, pending).as('registrations'),
       countUpTo(mostCounted, selectUncoveredSessions(db, viewer, now, timeZone)).as('uncoveredSessions'),
       countUpTo(mostCounted, unverified).as('people'),

@@ -3,6 +3,7 @@ import type { Updateable } from 'kysely';
 import type { UsersTable } from '../../db/tables/people';
 import type { Work } from '../../db/transact';
 import { updateVersioned } from '../../http/versions';
+import { rememberNames } from './names';
 import { refreshSearch } from './service';
 import type { UserRow } from './store';
 
@@ -21,11 +22,14 @@ export async function editUser(
   } = changes;
   // The choice is switched off, not just overruled, so that her phone does not appear by itself later.
   const mayNotShare = isMinor(birthMonth, work.now) || (phone === null && before.phone !== null);
+  const isRenamed = name !== before.name;
   await updateVersioned(
     work,
     'users',
     { id, version, thing: 'profile' },
-    { ...changes, ...(mayNotShare && { sharePhone: 0 }) },
+    // A name that staff type is accepted. Her own change says which name still is.
+    { ...(isRenamed && { acceptedName: null }), ...changes, ...(mayNotShare && { sharePhone: 0 }) },
   );
-  if (name !== before.name || email !== before.email) await refreshSearch(work, [id]);
+  if (isRenamed) await rememberNames(work, [before]);
+  if (isRenamed || email !== before.email) await refreshSearch(work, [id]);
 }

@@ -1,3 +1,4 @@
+import { readNames } from '../../belonging/names';
 import { appliedInQuery, overRecord, overRecords } from '../../belonging/reach';
 import { upgradeOfRows } from '../../db/upgrade';
 import { staff } from '../../http/access';
@@ -17,6 +18,7 @@ export const peopleFeature: Feature = {
       ),
     ),
   ],
+  exportPerson: async (db, { id }) => ({ earlierNames: (await readNames(db, id)).slice(1) }),
   routes: [
     route('GET /users', {
       access: staff,

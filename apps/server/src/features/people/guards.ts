@@ -1,4 +1,4 @@
-import { isMinor, isOldEnoughToJoin } from '@finlit/shared/people/age';
+import { adultsOnly, isOldEnoughToJoin, isTooYoungFor } from '@finlit/shared/people/age';
 import type { PersonChanges } from '@finlit/shared/people/inputs';
 import { selectTeaching } from '../../belonging/teaching';
 import { forUpdate } from '../../db/dialect';
@@ -42,8 +42,8 @@ export async function refuseUnfitDetails(
     throw badFields({
       birthMonth: 'Nobody under 13 can have an account. If this date is right, delete hers.',
     });
-  if (role === 'volunteer' && (isNewRole || isNewBirthMonth) && isMinor(birthMonth, now))
-    throw badFields({ [isNewRole ? 'role' : 'birthMonth']: 'Volunteers need to be 18 or over.' });
+  if ((isNewRole || isNewBirthMonth) && isTooYoungFor(role, birthMonth, now))
+    throw badFields({ [isNewRole ? 'role' : 'birthMonth']: adultsOnly[role] });
 }
 
 export async function refuseWhileTeaching({ tx, now }: Work, userId: string): Promise<void> {

@@ -71,7 +71,7 @@ test('correcting her age to under 18 stops her sharing her phone', async () => {
 
 test('a new role applies to her next request, frees her seat, and is never her own choice', async () => {
   const { staff, student, programId } = await start();
-  await staff.call('PATCH /users/:id', { ...at(student), body: { role: 'staff' } });
+  await staff.call('PATCH /users/:id', { ...at(student), body: { role: 'staff', birthMonth: '2000-01' } });
   expect((await student.call('GET /programs/:id', { params: { id: programId } })).seatsLeft).toBe(30);
   expect((await student.send('GET /users')).status).toBe(200);
   expect((await staff.send('PATCH /users/:id', { ...at(staff), body: { role: 'alumna' } })).status).toBe(400);

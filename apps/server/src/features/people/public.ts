@@ -1,5 +1,6 @@
 export { editUser } from './edit-user';
 export { refuseLastStaff, refuseTakenEmail, refuseUnfitDetails, refuseWhileTeaching } from './guards';
+export { selectNamesakes } from './namesakes';
 export { findPeopleWith, searchPeople } from './search';
 export {
   changeEmail,

@@ -1,3 +1,5 @@
+import { adultsOnly, isTooYoungFor } from '@finlit/shared/people/age';
+import { mailboxOf } from '@finlit/shared/people/mailbox';
 import type { Insertable, Selectable } from 'kysely';
 import { forUpdate } from '../../db/dialect';
 import { searchColumn } from '../../db/search';
@@ -6,7 +8,9 @@ import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
 import { updateMany } from '../../db/update-many';
 import { inBatches } from '../../db/values';
+import { conflict } from '../../http/problem';
 import { updateVersioned } from '../../http/versions';
+import { rememberNames } from './names';
 import { indexPeople, unindexPeople } from './search';
 
 // In an insert of several rows, SQLite gives null, not the default, to a column that only some of them name.
@@ -27,6 +31,7 @@ export async function createUsers({ tx, now, effects }: Work, users: readonly Ne
     ...user,
     id: newId(),
     searchText: searchColumn(user.name, user.email),
+    mailbox: mailboxOf(user.email),
     createdAt: now,
   }));
   for (const batch of inBatches(rows)) await tx.insertInto('users').values(batch).execute();
@@ -48,7 +53,11 @@ export async function refreshSearch({ tx }: Work, userIds: readonly string[]): P
       .select(['id', 'name', 'email'])
       .where('id', 'in', batch)
       .execute();
-    const rows = people.map(({ id, name, email }) => ({ id, searchText: searchColumn(name, email) }));
+    const rows = people.map(({ id, name, email }) => ({
+      id,
+      searchText: searchColumn(name, email),
+      mailbox: mailboxOf(email),
+    }));
     await updateMany(tx, 'users', rows);
     await unindexPeople(tx, batch);
     await indexPeople(tx, rows);
@@ -65,11 +74,16 @@ export async function updateUsers(work: Work, updates: readonly UserUpdate[]): P
   const rows = updates.map(({ before, changes }) => ({
     ...changes,
     ...(changes.phone && { sharePhone: 0 as const }),
+    ...(changes.name && { acceptedName: null }),
     id: before.id,
     version: before.version + 1,
   }));
   await updateMany(work.tx, 'users', rows);
   work.effects.touch(rows.map(({ id }) => id));
+  await rememberNames(
+    work,
+    updates.filter(({ changes }) => changes.name).map(({ before }) => before),
+  );
   await refreshSearch(
     work,
     rows.filter(({ name }) => name).map(({ id }) => id),
@@ -103,6 +117,7 @@ export async function makeAlumnae({ tx }: Work, userIds: readonly string[]): Pro
 /** The last step of deleting an account. */
 export async function removeUser({ tx }: Work, id: string): Promise<void> {
   await unindexPeople(tx, [id]);
+  await tx.deleteFrom('pastNames').where('userId', '=', id).execute();
   await tx.deleteFrom('users').where('id', '=', id).execute();
 }
 
@@ -111,7 +126,7 @@ export async function verifyPeople({ tx, now }: Work, userIds: readonly string[]
   for (const batch of inBatches(userIds)) {
     await tx
       .updateTable('users')
-      .set({ verifiedAt: now })
+      .set({ verifiedAt: now, acceptedName: null })
       .where('id', 'in', batch)
       .where('verifiedAt', 'is', null)
       .execute();
@@ -139,10 +154,11 @@ export async function makeStaff(
   const { tx, now } = work;
   const existing = await tx
     .selectFrom('users')
-    .select('id')
+    .select(['id', 'birthMonth'])
     .where('email', '=', person.email)
     .executeTakeFirst();
   if (!existing) return createUser(work, { ...person, role: 'staff', verifiedAt: now });
+  if (isTooYoungFor('staff', existing.birthMonth, now)) throw conflict(adultsOnly.staff);
   await tx
     .updateTable('users')
     .set((eb) => ({ role: 'staff', verifiedAt: now, suspendedAt: null, version: eb('version', '+', 1) }))

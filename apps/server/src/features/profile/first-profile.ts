@@ -1,5 +1,5 @@
 import { checkInput } from '@finlit/shared/input/check';
-import { isMinor } from '@finlit/shared/people/age';
+import { adultsOnly, isTooYoungFor } from '@finlit/shared/people/age';
 import { type FirstProfileInput, newProfileInput } from '@finlit/shared/profile/inputs';
 import type { Work } from '../../db/transact';
 import { badFields, conflict, type Problem } from '../../http/problem';
@@ -41,9 +41,8 @@ export async function saveFirstProfile(
   input: FirstProfileInput,
 ): Promise<string> {
   const { name, role, gradYear, birthMonth } = input;
-  if ((viewer?.role ?? role) === 'volunteer' && isMinor(birthMonth, work.now)) {
-    throw badFields({ role: 'Volunteers need to be 18 or over.' });
-  }
+  const herRole = viewer?.role ?? role;
+  if (isTooYoungFor(herRole, birthMonth, work.now)) throw badFields({ role: adultsOnly[herRole] });
   if (viewer) {
     await completeProfile(work, viewer.id, input);
     return viewer.id;

@@ -1,4 +1,4 @@
-import { isSameMailbox } from '@finlit/shared/consent/rules';
+import { isSameMailbox } from '@finlit/shared/people/mailbox';
 import type { Work } from '../../db/transact';
 import { badFields, conflict } from '../../http/problem';
 import type { Context } from '../../ports/context';

@@ -5,20 +5,30 @@ import { members, staff } from '../../http/access';
 import { readPage } from '../../http/paging';
 import { route } from '../../http/route';
 import { readConcern, reportConcern, selectConcerns, toConcern, updateConcern } from './concerns';
+import { screenStaff } from './naming';
 
 export const concernRoutes = [
   route('POST /concerns', {
     access: members,
     // The log would name the reporter to every staff member, including one whom the concern is about.
     audited: false,
-    handle: (_, { viewer, body, write }) => write((work) => reportConcern(work, viewer.id, body)),
+    handle: (_, request) => request.write((work) => reportConcern(work, request, request.body)),
+  }),
+
+  route('GET /staff-names', {
+    access: members,
+    handle({ db }, { query }) {
+      const people = db.selectFrom('users').select(['id', 'name']).where('role', '=', 'staff');
+      // Not by searchText: it holds her email, which the cursor would give away.
+      return readPage(people, query, { by: 'name', id: 'id' }, (row) => row);
+    },
   }),
 
   route('GET /concerns', {
     access: staff,
     reach: appliedInQuery,
-    handle({ db }, { viewer, query }) {
-      let concerns = selectConcerns(db, viewer);
+    async handle({ db }, { viewer, query }) {
+      let concerns = await selectConcerns(db, viewer);
       if (query.status === 'unresolved') concerns = concerns.where('status', 'in', ['open', 'reviewing']);
       else if (query.status) concerns = concerns.where('status', '=', query.status);
       if (query.search) concerns = concerns.where(matchesSearch('concerns.searchText', query.search));
@@ -34,7 +44,11 @@ export const concernRoutes = [
   route('GET /concerns/:id', {
     access: staff,
     reach: overRecord('concern'),
-    handle: ({ db }, { viewer, params }) => readConcern(db, viewer, params.id),
+    async handle({ db }, { viewer, params }) {
+      const concern = await readConcern(db, viewer, params.id);
+      const named = (await screenStaff(db, concern.id)).filter(({ isNamed }) => isNamed);
+      return { ...concern, keptFrom: named.map(({ name }) => name) };
+    },
   }),
 
   route('GET /concerns/:id/notes', {

@@ -1,30 +1,35 @@
-import type { Concern } from '@finlit/shared/safeguarding/contract';
+import type { Concern, ConcernReceipt } from '@finlit/shared/safeguarding/contract';
 import type { ConcernInput, ConcernUpdate } from '@finlit/shared/safeguarding/inputs';
 import { concernsPerDay } from '@finlit/shared/safeguarding/rules';
 import { day, toInstant } from '@finlit/shared/time/units';
 import type { InferResult } from 'kysely';
+import { readConcernsAbout } from '../../belonging/concerns';
 import { reaches } from '../../belonging/reach';
+import { countForMailbox } from '../../db/mailbox-counts';
 import { searchColumn } from '../../db/search';
 import type { Database } from '../../db/tables';
 import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
 import type { Viewer } from '../../db/viewers';
+import type { Member } from '../../http/access';
 import { badFields, found, tooMany } from '../../http/problem';
 import { updateVersioned } from '../../http/versions';
-import { tellStaff } from '../notifications/public';
+import { notify } from '../notifications/public';
+import { saveMentions, screenStaff } from './naming';
 
-/** A staff member never sees a concern that is about her. */
-export function selectConcerns(db: Database, reader: Viewer) {
+/** Every read starts here, since a staff member never sees a concern that is about her. */
+export async function selectConcerns(db: Database, reader: Viewer) {
+  const isAboutHer = await readConcernsAbout(db, reader.id);
   return db
     .selectFrom('concerns')
     .leftJoin('users as reporter', 'reporter.id', 'concerns.reporterId')
     .selectAll('concerns')
     .select('reporter.name as reporterName')
-    .where((eb) => eb('aboutUserId', 'is', null).or('aboutUserId', '!=', reader.id))
+    .where((eb) => eb.not(isAboutHer('concerns.id')))
     .where(reaches(reader, 'concern', 'concerns.id'));
 }
 
-export function toConcern(row: InferResult<ReturnType<typeof selectConcerns>>[number]): Concern {
+export function toConcern(row: InferResult<Awaited<ReturnType<typeof selectConcerns>>>[number]): Concern {
   return {
     ...row,
     aboutAccountDeleted: row.aboutEmail !== null && row.aboutUserId === null,
@@ -34,33 +39,27 @@ export function toConcern(row: InferResult<ReturnType<typeof selectConcerns>>[nu
 }
 
 export async function readConcern(db: Database, reader: Viewer, id: string): Promise<Concern> {
-  return toConcern(
-    found(await selectConcerns(db, reader).where('concerns.id', '=', id).executeTakeFirst(), 'concern'),
-  );
+  const readable = await selectConcerns(db, reader);
+  return toConcern(found(await readable.where('concerns.id', '=', id).executeTakeFirst(), 'concern'));
 }
 
-async function limitReports({ tx, now }: Work, reporterId: string): Promise<void> {
-  const recent = await tx
-    .selectFrom('concerns')
-    .select('createdAt')
-    .where('reporterId', '=', reporterId)
-    .where('createdAt', '>', now - day)
-    .execute();
-  if (recent.length < concernsPerDay) return;
-  const wait = Math.min(...recent.map(({ createdAt }) => createdAt)) + day - now;
+async function limitReports(work: Work, email: string): Promise<void> {
+  const { count, expiresAt } = await countForMailbox(work, email, 'concerns', day);
+  if (count <= concernsPerDay) return;
   throw tooMany(
     `The limit is ${concernsPerDay} reports a day. Please speak to program staff or a teacher.`,
-    wait,
+    expiresAt - work.now,
   );
 }
 
+/** It is kept even where nobody may read it yet, since other staff may come. */
 export async function reportConcern(
   work: Work,
-  reporterId: string,
+  { viewer, caller }: Member,
   input: ConcernInput,
-): Promise<{ id: string; createdAt: string }> {
+): Promise<ConcernReceipt> {
   const { tx, now } = work;
-  await limitReports(work, reporterId);
+  await limitReports(work, caller.email);
   const about = await tx
     .selectFrom('users')
     .select(['id', 'name', 'email'])
@@ -71,24 +70,31 @@ export async function reportConcern(
     throw badFields({ aboutUserId: "We couldn't find that person." });
 
   const id = newId();
-  const aboutName = about?.name ?? input.aboutName;
+  const aboutName = about?.name ?? input.aboutName ?? null;
+  const concern = {
+    id,
+    reporterId: viewer.id,
+    aboutUserId: about?.id ?? null,
+    aboutEmail: about?.email ?? null,
+    aboutName,
+    description: input.description,
+    searchText: searchColumn(aboutName, input.description),
+    createdAt: now,
+  };
   await tx
     .insertInto('concerns')
-    .values({
-      id,
-      reporterId,
-      aboutUserId: about?.id,
-      aboutEmail: about?.email,
-      aboutName,
-      description: input.description,
-      status: 'open',
-      searchText: searchColumn(aboutName, input.description),
-      createdAt: now,
-    })
+    .values({ ...concern, status: 'open' })
     .execute();
-  const notice = { title: 'A concern was reported', body: 'Open it in the console.', targetId: id };
-  await tellStaff(work, ['concern', id], { ...notice, targetType: 'concern' }, about?.id);
-  return { id, createdAt: toInstant(now) };
+  await saveMentions(work, concern);
+  const readerIds = (await screenStaff(tx, id)).flatMap((member) => (member.isNamed ? [] : member.id));
+  await notify(work, readerIds, {
+    kind: 'essential',
+    title: 'A concern was reported',
+    body: 'Open it in the console.',
+    targetType: 'concern',
+    targetId: id,
+  });
+  return { id, createdAt: toInstant(now), hasReader: readerIds.length > 0 };
 }
 
 export async function updateConcern(

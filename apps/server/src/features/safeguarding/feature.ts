@@ -5,9 +5,13 @@ import { clearanceRoutes } from './clearance-routes';
 import { concernRoutes } from './concern-routes';
 import { readConduct } from './conduct';
 import { warnOfExpiry } from './jobs';
+import { namingUpgrades } from './naming';
 
 export const safeguardingFeature: Feature = {
-  upgrades: [upgradeOfSearchText('concerns', ({ aboutName, description }) => [aboutName, description])],
+  upgrades: [
+    upgradeOfSearchText('concerns', ({ aboutName, description }) => [aboutName, description]),
+    ...namingUpgrades,
+  ],
   routes: [...clearanceRoutes, ...concernRoutes],
   jobs: [warnOfExpiry],
 

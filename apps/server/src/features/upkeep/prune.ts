@@ -18,6 +18,7 @@ type Retention = {
 const retentions: Retention[] = [
   // The row outlives its code, because it holds the day's count of wrong codes.
   { table: 'signInCodes', key: 'email', since: 'expiresAt', keep: 2 * day },
+  { table: 'mailboxCounts', key: 'id', since: 'expiresAt', keep: 0 },
   { table: 'signIns', key: 'tokenHash', since: 'expiresAt', keep: 0 },
   { table: 'setupLinks', key: 'keyHash', since: 'expiresAt', keep: 0 },
   { table: 'idempotencyKeys', key: 'keyHash', since: 'createdAt', keep: 7 * day },

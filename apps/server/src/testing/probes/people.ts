@@ -17,7 +17,7 @@ export const probes: Probes = {
 
   'PATCH /users/:id': {
     allowed: ['staff'],
-    call: ({ student }) => ({ params: { id: student.id }, body: { role: 'staff' } }),
+    call: ({ student }) => ({ params: { id: student.id }, body: { role: 'alumna' } }),
   },
   'POST /users/:id/verify': onTheStudent,
   'POST /users/:id/graduate': onTheStudent,

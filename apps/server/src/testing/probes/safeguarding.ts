@@ -31,6 +31,7 @@ export const probes: Probes = {
   'PUT /me/conduct': { allowed: ['volunteer', 'alumna', 'staff'], call: () => ({ body: {} }) },
   'GET /me/safety': { allowed: ['student', ...memberPersonas] },
   'POST /concerns': { allowed: memberPersonas, call: () => ({ body: { description } }) },
+  'GET /staff-names': { allowed: memberPersonas },
   'GET /concerns': { allowed: ['staff'] },
   'GET /concerns/:id': { allowed: ['staff'], call: aboutConcern },
   'GET /concerns/:id/notes': { allowed: ['staff'], call: aboutConcern },

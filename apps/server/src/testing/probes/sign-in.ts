@@ -25,6 +25,7 @@ export const probes: Probes = {
         .set({ role: 'volunteer' })
         .where('role', '=', 'staff')
         .execute();
+      await server.context.db.updateTable('users').set({ birthMonth: null }).execute();
       await printSetupLink(server.context);
       return { body: { key: server.printed.at(-1)?.split('key=')[1] ?? '', name: 'Dana Cole' } };
     },

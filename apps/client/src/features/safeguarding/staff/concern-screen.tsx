@@ -14,6 +14,7 @@ import { Columns, Stack } from '#/ui/layout';
 import { Avatar, ListRow, Section } from '#/ui/list';
 import { QueryView } from '#/ui/query-view';
 import { Screen } from '#/ui/screen';
+import { Notice } from '#/ui/status';
 import { Text } from '#/ui/text';
 import { formatWhen } from '../format-when';
 import { ConcernBadge, concernStatusNames } from './badges';
@@ -92,9 +93,15 @@ export function ConcernScreen(): ReactNode {
           aboutAccountDeleted,
           reporterId,
           reporterName,
+          keptFrom,
         }) => (
           <Columns shares={[3, 2]}>
             <Stack gap="xl">
+              {keptFrom.length > 0 && (
+                <Notice status="warning" title={`Hidden from ${keptFrom.join(', ')}`}>
+                  Staff are never shown a concern that names them, or may. Please don't mention it to them.
+                </Notice>
+              )}
               <Section title="What happened" action={<ConcernBadge status={status} />} padded>
                 <Text selectable>{description}</Text>
               </Section>

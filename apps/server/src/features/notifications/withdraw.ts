@@ -1,0 +1,24 @@
+import { readConcernsAbout } from '../../belonging/concerns';
+import type { Work } from '../../db/transact';
+import { inBatches } from '../../db/values';
+
+/** For notices that their reader may not, or may no longer, have. What is not yet delivered is dropped with them. */
+export async function withdrawNotices({ tx }: Work, ids: readonly string[]): Promise<void> {
+  for (const batch of inBatches(ids)) await tx.deleteFrom('notifications').where('id', 'in', batch).execute();
+}
+
+/** A notice that leads to a concern that she cannot open would tell her that it is about her. */
+export async function withdrawConcernNotices(work: Work, userId: string): Promise<void> {
+  const isAboutHer = await readConcernsAbout(work.tx, userId);
+  const notices = await work.tx
+    .selectFrom('notifications')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('targetType', '=', 'concern')
+    .where(isAboutHer('notifications.targetId'))
+    .execute();
+  await withdrawNotices(
+    work,
+    notices.map(({ id }) => id),
+  );
+}
