@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { addDays, dayAt } from '../../packages/shared/src/time/days';
+import { chooseCsv } from './choose-csv';
 import { startStage } from './stage';
 
 const schools = Array.from({ length: 60 }, (_, index) => `Academy ${String(index + 1).padStart(2, '0')}`);
@@ -21,12 +22,7 @@ test('a coordinator sets up 60 schools, 300 sessions and 3,000 students in at mo
 
   let filesChosen = 0;
   async function chooseFile(lines: string[]): Promise<void> {
-    const [chooser] = await Promise.all([desk.page.waitForEvent('filechooser'), desk.press('Choose file')]);
-    await chooser.setFiles({
-      name: 'list.csv',
-      mimeType: 'text/csv',
-      buffer: Buffer.from(lines.join('\r\n')),
-    });
+    await chooseCsv(desk, lines);
     filesChosen++;
   }
 

@@ -23,6 +23,11 @@ export function isWithdrawn(error: unknown): boolean {
   return error instanceof ApiFailure && (error.status === 403 || error.status === 404);
 }
 
+/** No whole answer came from our server, so the change may have been saved all the same. */
+export function mayHaveWorked(error: unknown): boolean {
+  return !(error instanceof ApiFailure) || error.status === 0 || error.status === 502;
+}
+
 export function describeFailure(error: unknown): string {
   return error instanceof ApiFailure ? error.message : 'Something went wrong. Please try again.';
 }

@@ -6,7 +6,6 @@ import { isAmong } from '../db/narrowing';
 import type { Database } from '../db/tables';
 import type { Work } from '../db/transact';
 import { transact } from '../db/transact';
-import type { Context } from '../ports/context';
 import { badFields, Problem } from './problem';
 
 const mostExamples = 10;
@@ -21,7 +20,7 @@ export function takePreviewFlag(query: unknown, isOffered: boolean): { isPreview
 }
 
 /** Names are looked up once the change is undone, since it may have deleted the people whom it names. */
-async function describe(db: Database, { effects, actorId }: Work): Promise<Preview> {
+export async function describeEffects(db: Database, { effects, actorId }: Work): Promise<Preview> {
   const { stated } = effects;
   const userIds = stated.flatMap(({ affected }) =>
     affected.slice(0, mostExamples).flatMap(({ userId }) => userId ?? []),
@@ -55,7 +54,7 @@ class Undo {
 
 /** Makes the real change in a transaction and undoes it, so that a preview cannot differ from what it previews. */
 export async function previewChange(
-  context: Context,
+  context: Parameters<typeof transact>[0],
   actorId: string | undefined,
   change: (trial: Work) => Promise<unknown>,
 ): Promise<Preview> {
@@ -65,7 +64,7 @@ export async function previewChange(
     throw new Undo(trial);
   }).catch((thrown: unknown) => thrown);
   if (!(outcome instanceof Undo)) throw outcome;
-  return describe(context.db, outcome.work);
+  return describeEffects(context.db, outcome.work);
 }
 
 /** One of a change's transactions, inside its trial. If it is refused, the steps before it stand. */

@@ -2,13 +2,19 @@ import type { ImportKind } from '@finlit/shared/imports/names';
 import type { Generated } from 'kysely';
 
 export interface ImportTables {
-  /** Counts only. Neither the file nor its name is kept. */
+  /** Neither the file, its name nor any of its cells is kept. */
   imports: {
     id: string;
     kind: ImportKind;
     created: number;
     updated: number;
     unchanged: number;
+    leftOut: Generated<number>;
+    /** JSON. See features/imports/receipts.ts. */
+    details: string | null;
+    /** Of the staff member and her idempotency key, and of what she sent with it. */
+    keyHash: string | null;
+    requestHash: string | null;
     createdAt: number;
   };
   /** A commit locks its kind's row, so that two copies of one file cannot both find their rows missing. */

@@ -1,17 +1,17 @@
 import type { Program } from '@finlit/shared/programs/contract';
 import { joinCohortWithSeat } from '../../belonging/membership-changes';
 import type { Database } from '../../db/tables';
-import type { EnrollmentsTable } from '../../db/tables/programs';
 import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
 import { inBatches } from '../../db/values';
 import { verifyPeople } from '../people/public';
 import { readLiveProgram } from '../programs/public';
+import { readLine } from './line';
 import { tellStudents } from './news';
 import { offerSeats } from './promotion';
-import { type StatusChange, setStatus, shareOut, statusColumns } from './seats';
+import { type StatusChange, seat, setStatus, shareOut, statusColumns } from './seats';
 
-/** The students' ids, in the order given, by what becomes of them. */
+/** The students' ids, by what becomes of them. */
 export interface Placements {
   approved: string[];
   /** There was no seat for them, so they join the waitlist. */
@@ -20,96 +20,117 @@ export interface Placements {
   unchanged: string[];
 }
 
-type Known = Map<string, Pick<EnrollmentsTable, 'id' | 'status' | 'lapsedFrom'>>;
-
-async function readKnown(db: Database, programId: string): Promise<Known> {
-  const rows = await db
-    .selectFrom('enrollments')
-    .select(['id', 'userId', 'status', 'lapsedFrom'])
-    .where('programId', '=', programId)
-    .execute();
-  const known: Known = new Map();
-  for (const { userId, ...row } of rows)
-    if (row.status !== 'withdrawn' || row.lapsedFrom || !known.has(userId)) known.set(userId, row);
-  return known;
+export interface EnrollmentPlan {
+  program: Program;
+  placements: Placements;
+  /** Those on the list whose own registration it decides. */
+  decided: { id: string; userId: string; status: 'approved' | 'waitlisted' }[];
 }
 
-function place(program: Program, known: Known, studentIds: readonly string[]): Placements {
-  // Those already in line have the first claim on free seats.
-  const room = program.seatsLeft - (program.ended ? 0 : program.waitlistCount);
-  const placements: Placements = { approved: [], waitlisted: [], unchanged: [] };
-  for (const userId of new Set(studentIds)) {
-    const earlier = known.get(userId);
-    if (earlier && earlier.status !== 'pending' && !earlier.lapsedFrom) placements.unchanged.push(userId);
-    else placements[placements.approved.length < room ? 'approved' : 'waitlisted'].push(userId);
-  }
-  return placements;
-}
-
-/** What `enrollApproved` would do, without doing it. The ids need not exist yet. */
-export async function previewEnrollApproved(
+/** What a list would do to a program. Seats go down the line, and then to newcomers, whose ids need not exist yet. */
+export async function planEnrollment(
   db: Database,
   programId: string,
   studentIds: readonly string[],
   now: number,
-): Promise<Placements> {
-  return place(await readLiveProgram(db, programId, now), await readKnown(db, programId), studentIds);
+): Promise<EnrollmentPlan> {
+  const program = await readLiveProgram(db, programId, now);
+  const registrations = await db
+    .selectFrom('enrollments')
+    .select(['id', 'userId', 'status', 'lapsedFrom'])
+    .where('programId', '=', programId)
+    .orderBy('createdAt')
+    .orderBy('id')
+    .execute();
+  const line = program.waitlistCount > 0 ? await readLine(db, program) : [];
+  const couldMoveUp = new Set(line.filter(({ couldAttend }) => couldAttend).map(({ id }) => id));
+  const hasStanding = new Set(
+    registrations.filter(({ status }) => status !== 'withdrawn').map(({ userId }) => userId),
+  );
+
+  const plan: EnrollmentPlan = {
+    program,
+    placements: { approved: [], waitlisted: [], unchanged: [] },
+    decided: [],
+  };
+  let room = program.seatsLeft;
+  const unplaced = new Set(studentIds);
+  function place(userId: string): 'approved' | 'waitlisted' {
+    const status = room-- > 0 ? 'approved' : 'waitlisted';
+    plan.placements[status].push(userId);
+    return status;
+  }
+  for (const { id, userId, status, lapsedFrom } of registrations) {
+    if (status === 'waitlisted' && couldMoveUp.has(id)) room--;
+    const isOpen = status === 'pending' || (lapsedFrom !== null && !hasStanding.has(userId));
+    if (isOpen && unplaced.delete(userId)) plan.decided.push({ id, userId, status: place(userId) });
+  }
+  for (const { userId } of registrations) if (unplaced.delete(userId)) plan.placements.unchanged.push(userId);
+  for (const userId of unplaced) place(userId);
+  return plan;
+}
+
+/** The part of a plan that can move others in the line, which is why a preview tries it. The program is locked. */
+export async function decideRegistrations(
+  work: Work,
+  { program, decided }: EnrollmentPlan,
+  cohortId?: string | null,
+): Promise<void> {
+  if (decided.length === 0) return;
+  for (const status of ['approved', 'waitlisted'] as const) {
+    const rows = decided.filter((row) => row.status === status);
+    if (status === 'approved') await seat(work, program, rows, cohortId);
+    else
+      await setStatus(
+        work,
+        rows.map(({ id }) => id),
+        { status },
+      );
+    await tellStudents(
+      work,
+      rows.map(({ userId }) => userId),
+      program,
+      status,
+    );
+  }
+  await offerSeats(work, program.id);
 }
 
 /**
- * Gives seats to a list of students, in a few statements for each 500, and verifies them.
+ * Carries out a plan, in a few statements for each 500 students, and verifies them.
  * Only those who had registered themselves are told: the rest hear when staff send invitations.
- * The caller has locked the program, and has checked that they are students.
+ * The caller has locked the program, and has asked `findSeatObstacle` about each student.
  */
 export async function enrollApproved(
   work: Work,
-  programId: string,
-  studentIds: readonly string[],
+  plan: EnrollmentPlan,
   cohortId?: string | null,
-): Promise<Placements> {
+): Promise<void> {
   const { tx, now } = work;
-  const program = await readLiveProgram(tx, programId, now);
-  const known = await readKnown(tx, programId);
-  const placements = place(program, known, studentIds);
+  const { placements, decided } = plan;
+  await verifyPeople(work, [...placements.approved, ...placements.waitlisted]);
+  await decideRegistrations(work, plan, cohortId);
 
+  const program = decided.length > 0 ? await readLiveProgram(tx, plan.program.id, now) : plan.program;
+  const registered = new Set(decided.map(({ userId }) => userId));
+  const newcomers = (ids: string[]): string[] => ids.filter((id) => !registered.has(id));
   const created: (StatusChange & { userId: string })[] = [];
-  for (const share of shareOut(program, placements.approved, cohortId)) {
-    const change = { status: 'approved', cohortId: share.cohortId } as const;
-    await setStatus(
-      work,
-      share.students.flatMap((userId) => known.get(userId)?.id ?? []),
-      change,
-    );
+  for (const share of shareOut(program, newcomers(placements.approved), cohortId)) {
     await joinCohortWithSeat(work, share.cohortId, share.students);
-    for (const userId of share.students) if (!known.has(userId)) created.push({ ...change, userId });
+    for (const userId of share.students)
+      created.push({ userId, status: 'approved', cohortId: share.cohortId });
   }
-
-  for (const userId of placements.waitlisted) {
-    const change = { status: 'waitlisted' } as const;
-    const request = known.get(userId);
-    if (request) await setStatus(work, [request.id], change);
-    else created.push({ ...change, userId });
-  }
+  for (const userId of newcomers(placements.waitlisted)) created.push({ userId, status: 'waitlisted' });
 
   for (const batch of inBatches(created)) {
     const rows = batch.map((row) => ({
       ...statusColumns(row, now),
       id: newId(),
       userId: row.userId,
-      programId,
+      programId: program.id,
       createdAt: now,
     }));
     await tx.insertInto('enrollments').values(rows).execute();
   }
-  await verifyPeople(work, [...placements.approved, ...placements.waitlisted]);
-  for (const news of ['approved', 'waitlisted'] as const)
-    await tellStudents(
-      work,
-      placements[news].filter((userId) => known.has(userId)),
-      program,
-      news,
-    );
   work.effects.touch(placements.waitlisted);
-  await offerSeats(work, programId);
-  return placements;
 }

@@ -1,4 +1,4 @@
-export { enrollApproved, type Placements, previewEnrollApproved } from './enroll-approved';
+export { decideRegistrations, type EnrollmentPlan, enrollApproved, planEnrollment } from './enroll-approved';
 export { joinLines } from './join-lines';
 export { closeEnrollment, reinstate, withdrawIneligible } from './leaving';
 export { lockPerson, lockProgramsOf } from './lock';

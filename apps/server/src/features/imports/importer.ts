@@ -1,16 +1,29 @@
+import type { Preview } from '@finlit/shared/api/preview';
 import type { ImportOptions } from '@finlit/shared/imports/inputs';
 import type { ImportKind, Outcome } from '@finlit/shared/imports/names';
 import { toNameKey } from '@finlit/shared/text/search';
-import type { Database } from '../../db/tables';
+import { type SelectQueryBuilder, type SqlBool, sql } from 'kysely';
+import type { Database, Tables } from '../../db/tables';
 import type { Work } from '../../db/transact';
 import type { Row, Table } from './reading/table';
-import { RowProblem } from './reading/values';
+import { quote, RowProblem } from './reading/values';
+
+export interface ImportTask {
+  kind: ImportKind;
+  bytes: Uint8Array;
+  options: ImportOptions;
+  now: number;
+  actorId: string;
+  idempotencyKey?: string;
+}
 
 export interface RowResult {
   row: number;
   name: string;
   outcome: Outcome;
   details: string[];
+  /** What deserves a second look. Rows that have any are listed first. */
+  warnings: string[];
 }
 
 /** What has been found out about a file's rows. */
@@ -18,6 +31,8 @@ export class Findings {
   readonly results: RowResult[] = [];
   readonly problems: { row: number; reason: string }[] = [];
   readonly notes: string[] = [];
+  readonly warnings: string[] = [];
+  effects: Preview = { consequences: [], peopleTold: 0 };
 
   /** Runs the task on each row, and sets aside those that have a problem. */
   sift<Item extends { row: number }, Result>(rows: Item[], task: (item: Item) => Result): Result[] {
@@ -33,7 +48,7 @@ export class Findings {
   }
 
   record(row: number, name: string, outcome: Outcome, ...details: string[]): RowResult {
-    const result = { row, name, outcome, details };
+    const result = { row, name, outcome, details, warnings: [] };
     this.results.push(result);
     return result;
   }
@@ -45,6 +60,8 @@ export interface Entry<Input> {
 }
 
 export interface Plan {
+  /** The programs whose seats it can change. */
+  programIds?: string[];
   /** Completes the findings of a preview with what only `save` would otherwise learn. */
   foresee?(): Promise<void>;
   /** `advance` takes the share that is done, from 0 to 1. */
@@ -54,10 +71,9 @@ export interface Plan {
 export interface Setting {
   db: Database;
   now: number;
+  actorId: string;
   options: ImportOptions;
   findings: Findings;
-  /** Set in a commit. */
-  lockedPrograms?: string[];
 }
 
 export interface Importer<Kind extends ImportKind, Input> {
@@ -67,8 +83,8 @@ export interface Importer<Kind extends ImportKind, Input> {
   reader(table: Table<Kind>, options: ImportOptions): (values: Row<Kind>['values']) => Input;
   /** Rows with the same key are about one record. */
   identify(input: Input): { key: string; name: string; by: string };
-  /** The programs to lock before the transaction's first read. */
-  programsToLock?(db: Database, options: ImportOptions, entries: Entry<Input>[]): Promise<string[]>;
+  /** Its plans give `programIds`, which a commit has to know before it begins. */
+  changesSeats?: true;
   plan(entries: Entry<Input>[], setting: Setting): Promise<Plan>;
 }
 
@@ -86,9 +102,37 @@ export function changesTo<Values extends object>(record: object, values: Values)
   return Object.fromEntries(Object.entries(values).filter(differs)) as Partial<Values>;
 }
 
-export function describeChanges(changes: object, fields: Record<string, { label: string }>): string[] {
-  const labels = Object.keys(changes).flatMap((name) => fields[name]?.label.toLowerCase() ?? []);
-  return labels.length > 0 ? [`New ${labels.join(', ')}`] : [];
+function show(value: unknown): string {
+  if (typeof value === 'boolean') return value ? 'yes' : 'no';
+  return value === null || value === undefined || value === '' ? 'blank' : quote(String(value));
+}
+
+/** A phrase for each changed field, with its old value and its new one. */
+export function describeChanges(
+  record: object,
+  changes: object,
+  fields: Record<string, { label: string }>,
+): string[] {
+  return Object.entries(changes).flatMap(([name, value]) => {
+    const label = value === undefined ? undefined : fields[name]?.label;
+    return label ? `${label} from ${show((record as Record<string, unknown>)[name])} to ${show(value)}` : [];
+  });
+}
+
+/** PlanetScale gives at most 100,000 rows in one answer. */
+const pageSize = 20_000;
+
+export async function readAll<Table extends keyof Tables, Item extends { id: string }>(
+  query: SelectQueryBuilder<Tables, Table, Item>,
+): Promise<Item[]> {
+  const all: Item[] = [];
+  let page: Item[];
+  do {
+    const after = all.at(-1)?.id ?? '';
+    page = await query.where(sql<SqlBool>`id > ${after}`).orderBy(sql`id`).limit(pageSize).execute();
+    all.push(...page);
+  } while (page.length === pageSize);
+  return all;
 }
 
 export function keyOf(...parts: string[]): string {

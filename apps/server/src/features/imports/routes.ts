@@ -1,15 +1,15 @@
 import type { ImportReport } from '@finlit/shared/imports/contract';
 import { type ImportKind, importKinds, type Outcome } from '@finlit/shared/imports/names';
-import { limits } from '@finlit/shared/limits';
 import { countOf } from '@finlit/shared/text/counts';
-import { toInstant } from '@finlit/shared/time/units';
 import { everywhereOnly } from '../../belonging/reach';
 import { staff } from '../../http/access';
 import { readPage } from '../../http/paging';
 import { found, Problem } from '../../http/problem';
 import { type Route, route } from '../../http/route';
-import { countUninvited, requestInvitations } from './invitations';
+import { requestInvitations } from './invitations';
 import { refuseOtherFiles } from './reading/file-kind';
+import { findReceipt, hashKey, selectImports, toPastImports } from './receipts';
+import { listImportTerms } from './terms';
 import { importOnThread } from './thread';
 
 /** Each staff member's running commit. It cannot be in the database, whose one writer the commit may be holding. */
@@ -36,11 +36,12 @@ function importRoute(kind: ImportKind): Route {
   return route(`POST /imports/${kind}`, {
     access: staff,
     reach: everywhereOnly,
-    async handle({ config, clock }, { viewer, query, body }) {
+    async handle({ config, clock }, { viewer, query, body, http }) {
       refuseOtherFiles(body);
+      const idempotencyKey = http.request.headers['idempotency-key']?.toString();
       const report = await importOnThread(
         config,
-        { kind, bytes: body, options: query, now: clock.now(), actorId: viewer.id },
+        { kind, bytes: body, options: query, now: clock.now(), actorId: viewer.id, idempotencyKey },
         (share) => {
           if (query.commit) progressByStaff.set(viewer.id, share);
         },
@@ -57,25 +58,12 @@ export const importRoutes: Route[] = [
   route('GET /imports', {
     access: staff,
     reach: everywhereOnly,
-    async handle({ db }, { query }) {
-      const page = await readPage(
-        db.selectFrom('imports').selectAll(),
-        query,
-        { by: 'id', id: 'id', descending: true },
-        (row) => row,
-      );
-      const uninvited = await countUninvited(
-        db,
-        page.items.map(({ id }) => id),
-      );
-      return {
-        ...page,
-        items: page.items.map((row) => ({
-          ...row,
-          uninvited: uninvited.get(row.id) ?? 0,
-          createdAt: toInstant(row.createdAt),
-        })),
-      };
+    async handle({ db }, { viewer, query }) {
+      let imports = selectImports(db);
+      if (query.idempotencyKey)
+        imports = imports.where('keyHash', '=', hashKey(viewer.id, query.idempotencyKey));
+      const page = await readPage(imports, query, { by: 'id', id: 'id', descending: true }, (row) => row);
+      return { ...page, items: await toPastImports(db, page.items) };
     },
   }),
 
@@ -88,20 +76,13 @@ export const importRoutes: Route[] = [
   route('GET /imports/terms', {
     access: staff,
     reach: everywhereOnly,
-    handle: async ({ db }) => ({
-      terms: await db
-        .selectFrom('programs')
-        .select((eb) => [
-          'term',
-          'title as programTitle',
-          eb.fn.count<number>('schoolId').distinct().as('schools'),
-        ])
-        .where('archivedAt', 'is', null)
-        .groupBy(['term', 'title'])
-        .orderBy((eb) => eb.fn.max('startDate'), 'desc')
-        .limit(limits.largestPageSize)
-        .execute(),
-    }),
+    handle: async ({ db, clock }) => ({ terms: await listImportTerms(db, clock.now()) }),
+  }),
+
+  route('GET /imports/:id', {
+    access: staff,
+    reach: everywhereOnly,
+    handle: async ({ db }, { params }) => found(await findReceipt(db, params.id), 'import'),
   }),
 
   route('POST /imports/:id/invitations', {

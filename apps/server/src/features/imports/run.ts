@@ -1,28 +1,14 @@
 import type { ImportReport } from '@finlit/shared/imports/contract';
-import type { ImportOptions } from '@finlit/shared/imports/inputs';
 import { type ImportKind, type Outcome, outcomes, rowsShown } from '@finlit/shared/imports/names';
-import { countOf, formatCount } from '@finlit/shared/text/counts';
-import { writeAuditEntry } from '../../db/audit';
-import { upsert } from '../../db/dialect';
+import { countOf } from '@finlit/shared/text/counts';
 import type { Database } from '../../db/tables';
-import { newId } from '../../db/tokens';
-import { transact } from '../../db/transact';
-import { lockPrograms } from '../programs/public';
-import { changesTo, type Entry, Findings, type Importer } from './importer';
-import { countUninvited } from './invitations';
+import { commitImport, type Draft, findEarlierReport } from './commit';
+import { changesTo, type Entry, Findings, type Importer, type ImportTask } from './importer';
 import { peopleImporter } from './kinds/people';
 import { postingsImporter } from './kinds/postings';
 import { schoolsImporter } from './kinds/schools';
 import { readTable, type Table } from './reading/table';
-import { RowProblem } from './reading/values';
-
-export interface ImportTask {
-  kind: ImportKind;
-  bytes: Uint8Array;
-  options: ImportOptions;
-  now: number;
-  actorId: string;
-}
+import { RowProblem, refuseGone } from './reading/values';
 
 const importers = { schools: schoolsImporter, people: peopleImporter, postings: postingsImporter };
 
@@ -48,14 +34,26 @@ function dropRepeats<Input extends object>(
   return [...firsts.values()];
 }
 
-function toReport(table: Table<ImportKind>, ...stages: Findings[]): ImportReport {
+function toReport(
+  table: Table<ImportKind>,
+  reading = new Findings(),
+  planning = new Findings(),
+): ImportReport {
+  const stages = [reading, planning];
   const byRow = (one: { row: number }, other: { row: number }): number => one.row - other.row;
-  const results = stages.flatMap((stage) => stage.results).sort(byRow);
+  const results = stages
+    .flatMap((stage) => stage.results)
+    .sort(
+      (one, other) =>
+        Number(other.warnings.length > 0) - Number(one.warnings.length > 0) || byRow(one, other),
+    );
   const having = (outcome: Outcome): typeof results => results.filter((result) => result.outcome === outcome);
   return {
     id: null,
     checked: true,
     uninvited: 0,
+    ...planning.effects,
+    warnings: planning.warnings,
     created: having('created').length,
     updated: having('updated').length,
     unchanged: having('unchanged').length,
@@ -63,7 +61,11 @@ function toReport(table: Table<ImportKind>, ...stages: Findings[]): ImportReport
     notes: [table, ...stages].flatMap(({ notes }) => notes),
     rows: outcomes
       .flatMap((outcome) => having(outcome).slice(0, rowsShown))
-      .map(({ details, ...result }) => ({ ...result, detail: details.join(' · ') })),
+      .map(({ details, warnings, ...result }) => ({
+        ...result,
+        detail: details.join(' · '),
+        warning: warnings.join(' · ') || null,
+      })),
     columns: table.columns,
     fields: table.fields,
   };
@@ -72,9 +74,12 @@ function toReport(table: Table<ImportKind>, ...stages: Findings[]): ImportReport
 /** A preview, or else one transaction that saves everything. The report's id is null if nothing was saved. */
 export async function runImport(
   db: Database,
-  { kind, bytes, options, now, actorId }: ImportTask,
+  task: ImportTask,
   advance: (share: number) => void,
 ): Promise<ImportReport> {
+  const { kind, bytes, options, now, actorId } = task;
+  const earlier = options.commit && (await findEarlierReport(db, task));
+  if (earlier) return earlier;
   const importer = importers[kind] as unknown as Importer<ImportKind, object>;
   const table = await readTable<ImportKind>(
     kind,
@@ -98,40 +103,21 @@ export async function runImport(
   const read = importer.reader(table, options);
   const entries = dropRepeats(
     importer,
-    reading.sift(table.rows, ({ row, values }) => ({ row, input: read(values) })),
+    reading.sift(table.rows, ({ row, values }) => {
+      refuseGone(values.status);
+      return { row, input: read(values) };
+    }),
     reading,
   );
   advance(0.25);
 
-  if (!options.commit) {
-    const findings = new Findings();
-    await (await importer.plan(entries, { db, now, options, findings })).foresee?.();
-    return toReport(table, reading, findings);
-  }
-
-  const programIds = (await importer.programsToLock?.(db, options, entries)) ?? [];
-  const report = await transact({ db, clock: { now: () => now } }, async (work) => {
-    const { tx } = work;
-    await upsert(tx, tx.insertInto('importLocks').values({ kind, lockedAt: now }), { lockedAt: now });
-    await lockPrograms(work, programIds);
-    const findings = new Findings();
-    const plan = await importer.plan(entries, { db: tx, now, options, findings, lockedPrograms: programIds });
-    const planned = toReport(table, reading, findings);
-    if (planned.problems.length > 0 && !options.skipProblems) return planned;
-
-    const id = newId();
-    await plan.save(work, id, (share) => advance(0.3 + 0.7 * share));
-    const saved = { ...toReport(table, reading, findings), id };
-    const { created, updated, unchanged } = saved;
-    await tx
-      .insertInto('imports')
-      .values({ id, kind, created, updated, unchanged, createdAt: now })
-      .execute();
-    const detail = `${formatCount(created)} new, ${formatCount(updated)} changed, ${formatCount(unchanged)} unchanged`;
-    await writeAuditEntry(work, { actorId, route: `POST /imports/${kind}`, targetId: id, detail });
-    return saved;
-  });
-  return report.id
-    ? { ...report, uninvited: (await countUninvited(db, [report.id])).get(report.id) ?? 0 }
-    : report;
+  const draft: Draft = {
+    changesSeats: importer.changesSeats ?? false,
+    plan: (setting) => importer.plan(entries, setting),
+    report: (findings) => toReport(table, reading, findings),
+  };
+  if (options.commit) return commitImport(db, task, draft, (share) => advance(0.3 + 0.7 * share));
+  const findings = new Findings();
+  await (await draft.plan({ db, now, actorId, options, findings })).foresee?.();
+  return draft.report(findings);
 }

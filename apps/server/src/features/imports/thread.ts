@@ -3,7 +3,7 @@ import { Worker } from 'node:worker_threads';
 import type { ImportReport } from '@finlit/shared/imports/contract';
 import type { Config } from '../../config';
 import { Problem } from '../../http/problem';
-import type { ImportTask } from './run';
+import type { ImportTask } from './importer';
 
 export interface Orders {
   task: ImportTask;

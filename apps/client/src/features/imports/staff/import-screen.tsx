@@ -1,9 +1,9 @@
-import type { ImportReport } from '@finlit/shared/imports/contract';
+import type { ImportReceipt } from '@finlit/shared/imports/contract';
 import { type ImportKind, importKindNames } from '@finlit/shared/imports/names';
 import { limits } from '@finlit/shared/limits';
 import { formatCount } from '@finlit/shared/text/counts';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { pickFile } from '#/platform/pick-file';
 import { useTabs } from '#/ui/address';
 import { tell } from '#/ui/ask';
@@ -36,8 +36,8 @@ export function ImportScreen(): ReactNode {
   const tabs = useTabs('kind', importKindNames);
   const kind = tabs.value;
   const [file, setFile] = useState<ChosenFile | null>(null);
-  const [saved, setSaved] = useState<{ kind: ImportKind; report: ImportReport } | null>(null);
-  const receipt = saved?.kind === kind ? saved.report : null;
+  const [saved, setSaved] = useState<{ kind: ImportKind; receipt: ImportReceipt } | null>(null);
+  const receipt = saved?.kind === kind ? saved.receipt : null;
 
   async function choose(): Promise<void> {
     const picked = await pickFile(mediaTypes);
@@ -47,10 +47,13 @@ export function ImportScreen(): ReactNode {
     setFile({ name: picked.name, bytes: await picked.read(), chosenAt: Date.now() });
     setSaved(null);
   }
-  function finish(report: ImportReport): void {
-    setSaved({ kind, report });
-    setFile(null);
-  }
+  const finish = useCallback(
+    (receipt: ImportReceipt): void => {
+      setSaved({ kind, receipt });
+      setFile(null);
+    },
+    [kind],
+  );
   const chooseAnother = (
     <Button kind="secondary" compact label="Choose another file" needsNetwork onPress={choose} />
   );
@@ -74,7 +77,7 @@ export function ImportScreen(): ReactNode {
           <Review key={kind} kind={kind} file={file} onSaved={finish} />
         </>
       )}
-      {receipt && <Receipt kind={kind} report={receipt} next={chooseAnother} />}
+      {receipt && <Receipt kind={kind} receipt={receipt} next={chooseAnother} />}
       {!file && !receipt && (
         <EmptyState
           icon={FileSpreadsheet}

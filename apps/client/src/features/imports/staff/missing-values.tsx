@@ -67,10 +67,10 @@ function ForPeople({ draft, onChange, has }: Props): ReactNode {
     detail: countOf(schools, 'school'),
   }));
 
-  const latest = place === 'term' && !draft.term ? terms[0] : undefined;
+  const usual = place === 'term' && !draft.term ? terms.find(({ current }) => current) : undefined;
   useEffect(() => {
-    if (latest) onChange({ term: latest.term, programTitle: latest.programTitle });
-  }, [latest, onChange]);
+    if (usual) onChange({ term: usual.term, programTitle: usual.programTitle });
+  }, [usual, onChange]);
 
   function choosePlace(next: Place): void {
     onChange({
@@ -111,7 +111,7 @@ function ForPeople({ draft, onChange, has }: Props): ReactNode {
         <SelectField
           label="Term"
           options={termOptions}
-          value={`${draft.term}\n${draft.programTitle}`}
+          value={draft.term ? `${draft.term}\n${draft.programTitle}` : null}
           onChange={chooseTerm}
         />
       )}

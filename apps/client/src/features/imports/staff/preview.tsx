@@ -1,4 +1,4 @@
-import type { ImportReport } from '@finlit/shared/imports/contract';
+import type { ImportReceipt, ImportReport } from '@finlit/shared/imports/contract';
 import { type Outcome, outcomes, rowsShown } from '@finlit/shared/imports/names';
 import { formatCount } from '@finlit/shared/text/counts';
 import { type ReactNode, useState } from 'react';
@@ -20,10 +20,10 @@ const groupNames: Record<Group, string> = {
   unchanged: 'Unchanged',
   problems: 'Problems',
 };
-const sizeOf = (report: ImportReport, group: Group): number =>
+const sizeOf = (report: ImportReceipt, group: Group): number =>
   group === 'problems' ? report.problems.length : report[group];
 
-export function Totals({ report }: { report: ImportReport }): ReactNode {
+export function Totals({ report }: { report: ImportReceipt }): ReactNode {
   const names = { ...groupNames, ...(report.id && { problems: 'Left out' }) };
   return (
     <Row wrap gap="lg" align="flex-start" style={{ columnGap: space.xxl }}>
@@ -34,31 +34,22 @@ export function Totals({ report }: { report: ImportReport }): ReactNode {
   );
 }
 
-function linesOf(report: ImportReport, group: Group): { row: number; name?: string; detail: string }[] {
-  if (group === 'problems') return report.problems.map(({ row, reason }) => ({ row, detail: reason }));
-  return report.rows.filter(({ outcome }) => outcome === group);
+interface Line {
+  row: number;
+  name?: string;
+  detail: string;
+  warning?: string | null;
 }
 
 const firstLines = 10;
 
-export function PreviewRows({ report }: { report: ImportReport }): ReactNode {
-  const filled = (['problems', ...outcomes] as const).filter((group) => sizeOf(report, group) > 0);
-  const [asked, setAsked] = useState<Group>();
+/** `total` is more than the lines where the report holds only the first of them. */
+function Lines({ lines, total = lines.length }: { lines: Line[]; total?: number }): ReactNode {
   const [limit, setLimit] = useState(firstLines);
-  const group = filled.find((each) => each === asked) ?? filled[0];
-  if (!group) return null;
-  const lines = linesOf(report, group);
-
   return (
     <Stack>
       <View>
-        <Segments<Group>
-          label="Rows"
-          options={optionsOf(groupNames, filled)}
-          value={group}
-          onChange={setAsked}
-        />
-        {lines.slice(0, limit).map(({ row, name, detail }) => (
+        {lines.slice(0, limit).map(({ row, name, detail, warning }) => (
           <ListRow
             key={row}
             title={name ?? `Row ${row}`}
@@ -70,7 +61,13 @@ export function PreviewRows({ report }: { report: ImportReport }): ReactNode {
                 </Text>
               )
             }
-          />
+          >
+            {warning && (
+              <Text variant="small" color="warning">
+                {warning}
+              </Text>
+            )}
+          </ListRow>
         ))}
       </View>
       {lines.length > limit ? (
@@ -83,12 +80,40 @@ export function PreviewRows({ report }: { report: ImportReport }): ReactNode {
           />
         </Row>
       ) : (
-        sizeOf(report, group) > lines.length && (
+        total > lines.length && (
           <Text variant="small" color="muted">
-            These are the first {lines.length} of {formatCount(sizeOf(report, group))}.
+            These are the first {lines.length} of {formatCount(total)}.
           </Text>
         )
       )}
     </Stack>
+  );
+}
+
+export function ProblemRows({ problems }: Pick<ImportReceipt, 'problems'>): ReactNode {
+  return <Lines lines={problems.map(({ row, reason }) => ({ row, detail: reason }))} />;
+}
+
+export function PreviewRows({ report }: { report: ImportReport }): ReactNode {
+  const filled = (['problems', ...outcomes] as const).filter((group) => sizeOf(report, group) > 0);
+  const [asked, setAsked] = useState<Group>();
+  const warned = filled[0] === 'problems' ? undefined : report.rows.find(({ warning }) => warning)?.outcome;
+  const group = filled.find((each) => each === asked) ?? warned ?? filled[0];
+  if (!group) return null;
+
+  return (
+    <View>
+      <Segments<Group>
+        label="Rows"
+        options={optionsOf(groupNames, filled)}
+        value={group}
+        onChange={setAsked}
+      />
+      {group === 'problems' ? (
+        <ProblemRows problems={report.problems} />
+      ) : (
+        <Lines lines={report.rows.filter(({ outcome }) => outcome === group)} total={report[group]} />
+      )}
+    </View>
   );
 }

@@ -1,18 +1,21 @@
-import type { ImportReport, PastImport } from '@finlit/shared/imports/contract';
+import type { ImportReceipt, PastImport } from '@finlit/shared/imports/contract';
 import { type ImportKind, importKindNames } from '@finlit/shared/imports/names';
 import { countOf, formatCount } from '@finlit/shared/text/counts';
 import { formatMoment } from '@finlit/shared/time/format';
 import { type ReactNode, useState } from 'react';
-import { useList, useWrite } from '#/api/hooks';
+import { useList, useRead, useWrite } from '#/api/hooks';
 import { deviceTimeZone } from '#/platform/time-zone';
 import { toast } from '#/platform/toast';
 import { ask } from '#/ui/ask';
 import { Button } from '#/ui/button';
+import { Consequences } from '#/ui/consequences';
+import { Dialog } from '#/ui/dialog';
 import { Row } from '#/ui/layout';
 import { ListRow, Section } from '#/ui/list';
 import { QueryView } from '#/ui/query-view';
 import { Notice } from '#/ui/status';
-import { Totals } from './preview';
+import { Text } from '#/ui/text';
+import { ProblemRows, Totals } from './preview';
 
 const people = (count: number): string => countOf(count, 'person', 'people');
 
@@ -38,33 +41,51 @@ function InviteButton({ id, count, onSent }: { id: string; count: number; onSent
 
 export function Receipt({
   kind,
-  report,
+  receipt,
   next,
 }: {
   kind: ImportKind;
-  report: ImportReport;
+  receipt: ImportReceipt;
   next: ReactNode;
 }): ReactNode {
   const [isInvited, setInvited] = useState(false);
-  const { id, uninvited } = report;
+  const { id, uninvited, notes, consequences, problems } = receipt;
   return (
-    <Section title={`${importKindNames[kind]} imported`} padded>
-      <Totals report={report} />
-      {report.notes.length > 0 && <Notice status="neutral">{report.notes.join('\n')}</Notice>}
-      {isInvited && <Notice status="success">Invitations are on their way.</Notice>}
-      {id && uninvited > 0 && !isInvited && (
-        <Notice
-          title="No invitations have been sent"
-          action={<InviteButton id={id} count={uninvited} onSent={() => setInvited(true)} />}
-        >
-          They can already sign in with their email. Invite them now, or later from this page.
-        </Notice>
+    <>
+      <Section title={`${importKindNames[kind]} imported`} padded>
+        <Totals report={receipt} />
+        {notes.length > 0 && <Notice status="neutral">{notes.join('\n')}</Notice>}
+        {consequences.length > 0 && <Consequences preview={{ consequences, peopleTold: 0 }} />}
+        {isInvited && <Notice status="success">Invitations are on their way.</Notice>}
+        {id && uninvited > 0 && !isInvited && (
+          <Notice
+            title="No invitations have been sent"
+            action={<InviteButton id={id} count={uninvited} onSent={() => setInvited(true)} />}
+          >
+            They can already sign in with their email. Invite them now, or later from this page.
+          </Notice>
+        )}
+        <Row wrap>
+          <Button kind="secondary" compact label={`See ${kind}`} href={`/console/${kind}`} />
+          {next}
+        </Row>
+      </Section>
+      {problems.length > 0 && (
+        <Section title="Rows left out">
+          <ProblemRows problems={problems} />
+        </Section>
       )}
-      <Row wrap>
-        <Button kind="secondary" compact label={`See ${kind}`} href={`/console/${kind}`} />
-        {next}
-      </Row>
-    </Section>
+    </>
+  );
+}
+
+function LeftOutDialog({ id, onClose }: { id: string; onClose(): void }): ReactNode {
+  const receipt = useRead('GET /imports/:id', { params: { id } });
+  return (
+    <Dialog title="Rows left out" onClose={onClose}>
+      <Text color="muted">We don't keep the file, so look these rows up in your own copy.</Text>
+      <QueryView query={receipt}>{({ problems }) => <ProblemRows problems={problems} />}</QueryView>
+    </Dialog>
   );
 }
 
@@ -75,6 +96,7 @@ function describe({ created, updated, unchanged, createdAt }: PastImport): strin
 
 export function PastImports({ exceptId }: { exceptId?: string | null }): ReactNode {
   const imports = useList('GET /imports', { query: { limit: 10 } });
+  const [openId, setOpenId] = useState<string>();
   const earlier = imports.data?.filter(({ id }) => id !== exceptId);
   if (!earlier?.length) return null;
   return (
@@ -86,11 +108,26 @@ export function PastImports({ exceptId }: { exceptId?: string | null }): ReactNo
               key={item.id}
               title={importKindNames[item.kind]}
               detail={describe(item)}
-              actions={item.uninvited > 0 && <InviteButton id={item.id} count={item.uninvited} />}
+              actions={
+                (item.leftOut > 0 || item.uninvited > 0) && (
+                  <>
+                    {item.leftOut > 0 && (
+                      <Button
+                        kind="quiet"
+                        compact
+                        label={`${countOf(item.leftOut, 'row')} left out`}
+                        onPress={() => setOpenId(item.id)}
+                      />
+                    )}
+                    {item.uninvited > 0 && <InviteButton id={item.id} count={item.uninvited} />}
+                  </>
+                )
+              }
             />
           ))
         }
       </QueryView>
+      {openId && <LeftOutDialog id={openId} onClose={() => setOpenId(undefined)} />}
     </Section>
   );
 }

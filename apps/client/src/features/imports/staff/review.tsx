@@ -1,4 +1,4 @@
-import type { ImportReport } from '@finlit/shared/imports/contract';
+import type { ImportReceipt } from '@finlit/shared/imports/contract';
 import type { ImportKind } from '@finlit/shared/imports/names';
 import { countOf } from '@finlit/shared/text/counts';
 import { second } from '@finlit/shared/time/units';
@@ -6,8 +6,8 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { request } from '#/api/client';
 import { describeFailure } from '#/api/failure';
-import { useWrite } from '#/api/hooks';
 import { Button } from '#/ui/button';
+import { Consequences } from '#/ui/consequences';
 import { Checkbox } from '#/ui/form/toggles';
 import { Columns, Row, Stack } from '#/ui/layout';
 import { Section } from '#/ui/list';
@@ -17,6 +17,7 @@ import { ColumnMatching } from './column-matching';
 import { type ChosenFile, type Draft, lacksPlace, toOptions } from './draft';
 import { MissingValues } from './missing-values';
 import { PreviewRows, Totals } from './preview';
+import { useCommit } from './use-commit';
 
 function Progress(): ReactNode {
   const { data } = useQuery({
@@ -43,15 +44,14 @@ function Progress(): ReactNode {
 interface Props {
   kind: ImportKind;
   file: ChosenFile;
-  onSaved(report: ImportReport): void;
+  onSaved(receipt: ImportReceipt): void;
 }
 
 export function Review({ kind, file, onSaved }: Props): ReactNode {
   const route = `POST /imports/${kind}` as const;
-  const commit = useWrite(route);
+  const commit = useCommit(kind, file, onSaved);
   const [draft, setDraft] = useState<Draft>({});
   const [skipProblems, setSkipProblems] = useState(false);
-  const [isSaving, setSaving] = useState(false);
   // Her other answers still hold for a mended file, but its columns may have moved.
   const [chosenAt, setChosenAt] = useState(file.chosenAt);
   if (chosenAt !== file.chosenAt) {
@@ -75,14 +75,11 @@ export function Review({ kind, file, onSaved }: Props): ReactNode {
   const change = (changes: Draft): void => setDraft((current) => ({ ...current, ...changes }));
 
   async function save(): Promise<void> {
-    setSaving(true);
     try {
-      onSaved(await commit({ query: { ...query, commit: true, skipProblems }, file: file.bytes }));
+      await commit.send({ ...query, skipProblems });
     } catch (error) {
       void preview.refetch();
       throw error;
-    } finally {
-      setSaving(false);
     }
   }
 
@@ -108,7 +105,7 @@ export function Review({ kind, file, onSaved }: Props): ReactNode {
       </Text>
     );
 
-  const { checked, problems, notes } = report;
+  const { checked, problems, notes, warnings } = report;
   const fineRows = report.created + report.updated + report.unchanged;
   const isReady =
     checked &&
@@ -146,6 +143,8 @@ export function Review({ kind, file, onSaved }: Props): ReactNode {
           ))
         )}
         {notes.length > 0 && <Notice>{notes.join('\n')}</Notice>}
+        {warnings.length > 0 && <Notice status="warning">{warnings.join('\n')}</Notice>}
+        {(report.consequences.length > 0 || report.peopleTold > 0) && <Consequences preview={report} />}
         {checked && problems.length > 0 && fineRows > 0 && (
           <Checkbox
             label={`Leave out ${countOf(problems.length, 'problem row')}`}
@@ -157,7 +156,13 @@ export function Review({ kind, file, onSaved }: Props): ReactNode {
         <Row>
           <Button label={`Import ${kind}`} disabled={!isReady} needsNetwork onPress={save} />
         </Row>
-        {isSaving && <Progress />}
+        {commit.isSaving && <Progress />}
+        {commit.isUnanswered && (
+          <Notice status="warning" title="We didn't hear back">
+            We're checking whether it was saved, and will show you as soon as it is. You can also import it
+            again: nothing is added twice.
+          </Notice>
+        )}
         {checked && <PreviewRows report={report} />}
       </Section>
     </Columns>

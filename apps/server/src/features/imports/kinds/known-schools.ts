@@ -3,28 +3,15 @@ import { toNameKey } from '@finlit/shared/text/search';
 import type { Selectable } from 'kysely';
 import type { Database } from '../../../db/tables';
 import type { SchoolsTable } from '../../../db/tables/people';
+import { readAll } from '../importer';
 import { idKey, quote, RowProblem } from '../reading/values';
 
 export type KnownSchool = Selectable<SchoolsTable>;
 
-/** PlanetScale gives at most 100,000 rows in one answer. */
-const pageSize = 20_000;
-
 export async function readSchools(
   db: Database,
 ): Promise<{ all: KnownSchool[]; byExternalId: Map<string, KnownSchool> }> {
-  const all: KnownSchool[] = [];
-  let page: KnownSchool[];
-  do {
-    page = await db
-      .selectFrom('schools')
-      .selectAll()
-      .where('id', '>', all.at(-1)?.id ?? '')
-      .orderBy('id')
-      .limit(pageSize)
-      .execute();
-    all.push(...page);
-  } while (page.length === pageSize);
+  const all = await readAll(db.selectFrom('schools').selectAll());
   return {
     all,
     byExternalId: new Map(
@@ -51,11 +38,13 @@ function indexByLabel(schools: KnownSchool[]): Map<string, { school: KnownSchool
   return groupBy(keyed, ({ key }) => key);
 }
 
-/** Gives the function that finds the school that a row names. Among namesakes her own wins, and then a `likely` one. */
-export async function schoolFinder(
-  db: Database,
-  likely: (id: string) => boolean,
-): Promise<(clues: SchoolClues, ownId: string | null | undefined) => string | undefined> {
+interface SchoolFinder {
+  /** The school that a row names. Among namesakes her own wins, and then a `likely` one. */
+  find(clues: SchoolClues, ownId: string | null | undefined): string | undefined;
+  labelOf(id: string | null | undefined): string | undefined;
+}
+
+export async function schoolFinder(db: Database, likely: (id: string) => boolean): Promise<SchoolFinder> {
   const { all, byExternalId } = await readSchools(db);
   const byName = groupBy(all, ({ name }) => toNameKey(name));
   let byLabel: ReturnType<typeof indexByLabel> | undefined;
@@ -68,7 +57,7 @@ export async function schoolFinder(
     return byLabel.get(key)?.map(({ school }) => school) ?? [];
   }
 
-  return ({ school, schoolCity, schoolExternalId }, ownId) => {
+  const find: SchoolFinder['find'] = ({ school, schoolCity, schoolExternalId }, ownId) => {
     const holder = byExternalId.get(idKey(schoolExternalId ?? school ?? ''));
     if (holder && (holder.archivedAt === null || holder.id === ownId)) return holder.id;
     if (schoolExternalId && !school)
@@ -86,7 +75,7 @@ export async function schoolFinder(
     if (own && (listed.length === 0 || listed.includes(own))) return own.id;
     if (named[0] && listed.length === 0)
       throw new RowProblem(
-        `${named[0].label} is ${named[0].archivedAt === null ? 'not confirmed yet. Confirm' : 'archived. Restore'} it under Schools first.`,
+        `The school ${quote(school)} is ${named[0].archivedAt === null ? 'not confirmed yet. Confirm' : 'archived. Restore'} it under Schools first.`,
       );
     if (listed.length === 0)
       throw new RowProblem(
@@ -95,8 +84,10 @@ export async function schoolFinder(
     const [match, rival] = listed.length > 1 ? listed.filter(({ id }) => likely(id)) : listed;
     if (!match || rival)
       throw new RowProblem(
-        `${listed.length} schools are named ${quote(school)}. Add a “School city” or “School id” column.`,
+        `${listed.length} schools are named ${quote(school)}. Add a column named School city or School id.`,
       );
     return match.id;
   };
+  const labels = new Map(all.map(({ id, label }) => [id, label]));
+  return { find, labelOf: (id) => labels.get(id ?? '') };
 }

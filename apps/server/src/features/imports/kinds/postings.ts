@@ -45,7 +45,7 @@ export const postingsImporter: Importer<'postings', Input> = {
       table.notes.push(
         'No column is matched to Deadline, so new postings will stay listed until you delete them.',
       );
-    return ({ deadline, ...values }) =>
+    return ({ deadline, status: _, ...values }) =>
       checkRow(rowSchema, {
         ...values,
         type: readType(values.type),
@@ -91,7 +91,7 @@ export const postingsImporter: Importer<'postings', Input> = {
       }
       const current = { ...toPosting(before), applyUrl: before.applyUrl };
       const changes = changesTo(current, input);
-      const details = describeChanges(changes, fieldsOf.postings);
+      const details = describeChanges(current, changes, fieldsOf.postings);
       refuseBackwardRanges({ ...current, ...changes });
       if (details.length > 0) updates.push({ before, after: { ...current, ...changes } });
       return findings.record(

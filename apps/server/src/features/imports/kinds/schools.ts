@@ -83,7 +83,7 @@ export const schoolsImporter: Importer<'schools', Input> = {
         externalId: school.externalId ? undefined : input.externalId,
       });
       const details = [
-        ...describeChanges(changes, fieldsOf.schools),
+        ...describeChanges(school, changes, fieldsOf.schools),
         ...(school.active ? [] : ['Confirmed']),
       ];
       if (details.length > 0) updates.push({ before: school, changes });

@@ -18,6 +18,7 @@ const field = (label: string, names: string, traits: Partial<Field> = {}): Field
 });
 const essential = { essential: true } as const;
 const telling = { telling: true } as const;
+const status = field('Status', 'status, enrollment status, student status, account status, school status');
 const zoneNames = 'time zone, tz, zone, iana time zone';
 const schoolIdNames =
   'outside id, external id, nces school id, nces id, ncessch, nces, school id, school code';
@@ -32,6 +33,7 @@ export const fieldsOf = {
     city: field('City', 'city, school city, location city, lcity, town, city town, municipality', essential),
     timeZone: field('Time zone', zoneNames, telling),
     externalId: field('Outside id', schoolIdNames),
+    status,
   },
   people: {
     email: field(
@@ -66,6 +68,8 @@ export const fieldsOf = {
       'student phone, phone, phone number, mobile, mobile phone, mobile number, cell, cell phone, telephone',
     ),
     employer: field('Employer', 'employer, company, firm, organization'),
+    status,
+    enabled: field('Active', 'enabled user, enabled, active, is active'),
   },
   postings: {
     title: field(
@@ -97,6 +101,7 @@ export const fieldsOf = {
     maxGrade: field('Highest grade', 'highest grade, max grade, maximum grade'),
     minAge: field('Youngest age', 'youngest age, min age, minimum age'),
     maxAge: field('Oldest age', 'oldest age, max age, maximum age'),
+    status,
   },
 } satisfies Record<ImportKind, Record<string, Field>>;
 

@@ -59,7 +59,7 @@ export function readDay(label: string, value: string, order: DateOrder | undefin
   const [day, otherDay] = order ? [days[order]] : [...new Set(Object.values(days).filter(Boolean))];
   if (otherDay)
     throw new RowProblem(
-      `${label} ${quote(value)} is ambiguous: the month or the day could be first. Choose the date order, or write it as ${day} or ${otherDay}.`,
+      `${label} ${quote(value)} is ambiguous: the month or the day could be first. Choose the date order, or write it like 2027-03-15.`,
     );
   if (!day)
     throw new RowProblem(

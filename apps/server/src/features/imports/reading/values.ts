@@ -7,8 +7,14 @@ export class RowProblem {
   constructor(readonly reason: string) {}
 }
 
+/** Whatever a message repeats from the file goes through here, so that `withoutQuotes` can take it out again. */
 export function quote(value: string): string {
-  return `“${value.length > 60 ? `${[...value.slice(0, 120)].slice(0, 60).join('')}…` : value}”`;
+  const short = value.length > 60 ? `${[...value.slice(0, 120)].slice(0, 60).join('')}…` : value;
+  return `“${short.replace(/[“”]/g, '"')}”`;
+}
+
+export function withoutQuotes(message: string): string {
+  return message.replace(/ The file has “[^”]*”\./g, '').replace(/“[^”]*”/g, '“…”');
 }
 
 /** How spreadsheets and statistical offices write "nothing here". */
@@ -67,6 +73,18 @@ export function yesOrNo(label: string): (value: string | undefined) => boolean |
     no: `no, n, false, f, 0, un${label}, not ${label}`,
   });
   return (value) => (value === undefined ? undefined : read(value) === 'yes');
+}
+
+const goneWords = new Set(
+  'tobedeleted deleted inactive disabled archived closed withdrawn declined dropped exited transferred left filled expired'.split(
+    ' ',
+  ),
+);
+
+/** Rosters and directories go on listing whoever or whatever has gone, with a status that says so. */
+export function refuseGone(status: string | undefined): void {
+  const word = toWord(status ?? '');
+  if (goneWords.has(word)) throw new RowProblem(`This row's status is ${word}, so it is not imported.`);
 }
 
 const zoneNames: [RegExp, string][] = [
