@@ -83,7 +83,9 @@ test('a new end time is sent alone, for the day to which a colleague has moved t
   await desk.press('Edit');
   await desk.pick('End time', '17:00');
   await colleague.call('PATCH /sessions/:id', { params, body: { startsAt: `${year}-01-13T20:30:00Z` } });
-  await saveAnyway(desk, 'Save session', 'Ends at 5:00 PM ET');
+  await saveAnyway(desk, 'Save session', '3:30 PM to 5:00 PM ET');
+  await desk.press('Save change');
+  await desk.see('Ends at 5:00 PM ET');
   expect(sent.at(-1)).toEqual({ endsAt: `${year}-01-13T22:00:00.000Z` });
 });
 

@@ -30,12 +30,15 @@ test("staff plan and change a series in the school's zone, and a student in anot
   await desk.press('This and following');
   await desk.type('Place', 'Library');
   await desk.press('Save session');
+  await desk.see('2 later sessions change too.');
+  await desk.press('Save change');
   await desk.see('Session saved');
   expect(await noticesOf(ana)).toMatchObject([{ body: expect.stringContaining('2 later sessions') }]);
 
   await desk.press('Money club');
   await desk.press('Cancel session');
-  await desk.see("We'll tell 2 people.");
+  await desk.press('Continue');
+  await desk.see('2 people will be told.');
   await desk.press('Yes, cancel');
   await desk.see('It will not take place.');
 

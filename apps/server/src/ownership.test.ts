@@ -28,7 +28,7 @@ const tablesOf = {
   'features/resources': 'resources uploads',
   'features/safeguarding':
     'backgroundChecks concerns concernMentions concernNotes conductAcceptances conductCode',
-  'features/schedule': 'sessions rsvps',
+  'features/schedule': 'sessions skippedDates rsvps',
   'features/schools': 'schools formerSchools',
   'features/sign-in': 'signIns signInCodes setupLinks retiredClerkIds clerkMirrors',
   'features/surveys': 'surveys surveyAnswers surveyTotals',

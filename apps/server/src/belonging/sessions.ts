@@ -17,6 +17,7 @@ import {
   isAttendedByStudents,
   mayStandIn,
   selectPeopleOf,
+  type Tie,
   teachesIt,
 } from './ties';
 
@@ -55,15 +56,17 @@ export async function mayTakeAttendance(db: Database, viewer: Viewer, sessionId:
   return viewer.verified && (await hers.executeTakeFirst()) !== undefined;
 }
 
-/** Each person who is expected at any of these sessions, with the ids of those that are hers. */
-export async function readExpected(
+/** Some people, each with the ids of the sessions at which she has a place. */
+export type Places = Map<string, Set<string>>;
+
+export async function readPlaces(
   db: Database,
+  ties: readonly Tie[],
   sessionIds: readonly string[],
-  now: number,
-): Promise<Map<string, Set<string>>> {
-  const people = new Map<string, Set<string>>();
+): Promise<Places> {
+  const people: Places = new Map();
   for (const batch of inBatches(sessionIds)) {
-    for (const tie of [inItsCohort, teachesIt, goingToIt(minorsBornSince(now))]) {
+    for (const tie of ties) {
       const rows = await selectPeopleOf(db, tie, batch)
         .select(['sessions.id as sessionId', 'users.id as userId'])
         .execute();
@@ -72,4 +75,9 @@ export async function readExpected(
     }
   }
   return people;
+}
+
+/** Everyone who is expected at any of these sessions. */
+export function readExpected(db: Database, sessionIds: readonly string[], now: number): Promise<Places> {
+  return readPlaces(db, [inItsCohort, teachesIt, goingToIt(minorsBornSince(now))], sessionIds);
 }

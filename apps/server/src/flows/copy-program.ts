@@ -1,10 +1,13 @@
-import type { BulkResult } from '@finlit/shared/api/endpoint';
+import type { ResponseOf } from '@finlit/shared/api/types';
 import { limits } from '@finlit/shared/limits';
 import type { Program } from '@finlit/shared/programs/contract';
 import type { CopyInput, ProgramDetails } from '@finlit/shared/programs/inputs';
 import { formatCount } from '@finlit/shared/text/counts';
+import { toNameKey } from '@finlit/shared/text/search';
 import { addDays, daysBetween, isDay } from '@finlit/shared/time/days';
+import { formatDay } from '@finlit/shared/time/format';
 import { lockTerms } from '../belonging/terms';
+import type { Consequence } from '../db/effects';
 import { isAmong } from '../db/narrowing';
 import type { Database } from '../db/tables';
 import type { Work } from '../db/transact';
@@ -18,11 +21,13 @@ import {
   readLiveProgram,
 } from '../features/programs/public';
 import { copySessionResources } from '../features/resources/public';
-import { copySessions } from '../features/schedule/public';
+import { copySessions, stateWarnings, tellVolunteersOfNew } from '../features/schedule/public';
 import { selectSchools } from '../features/schools/public';
-import type { WriteEach } from '../http/ledger';
 import { badFields, conflict } from '../http/problem';
+import type { RouteRequest } from '../http/route';
 import type { Context } from '../ports/context';
+
+type Target = { id: string; name: string };
 
 const alreadyThere = 'This school already has a program with that title in that term.';
 
@@ -51,7 +56,7 @@ async function findSchools(
   original: Program,
   details: ProgramDetails,
   { allSchools, schoolIds }: CopyInput,
-): Promise<{ id: string; name: string }[]> {
+): Promise<Target[]> {
   const schools = selectSchools(db).orderBy('searchText');
   if (!allSchools) {
     if (!schoolIds && (await hasProgram(db, original.schoolId, details)))
@@ -79,12 +84,21 @@ async function findSchools(
   return lacking;
 }
 
+/** A new term that begins on the original's first day. */
+function findKeptDates(original: Program, { term, startDate, endDate }: ProgramDetails): Consequence[] {
+  if (toNameKey(term) === toNameKey(original.term) || startDate !== original.startDate) return [];
+  const span = `${formatDay(startDate, 'medium')} to ${formatDay(endDate, 'medium')}`;
+  const sentence = `The copy is for ${term}, but starts on the same day as ${original.term}: ${span}.`;
+  return [{ code: 'keeps-dates', isWarning: true, say: () => sentence }];
+}
+
+/** Gives the warnings. */
 async function copyTo(
   work: Work,
   original: Program,
   schoolId: string,
   details: ProgramDetails,
-): Promise<void> {
+): Promise<string[]> {
   // Copies take turns, so the second sees what the first made.
   await lockTerms(work);
   await lockPrograms(work, [original.id]);
@@ -96,27 +110,49 @@ async function copyTo(
   );
   work.effects.touch([original.id, copy.id]);
   const shiftDays = daysBetween(original.startDate, details.startDate);
+  const copiedIds: string[] = [];
   for (const [index, { id: toCohortId }] of copy.cohorts.entries()) {
     const fromCohortId = original.cohorts[index]?.id;
     if (!fromCohortId) continue;
     const sessionIds = await copySessions(work, { fromCohortId, toCohortId, shiftDays });
+    copiedIds.push(...sessionIds.values());
     await copySessionResources(work, sessionIds);
     await copyConsentRequirements(work, sessionIds);
   }
   await copyConsentRequirements(work, new Map([[original.id, copy.id]]));
   const { percent } = await readThreshold(work.tx, original.id);
   await setThreshold(work, copy.id, { percent });
+  await tellVolunteersOfNew(work, copiedIds);
+  const keptDates = findKeptDates(original, details);
+  for (const warning of keptDates) work.effects.state(warning);
+  return [...keptDates.map(({ say }) => say(1)), ...(await stateWarnings(work, copiedIds))];
+}
+
+/**
+ * Every copy has the same dates, so a preview makes one: at the original's school if it can, as only that one has
+ * volunteers. It also tries the schools that will refuse theirs.
+ */
+async function chooseForPreview(db: Database, original: Program, details: ProgramDetails, schools: Target[]) {
+  const having = new Set((await findProgramsTitled(db, details)).map(({ schoolId }) => schoolId));
+  const lacking = schools.filter(({ id }) => !having.has(id));
+  const sample = lacking.find(({ id }) => id === original.schoolId) ?? lacking[0];
+  return schools.filter((school) => school === sample || having.has(school.id));
 }
 
 /** Each school's copy is whole or absent, in a transaction of its own. Asking again makes only those that are missing. */
 export async function copyProgram(
-  context: Context,
-  writeEach: WriteEach,
-  programId: string,
-  input: CopyInput,
-): Promise<BulkResult> {
-  const original = await readLiveProgram(context.db, programId, context.clock.now());
-  const details = detailsOfCopy(original, input);
-  const schools = await findSchools(context.db, original, details, input);
-  return writeEach(schools, (work, school) => copyTo(work, original, school.id, details));
+  { db, clock }: Context,
+  { params, body, writeEach, isPreview }: RouteRequest<'POST /programs/:id/copies'>,
+): Promise<ResponseOf<'POST /programs/:id/copies'>> {
+  const original = await readLiveProgram(db, params.id, clock.now());
+  const details = detailsOfCopy(original, body);
+  const schools = await findSchools(db, original, details, body);
+  const warnings = new Set<string>();
+  const { results } = await writeEach(
+    isPreview ? await chooseForPreview(db, original, details, schools) : schools,
+    async (work, school) => {
+      for (const warning of await copyTo(work, original, school.id, details)) warnings.add(warning);
+    },
+  );
+  return { results, warnings: [...warnings] };
 }

@@ -8,6 +8,7 @@ import type { Work } from '../db/transact';
 import { findSeatHolders, offerSeats, withdrawIneligible } from '../features/enrollment/public';
 import { notify } from '../features/notifications/public';
 import { editProgram, lockPrograms, readLiveProgram, stateNamesakes } from '../features/programs/public';
+import { withDateWarnings } from '../features/schedule/public';
 import { findCertifiedOnlyIn, readSeatRecords } from './seat-records';
 import { prepareTermChange } from './terms';
 
@@ -58,7 +59,8 @@ export async function changeProgram(
   await lockPrograms(work, [id]);
   const before = await readLiveProgram(tx, id, now);
   const records = changes.endDate === undefined ? [] : await readSeatRecords(work, [id]);
-  await editProgram(work, before, changes);
+  const redated = (changes.startDate ?? changes.endDate) ? before.cohorts : [];
+  await withDateWarnings(work, redated, () => editProgram(work, before, changes));
   let after = await readLiveProgram(tx, id, now);
 
   if (term !== undefined && term !== before.term) {

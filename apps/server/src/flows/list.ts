@@ -3,6 +3,7 @@ import type { Feature } from '../features/feature';
 import { features } from '../features/list';
 import { accountFlows } from './account';
 import { clerkFlows } from './clerk';
+import { countedClassesFlows } from './counted-classes';
 import { editSchoolFlow } from './edit-school';
 import { peopleFlows } from './people';
 import { programsFlows } from './programs';
@@ -14,5 +15,6 @@ export const flows: Feature[] = [
   peopleFlows,
   programsFlows,
   editSchoolFlow,
+  countedClassesFlows,
   exportsOf([...features, peopleFlows, programsFlows]),
 ];

@@ -67,7 +67,7 @@ export const programsFlows: Feature = {
         program: params.id,
         school: body.allSchools ? null : body.schoolIds,
       })),
-      handle: (context, { params, body, writeEach }) => copyProgram(context, writeEach, params.id, body),
+      handle: copyProgram,
     }),
 
     route('DELETE /cohorts/:id', {

@@ -83,6 +83,7 @@ export function registerRoute(
         write,
         writeStep,
         writeEach,
+        isPreview,
         noteForAudit,
         http: { request, reply },
       });

@@ -31,6 +31,8 @@ export interface RouteRequest<Key extends RouteKey> {
   /** For a change that takes several transactions, or whose answer holds a secret and must not be kept for a retry. */
   writeStep: WriteStep;
   writeEach: WriteEach;
+  /** The change will be undone. Only a route that would repeat itself many times need ask. */
+  isPreview: boolean;
   /** Adds a few words to the audit entry, such as "approved" or "120 rows". Never a person's details. */
   noteForAudit(detail: string): void;
   /** For the few routes that deal in cookies, signatures or addresses. */

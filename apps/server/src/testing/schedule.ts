@@ -41,7 +41,7 @@ export async function createClass(server: Harness) {
         .selectFrom('notifications')
         .select(['kind', 'title', 'body', 'targetId'])
         .where('userId', '=', person.id)
-        .where('targetType', '=', 'session')
+        .where('targetType', 'in', ['session', 'schedule'])
         .orderBy('id')
         .execute(),
   };

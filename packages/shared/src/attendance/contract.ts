@@ -118,6 +118,7 @@ export const attendanceContract = {
   },
   'PUT /programs/:id/attendance-threshold': {
     summary: 'Set the attendance needed for a certificate',
+    previews: true,
     body: thresholdInput,
     response: Threshold,
   },

@@ -14,6 +14,9 @@ import { isDay, isTimeZone } from '../time/days';
 const unfitForOneLine = /[\p{Cc}\p{Cs}]/u;
 const unfitForParagraphs = /[^\P{Cc}\t\r\n]|\p{Cs}/u;
 
+/** A rule for each field of an input's type and for no other, so that the two cannot drift apart. */
+export type FieldsOf<Input> = Record<keyof Input, Joi.Schema>;
+
 /** Adds a rule with its own message. The message may use `{#label}`. */
 export function must(schema: StringSchema, test: (value: string) => boolean, message: string): StringSchema {
   return schema.custom((value: string, helpers) =>

@@ -3,6 +3,7 @@ export type NotificationKind = (typeof notificationKinds)[number];
 
 const targetPaths = {
   session: (id: string) => `/sessions/${id}`,
+  schedule: () => '/schedule',
   program: (id: string) => `/programs/${id}`,
   posting: (id: string) => `/postings/${id}`,
   announcement: (id: string) => `/announcements/${id}`,

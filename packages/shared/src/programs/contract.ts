@@ -105,7 +105,7 @@ export const programsContract = {
     summary: 'Copy a program',
     previews: true,
     body: copyInput,
-    response: BulkResult,
+    response: Type.Object({ ...BulkResult.properties, warnings: Type.Array(Text) }),
   },
   'POST /programs/:id/merge': {
     summary: 'Join a program into another',

@@ -1,6 +1,6 @@
 import { type Static, Type } from '@sinclair/typebox';
 import Joi from 'joi';
-import { Count, type Endpoints, Flag, Id, Instant, Nullable, OneOf, Page, Text } from '../api/endpoint';
+import { Count, Day, type Endpoints, Flag, Id, Instant, Nullable, OneOf, Page, Text } from '../api/endpoint';
 import * as field from '../input/fields';
 import { roles } from '../people/roles';
 import { Resource } from '../resources/contract';
@@ -53,7 +53,7 @@ export type SessionSummary = Static<typeof SessionSummary>;
 export const Session = Type.Object({
   ...ScheduleItem.properties,
   ...recordFields,
-  /** For staff: a sentence for each double-booking of its volunteers. */
+  /** For staff: a sentence for each double-booking of its volunteers, and for a date that looks wrong. */
   warnings: Type.Array(Text),
 });
 export type Session = Static<typeof Session>;
@@ -62,6 +62,7 @@ const SessionSeries = Type.Object({
   id: Id,
   cohortId: Id,
   title: Text,
+  skipDates: Type.Array(Day),
   sessions: Type.Array(SessionSummary),
   warnings: Type.Array(Text),
 });
@@ -75,6 +76,8 @@ export interface SessionFilters {
   /** `coming` unless given. `all` is the coming and the past together. */
   when?: 'coming' | 'past' | 'all' | 'cancelled';
 }
+
+const someSessions = Joi.object<{ ids: string[] }>({ ids: field.ids('Sessions').min(1).required() });
 
 export const scheduleContract = {
   'GET /me/schedule': {
@@ -113,12 +116,18 @@ export const scheduleContract = {
   'POST /sessions/cancel': {
     summary: 'Cancel several sessions or events',
     previews: true,
-    body: Joi.object<{ ids: string[] }>({ ids: field.ids('Sessions').min(1).required() }),
+    body: someSessions,
   },
-  'GET /sessions/:id/cancellation': {
-    summary: 'Count what cancelling a session affects',
+  'POST /sessions/:id/restore': {
+    summary: 'Restore a cancelled session or event',
+    previews: true,
     query: scopeQuery,
-    response: Type.Object({ sessions: Count, people: Count }),
+    response: Session,
+  },
+  'POST /sessions/restore': {
+    summary: 'Restore several cancelled sessions or events',
+    previews: true,
+    body: someSessions,
   },
   'POST /session-series': {
     summary: 'Add a series of sessions',

@@ -18,7 +18,7 @@ export const detailFields = {
   location: field.clearable(field.line('Place')),
   videoUrl: field.clearable(field.link('Video link')),
   volunteerIds: field.ids('Volunteers', mostVolunteers),
-};
+} satisfies field.FieldsOf<SessionDetails>;
 
 export interface SessionInput extends SessionDetails {
   kind: SessionKind;
@@ -44,7 +44,7 @@ export const kindFields = {
   lessonId: field.clearable(field.id('Lesson')),
   audience: anyRoles,
   timeZone: field.clearable(field.timeZone()),
-};
+} satisfies field.FieldsOf<Omit<SessionInput, keyof SessionDetails | 'startsAt' | 'endsAt'>>;
 
 export const sessionInput = Joi.object<SessionInput>({
   ...detailFields,

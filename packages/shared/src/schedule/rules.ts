@@ -27,6 +27,11 @@ export function dueReminderOffset(
   return latest !== undefined && startsAt - latest >= scheduledAt ? latest : null;
 }
 
+/** Someone who joins a session now will be reminded of it. A threshold is served once, to the people it has then. */
+export function hasReminderAhead(startsAt: number, now: number): boolean {
+  return reminderOffsets.some((offset) => startsAt - offset > now);
+}
+
 /** "40 minutes", "1 hour 20 minutes", "24 hours". Further off, people count calendar days: see `formatDaysAhead`. */
 export function formatTimeLeft(milliseconds: number): string {
   const minutes = Math.max(1, Math.round(milliseconds / minute));

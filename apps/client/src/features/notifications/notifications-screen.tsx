@@ -23,6 +23,7 @@ import { radius, space, useColors } from '#/ui/theme';
 
 const glyphs: Partial<Record<TargetType, Glyph>> = {
   session: CalendarClock,
+  schedule: CalendarClock,
   program: ClipboardCheck,
   posting: Briefcase,
   announcement: Megaphone,

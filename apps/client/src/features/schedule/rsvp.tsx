@@ -1,4 +1,5 @@
 import type { ScheduleItem } from '@finlit/shared/schedule/contract';
+import { hasReminderAhead } from '@finlit/shared/schedule/rules';
 import { countOf } from '@finlit/shared/text/counts';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Ticket from 'lucide-react-native/icons/ticket';
@@ -9,7 +10,13 @@ import { toast } from '#/platform/toast';
 import { Button } from '#/ui/button';
 import { IconTile, ListRow, Section } from '#/ui/list';
 
-export function Rsvp({ event }: { event: ScheduleItem & { rsvpCount?: number } }): ReactNode {
+export function Rsvp({
+  event,
+  now,
+}: {
+  event: ScheduleItem & { rsvpCount?: number };
+  now: number;
+}): ReactNode {
   const { id, going, rsvpCount, withheld } = event;
   const { notifyReminders } = useMe();
   const add = useWrite('PUT /sessions/:id/rsvp');
@@ -20,7 +27,8 @@ export function Rsvp({ event }: { event: ScheduleItem & { rsvpCount?: number } }
     toast(going ? 'RSVP removed' : "You're on the list");
   }
 
-  const promise = notifyReminders ? "we'll remind you before it starts." : "we'll tell you if it moves.";
+  const willRemind = notifyReminders && hasReminderAhead(Date.parse(event.startsAt), now);
+  const promise = willRemind ? "we'll remind you before it starts." : "we'll tell you if it moves.";
   return (
     <Section title="RSVP" note={rsvpCount ? `${countOf(rsvpCount, 'person', 'people')} going` : null}>
       <ListRow

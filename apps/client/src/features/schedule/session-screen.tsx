@@ -38,7 +38,7 @@ function Details({ session, lessons }: { session: OpenedSession; lessons: Lesson
         title="Cancelled"
         action={<Button kind="secondary" compact label="See your schedule" href="/schedule" />}
       >
-        {`This was planned for ${describeDay(session)} at ${describeStartTime(session)}. It will not take place.`}
+        {`This was planned for ${describeDay(session)} at ${describeStartTime(session)}. ${isOver(session, now) ? 'It does not count for attendance' : 'It will not take place'}.`}
       </Notice>
     );
   }
@@ -46,14 +46,16 @@ function Details({ session, lessons }: { session: OpenedSession; lessons: Lesson
     <>
       <SessionPanel item={session} now={now} />
       {isStaff && session.warnings?.length ? (
-        <Notice status="warning" title="Double-booked">
+        <Notice status="warning" title="Worth a check">
           {session.warnings.join('\n')}
         </Notice>
       ) : null}
       {session.withheld === 'unverified' && <UnverifiedNotice />}
 
       {session.description && <LinkedText>{session.description}</LinkedText>}
-      {session.kind === 'career_event' && !isStaff && !isOver(session, now) && <Rsvp event={session} />}
+      {session.kind === 'career_event' && !isStaff && !isOver(session, now) && (
+        <Rsvp event={session} now={now} />
+      )}
       <Lesson item={session} lessons={lessons} />
 
       {isStaff && isWhole(session) ? (
@@ -73,7 +75,7 @@ export function SessionScreen(): ReactNode {
   const query = useSession(id);
   const lessons = lessonsIn(useCurriculum().data);
   const session = query.data;
-  const canEdit = useMe().role === 'staff' && session && isWhole(session) && !session.cancelledAt;
+  const canEdit = useMe().role === 'staff' && session && isWhole(session);
   return (
     <Screen
       title={session?.title ?? 'Session'}

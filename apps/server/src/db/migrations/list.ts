@@ -15,6 +15,7 @@ import * as attendance from './013-attendance';
 import * as surveys from './014-surveys';
 import * as belonging from './015-belonging';
 import * as protection from './016-protection';
+import * as skippedDatesAndFileNames from './017-skipped-dates-and-file-names';
 import * as namesAndReceipts from './018-names-and-receipts';
 import * as termsAndMerges from './019-terms-and-merges';
 
@@ -36,6 +37,7 @@ export const migrations: Record<string, Migration> = {
   '014-surveys': surveys,
   '015-belonging': belonging,
   '016-protection': protection,
+  '017-skipped-dates-and-file-names': skippedDatesAndFileNames,
   '018-names-and-receipts': namesAndReceipts,
   '019-terms-and-merges': termsAndMerges,
 };

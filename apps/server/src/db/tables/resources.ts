@@ -19,5 +19,5 @@ export interface ResourcesTable {
 export interface ResourceTables {
   resources: ResourcesTable;
   /** A stored PDF, which resources and lessons refer to by its id. */
-  uploads: { id: string; createdAt: number };
+  uploads: { id: string; fileName: string | null; createdAt: number };
 }

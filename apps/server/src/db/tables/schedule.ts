@@ -31,6 +31,8 @@ export interface SessionsTable {
 export interface ScheduleTables {
   sessions: SessionsTable;
   sessionVolunteers: { sessionId: string; userId: string };
+  /** The days on which a series was not to meet, such as holidays. */
+  skippedDates: { seriesId: string; day: string };
   rsvps: { sessionId: string; userId: string; createdAt: number };
   calendarFeeds: { userId: string; tokenHash: string; createdAt: number };
 }

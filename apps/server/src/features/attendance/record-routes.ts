@@ -3,7 +3,7 @@ import { members, staff } from '../../http/access';
 import { route } from '../../http/route';
 import { listOwnSessions } from './own-sessions';
 import { listRecords } from './record-list';
-import { readThreshold, setThreshold } from './thresholds';
+import { readThreshold } from './thresholds';
 
 export const recordRoutes = [
   route('GET /me/attendance/sessions', {
@@ -21,14 +21,5 @@ export const recordRoutes = [
     access: staff,
     reach: overRecord('program'),
     handle: ({ db }, { params }) => readThreshold(db, params.id),
-  }),
-
-  route('PUT /programs/:id/attendance-threshold', {
-    access: staff,
-    reach: overRecord('program'),
-    handle(_, { params, body, write, noteForAudit }) {
-      noteForAudit(`${body.percent}%`);
-      return write((work) => setThreshold(work, params.id, body));
-    },
   }),
 ];

@@ -12,7 +12,8 @@ import { isDrifting, meetsThreshold, tallyOf } from './tally';
 /** Archiving a running program cancels its remaining sessions at the same moment. */
 const wasCalledOff = sql<SqlBool>`(programs.archivedAt is not null and exists (
   select 1 from sessions as dropped
-  where dropped.cohortId = enrollments.cohortId and dropped.cancelledAt = programs.archivedAt))`;
+  where dropped.cohortId = enrollments.cohortId and dropped.cancelledAt = programs.archivedAt
+    and dropped.startsAt > programs.archivedAt))`;
 
 /** Enrollments of any status, with what their records need besides marks. */
 export function selectEnrolled(db: Database) {

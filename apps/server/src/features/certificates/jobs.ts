@@ -8,11 +8,22 @@ import { transact, type Work } from '../../db/transact';
 import { inBatches } from '../../db/values';
 import type { Job } from '../../jobs/job';
 import { toRecords } from '../attendance/public';
-import { notify } from '../notifications/public';
+import { type Notice, notify } from '../notifications/public';
 import { selectWithSharing } from './service';
 
 /** Marks can still arrive after the last session, so a program is looked at for this long after it ends. */
 const daysWatched = 30;
+
+export function certificateIsReady(program: { id: string; title: string }): Notice {
+  return {
+    kind: 'essential',
+    title: 'Your certificate is ready',
+    body: `You completed ${program.title}. Well done!`,
+    targetType: 'certificate',
+    targetId: program.id,
+    uniqueKey: `certificate:${program.id}`,
+  };
+}
 
 async function announce(work: Work, program: { id: string; title: string }): Promise<void> {
   const { tx, now } = work;
@@ -28,14 +39,7 @@ async function announce(work: Work, program: { id: string; title: string }): Pro
   await notify(
     work,
     earned.map(({ userId }) => userId),
-    {
-      kind: 'essential',
-      title: 'Your certificate is ready',
-      body: `You completed ${program.title}. Well done!`,
-      targetType: 'certificate',
-      targetId: program.id,
-      uniqueKey: `certificate:${program.id}`,
-    },
+    certificateIsReady(program),
   );
 }
 

@@ -1,55 +1,102 @@
+// A cancelled session's row stays, with its attendance, for calendars that must learn of it and for a change of mind.
+
 import type { SeriesScope } from '@finlit/shared/schedule/kinds';
-import { readExpected } from '../../belonging/sessions';
-import { forUpdate } from '../../db/dialect';
+import { countOf } from '@finlit/shared/text/counts';
+import { forUpdate, unindexed } from '../../db/dialect';
+import type { Consequence } from '../../db/effects';
+import { isAmong } from '../../db/narrowing';
 import type { Database } from '../../db/tables';
 import type { Work } from '../../db/transact';
 import { inBatches } from '../../db/values';
-import { badFields } from '../../http/problem';
-import { tellOfCancellations } from './notices';
-import { readFollowing, readZoned, selectZoned, type ZonedSession } from './store';
+import { badFields, conflict } from '../../http/problem';
+import { describeDate, toCases } from './cases';
+import { tellExpected } from './notices';
+import { notOver } from './places';
+import {
+  findMarked,
+  idsOf,
+  readFollowing,
+  readSessions,
+  readZoned,
+  selectZoned,
+  type ZonedSession,
+} from './store';
+import { stateWarnings } from './warnings';
 
-async function readInScope(db: Database, id: string, scope: SeriesScope = 'one'): Promise<ZonedSession[]> {
+const isCancelled: Consequence = {
+  code: 'cancelled',
+  say: (count) =>
+    `${countOf(count, 'date leaves', 'dates leave')} every schedule, along with anything attached.`,
+};
+
+const stopsCounting: Consequence = {
+  code: 'attendance-stops-counting',
+  isWarning: true,
+  say: (count) =>
+    `Attendance was taken at ${countOf(count, 'session')}. It stops counting for everyone, until you restore ${count === 1 ? 'it' : 'them'}.`,
+};
+
+const isRestored: Consequence = {
+  code: 'restored',
+  say: (count) => `${countOf(count, 'date goes', 'dates go')} back on the schedule.`,
+};
+
+const countsAgain: Consequence = {
+  code: 'attendance-counts-again',
+  say: (count) => `The attendance taken at ${countOf(count, 'session')} counts again.`,
+};
+
+export async function readToCancel(db: Database, id: string, scope?: SeriesScope): Promise<ZonedSession[]> {
   const session = await readZoned(db, id);
-  const sessions = [session, ...(scope === 'following' ? await readFollowing(db, session) : [])];
-  return sessions.filter(({ cancelledAt }) => cancelledAt === null);
+  return [session, ...(scope === 'following' ? await readFollowing(db, session) : [])];
 }
 
-/** The rows stay, for attendance already taken and for calendars that must learn of the cancellation. */
-async function cancel(work: Work, sessions: readonly ZonedSession[]): Promise<void> {
-  const { tx, now } = work;
-  const cancelled: ZonedSession[] = [];
+/** A later one that was cancelled on its own, such as for a holiday, stays so. */
+export async function readToRestore(db: Database, id: string, scope?: SeriesScope): Promise<ZonedSession[]> {
+  const session = await readZoned(db, id);
+  return [session, ...(scope === 'following' ? await readFollowing(db, session, session.cancelledAt) : [])];
+}
+
+export async function readChosen(db: Database, ids: readonly string[]): Promise<ZonedSession[]> {
+  const sessions = await readSessions(db, ids);
+  if (sessions.length < ids.length)
+    throw badFields({ ids: "We couldn't find one of those sessions, so none was changed." });
+  return sessions;
+}
+
+/** Gives those that it changed. Of two requests at once only the first finds any, so people are told once. */
+async function setCancelled(
+  { tx, now }: Work,
+  sessions: readonly ZonedSession[],
+  isCancelling: boolean,
+): Promise<ZonedSession[]> {
+  // The reminders that fell due while it was cancelled are skipped.
+  const columns = isCancelling ? { cancelledAt: now } : { cancelledAt: null, scheduledAt: now };
+  const changed: ZonedSession[] = [];
   for (const batch of inBatches(sessions)) {
-    // Of two requests at once, only the first finds them still standing, so people are told once.
-    const standing = tx
+    const others = tx
       .selectFrom('sessions')
       .select('id')
-      .where(
-        'id',
-        'in',
-        batch.map(({ id }) => id),
-      )
-      .where('cancelledAt', 'is', null);
-    const ids = (await forUpdate(tx, standing).execute()).map(({ id }) => id);
+      .where('id', 'in', idsOf(batch))
+      .where(unindexed('cancelledAt'), isCancelling ? 'is' : 'is not', null);
+    const ids = idsOf(await forUpdate(tx, others).execute());
     if (ids.length === 0) continue;
     await tx
       .updateTable('sessions')
-      .set((eb) => ({ cancelledAt: now, version: eb('version', '+', 1) }))
+      .set((eb) => ({ ...columns, version: eb('version', '+', 1) }))
       .where('id', 'in', ids)
       .execute();
-    cancelled.push(...batch.filter(({ id }) => ids.includes(id)));
+    changed.push(...batch.filter(({ id }) => ids.includes(id)));
   }
-  await tellOfCancellations(work, cancelled);
+  return changed;
 }
 
-export async function cancelSession(work: Work, id: string, scope?: SeriesScope): Promise<void> {
-  await cancel(work, await readInScope(work.tx, id, scope));
-}
-
-export async function cancelSessions(work: Work, ids: string[]): Promise<void> {
-  const sessions = await selectZoned(work.tx).where('sessions.id', 'in', ids).execute();
-  if (sessions.length < ids.length)
-    throw badFields({ ids: "We couldn't find one of those sessions, so none was cancelled." });
-  await cancel(work, sessions);
+export async function cancelSessions(work: Work, sessions: readonly ZonedSession[]): Promise<void> {
+  const cancelled = await setCancelled(work, sessions, true);
+  work.effects.touch(idsOf(cancelled));
+  work.effects.state(isCancelled, toCases(cancelled));
+  work.effects.state(stopsCounting, toCases(await findMarked(work.tx, cancelled)));
+  await tellExpected(work, notOver(cancelled, work.now), 'cancelled');
 }
 
 /** Cancels what has yet to start, with one notice for each person. Call it while the cohorts still have their members. */
@@ -59,16 +106,30 @@ export async function cancelCohortSessions(work: Work, cohortIds: readonly strin
     const coming = selectZoned(work.tx).where('cohortId', 'in', batch).where('startsAt', '>', work.now);
     sessions.push(...(await coming.execute()));
   }
-  await cancel(work, sessions);
+  await cancelSessions(work, sessions);
 }
 
-export async function countCancellation(
-  db: Database,
-  now: number,
-  id: string,
-  scope?: SeriesScope,
-): Promise<{ sessions: number; people: number }> {
-  const sessions = await readInScope(db, id, scope);
-  const comingIds = sessions.filter(({ endsAt }) => endsAt > now).map((session) => session.id);
-  return { sessions: sessions.length, people: (await readExpected(db, comingIds, now)).size };
+/** A class from before its cohort was archived may have been held. A later one cannot have been, and cannot be. */
+async function refuseArchived({ tx }: Work, sessions: readonly ZonedSession[]): Promise<void> {
+  const cohortIds = [...new Set(sessions.flatMap(({ cohortId }) => cohortId ?? []))];
+  const cohorts = tx.selectFrom('cohorts').select(['id', 'archivedAt']).where(isAmong('id', cohortIds));
+  const archivedAt = new Map((await forUpdate(tx, cohorts).execute()).map((row) => [row.id, row.archivedAt]));
+  const tooLate = sessions.find(
+    ({ cohortId, startsAt }) => startsAt > (archivedAt.get(cohortId ?? '') ?? Number.POSITIVE_INFINITY),
+  );
+  if (tooLate)
+    throw conflict(
+      `“${tooLate.title}” cannot be restored: its program or cohort was archived before ${describeDate(tooLate)}.`,
+      'archived',
+    );
+}
+
+export async function restoreSessions(work: Work, sessions: readonly ZonedSession[]): Promise<void> {
+  await refuseArchived(work, sessions);
+  const restored = await setCancelled(work, sessions, false);
+  work.effects.touch(idsOf(restored));
+  work.effects.state(isRestored, toCases(restored));
+  work.effects.state(countsAgain, toCases(await findMarked(work.tx, restored)));
+  await stateWarnings(work, idsOf(restored));
+  await tellExpected(work, notOver(restored, work.now), 'restored');
 }

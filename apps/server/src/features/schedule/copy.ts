@@ -5,6 +5,7 @@ import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
 import { inBatches } from '../../db/values';
 import { found } from '../../http/problem';
+import { copySkippedDays } from './skipped-dates';
 import { selectCohortPlace } from './store';
 
 interface Copy {
@@ -60,6 +61,8 @@ export async function copySessions(
     };
   });
   for (const batch of inBatches(copies)) await tx.insertInto('sessions').values(batch).execute();
+
+  await copySkippedDays(work, seriesIds, shiftDays);
 
   const assignments = isSameSchool ? await readAssignments(tx, [...sessionIds.keys()]) : [];
   const able = await findAbleToTeach(tx, [...new Set(assignments.map(({ userId }) => userId))]);

@@ -3,7 +3,7 @@ import type { Database } from '../../db/tables';
 import { describeStart } from './notices';
 import { sessionsInPlace } from './store';
 
-const mostShown = 20;
+const mostRead = 1000;
 
 /** A sentence for each time that a volunteer of these sessions is also expected somewhere else. */
 export async function findDoubleBookings(db: Database, sessionIds: string[]): Promise<string[]> {
@@ -22,7 +22,7 @@ export async function findDoubleBookings(db: Database, sessionIds: string[]): Pr
     .where('own.cancelledAt', 'is', null)
     .orderBy('own.startsAt')
     .orderBy('users.name')
-    .limit(mostShown)
+    .limit(mostRead)
     .execute();
   return clashes.map((clash) => {
     const where = clash.schoolName ? ` at ${clash.schoolName}` : '';

@@ -1,87 +1,106 @@
 import type { SessionChanges } from '@finlit/shared/schedule/inputs';
 import type { SeriesScope } from '@finlit/shared/schedule/kinds';
-import { addDays, daysBetween } from '@finlit/shared/time/days';
-import { momentAt, wallClockAt } from '@finlit/shared/time/wall-clock';
+import { readAssignments } from '../../belonging/teaching';
+import { asColumns } from '../../db/columns';
 import { searchColumn } from '../../db/search';
 import type { Work } from '../../db/transact';
 import { badFields, conflict } from '../../http/problem';
 import { updateVersioned } from '../../http/versions';
-import { type Edit, tellOfMoves } from './notices';
-import { assignVolunteers, checkAudience, checkDuration, checkLesson } from './references';
-import { readFollowing, readZoned, type ZonedSession } from './store';
-
-type Times = Pick<ZonedSession, 'startsAt' | 'endsAt'>;
+import { reportEdit } from './edit-report';
+import { type Times, timesFollowing } from './following';
+import { changeVolunteers, takeSnapshot, type VolunteerChange } from './places';
+import { checkAudience, checkDuration, checkLesson } from './references';
+import { idsOf, readFollowing, readSessions, readZoned, type ZonedSession } from './store';
+import { findWarnings, stateWarnings } from './warnings';
 
 /** A new start alone keeps the length. */
-function newTimes(session: ZonedSession, changes: SessionChanges): Times {
-  const startsAt = changes.startsAt ? Date.parse(changes.startsAt) : session.startsAt;
-  const endsAt = changes.endsAt ? Date.parse(changes.endsAt) : startsAt + session.endsAt - session.startsAt;
+function newTimes(session: ZonedSession, start: string | undefined, end: string | undefined): Times {
+  const startsAt = start ? Date.parse(start) : session.startsAt;
+  const endsAt = end ? Date.parse(end) : startsAt + session.endsAt - session.startsAt;
   checkDuration(session.kind, { startsAt, endsAt });
   return { startsAt, endsAt };
 }
 
-/** A later session moves by as many days as the edited one, and to the same time on the school's clock. */
-function timesFollowing(edited: ZonedSession, times: Times, later: ZonedSession): Times {
-  if (times.startsAt === edited.startsAt && times.endsAt === edited.endsAt)
-    return { startsAt: later.startsAt, endsAt: later.endsAt };
-  const { zone } = edited;
-  const start = wallClockAt(times.startsAt, zone);
-  const shift = daysBetween(wallClockAt(edited.startsAt, zone).day, start.day);
-  const startsAt = momentAt(addDays(wallClockAt(later.startsAt, zone).day, shift), start.time, zone);
-  return { startsAt, endsAt: startsAt + times.endsAt - times.startsAt };
+/** A new start restarts its reminders. A held class that is put off is in its school's zone again. */
+function timeColumns(session: ZonedSession, times: Times, now: number) {
+  if (times.startsAt === session.startsAt) return times;
+  const isPutOff = session.kind === 'session' && times.startsAt > now;
+  return { ...times, scheduledAt: now, remindedAt: null, ...(isPutOff && { timeZone: null }) };
 }
 
 function refuseWhatIsFixed(session: ZonedSession, { kind, cohortId }: SessionChanges): void {
-  if (session.cancelledAt !== null) throw conflict('This was cancelled, so it can no longer be edited.');
+  if (session.cancelledAt !== null) throw conflict('This was cancelled. Restore it before you edit it.');
   if (kind !== undefined && kind !== session.kind)
     throw badFields({ kind: 'The type cannot be changed. Cancel this one and add another.' });
   if (cohortId !== undefined && cohortId !== session.cohortId)
     throw badFields({ cohortId: 'The cohort cannot be changed. Cancel this one and add another.' });
 }
 
-/** Gives the ids of the sessions that it changed. A lesson belongs to one session, so it never spreads. */
+/** A value that is sent back as it was read is no change. */
+function differingFrom<Values extends Partial<ZonedSession>>(
+  session: ZonedSession,
+  values: Values,
+): Partial<Values> {
+  const differs = ([name, value]: [string, unknown]): boolean =>
+    value !== undefined && value !== session[name as keyof ZonedSession];
+  return Object.fromEntries(Object.entries(values).filter(differs)) as Partial<Values>;
+}
+
+async function compareVolunteers({ tx }: Work, id: string, wanted?: string[]): Promise<VolunteerChange> {
+  const present = (await readAssignments(tx, [id])).map(({ userId }) => userId);
+  return {
+    added: wanted?.filter((userId) => !present.includes(userId)) ?? [],
+    removed: wanted ? present.filter((userId) => !wanted.includes(userId)) : [],
+  };
+}
+
+/** Gives how many sessions it reached, and their warnings. A lesson belongs to one session, so it never spreads. */
 export async function editSession(
   work: Work,
   id: string,
-  changes: SessionChanges,
+  { version, kind, cohortId, ...changes }: SessionChanges,
   scope: SeriesScope = 'one',
-): Promise<string[]> {
+): Promise<{ count: number; warnings: string[] }> {
   const { tx, now } = work;
-  await updateVersioned(work, 'sessions', { id, version: changes.version, thing: 'session' }, {});
+  const { startsAt, endsAt, lessonId, audience, timeZone, volunteerIds, ...rest } = changes;
+  await updateVersioned(work, 'sessions', { id, version, thing: 'session' }, {});
   const session = await readZoned(tx, id);
-  refuseWhatIsFixed(session, changes);
-  const { title, description, location, videoUrl, lessonId, audience, timeZone, volunteerIds } = changes;
+  refuseWhatIsFixed(session, { kind, cohortId });
   if (lessonId !== session.lessonId) await checkLesson(work, lessonId);
+  const following = scope === 'following' ? await readFollowing(tx, session) : [];
+  const ids = [id, ...idsOf(following)];
+  const before = await takeSnapshot(work, [session, ...following]);
+  const warningsBefore = await findWarnings(tx, ids);
 
-  const times = newTimes(session, changes);
-  const details = { title, description, location, videoUrl, searchText: title && searchColumn(title) };
+  const times = newTimes(session, startsAt, endsAt);
+  const searchText = rest.title && searchColumn(rest.title);
+  const details = differingFrom(session, asColumns('sessions', rest));
+  const named = details.title !== undefined && { searchText };
   const eventFields = session.kind === 'career_event' && {
     audience: audience && checkAudience(audience),
     timeZone: timeZone ?? undefined,
   };
-  const restartReminders = (before: Times, after: Times) =>
-    before.startsAt !== after.startsAt && { scheduledAt: now, remindedAt: null };
-
   await tx
     .updateTable('sessions')
-    .set({ ...details, ...eventFields, ...times, ...restartReminders(session, times), lessonId })
+    .set({ ...details, ...named, ...eventFields, ...timeColumns(session, times, now), lessonId })
     .where('id', '=', id)
     .execute();
-  const edits: Edit[] = [{ before: session, after: await readZoned(tx, id) }];
 
-  for (const later of scope === 'following' ? await readFollowing(tx, session) : []) {
-    const laterTimes = timesFollowing(session, times, later);
-    await updateVersioned(
-      work,
-      'sessions',
-      { id: later.id, version: later.version, thing: 'series' },
-      { ...details, ...laterTimes, ...restartReminders(later, laterTimes) },
-    );
-    edits.push({ before: later, after: await readZoned(tx, later.id) });
+  const volunteers = await compareVolunteers(work, id, volunteerIds);
+  const isRestaffed = volunteers.added.length + volunteers.removed.length > 0;
+  for (const later of following) {
+    const laterTimes = timesFollowing({ before: session, after: { ...session, ...times } }, later);
+    const columns = differingFrom(later, { ...details, ...named, ...timeColumns(later, laterTimes, now) });
+    if (isRestaffed || Object.keys(columns).length > 0)
+      await updateVersioned(
+        work,
+        'sessions',
+        { id: later.id, version: later.version, thing: 'series' },
+        columns,
+      );
   }
+  await changeVolunteers(work, ids, volunteers);
 
-  const ids = edits.map(({ after }) => after.id);
-  if (volunteerIds) await assignVolunteers(work, ids, volunteerIds);
-  await tellOfMoves(work, edits);
-  return ids;
+  const count = await reportEdit(work, before, await takeSnapshot(work, await readSessions(tx, ids)));
+  return { count, warnings: await stateWarnings(work, ids, warningsBefore) };
 }

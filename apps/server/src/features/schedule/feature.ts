@@ -5,9 +5,10 @@ import { upgradeOfSearchText } from '../../db/upgrade';
 import type { Feature } from '../feature';
 import { sendReminders } from './reminders';
 import { scheduleRoutes } from './routes';
+import { deriveSkippedDates } from './skipped-dates';
 
 export const scheduleFeature: Feature = {
-  upgrades: [upgradeOfSearchText('sessions', ({ title }) => [title])],
+  upgrades: [upgradeOfSearchText('sessions', ({ title }) => [title]), deriveSkippedDates],
   routes: scheduleRoutes,
   jobs: [sendReminders],
 

@@ -13,10 +13,10 @@ import type { Database } from '../../db/tables';
 import type { Viewer } from '../../db/viewers';
 import { readPage } from '../../http/paging';
 import { found } from '../../http/problem';
-import { findDoubleBookings } from './double-bookings';
 import { itemColumns, toItems } from './items';
 import { searchSessions } from './search';
 import { sessionsInPlace } from './store';
+import { findWarnings, toSentences } from './warnings';
 
 export function selectSessionRecords(db: Database, now: number) {
   return sessionsInPlace(db)
@@ -62,14 +62,7 @@ export async function toSummaries(
   return items.map((item, index) => Object.assign(item, recordFields(rows[index] as RecordRow)));
 }
 
-/** `changedIds` widens the search for double-bookings to the rest of an edited series. */
-export async function readSession(
-  db: Database,
-  viewer: Viewer,
-  id: string,
-  now: number,
-  changedIds = [id],
-): Promise<Session> {
+export async function readSession(db: Database, viewer: Viewer, id: string, now: number): Promise<Session> {
   const row = found(
     await selectSessionsSeenBy(db, viewer, now).where('sessions.id', '=', id).executeTakeFirst(),
     'session',
@@ -77,7 +70,7 @@ export async function readSession(
   const items = await toItems(db, viewer, [row], {
     withResources: row.cancelledAt === null || viewer.role === 'staff',
   });
-  const warnings = viewer.role === 'staff' ? await findDoubleBookings(db, changedIds) : [];
+  const warnings = viewer.role === 'staff' ? toSentences(await findWarnings(db, [id])) : [];
   return { ...found(items[0], 'session'), ...recordFields(row), warnings };
 }
 

@@ -1,12 +1,7 @@
 import type { Role } from '@finlit/shared/people/roles';
 import type { SessionKind } from '@finlit/shared/schedule/kinds';
 import { durationProblem } from '@finlit/shared/schedule/rules';
-import {
-  addAssignments,
-  findAbleToTeach,
-  readAssignments,
-  removeAssignments,
-} from '../../belonging/teaching';
+import { findAbleToTeach } from '../../belonging/teaching';
 import { forUpdate } from '../../db/dialect';
 import type { Work } from '../../db/transact';
 import { toRoleMask } from '../../db/values';
@@ -46,23 +41,10 @@ export async function checkLesson({ tx }: Work, lessonId: string | null | undefi
   if (!lesson) throw badFields({ lessonId: "We couldn't find that lesson. It may have been removed." });
 }
 
-/** Makes these the volunteers of each session. Assigning someone vouches for her. */
-export async function assignVolunteers(work: Work, sessionIds: string[], userIds: string[]): Promise<void> {
-  const { tx } = work;
-  const before = await readAssignments(tx, sessionIds);
-  const assigned = new Set(before.map(({ userId }) => userId));
-  const added = userIds.filter((userId) => !assigned.has(userId));
-  if (added.length > 0) {
-    if ((await findAbleToTeach(tx, added)).size < added.length)
-      throw badFields({ volunteerIds: 'Choose volunteers, alumnae or staff whose accounts are active.' });
-    await verifyPeople(work, added);
-  }
-  await removeAssignments(
-    work,
-    before.filter(({ userId }) => !userIds.includes(userId)),
-  );
-  await addAssignments(
-    work,
-    sessionIds.flatMap((sessionId) => userIds.map((userId) => ({ sessionId, userId }))),
-  );
+/** Assigning someone vouches for her. */
+export async function vouchForVolunteers(work: Work, userIds: readonly string[]): Promise<void> {
+  if (userIds.length === 0) return;
+  if ((await findAbleToTeach(work.tx, userIds)).size < userIds.length)
+    throw badFields({ volunteerIds: 'Choose volunteers, alumnae or staff whose accounts are active.' });
+  await verifyPeople(work, userIds);
 }

@@ -2,9 +2,7 @@ import { countOf } from '@finlit/shared/text/counts';
 import { appliedInQuery, overRecord, overRecords } from '../../belonging/reach';
 import { members, staff } from '../../http/access';
 import { route } from '../../http/route';
-import { cancelSession, cancelSessions, countCancellation } from './cancel';
 import { createSeries, createSession } from './create';
-import { findDoubleBookings } from './double-bookings';
 import { editSession } from './edit';
 import { readSchedule } from './my-schedule';
 import { listSessions, readSession, selectSessionRecords, toSummaries } from './records';
@@ -39,34 +37,10 @@ export const scheduleRoutes = [
     reach: overRecords(({ params, body }) => ({ session: params.id, person: body.volunteerIds })),
     handle: (_, { viewer, params, query, body, write, noteForAudit }) =>
       write(async (work) => {
-        const ids = await editSession(work, params.id, body, query.scope);
-        if (ids.length > 1) noteForAudit(countOf(ids.length, 'session'));
-        return readSession(work.tx, viewer, params.id, work.now, ids);
+        const { count, warnings } = await editSession(work, params.id, body, query.scope);
+        if (count > 1) noteForAudit(countOf(count, 'session'));
+        return { ...(await readSession(work.tx, viewer, params.id, work.now)), warnings };
       }),
-  }),
-
-  route('DELETE /sessions/:id', {
-    access: staff,
-    reach: overRecord('session'),
-    handle(_, { params, query, write, noteForAudit }) {
-      if (query.scope === 'following') noteForAudit('and the rest of its series');
-      return write((work) => cancelSession(work, params.id, query.scope));
-    },
-  }),
-
-  route('POST /sessions/cancel', {
-    access: staff,
-    reach: overRecords(({ body }) => ({ session: body.ids })),
-    handle(_, { body, write, noteForAudit }) {
-      noteForAudit(countOf(body.ids.length, 'session'));
-      return write((work) => cancelSessions(work, body.ids));
-    },
-  }),
-
-  route('GET /sessions/:id/cancellation', {
-    access: staff,
-    reach: overRecord('session'),
-    handle: ({ db, clock }, { params, query }) => countCancellation(db, clock.now(), params.id, query.scope),
   }),
 
   route('POST /session-series', {
@@ -74,18 +48,17 @@ export const scheduleRoutes = [
     reach: overRecords(({ body }) => ({ cohort: body.cohortId ?? null, person: body.volunteerIds })),
     handle: (_, { viewer, body, write, noteForAudit }) =>
       write(async (work) => {
-        const { seriesId, sessionIds } = await createSeries(work, body);
+        const series = await createSeries(work, body);
         const rows = await selectSessionRecords(work.tx, work.now)
-          .where('seriesId', '=', seriesId)
+          .where('seriesId', '=', series.id)
           .orderBy('startsAt')
           .execute();
         noteForAudit(countOf(rows.length, 'session'));
         return {
-          id: seriesId,
+          ...series,
           cohortId: body.cohortId,
           title: body.title,
           sessions: await toSummaries(work.tx, viewer, rows),
-          warnings: await findDoubleBookings(work.tx, sessionIds),
         };
       }),
   }),

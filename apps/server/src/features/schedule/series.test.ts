@@ -56,7 +56,10 @@ test('changing the room of five sessions tells each person once, even with remin
     expect(await noticesOf(student)).toMatchObject([
       { targetId: sessions[0].id, body: expect.stringContaining('4 later sessions') },
     ]);
-  expect(await noticesOf(volunteer)).toMatchObject([{ targetId: sessions[3].id }]);
+  expect(await noticesOf(volunteer)).toMatchObject([
+    { title: "You're volunteering: Credit" },
+    { title: 'Moved: Credit', targetId: sessions[3].id },
+  ]);
 });
 
 test('moving this and the following shifts each by the same days, to the same clock time', async () => {

@@ -1,6 +1,7 @@
 import type { Selectable, SelectQueryBuilder } from 'kysely';
 import type { Database, Tables } from '../../db/tables';
 import type { SessionsTable } from '../../db/tables/schedule';
+import { inBatches } from '../../db/values';
 import { found } from '../../http/problem';
 
 /** A session's row, with the zone that it is in whatever its kind. */
@@ -39,14 +40,40 @@ export function selectCohortPlace(db: Database, cohortId: string) {
   return selectCohortPlaces(db).where('cohorts.id', '=', cohortId);
 }
 
-/** The later sessions of its series that are not cancelled. */
-export async function readFollowing(db: Database, session: ZonedSession): Promise<ZonedSession[]> {
+/** The later sessions of its series: those that stand, or else those that were cancelled at one moment. */
+export async function readFollowing(
+  db: Database,
+  session: ZonedSession,
+  cancelledAt: number | null = null,
+): Promise<ZonedSession[]> {
   if (!session.seriesId) return [];
   return selectZoned(db)
     .where('seriesId', '=', session.seriesId)
     .where('startsAt', '>=', session.startsAt)
     .where('sessions.id', '!=', session.id)
-    .where('cancelledAt', 'is', null)
+    .where('cancelledAt', cancelledAt === null ? 'is' : '=', cancelledAt)
     .orderBy('startsAt')
     .execute();
+}
+
+export function idsOf(sessions: readonly { id: string }[]): string[] {
+  return sessions.map(({ id }) => id);
+}
+
+/** Earliest first. */
+export async function readSessions(db: Database, ids: readonly string[]): Promise<ZonedSession[]> {
+  const sessions = [];
+  for (const batch of inBatches(ids))
+    sessions.push(await selectZoned(db).where('sessions.id', 'in', batch).execute());
+  return sessions.flat().sort((one, other) => one.startsAt - other.startsAt);
+}
+
+/** Those of them at which somebody is marked. */
+export async function findMarked(db: Database, sessions: readonly ZonedSession[]): Promise<ZonedSession[]> {
+  const markedIds = new Set<string>();
+  for (const batch of inBatches(idsOf(sessions))) {
+    const marks = db.selectFrom('attendance').select('sessionId').distinct().where('sessionId', 'in', batch);
+    for (const { sessionId } of await marks.execute()) markedIds.add(sessionId);
+  }
+  return sessions.filter(({ id }) => markedIds.has(id));
 }

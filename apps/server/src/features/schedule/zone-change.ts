@@ -11,7 +11,7 @@ import type { Database } from '../../db/tables';
 import type { Work } from '../../db/transact';
 import { updateMany } from '../../db/update-many';
 import { inBatches } from '../../db/values';
-import { describeStart, tellOfNewZone } from './notices';
+import { describeStart, tellExpected } from './notices';
 import { selectCohortPlaces, selectZoned, type ZonedSession } from './store';
 
 const keepsClockTime: Consequence = {
@@ -96,7 +96,7 @@ async function moveToSameClockTimes(work: Work, rezoned: readonly Rezoned[]): Pr
   const cases = (sessions: ZonedSession[]) => sessions.map((session) => toCase(session));
   effects.state(keepsClockTime, cases(standing));
   effects.state(hasThenBegun, cases(standing.filter(({ startsAt }) => startsAt <= now)));
-  await tellOfNewZone(work, standing);
+  await tellExpected(work, standing, 'newZone');
 }
 
 /**

@@ -6,6 +6,8 @@ import { memberPersonas, type World } from '../world';
 const everyone = ['student', ...memberPersonas.filter((persona) => persona !== 'student')] as const;
 const theSession = ({ sessionId }: World) => ({ params: { id: sessionId } });
 const theEvent = ({ eventId }: World) => ({ params: { id: eventId } });
+const addCancelled = ({ server, cohortId }: World) =>
+  server.add.session(cohortId, { cancelledAt: server.clock.now() });
 
 export const probes: Probes = {
   'GET /me/schedule': { allowed: everyone },
@@ -28,7 +30,14 @@ export const probes: Probes = {
     allowed: ['staff'],
     call: ({ sessionId, eventId }) => ({ body: { ids: [sessionId, eventId] } }),
   },
-  'GET /sessions/:id/cancellation': { allowed: ['staff'], call: theSession },
+  'POST /sessions/:id/restore': {
+    allowed: ['staff'],
+    call: async (world) => ({ params: { id: await addCancelled(world) } }),
+  },
+  'POST /sessions/restore': {
+    allowed: ['staff'],
+    call: async (world) => ({ body: { ids: [await addCancelled(world)] } }),
+  },
   'POST /session-series': {
     allowed: ['staff'],
     call: ({ cohortId }) => ({

@@ -2,13 +2,14 @@ import { type ThresholdInput, thresholdInput } from '@finlit/shared/attendance/i
 import Award from 'lucide-react-native/icons/award';
 import { type ReactNode, useState } from 'react';
 import { request } from '#/api/client';
-import { useRead, useWrite } from '#/api/hooks';
+import { useRead } from '#/api/hooks';
 import { toast } from '#/platform/toast';
 import { Button } from '#/ui/button';
 import { FormDialog } from '#/ui/form/form-parts';
 import { TextField } from '#/ui/form/text-field';
 import { useForm } from '#/ui/form/use-form';
 import { Notice } from '#/ui/status';
+import { useChange } from '#/ui/use-change';
 
 interface DialogProps {
   programId: string;
@@ -17,25 +18,23 @@ interface DialogProps {
 }
 
 function ThresholdDialog({ programId, initial, onClose }: DialogProps): ReactNode {
-  const save = useWrite('PUT /programs/:id/attendance-threshold');
+  const save = useChange('PUT /programs/:id/attendance-threshold');
   const form = useForm({
     schema: thresholdInput,
     initial,
     readNewest: () => request('GET /programs/:id/attendance-threshold', { params: { id: programId } }),
     async onSubmit(body) {
-      await save({ params: { id: programId }, body });
+      await save(
+        { params: { id: programId }, body },
+        { title: `Ask for ${body.percent}% attendance?`, action: 'Save threshold', cancel: 'Go back' },
+      );
       toast('Threshold saved');
       onClose();
     },
   });
   return (
     <FormDialog title="Certificate threshold" form={form} submitLabel="Save" onClose={onClose}>
-      <TextField
-        {...form.field('percent')}
-        label="Attendance needed (%)"
-        kind="number"
-        hint="Raising it after the program has ended takes the certificate from anyone below it."
-      />
+      <TextField {...form.field('percent')} label="Attendance needed (%)" kind="number" />
     </FormDialog>
   );
 }

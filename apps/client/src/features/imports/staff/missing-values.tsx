@@ -8,6 +8,7 @@ import { useRead } from '#/api/hooks';
 import { CohortField } from '#/features/programs/cohort-field';
 import { ProgramField } from '#/features/programs/program-field';
 import { SchoolField } from '#/features/schools/school-field';
+import { ClockTimesField } from '#/features/schools/staff/clock-times-field';
 import { optionsOf } from '#/ui/chips';
 import { ChoiceField } from '#/ui/form/choice-fields';
 import { SelectField } from '#/ui/form/select-field';
@@ -53,6 +54,12 @@ function ForSchools({ draft, onChange, has }: Props): ReactNode {
         value={draft.timeZone}
         onChange={(timeZone) => onChange({ timeZone })}
       />
+      {has('timeZone') && (
+        <ClockTimesField
+          value={draft.keepClockTimes}
+          onChange={(keepClockTimes) => onChange({ keepClockTimes })}
+        />
+      )}
       {!has('city') && <CityField draft={draft} onChange={onChange} />}
     </>
   );

@@ -4,7 +4,6 @@ import { countOf } from '@finlit/shared/text/counts';
 import { addDays, daysBetween, isDay } from '@finlit/shared/time/days';
 import { formatDay } from '@finlit/shared/time/format';
 import { type ReactNode, useState } from 'react';
-import { useWrite } from '#/api/hooks';
 import { useSchoolOptions } from '#/features/schools/school-field';
 import { reportResults } from '#/ui/bulk';
 import { optionsOf } from '#/ui/chips';
@@ -17,6 +16,7 @@ import { Toggle } from '#/ui/form/toggles';
 import { useForm } from '#/ui/form/use-form';
 import { Notice } from '#/ui/status';
 import { Text } from '#/ui/text';
+import { useChange } from '#/ui/use-change';
 
 const reachNames = { same: 'This school', all: 'All schools', some: 'Choose…' };
 type Reach = keyof typeof reachNames;
@@ -45,13 +45,16 @@ function ShiftNotice({ from, to }: { from: string; to: string | undefined }): Re
 
 export function CopyDialog({ program, onClose }: { program: Program; onClose(): void }): ReactNode {
   const { id, title, term, startDate, endDate } = program;
-  const copy = useWrite('POST /programs/:id/copies');
+  const copy = useChange('POST /programs/:id/copies');
   const [reach, setReach] = useState<Reach>('same');
   const form = useForm({
     schema: copyInput,
     initial: { title, term, startDate, endDate, registrationOpen: true },
     async onSubmit(body) {
-      const result = await copy({ params: { id }, body });
+      const result = await copy(
+        { params: { id }, body },
+        { title: 'Copy this program?', action: 'Copy anyway', cancel: 'Go back' },
+      );
       onClose();
       reportResults(result);
     },

@@ -4,8 +4,6 @@ import type { SessionDetails } from '@finlit/shared/schedule/inputs';
 import type { ReactNode } from 'react';
 import { type Loaded, useRead } from '#/api/hooks';
 import { usePeopleOptions } from '#/features/people/person-field';
-import { toast } from '#/platform/toast';
-import { tell } from '#/ui/ask';
 import type { Option } from '#/ui/chips';
 import { DateField } from '#/ui/form/date-field';
 import type { Binding } from '#/ui/form/field';
@@ -68,16 +66,11 @@ export function DetailFields({ text, volunteers, session }: DetailProps): ReactN
         {...volunteers}
         label="Volunteers"
         placeholder="Nobody yet"
+        hint="Whoever you add to a coming date, or take off one, is told."
         options={useVolunteerOptions}
         known={known}
       />
       <TextField {...text('description')} label="Description" lines={3} hint="Optional." />
     </>
   );
-}
-
-/** A double-booking does not stop a save, since staff may be about to fix the other session. */
-export function reportSaved(message: string, warnings: string[]): void {
-  toast(message);
-  if (warnings.length > 0) tell('Saved, but a volunteer is double-booked', warnings.join('\n\n'));
 }

@@ -4,15 +4,16 @@ import { countOf } from '@finlit/shared/text/counts';
 import { isDay } from '@finlit/shared/time/days';
 import { formatDay } from '@finlit/shared/time/format';
 import type { ReactNode } from 'react';
-import { useWrite } from '#/api/hooks';
 import { CohortField, cohortOption } from '#/features/programs/cohort-field';
+import { toast } from '#/platform/toast';
 import { optionsOf } from '#/ui/chips';
 import { ChoiceField, MultiChoiceField } from '#/ui/form/choice-fields';
 import { DateField } from '#/ui/form/date-field';
 import { FieldRow, FormDialog } from '#/ui/form/form-parts';
 import { TextField } from '#/ui/form/text-field';
 import { type Form, useForm } from '#/ui/form/use-form';
-import { DetailFields, reportSaved, TimeFields, useCohort } from './form-fields';
+import { useChange } from '#/ui/use-change';
+import { DetailFields, TimeFields, useCohort } from './form-fields';
 
 const rhythms = optionsOf({ '1': 'Every week', '2': 'Every two weeks' } as Record<string, string>);
 
@@ -40,14 +41,17 @@ function SeriesDates({ form }: { form: Form<SeriesInput> }): ReactNode {
 }
 
 export function SeriesDialog({ cohortId, onClose }: { cohortId?: string; onClose(): void }): ReactNode {
-  const create = useWrite('POST /session-series');
+  const create = useChange('POST /session-series');
   const form = useForm({
     schema: seriesInput,
     initial: { cohortId, title: '', everyWeeks: 1, skipDates: [] },
     async onSubmit(body) {
-      const { sessions, warnings } = await create({ body });
+      const { sessions } = await create(
+        { body },
+        { title: 'Add this series?', action: 'Add anyway', cancel: 'Go back' },
+      );
       onClose();
-      reportSaved(`${countOf(sessions.length, 'session')} added`, warnings);
+      toast(`${countOf(sessions.length, 'session')} added`);
     },
   });
   const cohort = useCohort(form.values.cohortId);

@@ -3,9 +3,10 @@ import type { Session, SessionSummary } from '@finlit/shared/schedule/contract';
 import { type SessionKind, sessionKindNames, sessionNouns } from '@finlit/shared/schedule/kinds';
 import type { ReactNode } from 'react';
 import { request } from '#/api/client';
-import { useRead, useWrite } from '#/api/hooks';
+import { useRead } from '#/api/hooks';
 import { LessonField } from '#/features/learning/lesson-field';
 import { CohortField, cohortOption } from '#/features/programs/cohort-field';
+import { toast } from '#/platform/toast';
 import { optionsOf } from '#/ui/chips';
 import { MultiChoiceField } from '#/ui/form/choice-fields';
 import { DateField } from '#/ui/form/date-field';
@@ -13,7 +14,8 @@ import { FieldRow, FormDialog } from '#/ui/form/form-parts';
 import { TextField } from '#/ui/form/text-field';
 import { TimeZoneField } from '#/ui/form/time-zone-field';
 import { useForm } from '#/ui/form/use-form';
-import { DetailFields, reportSaved, TimeFields, useCohort } from './form-fields';
+import { useChange } from '#/ui/use-change';
+import { DetailFields, TimeFields, useCohort } from './form-fields';
 import { ScopeField } from './scope-field';
 import { changesBetween, type SessionValues, sessionValues, toInput, valuesOf } from './session-values';
 
@@ -35,18 +37,25 @@ async function readZone({ cohortId, timeZone }: SessionValues): Promise<string> 
 
 export function SessionDialog({ kind, session, cohortId, onClose }: Props): ReactNode {
   const isEvent = kind === 'career_event';
-  const create = useWrite('POST /sessions');
-  const update = useWrite('PATCH /sessions/:id');
+  const create = useChange('POST /sessions');
+  const update = useChange('PATCH /sessions/:id');
 
   async function save(values: SessionValues, edits: Partial<SessionValues>): Promise<Session> {
-    if (!session) return create({ body: toInput(values, await readZone(values)) });
+    if (!session)
+      return create(
+        { body: toInput(values, await readZone(values)) },
+        { title: `Add this ${sessionNouns[kind]}?`, action: 'Add anyway', cancel: 'Go back' },
+      );
     // A new end time needs its day, which a colleague may have changed.
     const params = { id: session.id };
     const newest = await request('GET /sessions/:id', { params });
     const before = valuesOf(newest);
     const after = { ...before, ...edits };
     const changes = changesBetween(toInput(before, newest.timeZone), toInput(after, await readZone(after)));
-    return update({ params, query: { scope: values.scope }, body: { ...changes, version: edits.version } });
+    return update(
+      { params, query: { scope: values.scope }, body: { ...changes, version: edits.version } },
+      { title: 'Save this change?', action: 'Save change', cancel: 'Go back' },
+    );
   }
 
   const form = useForm<SessionValues>({
@@ -55,9 +64,9 @@ export function SessionDialog({ kind, session, cohortId, onClose }: Props): Reac
       ? valuesOf(session)
       : { kind, cohortId: isEvent ? null : cohortId, title: '', audience: [] },
     async onSubmit(values, edits) {
-      const { warnings } = await save(values, edits);
+      await save(values, edits);
       onClose();
-      reportSaved(`${sessionKindNames[kind]} ${session ? 'saved' : 'added'}`, warnings);
+      toast(`${sessionKindNames[kind]} ${session ? 'saved' : 'added'}`);
     },
   });
   const cohort = useCohort(form.values.cohortId);

@@ -1,6 +1,5 @@
 import { roleGroupNames, roleNames } from '@finlit/shared/people/roles';
 import type { Session } from '@finlit/shared/schedule/contract';
-import { sessionNouns } from '@finlit/shared/schedule/kinds';
 import { formatCount } from '@finlit/shared/text/counts';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
@@ -11,31 +10,25 @@ import { EmptyNote } from '#/ui/empty-state';
 import { Avatar, ListRow, Section } from '#/ui/list';
 import { QueryView } from '#/ui/query-view';
 import { Text } from '#/ui/text';
-import { CancelDialog } from './cancel-dialog';
+import { CancelOrRestore } from './cancel-buttons';
 import { SessionDialog } from './session-dialog';
 
 export function StaffActions({ session }: { session: Session }): ReactNode {
-  const [open, setOpen] = useState<'edit' | 'cancel'>();
-  const close = (): void => setOpen(undefined);
+  const [isEditing, setEditing] = useState(false);
   return (
     <>
-      <Button
-        kind="secondary"
-        compact
-        icon={Pencil}
-        label="Edit"
-        onPress={() => setOpen('edit')}
-        needsNetwork
-      />
-      <Button
-        kind="danger"
-        compact
-        label={`Cancel ${sessionNouns[session.kind]}`}
-        onPress={() => setOpen('cancel')}
-        needsNetwork
-      />
-      {open === 'edit' && <SessionDialog kind={session.kind} session={session} onClose={close} />}
-      {open === 'cancel' && <CancelDialog session={session} onClose={close} />}
+      {!session.cancelledAt && (
+        <Button
+          kind="secondary"
+          compact
+          icon={Pencil}
+          label="Edit"
+          onPress={() => setEditing(true)}
+          needsNetwork
+        />
+      )}
+      <CancelOrRestore session={session} />
+      {isEditing && <SessionDialog kind={session.kind} session={session} onClose={() => setEditing(false)} />}
     </>
   );
 }

@@ -27,7 +27,10 @@ const emptyWords: Record<keyof typeof periodNames, { title: string; message: str
     message: "A series fills a cohort's whole term at once. Students see each session as soon as you save.",
   },
   past: { title: 'No past sessions', message: 'A session or an event moves here once it ends.' },
-  cancelled: { title: 'Nothing was cancelled', message: 'What you cancel is kept here, for the record.' },
+  cancelled: {
+    title: 'Nothing was cancelled',
+    message: 'What you cancel is kept here, and can be restored.',
+  },
 };
 
 export function SessionsScreen(): ReactNode {

@@ -1,20 +1,18 @@
 import { roleGroupNames } from '@finlit/shared/people/roles';
 import type { SessionSummary } from '@finlit/shared/schedule/contract';
-import { countOf, formatCount } from '@finlit/shared/text/counts';
+import { formatCount } from '@finlit/shared/text/counts';
 import { joinDetails } from '@finlit/shared/text/details';
 import { formatDay } from '@finlit/shared/time/format';
 import { type ReactNode, useState } from 'react';
-import { type Loaded, useWrite } from '#/api/hooks';
-import { idsInParts } from '#/api/send-in-parts';
-import { toast } from '#/platform/toast';
-import { ask } from '#/ui/ask';
+import type { Loaded } from '#/api/hooks';
 import { Button } from '#/ui/button';
 import type { Column } from '#/ui/data-table';
 import { Stack } from '#/ui/layout';
-import { QueryTable, type Selected } from '#/ui/query-table';
+import { QueryTable } from '#/ui/query-table';
 import { Text } from '#/ui/text';
 import { KindBadge } from '../kind-badge';
 import { dayOf, describePlace, describeStartTime } from '../wording';
+import { CancelOrRestoreSelected } from './cancel-buttons';
 import { SessionDialog } from './session-dialog';
 
 function describeGroup({ kind, schoolName, cohortName, audience, rsvpCount }: SessionSummary): string {
@@ -58,22 +56,7 @@ interface Props {
 
 export function SessionsTable({ sessions, ...whenEmpty }: Props): ReactNode {
   const [editing, setEditing] = useState<SessionSummary>();
-  const cancel = useWrite('POST /sessions/cancel');
   const isEditable = sessions.data?.every(({ cancelledAt }) => cancelledAt === null);
-
-  async function cancelAll(selected: SessionSummary[]): Promise<void> {
-    const agreed = await ask({
-      title: `Cancel ${countOf(selected.length, 'session or event', 'sessions and events')}?`,
-      message:
-        "They will leave every schedule, along with anything attached. Each person who was coming gets one notice. This can't be undone.",
-      action: 'Yes, cancel',
-      cancel: 'Keep them',
-      destructive: true,
-    });
-    if (!agreed) return;
-    for (const ids of idsInParts(selected)) await cancel({ body: { ids } });
-    toast('Cancelled');
-  }
 
   const edit = (session: SessionSummary): ReactNode => (
     <Button
@@ -84,10 +67,6 @@ export function SessionsTable({ sessions, ...whenEmpty }: Props): ReactNode {
       onPress={() => setEditing(session)}
       needsNetwork
     />
-  );
-
-  const cancelButton = ({ selected }: Selected<SessionSummary>): ReactNode => (
-    <Button kind="danger" compact label="Cancel selected" onPress={() => cancelAll(selected)} needsNetwork />
   );
 
   return (
@@ -105,7 +84,7 @@ export function SessionsTable({ sessions, ...whenEmpty }: Props): ReactNode {
         }}
         columns={columns}
         actions={isEditable ? { width: 64, cell: edit } : undefined}
-        bulkActions={isEditable ? cancelButton : undefined}
+        bulkActions={({ selected }) => <CancelOrRestoreSelected selected={selected} />}
       />
       {editing && (
         <SessionDialog kind={editing.kind} session={editing} onClose={() => setEditing(undefined)} />

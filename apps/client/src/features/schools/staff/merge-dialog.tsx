@@ -8,6 +8,7 @@ import { useForm } from '#/ui/form/use-form';
 import { QueryView } from '#/ui/query-view';
 import { Notice } from '#/ui/status';
 import { SchoolField } from '../school-field';
+import { ClockTimesField } from './clock-times-field';
 import { describeUsage } from './use-remove-school';
 
 export function MergeDialog({ school, onClose }: { school: School; onClose(): void }): ReactNode {
@@ -22,9 +23,12 @@ export function MergeDialog({ school, onClose }: { school: School; onClose(): vo
       onClose();
     },
   });
+  const { intoId = '' } = form.values;
+  const kept = useRead('GET /schools/:id', { params: { id: intoId } }, { enabled: intoId !== '' }).data;
   return (
     <FormDialog title={`Merge ${school.label}`} form={form} submitLabel="Merge schools" onClose={onClose}>
       <SchoolField {...form.field('intoId')} label="School to keep" />
+      {kept && kept.timeZone !== school.timeZone && <ClockTimesField {...form.field('keepClockTimes')} />}
       <QueryView query={usage} skeletonRows={1}>
         {(counts) => (
           <Notice status="warning" title="This can't be undone">

@@ -14,6 +14,8 @@ import { FormDialog } from '#/ui/form/form-parts';
 import { TextField } from '#/ui/form/text-field';
 import { TimeZoneField } from '#/ui/form/time-zone-field';
 import { useForm } from '#/ui/form/use-form';
+import { useChange } from '#/ui/use-change';
+import { ClockTimesField } from './clock-times-field';
 import { useRemoveSchool } from './use-remove-school';
 
 interface Props {
@@ -25,7 +27,7 @@ interface Props {
 
 export function SchoolDialog({ school, onSaved, onClose }: Props): ReactNode {
   const add = useWrite('POST /schools');
-  const edit = useWrite('PATCH /schools/:id');
+  const edit = useChange('PATCH /schools/:id');
   const remove = useRemoveSchool();
   const usualZone = useConfig().data?.timeZone;
   const { name = '', city = '', timeZone = usualZone, externalId, version } = school ?? {};
@@ -34,7 +36,10 @@ export function SchoolDialog({ school, onSaved, onClose }: Props): ReactNode {
     initial: { name, city, timeZone, externalId, ...(school && { version }) },
     async onSubmit(body, changes) {
       const saved = await (school
-        ? edit({ params: { id: school.id }, body: changes })
+        ? edit(
+            { params: { id: school.id }, body: changes },
+            { title: 'Save this change?', action: 'Save school' },
+          )
         : add({ body: body as SchoolInput }));
       toast(school ? 'School saved' : 'School added');
       onSaved?.(saved);
@@ -63,6 +68,7 @@ export function SchoolDialog({ school, onSaved, onClose }: Props): ReactNode {
       <TextField {...form.field('name')} label="Name" autoFocus={!school} />
       <TextField {...form.field('city')} label="City" />
       <TimeZoneField {...form.field('timeZone')} hint="Session times are typed and shown in this zone." />
+      {school && form.values.timeZone !== timeZone && <ClockTimesField {...form.field('keepClockTimes')} />}
       <TextField
         {...form.field('externalId')}
         label="Outside id"

@@ -1,0 +1,1 @@
+export { certificateIsReady } from './jobs';
