@@ -73,6 +73,8 @@ test('staff follow the checklist, then verify a person and make her staff', asyn
   await app.press('Edit');
   await app.press('Staff');
   await app.press('Save');
+  await app.see("Staff can see and change everyone's records");
+  await app.press('Save changes');
   await app.see('role from volunteer to staff');
   expect(await renee.call('GET /me')).toMatchObject({ role: 'staff', verified: true });
 });

@@ -148,6 +148,7 @@ test('a term runs from consent to the report, whose figures match the roll', asy
 
   async function step(action, status) {
     await staff.press(`${action}: Money check, ${term}`);
+    await staff.see('Not yet');
     await staff.press(action);
     await staff.see(status);
     await server.drain();

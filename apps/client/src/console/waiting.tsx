@@ -29,6 +29,13 @@ const tasks: Task[] = [
     href: '/console/concerns',
   },
   {
+    kind: 'seatKeepers',
+    titles: ['Student whom a free seat waits on', 'Students whom a free seat waits on'],
+    detail: 'Still pending, and ahead of the waitlist.',
+    action: 'Decide now',
+    href: '/console/queue?attention=keeps-seat',
+  },
+  {
     kind: 'registrations',
     titles: ['Registration to answer', 'Registrations to answer'],
     detail: 'Approve, waitlist or decline.',
@@ -48,6 +55,13 @@ const tasks: Task[] = [
     detail: 'Until then, they see no cohort list or video link.',
     action: 'See who is waiting',
     href: '/console/people?standing=unverified',
+  },
+  {
+    kind: 'seatsLeftBehind',
+    titles: ['Seat held at an old school', 'Seats held at an old school'],
+    detail: 'She changed school, and kept her seat at the last one.',
+    action: 'Check seats',
+    href: '/console/queue?status=approved&attention=left-school',
   },
   {
     kind: 'schools',

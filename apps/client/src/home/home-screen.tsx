@@ -11,6 +11,7 @@ import { UnverifiedNotice } from '#/features/profile/unverified-notice';
 import { NewestResources } from '#/features/resources/newest-resources';
 import { SafetyPrompts } from '#/features/safeguarding/safety-prompts';
 import { NextSession } from '#/features/schedule/next-session';
+import { UnconfirmedSchoolNotice } from '#/features/schools/own-school';
 import { OpenSurveys } from '#/features/surveys/open-surveys';
 import { deviceDay } from '#/platform/time-zone';
 import { Button } from '#/ui/button';
@@ -41,6 +42,7 @@ export function HomeScreen(): ReactNode {
         <Stack gap="xl">
           {/* With nothing coming, a student is told about her enrollment, and a newcomer what she is waiting for. */}
           <NextSession none={isStudent || !verified ? null : undefined} />
+          {isStudent && <UnconfirmedSchoolNotice />}
           {isStudent ? <EnrollmentStatus /> : <UnverifiedNotice />}
           <SafetyPrompts />
           {(isStudent || role === 'alumna') && <OpenSurveys />}

@@ -3,6 +3,7 @@ import { useAtomValue } from 'jotai';
 import { type ReactNode, useState } from 'react';
 import { MeContext, useProfile } from '#/api/me';
 import { sessionAtom } from '#/api/session';
+import { useSchoolWatch } from '#/features/schools/own-school';
 import { needsSetUp, withNext } from '#/features/sign-in/next';
 import { QueryView } from '#/ui/query-view';
 import { Screen } from '#/ui/screen';
@@ -15,6 +16,7 @@ function Detour({ to, comeBack }: { to: string; comeBack: boolean }): ReactNode 
 
 function ProfileGate({ children }: { children: ReactNode }): ReactNode {
   const profile = useProfile();
+  useSchoolWatch(profile.data);
   const inConsole = usePathname().startsWith('/console');
   if (profile.data === null || (profile.data && needsSetUp(profile.data)))
     return <Detour to="/welcome" comeBack />;

@@ -1,9 +1,11 @@
 import type { PersonChanges } from '@finlit/shared/people/inputs';
-import type { Role } from '@finlit/shared/people/roles';
+import { type Role, roleNames, staffWarning } from '@finlit/shared/people/roles';
 import { selectMemberships } from '../belonging/membership';
 import { leaveCohort } from '../belonging/membership-changes';
+import type { Consequence } from '../db/effects';
 import type { Work } from '../db/transact';
-import { lockPerson, reinstate, withdrawIneligible } from '../features/enrollment/public';
+import { lockPerson, reinstate, stateLossOfCohort, withdrawIneligible } from '../features/enrollment/public';
+import { notify } from '../features/notifications/public';
 import type { UserRow } from '../features/people/public';
 import {
   editUser,
@@ -49,18 +51,50 @@ async function leaveUnseatedCohorts(work: Work, userId: string): Promise<void> {
     .where('seatedAt', 'is', null)
     .execute();
   for (const { cohortId } of places) await leaveCohort(work, cohortId, [userId]);
+  if (places.length > 0) stateLossOfCohort(work, [userId]);
+}
+
+const becomesStaff: Consequence = {
+  code: 'becomes-staff',
+  isWarning: true,
+  say: () => staffWarning,
+};
+const leavesStaff: Consequence = { code: 'leaves-staff', say: () => 'She loses the console at once.' };
+
+/** Someone who has never signed in hears from us only when staff send invitations. */
+async function tellOfNewRole(
+  work: Work,
+  { id, role: oldRole, birthMonth }: UserRow,
+  role: Role,
+): Promise<void> {
+  if (birthMonth === null && oldRole !== 'staff') return;
+  await notify(work, [id], {
+    kind: 'essential',
+    title: `Your role is now ${roleNames[role]}`,
+    body: "Program staff changed it. If that's a mistake, please tell them.",
+    targetType: 'profile',
+    targetId: 'me',
+  });
 }
 
 async function changeRole(work: Work, user: UserRow, role: Role, actor: Actor): Promise<void> {
   await refuseLastStaff(work, user);
   if (user.id === actor.id) throw badFields({ role: 'Ask another staff member to change your role.' });
   if (role === 'student') await refuseWhileTeaching(work, user.id);
-  if (role === 'staff') await verifyPeople(work, [user.id]);
-  if (user.role === 'student' && role === 'alumna') await graduate(work, [user.id]);
-  else await editUser(work, user, { role });
+  if (user.role === 'staff') work.effects.state(leavesStaff);
+  if (role === 'staff') {
+    work.effects.state(becomesStaff);
+    await verifyPeople(work, [user.id]);
+  }
+  if (user.role === 'student' && role === 'alumna') {
+    await graduate(work, [user.id]);
+  } else {
+    await editUser(work, user, { role });
+    await tellOfNewRole(work, user, role);
+  }
   if (role !== 'student') return;
-  await leaveUnseatedCohorts(work, user.id);
   await reinstate(work, user.id);
+  await leaveUnseatedCohorts(work, user.id);
 }
 
 /** An edit by staff. Gives a note for the audit log. */

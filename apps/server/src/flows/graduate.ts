@@ -1,9 +1,7 @@
 import { hasReachedAge } from '@finlit/shared/people/age';
 import type { ClassInput } from '@finlit/shared/people/inputs';
 import { countOf } from '@finlit/shared/text/counts';
-import type { SqlBool } from 'kysely';
 import { sql } from 'kysely';
-import { readEndedCondition } from '../belonging/program-end';
 import type { Consequence } from '../db/effects';
 import { letOthersIn } from '../db/pace';
 import type { Database } from '../db/tables';
@@ -20,45 +18,27 @@ function selectClass(db: Database, { gradYear, schoolId }: ClassInput) {
   return schoolId ? students.where('schoolId', '=', schoolId) : students;
 }
 
-function selectOwnEnrollments(db: Database, status: 'approved' | 'waitlisted') {
+function selectOwnWaitlistPlaces(db: Database) {
   return (
     db
       .selectFrom('enrollments')
-      .innerJoin('programs', 'programs.id', 'enrollments.programId')
       .select('enrollments.id')
       .where('enrollments.userId', '=', sql.ref<string>('users.id'))
       // Wrapped, so that SQLite seeks by her id and does not walk everyone who has this status.
-      .where(sql`coalesce(enrollments.status, '')`, '=', status)
-      .where('programs.archivedAt', 'is', null)
+      .where(sql`coalesce(enrollments.status, '')`, '=', 'waitlisted')
   );
-}
-
-export async function countClass(
-  db: Database,
-  input: ClassInput,
-  now: number,
-): Promise<{ count: number; stillEnrolled: number }> {
-  const runningSeats = selectOwnEnrollments(db, 'approved')
-    .innerJoin('schools', 'schools.id', 'programs.schoolId')
-    .where(sql<SqlBool>`not ${await readEndedCondition(db, now)}`);
-  return selectClass(db, input)
-    .select([
-      db.fn.countAll<number>().as('count'),
-      sql<number>`count(case when exists ${runningSeats} then 1 end)`.as('stillEnrolled'),
-    ])
-    .executeTakeFirstOrThrow();
 }
 
 const becomeAlumnae: Consequence = {
   code: 'graduates',
-  say: (count) => `${countOf(count, 'student becomes an alumna', 'students become alumnae')}.`,
+  say: (count) =>
+    `${countOf(count, 'student becomes an alumna', 'students become alumnae')}, and will keep any cohorts and finished programs. To undo it, change her role back to Student.`,
 };
 
 const looksEarly: Consequence = {
   code: 'graduates-early',
   isWarning: true,
-  say: (count) =>
-    `${countOf(count, 'student is', 'students are')} under 17, or in a later class. To undo a graduation, change her role back to Student.`,
+  say: (count) => `${countOf(count, 'student is', 'students are')} under 17, or in a later class.`,
 };
 
 function isEarly({ birthMonth, gradYear }: Pick<UserRow, 'birthMonth' | 'gradYear'>, now: number): boolean {
@@ -105,7 +85,7 @@ export async function graduateClass(db: Database, writeStep: WriteStep, input: C
   // Those on a waitlist go first, so that none is promoted into a seat that she then gives up.
   const students = await selectClass(db, input)
     .select('id')
-    .orderBy((eb) => eb.exists(selectOwnEnrollments(db, 'waitlisted')), 'desc')
+    .orderBy((eb) => eb.exists(selectOwnWaitlistPlaces(db)), 'desc')
     .orderBy('schoolId')
     .execute();
   let count = 0;

@@ -6,7 +6,7 @@ import { staff } from '../http/access';
 import { badFields } from '../http/problem';
 import { route } from '../http/route';
 import { editPerson } from './edit-person';
-import { countClass, graduateClass } from './graduate';
+import { graduateClass } from './graduate';
 import { mergeSchool } from './merge-schools';
 import { actOnPeople, personActions } from './person-actions';
 
@@ -37,12 +37,6 @@ export const peopleFlows: Feature = {
       access: staff,
       reach: overRecords(({ body }) => ({ person: body.ids })),
       handle: ({ db }, { viewer, body, writeEach }) => actOnPeople(db, writeEach, body, viewer.id),
-    }),
-
-    route('GET /graduations/preview', {
-      access: staff,
-      reach: overRecords(({ query }) => ({ school: query.schoolId ?? null })),
-      handle: ({ db, clock }, { query }) => countClass(db, query, clock.now()),
     }),
 
     route('POST /graduations', {

@@ -5,12 +5,19 @@ import type { PeopleBulkInput } from '@finlit/shared/people/inputs';
 import type { Database } from '../db/tables';
 import type { Work } from '../db/transact';
 import { lockPerson, reviewLinesOf } from '../features/enrollment/public';
-import { editUser, lockUser, refuseLastStaff, verifyPeople } from '../features/people/public';
+import {
+  editUser,
+  lockUser,
+  refuseLastStaff,
+  stateTeachingAhead,
+  verifyPeople,
+} from '../features/people/public';
 import { forgetAddress } from '../features/sign-in/public';
 import type { WriteEach } from '../http/ledger';
 import { conflict } from '../http/problem';
 import { eraseAccount } from './erase-account';
 import { graduate } from './graduate';
+import { stateLossOfCertificates } from './seat-records';
 
 interface PersonAction {
   key: Extract<RouteKey, `${'POST' | 'DELETE'} /users/:id${'' | `/${BulkAction}`}`>;
@@ -38,6 +45,7 @@ export const personActions: Record<BulkAction, PersonAction> = {
       if (id === actorId) throw conflict("You can't suspend your own account.");
       await editUser(work, user, { suspendedAt: user.suspendedAt ?? work.now });
       await forgetAddress(work, user.email);
+      await stateTeachingAhead(work, id, 'kept');
       await reviewLinesOf(work, id);
     },
   },
@@ -48,7 +56,15 @@ export const personActions: Record<BulkAction, PersonAction> = {
       await reviewLinesOf(work, id);
     },
   },
-  delete: { key: 'DELETE /users/:id', run: eraseAccount },
+  delete: {
+    key: 'DELETE /users/:id',
+    async run(work, id) {
+      await lockPerson(work, id);
+      await stateTeachingAhead(work, id, 'dropped');
+      await stateLossOfCertificates(work, id);
+      await eraseAccount(work, id);
+    },
+  },
 };
 
 /** Each person has her own transaction and audit entry, so that one refusal holds up nobody else. */

@@ -1,16 +1,9 @@
 import { everywhereOnly, overRecord, overRecords } from '../belonging/reach';
-import { closeEnrollment } from '../features/enrollment/public';
 import type { Feature } from '../features/feature';
-import {
-  archiveCohort,
-  archiveProgram,
-  lockPrograms,
-  readCohort,
-  readLiveProgram,
-} from '../features/programs/public';
-import { cancelCohortSessions } from '../features/schedule/public';
+import { lockPrograms, readCohort } from '../features/programs/public';
 import { staff } from '../http/access';
 import { route } from '../http/route';
+import { archiveWholeCohort, archiveWholeProgram } from './archive-program';
 import { copyProgram } from './copy-program';
 import { changeProgram } from './edit-program';
 import { joinPrograms } from './join-programs';
@@ -48,17 +41,7 @@ export const programsFlows: Feature = {
     route('DELETE /programs/:id', {
       access: staff,
       reach: overRecord('program'),
-      handle: (_, { params: { id }, write }) =>
-        write(async (work) => {
-          await lockPrograms(work, [id]);
-          const program = await readLiveProgram(work.tx, id, work.now);
-          await closeEnrollment(work, program);
-          await cancelCohortSessions(
-            work,
-            program.cohorts.map((cohort) => cohort.id),
-          );
-          await archiveProgram(work, id);
-        }),
+      handle: (_, { params, write }) => write((work) => archiveWholeProgram(work, params.id)),
     }),
 
     route('POST /programs/:id/copies', {
@@ -75,11 +58,7 @@ export const programsFlows: Feature = {
       reach: overRecord('cohort'),
       async handle({ db }, { params, write }) {
         const cohort = await readCohort(db, params.id);
-        return write(async (work) => {
-          await lockPrograms(work, [cohort.programId]);
-          await cancelCohortSessions(work, [cohort.id]);
-          await archiveCohort(work, cohort);
-        });
+        return write((work) => archiveWholeCohort(work, cohort));
       },
     }),
   ],

@@ -1,4 +1,6 @@
 import type { AttendanceRecord } from '@finlit/shared/attendance/contract';
+import { countOf } from '@finlit/shared/text/counts';
+import type { Consequence } from '../db/effects';
 import type { Work } from '../db/transact';
 import { selectSeated, toRecords } from '../features/attendance/public';
 
@@ -19,4 +21,26 @@ export function findCertifiedOnlyIn(
     new Set(list.filter(({ completed }) => completed).map(({ userId }) => userId));
   const otherHolders = holdersIn(others);
   return [...holdersIn(records)].filter((userId) => !otherHolders.has(userId));
+}
+
+const certificateIsErased: Consequence = {
+  code: 'certificate-erased',
+  isWarning: true,
+  say: (count) =>
+    `${countOf(count, 'certificate is', 'certificates are')} erased, along with any shared link.`,
+};
+
+/** For an account that is about to be deleted. */
+export async function stateLossOfCertificates({ tx, now, effects }: Work, userId: string): Promise<void> {
+  const records = await toRecords(
+    tx,
+    await selectSeated(tx).where('enrollments.userId', '=', userId).execute(),
+    now,
+  );
+  effects.state(
+    certificateIsErased,
+    records
+      .filter(({ completed }) => completed)
+      .map(({ id, programTitle }) => ({ userId, id, detail: programTitle })),
+  );
 }

@@ -14,7 +14,8 @@ import {
 } from '../api/endpoint';
 import * as field from '../input/fields';
 import { bulkChange, enrollmentChange, registrationInput } from './inputs';
-import { type EnrollmentStatus, enrollmentStatuses } from './statuses';
+import { seatObstacles } from './rules';
+import { type Attention, attentionNames, type EnrollmentStatus, enrollmentStatuses } from './statuses';
 
 export const Enrollment = Type.Object({
   id: Id,
@@ -28,9 +29,13 @@ export const Enrollment = Type.Object({
   status: OneOf(enrollmentStatuses),
   cohortId: Nullable(Id),
   cohortName: Nullable(Text),
+  /** Staff have vouched for her. Moving up from the waitlist gives her a seat without that. */
+  verified: Flag,
   /** It was withdrawn by a change of her role or school, and not by her. */
   lapsed: Flag,
-  /** 1 is next in line. Earlier registrations that are still pending count too. */
+  /** 1 is next in the line, which holds the pending and the waitlisted in the order in which they registered. */
+  placeInLine: Nullable(Count),
+  /** The same, for the waitlisted only. */
   waitlistPlace: Nullable(Count),
   createdAt: Instant,
   updatedAt: Instant,
@@ -44,9 +49,12 @@ export const QueueEntry = Type.Object({
   name: Text,
   email: Text,
   gradYear: Nullable(Count),
-  verified: Flag,
   schoolName: Text,
   seatsLeft: Count,
+  /** Why she could not be given a seat in it now. */
+  obstacle: Nullable(OneOf(seatObstacles)),
+  /** A free seat is kept from the waitlist until staff decide on her. */
+  keepsSeat: Flag,
   cohorts: Type.Array(Type.Object({ id: Id, name: Text, studentCount: Count })),
 });
 export type QueueEntry = Static<typeof QueueEntry>;
@@ -57,6 +65,7 @@ export interface QueueFilters {
   schoolId?: string;
   userId?: string;
   search?: string;
+  attention?: Attention;
 }
 
 export const enrollmentContract = {
@@ -73,6 +82,7 @@ export const enrollmentContract = {
       schoolId: field.id('School'),
       userId: field.id('Student'),
       search: field.search,
+      attention: field.choice('Needs attention', Object.keys(attentionNames) as Attention[]),
     }),
     response: Page(QueueEntry),
   },

@@ -12,3 +12,10 @@ export const statusNames: Record<EnrollmentStatus, string> = {
 export function isActive(status: EnrollmentStatus): boolean {
   return status === 'pending' || status === 'approved' || status === 'waitlisted';
 }
+
+/** Why a registration should be looked at before the others. */
+export const attentionNames = {
+  'keeps-seat': 'A free seat waits on her',
+  'left-school': 'Now at another school',
+};
+export type Attention = keyof typeof attentionNames;

@@ -14,7 +14,8 @@ const Reach = Type.Object({
 });
 export type Reach = Static<typeof Reach>;
 
-const Change = Type.Object({ before: Type.Number(), after: Type.Number() });
+/** The gain is worked out before rounding, so it can differ by a tenth from `after` less `before`. */
+const Change = Type.Object({ before: Type.Number(), after: Type.Number(), gain: Type.Number() });
 
 /** `others` holds the small groups together with those who did not say. */
 const Breakdown = Type.Object({

@@ -3,7 +3,7 @@ import { attendancePercent, attendanceRateDefinition, completedDefinition } from
 import { interestNames, interestPrompt } from '../surveys/names';
 import { countOf, formatCount } from '../text/counts';
 import type { Breakdown, ImpactReport, Reach } from './contract';
-import { smallestGroup, toTenths } from './rules';
+import { smallestGroup } from './rules';
 
 export interface ReportFigure {
   label: string;
@@ -31,11 +31,13 @@ const reachedDefinition =
   'Different students who were marked present at one session or more. A student in several programs counts once.';
 const hoursDefinition =
   'The scheduled length of each finished, uncancelled session, for each volunteer or alumna assigned to it. Career events have no term or school, so they count only in the full report. The hours of a deleted account stay with an employer only if another volunteer also lists it.';
+const rateDefinition = `${attendanceRateDefinition} Any session at which she was marked counts too, and her sessions still count if she later left.`;
+const completionDefinition = `${completedDefinition} A program that was archived with classes left has none.`;
 const pooling = `A school with under ${smallestGroup} of them counts only in the all-schools figure, and only if such schools have ${smallestGroup} together.`;
-const pairedDefinition = `Only students who answered both rounds of a closed survey are counted. ${pooling}`;
+const pairedDefinition = `Only students who answered both rounds of a closed survey are counted, and the gain is worked out before rounding. ${pooling}`;
 const groupsDefinition = `The question is optional. A group is named only if it has ${smallestGroup} people and at least ${smallestGroup} stay unnamed, so a named group may have more members among the rest.`;
 const hidden = `Not shown. It appears once a survey has closed, for groups of ${smallestGroup} or more.`;
-const noAttendance = 'No attendance has been taken yet.';
+const noAttendance = 'Nobody has been marked present or absent yet.';
 
 const share = (part: number, whole: number): string => `${Math.round((part * 100) / whole)}%`;
 
@@ -51,8 +53,8 @@ function attendance(label: string, reach: Reach): ReportFigure {
 export function headlines(report: ImpactReport): (ReportFigure & { definition: string })[] {
   return [
     { ...counted('Students reached', report.studentsReached), definition: reachedDefinition },
-    { ...counted('Completions', report.completed), definition: completedDefinition },
-    { ...attendance('Attendance', report), definition: attendanceRateDefinition },
+    { ...counted('Completions', report.completed), definition: completionDefinition },
+    { ...attendance('Attendance', report), definition: rateDefinition },
     { ...counted('Volunteer hours', report.volunteerHours), definition: hoursDefinition },
   ];
 }
@@ -66,7 +68,7 @@ function funnel({ registered, approved, attended, completed }: Reach): ReportSec
       ? Object.entries(steps).map(([label, count]) => counted(label, count, registered))
       : [],
     empty: 'Nobody has registered yet.',
-    definition: `A student counts once in each program. Registered: she asked for a seat or was given one. Approved: she holds a seat. Attended: she holds a seat and came at least once. Completed: ${completedDefinition.replace('A', 'a')} Programs that are still running add to every step but the last.`,
+    definition: `A student counts once in each program. Registered: she asked for a seat or was given one. Approved: she holds a seat, or held one at the end. Attended: she is approved and came at least once. Completed: ${completionDefinition.replace('A', 'a')} Programs that are still running add to every step but the last.`,
   };
 }
 
@@ -75,8 +77,7 @@ type Pair = [ReportSection, ReportSection];
 function gains({ gains }: ImpactReport): Pair {
   const change = (name: 'knowledge' | 'interest', unit: string, points: string) => {
     if (!gains) return { figures: [], empty: hidden };
-    const { before, after } = gains[name];
-    const gain = toTenths(after - before);
+    const { before, after, gain } = gains[name];
     const direction = gain === 0 ? 'No change' : `${gain > 0 ? 'Up' : 'Down'} ${Math.abs(gain)} ${points}`;
     return {
       summary: `${direction} among ${countOf(gains.students, 'student')} who took both surveys.`,
@@ -138,7 +139,7 @@ function comparisons(by: string, everyRow: (Reach & { name: string })[]): Pair {
       max: 100,
       figures: rows.map((row) => attendance(row.name, row)),
       empty: noAttendance,
-      definition: `${attendanceRateDefinition} Approved students only.`,
+      definition: rateDefinition,
     },
   ];
 }
@@ -166,7 +167,11 @@ export function sections(report: ImpactReport): Pair[] {
     ...(report.term === null ? [comparisons('term', report.terms)] : []),
     ...(report.schoolName === null ? [comparisons('school', report.schools)] : []),
     [
-      breakdown('Race and ethnicity', report.race, `Students in closed surveys, once a term. ${pooling}`),
+      breakdown(
+        'Race and ethnicity',
+        report.race,
+        `Students in closed surveys, once for each survey. ${pooling}`,
+      ),
       breakdown('What alumnae are doing', path, alumnae),
     ],
     [breakdown("Alumnae's majors", major, alumnae), breakdown("Alumnae's fields of work", field, alumnae)],

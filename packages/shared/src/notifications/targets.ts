@@ -5,6 +5,8 @@ const targetPaths = {
   session: (id: string) => `/sessions/${id}`,
   schedule: () => '/schedule',
   program: (id: string) => `/programs/${id}`,
+  programs: () => '/programs',
+  cohort: (id: string) => `/cohort?id=${id}`,
   posting: (id: string) => `/postings/${id}`,
   announcement: (id: string) => `/announcements/${id}`,
   survey: (id: string) => `/surveys/${id}`,

@@ -8,7 +8,11 @@ export type Organization = Static<typeof Organization>;
 export const Overview = Type.Object({
   waiting: Type.Object({
     concerns: Count,
+    /** Pending students for whose sake a free seat is kept from the waitlist. */
+    seatKeepers: Count,
     registrations: Count,
+    /** Seats that students still hold at a school that they have left. */
+    seatsLeftBehind: Count,
     uncoveredSessions: Count,
     people: Count,
     schools: Count,

@@ -8,7 +8,7 @@ export const peopleContract = {
   'POST /users': { summary: 'Add a person', body: personInput, response: User, creates: true },
   'GET /users/:id': { summary: 'Read a person', response: User },
   'PATCH /users/:id': { summary: 'Edit a person', previews: true, body: personChanges, response: User },
-  'POST /users/:id/verify': { summary: 'Verify a person' },
+  'POST /users/:id/verify': { summary: 'Verify a person', previews: true },
   'POST /users/:id/graduate': { summary: 'Graduate a student', previews: true },
   'POST /users/:id/suspend': { summary: 'Suspend an account', previews: true },
   'POST /users/:id/restore': { summary: 'Lift a suspension', previews: true },
@@ -18,15 +18,6 @@ export const peopleContract = {
     previews: true,
     body: peopleBulkInput,
     response: BulkResult,
-  },
-  'GET /graduations/preview': {
-    summary: 'Count the students of a class',
-    query: classInput,
-    response: Type.Object({
-      count: Count,
-      /** Those who would give up a seat in a program that has not ended. */
-      stillEnrolled: Count,
-    }),
   },
   'POST /graduations': {
     summary: 'Graduate a class',

@@ -1,9 +1,9 @@
 import Joi from 'joi';
 import * as field from '../input/fields';
 import { birthMonth, employer, gradYear, personName, phone } from '../profile/inputs';
+import { type AccountStatus, accountStatuses } from './account-status';
 import { type BulkAction, bulkActions } from './bulk-actions';
 import { type Role, roles } from './roles';
-import { type Standing, standings } from './standings';
 
 export interface PeopleFilters {
   search?: string;
@@ -11,7 +11,7 @@ export interface PeopleFilters {
   role?: string;
   schoolId?: string;
   gradYear?: number;
-  standing?: Standing;
+  standing?: AccountStatus;
 }
 
 export const peopleQuery = field.pageQuery<PeopleFilters>({
@@ -23,7 +23,7 @@ export const peopleQuery = field.pageQuery<PeopleFilters>({
   ),
   schoolId: field.id('School'),
   gradYear,
-  standing: field.choice('Status', standings),
+  standing: field.choice('Status', accountStatuses),
 });
 
 export interface PersonInput {

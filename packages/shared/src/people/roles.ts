@@ -17,3 +17,6 @@ export const roleGroupNames: Record<Role, string> = {
   alumna: 'Alumnae',
   staff: 'Staff',
 };
+
+export const staffWarning =
+  "Staff can see and change everyone's records, including students' ages and concerns.";

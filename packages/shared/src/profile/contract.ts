@@ -14,6 +14,8 @@ export const User = Type.Object({
   role: OneOf(roles),
   schoolId: Nullable(Id),
   schoolName: Nullable(Text),
+  /** She typed it in, and staff have yet to confirm or merge it. */
+  schoolUnconfirmed: Flag,
   gradYear: Nullable(Count),
   birthMonth: Nullable(Text),
   employer: Nullable(Text),

@@ -1,5 +1,16 @@
 import { type Static, Type } from '@sinclair/typebox';
-import { BulkResult, Count, Day, type Endpoints, Flag, Id, OneOf, Page, Text } from '../api/endpoint';
+import {
+  BulkResult,
+  Count,
+  Day,
+  type Endpoints,
+  Flag,
+  Id,
+  Nullable,
+  OneOf,
+  Page,
+  Text,
+} from '../api/endpoint';
 import * as field from '../input/fields';
 import { roles } from '../people/roles';
 import {
@@ -11,7 +22,7 @@ import {
   registrationSwitch,
   termRename,
 } from './inputs';
-import { type ProgramPeriod, programPeriods } from './rules';
+import { closures, type ProgramPeriod, programPeriods } from './rules';
 
 const place = { schoolId: Id, schoolName: Text, timeZone: Text };
 const facts = { id: Id, ...place, title: Text, term: Text, startDate: Day, endDate: Day };
@@ -40,7 +51,14 @@ export const ProgramDetail = Type.Object({
 export type ProgramDetail = Static<typeof ProgramDetail>;
 
 /** What a poster shows, and so what anyone who holds the link may read. */
-export const Invitation = Type.Object({ ...facts, description: Text });
+export const Invitation = Type.Object({
+  ...facts,
+  description: Text,
+  /** Why nobody can register for it. */
+  closure: Nullable(OneOf(closures)),
+  /** In that case, another at its school that is open. */
+  openProgram: Nullable(Type.Object({ id: Id, title: Text, term: Text })),
+});
 export type Invitation = Static<typeof Invitation>;
 
 export const Cohort = Type.Object({

@@ -7,3 +7,26 @@ export type ProgramPeriod = (typeof programPeriods)[number];
 export function hasEnded(program: { endDate: string; timeZone: string }, now: number): boolean {
   return dayAt(now, program.timeZone) > program.endDate;
 }
+
+export const closures = ['ended', 'archived', 'school-archived', 'closed'] as const;
+export type Closure = (typeof closures)[number];
+
+export interface ProgramState {
+  ended: boolean;
+  archived?: boolean;
+  schoolArchived: boolean;
+  registrationOpen: boolean;
+}
+
+/** Why nobody can register, whoever she is. */
+export function findClosure({
+  ended,
+  archived,
+  schoolArchived,
+  registrationOpen,
+}: ProgramState): Closure | null {
+  if (ended) return 'ended';
+  if (archived) return 'archived';
+  if (schoolArchived) return 'school-archived';
+  return registrationOpen ? null : 'closed';
+}

@@ -17,9 +17,6 @@ export const School = Type.Object({
 });
 export type School = Static<typeof School>;
 
-export const SchoolUsage = Type.Object({ people: Count, programs: Count });
-export type SchoolUsage = Static<typeof SchoolUsage>;
-
 export interface SchoolFilters {
   search?: string;
   active?: boolean;
@@ -39,7 +36,6 @@ export const schoolsContract = {
   },
   'POST /schools': { summary: 'Add a school', body: schoolInput, response: School, creates: true },
   'GET /schools/:id': { summary: 'Read a school', response: School },
-  'GET /schools/:id/usage': { summary: "Count a school's people and programs", response: SchoolUsage },
   'PATCH /schools/:id': { summary: 'Edit a school', previews: true, body: schoolChanges, response: School },
   'POST /schools/:id/confirm': { summary: 'Confirm a school', response: School },
   'POST /schools/:id/merge': {

@@ -42,9 +42,12 @@ export const schoolChanges = Joi.object<SchoolChanges>({
 
 export interface MergeInput extends ZoneChoice {
   intoId: string;
+  /** Where both have one program in one term. Unless this is true, the moved one gets a title of its own. */
+  joinPrograms?: boolean;
 }
 
 export const mergeInput = Joi.object<MergeInput>({
   intoId: field.id('School to keep').required(),
+  joinPrograms: field.flag('Join programs'),
   ...zoneChoice,
 });

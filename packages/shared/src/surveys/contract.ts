@@ -40,6 +40,7 @@ export const surveysContract = {
   'PUT /surveys/:id': { summary: 'Edit a survey', body: surveyInput, response: Survey },
   'POST /surveys/:id/stage': {
     summary: "Open or close a survey's round",
+    previews: true,
     body: stageInput,
     response: Survey,
   },

@@ -5,6 +5,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useList } from '#/api/hooks';
 import { useMe } from '#/api/me';
+import { UnverifiedSeatNotice, useUnverifiedSeat } from '#/features/enrollment/seat-notice';
 import { UnverifiedNotice } from '#/features/profile/unverified-notice';
 import { Button } from '#/ui/button';
 import { EmptyState } from '#/ui/empty-state';
@@ -42,6 +43,8 @@ function Cohorts({ cohorts }: { cohorts: MyCohort[] }): ReactNode {
 function OwnCohorts(): ReactNode {
   const isStudent = useMe().role === 'student';
   const cohorts = useList('GET /me/cohorts', {}, { keepOffline: true });
+  const unverifiedSeat = useUnverifiedSeat();
+  if (unverifiedSeat) return <UnverifiedSeatNotice seat={unverifiedSeat} />;
   const empty = (
     <EmptyState
       icon={Users}

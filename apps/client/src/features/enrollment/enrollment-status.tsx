@@ -1,18 +1,21 @@
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import type { ReactNode } from 'react';
+import { useMe } from '#/api/me';
 import { Button } from '#/ui/button';
 import { EmptyState } from '#/ui/empty-state';
 import { ListRow, Section } from '#/ui/list';
 import { QueryView } from '#/ui/query-view';
 import { useMyEnrollments } from './queries';
-import { explainStanding, StatusBadge } from './standing';
+import { explainStatus, StatusBadge } from './status';
 
 /** For a student's Home: where she stands in programs that are still to finish, or else the way to one. */
 export function EnrollmentStatus(): ReactNode {
+  const me = useMe();
   const enrollments = useMyEnrollments();
   const current = enrollments.data?.filter(({ programEnded }) => !programEnded);
   const hasFinishedOne = enrollments.data?.some(({ status }) => status === 'approved');
-  const empty = (
+  // Until her school is confirmed there is no program to find.
+  const empty = !me.schoolUnconfirmed && (
     <EmptyState
       icon={GraduationCap}
       title={
@@ -35,7 +38,7 @@ export function EnrollmentStatus(): ReactNode {
               key={enrollment.id}
               href={`/programs/${enrollment.programId}`}
               title={enrollment.programTitle}
-              detail={explainStanding(enrollment)}
+              detail={explainStatus(enrollment)}
               trailing={<StatusBadge status={enrollment.status} />}
             />
           ))}

@@ -3,18 +3,20 @@ import { decideRegistration, registrationRefusals } from '@finlit/shared/enrollm
 import { isActive, statusNames } from '@finlit/shared/enrollment/statuses';
 import type { User } from '@finlit/shared/profile/contract';
 import type { Program } from '@finlit/shared/programs/contract';
+import { findClosure } from '@finlit/shared/programs/rules';
 import { countOf } from '@finlit/shared/text/counts';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWrite } from '#/api/hooks';
 import { useMe } from '#/api/me';
+import { useProfileCheck } from '#/features/schools/own-school';
 import { toast } from '#/platform/toast';
 import { ask } from '#/ui/ask';
 import { Button } from '#/ui/button';
 import { BrandPanel, DoubleRule } from '#/ui/figures';
 import { Row, Stack } from '#/ui/layout';
 import { Text } from '#/ui/text';
-import { explainStanding } from './standing';
+import { explainStatus } from './status';
 
 interface Offer {
   headline: string;
@@ -24,21 +26,21 @@ interface Offer {
 }
 
 function describeOffer(me: User, program: Program, mine: Enrollment | undefined): Offer {
-  if (program.archived) return { headline: 'Closed', explanation: 'This program is no longer running.' };
-  if (mine) return { headline: statusNames[mine.status], explanation: explainStanding(mine) };
-  if (program.ended) return { headline: 'Ended', explanation: 'This program has ended.' };
+  if (program.archived) return { headline: 'Closed', explanation: registrationRefusals.archived };
+  if (mine) return { headline: statusNames[mine.status], explanation: explainStatus(mine) };
+  if (program.ended) return { headline: 'Ended', explanation: registrationRefusals.ended };
 
   const decision = decideRegistration({ person: me, program, statuses: [] });
   const seats = program.seatsLeft === 0 ? 'Full' : `${countOf(program.seatsLeft, 'seat')} left`;
   if (!decision.ok)
     return {
-      headline: program.registrationOpen ? seats : 'Closed',
+      headline: findClosure(program) === null ? seats : 'Closed',
       explanation: registrationRefusals[decision.reason],
     };
   const explanation =
     decision.status === 'pending'
       ? 'Register now, and program staff will confirm your seat.'
-      : `This program is full. Join the waitlist and you'll be number ${program.waitlistCount + 1} in line.`;
+      : `This program is full. Join the waitlist and you'll be number ${program.pendingCount + program.waitlistCount + 1} in line.`;
   return { headline: seats, explanation, outcome: decision.status };
 }
 
@@ -50,7 +52,9 @@ export function RegistrationPanel({
   program: Program;
   mine: Enrollment | undefined;
 }): ReactNode {
-  const { headline, explanation, outcome } = describeOffer(useMe(), program, mine);
+  const me = useMe();
+  useProfileCheck(me.schoolId, program.schoolId);
+  const { headline, explanation, outcome } = describeOffer(me, program, mine);
   const create = useWrite('POST /enrollments');
 
   async function register(): Promise<void> {
@@ -91,7 +95,8 @@ export function RegistrationPanel({
 const consequences: Partial<Record<Enrollment['status'], string>> = {
   pending: 'Program staff will no longer see your registration. You can register again while it is open.',
   waitlisted: 'You will lose your place in line. If you join again, you start at the back.',
-  approved: 'Your seat goes to the next student in line, and its sessions leave your schedule.',
+  approved:
+    'Your seat goes to the next student in line, if there is one, and its sessions leave your schedule.',
 };
 
 export function WithdrawButton({ enrollment }: { enrollment: Enrollment }): ReactNode {

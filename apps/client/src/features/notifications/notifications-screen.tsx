@@ -25,6 +25,7 @@ const glyphs: Partial<Record<TargetType, Glyph>> = {
   session: CalendarClock,
   schedule: CalendarClock,
   program: ClipboardCheck,
+  programs: ClipboardCheck,
   posting: Briefcase,
   announcement: Megaphone,
   certificate: Award,

@@ -1,4 +1,6 @@
+import { registrationRefusals } from '@finlit/shared/enrollment/rules';
 import type { Invitation } from '@finlit/shared/programs/contract';
+import type { Closure } from '@finlit/shared/programs/rules';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
@@ -6,6 +8,7 @@ import { View } from 'react-native';
 import { useRead } from '#/api/hooks';
 import { useProfile } from '#/api/me';
 import { sessionAtom } from '#/api/session';
+import { useProfileCheck } from '#/features/schools/own-school';
 import { FrontDoor } from '#/features/sign-in/front-door';
 import { needsSetUp, withNext } from '#/features/sign-in/next';
 import { Button } from '#/ui/button';
@@ -18,8 +21,10 @@ import { formatDates } from './wording';
 /** Sends someone who has signed in to her next step: her profile with the school filled in, or the program. */
 function Onward({ invitation: { id, schoolId, schoolName } }: { invitation: Invitation }): ReactNode {
   const next = `/programs/${id}`;
+  const profile = useProfile();
+  useProfileCheck(profile.data?.schoolId, schoolId);
   return (
-    <QueryView query={useProfile()} skeletonRows={1}>
+    <QueryView query={profile} skeletonRows={1}>
       {(me) => {
         if (!me)
           return (
@@ -42,10 +47,43 @@ function Onward({ invitation: { id, schoolId, schoolName } }: { invitation: Invi
   );
 }
 
+/** For a poster that has outlived its program's registration. */
+function Closed({ closure, openProgram }: { closure: Closure } & Pick<Invitation, 'openProgram'>): ReactNode {
+  const title = registrationRefusals[closure];
+  if (!openProgram)
+    return (
+      <Notice status="neutral" title={title}>
+        No program at this school is open right now.
+      </Notice>
+    );
+  return (
+    <>
+      <Notice title={title}>{`${openProgram.title} (${openProgram.term}) is open at this school.`}</Notice>
+      <Button label="See the open program" href={`/join/${openProgram.id}`} />
+    </>
+  );
+}
+
+function NextStep({ invitation }: { invitation: Invitation }): ReactNode {
+  const isSignedIn = useAtomValue(sessionAtom)?.signedIn;
+  const { id, closure, openProgram } = invitation;
+  if (closure === null)
+    return isSignedIn ? (
+      <Onward invitation={invitation} />
+    ) : (
+      <Button label="Get started" href={withNext('/sign-in', `/join/${id}`)} />
+    );
+  return (
+    <>
+      <Closed closure={closure} openProgram={openProgram} />
+      <Button kind="secondary" label={isSignedIn ? 'Go to Home' : 'Sign in'} href="/" />
+    </>
+  );
+}
+
 export function JoinScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useRead('GET /join/:id', { params: { id } });
-  const isSignedIn = useAtomValue(sessionAtom)?.signedIn;
   return (
     <FrontDoor pitch title={query.data?.title ?? 'Join a program'} subtitle={query.data?.schoolName}>
       <QueryView query={query}>
@@ -56,11 +94,7 @@ export function JoinScreen(): ReactNode {
               <Fact label="Term">{invitation.term}</Fact>
               <Fact label="Dates">{formatDates(invitation)}</Fact>
             </View>
-            {isSignedIn ? (
-              <Onward invitation={invitation} />
-            ) : (
-              <Button label="Get started" href={withNext('/sign-in', `/join/${id}`)} />
-            )}
+            <NextStep invitation={invitation} />
           </>
         )}
       </QueryView>

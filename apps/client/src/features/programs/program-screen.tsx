@@ -1,7 +1,7 @@
 import type { Program } from '@finlit/shared/programs/contract';
 import { countOf } from '@finlit/shared/text/counts';
 import { formatDay } from '@finlit/shared/time/format';
-import { useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { type Loaded, orFromList, useList, useRead } from '#/api/hooks';
 import { useMe } from '#/api/me';
@@ -26,6 +26,8 @@ export function ProgramScreen(): ReactNode {
   const query = useProgram(id);
   const enrollments = useMyEnrollments();
   const mine = enrollments.data?.find(({ programId }) => programId === id);
+  // The program that a link names may have been joined into another.
+  if (query.data && query.data.id !== id) return <Redirect href={`/programs/${query.data.id}`} />;
 
   return (
     <Screen

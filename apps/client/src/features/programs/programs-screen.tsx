@@ -5,7 +5,8 @@ import type { ReactNode } from 'react';
 import { useList } from '#/api/hooks';
 import { useMe } from '#/api/me';
 import { useMyEnrollments } from '#/features/enrollment/queries';
-import { StatusBadge } from '#/features/enrollment/standing';
+import { StatusBadge } from '#/features/enrollment/status';
+import { UnconfirmedSchoolNotice, useProfileCheck } from '#/features/schools/own-school';
 import { Button } from '#/ui/button';
 import { EmptyState } from '#/ui/empty-state';
 import { DateBlock } from '#/ui/figures';
@@ -37,9 +38,10 @@ function ProgramRow({ program, mine }: { program: Program; mine: Enrollment | un
 }
 
 export function ProgramsScreen(): ReactNode {
-  const { schoolName } = useMe();
+  const { schoolId, schoolName, schoolUnconfirmed } = useMe();
   const programs = useList('GET /programs', {}, { keepOffline: true });
   const enrollments = useMyEnrollments().data;
+  useProfileCheck(schoolId, programs.data?.[0]?.schoolId);
 
   function group(title: string, items: Program[]): ReactNode {
     if (items.length === 0) return null;
@@ -66,7 +68,7 @@ export function ProgramsScreen(): ReactNode {
   );
   return (
     <Screen title="Programs" subtitle={schoolName} back="/">
-      <QueryView query={programs} empty={empty}>
+      <QueryView query={programs} empty={schoolUnconfirmed ? <UnconfirmedSchoolNotice /> : empty}>
         {(items) => (
           <>
             {group('Now and next', items.filter(({ ended }) => !ended).reverse())}

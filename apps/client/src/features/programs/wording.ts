@@ -1,4 +1,5 @@
 import type { Program } from '@finlit/shared/programs/contract';
+import { type Closure, findClosure } from '@finlit/shared/programs/rules';
 import { countOf } from '@finlit/shared/text/counts';
 import { formatDay } from '@finlit/shared/time/format';
 import type { Status } from '#/ui/theme';
@@ -14,11 +15,14 @@ export function formatSeatsLeft(seatsLeft: number): string {
   return seatsLeft === 0 ? 'No seats left' : `${countOf(seatsLeft, 'seat')} left`;
 }
 
-export function availability({ archived, ended, registrationOpen }: Program): {
-  label: string;
-  status: Status;
-} {
-  if (archived) return { label: 'Archived', status: 'neutral' };
-  if (ended) return { label: 'Ended', status: 'neutral' };
-  return registrationOpen ? { label: 'Open', status: 'success' } : { label: 'Closed', status: 'neutral' };
+const closureNames: Record<Closure, string> = {
+  ended: 'Ended',
+  archived: 'Archived',
+  'school-archived': 'School archived',
+  closed: 'Closed',
+};
+
+export function availability(program: Program): { label: string; status: Status } {
+  const closure = program.archived ? 'archived' : findClosure(program);
+  return closure ? { label: closureNames[closure], status: 'neutral' } : { label: 'Open', status: 'success' };
 }

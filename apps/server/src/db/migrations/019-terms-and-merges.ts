@@ -1,4 +1,15 @@
-import { type AnyDatabase, addIndex, createTable, dropIndex, id, moment, optional, text } from './schema';
+import {
+  type AnyDatabase,
+  addColumn,
+  addIndex,
+  createTable,
+  dropIndex,
+  id,
+  integer,
+  moment,
+  optional,
+  text,
+} from './schema';
 
 export async function up(db: AnyDatabase): Promise<void> {
   await createTable(db, 'termLocks', { id, lockedAt: moment });
@@ -9,6 +20,9 @@ export async function up(db: AnyDatabase): Promise<void> {
     { indexes: [['schoolId'], ['externalId']] },
   );
   await createTable(db, 'formerPrograms', { id, programId: id }, { indexes: [['programId']] });
+  await addColumn(db, 'enrollments', 'wasLeftBehind', optional(integer));
+  await addIndex(db, 'enrollments', ['wasLeftBehind']);
+  await addIndex(db, 'programs', ['seatsToOffer']);
 
   // Two terms that are joined may each bring a survey.
   await dropIndex(db, 'surveys', ['term']);

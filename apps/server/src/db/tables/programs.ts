@@ -32,6 +32,8 @@ export interface EnrollmentsTable {
   cohortId: string | null;
   /** What it was when a change of her role or school withdrew it. Null where she chose to withdraw. */
   lapsedFrom: 'pending' | 'approved' | 'waitlisted' | null;
+  /** 1 if it was still active, at a school that she had left, when 1.0.0's data was upgraded. */
+  wasLeftBehind: 1 | null;
   version: Generated<number>;
   createdAt: number;
   updatedAt: number;

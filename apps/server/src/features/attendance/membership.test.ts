@@ -124,7 +124,9 @@ test("a program ends with its last day in its school's zone, in every view", asy
     (await count('GET /attendance', { only: 'completed' })) === 1,
     (await her.call('GET /me/attendance')).items[0].ended,
     (await her.call('GET /me/cohorts')).items[0].past,
-    (await staff.call('GET /graduations/preview', { query: { gradYear: 2027 } })).stillEnrolled === 0,
+    !(
+      await staff.call('POST /graduations', { body: { gradYear: 2027 }, query: { preview: true } })
+    ).consequences.some(({ code }) => code === 'loses-seat'),
     (await staff.call('GET /reports/impact')).completed === 1,
   ];
   expect(await views()).toEqual(Array(8).fill(false));

@@ -3,9 +3,10 @@ import { hasEnded } from '@finlit/shared/programs/rules';
 import { joinCohort, leaveCohort } from '../../belonging/membership-changes';
 import type { Work } from '../../db/transact';
 import { conflict } from '../../http/problem';
-import { lockUser, verifyPeople } from '../people/public';
+import { lockUser, stateTeachingAhead, verifyPeople } from '../people/public';
 import { lockPrograms, readCohort, selectCohortPeople, toMember } from '../programs/public';
 import { changeEnrollment } from './change';
+import { tellOfJoining, tellOfLeaving } from './cohort-news';
 
 async function lockSeat(work: Work, cohort: Cohort, userId: string) {
   await lockPrograms(work, [cohort.programId]);
@@ -19,16 +20,21 @@ async function lockSeat(work: Work, cohort: Cohort, userId: string) {
     .where('programId', '=', cohort.programId)
     .where('status', '=', 'approved')
     .executeTakeFirst();
-  return { role, seat };
+  const member = await selectCohortPeople(work.tx, cohort.id)
+    .where('users.id', '=', userId)
+    .executeTakeFirst();
+  return { role, seat, isMember: member !== undefined };
 }
 
 /** Adds a volunteer or a graduate, or moves someone who has a seat over from another of the program's cohorts. */
 export async function assignToCohort(work: Work, cohort: Cohort, userId: string): Promise<ProgramMember> {
-  const { role, seat } = await lockSeat(work, cohort, userId);
+  const { role, seat, isMember } = await lockSeat(work, cohort, userId);
   if (seat) {
     await changeEnrollment(work, seat, { status: 'approved', cohortId: cohort.id });
   } else if (role === 'student') {
     throw conflict('A student joins a cohort when her registration is approved.', 'not-approved');
+  } else if (!isMember) {
+    await tellOfJoining(work, cohort, userId);
   }
   await joinCohort(work, cohort.id, [userId]);
   await verifyPeople(work, [userId]);
@@ -39,8 +45,13 @@ export async function assignToCohort(work: Work, cohort: Cohort, userId: string)
 
 /** Someone who holds a seat there loses it too, but a graduate keeps her record of a program that has ended. */
 export async function removeFromCohort(work: Work, cohort: Cohort, userId: string): Promise<void> {
-  const { role, seat } = await lockSeat(work, cohort, userId);
+  const { role, seat, isMember } = await lockSeat(work, cohort, userId);
   const isHistory = role !== 'student' && hasEnded(cohort, work.now);
-  if (seat?.cohortId === cohort.id && !isHistory) await changeEnrollment(work, seat, { status: 'declined' });
-  else await leaveCohort(work, cohort.id, [userId]);
+  if (seat?.cohortId === cohort.id && !isHistory) {
+    await changeEnrollment(work, seat, { status: 'declined' });
+  } else if (isMember) {
+    await leaveCohort(work, cohort.id, [userId]);
+    await tellOfLeaving(work, cohort, userId);
+    await stateTeachingAhead(work, userId, 'kept', cohort.id);
+  }
 }

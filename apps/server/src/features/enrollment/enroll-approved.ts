@@ -6,7 +6,7 @@ import type { Work } from '../../db/transact';
 import { inBatches } from '../../db/values';
 import { verifyPeople } from '../people/public';
 import { readLiveProgram } from '../programs/public';
-import { readLine } from './line';
+import { readLines } from './line';
 import { tellStudents } from './news';
 import { offerSeats } from './promotion';
 import { type StatusChange, seat, setStatus, shareOut, statusColumns } from './seats';
@@ -42,7 +42,7 @@ export async function planEnrollment(
     .orderBy('createdAt')
     .orderBy('id')
     .execute();
-  const line = program.waitlistCount > 0 ? await readLine(db, program) : [];
+  const line = program.waitlistCount > 0 ? await readLines(db, [program.id]) : [];
   const couldMoveUp = new Set(line.filter(({ couldAttend }) => couldAttend).map(({ id }) => id));
   const hasStanding = new Set(
     registrations.filter(({ status }) => status !== 'withdrawn').map(({ userId }) => userId),

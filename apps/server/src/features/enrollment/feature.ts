@@ -1,10 +1,12 @@
 import { toInstant } from '@finlit/shared/time/units';
 import type { Feature } from '../feature';
+import { upgradeOfLeftBehind } from './attention';
 import { withdrawEverywhere } from './leaving';
 import { enrollmentRoutes } from './routes';
 import { selectEnrollments } from './store';
 
 export const enrollmentFeature: Feature = {
+  upgrades: [upgradeOfLeftBehind],
   routes: enrollmentRoutes,
   async erasePerson(work, { id }) {
     await withdrawEverywhere(work, id);

@@ -11,14 +11,13 @@ import type { EnrollmentsTable } from '../../db/tables/programs';
 import type { Work } from '../../db/transact';
 import { inBatches } from '../../db/values';
 import { readLiveProgram } from '../programs/public';
-import { tellStudents } from './news';
+import { type News, stateNews, tellStudents } from './news';
 import { offerSeats } from './promotion';
 import { seat, setStatus } from './seats';
 import { selectEnrollments } from './store';
 
 function selectOfPeople(db: Database, userIds: readonly string[]) {
   return selectEnrollments(db)
-    .innerJoin('users', 'users.id', 'enrollments.userId')
     .select([
       'users.role',
       'users.schoolId as ownSchoolId',
@@ -30,6 +29,13 @@ function selectOfPeople(db: Database, userIds: readonly string[]) {
 }
 
 type Held = InferResult<ReturnType<typeof selectOfPeople>>[number];
+
+const programOf = ({ programId, programTitle, schoolName }: Held) => ({
+  id: programId,
+  title: programTitle,
+  schoolName,
+});
+const newsOfLapse = ({ status }: Held): News => (status === 'approved' ? 'seatLapsed' : 'placeLapsed');
 
 /** A suspension is meant to be lifted, so it ends nothing. */
 function belongsThere({ role, ownSchoolId, schoolId }: Held): boolean {
@@ -64,16 +70,17 @@ async function withdraw(work: Work, leaving: readonly Held[]): Promise<void> {
 /** Call it once people's new roles or schools are saved. They leave the programs where they no longer belong. */
 export async function withdrawIneligible(work: Work, userIds: readonly string[]): Promise<void> {
   const leaving = (await findHeldPlaces(work.tx, userIds, work.now)).filter((row) => !belongsThere(row));
-  for (const row of leaving.filter((one) => !hasEnded(one, work.now))) {
-    const program = { id: row.programId, title: row.programTitle, schoolName: row.schoolName };
-    await tellStudents(work, [row.userId], program, row.status === 'approved' ? 'seatLapsed' : 'placeLapsed');
-  }
+  for (const row of leaving.filter((one) => !hasEnded(one, work.now)))
+    await tellStudents(work, [row.userId], programOf(row), newsOfLapse(row));
   await withdraw(work, leaving);
 }
 
 /** For an account that is being deleted. */
 export async function withdrawEverywhere(work: Work, userId: string): Promise<void> {
-  await withdraw(work, await findHeldPlaces(work.tx, [userId], work.now));
+  const leaving = await findHeldPlaces(work.tx, [userId], work.now);
+  for (const row of leaving.filter((one) => !hasEnded(one, work.now)))
+    stateNews(work, [userId], programOf(row), newsOfLapse(row));
+  await withdraw(work, leaving);
 }
 
 /**
@@ -98,8 +105,12 @@ export async function reinstate(work: Work, userId: string): Promise<void> {
   }
 }
 
-/** For a locked program that is about to be archived. Approved enrollments stay, as its history. */
-export async function closeEnrollment(work: Work, program: Program): Promise<void> {
+/** For a locked program that is being archived. Approved enrollments stay, as its history. */
+export async function closeEnrollment(
+  work: Work,
+  program: Program,
+  withoutCertificate: ReadonlySet<string>,
+): Promise<void> {
   const active = await work.tx
     .selectFrom('enrollments')
     .select(['id', 'userId', 'status'])
@@ -112,11 +123,7 @@ export async function closeEnrollment(work: Work, program: Program): Promise<voi
     waiting.map(({ id }) => id),
     { status: 'withdrawn' },
   );
-  if (!program.ended)
-    await tellStudents(
-      work,
-      active.map(({ userId }) => userId),
-      program,
-      'cancelled',
-    );
+  const others = active.map(({ userId }) => userId).filter((userId) => !withoutCertificate.has(userId));
+  await tellStudents(work, [...withoutCertificate], program, 'calledOff');
+  if (!program.ended) await tellStudents(work, others, program, 'cancelled');
 }

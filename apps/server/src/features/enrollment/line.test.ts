@@ -46,9 +46,16 @@ test('a seat that an earlier pending student would need waits for staff, and the
   await withdraw(first);
   expect(await statusesOf(third, fifth)).toEqual(['pending', 'waitlisted']);
   expect(await noticesOf(staff)).toEqual(['A free seat needs your decision']);
+  const waitedOn = async () =>
+    (await staff.call('GET /enrollments', { query: { attention: 'keeps-seat' } })).items.map(
+      ({ userId }) => userId,
+    );
+  expect(await waitedOn()).toEqual([third.id, fourth.id]);
+  expect((await staff.call('GET /overview')).waiting.seatKeepers).toBe(2);
   await decide(third.enrollmentId, 'declined');
   expect(await statusesOf(fifth)).toEqual(['waitlisted']);
   await withdraw(fourth);
+  expect(await waitedOn()).toEqual([]);
   expect(await statusesOf(fifth)).toEqual(['approved']);
 });
 

@@ -1,27 +1,40 @@
 // The line is everyone who is pending or waitlisted, in the order in which they registered.
 
 import { findSeatObstacle } from '@finlit/shared/enrollment/rules';
-import type { Program } from '@finlit/shared/programs/contract';
 import { sql } from 'kysely';
 import { hasGuardianRefused } from '../../belonging/standing';
+import { isAmong } from '../../db/narrowing';
 import type { Database } from '../../db/tables';
 
 export const lineStatuses = ['pending', 'waitlisted'] as const;
 
-/** For a query on `enrollments`. Null unless she is waitlisted. */
-export const placeInLine = sql<number | null>`case when enrollments.status = 'waitlisted' then (
+const inLine = sql`(${sql.join(lineStatuses.map((status) => sql.lit(status)))})`;
+
+/** For a query on `enrollments`. Null unless she is in line. */
+export const placeInLine = sql<number | null>`case when enrollments.status in ${inLine} then (
   select count(*) from enrollments as ahead
-  where ahead.programId = enrollments.programId and ahead.status in (${sql.join(lineStatuses.map((status) => sql.lit(status)))})
+  where ahead.programId = enrollments.programId and ahead.status in ${inLine}
     and ahead.createdAt <= enrollments.createdAt
     and (ahead.createdAt < enrollments.createdAt or ahead.id <= enrollments.id)) end`;
 
-export async function readLine(db: Database, program: Program) {
+export async function readLines(db: Database, programIds: readonly string[]) {
   const rows = await db
     .selectFrom('enrollments')
     .innerJoin('users', 'users.id', 'enrollments.userId')
-    .select(['enrollments.id', 'userId', 'status', 'role', 'schoolId', 'suspendedAt', 'verifiedAt'])
-    .select(hasGuardianRefused(sql.ref('enrollments.userId'), program.id).as('isRefused'))
-    .where('programId', '=', program.id)
+    .innerJoin('programs', 'programs.id', 'enrollments.programId')
+    .select([
+      'enrollments.id',
+      'programId',
+      'userId',
+      'status',
+      'role',
+      'users.schoolId',
+      'suspendedAt',
+      'verifiedAt',
+      'programs.schoolId as programSchoolId',
+    ])
+    .select(hasGuardianRefused(sql.ref('enrollments.userId'), sql.ref('programs.id')).as('isRefused'))
+    .where(isAmong('programId', programIds))
     .where('status', 'in', lineStatuses)
     .orderBy('enrollments.createdAt')
     .orderBy('enrollments.id')
@@ -29,11 +42,13 @@ export async function readLine(db: Database, program: Program) {
   return rows.map((row) => ({
     ...row,
     couldAttend:
-      !row.isRefused && findSeatObstacle({ ...row, suspended: row.suspendedAt !== null }, program) === null,
+      !row.isRefused &&
+      findSeatObstacle({ ...row, suspended: row.suspendedAt !== null }, { schoolId: row.programSchoolId }) ===
+        null,
   }));
 }
 
-export type InLine = Awaited<ReturnType<typeof readLine>>[number];
+export type InLine = Awaited<ReturnType<typeof readLines>>[number];
 
 /** Who gets the seats on offer, and the pending student, if any, for whom one is kept from the waitlist. */
 export function chooseFromLine(

@@ -32,6 +32,12 @@ const movesUp: Consequence = {
   say: (count) => students(count, 'on the waitlist gets a seat', 'on the waitlist get seats'),
 };
 
+const losesProgram: Consequence = {
+  code: 'program-cancelled',
+  isWarning: true,
+  say: (count) => students(count, 'loses her place in it', 'lose their places in it'),
+};
+
 const wordings = {
   pending: {
     heading: 'Pending',
@@ -95,31 +101,40 @@ const wordings = {
   cancelled: {
     heading: 'Cancelled',
     body: 'This program is no longer running. Look for another at your school.',
-    consequence: {
-      code: 'program-cancelled',
-      isWarning: true,
-      say: (count) => students(count, 'loses her place in it', 'lose their places in it'),
-    },
+    consequence: losesProgram,
+  },
+  calledOff: {
+    heading: 'Cancelled',
+    body: 'This program stopped before its last class, so it gives no certificates. That has nothing to do with your attendance.',
+    consequence: losesProgram,
   },
 } satisfies Record<string, Wording>;
 
 export type News = keyof typeof wordings;
 
-/** States the change for a preview and the audit log, and tells the students. */
+type Named = Pick<Program, 'id' | 'title' | 'schoolName'>;
+
+/** States the change for a preview and the audit log. */
+export function stateNews({ effects }: Work, userIds: readonly string[], program: Named, news: News): void {
+  const { consequence }: Wording = wordings[news];
+  const detail = `${program.title} at ${program.schoolName}`;
+  effects.touch(userIds);
+  if (consequence)
+    effects.state(
+      { ...consequence, countsPeople: true },
+      userIds.map((userId) => ({ userId, id: program.id, detail })),
+    );
+}
+
+/** States the change, and tells the students. */
 export function tellStudents(
   work: Work,
   userIds: readonly string[],
-  program: Pick<Program, 'id' | 'title' | 'schoolName'>,
+  program: Named,
   news: News,
 ): Promise<void> {
-  const { heading, body, consequence }: Wording = wordings[news];
-  const detail = `${program.title} at ${program.schoolName}`;
-  work.effects.touch(userIds);
-  if (consequence)
-    work.effects.state(
-      { ...consequence, countsPeople: true },
-      userIds.map((userId) => ({ userId, detail })),
-    );
+  const { heading, body } = wordings[news];
+  stateNews(work, userIds, program, news);
   return notify(work, userIds, {
     kind: 'enrollment',
     title: `${heading}: ${program.title}`,

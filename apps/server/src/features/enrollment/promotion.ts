@@ -6,7 +6,7 @@ import { found } from '../../http/problem';
 import { tellStaff } from '../notifications/public';
 import { findProgram, readSeatsToOffer, saveSeatsToOffer } from '../programs/public';
 import type { InLine } from './line';
-import { chooseFromLine, lineStatuses, readLine } from './line';
+import { chooseFromLine, lineStatuses, readLines } from './line';
 import { tellStudents } from './news';
 import { seat } from './seats';
 
@@ -53,7 +53,7 @@ export async function offerSeats(work: Work, programId: string, freedSeats = 0):
   if (kept + freedSeats <= 0) return [];
   const program = found(await findProgram(work.tx, programId, work.now), 'program');
   const onOffer = program.ended || program.archived ? 0 : Math.min(kept + freedSeats, program.seatsLeft);
-  const line = onOffer > 0 ? await readLine(work.tx, program) : [];
+  const line = onOffer > 0 ? await readLines(work.tx, [programId]) : [];
   const staying = line.filter(({ userId }) => !work.leavingIds?.has(userId));
   const { promoted, keptFor } = chooseFromLine(staying, program.seatsLeft, onOffer);
   if (promoted.length > 0) await seat(work, program, promoted);

@@ -1,3 +1,5 @@
+export { findLeftBehind, findSeatKeepers } from './attention';
+export { stateLossOfCohort, tellOfClosedCohorts } from './cohort-news';
 export { decideRegistrations, type EnrollmentPlan, enrollApproved, planEnrollment } from './enroll-approved';
 export { joinLines } from './join-lines';
 export { closeEnrollment, reinstate, withdrawIneligible } from './leaving';

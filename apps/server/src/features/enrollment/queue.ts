@@ -2,11 +2,13 @@ import type { BulkResult } from '@finlit/shared/api/endpoint';
 import type { PageOf } from '@finlit/shared/api/types';
 import type { QueueEntry, QueueFilters } from '@finlit/shared/enrollment/contract';
 import type { BulkChange } from '@finlit/shared/enrollment/inputs';
+import { findSeatObstacle } from '@finlit/shared/enrollment/rules';
 import type { EnrollmentStatus } from '@finlit/shared/enrollment/statuses';
 import { isActive } from '@finlit/shared/enrollment/statuses';
 import type { PageQuery } from '@finlit/shared/input/fields';
 import { reaches } from '../../belonging/reach';
 import { inIndexOrder, unindexed } from '../../db/dialect';
+import { isAmong } from '../../db/narrowing';
 import type { Database } from '../../db/tables';
 import type { Viewer } from '../../db/viewers';
 import type { WriteEach } from '../../http/ledger';
@@ -15,6 +17,7 @@ import { notFound } from '../../http/problem';
 import type { Context } from '../../ports/context';
 import { searchPeople } from '../people/public';
 import { readSeating } from '../programs/public';
+import { findLeftBehind, findSeatKeepers } from './attention';
 import { changeEnrollment } from './change';
 import { selectEnrollments, toEnrollment } from './store';
 
@@ -23,14 +26,18 @@ export async function readQueue(
   viewer: Viewer,
   query: PageQuery & QueueFilters,
 ): Promise<PageOf<QueueEntry>> {
-  const { status, programId, schoolId, userId, search } = query;
+  const { status, programId, schoolId, userId, search, attention } = query;
+  const now = clock.now();
+  const seatKeepers = await findSeatKeepers(db, viewer, now);
   let entries = selectEnrollments(db)
-    .innerJoin('users', 'users.id', 'enrollments.userId')
     .select([
       'users.name',
       'users.email',
       'users.gradYear',
-      'users.verifiedAt',
+      'users.suspendedAt',
+      'users.role',
+      'users.schoolId as ownSchoolId',
+      'programs.schoolId',
       'schools.label as schoolName',
       'programs.capacity',
     ])
@@ -39,10 +46,20 @@ export async function readQueue(
   if (programId) entries = entries.where('enrollments.programId', '=', programId);
   if (schoolId) entries = entries.where('programs.schoolId', '=', schoolId);
   if (userId) entries = entries.where('enrollments.userId', '=', userId);
+  if (attention === 'keeps-seat') entries = entries.where(isAmong('enrollments.id', seatKeepers));
+  if (attention === 'left-school') {
+    const leftBehind = await findLeftBehind(db, viewer, now);
+    entries = entries.where(
+      isAmong(
+        'enrollments.id',
+        leftBehind.map(({ id }) => id),
+      ),
+    );
+  }
   const named = await searchPeople(db, search);
   if (search) entries = entries.where(named.condition);
 
-  const isNarrow = named.isNarrow || Boolean(programId || schoolId || userId);
+  const isNarrow = named.isNarrow || Boolean(programId || schoolId || userId || attention);
   if (status)
     entries = entries.where(isNarrow ? unindexed('enrollments.status') : 'enrollments.status', '=', status);
   if (!isNarrow)
@@ -60,7 +77,6 @@ export async function readQueue(
     db,
     page.items.map((row) => row.programId),
   );
-  const now = clock.now();
   const items = page.items.map((row) => {
     const { approvedCount, cohorts } = seatingOf(row.programId);
     const seatsLeft = row.capacity - approvedCount;
@@ -70,8 +86,12 @@ export async function readQueue(
       email: row.email,
       gradYear: row.gradYear,
       schoolName: row.schoolName,
-      verified: row.verifiedAt !== null,
       seatsLeft,
+      obstacle: findSeatObstacle(
+        { role: row.role, schoolId: row.ownSchoolId, suspended: row.suspendedAt !== null },
+        row,
+      ),
+      keepsSeat: seatKeepers.includes(row.id),
       cohorts,
     };
   });

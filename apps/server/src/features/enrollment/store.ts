@@ -10,6 +10,7 @@ export function selectEnrollments(db: Database) {
     .selectFrom('enrollments')
     .innerJoin('programs', 'programs.id', 'enrollments.programId')
     .innerJoin('schools', 'schools.id', 'programs.schoolId')
+    .innerJoin('users', 'users.id', 'enrollments.userId')
     .leftJoin('cohorts', 'cohorts.id', 'enrollments.cohortId')
     .selectAll('enrollments')
     .select([
@@ -18,8 +19,9 @@ export function selectEnrollments(db: Database) {
       'programs.startDate',
       'programs.endDate',
       'schools.timeZone',
+      'users.verifiedAt',
       'cohorts.name as cohortName',
-      placeInLine.as('waitlistPlace'),
+      placeInLine.as('placeInLine'),
     ]);
 }
 
@@ -29,6 +31,8 @@ export function toEnrollment(row: Row, now: number): Enrollment {
   return {
     ...row,
     programEnded: hasEnded(row, now),
+    waitlistPlace: row.status === 'waitlisted' ? row.placeInLine : null,
+    verified: row.verifiedAt !== null,
     lapsed: row.lapsedFrom !== null,
     createdAt: toInstant(row.createdAt),
     updatedAt: toInstant(row.updatedAt),

@@ -69,8 +69,8 @@ test('a small school or term cannot be found by subtracting the others from the 
     const { gains, race } = await report(query);
     expect(gains).toEqual({
       students: 30,
-      knowledge: { before: 20, after: 80 },
-      interest: { before: 2, after: 4 },
+      knowledge: { before: 20, after: 80, gain: 60 },
+      interest: { before: 2, after: 4, gain: 2 },
     });
     expect(race).toEqual({
       people: 30,
@@ -124,6 +124,70 @@ test("a merged school's survey figures go to the school that is kept", async () 
   await (await survey('Fall', students, () => 3))();
   await staff.call('POST /schools/:id/merge', { params: { id }, body: { intoId } });
   expect(await report({ schoolId: intoId })).toMatchObject({ studentsReached: 10, gains: { students: 10 } });
+});
+
+test('a gain is worked out before its averages are rounded', async () => {
+  const { server, staff, report, people, teach } = await start();
+  const students = await people('student', 12);
+  await teach(await server.add.school(), 'Fall', students);
+  const id = await openSurvey(staff, 'Fall');
+  const answerAll = async (round, keen) => {
+    for (const [index, student] of students.entries()) {
+      const body = { round, choices: choicesWith(1), interest: index < keen ? 3 : 2 };
+      await student.call('POST /me/surveys/:id/answers', { params: { id }, body });
+    }
+  };
+  await answerAll('before', 4);
+  await advance(staff, id, 'between', 'after');
+  await answerAll('after', 8);
+  await advance(staff, id, 'closed');
+  expect((await report()).gains.interest).toEqual({ before: 2.3, after: 2.7, gain: 0.3 });
+  expect((await staff.send('GET /reports/impact.csv')).bytes.toString()).toContain('Up 0.3 points');
+});
+
+test("the attendance rate keeps a leaver's sessions, and its definition says so", async () => {
+  const { server, staff, report, people } = await start();
+  const program = await server.add.program(await server.add.school());
+  const [stays, leaves] = await people('student', 2);
+  await server.add.seat(program, stays.id);
+  const seatId = await server.add.seat(program, leaves.id);
+  const id = await server.add.session(program.cohortId, { startsAt: server.clock.now() - day });
+  await staff.call('POST /sessions/:id/attendance', {
+    params: { id },
+    body: { marks: [{ userId: stays.id, status: 'present' }] },
+  });
+  await leaves.call('PATCH /enrollments/:id', { params: { id: seatId }, body: { status: 'withdrawn' } });
+
+  expect(await report()).toMatchObject({ approved: 1, sessionsAttended: 1, sessionsCounted: 2 });
+  const rows = (await staff.send('GET /reports/impact.csv')).bytes.toString().split('\n');
+  const rates = rows.filter((row) => /^(Totals,Attendance|Attendance by)/.test(row));
+  expect(rates).toEqual(
+    Array(3).fill(expect.stringMatching(/,50,percent,.*still count if she later left\."/)),
+  );
+});
+
+test('before closing a survey, staff see how many results would join the report, and how many would be lost', async () => {
+  const { server, staff, report, people, teach, survey } = await start();
+  const [many, few] = [await people('student', 10), await people('student', 9)];
+  await teach(await server.add.school(), 'Fall', many);
+  const small = await server.add.school();
+  for (const term of ['Fall', 'Spring']) await teach(small, term, few);
+  await survey('Fall', [...many, ...few], () => 4);
+  await survey('Spring', few, () => 4);
+  const previewOf = async (term) => {
+    const [{ id }] = (await staff.call('GET /surveys', { query: { search: term } })).items;
+    const call = { params: { id }, body: { stage: 'closed' }, query: { preview: true } };
+    return (await staff.call('POST /surveys/:id/stage', call)).consequences;
+  };
+
+  expect(await previewOf('Spring')).toMatchObject([
+    { isWarning: true, text: expect.stringContaining('9 students have answered both rounds'), examples: [] },
+  ]);
+  expect(await previewOf('Fall')).toMatchObject([
+    { code: 'left-out-of-report', count: 9, examples: [] },
+    { code: 'joins-report', count: 10, examples: [] },
+  ]);
+  expect((await report()).gains).toBeNull();
 });
 
 test('alumnae outcomes come from the newest closed survey', async () => {

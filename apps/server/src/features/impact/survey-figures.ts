@@ -30,11 +30,15 @@ function toBreakdown(counts: Counts, question: PrivateQuestion): Breakdown | nul
 function toGains(counts: Counts): ImpactReport['gains'] {
   const students = counts.paired;
   if (!students) return null;
-  const average = (measure: string): number => toTenths((counts[measure] ?? 0) / students);
+  const change = (before = 0, after = 0) => ({
+    before: toTenths(before / students),
+    after: toTenths(after / students),
+    gain: toTenths((after - before) / students),
+  });
   return {
     students,
-    knowledge: { before: average('percentBefore'), after: average('percentAfter') },
-    interest: { before: average('interestBefore'), after: average('interestAfter') },
+    knowledge: change(counts.percentBefore, counts.percentAfter),
+    interest: change(counts.interestBefore, counts.interestAfter),
   };
 }
 

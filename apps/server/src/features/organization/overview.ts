@@ -5,6 +5,7 @@ import { reaches } from '../../belonging/reach';
 import { readOrganization } from '../../db/organization';
 import type { Database } from '../../db/tables';
 import type { Viewer } from '../../db/viewers';
+import { findLeftBehind, findSeatKeepers } from '../enrollment/public';
 import { selectConcerns, selectUncoveredSessions } from '../safeguarding/public';
 
 function countUpTo<DB, Table extends keyof DB, Row>(
@@ -54,8 +55,16 @@ export async function readOverview(db: Database, viewer: Viewer, now: number): P
       countUpTo(1, db.selectFrom('enrollments')).as('enrollments'),
     ])
     .executeTakeFirstOrThrow();
+  const seatKeepers = await findSeatKeepers(db, viewer, now);
+  const seatsLeftBehind = (await findLeftBehind(db, viewer, now)).filter(
+    ({ status }) => status === 'approved',
+  );
   return {
-    waiting,
+    waiting: {
+      ...waiting,
+      seatKeepers: Math.min(seatKeepers.length, mostCounted),
+      seatsLeftBehind: Math.min(seatsLeftBehind.length, mostCounted),
+    },
     setup: {
       named: named > 0,
       hasSchool: confirmedSchools > 0,

@@ -1,11 +1,11 @@
 import { adultsOnly, isOldEnoughToJoin, isTooYoungFor } from '@finlit/shared/people/age';
 import type { PersonChanges } from '@finlit/shared/people/inputs';
-import { selectTeaching } from '../../belonging/teaching';
 import { forUpdate } from '../../db/dialect';
 import type { Work } from '../../db/transact';
 import { badFields, conflict } from '../../http/problem';
 import { lockSchool } from '../schools/public';
 import type { UserRow } from './store';
+import { selectTeachingAhead } from './teaching-ahead';
 
 /** Locks every staff row, so that two staff members who remove each other at once cannot both succeed. */
 export async function refuseLastStaff({ tx }: Work, user: UserRow): Promise<void> {
@@ -46,13 +46,7 @@ export async function refuseUnfitDetails(
     throw badFields({ [isNewRole ? 'role' : 'birthMonth']: adultsOnly[role] });
 }
 
-export async function refuseWhileTeaching({ tx, now }: Work, userId: string): Promise<void> {
-  const session = await selectTeaching(tx)
-    .select('sessions.id')
-    .where('userId', '=', userId)
-    .where('endsAt', '>', now)
-    .where('cancelledAt', 'is', null)
-    .executeTakeFirst();
-  if (session)
+export async function refuseWhileTeaching(work: Work, userId: string): Promise<void> {
+  if (await selectTeachingAhead(work, userId).executeTakeFirst())
     throw badFields({ role: 'Take her off the sessions that she teaches before making her a student.' });
 }

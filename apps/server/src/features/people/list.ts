@@ -12,7 +12,7 @@ import type { Database, Tables } from '../../db/tables';
 import type { Viewer } from '../../db/viewers';
 import { readPage } from '../../http/paging';
 import { selectWordMatches } from './search';
-import { selectUsers, toUser } from './store';
+import { schoolColumns, selectUsers, toUser } from './store';
 
 export function matchesFilters({
   search,
@@ -22,7 +22,7 @@ export function matchesFilters({
   standing,
 }: PeopleFilters): Expression<SqlBool> {
   const eb = expressionBuilder<Tables, 'users'>();
-  const standings = {
+  const byStatus = {
     verified: eb('users.verifiedAt', 'is not', null).and('users.suspendedAt', 'is', null),
     unverified: eb('users.verifiedAt', 'is', null).and('users.suspendedAt', 'is', null),
     suspended: eb('users.suspendedAt', 'is not', null),
@@ -32,7 +32,7 @@ export function matchesFilters({
   if (role) tests.push(eb('users.role', 'in', role.split(',') as Role[]));
   if (schoolId) tests.push(eb('users.schoolId', '=', schoolId));
   if (gradYear) tests.push(eb(schoolId ? unindexed('users.gradYear') : 'users.gradYear', '=', gradYear));
-  if (standing) tests.push(standings[standing]);
+  if (standing) tests.push(byStatus[standing]);
   return eb.and(tests);
 }
 
@@ -59,7 +59,7 @@ export function listPeople(
     .crossJoin('users')
     .leftJoin('schools', 'schools.id', 'users.schoolId')
     .selectAll('users')
-    .select('schools.label as schoolName')
+    .select(schoolColumns)
     .whereRef('users.id', '=', 'userWords.userId')
     .where(matchesFilters(query))
     .where(reaches(viewer, 'school', 'users.schoolId'));

@@ -142,9 +142,10 @@ test('a graduating class keeps its cohorts and finished programs, and its seats 
     await person.call('POST /enrollments', { body: { programId: running.programId } });
 
   const body = { gradYear: 2027, schoolId };
-  expect(await staff.call('GET /graduations/preview', { query: body })).toEqual({
-    count: 2,
-    stillEnrolled: 1,
+  const { consequences } = await staff.call('POST /graduations', { body, query: { preview: true } });
+  expect(Object.fromEntries(consequences.map(({ code, count }) => [code, count]))).toMatchObject({
+    graduates: 2,
+    'loses-seat': 1,
   });
   expect(await staff.call('POST /graduations', { body })).toEqual({ count: 2 });
   expect(await staff.call('POST /graduations', { body })).toEqual({ count: 0 });

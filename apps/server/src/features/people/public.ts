@@ -18,3 +18,4 @@ export {
   verifyPeople,
 } from './service';
 export { lockUser, readUser, selectUsers, toUser, type UserRow } from './store';
+export { stateTeachingAhead } from './teaching-ahead';

@@ -133,10 +133,15 @@ export async function verifyPeople({ tx, now }: Work, userIds: readonly string[]
   }
 }
 
-export async function moveToSchool({ tx, effects }: Work, fromId: string, toId: string): Promise<void> {
+/** Gives those who moved. */
+export async function moveToSchool(
+  { tx, effects }: Work,
+  fromId: string,
+  toId: string,
+): Promise<Pick<UsersTable, 'id' | 'birthMonth'>[]> {
   const people = await forUpdate(
     tx,
-    tx.selectFrom('users').select('id').where('schoolId', '=', fromId),
+    tx.selectFrom('users').select(['id', 'birthMonth']).where('schoolId', '=', fromId),
   ).execute();
   effects.touch(people.map(({ id }) => id));
   await tx
@@ -144,6 +149,7 @@ export async function moveToSchool({ tx, effects }: Work, fromId: string, toId: 
     .set((eb) => ({ schoolId: toId, version: eb('version', '+', 1) }))
     .where('schoolId', '=', fromId)
     .execute();
+  return people;
 }
 
 /** Adds a staff member, or gives the role to the person who has the address. */

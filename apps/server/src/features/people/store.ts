@@ -6,6 +6,7 @@ import { forUpdate } from '../../db/dialect';
 import type { Database } from '../../db/tables';
 import type { UsersTable } from '../../db/tables/people';
 import type { Work } from '../../db/transact';
+import type { Bit } from '../../db/values';
 import { found } from '../../http/problem';
 
 export type UserRow = Selectable<UsersTable>;
@@ -18,17 +19,23 @@ export async function lockUser({ tx }: Work, id: string): Promise<UserRow> {
   );
 }
 
+export const schoolColumns = ['schools.label as schoolName', 'schools.active as schoolActive'] as const;
+
 export function selectUsers(db: Database) {
   return db
     .selectFrom('users')
     .leftJoin('schools', 'schools.id', 'users.schoolId')
     .selectAll('users')
-    .select('schools.label as schoolName');
+    .select(schoolColumns);
 }
 
-export function toUser(row: UserRow & { schoolName: string | null }, now: number): User {
+export function toUser(
+  row: UserRow & { schoolName: string | null; schoolActive: Bit | null },
+  now: number,
+): User {
   return {
     ...row,
+    schoolUnconfirmed: row.schoolActive === 0,
     minor: isMinor(row.birthMonth, now),
     verified: row.verifiedAt !== null,
     suspended: row.suspendedAt !== null,

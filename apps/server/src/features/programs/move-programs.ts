@@ -3,13 +3,22 @@ import { searchColumn } from '../../db/search';
 import type { Work } from '../../db/transact';
 import { updateMany } from '../../db/update-many';
 
-/** For a merge of two schools. */
-export async function movePrograms({ tx }: Work, fromSchoolId: string, toSchoolId: string): Promise<void> {
+/** For a merge of two schools, whose programs it locks. Gives the ids of those that moved. */
+export async function movePrograms(
+  { tx }: Work,
+  fromSchoolId: string,
+  toSchoolId: string,
+): Promise<string[]> {
+  const programs = await forUpdate(
+    tx,
+    tx.selectFrom('programs').select(['id', 'schoolId']).where('schoolId', 'in', [fromSchoolId, toSchoolId]),
+  ).execute();
   await tx
     .updateTable('programs')
     .set((eb) => ({ schoolId: toSchoolId, version: eb('version', '+', 1) }))
     .where('schoolId', '=', fromSchoolId)
     .execute();
+  return programs.filter(({ schoolId }) => schoolId === fromSchoolId).map(({ id }) => id);
 }
 
 /** For renaming a term, so archived programs go too. Gives their ids. */

@@ -4,7 +4,7 @@ import { groupBy } from '@finlit/shared/lists/group-by';
 import { countOf } from '@finlit/shared/text/counts';
 import { joinDetails } from '@finlit/shared/text/details';
 import { toNameKey } from '@finlit/shared/text/search';
-import { spellTerm } from '../../belonging/terms';
+import { isSameTerm, spellTerm } from '../../belonging/terms';
 import type { Consequence } from '../../db/effects';
 import type { Database } from '../../db/tables';
 import type { Work } from '../../db/transact';
@@ -17,7 +17,7 @@ interface Scope {
 
 async function readLivePrograms(db: Database, { term, schoolId }: Scope): Promise<ProgramRow[]> {
   let programs = selectPrograms(db).where('programs.archivedAt', 'is', null).orderBy('programs.id');
-  if (term) programs = programs.where('programs.term', '=', await spellTerm(db, term));
+  if (term) programs = programs.where('programs.term', '=', term);
   if (schoolId) programs = programs.where('programs.schoolId', '=', schoolId);
   return programs.execute();
 }
@@ -25,9 +25,11 @@ async function readLivePrograms(db: Database, { term, schoolId }: Scope): Promis
 /** The programs that have this title in this term, however either is spelled, at one school or at any. */
 export async function findProgramsTitled(
   db: Database,
-  { title, ...scope }: Scope & { title: string; term: string },
+  { title, term, schoolId }: Scope & { title: string; term: string },
 ): Promise<ProgramRow[]> {
-  return (await readLivePrograms(db, scope)).filter((row) => toNameKey(row.title) === toNameKey(title));
+  // A school has few programs, so there is no need to look the term up first.
+  const programs = await readLivePrograms(db, schoolId ? { schoolId } : { term: await spellTerm(db, term) });
+  return programs.filter((row) => isSameTerm(row.term, term) && toNameKey(row.title) === toNameKey(title));
 }
 
 /** Each set of two or more, oldest first. */

@@ -71,7 +71,7 @@ test('registration closes for several programs at once, with a result for each',
 test('the join link shows a visitor nothing about seats or people', async () => {
   const { server, params } = await setUp();
   expect(Object.keys(await server.visitor.call('GET /join/:id', { params })).sort()).toEqual(
-    'description endDate id schoolId schoolName startDate term timeZone title'.split(' '),
+    'closure description endDate id openProgram schoolId schoolName startDate term timeZone title'.split(' '),
   );
 });
 

@@ -1,9 +1,9 @@
-export { absorbProgram } from './absorb';
+export { absorbProgram, findFreeName } from './absorb';
 export { archiveCohort, readCohort } from './cohorts';
 export { lockPrograms, readSeatsToOffer, saveSeatsToOffer } from './lock';
 export { selectCohortPeople, toMember } from './members';
 export { movePrograms, moveProgramsToTerm } from './move-programs';
-export { findProgramsTitled, stateNamesakes } from './namesakes';
+export { findNamesakes, findProgramsTitled, stateNamesakes } from './namesakes';
 export { archiveProgram, checkDates, createProgram, editProgram } from './service';
 export {
   findProgram,

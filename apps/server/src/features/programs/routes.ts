@@ -11,6 +11,7 @@ import { found, notFound } from '../../http/problem';
 import { route } from '../../http/route';
 import { followProgramId } from './absorb';
 import { addCohort, readCohort, renameCohort, selectCohorts } from './cohorts';
+import { readInvitation } from './invitation';
 import { selectCohortPeople, toMember } from './members';
 import { createProgram, switchRegistration } from './service';
 import {
@@ -93,10 +94,7 @@ export const programRoutes = [
 
   route('GET /join/:id', {
     access: anyone,
-    async handle({ db }, { params }) {
-      const program = filterPrograms(db, {}).where('programs.id', '=', await followProgramId(db, params.id));
-      return found(await program.executeTakeFirst(), 'program');
-    },
+    handle: ({ db, clock }, { params }) => readInvitation(db, params.id, clock.now()),
   }),
 
   route('GET /cohorts', {

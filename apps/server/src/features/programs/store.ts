@@ -1,5 +1,5 @@
 import type { Program } from '@finlit/shared/programs/contract';
-import { hasEnded } from '@finlit/shared/programs/rules';
+import { hasEnded, type ProgramState } from '@finlit/shared/programs/rules';
 import type { RawBuilder, SqlBool } from 'kysely';
 import { selectMemberships } from '../../belonging/membership';
 import { matchesSearch } from '../../db/search';
@@ -68,16 +68,17 @@ export async function readSeating(
   return of;
 }
 
-export function toProgram(row: ProgramRow, { approvedCount, ...seating }: Seating, now: number): Program {
+export function toProgramState(row: ProgramRow, now: number): Required<ProgramState> {
   return {
-    ...row,
-    ...seating,
     registrationOpen: row.registrationOpen === 1,
-    seatsLeft: row.capacity - approvedCount,
     ended: hasEnded(row, now),
     archived: row.archivedAt !== null,
     schoolArchived: row.schoolArchivedAt !== null,
   };
+}
+
+export function toProgram(row: ProgramRow, { approvedCount, ...seating }: Seating, now: number): Program {
+  return { ...row, ...seating, ...toProgramState(row, now), seatsLeft: row.capacity - approvedCount };
 }
 
 export async function findProgram(db: Database, id: string, now: number): Promise<Program | undefined> {

@@ -72,6 +72,7 @@ test('a volunteer who is later made staff, or joins it under a new account, cann
   const { id } = await report({ aboutUserId: leaver.id, description: 'She shouted, and Tess laughed.' });
   await promoted.call('PATCH /me', { body: { name: 'T. Smith' } });
   await priya.call('PATCH /users/:id', { params: { id: promoted.id }, body: { role: 'staff' } });
+  await promoted.call('POST /me/notifications/read', { body: {} });
   await leaver.call('DELETE /me');
   const returner = await server.add.person('staff', { name: 'O. F.', email: leaver.email });
   expect([await waysFor(promoted, id), await waysFor(returner, id)]).toEqual([[], []]);

@@ -10,14 +10,20 @@ import type { Work } from '../../db/transact';
 import { updateMany } from '../../db/update-many';
 import { upgradeOfRows } from '../../db/upgrade';
 import { inBatches } from '../../db/values';
+import { readFormerSchools } from './former';
 
 type Row = Selectable<SchoolsTable>;
 
 const toKeyColumn = (name: string): string => [...toNameKey(name)].slice(0, 255).join('');
 
 /** The columns that follow from a name and a city. Call `relabelSchools` once they are saved. */
-export function nameColumns({ name, city }: Pick<Row, 'name' | 'city'>) {
-  return { label: name, nameKey: toKeyColumn(name), searchText: searchColumn(name, city) };
+export function nameColumns(
+  { name, city }: Pick<Row, 'name' | 'city'>,
+  former: readonly Pick<Row, 'name' | 'city'>[] = [],
+) {
+  const words = new Set(former.flatMap((school) => [school.name, school.city]));
+  for (const own of [name, city]) words.delete(own);
+  return { label: name, nameKey: toKeyColumn(name), searchText: searchColumn(name, city, ...words) };
 }
 
 /** A school that someone typed in is hidden from others until it is confirmed, so it changes no label but its own. */
@@ -55,7 +61,8 @@ export async function refreshNames(
   work: Work,
   schools: readonly Pick<Row, 'id' | 'name' | 'city' | 'nameKey'>[],
 ): Promise<void> {
-  const rows = schools.map((school) => ({ id: school.id, ...nameColumns(school) }));
+  const former = groupBy(await readFormerSchools(work.tx), ({ schoolId }) => schoolId);
+  const rows = schools.map((school) => ({ id: school.id, ...nameColumns(school, former.get(school.id)) }));
   await updateMany(work.tx, 'schools', rows);
   await relabelSchools(work, [...schools.filter(({ nameKey }) => nameKey !== ''), ...rows]);
 }

@@ -1,12 +1,14 @@
+export { keepFormerDetails, readFormerSchools } from './former';
+export { tellOfMerge } from './news';
+export { deleteSchool } from './remove';
 export {
   confirmSchool,
   createSchool,
   createSchools,
   editSchool,
   eraseSuggestedSchool,
-  removeSchool,
   requireListedSchool,
   type SchoolUpdate,
   updateSchools,
 } from './service';
-export { findSchool, lockSchool, readSchool, selectSchools } from './store';
+export { describeContents, findSchool, lockSchool, readSchool, selectSchools } from './store';

@@ -4,8 +4,10 @@ import { toBit } from '../../db/values';
 import { signedIn, staff } from '../../http/access';
 import { readPage } from '../../http/paging';
 import { route } from '../../http/route';
-import { confirmSchool, createSchool, removeSchool, setArchived } from './service';
-import { countUsage, readSchool, selectSchools, toSchool } from './store';
+import { hasOutsideId } from './former';
+import { removeSchool } from './remove';
+import { confirmSchool, createSchool, setArchived } from './service';
+import { readSchool, selectSchools, toSchool } from './store';
 
 export const schoolRoutes = [
   route('GET /schools', {
@@ -15,7 +17,11 @@ export const schoolRoutes = [
       let schools = selectSchools(db, { archived: isStaff && query.archived === true });
       if (isStaff) schools = schools.where(reaches(viewer, 'school', 'schools.id'));
       else schools = schools.where((eb) => eb('active', '=', 1).or('id', '=', viewer?.schoolId ?? ''));
-      if (query.search) schools = schools.where(matchesSearch('searchText', query.search));
+      const { search } = query;
+      if (search)
+        schools = schools.where((eb) =>
+          eb.or([matchesSearch('searchText', search), ...(isStaff ? [hasOutsideId(search)] : [])]),
+        );
       if (query.active !== undefined) schools = schools.where('active', '=', toBit(query.active));
       return readPage(schools, query, { by: 'searchText', id: 'id' }, toSchool);
     },
@@ -31,12 +37,6 @@ export const schoolRoutes = [
     access: staff,
     reach: overRecord('school'),
     handle: ({ db }, { params }) => readSchool(db, params.id),
-  }),
-
-  route('GET /schools/:id/usage', {
-    access: staff,
-    reach: overRecord('school'),
-    handle: ({ db }, { params }) => countUsage(db, params.id),
   }),
 
   route('POST /schools/:id/confirm', {

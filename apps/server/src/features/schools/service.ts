@@ -3,10 +3,11 @@ import type { SchoolChanges, SchoolInput } from '@finlit/shared/schools/inputs';
 import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
 import { updateMany } from '../../db/update-many';
-import { inBatches, toBit } from '../../db/values';
+import { type Bit, inBatches, toBit } from '../../db/values';
 import { badFields } from '../../http/problem';
 import { updateVersioned } from '../../http/versions';
 import { nameColumns, refreshNames, relabelSchools } from './labels';
+import { tellOfConfirmation } from './news';
 import { countUsage, lockSchool, readSchool } from './store';
 
 const selectById = ({ tx }: Work, id: string) => tx.selectFrom('schools').selectAll().where('id', '=', id);
@@ -27,7 +28,7 @@ export async function createSchools(work: Work, inputs: readonly SchoolInput[]):
 }
 
 export interface SchoolUpdate {
-  before: Pick<School, 'id' | 'name' | 'city' | 'version'> & { nameKey: string };
+  before: Pick<School, 'id' | 'name' | 'city' | 'version'> & { nameKey: string; active: Bit };
   changes: Partial<SchoolInput>;
 }
 
@@ -43,6 +44,10 @@ export async function updateSchools(work: Work, updates: readonly SchoolUpdate[]
   await refreshNames(
     work,
     updates.map(({ before, changes }) => ({ ...before, ...changes })),
+  );
+  await tellOfConfirmation(
+    work,
+    updates.filter(({ before }) => !before.active).map(({ before }) => before.id),
   );
 }
 
@@ -96,23 +101,14 @@ export async function confirmSchool(work: Work, id: string): Promise<void> {
     .where('id', '=', id)
     .where('active', '=', 0)
     .executeTakeFirst();
-  if (numUpdatedRows > 0) await relabelSchools(work, await selectById(work, id).execute());
+  if (Number(numUpdatedRows) === 0) return;
+  await relabelSchools(work, await selectById(work, id).execute());
+  await tellOfConfirmation(work, [id]);
 }
 
 export function setArchived(work: Work, id: string, isArchived: boolean): Promise<void> {
   const target = { id, version: undefined, thing: 'school' };
   return updateVersioned(work, 'schools', target, { archivedAt: isArchived ? work.now : null });
-}
-
-/** A school that has people or programs is archived, so that their records keep its name. */
-export async function removeSchool(work: Work, id: string): Promise<'archived' | 'deleted'> {
-  await setArchived(work, id, true);
-  const { people, programs } = await countUsage(work.tx, id);
-  if (people + programs > 0) return 'archived';
-  const deleted = await selectById(work, id).execute();
-  await work.tx.deleteFrom('schools').where('id', '=', id).execute();
-  await relabelSchools(work, deleted);
-  return 'deleted';
 }
 
 /** What she typed for an unlisted school is her own data, until staff confirm it or put someone else there. */

@@ -1,4 +1,5 @@
-import type { School, SchoolUsage } from '@finlit/shared/schools/contract';
+import type { School } from '@finlit/shared/schools/contract';
+import { countOf } from '@finlit/shared/text/counts';
 import type { Selectable } from 'kysely';
 import { forUpdate } from '../../db/dialect';
 import type { Database } from '../../db/tables';
@@ -30,7 +31,16 @@ export function lockSchool({ tx }: Work, id: string): Promise<Selectable<Schools
   return forUpdate(tx, selectSchools(tx).where('id', '=', id)).executeTakeFirst();
 }
 
-export async function countUsage(db: Database, id: string): Promise<SchoolUsage> {
+interface Contents {
+  people: number;
+  programs: number;
+}
+
+export function describeContents({ people, programs }: Contents): string {
+  return `${countOf(people, 'person', 'people')} and ${countOf(programs, 'program')}`;
+}
+
+export async function countUsage(db: Database, id: string): Promise<Contents> {
   const countIn = (table: 'users' | 'programs') =>
     db.selectFrom(table).select(db.fn.countAll().as('count')).where('schoolId', '=', id);
   const usage = await db

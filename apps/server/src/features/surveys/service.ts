@@ -9,6 +9,7 @@ import { toBit } from '../../db/values';
 import { badFields, conflict, Problem } from '../../http/problem';
 import { updateVersioned } from '../../http/versions';
 import { enqueue } from '../../jobs/job';
+import { stateClosing, stateEndOfBeforeRound } from './closing';
 import { inviteToSurvey } from './invite';
 import { readSurvey } from './store';
 import { lockSurveysOf } from './terms';
@@ -81,7 +82,8 @@ export async function advanceSurvey(work: Work, id: string, stage: Stage): Promi
 
   const round = openRound(stage);
   if (round) await enqueue(work, inviteToSurvey, { surveyId: id, round, afterId: '' });
-  if (stage === 'closed') await sealTotals(work, id);
+  if (stage === 'between') stateEndOfBeforeRound(work, survey);
+  if (stage === 'closed') stateClosing(work, survey, await sealTotals(work, id));
   return { ...survey, stage };
 }
 

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { forUpdate, upsert } from '../../db/dialect';
 import type { Work } from '../../db/transact';
 import { inBatches } from '../../db/values';
-import { type Counts, groupMeasure, releaseTotals } from './disclosure';
+import { addCounts, type Counts, groupMeasure, releaseTotals } from './disclosure';
 
 export async function addToTotals(
   { tx }: Work,
@@ -17,8 +17,14 @@ export async function addToTotals(
   }
 }
 
+/** Totals over all schools: as they stood, and as the report will have them. */
+export interface Sealing {
+  counted: Counts;
+  released: Counts;
+}
+
 /** Replaces a survey's running counts with those that may be shown. The rest are gone for good. */
-export async function sealTotals({ tx }: Work, surveyId: string): Promise<void> {
+export async function sealTotals({ tx }: Work, surveyId: string): Promise<Sealing> {
   const schools = new Map<string, Counts>();
   const running = await tx.selectFrom('surveyTotals').selectAll().where('surveyId', '=', surveyId).execute();
   for (const { schoolId, measure, total } of running)
@@ -27,11 +33,14 @@ export async function sealTotals({ tx }: Work, surveyId: string): Promise<void> 
   const questions = Object.entries(privateQuestions).map(([question, { groups }]) =>
     Object.keys(groups).map((group) => groupMeasure(question, group)),
   );
-  const rows = [...releaseTotals(schools, questions)].flatMap(([schoolId, counts]) =>
+  const released = releaseTotals(schools, questions);
+  const rows = [...released].flatMap(([schoolId, counts]) =>
     Object.entries(counts).map(([measure, total]) => ({ surveyId, schoolId, measure, total })),
   );
   await tx.deleteFrom('surveyTotals').where('surveyId', '=', surveyId).execute();
   for (const batch of inBatches(rows)) await tx.insertInto('surveyTotals').values(batch).execute();
+  const addUp = (bySchool: Map<string, Counts>): Counts => [...bySchool.values()].reduce(addCounts, {});
+  return { counted: addUp(schools), released: addUp(released) };
 }
 
 /** For merging schools. Sealed totals are only added together, so nothing that was hidden can appear. */

@@ -28,10 +28,6 @@ export const probes: Probes = {
     allowed: ['staff'],
     call: ({ stranger }) => ({ body: { action: 'verify', ids: [stranger.id] } }),
   },
-  'GET /graduations/preview': {
-    allowed: ['staff'],
-    call: ({ schoolId }) => ({ query: { gradYear: 2028, schoolId } }),
-  },
   'POST /graduations': { allowed: ['staff'], call: () => ({ body: { gradYear: 2020 } }) },
 };
 

@@ -13,7 +13,6 @@ export const probes: Probes = {
     call: () => ({ body: { name: 'Garfield High', city: 'Seattle', timeZone: 'America/Los_Angeles' } }),
   },
   'GET /schools/:id': onTheSchool,
-  'GET /schools/:id/usage': onTheSchool,
   'PATCH /schools/:id': {
     allowed: ['staff'],
     call: ({ schoolId }) => ({ params: { id: schoolId }, body: { city: 'Troy' } }),

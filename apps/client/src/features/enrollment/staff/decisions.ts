@@ -6,7 +6,7 @@ export interface Decision {
   status: EnrollmentStatus;
   /** For the toast. */
   done: string;
-  /** What it affects, for a decision that is asked about first. */
+  /** With this she is asked first, and shown what else it will do. */
   warning?: string;
   /** It is offered only where there is a choice of cohort. */
   isMove?: true;
@@ -17,8 +17,10 @@ const decline: Decision = {
   label: 'Decline',
   status: 'declined',
   done: 'declined',
-  warning: 'A declined student is told, and cannot register again unless you reopen her registration.',
+  warning: 'A declined student cannot register again unless you reopen her registration.',
 };
+
+const reopen: Decision = { label: 'Reopen', status: 'pending', done: 'is pending again' };
 
 const decisions: Record<EnrollmentStatus, Decision[]> = {
   pending: [approve, { label: 'Waitlist', status: 'waitlisted', done: 'waitlisted' }, decline],
@@ -29,11 +31,12 @@ const decisions: Record<EnrollmentStatus, Decision[]> = {
       label: 'Remove',
       status: 'declined',
       done: 'removed',
-      warning: 'A removed student is told, and leaves her cohort. Her seat goes to the next student in line.',
+      warning:
+        'A removed student leaves her cohort, and cannot register again unless you reopen her registration.',
     },
   ],
-  declined: [{ label: 'Reopen', status: 'pending', done: 'is pending again' }],
-  withdrawn: [],
+  declined: [reopen],
+  withdrawn: [reopen],
 };
 
 /** The cohorts to choose among, where the entries are all for one program that has several. */
@@ -42,8 +45,14 @@ export function cohortChoices([first, ...others]: readonly QueueEntry[]): QueueE
   return first && isOneProgram && first.cohorts.length > 1 ? first.cohorts : [];
 }
 
+/** One that she withdrew herself cannot be: she registers again. */
+export function canReopen({ lapsed, obstacle, programEnded }: QueueEntry): boolean {
+  return lapsed && obstacle === null && !programEnded;
+}
+
 /** The entries share one status. */
 export function decisionsFor(entries: readonly QueueEntry[]): Decision[] {
+  if (entries[0]?.status === 'withdrawn' && !entries.some(canReopen)) return [];
   const offered = entries[0] ? decisions[entries[0].status] : [];
   return offered.filter(({ isMove }) => !isMove || cohortChoices(entries).length > 0);
 }

@@ -1,25 +1,39 @@
-import { statusNames } from '@finlit/shared/enrollment/statuses';
+import { type Attention, attentionNames, statusNames } from '@finlit/shared/enrollment/statuses';
 import type { ReactNode } from 'react';
 import { useList } from '#/api/hooks';
 import { ExportButton } from '#/features/exports/export-button';
 import { ProgramFilter } from '#/features/programs/staff/program-filter';
 import { SchoolFilter } from '#/features/schools/staff/school-filter';
 import { useFilters, useTabs } from '#/ui/address';
-import { Segments } from '#/ui/chips';
-import { FilterBar } from '#/ui/filter-bar';
+import { optionsOf, Segments } from '#/ui/chips';
+import { FilterBar, FilterMenu } from '#/ui/filter-bar';
 import { Screen } from '#/ui/screen';
+import { Notice } from '#/ui/status';
 import { useWide } from '#/ui/theme';
 import { QueueTable } from './queue-table';
 
 const { pending, waitlisted, approved, declined, withdrawn } = statusNames;
 const tabNames = { pending, waitlisted, approved, declined, withdrawn };
 
+const advice: Record<Attention, string> = {
+  'keeps-seat':
+    'These students registered before those on the waitlist, so a free seat waits for your answer. Decline one, and it moves on down the line.',
+  'left-school':
+    'These students changed school and still hold a place at the old one. Remove each, or open her page and change her school back.',
+};
+
 export function QueueScreen(): ReactNode {
   const tabs = useTabs('status', tabNames);
-  const filters = useFilters({ search: 'text', programId: 'text', schoolId: 'text' });
+  const filters = useFilters({
+    search: 'text',
+    programId: 'text',
+    schoolId: 'text',
+    attention: attentionNames,
+  });
   const query = { ...filters.values, status: tabs.value };
   const entries = useList('GET /enrollments', { query }, { keepPrevious: query.search !== undefined });
-  // A phone has room for four tabs, and there is nothing to do about a withdrawal.
+  const { attention } = query;
+  // A phone has room for four tabs. A withdrawal can be reopened from her own page too.
   const shownTabs = useWide() || tabs.value === 'withdrawn' ? tabs.options : tabs.options.slice(0, 4);
 
   return (
@@ -32,8 +46,16 @@ export function QueueScreen(): ReactNode {
       >
         <ProgramFilter {...filters.field('programId')} />
         <SchoolFilter {...filters.field('schoolId')} />
+        {attention && (
+          <FilterMenu {...filters.field('attention')} label="Reason" options={optionsOf(attentionNames)} />
+        )}
       </FilterBar>
-      <QueueTable status={tabs.value} entries={entries} isFiltered={query.search !== undefined} />
+      {attention && <Notice>{advice[attention]}</Notice>}
+      <QueueTable
+        status={tabs.value}
+        entries={entries}
+        isFiltered={query.search !== undefined || attention !== undefined}
+      />
     </Screen>
   );
 }

@@ -1,11 +1,12 @@
 import type { QueueEntry } from '@finlit/shared/enrollment/contract';
 import type { EnrollmentStatus } from '@finlit/shared/enrollment/statuses';
+import { joinDetails } from '@finlit/shared/text/details';
 import { formatDay } from '@finlit/shared/time/format';
 import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactNode } from 'react';
 import type { Loaded } from '#/api/hooks';
+import { VerifyButton } from '#/features/people/staff/verify-button';
 import { deviceDay } from '#/platform/time-zone';
-import { Button, type ButtonProps } from '#/ui/button';
 import type { Column } from '#/ui/data-table';
 import { EmptyState } from '#/ui/empty-state';
 import { QueryTable } from '#/ui/query-table';
@@ -13,7 +14,8 @@ import { Badge } from '#/ui/status';
 import { Tap } from '#/ui/tap';
 import { Text } from '#/ui/text';
 import { touchTarget } from '#/ui/theme';
-import { type Decision, decisionsFor } from './decisions';
+import { DecisionButtons } from './decision-buttons';
+import { noteOn } from './notes';
 import { useDecide } from './use-decide';
 
 const dayOf = (moment: string): string => formatDay(deviceDay(moment), 'short', deviceDay());
@@ -41,11 +43,13 @@ const seats: Column<QueueEntry> = {
   cell: ({ seatsLeft }) => (seatsLeft > 0 ? seatsLeft : <Badge label="Full" status="warning" />),
 };
 const changed: Column<QueueEntry> = { title: 'Since', share: 0.7, cell: ({ updatedAt }) => dayOf(updatedAt) };
+const place: Column<QueueEntry> = { title: 'Place', share: 0.6, cell: ({ placeInLine }) => placeInLine };
+const verifyWidth = 80;
 
 const layouts: Record<EnrollmentStatus, { columns: Column<QueueEntry>[]; actionsWidth: number }> = {
-  pending: { columns: [program, seats, changed], actionsWidth: 268 },
+  pending: { columns: [program, place, seats, changed], actionsWidth: 268 },
   waitlisted: {
-    columns: [program, { title: 'Place', share: 0.6, cell: ({ waitlistPlace }) => waitlistPlace }, seats],
+    columns: [program, place, seats],
     actionsWidth: 180,
   },
   approved: {
@@ -53,7 +57,7 @@ const layouts: Record<EnrollmentStatus, { columns: Column<QueueEntry>[]; actions
     actionsWidth: 170,
   },
   declined: { columns: [program, seats, changed], actionsWidth: 100 },
-  withdrawn: { columns: [program, changed], actionsWidth: 0 },
+  withdrawn: { columns: [program, changed], actionsWidth: 100 },
 };
 
 const emptyWords: Record<EnrollmentStatus, { title: string; message: string }> = {
@@ -63,20 +67,17 @@ const emptyWords: Record<EnrollmentStatus, { title: string; message: string }> =
   },
   waitlisted: {
     title: 'Nobody is in line',
-    message: 'When a seat frees, the first student in line gets it at once.',
+    message: 'A seat that frees goes to the first student here, unless a pending one registered before her.',
   },
   approved: { title: 'Nobody has a seat yet', message: 'Approve a pending registration to give her one.' },
   declined: { title: 'Nobody was declined', message: 'Registrations that you decline can be reopened here.' },
   withdrawn: { title: 'Nobody has withdrawn', message: 'Students who leave a program are listed here.' },
 };
 
-function describeStudent({ email, gradYear, verified }: QueueEntry): string {
-  const standing = [gradYear && `Class of ${gradYear}`, !verified && 'Not verified'].filter(Boolean);
-  return `${email}\n${standing.join(' · ')}`.trim();
-}
-
-function kindOf({ status, isMove }: Decision): ButtonProps['kind'] {
-  return status === 'approved' && !isMove ? 'primary' : 'secondary';
+function describeStudent(entry: QueueEntry): string {
+  const { email, gradYear, verified } = entry;
+  const facts = joinDetails(gradYear !== null && `Class of ${gradYear}`, !verified && 'Not verified');
+  return [email, facts, noteOn(entry)].filter(Boolean).join('\n');
 }
 
 interface Props {
@@ -89,19 +90,13 @@ export function QueueTable({ status, entries, isFiltered }: Props): ReactNode {
   const { columns, actionsWidth } = layouts[status];
   const { decide, dialog } = useDecide();
 
-  const buttons = (subjects: QueueEntry[], name: string): ReactNode =>
-    decisionsFor(subjects).map((decision) => (
-      <Button
-        key={decision.label}
-        compact
-        kind={kindOf(decision)}
-        label={decision.label}
-        fullLabel={`${decision.label} ${name}`}
-        disabled={kindOf(decision) === 'primary' && subjects.every(({ seatsLeft }) => seatsLeft === 0)}
-        onPress={() => decide(decision, subjects)}
-        needsNetwork
-      />
-    ));
+  const canVerify = status === 'approved' && entries.data?.some(({ verified }) => !verified);
+  const rowActions = (entry: QueueEntry): ReactNode => (
+    <>
+      {canVerify && !entry.verified && <VerifyButton id={entry.userId} name={entry.name} />}
+      <DecisionButtons entries={[entry]} name={entry.name} decide={decide} />
+    </>
+  );
 
   return (
     <>
@@ -118,10 +113,12 @@ export function QueueTable({ status, entries, isFiltered }: Props): ReactNode {
           href: ({ userId }) => `/console/people/${userId}`,
         }}
         columns={columns}
-        {...(actionsWidth > 0 && {
-          bulkActions: ({ selected }) => buttons(selected, 'selected'),
-          actions: { width: actionsWidth, cell: (entry) => buttons([entry], entry.name) },
-        })}
+        bulkActions={
+          status === 'withdrawn'
+            ? undefined
+            : ({ selected }) => <DecisionButtons entries={selected} name="selected" decide={decide} />
+        }
+        actions={{ width: actionsWidth + (canVerify ? verifyWidth : 0), cell: rowActions }}
       />
       {dialog}
     </>

@@ -4,10 +4,10 @@ import { type ReactNode, useState } from 'react';
 import { useWrite } from '#/api/hooks';
 import { sendInParts } from '#/api/send-in-parts';
 import { toast } from '#/platform/toast';
-import { ask } from '#/ui/ask';
 import { reportResults } from '#/ui/bulk';
 import type { Option } from '#/ui/chips';
 import { OptionDialog } from '#/ui/form/select-field';
+import { useChange } from '#/ui/use-change';
 import { cohortChoices, type Decision } from './decisions';
 
 const smallest: Option = { value: '', label: 'Smallest cohort', detail: 'Keeps the cohorts even' };
@@ -18,7 +18,7 @@ interface CohortQuestion {
   answer(option: Option | null): void;
 }
 
-interface Deciding {
+export interface Deciding {
   decide(decision: Decision, entries: QueueEntry[]): Promise<void>;
   dialog: ReactNode;
 }
@@ -27,6 +27,8 @@ interface Deciding {
 export function useDecide(): Deciding {
   const changeOne = useWrite('PATCH /enrollments/:id');
   const changeMany = useWrite('POST /enrollments/changes');
+  const askAndChangeOne = useChange('PATCH /enrollments/:id');
+  const askAndChangeMany = useChange('POST /enrollments/changes');
   const [question, setQuestion] = useState<CohortQuestion>();
 
   async function askForCohort(
@@ -50,17 +52,22 @@ export function useDecide(): Deciding {
     const { label, status, warning, done } = decision;
     const only = entries.length === 1 ? entries[0] : undefined;
     const title = `${label} ${only?.name ?? countOf(entries.length, 'student')}`;
-    if (warning && !(await ask({ title: `${title}?`, message: warning, action: label, destructive: true })))
-      return;
     const cohort = status === 'approved' ? await askForCohort(`${title} into`, decision, entries) : smallest;
     if (!cohort) return;
 
     const change = { status, cohortId: cohort.value };
+    const asked = warning && { title: `${title}?`, message: warning, action: label, destructive: true };
     if (only) {
-      await changeOne({ params: { id: only.id }, body: { ...change, version: only.version } });
-      return toast(`${only.name} ${done}`);
+      const call = { params: { id: only.id }, body: { ...change, version: only.version } };
+      const saved = await (asked ? askAndChangeOne(call, asked) : changeOne(call));
+      // A seat that was kept for her is hers as soon as she is waitlisted.
+      return toast(`${only.name} ${saved.status === status ? done : 'got the free seat'}`);
     }
-    reportResults(await sendInParts(entries, (ids) => changeMany({ body: { ...change, ids } })));
+    const send = (ids: string[]) =>
+      asked
+        ? askAndChangeMany({ body: { ...change, ids } }, asked)
+        : changeMany({ body: { ...change, ids } });
+    reportResults(await sendInParts(entries, send));
   }
 
   const dialog = question && (

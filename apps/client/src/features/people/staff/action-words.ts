@@ -1,11 +1,11 @@
 import type { BulkAction } from '@finlit/shared/people/bulk-actions';
 import type { User } from '@finlit/shared/profile/contract';
-import { ask } from '#/ui/ask';
+import type { ChangeQuestion } from '#/ui/use-change';
 
 interface Words {
   label: string;
   done: string;
-  /** What it affects. With this, staff are asked first. */
+  /** What it always does. The server adds what it does to these people. */
   effect?: string;
   destructive?: boolean;
 }
@@ -15,8 +15,6 @@ export const actionWords: Record<BulkAction, Words> = {
   graduate: {
     label: 'Graduate',
     done: 'Graduated',
-    effect:
-      'A student becomes an alumna. She keeps her cohorts and the programs that she finished, and gives up any other seat or waitlist place.',
   },
   suspend: {
     label: 'Suspend',
@@ -30,7 +28,7 @@ export const actionWords: Record<BulkAction, Words> = {
     label: 'Delete',
     done: 'Account deleted',
     effect:
-      "This erases the profile, enrollments, attendance and certificates, and gives any seat to the next student in line. Concerns about a person are kept. It can't be undone.",
+      "This erases the profile, enrollments, attendance and certificates. Concerns about a person are kept. It can't be undone.",
     destructive: true,
   },
 };
@@ -44,7 +42,7 @@ export const appliesTo: Record<BulkAction, (person: User) => boolean> = {
 };
 
 /** `whom` is a name, or a count such as "3 people". */
-export async function agreeTo(action: BulkAction, whom: string): Promise<boolean> {
+export function questionFor(action: BulkAction, whom: string): ChangeQuestion {
   const { label, effect, destructive } = actionWords[action];
-  return !effect || ask({ title: `${label} ${whom}?`, message: effect, action: label, destructive });
+  return { title: `${label} ${whom}?`, message: effect, action: label, destructive };
 }

@@ -2,19 +2,22 @@ import { type BulkAction, bulkActions } from '@finlit/shared/people/bulk-actions
 import type { User } from '@finlit/shared/profile/contract';
 import { countOf } from '@finlit/shared/text/counts';
 import type { ReactNode } from 'react';
-import { useWrite } from '#/api/hooks';
 import { sendInParts } from '#/api/send-in-parts';
 import { reportResults } from '#/ui/bulk';
 import { Button } from '#/ui/button';
 import type { Selected } from '#/ui/query-table';
-import { actionWords, agreeTo, appliesTo } from './action-words';
+import { useChange } from '#/ui/use-change';
+import { actionWords, appliesTo, questionFor } from './action-words';
 
 export function PeopleActions({ selected, clear }: Selected<User>): ReactNode {
-  const send = useWrite('POST /users/bulk');
+  const send = useChange('POST /users/bulk');
 
   async function act(action: BulkAction): Promise<void> {
-    if (!(await agreeTo(action, countOf(selected.length, 'person', 'people')))) return;
-    reportResults(await sendInParts(selected, (ids) => send({ body: { action, ids } })));
+    reportResults(
+      await sendInParts(selected, (ids) =>
+        send({ body: { action, ids } }, questionFor(action, countOf(ids.length, 'person', 'people'))),
+      ),
+    );
     clear();
   }
 

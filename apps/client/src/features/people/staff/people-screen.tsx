@@ -14,16 +14,16 @@ import { EmptyState } from '#/ui/empty-state';
 import { FilterBar, FilterMenu } from '#/ui/filter-bar';
 import { QueryTable } from '#/ui/query-table';
 import { Screen } from '#/ui/screen';
+import { AccountStatusBadge } from './account-status-badge';
 import { GraduateDialog } from './graduate-dialog';
 import { PeopleActions } from './people-actions';
 import { PersonDialog } from './person-dialog';
-import { StandingBadge } from './standing-badge';
 
 const columns: Column<User>[] = [
   { title: 'Role', share: 0.8, cell: ({ role }) => roleNames[role] },
   { title: 'School', share: 1.6, cell: ({ schoolName }) => schoolName ?? '', wideOnly: true },
   { title: 'Class', share: 0.6, cell: ({ gradYear }) => gradYear ?? '' },
-  { title: 'Status', share: 0.9, cell: (person) => <StandingBadge person={person} /> },
+  { title: 'Status', share: 0.9, cell: (person) => <AccountStatusBadge person={person} /> },
 ];
 
 const tabNames = { all: 'All', unverified: 'To verify', verified: 'Verified', suspended: 'Suspended' };
@@ -36,10 +36,28 @@ const emptyWords: Record<keyof typeof tabNames, typeof nobody> = {
   suspended: { title: 'Nobody is suspended', message: 'An account that you suspend can be restored here.' },
 };
 
+/** From the youngest who could have an account, back to long-ago graduates. */
+function nameClasses(): Record<string, string> {
+  const youngest = new Date().getFullYear() + 6;
+  const years = Array.from({ length: 30 }, (_, ago) => youngest - ago);
+  return Object.fromEntries(years.map((year) => [year, `Class of ${year}`]));
+}
+
 export function PeopleScreen(): ReactNode {
   const tabs = useTabs('standing', tabNames);
-  const filters = useFilters({ search: 'text', role: roleGroupNames, schoolId: 'text' });
-  const query = { ...filters.values, standing: tabs.value === 'all' ? undefined : tabs.value };
+  const classNames = nameClasses();
+  const filters = useFilters({
+    search: 'text',
+    role: roleGroupNames,
+    schoolId: 'text',
+    gradYear: classNames,
+  });
+  const { gradYear } = filters.values;
+  const query = {
+    ...filters.values,
+    gradYear: gradYear ? Number(gradYear) : undefined,
+    standing: tabs.value === 'all' ? undefined : tabs.value,
+  };
   const people = useList('GET /users', { query }, { keepPrevious: true });
   const [dialog, setDialog] = useState<'add' | 'graduate' | null>(null);
 
@@ -59,6 +77,7 @@ export function PeopleScreen(): ReactNode {
       >
         <FilterMenu {...filters.field('role')} label="Role" options={optionsOf(roleGroupNames)} />
         <SchoolFilter {...filters.field('schoolId')} />
+        <FilterMenu {...filters.field('gradYear')} label="Class" options={optionsOf(classNames).reverse()} />
       </FilterBar>
       <QueryTable
         label="People"

@@ -1,12 +1,12 @@
 import { type BulkAction, bulkActions } from '@finlit/shared/people/bulk-actions';
 import type { User } from '@finlit/shared/profile/contract';
 import type { ReactNode } from 'react';
-import { useWrite } from '#/api/hooks';
 import { toast } from '#/platform/toast';
 import { Button, type ButtonProps } from '#/ui/button';
 import { ListRow, Section } from '#/ui/list';
 import { goBack } from '#/ui/screen';
-import { actionWords, agreeTo, appliesTo } from './action-words';
+import { useChange } from '#/ui/use-change';
+import { actionWords, appliesTo, questionFor } from './action-words';
 
 export function ActionButton({
   action,
@@ -14,11 +14,10 @@ export function ActionButton({
   kind,
 }: { action: BulkAction; person: User } & Pick<ButtonProps, 'kind'>): ReactNode {
   const { label, done, destructive } = actionWords[action];
-  const send = useWrite(action === 'delete' ? 'DELETE /users/:id' : `POST /users/:id/${action}`);
+  const send = useChange(action === 'delete' ? 'DELETE /users/:id' : `POST /users/:id/${action}`);
 
   async function act(): Promise<void> {
-    if (!(await agreeTo(action, person.name))) return;
-    await send({ params: { id: person.id } });
+    await send({ params: { id: person.id } }, questionFor(action, person.name));
     toast(done);
     if (action === 'delete') goBack('/console/people');
   }

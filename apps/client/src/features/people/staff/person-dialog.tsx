@@ -4,7 +4,7 @@ import {
   personChanges,
   personInput,
 } from '@finlit/shared/people/inputs';
-import { type Role, roleNames } from '@finlit/shared/people/roles';
+import { type Role, roleNames, staffWarning } from '@finlit/shared/people/roles';
 import type { User } from '@finlit/shared/profile/contract';
 import type { ReactNode } from 'react';
 import { useWrite } from '#/api/hooks';
@@ -18,17 +18,7 @@ import { FieldRow, FormDialog } from '#/ui/form/form-parts';
 import { TextField } from '#/ui/form/text-field';
 import { useForm } from '#/ui/form/use-form';
 import { Notice } from '#/ui/status';
-import { actionWords } from './action-words';
-
-function describeRoleChange(from: Role | undefined, to: Role | undefined): string | undefined {
-  if (from === to) return undefined;
-  if (to === 'staff')
-    return "Staff can see and change everyone's records, including students' ages and concerns.";
-  if (from === 'student')
-    return to === 'alumna' ? actionWords.graduate.effect : 'She gives up her seats and waitlist places.';
-  if (from === 'staff') return 'She loses the console at once.';
-  return from && to === 'student' ? 'She leaves any cohort where she holds no seat.' : undefined;
-}
+import { useChange } from '#/ui/use-change';
 
 function valuesOf({
   name,
@@ -66,13 +56,16 @@ interface Props {
 export function PersonDialog({ person, suggestedRole = 'student', onSaved, onClose }: Props): ReactNode {
   const isSelf = useMe().id === person?.id;
   const add = useWrite('POST /users');
-  const edit = useWrite('PATCH /users/:id');
+  const edit = useChange('PATCH /users/:id');
   const form = useForm<PersonChanges>({
     schema: person ? personChanges : personInput,
     initial: person ? valuesOf(person) : { name: '', email: '', role: suggestedRole },
     async onSubmit(body, changes) {
       const saved = await (person
-        ? edit({ params: { id: person.id }, body: changes })
+        ? edit(
+            { params: { id: person.id }, body: changes },
+            { title: `Save changes to ${person.name}?`, action: 'Save changes' },
+          )
         : add({ body: body as PersonInput }));
       toast(person ? 'Person saved' : 'Person added');
       onSaved?.(saved);
@@ -80,7 +73,6 @@ export function PersonDialog({ person, suggestedRole = 'student', onSaved, onClo
     },
   });
   const { role } = form.values;
-  const warning = describeRoleChange(person?.role, role);
   const wentToSchool = role === 'student' || role === 'alumna';
 
   return (
@@ -100,7 +92,7 @@ export function PersonDialog({ person, suggestedRole = 'student', onSaved, onClo
         }
       />
       {!isSelf && <ChoiceField {...form.field('role')} label="Role" options={optionsOf(roleNames)} />}
-      {warning && <Notice status="warning">{warning}</Notice>}
+      {!person && role === 'staff' && <Notice status="warning">{staffWarning}</Notice>}
       {wentToSchool && (
         <FieldRow>
           <SchoolField

@@ -4,24 +4,24 @@ import { formatDay } from '@finlit/shared/time/format';
 import { useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
-import { useList, useRead } from '#/api/hooks';
+import { useRead } from '#/api/hooks';
 import { useMe } from '#/api/me';
 import { RecentActivity } from '#/features/audit/staff/recent-activity';
-import { StatusBadge } from '#/features/enrollment/standing';
+import { PersonRegistrations } from '#/features/enrollment/staff/person-registrations';
 import { PersonFacts } from '#/features/profile/person-facts';
 import { ClearancePanel } from '#/features/safeguarding/staff/clearance-panel';
 import { deviceDay } from '#/platform/time-zone';
 import { Button } from '#/ui/button';
 import { Columns, Stack } from '#/ui/layout';
-import { Fact, ListRow, Section } from '#/ui/list';
+import { Fact, Section } from '#/ui/list';
 import { QueryView } from '#/ui/query-view';
 import { Screen } from '#/ui/screen';
 import { Notice } from '#/ui/status';
+import { AccountStatusBadge } from './account-status-badge';
 import { AccountActions, ActionButton } from './person-actions';
 import { PersonDialog } from './person-dialog';
-import { StandingBadge } from './standing-badge';
 
-function StandingNotice({ person }: { person: User }): ReactNode {
+function AccountStatusNotice({ person }: { person: User }): ReactNode {
   if (person.suspended) {
     return (
       <Notice
@@ -44,43 +44,21 @@ function StandingNotice({ person }: { person: User }): ReactNode {
   );
 }
 
-function Enrollments({ id }: { id: string }): ReactNode {
-  const enrollments = useList('GET /enrollments', { query: { userId: id } });
-  if (enrollments.data?.length === 0) return null;
-  return (
-    <Section title="Programs">
-      <QueryView query={enrollments} skeletonRows={1}>
-        {(items) =>
-          items.map(({ id, programId, programTitle, term, cohortName, status }) => (
-            <ListRow
-              key={id}
-              title={programTitle}
-              detail={cohortName ? `${term} · ${cohortName}` : term}
-              href={`/console/programs/${programId}`}
-              trailing={<StatusBadge status={status} />}
-            />
-          ))
-        }
-      </QueryView>
-    </Section>
-  );
-}
-
 function PersonRecord({ person }: { person: User }): ReactNode {
   const isSelf = useMe().id === person.id;
   return (
     <>
-      <StandingNotice person={person} />
+      <AccountStatusNotice person={person} />
       <Columns>
         <Stack gap="xl">
           <Section title="Details">
             <Fact label="Status">
-              <StandingBadge person={person} />
+              <AccountStatusBadge person={person} />
             </Fact>
             <PersonFacts person={person} />
             <Fact label="Added">{formatDay(deviceDay(person.createdAt))}</Fact>
           </Section>
-          <Enrollments id={person.id} />
+          <PersonRegistrations userId={person.id} />
         </Stack>
         <Stack gap="xl">
           {person.role !== 'student' && <ClearancePanel userId={person.id} />}

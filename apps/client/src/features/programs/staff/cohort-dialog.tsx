@@ -1,15 +1,14 @@
 import type { Program } from '@finlit/shared/programs/contract';
 import { cohortInput } from '@finlit/shared/programs/inputs';
-import { countOf } from '@finlit/shared/text/counts';
 import type { ReactNode } from 'react';
 import { request } from '#/api/client';
 import { useWrite } from '#/api/hooks';
 import { toast } from '#/platform/toast';
-import { ask, tell } from '#/ui/ask';
 import { Button } from '#/ui/button';
 import { FormDialog } from '#/ui/form/form-parts';
 import { TextField } from '#/ui/form/text-field';
 import { useForm } from '#/ui/form/use-form';
+import { useChange } from '#/ui/use-change';
 
 export type CohortSummary = Program['cohorts'][number];
 
@@ -23,7 +22,7 @@ interface Props {
 export function CohortDialog({ program, cohort, onClose }: Props): ReactNode {
   const add = useWrite('POST /programs/:id/cohorts');
   const rename = useWrite('PATCH /cohorts/:id');
-  const remove = useWrite('DELETE /cohorts/:id');
+  const remove = useChange('DELETE /cohorts/:id');
   const form = useForm({
     schema: cohortInput,
     initial: { name: cohort?.name ?? `Cohort ${program.cohorts.length + 1}`, version: cohort?.version },
@@ -37,21 +36,12 @@ export function CohortDialog({ program, cohort, onClose }: Props): ReactNode {
     },
   });
 
-  async function archive({ id, name, studentCount }: CohortSummary): Promise<void> {
-    if (studentCount > 0)
-      return tell(
-        'It still has students',
-        `Move its ${countOf(studentCount, 'student')} to another cohort first.`,
-      );
-    const agreed = await ask({
-      title: `Archive ${name}?`,
-      message:
-        "Its coming sessions are cancelled, and its volunteers and graduates stop seeing it. Past attendance is kept. This can't be undone.",
-      action: 'Archive cohort',
-      destructive: true,
-    });
-    if (!agreed) return;
-    await remove({ params: { id } });
+  async function archive({ id, name }: CohortSummary): Promise<void> {
+    const message = "Past attendance is kept. This can't be undone.";
+    await remove(
+      { params: { id } },
+      { title: `Archive ${name}?`, message, action: 'Archive cohort', destructive: true },
+    );
     toast('Cohort archived');
     onClose();
   }

@@ -10,8 +10,9 @@ import { describeFailure } from '#/api/failure';
 import { type Loaded, useList, useWrite } from '#/api/hooks';
 import { usePeopleOptions } from '#/features/people/person-field';
 import { PersonDialog } from '#/features/people/staff/person-dialog';
+import { VerifyButton } from '#/features/people/staff/verify-button';
 import { toast } from '#/platform/toast';
-import { ask, tell } from '#/ui/ask';
+import { tell } from '#/ui/ask';
 import { Button } from '#/ui/button';
 import type { Option } from '#/ui/chips';
 import { OptionDialog } from '#/ui/form/select-field';
@@ -21,6 +22,7 @@ import { QueryView } from '#/ui/query-view';
 import { SearchBox } from '#/ui/search-box';
 import { Badge } from '#/ui/status';
 import { Text } from '#/ui/text';
+import { useChange } from '#/ui/use-change';
 import type { CohortSummary } from './cohort-dialog';
 
 const useAdultOptions = (search: string): Loaded<Option[]> =>
@@ -47,7 +49,7 @@ export function CohortMembers({
     { keepPrevious: search !== '' },
   );
   const put = useWrite('PUT /cohorts/:id/members/:userId');
-  const remove = useWrite('DELETE /cohorts/:id/members/:userId');
+  const remove = useChange('DELETE /cohorts/:id/members/:userId');
   const otherCohorts = program.cohorts
     .filter(({ id }) => id !== cohort.id)
     .map(({ id, name, studentCount }) => ({
@@ -65,13 +67,11 @@ export function CohortMembers({
     );
   }
 
-  async function takeOut({ id, name, role }: ProgramMember): Promise<void> {
-    const message =
-      role === 'student'
-        ? 'She loses her seat in the program and is told. The seat goes to the next student in line.'
-        : "She will no longer see this cohort's list. Sessions that she teaches stay hers until you change them.";
-    if (!(await ask({ title: `Remove ${name}?`, message, action: 'Remove', destructive: true }))) return;
-    await remove({ params: { id: cohort.id, userId: id } });
+  async function takeOut({ id, name }: ProgramMember): Promise<void> {
+    await remove(
+      { params: { id: cohort.id, userId: id } },
+      { title: `Remove ${name}?`, action: 'Remove', destructive: true },
+    );
     toast(`${name} removed`);
   }
 
@@ -85,6 +85,7 @@ export function CohortMembers({
       trailing={!member.verified && <Badge label="Not verified" status="warning" />}
       actions={
         <>
+          {!member.verified && <VerifyButton id={member.id} name={member.name} />}
           {member.role === 'student' && otherCohorts.length > 0 && (
             <Button
               kind="quiet"

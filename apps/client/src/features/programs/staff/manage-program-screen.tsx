@@ -4,19 +4,21 @@ import { useLocalSearchParams } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
-import { useRead, useWrite } from '#/api/hooks';
+import { useRead } from '#/api/hooks';
+import { toast } from '#/platform/toast';
 import { Button } from '#/ui/button';
-import { DeleteButton } from '#/ui/delete-button';
 import { BrandPanel, Figure } from '#/ui/figures';
 import { Columns, Row, Stack } from '#/ui/layout';
 import { Fact, Section } from '#/ui/list';
 import { QueryView } from '#/ui/query-view';
 import { goBack, Screen } from '#/ui/screen';
 import { Badge, Notice } from '#/ui/status';
+import { useChange } from '#/ui/use-change';
 import { availability, formatDates } from '../wording';
 import { CohortsSection } from './cohorts-section';
 import { CopyDialog } from './copy-dialog';
 import { JoinLink } from './join-link';
+import { JoinDialog, SameTitleNotice, useSiblings } from './join-programs';
 import { EditProgramDialog } from './program-dialogs';
 import { StillToDo } from './still-to-do';
 
@@ -74,31 +76,24 @@ function Details({ program }: Props): ReactNode {
   );
 }
 
-function ArchiveButton({ program }: Props): ReactNode {
-  const { id, title, ended, capacity, seatsLeft, pendingCount, waitlistCount } = program;
-  const remove = useWrite('DELETE /programs/:id');
+function ArchiveButton({ program: { id, title } }: Props): ReactNode {
+  const archive = useChange('DELETE /programs/:id');
 
-  const students = countOf(capacity - seatsLeft + pendingCount + waitlistCount, 'student');
-  const effect = ended
-    ? 'Its members will stop seeing their cohort.'
-    : `Its coming sessions are cancelled, and the ${students} in it or waiting for it will be told.`;
-  const message = `${effect} Past attendance is kept. This can't be undone.`;
-
-  return (
-    <Row>
-      <DeleteButton
-        compact
-        label="Archive program"
-        question={{ title: `Archive ${title}?`, message, action: 'Archive program' }}
-        remove={() => remove({ params: { id } })}
-        done="Program archived"
-        onDone={() => goBack('/console/programs')}
-      />
-    </Row>
-  );
+  async function press(): Promise<void> {
+    const message = "Past attendance is kept for the report. This can't be undone.";
+    await archive(
+      { params: { id } },
+      { title: `Archive ${title}?`, message, action: 'Archive program', destructive: true },
+    );
+    toast('Program archived');
+    goBack('/console/programs');
+  }
+  return <Button kind="danger" compact label="Archive program" onPress={press} needsNetwork />;
 }
 
 function Overview({ program }: Props): ReactNode {
+  const siblings = useSiblings(program);
+  const [isJoining, setJoining] = useState(false);
   if (program.archived) {
     return (
       <>
@@ -112,15 +107,28 @@ function Overview({ program }: Props): ReactNode {
   return (
     <>
       <Totals program={program} />
+      <SameTitleNotice program={program} siblings={siblings} onJoin={() => setJoining(true)} />
       {!program.ended && <StillToDo program={program} />}
       <Columns shares={[3, 2]}>
         <CohortsSection program={program} />
         <Stack gap="xl">
-          {!program.ended && <JoinLink program={program} />}
+          {!program.ended && !program.schoolArchived && <JoinLink program={program} />}
           <Details program={program} />
-          <ArchiveButton program={program} />
+          <Row wrap>
+            {siblings.length > 0 && (
+              <Button
+                kind="secondary"
+                compact
+                label="Join with another"
+                onPress={() => setJoining(true)}
+                needsNetwork
+              />
+            )}
+            <ArchiveButton program={program} />
+          </Row>
         </Stack>
       </Columns>
+      {isJoining && <JoinDialog program={program} siblings={siblings} onClose={() => setJoining(false)} />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { Invitation } from '@finlit/shared/programs/contract';
+import type { Program } from '@finlit/shared/programs/contract';
 import type { PublicConfig } from '@finlit/shared/sign-in/contract';
 import { escapeHtml } from '@finlit/shared/text/html';
 import { encode } from 'uqr';
@@ -17,7 +17,7 @@ export function drawQrCode(text: string): { size: number; path: string } {
 
 type Config = Pick<PublicConfig, 'publicUrl' | 'organizationName'>;
 
-export function joinLinkOf({ id }: Invitation, { publicUrl }: Config): string {
+export function joinLinkOf({ id }: Program, { publicUrl }: Config): string {
   return `${publicUrl}/join/${id}`;
 }
 
@@ -40,7 +40,7 @@ const styles = `
   .wordy h2 { font-size: 16pt }
   .wordy svg { width: 80mm }`;
 
-function sheet(program: Invitation, config: Config): string {
+function sheet(program: Program, config: Config): string {
   const link = joinLinkOf(program, config);
   const { size, path } = drawQrCode(link);
   const isWordy = program.title.length + program.schoolName.length > 70;
@@ -58,7 +58,7 @@ function sheet(program: Invitation, config: Config): string {
 }
 
 /** One sheet for each program, on Letter or A4. */
-export function printPosters(programs: readonly Invitation[], config: Config): Promise<void> {
+export function printPosters(programs: readonly Program[], config: Config): Promise<void> {
   const sheets = programs.map((program) => sheet(program, config)).join('');
   return printPage(
     `<!doctype html><html lang="en"><meta charset="utf-8"><title>Join posters</title><style>${styles}</style><body>${sheets}</body></html>`,

@@ -12,6 +12,7 @@ import { FieldRow, FormDialog } from '#/ui/form/form-parts';
 import { TextField } from '#/ui/form/text-field';
 import { Toggle } from '#/ui/form/toggles';
 import { type Form, useForm } from '#/ui/form/use-form';
+import { useChange } from '#/ui/use-change';
 
 function DetailFields({
   field,
@@ -79,12 +80,15 @@ export function AddProgramDialog({ onClose }: { onClose(): void }): ReactNode {
 
 export function EditProgramDialog({ program, onClose }: { program: Program; onClose(): void }): ReactNode {
   const { id, title, term, description, capacity, registrationOpen, startDate, endDate, version } = program;
-  const save = useWrite('PATCH /programs/:id');
+  const save = useChange('PATCH /programs/:id');
   const form = useForm({
     schema: programChanges,
     initial: { title, term, description, capacity, registrationOpen, startDate, endDate, version },
     async onSubmit(_, changes) {
-      await save({ params: { id }, body: changes });
+      await save(
+        { params: { id }, body: changes },
+        { title: `Save changes to ${title}?`, action: 'Save changes' },
+      );
       toast('Program saved');
       onClose();
     },

@@ -19,6 +19,7 @@ import { Badge } from '#/ui/status';
 import { availability, formatDates } from '../wording';
 import { ProgramActions } from './program-actions';
 import { AddProgramDialog } from './program-dialogs';
+import { RenameTermDialog } from './rename-term-dialog';
 
 const periodNames: Record<ProgramPeriod, string> = {
   current: 'Now and next',
@@ -53,15 +54,17 @@ export function ProgramsTableScreen(): ReactNode {
   const filters = useFilters({ search: 'text', schoolId: 'text' });
   const query = { ...filters.values, period: tabs.value };
   const programs = useList('GET /programs', { query }, { keepPrevious: true });
-  const [isAdding, setAdding] = useState(false);
+  const [dialog, setDialog] = useState<'add' | 'rename'>();
+  const close = (): void => setDialog(undefined);
 
+  const actions = (
+    <>
+      <Button kind="secondary" label="Rename a term" onPress={() => setDialog('rename')} needsNetwork />
+      <Button icon={Plus} label="Add program" onPress={() => setDialog('add')} needsNetwork />
+    </>
+  );
   return (
-    <Screen
-      title="Programs"
-      width="wide"
-      back="/console"
-      actions={<Button icon={Plus} label="Add program" onPress={() => setAdding(true)} needsNetwork />}
-    >
+    <Screen title="Programs" width="wide" back="/console" actions={actions}>
       <Segments label="Which programs" {...tabs} />
       <FilterBar
         filters={filters}
@@ -85,7 +88,8 @@ export function ProgramsTableScreen(): ReactNode {
         columns={columns}
         bulkActions={tabs.value === 'current' ? (selection) => <ProgramActions {...selection} /> : undefined}
       />
-      {isAdding && <AddProgramDialog onClose={() => setAdding(false)} />}
+      {dialog === 'add' && <AddProgramDialog onClose={close} />}
+      {dialog === 'rename' && <RenameTermDialog onClose={close} />}
     </Screen>
   );
 }

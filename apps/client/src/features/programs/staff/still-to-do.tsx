@@ -7,7 +7,7 @@ import { Notice } from '#/ui/status';
 
 /** What a program still lacks before students can use it. */
 export function StillToDo({ program }: { program: ProgramDetail }): ReactNode {
-  const { id, sessionCount, registrationOpen } = program;
+  const { id, sessionCount, registrationOpen, schoolArchived } = program;
   const save = useWrite('PATCH /programs/:id');
 
   async function open(): Promise<void> {
@@ -31,7 +31,21 @@ export function StillToDo({ program }: { program: ProgramDetail }): ReactNode {
           }
         />
       )}
-      {!registrationOpen && (
+      {schoolArchived && (
+        <Notice
+          status="neutral"
+          title="Students can't register while its school is archived"
+          action={
+            <Button
+              kind="secondary"
+              compact
+              label="See archived schools"
+              href="/console/schools?view=archived"
+            />
+          }
+        />
+      )}
+      {!registrationOpen && !schoolArchived && (
         <Notice
           status="neutral"
           title="Students can't register while registration is closed"

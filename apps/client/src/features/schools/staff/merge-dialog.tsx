@@ -1,41 +1,41 @@
 import type { School } from '@finlit/shared/schools/contract';
 import { mergeInput } from '@finlit/shared/schools/inputs';
 import type { ReactNode } from 'react';
-import { useRead, useWrite } from '#/api/hooks';
+import { useRead } from '#/api/hooks';
 import { toast } from '#/platform/toast';
 import { FormDialog } from '#/ui/form/form-parts';
+import { Toggle } from '#/ui/form/toggles';
 import { useForm } from '#/ui/form/use-form';
-import { QueryView } from '#/ui/query-view';
-import { Notice } from '#/ui/status';
+import { useChange } from '#/ui/use-change';
 import { SchoolField } from '../school-field';
 import { ClockTimesField } from './clock-times-field';
-import { describeUsage } from './use-remove-school';
 
 export function MergeDialog({ school, onClose }: { school: School; onClose(): void }): ReactNode {
-  const params = { id: school.id };
-  const usage = useRead('GET /schools/:id/usage', { params });
-  const merge = useWrite('POST /schools/:id/merge');
+  const merge = useChange('POST /schools/:id/merge');
   const form = useForm({
     schema: mergeInput,
-    initial: { intoId: '' },
+    initial: { intoId: '', joinPrograms: false },
     async onSubmit(body) {
-      toast(`Merged into ${(await merge({ params, body })).label}`);
+      const question = { title: `Merge ${school.label}?`, action: 'Merge schools', destructive: true };
+      toast(`Merged into ${(await merge({ params: { id: school.id }, body }, question)).label}`);
       onClose();
     },
   });
   const { intoId = '' } = form.values;
   const kept = useRead('GET /schools/:id', { params: { id: intoId } }, { enabled: intoId !== '' }).data;
   return (
-    <FormDialog title={`Merge ${school.label}`} form={form} submitLabel="Merge schools" onClose={onClose}>
-      <SchoolField {...form.field('intoId')} label="School to keep" />
+    <FormDialog title={`Merge ${school.label}`} form={form} submitLabel="Continue" onClose={onClose}>
+      <SchoolField
+        {...form.field('intoId')}
+        label="School to keep"
+        hint="Its name and time zone stay. You'll see what moves before anything does."
+      />
       {kept && kept.timeZone !== school.timeZone && <ClockTimesField {...form.field('keepClockTimes')} />}
-      <QueryView query={usage} skeletonRows={1}>
-        {(counts) => (
-          <Notice status="warning" title="This can't be undone">
-            {`${describeUsage(counts)} will move to the school that you keep, and take its time zone. ${school.label} will be removed.`}
-          </Notice>
-        )}
-      </QueryView>
+      <Toggle
+        {...form.field('joinPrograms')}
+        label="Join matching programs"
+        hint="If both schools run the same program in one term, make it one. Otherwise they stay apart, with different titles."
+      />
     </FormDialog>
   );
 }

@@ -48,14 +48,7 @@ export function SchoolDialog({ school, onSaved, onClose }: Props): ReactNode {
   });
 
   const deleteButton = school && (
-    <Button
-      kind="danger"
-      label="Delete"
-      needsNetwork
-      onPress={async () => {
-        if (await remove(school)) onClose();
-      }}
-    />
+    <Button kind="danger" label="Delete" needsNetwork onPress={() => remove(school).then(onClose)} />
   );
   return (
     <FormDialog

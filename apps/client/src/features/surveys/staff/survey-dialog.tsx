@@ -13,7 +13,7 @@ import { FormDialog } from '#/ui/form/form-parts';
 import { TextField } from '#/ui/form/text-field';
 import { Toggle } from '#/ui/form/toggles';
 import { useForm } from '#/ui/form/use-form';
-import { ListRow, Section } from '#/ui/list';
+import { Fact, ListRow, Section } from '#/ui/list';
 import { QuestionsEditor } from './questions-editor';
 import { audienceNames } from './wording';
 
@@ -98,7 +98,8 @@ export function SurveyDialog({ survey, copyOf, onClose }: Editing & { onClose():
       {isDraft && (
         <ChoiceField label="Who answers" options={optionsOf(audienceNames)} {...form.field('audience')} />
       )}
-      {isForStudents && (
+      {!isDraft && isForStudents && <Fact label="Term">{survey.term}</Fact>}
+      {isDraft && isForStudents && (
         <TermField hint="Approved students in this term's programs are asked." {...form.field('term')} />
       )}
       {isDraft && isForStudents && (

@@ -4,11 +4,10 @@ import { formatCount } from '@finlit/shared/text/counts';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
-import { useList, useWrite } from '#/api/hooks';
+import { useList } from '#/api/hooks';
 import { ExportButton } from '#/features/exports/export-button';
 import { toast } from '#/platform/toast';
 import { useFilters } from '#/ui/address';
-import { ask } from '#/ui/ask';
 import { Button } from '#/ui/button';
 import type { Column } from '#/ui/data-table';
 import { EmptyState } from '#/ui/empty-state';
@@ -16,6 +15,7 @@ import { FilterBar } from '#/ui/filter-bar';
 import { QueryTable } from '#/ui/query-table';
 import { Screen } from '#/ui/screen';
 import { Badge } from '#/ui/status';
+import { useChange } from '#/ui/use-change';
 import { type Editing, SurveyDialog } from './survey-dialog';
 import { stageWords } from './wording';
 
@@ -33,7 +33,7 @@ const columns: Column<Survey>[] = [
 ];
 
 function SurveyActions({ survey, onCopy }: { survey: Survey; onCopy(): void }): ReactNode {
-  const advance = useWrite('POST /surveys/:id/stage');
+  const advance = useChange('POST /surveys/:id/stage');
   const { step } = stageWords(survey);
   const stage = nextStage(survey);
   const name = `${survey.title}, ${survey.term ?? 'alumnae'}`;
@@ -49,8 +49,8 @@ function SurveyActions({ survey, onCopy }: { survey: Survey; onCopy(): void }): 
       label={step.action}
       fullLabel={`${step.action}: ${name}`}
       onPress={async () => {
-        if (!(await ask({ title: name, ...step }))) return;
-        toast(stageWords(await advance({ params: { id: survey.id }, body: { stage } })).label);
+        const call = { params: { id: survey.id }, body: { stage } };
+        toast(stageWords(await advance(call, { title: name, cancel: 'Not yet', ...step })).label);
       }}
     />
   );

@@ -13,7 +13,7 @@ interface StageWords {
 
 const close = {
   action: 'Close survey',
-  message: 'Nobody else can answer, and its totals join the impact report. It cannot be opened again.',
+  message: 'Nobody else can answer, and it cannot be opened again.',
 };
 
 const forStudents: Record<Stage, StageWords> = {

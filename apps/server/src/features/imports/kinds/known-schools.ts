@@ -3,6 +3,7 @@ import { toNameKey } from '@finlit/shared/text/search';
 import type { Selectable } from 'kysely';
 import type { Database } from '../../../db/tables';
 import type { SchoolsTable } from '../../../db/tables/people';
+import { readFormerSchools } from '../../schools/public';
 import { readAll } from '../importer';
 import { idKey, quote, RowProblem } from '../reading/values';
 
@@ -10,10 +11,16 @@ export type KnownSchool = Selectable<SchoolsTable>;
 
 export async function readSchools(
   db: Database,
-): Promise<{ all: KnownSchool[]; byExternalId: Map<string, KnownSchool> }> {
+): Promise<{ all: KnownSchool[]; byExternalId: Map<string, KnownSchool>; merged: KnownSchool[] }> {
   const all = await readAll(db.selectFrom('schools').selectAll());
+  // A school that was merged away stands here as the kept one, under its own name, city and outside id.
+  const former = groupBy(await readFormerSchools(db), ({ schoolId }) => schoolId);
+  const merged = all.flatMap((kept) =>
+    (former.get(kept.id) ?? []).map(({ name, city, externalId }) => ({ ...kept, name, city, externalId })),
+  );
   return {
     all,
+    merged,
     byExternalId: new Map(
       all.flatMap((school) => (school.externalId ? [[idKey(school.externalId), school]] : [])),
     ),
@@ -38,6 +45,23 @@ function indexByLabel(schools: KnownSchool[]): Map<string, { school: KnownSchool
   return groupBy(keyed, ({ key }) => key);
 }
 
+export function mergedFinder(merged: KnownSchool[]) {
+  const byId = groupBy(
+    merged.filter(({ externalId }) => externalId),
+    ({ externalId }) => idKey(externalId ?? ''),
+  );
+  const byName = groupBy(merged, ({ name }) => toNameKey(name));
+  const byLabel = indexByLabel(merged);
+  return {
+    withId: (externalId: string): KnownSchool | undefined => byId.get(idKey(externalId))?.[0],
+    named(text: string): KnownSchool[] {
+      if (merged.length === 0) return [];
+      const key = toNameKey(text);
+      return byName.get(key) ?? byLabel.get(key)?.map(({ school }) => school) ?? [];
+    },
+  };
+}
+
 interface SchoolFinder {
   /** The school that a row names. Among namesakes her own wins, and then a `likely` one. */
   find(clues: SchoolClues, ownId: string | null | undefined): string | undefined;
@@ -45,7 +69,8 @@ interface SchoolFinder {
 }
 
 export async function schoolFinder(db: Database, likely: (id: string) => boolean): Promise<SchoolFinder> {
-  const { all, byExternalId } = await readSchools(db);
+  const { all, byExternalId, merged } = await readSchools(db);
+  const findMerged = mergedFinder(merged);
   const byName = groupBy(all, ({ name }) => toNameKey(name));
   let byLabel: ReturnType<typeof indexByLabel> | undefined;
 
@@ -58,7 +83,8 @@ export async function schoolFinder(db: Database, likely: (id: string) => boolean
   }
 
   const find: SchoolFinder['find'] = ({ school, schoolCity, schoolExternalId }, ownId) => {
-    const holder = byExternalId.get(idKey(schoolExternalId ?? school ?? ''));
+    const outsideId = schoolExternalId ?? school ?? '';
+    const holder = byExternalId.get(idKey(outsideId)) ?? findMerged.withId(outsideId);
     if (holder && (holder.archivedAt === null || holder.id === ownId)) return holder.id;
     if (schoolExternalId && !school)
       throw new RowProblem(
@@ -66,9 +92,10 @@ export async function schoolFinder(db: Database, likely: (id: string) => boolean
       );
     if (!school) return undefined;
 
-    const named = findNamed(school).filter(
+    const matches = [...findNamed(school), ...findMerged.named(school)].filter(
       ({ city }) => !schoolCity || toNameKey(city) === toNameKey(schoolCity),
     );
+    const named = matches.filter(({ id }, index) => matches.findIndex((other) => other.id === id) === index);
     const listed = named.filter(({ archivedAt, active }) => archivedAt === null && active);
     // She may stay at a school that is archived or unconfirmed, though nobody is moved to one.
     const own = named.find(({ id }) => id === ownId);

@@ -6,7 +6,7 @@ import { createSchools, updateSchools } from '../../schools/public';
 import { changesTo, describeChanges, type Importer, inSteps, keyOf, missingColumn } from '../importer';
 import { fieldsOf } from '../reading/columns';
 import { checkRow, idKey, RowProblem, readId, readTimeZone, tidyCase } from '../reading/values';
-import { type KnownSchool, readSchools } from './known-schools';
+import { type KnownSchool, mergedFinder, readSchools } from './known-schools';
 
 type Input = Omit<SchoolInput, 'timeZone'> & { timeZone?: string };
 
@@ -38,7 +38,8 @@ export const schoolsImporter: Importer<'schools', Input> = {
   }),
 
   async plan(entries, { db, now, options, findings }) {
-    const { all, byExternalId } = await readSchools(db);
+    const { all, byExternalId, merged } = await readSchools(db);
+    const findMerged = mergedFinder(merged);
     const byPlace = groupBy(all, placeOf);
     const claimed = new Set<string>();
     const additions: SchoolInput[] = [];
@@ -56,8 +57,21 @@ export const schoolsImporter: Importer<'schools', Input> = {
       return listed.length > 0 ? listed : (live.length > 0 ? live : namesakes).slice(0, 1);
     }
 
+    /** The row of a school that was merged away neither brings it back nor renames the one that was kept. */
+    function findKept(input: Input, match: KnownSchool | undefined): KnownSchool | undefined {
+      if (match && placeOf(match) === placeOf(input)) return undefined;
+      const kept =
+        findMerged.withId(input.externalId ?? '') ??
+        findMerged
+          .named(input.name)
+          .find((old) => placeOf(old) === placeOf(input) && !(old.externalId && input.externalId));
+      return match && match.id !== kept?.id ? undefined : kept;
+    }
+
     findings.sift(entries, ({ row, input }) => {
       const [school, rival] = findMatches(input);
+      const kept = findKept(input, school);
+      if (kept) return findings.record(row, input.name, 'unchanged', `Merged into ${kept.label}`);
       if (!school) {
         const timeZone = input.timeZone ?? options.timeZone;
         if (!timeZone)

@@ -17,17 +17,24 @@ export function StatusBadge({ status }: { status: EnrollmentStatus }): ReactNode
 }
 
 /** What her status means for her, in a sentence. */
-export function explainStanding({ status, waitlistPlace, cohortName, programEnded }: Enrollment): string {
-  if (status === 'approved')
-    return programEnded ? `You were in ${cohortName}.` : `You have a seat in ${cohortName}.`;
+export function explainStatus({
+  status,
+  placeInLine,
+  cohortName,
+  programEnded,
+  verified,
+}: Enrollment): string {
   if (status === 'declined') return "We can't offer you a seat this time. Program staff can tell you more.";
   if (status === 'withdrawn') return 'You left this program.';
-  if (programEnded) return 'This program has ended.';
-  if (status === 'pending')
-    return "Program staff are looking at your registration. We'll tell you when they decide.";
-  return waitlistPlace === 1
-    ? "You're number 1 in line. The next seat that opens is yours."
-    : `You're number ${waitlistPlace} in line. We'll tell you when a seat opens for you.`;
+  if (programEnded) return status === 'approved' ? `You were in ${cohortName}.` : 'This program has ended.';
+  if (status === 'approved')
+    return verified
+      ? `You have a seat in ${cohortName}.`
+      : "You have a seat. You'll see your cohort and where it meets once program staff have confirmed who you are.";
+  const place = placeInLine ? `You're number ${placeInLine} in line.` : "You're in line.";
+  return status === 'pending'
+    ? `Program staff are looking at your registration. ${place}`
+    : `${place} We'll tell you if a seat opens for you.`;
 }
 
 /** Her latest enrollment in each program, from a list that is newest first. */

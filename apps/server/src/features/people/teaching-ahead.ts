@@ -1,0 +1,42 @@
+import { countOf } from '@finlit/shared/text/counts';
+import { selectTeaching } from '../../belonging/teaching';
+import type { Consequence } from '../../db/effects';
+import type { Work } from '../../db/transact';
+
+export function selectTeachingAhead({ tx, now }: Work, userId: string) {
+  return selectTeaching(tx)
+    .select(['sessions.id', 'sessions.title'])
+    .where('userId', '=', userId)
+    .where('endsAt', '>', now)
+    .where('cancelledAt', 'is', null);
+}
+
+const comingSessions = (count: number): string => countOf(count, 'coming session');
+
+const outcomes = {
+  kept: {
+    code: 'still-teaches',
+    isWarning: true,
+    say: (count) => `She is still down to teach ${comingSessions(count)}, until you choose someone else.`,
+  },
+  dropped: {
+    code: 'stops-teaching',
+    isWarning: true,
+    say: (count) => `${comingSessions(count)} will be without this volunteer.`,
+  },
+} satisfies Record<string, Consequence>;
+
+/** Says what becomes of the coming sessions that she teaches, in one cohort or in all. */
+export async function stateTeachingAhead(
+  work: Work,
+  userId: string,
+  outcome: keyof typeof outcomes,
+  cohortId?: string,
+): Promise<void> {
+  const hers = selectTeachingAhead(work, userId).orderBy('startsAt');
+  const sessions = await (cohortId ? hers.where('sessions.cohortId', '=', cohortId) : hers).execute();
+  work.effects.state(
+    outcomes[outcome],
+    sessions.map(({ id, title }) => ({ id, detail: title })),
+  );
+}

@@ -1,0 +1,43 @@
+import type { Work } from '../../db/transact';
+import { inBatches } from '../../db/values';
+import { notify } from '../notifications/public';
+
+interface Person {
+  id: string;
+  birthMonth: string | null;
+}
+
+/** Someone who has never signed in hears from us only when staff send invitations. */
+function haveSignedIn(people: readonly Person[]): string[] {
+  return people.filter(({ birthMonth }) => birthMonth !== null).map(({ id }) => id);
+}
+
+export async function tellOfConfirmation(work: Work, schoolIds: readonly string[]): Promise<void> {
+  const people: Person[] = [];
+  for (const batch of inBatches(schoolIds))
+    people.push(
+      ...(await work.tx
+        .selectFrom('users')
+        .select(['id', 'birthMonth'])
+        .where('schoolId', 'in', batch)
+        .execute()),
+    );
+  work.effects.touch(people.map(({ id }) => id));
+  await notify(work, haveSignedIn(people), {
+    kind: 'essential',
+    title: 'Your school is confirmed',
+    body: 'Program staff added it to the list. Its programs will show here once they open.',
+    targetType: 'programs',
+    targetId: 'mine',
+  });
+}
+
+export function tellOfMerge(work: Work, people: readonly Person[], label: string): Promise<void> {
+  return notify(work, haveSignedIn(people), {
+    kind: 'essential',
+    title: `Your school is listed as ${label}`,
+    body: "Program staff joined two listings for one school. If this isn't your school, please tell them.",
+    targetType: 'programs',
+    targetId: 'mine',
+  });
+}
