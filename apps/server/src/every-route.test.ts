@@ -178,3 +178,45 @@ test.each(staffChanges)('%s is saved with its audit entry, or not at all', async
   log.level = 'error';
   await expectNothingWritten();
 });
+
+// The log itself, copies and queues. And concerns, since an entry that named the reporter would show her to passers-by.
+const notHerRows = ['auditEntries', 'auditSubjects', 'idempotencyKeys', 'jobs', 'concerns'];
+const changesOpenToStaff = keys.filter((key) => {
+  const { allowed } = probes[key];
+  return !key.startsWith('GET') && allowed.includes('staff') && !allowed.includes('newcomer');
+});
+
+test.each(changesOpenToStaff)('%s is found in the log under everyone whose rows it alters', async (key) => {
+  const { caller, sound, tables, server } = await prepare(key);
+  const others = server.context.db.selectFrom('users').select(['id', 'name']).where('id', '!=', caller.id);
+  const findEntries = async (query) => (await caller.call('GET /audit', { query })).items.map(({ id }) => id);
+  const [before, peopleBefore, earlier] = [
+    await tables.read(),
+    await others.execute(),
+    await findEntries({}),
+  ];
+  await caller.call(
+    key,
+    contract[key].upload ? { ...sound, query: { ...sound.query, commit: true } } : sound,
+  );
+  const [after, peopleAfter] = [await tables.read(), await others.execute()];
+
+  const rowsOf = (state, id) =>
+    Object.entries(state).flatMap(([table, rows]) =>
+      notHerRows.includes(table) ? [] : rows.filter((row) => row.includes(id)).map((row) => table + row),
+    );
+  for (const person of [...peopleBefore, ...peopleAfter]) {
+    const [was, is] = [rowsOf(before, person.id), rowsOf(after, person.id)];
+    const altered = [...was.filter((row) => !is.includes(row)), ...is.filter((row) => !was.includes(row))];
+    if (altered.length === 0) continue;
+    const queries = [
+      { targetId: person.id },
+      ...(peopleAfter.includes(person) ? [{ search: person.name }] : []),
+    ];
+    for (const query of queries)
+      expect(
+        (await findEntries(query)).filter((id) => !earlier.includes(id)),
+        altered.join('\n'),
+      ).not.toEqual([]);
+  }
+});

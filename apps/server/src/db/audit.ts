@@ -1,7 +1,13 @@
 import { contract } from '@finlit/shared/api/contract';
 import type { RouteKey } from '@finlit/shared/api/types';
+import type { AuditRecord } from '@finlit/shared/audit/contract';
+import { findRecords, keepNames } from './audit-records';
+import { insertUnlessPresent } from './dialect';
+import { searchColumn } from './search';
 import { newId } from './tokens';
 import type { Work } from './transact';
+import { updateMany } from './update-many';
+import { upgradeOfRows } from './upgrade';
 import { inBatches } from './values';
 
 export interface AuditNote {
@@ -10,25 +16,94 @@ export interface AuditNote {
   targetId?: string;
   /** A few words, such as "approved" or "120 rows". Never a person's details. */
   detail?: string | null;
+  /** The records that the request named, as they were before the change, which may have deleted them. */
+  named?: Map<string, AuditRecord>;
 }
 
-/** The last step of a staff member's change. The entry is also filed under whatever the change touched. */
-export async function writeAuditEntry({ tx, now, effects }: Work, note: AuditNote): Promise<void> {
+/** How many people and other records an entry touched besides its target, and the ids of the first few. */
+export type Touched = Record<'people' | 'records', { count: number; ids: string[] }>;
+
+const idsListed = 5;
+const sample = (ids: string[]): Touched['people'] => ({ count: ids.length, ids: ids.slice(0, idsListed) });
+
+/** Being told of a change counts as being touched by it, except for staff, who are told in order to act. */
+async function sortOut(
+  { tx, effects }: Work,
+  named: AuditRecord[],
+): Promise<Record<keyof Touched, string[]>> {
+  const { touchedIds, toldIds } = effects;
+  const ids = [...new Set([...named.map(({ id }) => id), ...touchedIds, ...toldIds])];
+  const people = new Set(named.filter(({ kind }) => kind === 'person').map(({ id }) => id));
+  const staffTold = new Set<string>();
+  for (const batch of inBatches(ids, 2000))
+    for (const { id, role } of await tx
+      .selectFrom('users')
+      .select(['id', 'role'])
+      .where('id', 'in', batch)
+      .execute())
+      (role === 'staff' && !touchedIds.has(id) && !people.has(id) ? staffTold : people).add(id);
+  return {
+    people: ids.filter((id) => people.has(id)),
+    records: ids.filter((id) => !people.has(id) && !staffTold.has(id)),
+  };
+}
+
+/** The last step of a staff member's change. The entry is filed under its target and whatever else it touched. */
+export async function writeAuditEntry(work: Work, note: AuditNote): Promise<void> {
+  const { tx, now } = work;
+  const { actorId, route, named = new Map<string, AuditRecord>() } = note;
+  const targetId = note.targetId?.slice(0, 64);
+  const detail = note.detail?.slice(0, 400);
+  const { people, records } = await sortOut(work, [...named.values()]);
+  const current = await findRecords(tx, [
+    ...(targetId ? [targetId] : []),
+    ...records.slice(0, idsListed + 1),
+  ]);
+  const known = new Map([...named, ...current]);
+  const ownIds = targetId ? [targetId, known.get(targetId)?.id ?? targetId] : [];
+  const others = (ids: string[]): Touched['people'] => sample(ids.filter((one) => !ownIds.includes(one)));
+  const touched: Touched = { people: others(people), records: others(records) };
+
   const id = newId();
   await tx
     .insertInto('auditEntries')
     .values({
       id,
-      actorId: note.actorId,
-      route: note.route,
-      action: contract[note.route].summary,
-      targetId: note.targetId?.slice(0, 64),
-      detail: note.detail?.slice(0, 400),
+      actorId,
+      route,
+      action: contract[route].summary,
+      targetId,
+      detail,
+      searchText: detail ? searchColumn(detail) : null,
+      touched: touched.people.count + touched.records.count > 0 ? JSON.stringify(touched) : null,
       createdAt: now,
     })
     .execute();
-  const subjects = [...effects.touchedIds]
-    .filter((subjectId) => subjectId !== note.targetId)
-    .map((subjectId) => ({ subjectId, entryId: id }));
+  const subjects = [...new Set([...ownIds, ...people, ...records])].map((subjectId) => ({
+    subjectId,
+    entryId: id,
+  }));
   for (const batch of inBatches(subjects, 2000)) await tx.insertInto('auditSubjects').values(batch).execute();
+  await keepNames(work, known.values());
 }
+
+/** 1.0.0's entries have only a target, under which they are now filed too. */
+export const auditUpgrade = upgradeOfRows('audit-subjects', 'auditEntries', async (work, entries) => {
+  const { tx } = work;
+  const targets = await findRecords(
+    tx,
+    entries.flatMap(({ targetId }) => targetId ?? []),
+  );
+  const subjects = entries.flatMap(({ id: entryId, targetId }) =>
+    targetId
+      ? [targetId, targets.get(targetId)?.id ?? targetId].map((subjectId) => ({ subjectId, entryId }))
+      : [],
+  );
+  if (subjects.length > 0) await insertUnlessPresent(tx, tx.insertInto('auditSubjects').values(subjects));
+  await keepNames(work, targets.values());
+  await updateMany(
+    tx,
+    'auditEntries',
+    entries.flatMap(({ id, detail }) => (detail ? { id, searchText: searchColumn(detail) } : [])),
+  );
+});

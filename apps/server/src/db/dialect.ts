@@ -43,6 +43,11 @@ export async function upsert<Table extends keyof Tables>(
   await query.execute();
 }
 
+/** In an upsert's changes, the value that the row would have been inserted with. */
+export function insertedValue(db: QueryExecutorProvider, column: string): RawBuilder<string> {
+  return isMysql(db) ? sql`values(${sql.ref(column)})` : sql.ref(`excluded.${column}`);
+}
+
 /** Locks the rows and reads their newest state, even after an earlier read in the transaction. SQLite's one writer always does. */
 export function forUpdate<DB, Table extends keyof DB, Row>(
   db: QueryExecutorProvider,

@@ -1,10 +1,12 @@
-import type { BulkResult } from '@finlit/shared/api/endpoint';
+import { contract } from '@finlit/shared/api/contract';
+import type { BulkResult, Endpoint } from '@finlit/shared/api/endpoint';
 import type { RouteKey } from '@finlit/shared/api/types';
 import { countOf } from '@finlit/shared/text/counts';
 import { joinDetails } from '@finlit/shared/text/details';
 import type { FastifyRequest } from 'fastify';
 import type { AuditNote } from '../db/audit';
 import { writeAuditEntry } from '../db/audit';
+import { findRecords } from '../db/audit-records';
 import type { Consequence } from '../db/effects';
 import { letOthersIn } from '../db/pace';
 import type { Work } from '../db/transact';
@@ -54,15 +56,19 @@ export class Ledger {
     this.detail = detail;
   };
 
-  readonly write = (task: (work: Work) => Promise<unknown>): Promise<unknown> => {
+  readonly write = async (task: (work: Work) => Promise<unknown>): Promise<unknown> => {
     if (this.trial) return tryStep(this.trial, task);
+    const named = await this.findNamed();
     return this.begin((work) =>
-      unlessRepeated(work, this.request, this.route.key, () => this.runAndAudit(work, task)),
+      unlessRepeated(work, this.request, this.route.key, () => this.runAndAudit(work, task, { named })),
     );
   };
 
-  readonly writeStep: WriteStep = (task, filedAs) =>
-    this.trial ? tryStep(this.trial, task) : this.begin((work) => this.runAndAudit(work, task, filedAs));
+  readonly writeStep: WriteStep = async (task, filedAs) => {
+    if (this.trial) return tryStep(this.trial, task);
+    const named = await this.findNamed(filedAs?.targetId);
+    return this.begin((work) => this.runAndAudit(work, task, { ...filedAs, named }));
+  };
 
   readonly writeEach: WriteEach = async (rows, task, route = this.route.key) => {
     const results: BulkResult['results'] = [];
@@ -86,6 +92,19 @@ export class Ledger {
     if (this.isAudited) await this.writeStep(async () => {});
   }
 
+  /** Read before the transaction, whose first statement may have to be a lock, and whose change may delete them. */
+  private async findNamed(rowId?: string): Promise<AuditNote['named']> {
+    if (!this.isAudited) return undefined;
+    const { params, body } = this.request;
+    const endpoint: Endpoint = contract[this.route.key];
+    const { ids, intoId } = ((endpoint.body && body) ?? {}) as { ids?: unknown; intoId?: unknown };
+    const named = rowId ? [rowId] : [...Object.values(params as object), intoId, ids].flat();
+    return findRecords(
+      this.context.db,
+      named.filter((id) => typeof id === 'string'),
+    );
+  }
+
   private begin<Result>(task: (work: Work) => Promise<Result>): Promise<Result> {
     return transact(this.context, (work) => task({ ...work, actorId: this.viewer?.id }));
   }
@@ -93,7 +112,7 @@ export class Ledger {
   private async runAndAudit<Result>(
     work: Work,
     task: (work: Work) => Promise<Result>,
-    filedAs?: Parameters<WriteStep>[1],
+    filedAs: Partial<AuditNote>,
   ): Promise<Result> {
     const result = await task(work);
     if (this.isAudited && work.actorId) {

@@ -1,6 +1,28 @@
 import { type Static, Type } from '@sinclair/typebox';
-import { type Endpoints, Id, Instant, Nullable, OneOf, Page, Text } from '../api/endpoint';
+import { Count, type Endpoints, Flag, Id, Instant, Nullable, OneOf, Page, Text } from '../api/endpoint';
 import * as field from '../input/fields';
+
+const AuditRecord = Type.Object({
+  kind: OneOf([
+    'person',
+    'school',
+    'program',
+    'cohort',
+    'session',
+    'resource',
+    'posting',
+    'module',
+    'lesson',
+    'survey',
+    'announcement',
+  ]),
+  id: Id,
+  name: Text,
+  deleted: Flag,
+});
+export type AuditRecord = Static<typeof AuditRecord>;
+
+const Touched = Type.Object({ count: Count, first: Type.Array(AuditRecord) });
 
 export const AuditEntry = Type.Object({
   id: Id,
@@ -9,14 +31,11 @@ export const AuditEntry = Type.Object({
   actorId: Id,
   /** Null once the account is deleted. */
   actorName: Nullable(Text),
-  /** Null where the action has no one record, or the record is gone. */
-  target: Nullable(
-    Type.Object({
-      kind: OneOf(['person', 'school', 'program', 'cohort', 'session', 'resource', 'posting']),
-      id: Id,
-      name: Text,
-    }),
-  ),
+  /** Null where the action has no one record, or was about a person whose account is deleted. */
+  target: Nullable(AuditRecord),
+  /** Whom and what it touched besides its target. Someone whose account is deleted is counted, and never named. */
+  people: Touched,
+  records: Touched,
   createdAt: Instant,
 });
 export type AuditEntry = Static<typeof AuditEntry>;

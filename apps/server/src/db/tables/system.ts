@@ -1,3 +1,4 @@
+import type { AuditRecord } from '@finlit/shared/audit/contract';
 import type { Generated } from 'kysely';
 
 export interface SystemTables {
@@ -19,8 +20,10 @@ export interface SystemTables {
   mailboxCounts: { id: string; mailboxHash: string; kind: string; count: number; expiresAt: number };
   /** How far each upgrade of stored rows has got. See db/upgrade.ts. */
   upgrades: { id: string; position: string; finishedAt: number | null };
-  /** The people and records, besides its target, that an audited change touched. */
+  /** Its target, and the other people and records that an audited change touched. */
   auditSubjects: { subjectId: string; entryId: string };
+  /** The last name that the log saw for each record. Never a person's. */
+  auditNames: { id: string; kind: Exclude<AuditRecord['kind'], 'person'>; name: string; searchText: string };
   /** Ids only. Names are looked up when the log is read, so a deleted person leaves none behind. */
   auditEntries: {
     id: string;
@@ -29,6 +32,10 @@ export interface SystemTables {
     action: string;
     targetId: string | null;
     detail: string | null;
+    /** Its detail. */
+    searchText: string | null;
+    /** JSON. See db/audit.ts. */
+    touched: string | null;
     createdAt: number;
   };
 }

@@ -1,13 +1,18 @@
 import type { PageOf } from '@finlit/shared/api/types';
 import type { AuditEntry, AuditFilters } from '@finlit/shared/audit/contract';
 import type { PageQuery } from '@finlit/shared/input/fields';
-import { searchWords } from '@finlit/shared/text/search';
 import { toInstant } from '@finlit/shared/time/units';
 import { readConcernsAbout } from '../../belonging/concerns';
+import type { Touched } from '../../db/audit';
+import { findRecordsEver } from '../../db/audit-records';
 import type { Database } from '../../db/tables';
 import { readPage } from '../../http/paging';
-import { findMentions } from './search';
-import { findTargets } from './targets';
+import { searchEntries } from './search';
+
+/** 1.0.0 logged each preview of an import with these words. They stay stored, but record no change. */
+const previewOnly = 'preview only, nothing saved';
+const nothing: Touched = { people: { count: 0, ids: [] }, records: { count: 0, ids: [] } };
+const namesShown = 3;
 
 export async function listEntries(
   db: Database,
@@ -15,51 +20,47 @@ export async function listEntries(
   query: PageQuery & AuditFilters,
 ): Promise<PageOf<AuditEntry>> {
   const isConcernAboutHer = await readConcernsAbout(db, readerId);
+  const search = await searchEntries(db, query.search);
   let entries = db
     .selectFrom('auditEntries')
     .leftJoin('users as actor', 'actor.id', 'auditEntries.actorId')
     .selectAll('auditEntries')
     .select('actor.name as actorName')
-    .where((eb) => eb.not(isConcernAboutHer('auditEntries.targetId')));
+    .where((eb) => eb('detail', 'is', null).or('detail', '!=', previewOnly))
+    .where((eb) => eb.not(isConcernAboutHer('auditEntries.targetId')))
+    .where(search.condition);
   if (query.actorId) entries = entries.where('actorId', '=', query.actorId);
-  if (query.targetId) {
-    // What was done to a person includes what was done to her enrollments.
-    const enrollments = await db
-      .selectFrom('enrollments')
-      .select('id')
-      .where('userId', '=', query.targetId)
-      .execute();
-    const aimedAt = db
-      .selectFrom('auditEntries')
-      .select('id')
-      .where('targetId', 'in', [query.targetId, ...enrollments.map(({ id }) => id)]);
-    const touching = db
-      .selectFrom('auditSubjects')
-      .select('entryId as id')
-      .where('subjectId', '=', query.targetId);
+  if (query.targetId)
     entries = entries.where(
       'auditEntries.id',
       'in',
-      db.selectFrom(aimedAt.union(touching).as('hers')).select('hers.id'),
+      db.selectFrom('auditSubjects').select('entryId').where('subjectId', '=', query.targetId),
     );
-  }
-  let isNarrow = Boolean(query.targetId);
-  for (const word of searchWords(query.search)) {
-    const mention = await findMentions(db, word);
-    entries = entries.where(mention.condition);
-    isNarrow ||= mention.isNarrow;
-  }
 
+  const isNarrow = Boolean(query.targetId) || search.isNarrow;
   const order = { by: 'auditEntries.createdAt', id: 'auditEntries.id', descending: true, isNarrow } as const;
-  const { items, nextCursor } = await readPage(entries, query, order, (row) => row);
-  const targets = await findTargets(
+  const { items, nextCursor } = await readPage(entries, query, order, ({ touched, ...row }) => ({
+    ...row,
+    ...(touched ? (JSON.parse(touched) as Touched) : nothing),
+  }));
+  const names = await findRecordsEver(
     db,
-    items.flatMap(({ targetId }) => targetId ?? []),
+    items.flatMap(({ targetId, people, records }) => [
+      ...(targetId ? [targetId] : []),
+      ...people.ids,
+      ...records.ids,
+    ]),
   );
+  const nameFirst = ({ count, ids }: Touched['people']): AuditEntry['people'] => ({
+    count,
+    first: ids.flatMap((id) => names.get(id) ?? []).slice(0, namesShown),
+  });
   return {
     items: items.map((row) => ({
       ...row,
-      target: targets.get(row.targetId ?? '') ?? null,
+      target: names.get(row.targetId ?? '') ?? null,
+      people: nameFirst(row.people),
+      records: nameFirst(row.records),
       createdAt: toInstant(row.createdAt),
     })),
     nextCursor,

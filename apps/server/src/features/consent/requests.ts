@@ -164,5 +164,6 @@ export async function remindGuardians(work: Work, subjectId: string, userIds: st
       ),
     });
   }
+  work.effects.touch(results.flatMap(({ id, problem }) => (problem ? [] : id)));
   return { results };
 }

@@ -1,4 +1,5 @@
 import type { ItemOf, ListKey } from '@finlit/shared/api/types';
+import { describeTouched } from '@finlit/shared/audit/words';
 import { postingTypeNames } from '@finlit/shared/careers/names';
 import { statusNames } from '@finlit/shared/enrollment/statuses';
 import type { ExportKey } from '@finlit/shared/exports/contract';
@@ -222,5 +223,6 @@ export const exportTables: Record<ExportKey, ExportTable> = {
     Action: 'action',
     On: ({ target }) => target?.name,
     Detail: 'detail',
+    'Also touched': describeTouched,
   }),
 };

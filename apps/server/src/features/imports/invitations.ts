@@ -64,7 +64,15 @@ export async function requestInvitations(work: Work, importId: string): Promise<
       ),
     )
     .executeTakeFirst();
-  if (numUpdatedRows > 0) await enqueue(work, invitationJob, { importId });
+  if (numUpdatedRows === 0n) return 0;
+  const invited = await tx
+    .selectFrom('invitations')
+    .select('userId')
+    .where('importId', '=', importId)
+    .where('requestedAt', '=', now)
+    .execute();
+  work.effects.touch(invited.map(({ userId }) => userId));
+  await enqueue(work, invitationJob, { importId });
   return Number(numUpdatedRows);
 }
 

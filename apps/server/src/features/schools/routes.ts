@@ -53,7 +53,15 @@ export const schoolRoutes = [
     access: staff,
     reach: overRecord('school'),
     handle: (_, { params, write, noteForAudit }) =>
-      write(async (work) => noteForAudit(await removeSchool(work, params.id))),
+      write(async (work) => {
+        noteForAudit(await removeSchool(work, params.id));
+        const people = await work.tx
+          .selectFrom('users')
+          .select('id')
+          .where('schoolId', '=', params.id)
+          .execute();
+        work.effects.touch(people.map(({ id }) => id));
+      }),
   }),
 
   route('POST /schools/:id/restore', {

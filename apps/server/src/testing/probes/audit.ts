@@ -16,4 +16,9 @@ export async function fill({ world, students }: Bulk): Promise<void> {
     createdAt: clock.now() - index * minute,
   }));
   await insertBulk(db, 'auditEntries', entries);
+  await insertBulk(
+    db,
+    'auditSubjects',
+    entries.map(({ id, targetId }) => ({ entryId: id, subjectId: targetId })),
+  );
 }

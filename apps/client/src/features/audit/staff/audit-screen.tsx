@@ -1,6 +1,8 @@
-import type { AuditEntry } from '@finlit/shared/audit/contract';
+import type { AuditEntry, AuditRecord } from '@finlit/shared/audit/contract';
+import { describeTouched } from '@finlit/shared/audit/words';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useList } from '#/api/hooks';
 import { ExportButton } from '#/features/exports/export-button';
 import { useFilters } from '#/ui/address';
@@ -13,17 +15,17 @@ import { Notice } from '#/ui/status';
 import { Tap } from '#/ui/tap';
 import { Text } from '#/ui/text';
 import { touchTarget } from '#/ui/theme';
-import { actorOf, whenOf } from './entry-words';
+import { actorOf, nameOf, whenOf } from './entry-words';
 
-const pages: Partial<Record<NonNullable<AuditEntry['target']>['kind'], string>> = {
+const pages: Partial<Record<AuditRecord['kind'], string>> = {
   person: '/console/people',
   program: '/console/programs',
   session: '/sessions',
 };
 
-function targetCell({ target }: AuditEntry): ReactNode {
-  const page = target && pages[target.kind];
-  if (!target || !page) return target?.name ?? '';
+function Target({ target }: { target: AuditRecord }): ReactNode {
+  const page = !target.deleted && pages[target.kind];
+  if (!page) return <Text variant="small">{nameOf(target)}</Text>;
   return (
     <Tap
       href={`${page}/${target.id}`}
@@ -36,8 +38,23 @@ function targetCell({ target }: AuditEntry): ReactNode {
   );
 }
 
+function aboutCell(entry: AuditEntry): ReactNode {
+  const touched = describeTouched(entry);
+  if (!entry.target && !touched) return '';
+  return (
+    <View style={{ maxWidth: '100%' }}>
+      {entry.target && <Target target={entry.target} />}
+      {touched !== '' && (
+        <Text variant="small" color={entry.target ? 'muted' : undefined}>
+          {touched}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 const columns: Column<AuditEntry>[] = [
-  { title: 'About', share: 1.6, cell: targetCell },
+  { title: 'About', share: 1.6, cell: aboutCell },
   { title: 'By', cell: actorOf },
   { title: 'When', share: 1.2, cell: whenOf },
 ];

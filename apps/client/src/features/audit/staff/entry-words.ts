@@ -1,8 +1,12 @@
-import type { AuditEntry } from '@finlit/shared/audit/contract';
+import type { AuditEntry, AuditRecord } from '@finlit/shared/audit/contract';
 import { formatWhen } from '#/features/safeguarding/format-when';
 
 export function actorOf({ actorName }: AuditEntry): string {
   return actorName ?? 'A deleted account';
+}
+
+export function nameOf({ name, deleted }: AuditRecord): string {
+  return deleted ? `${name} (deleted)` : name;
 }
 
 /** With its year, since the log is read long afterwards. */

@@ -1,3 +1,5 @@
+import { describeTouched } from '@finlit/shared/audit/words';
+import { joinDetails } from '@finlit/shared/text/details';
 import type { ReactNode } from 'react';
 import { useList } from '#/api/hooks';
 import { Button } from '#/ui/button';
@@ -5,7 +7,7 @@ import { EmptyNote } from '#/ui/empty-state';
 import { ListRow, Section } from '#/ui/list';
 import { QueryView } from '#/ui/query-view';
 import { Text } from '#/ui/text';
-import { actorOf, whenOf } from './entry-words';
+import { actorOf, nameOf, whenOf } from './entry-words';
 
 /** The newest entries of the audit log, or those about one record. */
 export function RecentActivity({ title, targetId }: { title: string; targetId?: string }): ReactNode {
@@ -26,7 +28,11 @@ export function RecentActivity({ title, targetId }: { title: string; targetId?: 
             <ListRow
               key={entry.id}
               title={entry.action}
-              detail={[!targetId && entry.target?.name, entry.detail].filter(Boolean).join(' · ')}
+              detail={joinDetails(
+                entry.target && entry.target.id !== targetId && nameOf(entry.target),
+                entry.detail,
+                describeTouched(entry),
+              )}
             >
               <Text variant="small" color="muted">
                 {actorOf(entry)} · {whenOf(entry)}

@@ -114,8 +114,9 @@ export const postingsImporter: Importer<'postings', Input> = {
         await inSteps(
           additions,
           (done) => advance(share + done * (1 - share)),
-          (step) => createPostings(work, step),
+          async (step) => work.effects.touch(await createPostings(work, step)),
         );
+        work.effects.touch(updates.map(({ before }) => before.id));
       },
     };
   },

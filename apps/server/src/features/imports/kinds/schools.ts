@@ -110,7 +110,10 @@ export const schoolsImporter: Importer<'schools', Input> = {
     return {
       async save(work, _, advance) {
         await withZoneChange(work, rezonedIds, options, () => updateSchools(work, updates));
-        await inSteps(additions, advance, (step) => createSchools(work, step));
+        await inSteps(additions, advance, async (step) =>
+          work.effects.touch(await createSchools(work, step)),
+        );
+        work.effects.touch(updates.map(({ before }) => before.id));
       },
     };
   },
