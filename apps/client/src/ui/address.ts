@@ -1,5 +1,7 @@
 // What a screen shows is kept in its address, so that it survives a reload and Back, and can be linked to.
+// A search is not, since it can be a person's name, and a shared browser's history outlasts her sign-in.
 import { router, useLocalSearchParams } from 'expo-router';
+import { useSavedSearch } from '#/api/saved-search';
 import { type Option, optionsOf } from './chips';
 
 type Names<Value extends string = string> = Record<Value, string>;
@@ -28,16 +30,24 @@ function read(rule: Rule, param: unknown): string | undefined {
 
 export function useFilters<Rules extends Record<string, Rule>>(rules: Rules): Filters<Rules> {
   const params = useLocalSearchParams();
-  const entries = Object.entries(rules).map(([name, rule]) => [name, read(rule, params[name])]);
+  const search = useSavedSearch(read('text', params.searched));
+  // A link may still bring a search of its own.
+  const given: Record<string, unknown> = { ...params, search: search.text ?? params.search };
+  const entries = Object.entries(rules).map(([name, rule]) => [name, read(rule, given[name])]);
+  const toParams = (name: string, value: string | undefined) =>
+    name === 'search'
+      ? { search: undefined, searched: value ? search.save(value) : undefined }
+      : { [name]: value || undefined };
   const values = Object.fromEntries(entries);
   return {
     values,
     field: (name) => ({
       value: values[name],
-      onChange: (value) => router.setParams({ [name]: value || undefined }),
+      onChange: (value) => router.setParams(toParams(name, value)),
     }),
     isActive: entries.some(([, value]) => value !== undefined),
-    clear: () => router.setParams(Object.fromEntries(entries.map(([name]) => [name, undefined]))),
+    clear: () =>
+      router.setParams(Object.assign({}, ...Object.keys(rules).map((name) => toParams(name, undefined)))),
   };
 }
 
