@@ -16,6 +16,8 @@ test('staff require consent, a student asks, and her guardian signs and later wi
   await staff.choose('Program', 'Money Basics · Lincoln High');
   await staff.type('Consent text', 'She may take part.');
   await staff.press('Require it');
+  await staff.see('1 student is left out of cohort lists');
+  await staff.press('Require consent');
   await staff.see('Not asked yet');
 
   await student.open('/');
@@ -41,4 +43,38 @@ test('staff require consent, a student asks, and her guardian signs and later wi
   await staff.press(world.student.name);
   await staff.see('Withdrawn by Rosa Núñez');
   await staff.see('She may take part.');
+
+  await staff.page.reload();
+  await staff.press(`Email form for ${world.student.name}`);
+  await staff.see('A guardian has said no before');
+  await staff.press('Send the form');
+  await staff.see('Said no before');
+  await student.page.reload();
+  await student.see('Waiting for your guardian');
+  await student.notSeeControl('Send it again');
+});
+
+test('staff see whose RSVP a new form puts on hold, and she sees the same as they do', async () => {
+  const { server, device } = await startStage();
+  const world = await createWorld(server);
+  const [staff, student] = await Promise.all([device(world.staff), device(world.student)]);
+  await student.open(`/sessions/${world.eventId}`);
+  await student.press("I'll be there");
+  await student.see("You're going");
+
+  await staff.open('/console/consent');
+  await staff.press('Require consent');
+  await staff.press('An event');
+  await staff.choose('Event', 'Women in banking');
+  await staff.type('Consent text', 'She may come.');
+  await staff.press('Require it');
+  await staff.see('1 student comes off the RSVP list');
+  await staff.see(world.student.name);
+  await staff.press('Require consent');
+  await staff.see('Not asked yet');
+
+  await student.open('/notifications');
+  await student.press('Your RSVP is on hold');
+  await student.see("You can't be on the list until a guardian signs");
+  await student.notSee("You're going");
 });

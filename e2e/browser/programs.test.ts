@@ -37,6 +37,7 @@ test('a join link leads a new student to Register, and staff approve her from th
   await ana.choose('Birth month', 'May');
   await ana.type('Birth year', String(year - 16));
   await ana.press('Finish');
+  await ana.press("Yes, that's right");
   await ana.see('1 seat left');
   await ana.press('Register');
   await ana.see('Hi, Ana');

@@ -17,6 +17,7 @@ async function startSignUp(birthYear) {
   await app.choose('Birth month', 'May');
   await app.type('Birth year', String(birthYear));
   await app.press('Finish');
+  await app.press("Yes, that's right");
   return { app, server };
 }
 
@@ -48,4 +49,24 @@ test('the printed link leads through sign-in to the console', async () => {
   await app.type('Your name', 'Dana Cole');
   await app.press('Open the console');
   await app.see('Registrations');
+});
+
+test('a student whom staff added catches a mistyped birth year, and keeps her seat', async () => {
+  const { server, device } = await startStage();
+  const schoolId = await server.add.school();
+  const ana = await server.add.person('student', { name: 'Ana Núñez', schoolId, birthMonth: null });
+  await server.add.seat(await server.add.program(schoolId), ana.id);
+  const year = new Date().getFullYear();
+  const app = await device(ana);
+  await app.open('/');
+  await app.choose('Birth month', 'January');
+  await app.type('Birth year', String(year - 6));
+  await app.press('Finish');
+  await app.see('about 6 years old');
+  await app.press('Change it');
+  await app.type('Birth year', String(year - 16));
+  await app.press('Finish');
+  await app.see(`Were you born in January ${year - 16}?`);
+  await app.press("Yes, that's right");
+  await app.see('Money Basics');
 });

@@ -54,6 +54,7 @@ export async function signUp(
   await app.choose('Birth month', 'May');
   await app.type('Birth year', String(birthYear));
   await app.press('Finish');
+  await app.press("Yes, that's right");
   await app.see(`Hi, ${firstName}`);
   return app;
 }

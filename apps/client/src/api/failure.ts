@@ -31,3 +31,8 @@ export function mayHaveWorked(error: unknown): boolean {
 export function describeFailure(error: unknown): string {
   return error instanceof ApiFailure ? error.message : 'Something went wrong. Please try again.';
 }
+
+/** No answer of our server's came back, so the change may or may not have been made. */
+export function isUnanswered(error: unknown): boolean {
+  return !(error instanceof ApiFailure) || error.status === 0 || error.status >= 500;
+}

@@ -1,8 +1,10 @@
 // Who is in a cohort, and who was. Nothing outside this folder names these tables.
 
+import type { RawBuilder, SqlBool } from 'kysely';
 import { sql } from 'kysely';
 import { isAmong } from '../db/narrowing';
 import type { Database } from '../db/tables';
+import type { Operand } from '../db/values';
 
 /** Everyone who is in a cohort now, as `membership`, with the cohort and its program. */
 export function selectMemberships(db: Database) {
@@ -10,6 +12,12 @@ export function selectMemberships(db: Database) {
     .selectFrom('cohortMembers as membership')
     .innerJoin('cohorts', 'cohorts.id', 'membership.cohortId')
     .innerJoin('programs', 'programs.id', 'cohorts.programId');
+}
+
+/** She is in one of the program's cohorts now, with a seat or without. */
+export function isInProgram(userId: Operand, programId: Operand): RawBuilder<SqlBool> {
+  return sql`exists (select 1 from cohortMembers as place join cohorts as placeIn on placeIn.id = place.cohortId
+    where place.userId = ${userId} and placeIn.programId = ${programId})`;
 }
 
 export function selectPastMemberships(db: Database) {

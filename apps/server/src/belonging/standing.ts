@@ -3,10 +3,15 @@ import type { RawBuilder, SqlBool } from 'kysely';
 import { sql } from 'kysely';
 import type { Operand } from '../db/values';
 
-/** On a row of `users`. A student of any age, or an alumna under 18. Volunteers and staff are adults by rule. */
+/** On a row of `users`. Her birth month is on record, and says that she is under 18. */
+export function isKnownToBeMinor(users: string, bornSince: string): RawBuilder<SqlBool> {
+  return sql`(coalesce(${sql.ref(`${users}.birthMonth`)}, '') >= ${bornSince})`;
+}
+
+/** On a row of `users`. Anyone under 18, a student of any age, or an alumna whose age is unknown. */
 export function isProtected(users: string, bornSince: string): RawBuilder<SqlBool> {
   const [role, birthMonth] = [sql.ref(`${users}.role`), sql.ref(`${users}.birthMonth`)];
-  return sql`(${role} = 'student' or (${role} = 'alumna' and (${birthMonth} is null or ${birthMonth} >= ${bornSince})))`;
+  return sql`(${role} = 'student' or ${isKnownToBeMinor(users, bornSince)} or (${role} = 'alumna' and ${birthMonth} is null))`;
 }
 
 /** On a row of `users`. Staff have vouched for her, and have not suspended her. */
@@ -39,9 +44,16 @@ export function lacksSessionConsent(userId: Operand, bornSince: string): RawBuil
   return sql`(${lacksConsent(userId, sql.ref('cohorts.programId'), bornSince)} or ${lacksConsent(userId, sql.ref('sessions.id'), bornSince)})`;
 }
 
+/** On a row of `consents`. Sending the form again does not unsay a no: only a signature does. */
+export function lastWordWasNo(consents: string): RawBuilder<SqlBool> {
+  const status = sql.ref(`${consents}.status`);
+  return sql`(${status} in ('refused', 'withdrawn') or (${status} = 'requested' and exists (
+    select 1 from consentDecisions as lastWord where lastWord.consentId = ${sql.ref(`${consents}.id`)} and lastWord.decision <> 'signed')))`;
+}
+
 /** Her guardian's last word on a consent that is still required was no. */
 export function hasGuardianRefused(userId: Operand, subjectId: Operand): RawBuilder<SqlBool> {
   return sql`exists (select 1 from consents as refusal
     join consentRequirements as refusedRule on refusedRule.id = refusal.subjectId and refusedRule.required = 1
-    where refusal.userId = ${userId} and refusal.subjectId = ${subjectId} and refusal.status in ('refused', 'withdrawn'))`;
+    where refusal.userId = ${userId} and refusal.subjectId = ${subjectId} and ${lastWordWasNo('refusal')})`;
 }

@@ -1,5 +1,6 @@
 // Who teaches a session. Nothing outside this folder names the table.
 
+import { minorsBornSince } from '@finlit/shared/people/age';
 import type { Expression, RawBuilder, SqlBool } from 'kysely';
 import { sql } from 'kysely';
 import { insertUnlessPresent } from '../db/dialect';
@@ -7,6 +8,7 @@ import { isAmong } from '../db/narrowing';
 import type { Database } from '../db/tables';
 import type { Work } from '../db/transact';
 import { inBatches } from '../db/values';
+import { isKnownToBeMinor } from './standing';
 
 export interface Assignment {
   sessionId: string;
@@ -40,12 +42,17 @@ export async function readAssignments(db: Database, sessionIds: readonly string[
   return assignments;
 }
 
-export async function findAbleToTeach(db: Database, userIds: readonly string[]): Promise<Set<string>> {
+export async function findAbleToTeach(
+  db: Database,
+  userIds: readonly string[],
+  now: number,
+): Promise<Set<string>> {
   const able = await db
     .selectFrom('users')
     .select('id')
     .where(isAmong('id', userIds))
     .where('role', '!=', 'student')
+    .where((eb) => eb.not(isKnownToBeMinor('users', minorsBornSince(now))))
     .where('suspendedAt', 'is', null)
     .execute();
   return new Set(able.map(({ id }) => id));

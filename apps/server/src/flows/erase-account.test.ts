@@ -34,7 +34,8 @@ async function signUp(server, values) {
   const her = await server.signIn(email);
   const body = { name, role: 'student', gradYear: 2029, birthMonth: '2010-05', ...values };
   const { id } = await her.call('PUT /me', { body });
-  await her.call('PATCH /me', { body: { phone, shareEmail: true }, idempotencyKey: 'hers' });
+  await her.call('PATCH /me', { body: { name: 'Xio Quetzal' } });
+  await her.call('PATCH /me', { body: { name, phone, shareEmail: true }, idempotencyKey: 'hers' });
   return { ...her, id };
 }
 
@@ -108,7 +109,14 @@ test.each(['new', 'imported'])('nothing is kept of a child under 13 who is %s', 
     await server.add.seat(await server.add.program(schoolId), id);
   }
   const child = await server.signIn(email);
-  const body = { name, role: 'student', schoolId, gradYear: 2032, birthMonth: '2014-01' };
+  const body = {
+    name,
+    role: 'student',
+    schoolId,
+    gradYear: 2032,
+    birthMonth: '2014-01',
+    birthMonthConfirmed: true,
+  };
   expect((await child.send('PUT /me', { body })).body.code).toBe('too-young');
 
   expect(await placesHolding(server, [...details, '2014-01'])).toEqual([]);
@@ -119,7 +127,9 @@ test.each(['new', 'imported'])('nothing is kept of a child under 13 who is %s', 
 test('erasing an imported child queues her deletion at Clerk', async () => {
   const server = await startTestServer();
   const child = await server.add.person('student', { birthMonth: null, clerkId: 'user_child' });
-  await child.send('PUT /me', { body: { name, role: 'student', birthMonth: '2015-01' } });
+  await child.send('PUT /me', {
+    body: { name, role: 'student', birthMonth: '2015-01', birthMonthConfirmed: true },
+  });
   const jobs = await server.context.db
     .selectFrom('jobs')
     .select('payload')
@@ -131,4 +141,60 @@ test('erasing an imported child queues her deletion at Clerk', async () => {
 test('no flow that holds something about a person is left out of deletion', () => {
   const missed = flows.filter((flow) => (flow.erasePerson || flow.exportPerson) && !holders.includes(flow));
   expect(missed).toEqual([]);
+});
+
+test('a mistyped year erases nothing until she confirms it, and then staff learn of the seat', async () => {
+  const world = await createWorld(await startTestServer());
+  const { server, staff, schoolId, programId } = world;
+  const her = await server.add.person('student', { name, email, schoolId, birthMonth: null });
+  await server.add.seat(world, her.id);
+  const body = { name, role: 'student', birthMonth: '2020-05' };
+  expect((await her.send('PUT /me', { body })).body).toMatchObject({ status: 403, code: 'too-young' });
+  expect((await her.call('GET /me/enrollments')).items).toMatchObject([{ status: 'approved' }]);
+
+  await her.send('PUT /me', { body: { ...body, birthMonthConfirmed: true } });
+  expect((await staff.call('GET /me/notifications')).items).toMatchObject([
+    { title: 'A seat was freed', targetId: programId },
+  ]);
+  expect((await staff.call('GET /audit', { query: { targetId: programId } })).items).toMatchObject([
+    { action: 'Delete an account', detail: 'gave an age under 13', actorName: null },
+  ]);
+  expect(await placesHolding(server, details)).toEqual([]);
+});
+
+test("Ann's leaving does not make a retried announcement go out twice", async () => {
+  const { server, staff } = await createWorld(await startTestServer());
+  const ann = await server.add.person('student', { name: 'Ann' });
+  const call = {
+    body: { title: 'Announcement: room change', body: 'Room 5.', audience: {} },
+    idempotencyKey: 'once',
+  };
+  const first = await staff.call('POST /announcements', call);
+  await ann.call('DELETE /me');
+  expect(await staff.call('POST /announcements', call)).toEqual(first);
+  expect((await staff.call('GET /announcements')).items).toHaveLength(1);
+});
+
+test.each([
+  ['her id', 'POST /users', { name: 'Second', email: 'second@example.org', role: 'volunteer' }],
+  ['only a name of hers', 'POST /schools', { name: `${name} Academy`, city: 'Troy', timeZone: 'UTC' }],
+])('a stored answer that holds %s goes with her, and its retry still does nothing', async (_, key, body) => {
+  const { server, staff, schoolId } = await createWorld(await startTestServer());
+  const her = await signUp(server, { schoolId });
+  await her.call('PATCH /me', { body: { name: 'Someone Else' } });
+  const call = { body, idempotencyKey: 'once' };
+  const { id } = await staff.call(key, call);
+  await staff.call('DELETE /users/:id', { params: { id: key === 'POST /users' ? id : her.id } });
+
+  expect(await placesHolding(server, [id])).not.toContain('idempotencyKeys');
+  expect((await staff.send(key, call)).body.code).toBe('already-done');
+});
+
+test('a receipt says whether her account was deleted, once her sign-in is gone', async () => {
+  const { student, staff, signedOut } = await createWorld(await startTestServer());
+  await student.call('DELETE /me', { query: { receipt: 'hers' } });
+  expect((await staff.send('DELETE /me', { query: { receipt: 'last staff' } })).status).toBe(409);
+  const read = async (receipt) =>
+    (await signedOut.call('GET /account-deletions/:receipt', { params: { receipt } })).deleted;
+  expect([await read('hers'), await read('last staff')]).toEqual([true, false]);
 });

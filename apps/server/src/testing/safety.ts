@@ -1,6 +1,8 @@
+import type { FirstProfileInput } from '@finlit/shared/profile/inputs';
 import { dayAt } from '@finlit/shared/time/days';
 import { day } from '@finlit/shared/time/units';
 import type { Harness } from './harness';
+import type { TestPerson } from './rows';
 import type { World } from './world';
 
 export const consentText = 'I agree that my student may take part.';
@@ -38,4 +40,34 @@ export async function earnCertificate({ server, schoolId, staff }: World, userId
     body: { marks: [{ userId, status: 'present' }] },
   });
   return enrollmentId;
+}
+
+export function answerForm({ signedOut }: World, token: string, decision: 'signed' | 'refused' = 'signed') {
+  return signedOut.send('POST /consent-links/:token/answer', {
+    params: { token },
+    body: { decision, guardianName: 'Rosa Núñez' },
+  });
+}
+
+/** Signs up over HTTP, as a stranger would. */
+export async function signUp(
+  { server, schoolId }: Pick<World, 'server' | 'schoolId'>,
+  email: string,
+  values: Partial<FirstProfileInput> = {},
+): Promise<TestPerson> {
+  const client = await server.signIn(email);
+  const body = {
+    name: 'Ana Núñez',
+    role: 'student',
+    schoolId,
+    gradYear: 2029,
+    birthMonth: '2010-05',
+    ...values,
+  } as const;
+  const { id, name } = await client.call('PUT /me', { body });
+  return { ...client, id, name, email };
+}
+
+export async function titlesFor(person: TestPerson): Promise<string[]> {
+  return (await person.call('GET /me/notifications')).items.map(({ title }) => title);
 }

@@ -54,7 +54,12 @@ export const AttendanceRecord = Type.Object({
 });
 export type AttendanceRecord = Static<typeof AttendanceRecord>;
 
-export const MyRecord = Type.Object({ ...AttendanceRecord.properties, link: Nullable(CertificateLink) });
+export const MyRecord = Type.Object({
+  ...AttendanceRecord.properties,
+  link: Nullable(CertificateLink),
+  /** The name on her certificate. Null until staff have verified her. */
+  certificateName: Nullable(Text),
+});
 export type MyRecord = Static<typeof MyRecord>;
 
 export interface RecordFilters {

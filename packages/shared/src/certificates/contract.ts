@@ -1,6 +1,6 @@
 import { type Static, Type } from '@sinclair/typebox';
-import { Count, Day, type Endpoints, Flag, Nullable, Text } from '../api/endpoint';
-import { sharingInput } from './inputs';
+import { Count, Day, type Endpoints, Flag, Id, Nullable, Text } from '../api/endpoint';
+import { acceptedNameInput, sharingInput } from './inputs';
 
 export const CertificateLink = Type.Object({
   url: Text,
@@ -20,6 +20,9 @@ const SharedCertificate = Type.Object({
   attendancePercent: Nullable(Count),
 });
 
+export const PausedLink = Type.Object({ id: Id, programTitle: Text, term: Text });
+export type PausedLink = Static<typeof PausedLink>;
+
 /** A certificate's id is that of the enrollment which earned it. */
 export const certificatesContract = {
   'GET /certificates/:id': { summary: 'Download a certificate', download: 'application/pdf' },
@@ -29,5 +32,10 @@ export const certificatesContract = {
     response: CertificateLink,
   },
   'DELETE /certificates/:id/link': { summary: 'Stop sharing my certificate' },
+  'GET /me/paused-certificate-links': {
+    summary: 'List my links to certificates that are no longer earned',
+    response: Type.Object({ links: Type.Array(PausedLink) }),
+  },
+  'PUT /users/:id/accepted-name': { summary: 'Accept a changed name', body: acceptedNameInput },
   'GET /certificate-links/:token': { summary: 'Check a certificate', response: SharedCertificate },
 } as const satisfies Endpoints;

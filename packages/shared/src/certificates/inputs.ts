@@ -1,5 +1,6 @@
 import Joi from 'joi';
 import * as field from '../input/fields';
+import { personName } from '../profile/inputs';
 
 /** Whatever is left out is not shown. */
 export interface SharingInput {
@@ -13,3 +14,5 @@ export const sharingInput = Joi.object<SharingInput>({
   showSchool: field.flag('Show my school'),
   showAttendance: field.flag('Show my attendance'),
 });
+
+export const acceptedNameInput = Joi.object<{ name: string }>({ name: personName.required() });

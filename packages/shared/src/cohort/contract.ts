@@ -11,6 +11,8 @@ export const CohortMember = Type.Object({
   /** The program's school, never her own. */
   schoolName: Text,
   email: Nullable(Text),
+  /** The organization's address, where an email to her would be between an adult and a minor. */
+  copyTo: Type.Optional(Text),
   phone: Nullable(Text),
 });
 export type CohortMember = Static<typeof CohortMember>;

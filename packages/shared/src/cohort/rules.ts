@@ -5,7 +5,7 @@ export interface Party {
   role: Role;
   /** Has a current background check. */
   cleared: boolean;
-  /** A student, or an alumna under 18. */
+  /** A student, or anyone under 18. */
   isProtected: boolean;
 }
 
@@ -35,4 +35,12 @@ export function sharedContact(
     email: member.shareEmail ? member.email : null,
     phone: member.sharePhone && !isMinor(member.birthMonth, now) ? member.phone : null,
   };
+}
+
+type Aged = Pick<Sharer, 'isProtected' | 'birthMonth'>;
+
+/** A student who has turned 18 is an adult to her younger classmates, and still a student to volunteers. */
+export function needsWitness(one: Aged, other: Aged, now: number): boolean {
+  const isChild = ({ isProtected, birthMonth }: Aged): boolean => isProtected && isMinor(birthMonth, now);
+  return one.isProtected !== other.isProtected || isChild(one) !== isChild(other);
 }

@@ -42,6 +42,8 @@ export const StudentConsent = Type.Object({
   consentId: Nullable(Id),
   status: Status,
   guardianEmail: Nullable(Text),
+  /** A guardian has said no to this form or another, so only staff choose the address. */
+  onlyStaffAsk: Flag,
   requestedAt: Nullable(Instant),
   decidedAt: Nullable(Instant),
 });
@@ -53,6 +55,10 @@ export const MyConsent = Type.Object({
   title: Text,
   status: Status,
   guardianEmail: Nullable(Text),
+  /** After a guardian's no, to any form, only staff send one. */
+  onlyStaffAsk: Flag,
+  /** She said that she would come, and is off the list until a guardian signs. */
+  rsvpOnHold: Flag,
 });
 export type MyConsent = Static<typeof MyConsent>;
 
@@ -93,6 +99,7 @@ export const consentContract = {
   'GET /consent-requirements/:id': { summary: 'Read a consent requirement', response: ConsentRequirement },
   'PUT /consent-requirements/:id': {
     summary: 'Set guardian consent for a program or event',
+    previews: true,
     body: requirementInput,
     response: ConsentRequirement,
   },

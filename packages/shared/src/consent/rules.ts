@@ -15,8 +15,3 @@ export function statusOfConsent(
   const hasLapsed = consent.status === 'requested' && (consent.linkExpiresAt ?? 0) <= now;
   return hasLapsed ? 'expired' : (consent.status ?? 'missing');
 }
-
-/** After a guardian has said no, only staff can ask again, so that a student cannot try another adult. */
-export function studentMayAsk(status: ConsentStatus): boolean {
-  return status === 'missing' || status === 'requested' || status === 'expired';
-}

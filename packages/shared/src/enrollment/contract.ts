@@ -13,6 +13,7 @@ import {
   Text,
 } from '../api/endpoint';
 import * as field from '../input/fields';
+import { cautions } from '../safeguarding/cautions';
 import { bulkChange, enrollmentChange, registrationInput } from './inputs';
 import { seatObstacles } from './rules';
 import { type Attention, attentionNames, type EnrollmentStatus, enrollmentStatuses } from './statuses';
@@ -55,6 +56,7 @@ export const QueueEntry = Type.Object({
   obstacle: Nullable(OneOf(seatObstacles)),
   /** A free seat is kept from the waitlist until staff decide on her. */
   keepsSeat: Flag,
+  cautions: Type.Array(OneOf(cautions)),
   cohorts: Type.Array(Type.Object({ id: Id, name: Text, studentCount: Count })),
 });
 export type QueueEntry = Static<typeof QueueEntry>;

@@ -2,6 +2,9 @@ import type { Role } from '../people/roles';
 import { findClosure, type ProgramState } from '../programs/rules';
 import { type EnrollmentStatus, isActive } from './statuses';
 
+/** Sisters may share a parent's mailbox. Staff can add more. */
+export const registrationsPerMailbox = 2;
+
 export const registrationRefusals = {
   'not-a-student': 'Only students can register.',
   'other-school': 'This program is for students at another school.',

@@ -13,6 +13,7 @@ const targetPaths = {
   certificate: () => '/attendance',
   profile: () => '/profile',
   person: (id: string) => `/console/people/${id}`,
+  people: () => '/console/people',
   registrations: (programId: string) => `/console/queue?programId=${programId}`,
   concern: (id: string) => `/console/concerns/${id}`,
 };

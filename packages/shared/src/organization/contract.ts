@@ -1,8 +1,13 @@
 import { type Static, Type } from '@sinclair/typebox';
-import { Count, type Endpoints, Flag, Text } from '../api/endpoint';
+import { Count, type Endpoints, Flag, Nullable, Text } from '../api/endpoint';
 import { organizationInput } from './inputs';
 
-export const Organization = Type.Object({ name: Text, timeZone: Text, version: Count });
+export const Organization = Type.Object({
+  name: Text,
+  timeZone: Text,
+  contactEmail: Nullable(Text),
+  version: Count,
+});
 export type Organization = Static<typeof Organization>;
 
 export const Overview = Type.Object({

@@ -3,12 +3,14 @@ import { Count, type Endpoints, Flag, Id, Instant, Nullable, OneOf, Text } from 
 import { roles } from '../people/roles';
 import { codeRequestInput } from '../sign-in/inputs';
 import { emailMoveInput } from './email-move';
-import { firstProfileInput, profileChanges } from './inputs';
+import { deletionQuery, firstProfileInput, profileChanges } from './inputs';
 
 /** Everything on a person's record. Only she and staff receive it. */
 export const User = Type.Object({
   id: Id,
   name: Text,
+  /** Her certificates carry this until staff accept the name that she has changed to. */
+  acceptedName: Nullable(Text),
   email: Text,
   phone: Nullable(Text),
   role: OneOf(roles),
@@ -36,7 +38,11 @@ export const profileContract = {
   'GET /me': { summary: 'Read my profile', response: User },
   'PUT /me': { summary: 'Set up my profile', body: firstProfileInput, response: User },
   'PATCH /me': { summary: 'Edit my profile', body: profileChanges, response: User },
-  'DELETE /me': { summary: 'Delete my account' },
+  'DELETE /me': { summary: 'Delete my account', query: deletionQuery },
+  'GET /account-deletions/:receipt': {
+    summary: 'Ask whether an account was deleted',
+    response: Type.Object({ deleted: Flag }),
+  },
   'GET /me/data': { summary: 'Download my data', download: 'application/json' },
   'POST /me/email/code': { summary: 'Send a code to my new email address', body: codeRequestInput },
   'PUT /me/email': { summary: 'Move to a new email address', body: emailMoveInput, response: User },

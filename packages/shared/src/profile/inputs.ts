@@ -25,6 +25,8 @@ export interface FirstProfileInput {
   newSchool?: { name: string; city: string; timeZone: string };
   gradYear?: number | null;
   birthMonth: string;
+  /** She was shown the date and said that it is right. Without it, an age under 13 erases no account. */
+  birthMonthConfirmed?: boolean;
 }
 
 export const firstProfileInput = Joi.object<FirstProfileInput>({
@@ -38,6 +40,7 @@ export const firstProfileInput = Joi.object<FirstProfileInput>({
   }),
   gradYear: field.clearable(gradYear),
   birthMonth: birthMonth.required(),
+  birthMonthConfirmed: field.flag('Birth month confirmed'),
 });
 
 const blank = Joi.valid(null, '');
@@ -85,3 +88,6 @@ export const profileChanges = Joi.object<ProfileChanges>({
   pushToken,
   version: field.version,
 });
+
+/** A random text of the caller's own. With it she can ask, once signed out, whether the deletion happened. */
+export const deletionQuery = Joi.object<{ receipt?: string }>({ receipt: field.line('Receipt', 100) });

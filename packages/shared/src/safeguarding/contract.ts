@@ -12,6 +12,8 @@ export const Clearance = Type.Object({
   name: Text,
   email: Text,
   role: OneOf(roles),
+  /** She is under 18, so no check applies to her. */
+  underAge: Flag,
   standing: OneOf(checkStandings),
   clearedOn: Nullable(Day),
   expiresOn: Nullable(Day),
@@ -49,6 +51,16 @@ export const SafetyPrompts = Type.Object({
   consents: Type.Array(MyConsent),
 });
 export type SafetyPrompts = Static<typeof SafetyPrompts>;
+
+/** What staff should know about a person, besides her profile. */
+export const PersonCautions = Type.Object({
+  looksTooOld: Flag,
+  /** The first few accounts that may be hers too. */
+  duplicates: Type.Array(Type.Object({ id: Id, name: Text, reason: OneOf(['same-mailbox', 'same-name']) })),
+  /** The forms to which her guardian's last word was no. */
+  refusedForms: Type.Array(Type.Object({ id: Id, title: Text })),
+});
+export type PersonCautions = Static<typeof PersonCautions>;
 
 export const Concern = Type.Object({
   id: Id,
@@ -99,6 +111,10 @@ export const safeguardingContract = {
     response: Clearance,
   },
   'DELETE /users/:id/background-check': { summary: 'Remove a background check' },
+  'GET /users/:id/cautions': {
+    summary: 'Read what to know before vouching for a person',
+    response: PersonCautions,
+  },
   'GET /uncovered-sessions': {
     summary: 'List coming sessions with fewer than two cleared adults',
     query: field.pageQuery(),

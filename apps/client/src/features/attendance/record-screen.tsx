@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useList } from '#/api/hooks';
 import { useMe } from '#/api/me';
 import { CertificateActions } from '#/features/certificates/certificate-actions';
+import { PausedLinks } from '#/features/certificates/paused-links';
 import { Button } from '#/ui/button';
 import { EmptyState } from '#/ui/empty-state';
 import { BrandPanel, DateBlock, Figure, PanelHeading } from '#/ui/figures';
@@ -71,6 +72,7 @@ export function RecordScreen(): ReactNode {
   );
   return (
     <Screen title="My attendance" back="/">
+      <PausedLinks />
       <QueryView query={records} empty={empty}>
         {(items) =>
           items.map((record) => (

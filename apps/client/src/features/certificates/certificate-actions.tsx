@@ -8,7 +8,6 @@ import Link from 'lucide-react-native/icons/link';
 import { type ReactNode, useState } from 'react';
 import { useWrite } from '#/api/hooks';
 import { toast } from '#/platform/toast';
-import { ask } from '#/ui/ask';
 import { Button } from '#/ui/button';
 import { ButtonGroup } from '#/ui/button-group';
 import { Dialog } from '#/ui/dialog';
@@ -16,6 +15,7 @@ import { Toggle } from '#/ui/form/toggles';
 import { Stack } from '#/ui/layout';
 import { Text } from '#/ui/text';
 import { downloadCertificate } from './download';
+import { useTurnOffLink } from './turn-off-link';
 
 const choiceLabels = {
   showFullName: 'Show my full name',
@@ -25,14 +25,16 @@ const choiceLabels = {
 const choiceNames = Object.keys(choiceLabels) as (keyof SharingInput)[];
 
 function SharingDialog({
-  record: { id, name, link },
+  record: { id, link },
+  name,
   onClose,
 }: {
   record: MyRecord;
+  name: string;
   onClose(): void;
 }): ReactNode {
   const share = useWrite('PUT /certificates/:id/link');
-  const revoke = useWrite('DELETE /certificates/:id/link');
+  const turnOffLink = useTurnOffLink();
   const [choices, setChoices] = useState<SharingInput>(
     Object.fromEntries(choiceNames.map((choice) => [choice, link?.[choice] ?? false])),
   );
@@ -44,12 +46,7 @@ function SharingDialog({
   }
 
   async function turnOff(): Promise<void> {
-    const message =
-      'It stops working for everyone who has it, also where it is printed on a PDF. You can make a new one.';
-    if (!(await ask({ title: 'Turn off this link?', message, action: 'Turn it off', destructive: true })))
-      return;
-    await revoke({ params: { id } });
-    toast('Link turned off');
+    await turnOffLink(id);
     onClose();
   }
 
@@ -99,22 +96,31 @@ function SharingDialog({
 
 export function CertificateActions({ record, onBrand }: { record: MyRecord; onBrand?: boolean }): ReactNode {
   const [isSharing, setSharing] = useState(false);
+  const { certificateName: name } = record;
+  const noteColor = onBrand ? 'onBrandMuted' : 'muted';
+  if (name === null)
+    return <Text color={noteColor}>You can download and share it once program staff have verified you.</Text>;
   return (
-    <ButtonGroup>
-      <Button
-        kind={onBrand ? 'accent' : 'primary'}
-        icon={Download}
-        label="Download certificate"
-        onPress={() => downloadCertificate(record)}
-        needsNetwork
-      />
-      <Button
-        kind={onBrand ? 'onBrand' : 'secondary'}
-        icon={Link}
-        label={record.link ? 'Manage my link' : 'Share a link'}
-        onPress={() => setSharing(true)}
-      />
-      {isSharing && <SharingDialog record={record} onClose={() => setSharing(false)} />}
-    </ButtonGroup>
+    <Stack gap="md">
+      {name !== record.name && (
+        <Text color={noteColor}>It says “{name}” until program staff accept your new name.</Text>
+      )}
+      <ButtonGroup>
+        <Button
+          kind={onBrand ? 'accent' : 'primary'}
+          icon={Download}
+          label="Download certificate"
+          onPress={() => downloadCertificate({ ...record, name })}
+          needsNetwork
+        />
+        <Button
+          kind={onBrand ? 'onBrand' : 'secondary'}
+          icon={Link}
+          label={record.link ? 'Manage my link' : 'Share a link'}
+          onPress={() => setSharing(true)}
+        />
+      </ButtonGroup>
+      {isSharing && <SharingDialog record={record} name={name} onClose={() => setSharing(false)} />}
+    </Stack>
   );
 }

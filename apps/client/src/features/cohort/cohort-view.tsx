@@ -3,6 +3,7 @@ import { limits } from '@finlit/shared/limits';
 import { formatCount } from '@finlit/shared/text/counts';
 import { type ReactNode, useState } from 'react';
 import { useList } from '#/api/hooks';
+import { useMe } from '#/api/me';
 import { Button } from '#/ui/button';
 import { BrandPanel, Figure, PanelHeading } from '#/ui/figures';
 import { Row, Stack } from '#/ui/layout';
@@ -27,6 +28,7 @@ function Members({ cohort: { id, members } }: { cohort: MyCohort }): ReactNode {
 export function CohortView({ cohort }: { cohort: MyCohort }): ReactNode {
   const { name, programId, programTitle, term, schoolName, past, memberCount, needsConsent, needsClearance } =
     cohort;
+  const { minor } = useMe();
   return (
     <>
       <BrandPanel>
@@ -60,8 +62,9 @@ export function CohortView({ cohort }: { cohort: MyCohort }): ReactNode {
       )}
       {needsClearance && (
         <Notice title="Students' contact details are hidden">
-          You'll see what they share, and they'll see what you share, once staff have recorded a current
-          background check for you.
+          {minor
+            ? "Students' details are only for their classmates, and for adults with a background check."
+            : "You'll see what they share, and they'll see what you share, once staff have recorded a current background check for you."}
         </Notice>
       )}
       <Members cohort={cohort} />

@@ -17,7 +17,7 @@ import { Text } from '#/ui/text';
 
 const groups: Role[] = ['volunteer', 'staff', 'student', 'alumna'];
 
-function ContactButtons({ member: { name, email, phone } }: { member: CohortMember }): ReactNode {
+function ContactButtons({ member: { name, email, phone, copyTo } }: { member: CohortMember }): ReactNode {
   return (
     <Row gap="none">
       {phone && (
@@ -35,7 +35,7 @@ function ContactButtons({ member: { name, email, phone } }: { member: CohortMemb
           iconOnly
           icon={Mail}
           label={`Email ${name}`}
-          onPress={() => Linking.openURL(mailLink(email))}
+          onPress={() => Linking.openURL(mailLink(email, copyTo))}
         />
       )}
     </Row>
@@ -113,6 +113,11 @@ export function MemberList({ members }: { members: CohortMember[] }): ReactNode 
           )
         );
       })}
+      {members.some(({ copyTo }) => copyTo) && (
+        <Text variant="small" color="muted">
+          An email that you start here between an adult and a student is copied to program staff.
+        </Text>
+      )}
       {me.role !== 'staff' && members.length > 1 && (
         <Text variant="small" color="muted">
           Worried about someone? Open their name to report a concern. Only program staff can read it.

@@ -4,9 +4,10 @@ import { useRead } from '#/api/hooks';
 import { useMe } from '#/api/me';
 import { ConsentState } from './consent-state';
 
-/** A student's consent for a program, or for a session and its program. It shows nothing where none is required. */
+/** A student's or other minor's consent for a program, or for a session and its program. It shows nothing where none is required. */
 export function ConsentNotice({ programId, sessionId }: ConsentScope): ReactNode {
-  const enabled = useMe().role === 'student';
+  const { role, minor } = useMe();
+  const enabled = role === 'student' || (minor && role !== 'staff');
   const { data } = useRead(
     'GET /me/consents',
     { query: { programId, sessionId } },

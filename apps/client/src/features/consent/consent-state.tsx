@@ -1,5 +1,5 @@
 import type { MyConsent } from '@finlit/shared/consent/contract';
-import { type ConsentStatus, studentMayAsk } from '@finlit/shared/consent/rules';
+import type { ConsentStatus } from '@finlit/shared/consent/rules';
 import { lazy, type ReactNode, Suspense, useState } from 'react';
 import { Button } from '#/ui/button';
 import { Notice } from '#/ui/status';
@@ -16,21 +16,23 @@ const titles: Record<ConsentStatus, string> = {
   withdrawn: 'Your guardian withdrew consent',
 };
 
-function explain({ kind, title, status, guardianEmail }: MyConsent): string {
+function explain({ kind, title, status, guardianEmail, onlyStaffAsk, rsvpOnHold }: MyConsent): string {
   if (status === 'signed') return `You're all set for ${title}.`;
   const effect =
     kind === 'program'
       ? `You keep your place in ${title}, but you won't be in the cohort list or get video links until a guardian signs.`
-      : `You can join ${title} once a guardian signs.`;
+      : `${rsvpOnHold ? 'Your RSVP is on hold. ' : ''}You can join ${title} once a guardian signs.`;
   if (status === 'requested') return `We emailed the form to ${guardianEmail}. ${effect}`;
-  return studentMayAsk(status) ? effect : `${effect} Program staff can send the form again.`;
+  return onlyStaffAsk
+    ? `${effect} Because a guardian has said no before, only program staff can send the form.`
+    : effect;
 }
 
 export function ConsentState({ consent }: { consent: MyConsent }): ReactNode {
   const [isAsking, setAsking] = useState(false);
-  const { status, subjectId, guardianEmail } = consent;
+  const { status, subjectId, guardianEmail, onlyStaffAsk } = consent;
   const tone = status === 'requested' ? 'info' : 'warning';
-  const action = studentMayAsk(status) && (
+  const action = status !== 'signed' && !onlyStaffAsk && (
     <Button
       kind="secondary"
       compact

@@ -6,16 +6,19 @@ import { toast } from '#/platform/toast';
 import { FormDialog } from '#/ui/form/form-parts';
 import { TextField } from '#/ui/form/text-field';
 import { useForm } from '#/ui/form/use-form';
+import { Notice } from '#/ui/status';
 import { Text } from '#/ui/text';
 
 interface Props {
   initial: ConsentRequestInput;
   /** Given when staff ask on her behalf. */
   studentName?: string;
+  /** A guardian has said no before. */
+  followsRefusal?: boolean;
   onClose(): void;
 }
 
-export function GuardianDialog({ initial, studentName, onClose }: Props): ReactNode {
+export function GuardianDialog({ initial, studentName, followsRefusal, onClose }: Props): ReactNode {
   const send = useWrite('POST /consents');
   const form = useForm({
     schema: consentRequestInput,
@@ -37,6 +40,12 @@ export function GuardianDialog({ initial, studentName, onClose }: Props): ReactN
         We'll email a link where a parent or guardian can read the form and sign it, with no account. It is
         good for {linkLifeDays} days, and replaces any earlier link.
       </Text>
+      {followsRefusal && (
+        <Notice status="warning" title="A guardian has said no before">
+          Only staff can choose this address now. Check it against the school's records, and don't take it
+          from the student.
+        </Notice>
+      )}
       <TextField {...form.field('guardianEmail')} label="Guardian's email" kind="email" autoComplete="off" />
     </FormDialog>
   );

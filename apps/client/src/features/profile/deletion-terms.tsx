@@ -14,7 +14,10 @@ export function TermsSection({ title, terms }: { title: string; terms: Terms }):
 }
 
 const erased: Terms = [
-  ['Your profile', 'Your name, email, phone, school, age and settings. Every device is signed out.'],
+  [
+    'Your profile',
+    'Your name and any earlier ones, email, phone, school, age and settings. Every device is signed out.',
+  ],
   ['Your places', 'Your enrollments and cohorts. A seat that you held goes to the next student in line.'],
   [
     'Your records',
@@ -31,6 +34,10 @@ const kept: Terms = [
   [
     'Safety concerns',
     'A concern about you is kept, with your name and email, and only staff can read it. A concern that you reported is kept without your name.',
+  ],
+  [
+    'A code made from your email',
+    'It keeps limits from resetting if you join again, and has no name or address in it. It can only confirm an address that someone already knows. It holds how many concerns you reported (for a day), how many consent emails you sent and any registration that staff declined (for a year), and that a guardian said no (for five years).',
   ],
   ['Backups', 'A backup made before you left holds your data until the organization discards it.'],
 ];

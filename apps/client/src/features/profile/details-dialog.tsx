@@ -2,6 +2,7 @@ import { profileChanges } from '@finlit/shared/profile/inputs';
 import type { ReactNode } from 'react';
 import { useWrite } from '#/api/hooks';
 import { useMe } from '#/api/me';
+import { SchoolField } from '#/features/schools/school-field';
 import { toast } from '#/platform/toast';
 import { FormDialog } from '#/ui/form/form-parts';
 import { TextField } from '#/ui/form/text-field';
@@ -9,11 +10,19 @@ import { useForm } from '#/ui/form/use-form';
 import { Text } from '#/ui/text';
 
 export function DetailsDialog({ onClose }: { onClose(): void }): ReactNode {
-  const { name, phone, employer, role, version } = useMe();
+  const { name, phone, employer, role, version, verified, schoolId, schoolName, gradYear } = useMe();
+  const wentToSchool = role === 'student' || role === 'alumna';
   const save = useWrite('PATCH /me');
   const form = useForm({
     schema: profileChanges,
-    initial: { name, phone, employer, version },
+    initial: {
+      name,
+      phone,
+      employer,
+      version,
+      schoolId: schoolId ?? undefined,
+      gradYear: gradYear ?? undefined,
+    },
     async onSubmit(_, changes) {
       await save({ body: changes });
       toast('Profile saved');
@@ -22,7 +31,30 @@ export function DetailsDialog({ onClose }: { onClose(): void }): ReactNode {
   });
   return (
     <FormDialog title="Edit your details" form={form} submitLabel="Save" onClose={onClose}>
-      <TextField {...form.field('name')} label="Name" kind="name" />
+      <TextField
+        {...form.field('name')}
+        label="Name"
+        kind="name"
+        hint={
+          verified && wentToSchool
+            ? 'A certificate keeps your old name until staff accept the new one.'
+            : undefined
+        }
+      />
+      {!verified && wentToSchool && (
+        <>
+          <SchoolField
+            {...form.field('schoolId')}
+            known={schoolId && schoolName ? [{ value: schoolId, label: schoolName }] : []}
+            hint={
+              role === 'student'
+                ? 'If you change it, you lose any seat or place in line at the old one.'
+                : undefined
+            }
+          />
+          <TextField {...form.field('gradYear')} label="Graduation year" kind="number" />
+        </>
+      )}
       <TextField
         {...form.field('phone')}
         label="Phone"
@@ -38,7 +70,8 @@ export function DetailsDialog({ onClose }: { onClose(): void }): ReactNode {
       )}
       {role !== 'staff' && (
         <Text variant="small" color="muted">
-          To correct your school, graduation year or birth month, ask program staff.
+          To correct your {verified ? 'school, graduation year or birth month' : 'birth month'}, ask program
+          staff.
         </Text>
       )}
     </FormDialog>

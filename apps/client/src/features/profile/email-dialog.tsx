@@ -1,6 +1,7 @@
 import { emailMoveInput } from '@finlit/shared/profile/email-move';
 import { codeRequestInput } from '@finlit/shared/sign-in/inputs';
 import { type ReactNode, useState } from 'react';
+import { ApiFailure, isUnanswered } from '#/api/failure';
 import { useWrite } from '#/api/hooks';
 import { useConfig } from '#/api/me';
 import { toast } from '#/platform/toast';
@@ -34,6 +35,15 @@ function AddressStep({ onSent, onClose }: Props & { onSent(email: string): void 
   );
 }
 
+function explainSilence(error: unknown): never {
+  if (!isUnanswered(error)) throw error;
+  throw new ApiFailure({
+    status: 0,
+    detail:
+      "The connection dropped, so we can't tell yet if your email changed. Press Confirm again once you're back online.",
+  });
+}
+
 function CodeStep({ email, onClose }: Props & { email: string }): ReactNode {
   const sendCode = useWrite('POST /me/email/code');
   const move = useWrite('PUT /me/email');
@@ -42,7 +52,11 @@ function CodeStep({ email, onClose }: Props & { email: string }): ReactNode {
     schema: emailMoveInput,
     initial: { email, code: '' },
     async onSubmit(body) {
-      await move({ body });
+      // The server answers a repeat truly, whether or not the first try arrived.
+      await move({ body }).catch((error: unknown) => {
+        if (!isUnanswered(error)) throw error;
+        return move({ body }).catch(explainSilence);
+      });
       toast('Email changed');
       onClose();
     },

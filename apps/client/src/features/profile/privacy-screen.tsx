@@ -13,7 +13,7 @@ import { DeletionTerms, type Terms, TermsSection } from './deletion-terms';
 const collected: Terms = [
   [
     'Your profile',
-    "Your name, email, role, school, graduation year and birth month. A phone number or employer, if you add one. If you are under 13, we can't make an account, and we keep nothing.",
+    "Your name and any earlier ones, email, role, school, graduation year and birth month. A phone number or employer, if you add one. If you are under 13, we can't make an account, and we keep nothing.",
   ],
   [
     'What you do here',
@@ -32,7 +32,7 @@ const seenBy: Terms = [
   ],
   [
     'Volunteers and alumnae',
-    "They need a current background check to see a student's contact details. A volunteer also sees the roster of a session that she teaches.",
+    'They need a current background check to see the contact details of a student, or of anyone under 18. An email begun here between an adult and a minor is copied to program staff. A volunteer also sees the roster of a session that she teaches.',
   ],
   [
     'Program staff',

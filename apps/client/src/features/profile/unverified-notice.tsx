@@ -12,7 +12,18 @@ export function UnverifiedNotice(): ReactNode {
       : 'They can see that you are waiting.';
   return (
     <Notice title="Staff haven't verified you yet">
-      {`To keep students safe, cohort lists, video links and session details stay hidden until they do. ${nextStep}`}
+      {`To keep students safe, cohort lists, video links, your school's announcements, and where students meet stay hidden until they do. ${nextStep}`}
+    </Notice>
+  );
+}
+
+/** Says why her resources are fewer. A student misses none of hers. */
+export function HeldFilesNotice(): ReactNode {
+  const { verified, role } = useMe();
+  if (verified || role === 'student') return null;
+  return (
+    <Notice title="Some files may be missing">
+      Files that aren't open to students show here once staff have verified you.
     </Notice>
   );
 }

@@ -1,6 +1,8 @@
 import { roleNames, signUpRoles } from '@finlit/shared/people/roles';
 import type { User } from '@finlit/shared/profile/contract';
 import { firstProfileInput, newProfileInput } from '@finlit/shared/profile/inputs';
+import { countOf } from '@finlit/shared/text/counts';
+import { formatDay } from '@finlit/shared/time/format';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
@@ -12,8 +14,8 @@ import { SchoolField } from '#/features/schools/school-field';
 import { FrontDoor } from '#/features/sign-in/front-door';
 import { needsSetUp, useNext, withNext } from '#/features/sign-in/next';
 import { signOut } from '#/features/sign-in/sign-out';
-import { deviceTimeZone } from '#/platform/time-zone';
-import { tell } from '#/ui/ask';
+import { deviceDay, deviceTimeZone } from '#/platform/time-zone';
+import { ask, Declined, tell } from '#/ui/ask';
 import { Button } from '#/ui/button';
 import { optionsOf } from '#/ui/chips';
 import { ChoiceField } from '#/ui/form/choice-fields';
@@ -26,6 +28,24 @@ import { Text } from '#/ui/text';
 import { leave } from '#/ui/unsaved';
 import { BirthMonthField } from './birth-month-field';
 
+/** Everyone is asked, in the same words, so that nothing hints at which answers are accepted. */
+async function confirmBirthMonth(birthMonth: string): Promise<void> {
+  const today = deviceDay();
+  const age =
+    Number(today.slice(0, 4)) -
+    Number(birthMonth.slice(0, 4)) -
+    Number(today.slice(5, 7) < birthMonth.slice(5));
+  // The server says that a month to come is a mistake.
+  if (age < 0) return;
+  const agreed = await ask({
+    title: `Were you born in ${formatDay(`${birthMonth}-01`, 'month')}?`,
+    message: `That makes you about ${countOf(age, 'year')} old. You can't change this yourself later.`,
+    action: "Yes, that's right",
+    cancel: 'Change it',
+  });
+  if (!agreed) throw new Declined();
+}
+
 function ProfileForm({ imported }: { imported: User | undefined }): ReactNode {
   // A join link brings its school along.
   const { schoolId, schoolName } = useLocalSearchParams<{ schoolId?: string; schoolName?: string }>();
@@ -34,8 +54,9 @@ function ProfileForm({ imported }: { imported: User | undefined }): ReactNode {
     schema: imported ? firstProfileInput : newProfileInput,
     initial: { name: imported?.name ?? '', role: 'student', schoolId, birthMonth: '' },
     async onSubmit(body) {
+      await confirmBirthMonth(body.birthMonth);
       try {
-        await save({ body });
+        await save({ body: { ...body, birthMonthConfirmed: true } });
       } catch (error) {
         if (!hasCode(error, 'too-young')) throw error;
         await endSession({ byChoice: true });

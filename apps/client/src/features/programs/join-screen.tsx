@@ -39,7 +39,11 @@ function Onward({ invitation: { id, schoolId, schoolName } }: { invitation: Invi
             title={`This program is for students at ${schoolName}`}
             action={<Button kind="secondary" compact label="Go to Home" href="/" />}
           >
-            If that is your school, ask program staff to correct your profile.
+            If that is your school,{' '}
+            {me.verified
+              ? 'ask program staff to correct your profile'
+              : 'correct it in Profile, under Edit details'}
+            .
           </Notice>
         );
       }}

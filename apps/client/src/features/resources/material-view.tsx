@@ -5,6 +5,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { Linking, View } from 'react-native';
 import { useOffline } from '#/api/connection';
+import { describeFailure, hasCode } from '#/api/failure';
 import { PageView } from '#/platform/page-view';
 import { PdfView } from '#/platform/pdf-view';
 import type { PdfSource } from '#/platform/saved-pdfs';
@@ -13,6 +14,7 @@ import { Button, type ButtonProps } from '#/ui/button';
 import { EmptyState } from '#/ui/empty-state';
 import { Row } from '#/ui/layout';
 import { Skeleton } from '#/ui/query-view';
+import { Notice } from '#/ui/status';
 import { Text } from '#/ui/text';
 import { radius, useColors } from '#/ui/theme';
 import { forgetPdf, loadPdf } from './load-pdf';
@@ -45,7 +47,7 @@ function BrowserButton({
   );
 }
 
-function PdfLoader({ material, onError }: { material: Material; onError(): void }): ReactNode {
+function PdfLoader({ material, onError }: { material: Material; onError(error?: unknown): void }): ReactNode {
   const [source, setSource] = useState<PdfSource>();
   const load = useEffectEvent(() => void loadPdf(material).then(setSource, onError));
   useEffect(() => load(), []);
@@ -55,14 +57,14 @@ function PdfLoader({ material, onError }: { material: Material; onError(): void 
 export function MaterialView({ material }: { material: Material }): ReactNode {
   const colors = useColors();
   const isOffline = useOffline();
-  const [hasFailed, setFailed] = useState(false);
+  const [failure, setFailure] = useState<{ cause?: unknown } | null>(null);
   const { url, fileKey, isPdf } = material;
-  const fail = (): void => setFailed(true);
+  const fail = (cause?: unknown): void => setFailure({ cause });
 
   async function retry(): Promise<void> {
     // The saved copy may be what is broken. Offline, it is also the only one.
     if (isPdf && !isOffline) await forgetPdf(material);
-    setFailed(false);
+    setFailure(null);
   }
 
   if (!isEmbedded(material)) {
@@ -75,7 +77,9 @@ export function MaterialView({ material }: { material: Material }): ReactNode {
       />
     );
   }
-  if (hasFailed) {
+  if (hasCode(failure?.cause, 'unverified'))
+    return <Notice title="Staff haven't verified you yet">{describeFailure(failure?.cause)}</Notice>;
+  if (failure) {
     return (
       <EmptyState
         icon={FileX}

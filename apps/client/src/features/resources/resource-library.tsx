@@ -7,6 +7,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useOffline } from '#/api/connection';
 import { useList } from '#/api/hooks';
+import { HeldFilesNotice } from '#/features/profile/unverified-notice';
 import { Chips, optionsOf } from '#/ui/chips';
 import { EmptyState } from '#/ui/empty-state';
 import { Stack } from '#/ui/layout';
@@ -55,6 +56,7 @@ export function ResourceLibrary({ marketCard }: { marketCard: ReactNode }): Reac
   return (
     <>
       <Stack>
+        <HeldFilesNotice />
         <SearchBox label="Search resources" onSearch={setSearch} />
         <Chips label="Topic" options={topicFilters} value={topic} onChange={setTopic} />
         <QueryView

@@ -10,6 +10,11 @@ import { toast } from '#/platform/toast';
 import { Button } from '#/ui/button';
 import { IconTile, ListRow, Section } from '#/ui/list';
 
+function findRsvpObstacle({ audience, withheld }: ScheduleItem, verified: boolean): string | null {
+  if (!verified && audience.includes('student')) return 'You can RSVP once staff have verified you.';
+  return withheld === 'consent' ? "You can't be on the list until a guardian signs." : null;
+}
+
 export function Rsvp({
   event,
   now,
@@ -17,8 +22,8 @@ export function Rsvp({
   event: ScheduleItem & { rsvpCount?: number };
   now: number;
 }): ReactNode {
-  const { id, going, rsvpCount, withheld } = event;
-  const { notifyReminders } = useMe();
+  const { id, going, rsvpCount } = event;
+  const { notifyReminders, verified } = useMe();
   const add = useWrite('PUT /sessions/:id/rsvp');
   const remove = useWrite('DELETE /sessions/:id/rsvp');
 
@@ -27,6 +32,7 @@ export function Rsvp({
     toast(going ? 'RSVP removed' : "You're on the list");
   }
 
+  const obstacle = findRsvpObstacle(event, verified);
   const willRemind = notifyReminders && hasReminderAhead(Date.parse(event.startsAt), now);
   const promise = willRemind ? "we'll remind you before it starts." : "we'll tell you if it moves.";
   return (
@@ -34,14 +40,14 @@ export function Rsvp({
       <ListRow
         leading={<IconTile glyph={going ? CircleCheck : Ticket} />}
         title={going ? "You're going" : 'Will you be there?'}
-        detail={going ? `You're on the list, and ${promise}` : `Say yes, and ${promise}`}
+        detail={going ? `You're on the list, and ${promise}` : (obstacle ?? `Say yes, and ${promise}`)}
         actions={
           <Button
             kind={going ? 'secondary' : 'primary'}
             compact
             label={going ? "I can't go" : "I'll be there"}
             onPress={answer}
-            disabled={!going && withheld === 'consent'}
+            disabled={!going && obstacle !== null}
             needsNetwork
           />
         }

@@ -5,6 +5,7 @@ import { countMarks, eraseMarksOf, readSavedMarks, refusalAtom, unsentMarksAtom 
 import { type Session, sessionAtom } from '#/api/session';
 import { forgetPrintedPage } from '#/platform/print';
 import { questionAtom, tell } from '#/ui/ask';
+import { dropDeletionReceipt, wasAccountDeleted } from './deletion-receipt';
 
 const store = getDefaultStore();
 
@@ -17,11 +18,19 @@ async function tellOfWaitingMarks(ownerId: string): Promise<void> {
   );
 }
 
+/** A deletion whose reply was lost shows itself as a sign-in that has ended. */
+async function tellOfDeletion(): Promise<void> {
+  if (await wasAccountDeleted())
+    tell('Your account was deleted', 'Your request went through before the connection dropped.');
+  await dropDeletionReceipt();
+}
+
 function tidyAfter(ended: Session, next: Session | null): void {
   store.get(questionAtom)?.answer(false);
   forgetPrintedPage();
   store.set(unsentMarksAtom, []);
   store.set(refusalAtom, null);
+  if (next) tellOfDeletion().catch(() => {});
   const ownerId = userIdOf(ended);
   // Where it ended in another tab, that tab settles her marks.
   if (ownerId && next) void (next.leftByChoice ? eraseMarksOf : tellOfWaitingMarks)(ownerId);

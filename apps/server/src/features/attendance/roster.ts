@@ -5,9 +5,8 @@ import { day, toInstant } from '@finlit/shared/time/units';
 import { type InferResult, type SqlBool, sql } from 'kysely';
 import { selectSeatedDuring } from '../../belonging/membership';
 import { tiesThatTakeAttendance } from '../../belonging/sessions';
-import { lacksConsent } from '../../belonging/standing';
+import { isProtected, lacksConsent } from '../../belonging/standing';
 import { goingToIt, selectPeopleOf, selectSessionIdsOf } from '../../belonging/ties';
-import { unindexed } from '../../db/dialect';
 import type { Database } from '../../db/tables';
 import type { AttendanceTable } from '../../db/tables/attendance';
 import type { Viewer } from '../../db/viewers';
@@ -65,12 +64,12 @@ export async function readClass(db: Database, id: string): Promise<ClassRow> {
   };
 }
 
-/** Those who had a seat in its cohort at the time, or the students who are going to an event. */
+/** Those who had a seat in its cohort at the time, or the students and other minors who are going to an event. */
 function selectExpected(db: Database, { id, cohortId, from, to }: ClassRow, now: number) {
   if (cohortId) return selectSeatedDuring(db, cohortId, from, to);
   return selectPeopleOf(db, goingToIt(minorsBornSince(now)), [id])
     .select('users.id as userId')
-    .where(unindexed('users.role'), '=', 'student');
+    .where(isProtected('users', minorsBornSince(now)));
 }
 
 /** Whoever has been marked stays on a roster. */

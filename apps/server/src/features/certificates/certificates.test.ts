@@ -1,8 +1,10 @@
 import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { expect, test } from 'vitest';
-import { earnCertificate } from '../../testing/safety';
+import { earnCertificate, titlesFor } from '../../testing/safety';
 import { startTestServer } from '../../testing/test-server';
+import { upgradeAgain } from '../../testing/upgrading';
 import { createWorld } from '../../testing/world';
+import { certificatesFeature } from './feature';
 
 async function start(name) {
   const world = await createWorld(await startTestServer());
@@ -18,19 +20,23 @@ async function start(name) {
   };
 }
 
+async function printedText(reader, params) {
+  const { bytes } = await reader.send('GET /certificates/:id', { params });
+  const pdf = await getDocument({ data: new Uint8Array(bytes), verbosity: 0 }).promise;
+  expect(pdf.numPages).toBe(1);
+  const { items } = await (await pdf.getPage(1)).getTextContent();
+  return items
+    .map(({ str }) => str)
+    .join('')
+    .replaceAll(' ', '');
+}
+
 test.each(['Ana Núñez', 'Nguyễn Thị Łucja', 'Maximiliana '.repeat(10).trim()])(
   'the PDF prints %s on one page',
   async (name) => {
     const { graduate, params, share } = await start(name);
     const url = await share({});
-    const { bytes } = await graduate.send('GET /certificates/:id', { params });
-    const pdf = await getDocument({ data: new Uint8Array(bytes), verbosity: 0 }).promise;
-    const { items } = await (await pdf.getPage(1)).getTextContent();
-    const text = items
-      .map(({ str }) => str)
-      .join('')
-      .replaceAll(' ', '');
-    expect(pdf.numPages).toBe(1);
+    const text = await printedText(graduate, params);
     for (const words of [name, 'Stock Pitch Lab', '1 of 1', url])
       expect(text).toContain(words.replaceAll(' ', ''));
   },
@@ -63,4 +69,42 @@ test('there is no certificate for a program that is still running', async () => 
   const params = { id: enrollmentId };
   expect((await student.send('GET /certificates/:id', { params })).status).toBe(404);
   expect((await student.send('PUT /certificates/:id/link', { params, body: {} })).status).toBe(404);
+});
+
+test('it keeps the verified name through her own changes, until staff accept one or type one', async () => {
+  const { staff, graduate, params, share, check } = await start('Ana Núñez');
+  const url = await share({ showFullName: true });
+  const her = { id: graduate.id };
+  const shown = async () => (await check(url)).body.name;
+  for (const name of ['Bea Cruz', 'Cleo Park']) await graduate.call('PATCH /me', { body: { name } });
+  await staff.call('PATCH /users/:id', { params: her, body: { name: 'Cleo Park', gradYear: 2030 } });
+  await staff.call('POST /users/:id/verify', { params: her });
+  expect(await shown()).toBe('Ana Núñez');
+  expect(await printedText(graduate, params)).toContain('AnaNúñez');
+  expect(await titlesFor(staff)).toEqual(['A student changed her name']);
+
+  const accept = (name) => staff.send('PUT /users/:id/accepted-name', { params: her, body: { name } });
+  expect((await accept('Bea Cruz')).status).toBe(409);
+  await accept('Cleo Park');
+  expect(await shown()).toBe('Cleo Park');
+  await graduate.call('PATCH /me', { body: { name: 'Dara Lee' } });
+  await staff.call('PATCH /users/:id', { params: her, body: { name: 'Ana Ruiz' } });
+  expect([await shown(), (await graduate.call('GET /me')).acceptedName]).toEqual(['Ana Ruiz', null]);
+});
+
+test('an unverified student waits for hers, unless 1.0.0 issued it, and then it keeps that name', async () => {
+  const { server, staff, graduate, params, share, check } = await start('Ana Núñez');
+  const url = await share({ showFullName: true });
+  await server.context.db
+    .updateTable('users')
+    .set({ verifiedAt: null })
+    .where('id', '=', graduate.id)
+    .execute();
+  expect((await graduate.send('GET /certificates/:id', { params })).body.code).toBe('unverified');
+
+  await upgradeAgain(server, certificatesFeature);
+  await graduate.call('PATCH /me', { body: { name: 'Bea Cruz' } });
+  expect((await check(url)).body.name).toBe('Ana Núñez');
+  await staff.call('POST /users/:id/verify', { params: { id: graduate.id } });
+  expect((await check(url)).body.name).toBe('Bea Cruz');
 });

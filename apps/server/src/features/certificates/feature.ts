@@ -2,8 +2,10 @@ import type { Feature } from '../feature';
 import { announceCertificates } from './jobs';
 import { sharingColumns, toLink } from './links';
 import { certificateRoutes } from './routes';
+import { keepIssuedNames } from './service';
 
 export const certificatesFeature: Feature = {
+  upgrades: [keepIssuedNames],
   routes: certificateRoutes,
   jobs: [announceCertificates],
 

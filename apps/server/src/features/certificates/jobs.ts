@@ -2,13 +2,13 @@ import { dayAt } from '@finlit/shared/time/days';
 import { day, hour } from '@finlit/shared/time/units';
 import { readEndedCondition } from '../../belonging/program-end';
 import { insertUnlessPresent } from '../../db/dialect';
-
 import { withRest } from '../../db/pace';
 import { transact, type Work } from '../../db/transact';
 import { inBatches } from '../../db/values';
 import type { Job } from '../../jobs/job';
 import { toRecords } from '../attendance/public';
 import { type Notice, notify } from '../notifications/public';
+import { vouchedNameOf } from '../people/public';
 import { selectWithSharing } from './service';
 
 /** Marks can still arrive after the last session, so a program is looked at for this long after it ends. */
@@ -32,7 +32,7 @@ async function announce(work: Work, program: { id: string; title: string }): Pro
     .where('certificates.id', 'is', null)
     .execute();
   const earned = (await toRecords(tx, untold, now))
-    .filter(({ completed }) => completed)
+    .filter((record) => record.completed && vouchedNameOf(record) !== null)
     .map(({ id, userId }) => ({ id, userId }));
   for (const rows of inBatches(earned))
     await insertUnlessPresent(tx, tx.insertInto('certificates').values(rows));

@@ -3,13 +3,14 @@ import { shortName } from '@finlit/shared/certificates/rules';
 import { overRecord } from '../../belonging/reach';
 import { readOrganization } from '../../db/organization';
 import type { Database } from '../../db/tables';
-import { anyone, members } from '../../http/access';
+import { anyone, members, staff } from '../../http/access';
 import { readPage } from '../../http/paging';
 import { found, Problem } from '../../http/problem';
 import { route } from '../../http/route';
 import { toRecords } from '../attendance/public';
+import { vouchedNameOf } from '../people/public';
 import { toLink } from './links';
-import { findCertificate, selectWithSharing, shareCertificate } from './service';
+import { acceptName, findCertificate, findPausedLinks, selectWithSharing, shareCertificate } from './service';
 
 async function isHers(db: Database, userId: string, id: string): Promise<boolean> {
   const enrollment = await db
@@ -29,10 +30,27 @@ export const certificateRoutes = [
       const { items, nextCursor } = await readPage(hers, query, order, (row) => row);
       const records = await toRecords(db, items, clock.now());
       return {
-        items: records.map((record) => ({ ...record, link: toLink(record, config.publicUrl) })),
+        items: records.map((record) => ({
+          ...record,
+          link: toLink(record, config.publicUrl),
+          certificateName: vouchedNameOf(record),
+        })),
         nextCursor,
       };
     },
+  }),
+
+  route('GET /me/paused-certificate-links', {
+    access: members,
+    handle: async ({ db, clock }, { viewer }) => ({
+      links: await findPausedLinks(db, viewer.id, clock.now()),
+    }),
+  }),
+
+  route('PUT /users/:id/accepted-name', {
+    access: staff,
+    reach: overRecord('person'),
+    handle: (_, { params, body, write }) => write((work) => acceptName(work, params.id, body.name)),
   }),
 
   route('GET /certificates/:id', {

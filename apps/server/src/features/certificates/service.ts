@@ -1,13 +1,17 @@
 import { randomBytes } from 'node:crypto';
 import type { AttendanceRecord } from '@finlit/shared/attendance/contract';
-import type { CertificateLink } from '@finlit/shared/certificates/contract';
+import type { CertificateLink, PausedLink } from '@finlit/shared/certificates/contract';
 import type { SharingInput } from '@finlit/shared/certificates/inputs';
 import { sql } from 'kysely';
 import { upsert } from '../../db/dialect';
+import { isAmong } from '../../db/narrowing';
 import type { Database } from '../../db/tables';
 import type { Work } from '../../db/transact';
+import { upgradeOfRows } from '../../db/upgrade';
 import { toBit } from '../../db/values';
-import { selectSeated, toRecords } from '../attendance/public';
+import { conflict } from '../../http/problem';
+import { selectEnrolled, selectSeated, toRecords } from '../attendance/public';
+import { editUser, lockUser, vouchedNameOf } from '../people/public';
 import { sharingColumns, toLink } from './links';
 
 export type Certificate = AttendanceRecord & { link: CertificateLink | null };
@@ -15,7 +19,7 @@ export type Certificate = AttendanceRecord & { link: CertificateLink | null };
 export function selectWithSharing(db: Database) {
   return selectSeated(db)
     .leftJoin('certificates', 'certificates.id', 'enrollments.id')
-    .select(sharingColumns);
+    .select([...sharingColumns, 'users.acceptedName', 'users.verifiedAt']);
 }
 
 /** A certificate exists for as long as the record earns it, so a corrected mark takes effect everywhere at once. */
@@ -28,7 +32,11 @@ export async function findCertificate(
     .where((eb) => ('id' in key ? eb('enrollments.id', '=', key.id) : eb('shareToken', '=', key.token)))
     .execute();
   const [record] = await toRecords(db, rows, now);
-  return record?.completed ? { ...record, link: toLink(record, publicUrl) } : null;
+  if (!record?.completed) return null;
+  const name = vouchedNameOf(record);
+  if (name === null)
+    throw conflict('This certificate is ready once program staff have verified her name.', 'unverified');
+  return { ...record, name, link: toLink(record, publicUrl) };
 }
 
 /** A link that is already shared keeps its address. One that was turned off never comes back. */
@@ -49,3 +57,40 @@ export async function shareCertificate(
     shareToken: sql`coalesce(shareToken, ${shareToken})`,
   });
 }
+
+/** Her links that show nothing at present. Each would work again if her record came to earn its certificate again. */
+export async function findPausedLinks(db: Database, userId: string, now: number): Promise<PausedLink[]> {
+  const rows = await selectEnrolled(db)
+    .innerJoin('certificates', 'certificates.id', 'enrollments.id')
+    .where('certificates.userId', '=', userId)
+    .where('shareToken', 'is not', null)
+    .execute();
+  return (await toRecords(db, rows, now)).filter(({ completed }) => !completed);
+}
+
+/** She names the name that she saw, since the student may have changed it again since. */
+export async function acceptName(work: Work, userId: string, name: string): Promise<void> {
+  const user = await lockUser(work, userId);
+  if (user.name !== name) throw conflict('She has changed her name again. Check the new one first.');
+  await editUser(work, user, { acceptedName: user.verifiedAt === null ? name : null });
+}
+
+/** 1.0.0 issued certificates to students whom nobody had verified. Those keep the names that they have. */
+export const keepIssuedNames = upgradeOfRows(
+  'certificate-names',
+  'certificates',
+  async (work, certificates) => {
+    const holders = await work.tx
+      .selectFrom('users')
+      .selectAll()
+      .where(
+        isAmong(
+          'id',
+          certificates.map(({ userId }) => userId),
+        ),
+      )
+      .where('verifiedAt', 'is', null)
+      .execute();
+    for (const holder of holders) await editUser(work, holder, { acceptedName: holder.name });
+  },
+);

@@ -1,6 +1,6 @@
 import type { PageOf } from '@finlit/shared/api/types';
 import type { CohortMember, MyCohort } from '@finlit/shared/cohort/contract';
-import { needsClearance, type Party, sharedContact } from '@finlit/shared/cohort/rules';
+import { needsClearance, needsWitness, type Party, sharedContact } from '@finlit/shared/cohort/rules';
 import type { PageQuery } from '@finlit/shared/input/fields';
 import { limits } from '@finlit/shared/limits';
 import { minorsBornSince } from '@finlit/shared/people/age';
@@ -9,7 +9,7 @@ import type { RawBuilder, SqlBool } from 'kysely';
 import { type InferResult, sql } from 'kysely';
 import { selectMemberships } from '../../belonging/membership';
 import { isCleared, isProtected, isVouchedFor, lacksConsent } from '../../belonging/standing';
-import { readToday } from '../../db/organization';
+import { readContactEmail, readToday } from '../../db/organization';
 import type { Database } from '../../db/tables';
 import type { Viewer } from '../../db/viewers';
 import { encodeCursor, readPage } from '../../http/paging';
@@ -20,16 +20,31 @@ export interface Onlooker extends Party {
   now: number;
   /** In the organization's zone. */
   today: string;
+  birthMonth: string | null;
+  organizationEmail: string | null;
 }
 
 export async function readOnlooker(db: Database, { id, role }: Viewer, now: number): Promise<Onlooker> {
   const today = await readToday(db, now);
-  const { cleared, isYoung } = await db
+  const { cleared, isYoung, birthMonth } = await db
     .selectFrom('users')
-    .select([isCleared(id, today).as('cleared'), isProtected('users', minorsBornSince(now)).as('isYoung')])
+    .select([
+      'birthMonth',
+      isCleared(id, today).as('cleared'),
+      isProtected('users', minorsBornSince(now)).as('isYoung'),
+    ])
     .where('id', '=', id)
     .executeTakeFirstOrThrow();
-  return { id, role, now, today, cleared: Boolean(cleared), isProtected: Boolean(isYoung) };
+  return {
+    id,
+    role,
+    now,
+    today,
+    cleared: Boolean(cleared),
+    isProtected: Boolean(isYoung),
+    birthMonth,
+    organizationEmail: await readContactEmail(db),
+  };
 }
 
 function selectPlaces(db: Database) {
@@ -95,7 +110,9 @@ function toMember(
     shareEmail: row.shareEmail === 1,
     sharePhone: row.sharePhone === 1,
   };
-  return { id, name, role, schoolName, ...sharedContact(sharer, viewer, viewer.now) };
+  const contact = sharedContact(sharer, viewer, viewer.now);
+  const copyTo = contact.email && needsWitness(sharer, viewer, viewer.now) ? viewer.organizationEmail : null;
+  return { id, name, role, schoolName, ...contact, ...(copyTo && { copyTo }) };
 }
 
 export function listMembers(

@@ -3,7 +3,10 @@ import type { Selectable } from 'kysely';
 import type { ConsentsTable } from '../../db/tables/safeguarding';
 import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
-import { notify } from '../notifications/public';
+import { offerSeats } from '../enrollment/public';
+import { tellStaff } from '../notifications/public';
+import { findRsvps, tellAboutForm } from './news';
+import { upholdRefusals } from './refusals';
 import type { Requirement } from './requirements';
 
 export type Consent = Selectable<ConsentsTable>;
@@ -15,7 +18,7 @@ interface Answer {
   textId: string;
 }
 
-/** The consent's row must be locked. */
+/** Its program must be locked, and then the consent's row. */
 export async function recordDecision(
   work: Work,
   requirement: Requirement,
@@ -40,11 +43,21 @@ export async function recordDecision(
       createdAt: now,
     })
     .execute();
-  await notify(work, [consent.userId], {
-    kind: 'essential',
+  const isNo = answer.decision !== 'signed';
+  const rsvpNews = isNo ? 'Your RSVP is on hold.' : "You're back on the list.";
+  const hasRsvp = (await findRsvps(tx, requirement.id)).has(consent.userId);
+  await tellAboutForm(work, [consent.userId], requirement, {
     title: 'Your guardian answered',
-    body: `There is an update to your consent form for ${requirement.title}.`,
-    targetType: requirement.kind === 'program' ? 'program' : 'session',
-    targetId: requirement.id,
+    body: `There is an update to your consent form for ${requirement.title}. ${hasRsvp ? rsvpNews : ''}`.trim(),
   });
+  if (isNo) {
+    await upholdRefusals(work, consent.userId);
+    await tellStaff(work, ['person', consent.userId], {
+      title: answer.decision === 'refused' ? 'A guardian refused consent' : 'A guardian withdrew consent',
+      body: `It was for ${requirement.title}. Open this to see the student.`,
+      targetType: 'person',
+      targetId: consent.userId,
+    });
+  }
+  if (requirement.kind === 'program') await offerSeats(work, requirement.id);
 }

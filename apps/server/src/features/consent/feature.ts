@@ -1,14 +1,18 @@
 import { toInstant } from '@finlit/shared/time/units';
 import type { Feature } from '../feature';
 import { mailGuardian } from './jobs';
+import { refusalUpgrades, upholdRefusals } from './refusals';
 import { selectRequirements } from './requirements';
 import { consentRoutes } from './routes';
 
 export const consentFeature: Feature = {
+  upgrades: refusalUpgrades,
   routes: consentRoutes,
   jobs: [mailGuardian],
 
-  async erasePerson({ tx }, { id }) {
+  async erasePerson(work, { id }) {
+    const { tx } = work;
+    await upholdRefusals(work, id);
     const consents = await tx.selectFrom('consents').select('id').where('userId', '=', id).execute();
     for (const consent of consents)
       await tx.deleteFrom('consentDecisions').where('consentId', '=', consent.id).execute();

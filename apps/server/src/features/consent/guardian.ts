@@ -7,8 +7,9 @@ import { readOrganization } from '../../db/organization';
 import type { Database } from '../../db/tables';
 import { hashToken } from '../../db/tokens';
 import type { Work } from '../../db/transact';
+import { forbidden } from '../../http/access';
 import { conflict, Problem } from '../../http/problem';
-import { tellStaff } from '../notifications/public';
+import { lockPrograms } from '../programs/public';
 import { type Consent, recordDecision } from './decisions';
 import { findRequirement, type Requirement } from './requirements';
 
@@ -52,9 +53,12 @@ async function openLink(db: Database, consent: Consent | undefined, now: number)
     .executeTakeFirstOrThrow();
   const student = await db
     .selectFrom('users')
-    .select('name')
+    .select(['name', 'verifiedAt'])
     .where('id', '=', consent.userId)
     .executeTakeFirstOrThrow();
+  // An event's form says where students will be, and she may have had it sent to herself.
+  if (status === 'requested' && requirement.kind === 'event' && student.verifiedAt === null)
+    throw forbidden('This form opens once program staff have confirmed who your student is.');
   const form = {
     organizationName: (await readOrganization(db)).name,
     studentName: student.name,
@@ -68,7 +72,19 @@ async function openLink(db: Database, consent: Consent | undefined, now: number)
   return { consent, requirement, form };
 }
 
-async function lockLink({ tx, now }: Work, token: string): Promise<OpenLink> {
+export interface Link {
+  token: string;
+  /** Read before the transaction, whose first step must be to lock the program. */
+  subjectId: string;
+}
+
+export async function findLink(db: Database, token: string): Promise<Link> {
+  return { token, subjectId: (await selectByToken(db, token).executeTakeFirst())?.subjectId ?? '' };
+}
+
+async function lockLink(work: Work, { token, subjectId }: Link): Promise<OpenLink> {
+  const { tx, now } = work;
+  await lockPrograms(work, [subjectId]);
   return openLink(tx, await forUpdate(tx, selectByToken(tx, token)).executeTakeFirst(), now);
 }
 
@@ -76,17 +92,17 @@ export async function readGuardianForm(db: Database, token: string, now: number)
   return (await openLink(db, await selectByToken(db, token).executeTakeFirst(), now)).form;
 }
 
-export async function answerForm(work: Work, token: string, answer: GuardianAnswer): Promise<GuardianForm> {
-  const { consent, requirement, form } = await lockLink(work, token);
+export async function answerForm(work: Work, link: Link, answer: GuardianAnswer): Promise<GuardianForm> {
+  const { consent, requirement, form } = await lockLink(work, link);
   if (form.status !== 'requested') throw conflict('This form has already been answered.');
   if (answer.textId && answer.textId !== form.textId)
     throw conflict('The wording has just changed. Please read it again, then answer.');
   await recordDecision(work, requirement, consent, { ...answer, method: 'link', textId: form.textId });
-  return readGuardianForm(work.tx, token, work.now);
+  return readGuardianForm(work.tx, link.token, work.now);
 }
 
-export async function withdrawConsent(work: Work, token: string): Promise<GuardianForm> {
-  const { consent, requirement, form } = await lockLink(work, token);
+export async function withdrawConsent(work: Work, link: Link): Promise<GuardianForm> {
+  const { consent, requirement, form } = await lockLink(work, link);
   if (form.status !== 'signed') throw conflict('There is no signed consent to withdraw.');
   const { guardianName, textId } = form;
   await recordDecision(work, requirement, consent, {
@@ -95,11 +111,5 @@ export async function withdrawConsent(work: Work, token: string): Promise<Guardi
     guardianName,
     textId,
   });
-  await tellStaff(work, ['person', consent.userId], {
-    title: 'A guardian withdrew consent',
-    body: `It was for ${requirement.title}. Open this to see the student.`,
-    targetType: 'person',
-    targetId: consent.userId,
-  });
-  return readGuardianForm(work.tx, token, work.now);
+  return readGuardianForm(work.tx, link.token, work.now);
 }

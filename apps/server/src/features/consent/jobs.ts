@@ -3,6 +3,7 @@ import { day } from '@finlit/shared/time/units';
 import { readOrganization } from '../../db/organization';
 import { hashToken, newToken } from '../../db/tokens';
 import type { Job } from '../../jobs/job';
+import { mailableNameOf, vouchedNameColumns } from '../people/public';
 import { findRequirement } from './requirements';
 
 /** The link is made here, so that it is never stored, not even in the queue. A retry sends a new one. */
@@ -22,7 +23,7 @@ export const mailGuardian: Job<{ consentId: string; requestCount: number }> = {
     const consent = await db
       .selectFrom('consents')
       .innerJoin('users', 'users.id', 'consents.userId')
-      .select(['subjectId', 'guardianEmail', 'users.name'])
+      .select(['subjectId', 'guardianEmail', ...vouchedNameColumns])
       .where('tokenHash', '=', tokenHash)
       .executeTakeFirst();
     const requirement = consent && (await findRequirement(db, consent.subjectId));
@@ -35,7 +36,7 @@ export const mailGuardian: Job<{ consentId: string; requestCount: number }> = {
       to: consent.guardianEmail,
       subject: `${organization.name}: your consent is needed`,
       text: [
-        `${consent.name} needs a parent's or guardian's consent for "${requirement.title}", run by ${organization.name}.`,
+        `${mailableNameOf(consent) ?? 'A student'} needs a parent's or guardian's consent for "${requirement.title}", run by ${organization.name}.`,
         `Read the form, then sign or refuse. You don't need an account:\n${link}`,
         `Please answer within ${linkLifeDays} days. Keep this email: if you sign, the same link lets you withdraw your consent later.`,
         'If you are not her parent or guardian, please ignore this email.',

@@ -1,4 +1,6 @@
 import { groupBy } from '@finlit/shared/lists/group-by';
+import type { SqlBool } from 'kysely';
+import { lastWordWasNo } from '../../belonging/standing';
 import type { Consequence } from '../../db/effects';
 import type { Work } from '../../db/transact';
 import type { Consent } from './decisions';
@@ -15,16 +17,19 @@ const oneWording: Consequence = {
 };
 
 /** Of two answers for one student, the lower rank stands, so a no is never lost. */
-const ranks: Record<Consent['status'], number> = { refused: 0, withdrawn: 0, signed: 1, requested: 2 };
+function rankOf({ status, isNo }: { status: Consent['status']; isNo: SqlBool }): number {
+  if (isNo) return 0;
+  return status === 'signed' ? 1 : 2;
+}
 
 async function joinConsents({ tx }: Work, fromId: string, intoId: string): Promise<void> {
   const consents = await tx
     .selectFrom('consents')
-    .select(['id', 'userId', 'status'])
+    .select(['id', 'userId', 'status', lastWordWasNo('consents').as('isNo')])
     .where('subjectId', 'in', [fromId, intoId])
     .orderBy('id')
     .execute();
-  consents.sort((one, other) => ranks[one.status] - ranks[other.status]);
+  consents.sort((one, other) => rankOf(one) - rankOf(other));
   for (const [kept, extra] of groupBy(consents, ({ userId }) => userId).values()) {
     if (!kept || !extra) continue;
     await tx

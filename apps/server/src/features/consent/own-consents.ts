@@ -1,33 +1,58 @@
 import type { ConsentScope, MyConsent } from '@finlit/shared/consent/contract';
 import { statusOfConsent } from '@finlit/shared/consent/rules';
+import { minorsBornSince } from '@finlit/shared/people/age';
 import { hasEnded } from '@finlit/shared/programs/rules';
-import { type Expression, type RawBuilder, type SqlBool, sql } from 'kysely';
+import { type RawBuilder, type SqlBool, sql } from 'kysely';
+import { isInProgram, selectMemberships } from '../../belonging/membership';
+import { isProtected, lastWordWasNo } from '../../belonging/standing';
 import { hasTie, inItsCohort, invitedToIt, selectSessionsOf } from '../../belonging/ties';
 import { preparedQuery } from '../../db/prepared';
 import type { Database } from '../../db/tables';
+import { wasEverRefused } from './refusals';
+import type { Requirement } from './requirements';
 import { selectRequirements } from './requirements';
 
-/** For a query from `selectRequirements`: she is registered for the program, or may come to the event. */
-export function appliesTo(userId: string | Expression<unknown>): RawBuilder<SqlBool> {
-  return sql`(rule.required = 1 and programs.archivedAt is null and sessions.cancelledAt is null and (
-    exists (select 1 from enrollments where enrollments.userId = ${userId} and enrollments.programId = rule.id and enrollments.active = 1)
-    or ${hasTie(inItsCohort, userId)} or ${hasTie(invitedToIt, userId)}))`;
+/**
+ * For a query from `selectRequirements`: she is protected, and has a part in the program or may come to the event.
+ * An event's form says where students will be, so it waits until she is verified.
+ */
+export function appliesTo(userId: string, bornSince: string): RawBuilder<SqlBool> {
+  return sql`(rule.required = 1 and programs.archivedAt is null and sessions.cancelledAt is null
+    and exists (select 1 from users as asked where asked.id = ${userId} and ${isProtected('asked', bornSince)}
+      and (rule.kind = 'program' or asked.verifiedAt is not null))
+    and (exists (select 1 from enrollments where enrollments.userId = ${userId} and enrollments.programId = rule.id and enrollments.active = 1)
+      or ${isInProgram(userId, sql.ref('rule.id'))} or ${hasTie(inItsCohort, userId)} or ${hasTie(invitedToIt, userId)}))`;
 }
 
-function selectOwn(db: Database, userId: string) {
+function selectOwn(db: Database, userId: string, bornSince: string) {
   return selectRequirements(db)
     .leftJoin('consents', (join) =>
       join.onRef('consents.subjectId', '=', 'rule.id').on('consents.userId', '=', userId),
     )
     .select(['consents.status', 'consents.guardianEmail', 'consents.linkExpiresAt'])
-    .where(appliesTo(userId))
+    .select(({ exists, selectFrom }) =>
+      exists(
+        selectFrom('rsvps')
+          .select('userId')
+          .whereRef('sessionId', '=', 'rule.id')
+          .where('rsvps.userId', '=', userId),
+      ).as('hasRsvp'),
+    )
+    .where(appliesTo(userId, bornSince))
     .orderBy('rule.id');
 }
 
 type OwnRow = Awaited<ReturnType<ReturnType<typeof selectOwn>['execute']>>[number];
 
-function toMyConsent(row: OwnRow, now: number): MyConsent {
-  return { ...row, subjectId: row.id, status: statusOfConsent(row, now) };
+async function toMyConsents(db: Database, userId: string, rows: OwnRow[], now: number): Promise<MyConsent[]> {
+  const onlyStaffAsk = rows.length > 0 && (await wasEverRefused(db, userId, now));
+  return rows.map((row) => ({
+    ...row,
+    subjectId: row.id,
+    status: statusOfConsent(row, now),
+    onlyStaffAsk,
+    rsvpOnHold: Boolean(row.hasRsvp) && row.status !== 'signed',
+  }));
 }
 
 /** A session answers for its program too, since that is what withholds its video link. */
@@ -43,34 +68,46 @@ export async function findConsents(
     .select('programId')
     .where('sessions.id', '=', sessionId)
     .executeTakeFirst();
-  const rows = await selectOwn(db, userId)
+  const rows = await selectOwn(db, userId, minorsBornSince(now))
     .where('rule.id', 'in', [programId, sessionId, session?.programId ?? ''])
     .execute();
-  return rows.map((row) => toMyConsent(row, now));
+  return toMyConsents(db, userId, rows, now);
 }
 
-const findUnsigned = preparedQuery((db, { userId, now }: { userId: string; now: number }) => {
-  const subjects = db
-    .selectFrom('enrollments')
-    .select('programId as id')
-    .where('userId', '=', userId)
-    .union(
-      selectSessionsOf(db, inItsCohort, userId).select('sessions.id').where('sessions.startsAt', '>', now),
-    )
-    .union(db.selectFrom('rsvps').select('sessionId as id').where('userId', '=', userId))
-    .union(db.selectFrom('consents').select('subjectId as id').where('userId', '=', userId));
-  return selectOwn(db, userId)
-    .innerJoin(subjects.as('hers'), 'hers.id', 'rule.id')
-    .where((eb) => eb('consents.status', 'is', null).or('consents.status', '!=', 'signed'))
-    .leftJoin('schools', 'schools.id', 'programs.schoolId')
-    .select(['programs.endDate', 'schools.timeZone'])
-    .where((eb) => eb('programs.id', 'is not', null).or('sessions.endsAt', '>', now));
-});
+const findUnsigned = preparedQuery(
+  (db, { userId, now, bornSince }: { userId: string; now: number; bornSince: string }) => {
+    const subjects = db
+      .selectFrom('enrollments')
+      .select('programId as id')
+      .where('userId', '=', userId)
+      .union(
+        selectSessionsOf(db, inItsCohort, userId).select('sessions.id').where('sessions.startsAt', '>', now),
+      )
+      .union(selectMemberships(db).select('programs.id').where('membership.userId', '=', userId))
+      .union(db.selectFrom('rsvps').select('sessionId as id').where('userId', '=', userId))
+      .union(db.selectFrom('consents').select('subjectId as id').where('userId', '=', userId));
+    return selectOwn(db, userId, bornSince)
+      .innerJoin(subjects.as('hers'), 'hers.id', 'rule.id')
+      .where((eb) => eb('consents.status', 'is', null).or('consents.status', '!=', 'signed'))
+      .leftJoin('schools', 'schools.id', 'programs.schoolId')
+      .select(['programs.endDate', 'schools.timeZone'])
+      .where((eb) => eb('programs.id', 'is not', null).or('sessions.endsAt', '>', now));
+  },
+);
 
 /** What she still needs a signature for, among the programs and events that she has a part in. */
 export async function findUnsignedConsents(db: Database, userId: string, now: number): Promise<MyConsent[]> {
-  const rows = await findUnsigned(db, { userId, now });
-  return rows
-    .filter(({ endDate, timeZone }) => !(endDate && timeZone && hasEnded({ endDate, timeZone }, now)))
-    .map((row) => toMyConsent(row, now));
+  const rows = await findUnsigned(db, { userId, now, bornSince: minorsBornSince(now) });
+  const current = rows.filter(
+    ({ endDate, timeZone }) => !(endDate && timeZone && hasEnded({ endDate, timeZone }, now)),
+  );
+  return toMyConsents(db, userId, current, now);
+}
+
+export function findRefusedForms(db: Database, userId: string): Promise<Requirement[]> {
+  return selectRequirements(db)
+    .innerJoin('consents', 'consents.subjectId', 'rule.id')
+    .where('consents.userId', '=', userId)
+    .where(lastWordWasNo('consents'))
+    .execute();
 }

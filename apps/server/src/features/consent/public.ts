@@ -1,3 +1,3 @@
 export { copyConsentRequirements } from './copy-requirement';
 export { joinConsentRequirements } from './join-requirements';
-export { findUnsignedConsents } from './own-consents';
+export { findRefusedForms, findUnsignedConsents } from './own-consents';

@@ -1,33 +1,39 @@
 import type { BulkResult } from '@finlit/shared/api/endpoint';
 import type { StudentConsent } from '@finlit/shared/consent/contract';
 import type { ConsentRequestInput, PaperFormInput } from '@finlit/shared/consent/inputs';
-import {
-  linkLifeDays,
-  requestsPerStudent,
-  statusOfConsent,
-  studentMayAsk,
-} from '@finlit/shared/consent/rules';
+import { linkLifeDays, requestsPerStudent } from '@finlit/shared/consent/rules';
+import { minorsBornSince } from '@finlit/shared/people/age';
 import { isSameMailbox } from '@finlit/shared/people/mailbox';
 import { day } from '@finlit/shared/time/units';
+import { isProtected } from '../../belonging/standing';
 import { forUpdate, insertUnlessPresent } from '../../db/dialect';
+import { countForMailbox } from '../../db/mailbox-counts';
 import type { Database } from '../../db/tables';
 import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
+import type { Bit } from '../../db/values';
+import { toBit } from '../../db/values';
 import type { Viewer } from '../../db/viewers';
 import { badFields, conflict, found } from '../../http/problem';
 import { enqueue } from '../../jobs/job';
+import { lockPrograms } from '../programs/public';
 import { type Consent, recordDecision } from './decisions';
 import { mailGuardian } from './jobs';
 import { appliesTo } from './own-consents';
+import { wasEverRefused } from './refusals';
 import { findRequirement, type Requirement, selectRequirements } from './requirements';
-import { toStudentConsent } from './students';
+import { toStudentConsents } from './students';
 
 export function findApplicable(
   db: Database,
   subjectId: string,
   userId: string,
+  now: number,
 ): Promise<Requirement | undefined> {
-  return selectRequirements(db).where('rule.id', '=', subjectId).where(appliesTo(userId)).executeTakeFirst();
+  return selectRequirements(db)
+    .where('rule.id', '=', subjectId)
+    .where(appliesTo(userId, minorsBornSince(now)))
+    .executeTakeFirst();
 }
 
 interface OpenConsent {
@@ -37,20 +43,21 @@ interface OpenConsent {
 }
 
 /** Locks her row for this form, making it if there is none. */
-async function openConsent({ tx }: Work, subjectId: string, userId: string): Promise<OpenConsent> {
+async function openConsent({ tx, now }: Work, subjectId: string, userId: string): Promise<OpenConsent> {
   const student = await tx
     .selectFrom('users')
     .select(['id', 'name', 'email'])
     .where('id', '=', userId)
-    .where('role', '=', 'student')
+    .where(isProtected('users', minorsBornSince(now)))
     .executeTakeFirst();
-  if (!student) throw badFields({ userId: 'Choose a student.' });
+  if (!student) throw badFields({ userId: 'Choose a student, or an alumna under 18.' });
   if (!(await findRequirement(tx, subjectId)))
     throw badFields({ subjectId: 'Choose a program or event that needs consent.' });
-  const requirement = await findApplicable(tx, subjectId, userId);
+  const requirement = await findApplicable(tx, subjectId, userId, now);
   if (!requirement)
     throw badFields({
-      userId: "She doesn't need this form. Check that it is required, and that she is registered.",
+      userId:
+        "She doesn't need this form. Check that it is required, and that she is registered or, for an event, verified.",
     });
 
   await insertUnlessPresent(
@@ -71,11 +78,21 @@ async function readBack({ tx, now }: Work, { student, consent }: OpenConsent): P
     .selectAll()
     .where('id', '=', consent.id)
     .executeTakeFirstOrThrow();
-  return toStudentConsent({ ...row, consentId: row.id, id: student.id, name: student.name }, now);
+  const [hers] = await toStudentConsents(
+    tx,
+    [{ ...row, consentId: row.id, id: student.id, name: student.name }],
+    now,
+  );
+  return found(hers, 'consent form');
 }
 
 /** Any earlier link stops working at once. */
-async function sendLink(work: Work, consent: Consent, guardianEmail: string): Promise<void> {
+async function sendLink(
+  work: Work,
+  consent: Consent,
+  guardianEmail: string,
+  addressedByStaff: Bit,
+): Promise<void> {
   const { tx, now } = work;
   const requestCount = consent.requestCount + 1;
   await tx
@@ -83,6 +100,7 @@ async function sendLink(work: Work, consent: Consent, guardianEmail: string): Pr
     .set({
       status: 'requested',
       guardianEmail,
+      addressedByStaff,
       requestCount,
       requestedAt: now,
       decidedAt: null,
@@ -96,27 +114,48 @@ async function sendLink(work: Work, consent: Consent, guardianEmail: string): Pr
 
 const alreadySigned = 'A guardian has already signed.';
 
+/** How long a mailbox's requests for one form are counted. It outlasts any term. */
+const requestMemory = 365 * day;
+
+async function refuseWhatOnlyStaffMay(work: Work, { student, consent }: OpenConsent): Promise<void> {
+  if (await wasEverRefused(work.tx, student.id, work.now))
+    throw conflict(
+      'A guardian has said no before, so only program staff can send this form. Please ask them.',
+      'only-staff',
+    );
+  const { count } = await countForMailbox(
+    work,
+    student.email,
+    `consent emails ${consent.subjectId}`,
+    requestMemory,
+  );
+  if (Math.max(count, consent.requestCount + 1) > requestsPerStudent)
+    throw conflict(
+      `The limit is ${requestsPerStudent} emails for one form. Ask program staff for help, or for a paper form.`,
+    );
+}
+
 export async function askGuardian(
   work: Work,
   asker: Viewer,
   input: ConsentRequestInput,
 ): Promise<StudentConsent> {
-  const open = await openConsent(work, input.subjectId, input.userId ?? asker.id);
+  const userId = input.userId ?? asker.id;
+  // Locked first, so that a no which is being recorded for another form is not missed.
+  await forUpdate(
+    work.tx,
+    work.tx.selectFrom('consents').select('id').where('userId', '=', userId),
+  ).execute();
+  const open = await openConsent(work, input.subjectId, userId);
   const { student, consent } = open;
   if (isSameMailbox(input.guardianEmail, student.email))
     throw badFields({
       guardianEmail: "Use a parent's or guardian's address. It can't be the student's own.",
     });
   if (consent.status === 'signed') throw conflict(alreadySigned);
-  if (asker.role !== 'staff') {
-    if (!studentMayAsk(statusOfConsent(consent, work.now)))
-      throw conflict('Your guardian has answered. Ask program staff to send the form again.');
-    if (consent.requestCount >= requestsPerStudent)
-      throw conflict(
-        `The limit is ${requestsPerStudent} emails for one form. Ask program staff for help, or for a paper form.`,
-      );
-  }
-  await sendLink(work, consent, input.guardianEmail);
+  const isStaff = asker.role === 'staff';
+  if (!isStaff) await refuseWhatOnlyStaffMay(work, open);
+  await sendLink(work, consent, input.guardianEmail, toBit(isStaff));
   return readBack(work, open);
 }
 
@@ -124,6 +163,7 @@ export async function recordPaperForm(
   work: Work,
   { subjectId, userId, decision, guardianName }: PaperFormInput,
 ): Promise<StudentConsent> {
+  await lockPrograms(work, [subjectId]);
   const open = await openConsent(work, subjectId, userId);
   const { requirement, consent } = open;
   if (decision === 'signed' && consent.status === 'signed') throw conflict(alreadySigned);
@@ -139,7 +179,7 @@ export async function recordPaperForm(
 async function remind(work: Work, consent: Consent | undefined): Promise<string | null> {
   if (consent && consent.status !== 'requested') return 'Her guardian has already answered.';
   if (!consent?.guardianEmail) return "There is no guardian's address for her yet.";
-  await sendLink(work, consent, consent.guardianEmail);
+  await sendLink(work, consent, consent.guardianEmail, consent.addressedByStaff);
   return null;
 }
 

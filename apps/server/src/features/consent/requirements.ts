@@ -1,5 +1,6 @@
 import type { ConsentRequirement } from '@finlit/shared/consent/contract';
 import type { RequirementInput } from '@finlit/shared/consent/inputs';
+import { minorsBornSince } from '@finlit/shared/people/age';
 import { toInstant } from '@finlit/shared/time/units';
 import { type AliasableExpression, type InferResult, sql } from 'kysely';
 import { insertUnlessPresent } from '../../db/dialect';
@@ -8,6 +9,9 @@ import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
 import { found, notFound } from '../../http/problem';
 import { updateVersioned } from '../../http/versions';
+import { offerSeats } from '../enrollment/public';
+import { findProgram, lockPrograms } from '../programs/public';
+import { tellOfRequirement } from './news';
 import { selectMissing, selectSigned } from './students';
 
 /** Requirements whose program or event still exists, with its title. */
@@ -61,11 +65,12 @@ async function countBySubject(
 export async function withCounts(
   db: Database,
   rows: InferResult<ReturnType<typeof selectInFull>>,
+  now: number,
 ): Promise<ConsentRequirement[]> {
   if (rows.length === 0) return [];
   const ids = rows.map(({ id }) => id);
   const signed = await countBySubject(db, selectSigned(db, ids));
-  const missing = await countBySubject(db, selectMissing(db, ids));
+  const missing = await countBySubject(db, selectMissing(db, ids, minorsBornSince(now)));
   return rows.map((row) => ({
     ...row,
     required: row.required === 1,
@@ -75,8 +80,8 @@ export async function withCounts(
   }));
 }
 
-export async function readRequirement(db: Database, id: string): Promise<ConsentRequirement> {
-  const [requirement] = await withCounts(db, await selectInFull(db).where('rule.id', '=', id).execute());
+export async function readRequirement(db: Database, id: string, now: number): Promise<ConsentRequirement> {
+  const [requirement] = await withCounts(db, await selectInFull(db).where('rule.id', '=', id).execute(), now);
   return found(requirement, 'consent form');
 }
 
@@ -86,6 +91,18 @@ async function kindOfSubject(db: Database, id: string): Promise<Requirement['kin
   throw notFound('program or event');
 }
 
+async function isStillToCome(db: Database, id: string, now: number): Promise<boolean> {
+  const program = await findProgram(db, id, now);
+  if (program) return !program.ended && !program.archived;
+  const event = db
+    .selectFrom('sessions')
+    .select('id')
+    .where('id', '=', id)
+    .where('endsAt', '>', now)
+    .where('cancelledAt', 'is', null);
+  return (await event.executeTakeFirst()) !== undefined;
+}
+
 /** New words get a new row, so that each signature keeps the words that it was given for. */
 export async function setRequirement(
   work: Work,
@@ -93,6 +110,7 @@ export async function setRequirement(
   { text, required = true, version }: RequirementInput,
 ): Promise<ConsentRequirement> {
   const { tx, now } = work;
+  await lockPrograms(work, [id]);
   const kind = await kindOfSubject(tx, id);
   const before = await selectInFull(tx).where('rule.id', '=', id).executeTakeFirst();
   const textId = before?.text === text ? before.textId : newId();
@@ -104,5 +122,10 @@ export async function setRequirement(
     tx.insertInto('consentRequirements').values({ ...values, id, kind, createdAt: now }),
   );
   await updateVersioned(work, 'consentRequirements', { id, version, thing: 'consent form' }, values);
-  return readRequirement(tx, id);
+  const requirement = await readRequirement(tx, id, now);
+  if (required !== (before?.required === 1)) {
+    if (await isStillToCome(tx, id, now)) await tellOfRequirement(work, requirement, required);
+    if (kind === 'program') await offerSeats(work, id);
+  }
+  return requirement;
 }

@@ -3,20 +3,20 @@ import { sql } from 'kysely';
 import { appliedInQuery, overRecord, overRecords, reaches } from '../../belonging/reach';
 import { inIndexOrder } from '../../db/dialect';
 import { matchesSearch } from '../../db/search';
-import { anyone, members, only, staff } from '../../http/access';
+import { anyone, members, staff } from '../../http/access';
 import { readPage } from '../../http/paging';
 import { route } from '../../http/route';
-import { answerForm, readGuardianForm, withdrawConsent } from './guardian';
+import { answerForm, findLink, readGuardianForm, withdrawConsent } from './guardian';
 import { findConsents } from './own-consents';
 import { askGuardian, findApplicable, recordPaperForm, remindGuardians } from './requests';
 import { readRequirement, selectInFull, setRequirement, withCounts } from './requirements';
-import { selectStudentConsents, toStudentConsent } from './students';
+import { selectStudentConsents, toStudentConsents } from './students';
 
 export const consentRoutes = [
   route('GET /consent-requirements', {
     access: staff,
     reach: appliedInQuery,
-    async handle({ db }, { viewer, query }) {
+    async handle({ db, clock }, { viewer, query }) {
       const { search } = query;
       let forms = selectInFull(db)
         .modifyFront(inIndexOrder('consentRequirements', ['createdAt', 'id'], 'rule'))
@@ -32,14 +32,14 @@ export const consentRoutes = [
         { by: 'rule.createdAt', id: 'rule.id', descending: true },
         (row) => row,
       );
-      return { ...page, items: await withCounts(db, page.items) };
+      return { ...page, items: await withCounts(db, page.items, clock.now()) };
     },
   }),
 
   route('GET /consent-requirements/:id', {
     access: staff,
     reach: overRecord('program or event'),
-    handle: ({ db }, { params }) => readRequirement(db, params.id),
+    handle: ({ db, clock }, { params }) => readRequirement(db, params.id, clock.now()),
   }),
 
   route('PUT /consent-requirements/:id', {
@@ -54,14 +54,13 @@ export const consentRoutes = [
   route('GET /consent-requirements/:id/students', {
     access: staff,
     reach: overRecord('program or event'),
-    handle({ db, clock }, { params, query }) {
-      let students = selectStudentConsents(db, params.id);
+    async handle({ db, clock }, { params, query }) {
+      let students = selectStudentConsents(db, params.id, clock.now());
       if (query.search) students = students.where(matchesSearch('users.searchText', query.search));
       if (query.signed !== undefined)
         students = students.where(sql`coalesce(consents.status, '')`, query.signed ? '=' : '!=', 'signed');
-      return readPage(students, query, { by: 'users.searchText', id: 'users.id' }, (row) =>
-        toStudentConsent(row, clock.now()),
-      );
+      const page = await readPage(students, query, { by: 'users.searchText', id: 'users.id' }, (row) => row);
+      return { ...page, items: await toStudentConsents(db, page.items, clock.now()) };
     },
   }),
 
@@ -72,12 +71,12 @@ export const consentRoutes = [
   }),
 
   route('POST /consents', {
-    access: only('student', 'staff'),
+    access: members,
     reach: overRecords(({ body }) => ({ person: body.userId })),
-    policy: async ({ db }, { viewer, body }) =>
+    policy: async ({ db, clock }, { viewer, body }) =>
       viewer.role === 'staff' ||
       ((body.userId ?? viewer.id) === viewer.id &&
-        (await findApplicable(db, body.subjectId, viewer.id)) !== undefined),
+        (await findApplicable(db, body.subjectId, viewer.id, clock.now())) !== undefined),
     handle: (_, { viewer, body, write }) => write((work) => askGuardian(work, viewer, body)),
   }),
 
@@ -115,7 +114,7 @@ export const consentRoutes = [
   route('GET /me/consents', {
     access: members,
     handle: async ({ db, clock }, { viewer, query }) => ({
-      consents: viewer.role === 'student' ? await findConsents(db, viewer.id, query, clock.now()) : [],
+      consents: await findConsents(db, viewer.id, query, clock.now()),
     }),
   }),
 
@@ -126,11 +125,17 @@ export const consentRoutes = [
 
   route('POST /consent-links/:token/answer', {
     access: anyone,
-    handle: (_, { params, body, write }) => write((work) => answerForm(work, params.token, body)),
+    async handle({ db }, { params, body, write }) {
+      const link = await findLink(db, params.token);
+      return write((work) => answerForm(work, link, body));
+    },
   }),
 
   route('POST /consent-links/:token/withdrawal', {
     access: anyone,
-    handle: (_, { params, write }) => write((work) => withdrawConsent(work, params.token)),
+    async handle({ db }, { params, write }) {
+      const link = await findLink(db, params.token);
+      return write((work) => withdrawConsent(work, link));
+    },
   }),
 ];

@@ -1,12 +1,16 @@
 import type { StudentConsent } from '@finlit/shared/consent/contract';
 import { statusOfConsent } from '@finlit/shared/consent/rules';
+import { minorsBornSince } from '@finlit/shared/people/age';
 import { toInstant } from '@finlit/shared/time/units';
 import { type InferResult, type SqlBool, sql } from 'kysely';
+import { selectMemberships } from '../../belonging/membership';
+import { isProtected } from '../../belonging/standing';
 import { inItsCohort, selectPeopleOf } from '../../belonging/ties';
 import type { Database } from '../../db/tables';
+import { findEverRefused } from './refusals';
 
 /**
- * The students whom each form concerns: those registered for a program, or in a session's cohort.
+ * The students whom each form concerns: those registered for a program or in one of its cohorts, or in a session's cohort.
  * Any student may come to an open event, so there it is those who have an RSVP or have asked a guardian.
  */
 function selectAsked(db: Database, subjectIds: string[]) {
@@ -21,6 +25,12 @@ function selectAsked(db: Database, subjectIds: string[]) {
     .where('programId', 'in', subjectIds)
     .where('active', '=', 1)
     .unionAll(
+      selectMemberships(db)
+        .select(['programs.id as subjectId', 'membership.userId'])
+        .where('programs.id', 'in', subjectIds)
+        .where('seatedAt', 'is', null),
+    )
+    .unionAll(
       selectPeopleOf(db, inItsCohort, subjectIds).select(['sessions.id as subjectId', 'users.id as userId']),
     )
     .unionAll(
@@ -33,11 +43,11 @@ function selectAsked(db: Database, subjectIds: string[]) {
 }
 
 /** Those asked who have no signed form, each once. */
-export function selectMissing(db: Database, subjectIds: string[]) {
+export function selectMissing(db: Database, subjectIds: string[], bornSince: string) {
   // As one test in this order, so that a person's row is read only if she has not signed.
   const owesOne = sql<SqlBool>`case when exists (select 1 from consents
       where consents.subjectId = asked.subjectId and consents.status = 'signed' and consents.userId = asked.userId) then 0
-    else (select role from users where users.id = asked.userId) = 'student' end`;
+    else (select ${isProtected('users', bornSince)} from users where users.id = asked.userId) end`;
   return db
     .selectFrom(selectAsked(db, subjectIds).as('asked'))
     .select(['subjectId', 'userId'])
@@ -54,10 +64,10 @@ export function selectSigned(db: Database, subjectIds: string[]) {
     .where('status', '=', 'signed');
 }
 
-export function selectStudentConsents(db: Database, subjectId: string) {
+export function selectStudentConsents(db: Database, subjectId: string, now: number) {
   return db
     .selectFrom(
-      selectMissing(db, [subjectId])
+      selectMissing(db, [subjectId], minorsBornSince(now))
         .unionAll(selectSigned(db, [subjectId]))
         .as('asked'),
     )
@@ -77,14 +87,21 @@ export function selectStudentConsents(db: Database, subjectId: string) {
     ]);
 }
 
-export function toStudentConsent(
-  row: InferResult<ReturnType<typeof selectStudentConsents>>[number],
+export async function toStudentConsents(
+  db: Database,
+  rows: InferResult<ReturnType<typeof selectStudentConsents>>,
   now: number,
-): StudentConsent {
-  return {
+): Promise<StudentConsent[]> {
+  const refused = await findEverRefused(
+    db,
+    rows.map(({ id }) => id),
+    now,
+  );
+  return rows.map((row) => ({
     ...row,
     status: statusOfConsent(row, now),
+    onlyStaffAsk: refused.has(row.id),
     requestedAt: toInstant(row.requestedAt),
     decidedAt: toInstant(row.decidedAt),
-  };
+  }));
 }

@@ -2,13 +2,15 @@ import { toInstant } from '@finlit/shared/time/units';
 import type { Feature } from '../feature';
 import { upgradeOfLeftBehind } from './attention';
 import { withdrawEverywhere } from './leaving';
+import { rememberDeclines } from './mailboxes';
 import { enrollmentRoutes } from './routes';
 import { selectEnrollments } from './store';
 
 export const enrollmentFeature: Feature = {
   upgrades: [upgradeOfLeftBehind],
   routes: enrollmentRoutes,
-  async erasePerson(work, { id }) {
+  async erasePerson(work, { id, email }) {
+    await rememberDeclines(work, { id, email });
     await withdrawEverywhere(work, id);
     await work.tx.deleteFrom('enrollments').where('userId', '=', id).execute();
   },

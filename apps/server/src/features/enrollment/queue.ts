@@ -18,6 +18,7 @@ import type { Context } from '../../ports/context';
 import { searchPeople } from '../people/public';
 import { readSeating } from '../programs/public';
 import { findLeftBehind, findSeatKeepers } from './attention';
+import { readCautions } from './cautions';
 import { changeEnrollment } from './change';
 import { selectEnrollments, toEnrollment } from './store';
 
@@ -77,6 +78,11 @@ export async function readQueue(
     db,
     page.items.map((row) => row.programId),
   );
+  const cautions = await readCautions(
+    db,
+    page.items.map(({ id }) => id),
+    now,
+  );
   const items = page.items.map((row) => {
     const { approvedCount, cohorts } = seatingOf(row.programId);
     const seatsLeft = row.capacity - approvedCount;
@@ -91,6 +97,7 @@ export async function readQueue(
         { role: row.role, schoolId: row.ownSchoolId, suspended: row.suspendedAt !== null },
         row,
       ),
+      cautions: cautions.get(row.id) ?? [],
       keepsSeat: seatKeepers.includes(row.id),
       cohorts,
     };

@@ -5,6 +5,7 @@ import type { Work } from '../../db/transact';
 import { notFound, Problem } from '../../http/problem';
 import { lockUser } from '../people/public';
 import { findProgram, lockPrograms } from '../programs/public';
+import { findDeclinedBefore, refuseCrowdedMailbox } from './mailboxes';
 import { statusColumns } from './seats';
 import { readEnrollment } from './store';
 
@@ -37,7 +38,10 @@ export async function register(work: Work, userId: string, programId: string): P
   }
 
   const id = newId();
-  const { status } = decision;
+  const applicant = { userId, programId, email: person.email };
+  await refuseCrowdedMailbox(work, applicant);
+  // After a decline only staff can let her in, and a waitlist would do so by itself.
+  const status = (await findDeclinedBefore(tx, [applicant], now)).length > 0 ? 'pending' : decision.status;
   // Only her newest registration can be reopened.
   await tx
     .updateTable('enrollments')

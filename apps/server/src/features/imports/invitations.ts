@@ -10,6 +10,8 @@ import type { Context } from '../../ports/context';
 import { describeFault } from '../../ports/faults';
 import { type Mail, MailRefusal } from '../../ports/mailer';
 import { tally } from '../delivery/public';
+import type { UserRow } from '../people/public';
+import { mailableNameOf, vouchedNameColumns } from '../people/public';
 
 const emailsPerRun = 20;
 const mostAttempts = 4;
@@ -77,7 +79,7 @@ export async function requestInvitations(work: Work, importId: string): Promise<
 }
 
 function toInvitation(
-  { name, email }: { name: string; email: string },
+  { email, ...person }: Pick<UserRow, 'email' | 'name' | 'acceptedName' | 'verifiedAt'>,
   sender: string,
   publicUrl: string,
 ): Mail {
@@ -85,7 +87,7 @@ function toInvitation(
     to: email,
     subject: `Your place at ${sender} is ready`,
     text: [
-      `Hi ${name},`,
+      `Hi ${mailableNameOf(person) ?? 'there'},`,
       `${sender} has set up your account. Sign in with this email address, ${email}, to see your schedule, lessons and more:`,
       `${publicUrl}/sign-in`,
       "There's no password: we'll send you a code. If you weren't expecting this, you can ignore it, and we won't invite you again.",
@@ -101,7 +103,7 @@ async function invite(
 ): Promise<void> {
   const { db, mailer, config, print } = context;
   const person = await selectInvitable(db)
-    .select(['name', 'email'])
+    .select([...vouchedNameColumns, 'email'])
     .where('id', '=', userId)
     .executeTakeFirst();
   let refusal: MailRefusal | undefined;

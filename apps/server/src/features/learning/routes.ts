@@ -1,6 +1,6 @@
 import { overRecords } from '../../belonging/reach';
 import { forbidden, members, only } from '../../http/access';
-import { found } from '../../http/problem';
+import { found, Problem } from '../../http/problem';
 import { route } from '../../http/route';
 import { openUpload } from '../resources/public';
 import { findHardQuestions, findTaughtCohorts } from './hard-questions';
@@ -21,8 +21,13 @@ export const learningRoutes = [
   route('GET /lessons/:id/file', {
     access: members,
     async handle(context, { viewer, params }) {
-      const lesson = visibleLessons(context.db, viewer).select('fileKey').where('id', '=', params.id);
-      return openUpload(context, found(await lesson.executeTakeFirst(), 'lesson').fileKey);
+      const lessons = visibleLessons(context.db, viewer).select(['fileKey', 'facilitatorOnly']);
+      const lesson = found(await lessons.where('id', '=', params.id).executeTakeFirst(), 'lesson');
+      if (lesson.facilitatorOnly && !viewer.verified)
+        throw new Problem(403, 'This file opens once program staff have confirmed who you are.', {
+          code: 'unverified',
+        });
+      return openUpload(context, lesson.fileKey);
     },
   }),
 

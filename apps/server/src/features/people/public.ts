@@ -1,6 +1,6 @@
 export { editUser } from './edit-user';
 export { refuseLastStaff, refuseTakenEmail, refuseUnfitDetails, refuseWhileTeaching } from './guards';
-export { selectNamesakes } from './namesakes';
+export { findLikelyDuplicates, selectNamesakes } from './namesakes';
 export { findPeopleWith, searchPeople } from './search';
 export {
   changeEmail,
@@ -19,3 +19,4 @@ export {
 } from './service';
 export { lockUser, readUser, selectUsers, toUser, type UserRow } from './store';
 export { stateTeachingAhead } from './teaching-ahead';
+export { mailableNameOf, vouchedNameColumns, vouchedNameOf } from './vouched-name';

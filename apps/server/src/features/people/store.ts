@@ -35,6 +35,7 @@ export function toUser(
 ): User {
   return {
     ...row,
+    acceptedName: row.acceptedName === row.name ? null : row.acceptedName,
     schoolUnconfirmed: row.schoolActive === 0,
     minor: isMinor(row.birthMonth, now),
     verified: row.verifiedAt !== null,

@@ -1,14 +1,16 @@
 import { isMinor } from '@finlit/shared/people/age';
 import type { User } from '@finlit/shared/profile/contract';
 import type { ProfileChanges } from '@finlit/shared/profile/inputs';
+import { dayAt } from '@finlit/shared/time/days';
 import type { Work } from '../../db/transact';
 import { toBit } from '../../db/values';
 import type { Member } from '../../http/access';
 import { badFields } from '../../http/problem';
 import { registerDevice } from '../delivery/public';
 import { lockPerson, withdrawIneligible } from '../enrollment/public';
+import { tellStaff } from '../notifications/public';
 import type { UserRow } from '../people/public';
-import { editUser, lockUser, readUser } from '../people/public';
+import { editUser, lockUser, readUser, vouchedNameOf } from '../people/public';
 import { eraseSuggestedSchool, requireListedSchool } from '../schools/public';
 
 async function refuseWhatIsNotHers(work: Work, user: UserRow, changes: ProfileChanges): Promise<void> {
@@ -22,6 +24,28 @@ async function refuseWhatIsNotHers(work: Work, user: UserRow, changes: ProfileCh
   await requireListedSchool(work, schoolId);
 }
 
+/** Gives the name that her certificates keep, or null if they take the new one. */
+async function proposeName(work: Work, user: UserRow, name: string): Promise<string | null> {
+  const vouched = vouchedNameOf(user);
+  if (user.role === 'staff' || vouched === null) return null;
+  if (name === vouched) return user.verifiedAt === null ? vouched : null;
+  const seats = work.tx
+    .selectFrom('enrollments')
+    .select('id')
+    .where('userId', '=', user.id)
+    .where('status', '=', 'approved');
+  if (await seats.executeTakeFirst()) {
+    await tellStaff(work, ['person', user.id], {
+      title: 'A student changed her name',
+      body: 'Her certificates keep the old one until you accept it.',
+      targetType: 'person',
+      targetId: user.id,
+      uniqueKey: `renamed:${user.id}:${dayAt(work.now, 'UTC')}`,
+    });
+  }
+  return vouched;
+}
+
 export async function editProfile(
   work: Work,
   member: Member,
@@ -31,8 +55,10 @@ export async function editProfile(
   await refuseWhatIsNotHers(work, user, changes);
   if (changes.schoolId && changes.schoolId !== user.schoolId) await eraseSuggestedSchool(work, user.id);
   if (pushToken) await registerDevice(work, member, pushToken);
+  const { name = user.name } = changes;
   await editUser(work, user, {
     ...changes,
+    ...(name !== user.name && { acceptedName: await proposeName(work, user, name) }),
     sharePhone: toBit(changes.sharePhone),
     shareEmail: toBit(changes.shareEmail),
     notifyReminders: toBit(changes.notifyReminders),

@@ -1,8 +1,9 @@
 import { members, signedIn } from '../../http/access';
 import { badFields, Problem } from '../../http/problem';
 import { route } from '../../http/route';
+import { lockPerson, refuseMoveToCrowdedMailbox } from '../enrollment/public';
 import type { Feature } from '../feature';
-import { changeEmail, lockUser, readUser } from '../people/public';
+import { changeEmail, readUser } from '../people/public';
 import { redeemCode, sendCode } from '../sign-in/public';
 import { editProfile } from './edit-profile';
 import { prepareEmailMove, requireCodeDelivery } from './move-email';
@@ -37,10 +38,13 @@ export const profileFeature: Feature = {
 
     route('PUT /me/email', {
       access: members,
-      handle(context, { viewer, caller, body, writeStep }) {
+      async handle(context, { viewer, caller, body, writeStep }) {
         requireCodeDelivery(context);
+        // A retry whose first reply was lost. Its code is spent.
+        if (caller.email === body.email) return readUser(context.db, viewer.id, context.clock.now());
         return redeemCode(context, body, writeStep, async (work) => {
-          const user = await lockUser(work, viewer.id);
+          const user = await lockPerson(work, viewer.id);
+          await refuseMoveToCrowdedMailbox(work, user, body.email);
           await prepareEmailMove(work, user, body.email, caller.signInHash);
           await changeEmail(work, user.id, body.email);
           return readUser(work.tx, user.id, work.now);

@@ -1,4 +1,5 @@
 import { isSameMailbox } from '@finlit/shared/people/mailbox';
+import { carryCountsOver } from '../../db/mailbox-counts';
 import type { Work } from '../../db/transact';
 import { badFields, conflict } from '../../http/problem';
 import type { Context } from '../../ports/context';
@@ -30,5 +31,6 @@ export async function prepareEmailMove(
     .execute();
   if (forms.some(({ guardianEmail }) => guardianEmail && isSameMailbox(guardianEmail, email)))
     throw badFields({ email: "This is the guardian's address on a consent form. Use a different one." });
+  await carryCountsOver(work, user.email, email);
   await moveSignIn(work, user.email, email, signInHash);
 }

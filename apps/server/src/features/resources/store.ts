@@ -3,6 +3,7 @@ import type { PageQuery } from '@finlit/shared/input/fields';
 import { limits } from '@finlit/shared/limits';
 import type { ListedResource, Resource, ResourceFilters } from '@finlit/shared/resources/contract';
 import { type SqlBool, sql } from 'kysely';
+import { isOpenTo } from '../../belonging/resources';
 import { maySeeMaterials, tiesThatShow } from '../../belonging/sessions';
 import { selectSessionIdsOf } from '../../belonging/ties';
 import { unindexed } from '../../db/dialect';
@@ -26,12 +27,7 @@ function visibleResources(db: Database, viewer: Viewer) {
   const inSight = resources.where((eb) =>
     eb.or([eb('resources.sessionId', 'is', null), maySeeMaterials(viewer)]),
   );
-  if (viewer.role === 'staff') return inSight;
-  const forHerRole = inSight.where(isFor(viewer.role));
-  // Anyone can claim a role, so an upload that is closed to students waits until she is verified.
-  return viewer.verified
-    ? forHerRole
-    : forHerRole.where((eb) => eb.or([eb('resources.fileKey', 'is', null), isFor('student')]));
+  return viewer.role === 'staff' ? inSight : inSight.where(isOpenTo(viewer));
 }
 
 export async function readResource(db: Database, viewer: Viewer, id: string): Promise<Resource> {

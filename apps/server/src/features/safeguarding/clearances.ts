@@ -1,5 +1,6 @@
 import type { PageOf } from '@finlit/shared/api/types';
 import type { PageQuery } from '@finlit/shared/input/fields';
+import { minorsBornSince } from '@finlit/shared/people/age';
 import type { Clearance, ClearanceFilters } from '@finlit/shared/safeguarding/contract';
 import type { BackgroundCheckInput } from '@finlit/shared/safeguarding/inputs';
 import { expiryWarningDays, standingOfCheck } from '@finlit/shared/safeguarding/rules';
@@ -7,7 +8,7 @@ import { addDays, dayAt } from '@finlit/shared/time/days';
 import { toInstant } from '@finlit/shared/time/units';
 import type { InferResult } from 'kysely';
 import { reaches } from '../../belonging/reach';
-import { isCleared } from '../../belonging/standing';
+import { isCleared, isKnownToBeMinor } from '../../belonging/standing';
 import { upsert } from '../../db/dialect';
 import { readToday } from '../../db/organization';
 import { matchesSearch } from '../../db/search';
@@ -17,12 +18,13 @@ import type { Viewer } from '../../db/viewers';
 import { readPage } from '../../http/paging';
 import { badFields, conflict, found } from '../../http/problem';
 
-function selectClearances(db: Database) {
+function selectClearances(db: Database, now: number) {
   return db
     .selectFrom('users')
     .leftJoin('backgroundChecks', 'backgroundChecks.userId', 'users.id')
     .leftJoin('conductAcceptances', 'conductAcceptances.userId', 'users.id')
-    .select(['users.id', 'name', 'email', 'role', 'clearedOn', 'expiresOn', 'acceptedAt']);
+    .select(['users.id', 'name', 'email', 'role', 'clearedOn', 'expiresOn', 'acceptedAt'])
+    .select(isKnownToBeMinor('users', minorsBornSince(now)).as('underAge'));
 }
 
 function toClearance(
@@ -31,13 +33,14 @@ function toClearance(
 ): Clearance {
   return {
     ...row,
+    underAge: Boolean(row.underAge),
     standing: standingOfCheck(row.expiresOn, today),
     conductAcceptedAt: toInstant(row.acceptedAt),
   };
 }
 
 export async function readClearance(db: Database, userId: string, now: number): Promise<Clearance> {
-  const row = await selectClearances(db).where('users.id', '=', userId).executeTakeFirst();
+  const row = await selectClearances(db, now).where('users.id', '=', userId).executeTakeFirst();
   return toClearance(found(row, 'person'), await readToday(db, now));
 }
 
@@ -48,7 +51,8 @@ export async function listClearances(
   now: number,
 ): Promise<PageOf<Clearance>> {
   const today = await readToday(db, now);
-  let people = selectClearances(db)
+  let people = selectClearances(db, now)
+    .where((eb) => eb.not(isKnownToBeMinor('users', minorsBornSince(now))))
     .where('role', '=', query.role ?? 'volunteer')
     .where(reaches(viewer, 'school', 'users.schoolId'));
   if (query.search) people = people.where(matchesSearch('searchText', query.search));
@@ -73,8 +77,9 @@ export async function recordCheck(
     });
   if (dates.expiresOn < dates.clearedOn)
     throw badFields({ expiresOn: "Expires on can't be before the day it cleared." });
-  if ((await readClearance(tx, userId, now)).role === 'student')
-    throw conflict('Background checks are for volunteers, alumnae and staff.');
+  const { role, underAge } = await readClearance(tx, userId, now);
+  if (role === 'student' || underAge)
+    throw conflict('Background checks are for volunteers, alumnae and staff who are 18 or over.');
   await upsert(tx, tx.insertInto('backgroundChecks').values({ ...dates, userId }), dates);
   return readClearance(tx, userId, now);
 }

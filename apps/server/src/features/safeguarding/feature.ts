@@ -1,6 +1,7 @@
 import { toInstant } from '@finlit/shared/time/units';
 import { upgradeOfSearchText } from '../../db/upgrade';
 import type { Feature } from '../feature';
+import { cautionsRoute } from './cautions';
 import { clearanceRoutes } from './clearance-routes';
 import { concernRoutes } from './concern-routes';
 import { readConduct } from './conduct';
@@ -12,7 +13,7 @@ export const safeguardingFeature: Feature = {
     upgradeOfSearchText('concerns', ({ aboutName, description }) => [aboutName, description]),
     ...namingUpgrades,
   ],
-  routes: [...clearanceRoutes, ...concernRoutes],
+  routes: [...clearanceRoutes, ...concernRoutes, cautionsRoute],
   jobs: [warnOfExpiry],
 
   async erasePerson({ tx }, { id }) {

@@ -5,8 +5,6 @@ import type { Viewer } from '../../db/viewers';
 import { findUnsignedConsents } from '../consent/public';
 import { readClearance } from './clearances';
 
-const nothing: SafetyPrompts = { mustAcceptConduct: false, check: null, consents: [] };
-
 async function teaches(db: Database, userId: string): Promise<boolean> {
   const session = await selectTeaching(db)
     .select('sessionId')
@@ -21,14 +19,20 @@ export async function readSafetyPrompts(
   { id, role }: Viewer,
   now: number,
 ): Promise<SafetyPrompts> {
-  if (role === 'student') return { ...nothing, consents: await findUnsignedConsents(db, id, now) };
-  const { standing, expiresOn, conductAcceptedAt } = await readClearance(db, id, now);
+  const forMinors = {
+    mustAcceptConduct: false,
+    check: null,
+    consents: await findUnsignedConsents(db, id, now),
+  };
+  if (role === 'student') return forMinors;
+  const { underAge, standing, expiresOn, conductAcceptedAt } = await readClearance(db, id, now);
+  if (underAge) return forMinors;
   // Most alumnae never meet a student, and should not be nagged.
   const worksWithStudents =
     role === 'volunteer' || standing !== 'missing' || (role === 'alumna' && (await teaches(db, id)));
-  if (!worksWithStudents) return nothing;
+  if (!worksWithStudents) return forMinors;
   return {
-    ...nothing,
+    ...forMinors,
     mustAcceptConduct: conductAcceptedAt === null,
     check: standing === 'cleared' ? null : { standing, expiresOn },
   };

@@ -1,6 +1,6 @@
 import { day, hour } from '@finlit/shared/time/units';
 import { expect, test } from 'vitest';
-import { dayFromNow } from '../../testing/safety';
+import { dayFromNow, titlesFor } from '../../testing/safety';
 import { startTestServer } from '../../testing/test-server';
 import { createWorld } from '../../testing/world';
 
@@ -14,7 +14,6 @@ async function start() {
         params: { id },
         body: { clearedOn: dayFromNow(server, -clearedDaysAgo), expiresOn: dayFromNow(server, daysLeft) },
       }),
-    titlesFor: async (person) => (await person.call('GET /me/notifications')).items.map(({ title }) => title),
   };
 }
 
@@ -51,7 +50,7 @@ test('impossible checks are refused', async () => {
 });
 
 test('she and staff are warned once, 30 days ahead, and again for a renewed check', async () => {
-  const { server, volunteer, staff, clear, titlesFor } = await start();
+  const { server, volunteer, staff, clear } = await start();
   const warnings = () =>
     Promise.all(
       [volunteer, staff].map(
@@ -75,7 +74,10 @@ test('a session is flagged unless two adults are cleared on its own day', async 
   const { server, cohortId, volunteer, alumna, staff, clear } = await start();
   const teenager = await server.add.person('alumna', { birthMonth: '2009-01' });
   await clear(volunteer, 365);
-  await clear(teenager, 365);
+  await server.context.db
+    .insertInto('backgroundChecks')
+    .values({ userId: teenager.id, clearedOn: '2026-01-01', expiresOn: '2028-01-01' })
+    .execute();
   await clear(alumna, 5);
   const add = (title, startsAt, people, values = {}) =>
     server.add.session(
@@ -113,7 +115,7 @@ test('staff see who has yet to accept the code of conduct, and can ask again', a
 });
 
 test('a concern is tracked to a close, and outlives both accounts', async () => {
-  const { student, volunteer, staff, titlesFor } = await start();
+  const { student, volunteer, staff } = await start();
   const { id } = await student.call('POST /concerns', {
     body: { aboutUserId: volunteer.id, description: 'She messaged me late at night.' },
   });

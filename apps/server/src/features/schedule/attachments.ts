@@ -1,10 +1,9 @@
 import { toHttpRequest } from '@finlit/shared/api/request';
-import type { Role } from '@finlit/shared/people/roles';
 import type { ScheduleItem } from '@finlit/shared/schedule/contract';
-import { type SqlBool, sql } from 'kysely';
+import { isOpenTo } from '../../belonging/resources';
 import { selectTeachers } from '../../belonging/teaching';
-import { maskSeenBy } from '../../belonging/ties';
 import type { Database } from '../../db/tables';
+import type { Viewer } from '../../db/viewers';
 
 function byId(items: readonly ScheduleItem[]): Map<string | null, ScheduleItem> {
   return new Map(items.map((item) => [item.id, item]));
@@ -27,7 +26,7 @@ export async function attachVolunteers(db: Database, items: readonly ScheduleIte
 export async function attachResources(
   db: Database,
   items: readonly ScheduleItem[],
-  role: Role,
+  viewer: Viewer,
 ): Promise<void> {
   if (items.length === 0) return;
   const owners = byId(items);
@@ -35,7 +34,7 @@ export async function attachResources(
     .selectFrom('resources')
     .select(['sessionId', 'id', 'title', 'url', 'fileKey', 'fileType', 'topic'])
     .where('sessionId', 'in', [...owners.keys()])
-    .where(sql<SqlBool>`(roles & ${maskSeenBy(role)}) <> 0`)
+    .where(isOpenTo(viewer))
     .orderBy('sessionId')
     .orderBy('createdAt')
     .execute();

@@ -65,7 +65,7 @@ export async function copySessions(
   await copySkippedDays(work, seriesIds, shiftDays);
 
   const assignments = isSameSchool ? await readAssignments(tx, [...sessionIds.keys()]) : [];
-  const able = await findAbleToTeach(tx, [...new Set(assignments.map(({ userId }) => userId))]);
+  const able = await findAbleToTeach(tx, [...new Set(assignments.map(({ userId }) => userId))], work.now);
   const rows = assignments
     .filter(({ userId }) => able.has(userId))
     .map(({ sessionId, userId }) => ({

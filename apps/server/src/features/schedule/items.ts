@@ -75,6 +75,6 @@ export async function toItems(
   const items = rows.map((row) => toItem(row, viewer));
   const open = items.filter((_, index) => mayKnowDetails(viewer, rows[index] as ItemRow));
   await attachVolunteers(db, open);
-  if (withResources) await attachResources(db, open, viewer.role);
+  if (withResources) await attachResources(db, open, viewer);
   return items;
 }

@@ -5,7 +5,7 @@ import type { Session, SessionFilters, SessionSummary } from '@finlit/shared/sch
 import { longestDuration } from '@finlit/shared/schedule/rules';
 import { toInstant } from '@finlit/shared/time/units';
 import { type InferResult, sql } from 'kysely';
-import { isMeantFor } from '../../belonging/sessions';
+import { isMeantFor, mayKnowDetails } from '../../belonging/sessions';
 import { lacksSessionConsent } from '../../belonging/standing';
 import { countTied, goingToIt, hasTie } from '../../belonging/ties';
 import { unindexed } from '../../db/dialect';
@@ -40,14 +40,14 @@ export function selectSessionsSeenBy(db: Database, viewer: Viewer, now: number) 
 
 type RecordRow = InferResult<ReturnType<typeof selectSessionRecords>>[number];
 
-function recordFields(row: RecordRow) {
-  const { seriesId, programId, programTitle, cohortName, rsvpCount, version } = row;
+function recordFields(row: RecordRow, viewer: Viewer) {
+  const { seriesId, programId, programTitle, cohortName, version } = row;
   return {
     seriesId,
     programId,
     programTitle,
     cohortName,
-    rsvpCount,
+    rsvpCount: mayKnowDetails(viewer, row) ? row.rsvpCount : 0,
     version,
     cancelledAt: toInstant(row.cancelledAt),
   };
@@ -59,7 +59,7 @@ export async function toSummaries(
   rows: RecordRow[],
 ): Promise<SessionSummary[]> {
   const items = await toItems(db, viewer, rows);
-  return items.map((item, index) => Object.assign(item, recordFields(rows[index] as RecordRow)));
+  return items.map((item, index) => Object.assign(item, recordFields(rows[index] as RecordRow, viewer)));
 }
 
 export async function readSession(db: Database, viewer: Viewer, id: string, now: number): Promise<Session> {
@@ -71,7 +71,7 @@ export async function readSession(db: Database, viewer: Viewer, id: string, now:
     withResources: row.cancelledAt === null || viewer.role === 'staff',
   });
   const warnings = viewer.role === 'staff' ? toSentences(await findWarnings(db, [id])) : [];
-  return { ...found(items[0], 'session'), ...recordFields(row), warnings };
+  return { ...found(items[0], 'session'), ...recordFields(row, viewer), warnings };
 }
 
 export async function listSessions(

@@ -44,7 +44,9 @@ export async function checkLesson({ tx }: Work, lessonId: string | null | undefi
 /** Assigning someone vouches for her. */
 export async function vouchForVolunteers(work: Work, userIds: readonly string[]): Promise<void> {
   if (userIds.length === 0) return;
-  if ((await findAbleToTeach(work.tx, userIds)).size < userIds.length)
-    throw badFields({ volunteerIds: 'Choose volunteers, alumnae or staff whose accounts are active.' });
+  if ((await findAbleToTeach(work.tx, userIds, work.now)).size < userIds.length)
+    throw badFields({
+      volunteerIds: 'Choose volunteers, alumnae or staff who are 18 or over, and whose accounts are active.',
+    });
   await verifyPeople(work, userIds);
 }

@@ -3,6 +3,7 @@ import { promisify } from 'node:util';
 import { day, minute } from '@finlit/shared/time/units';
 import type { Selectable } from 'kysely';
 import { upsert } from '../../db/dialect';
+import { countForMailbox } from '../../db/mailbox-counts';
 import type { Tables } from '../../db/tables';
 import { newId } from '../../db/tokens';
 import { transact, type Work } from '../../db/transact';
@@ -11,7 +12,13 @@ import { badFields, type Problem, tooMany } from '../../http/problem';
 import type { Context } from '../../ports/context';
 import { describeFault } from '../../ports/faults';
 
-const codeLimits = { lifetime: 10 * minute, tries: 5, sendsPerLifetime: 10, failuresPerDay: 20 };
+const codeLimits = {
+  lifetime: 10 * minute,
+  tries: 5,
+  sendsPerLifetime: 10,
+  failuresPerDay: 20,
+  sendsToAliases: 50,
+};
 
 type CodeRow = Selectable<Tables['signInCodes']>;
 
@@ -48,6 +55,16 @@ async function save({ tx }: Work, row: CodeRow): Promise<void> {
   await tx.updateTable('signInCodes').set(row).where('email', '=', row.email).execute();
 }
 
+/** There is no end to a mailbox's `+` aliases, so they share a limit. Its plain address is never held up by them. */
+async function limitAliases(work: Work, email: string): Promise<void> {
+  const { count, expiresAt } = await countForMailbox(work, email, 'codes to aliases', codeLimits.lifetime);
+  if (count <= codeLimits.sendsToAliases) return;
+  throw tooMany(
+    `The limit is ${codeLimits.sendsToAliases} codes in 10 minutes for one mailbox. Wait a little, then try again.`,
+    expiresAt - work.now,
+  );
+}
+
 /** Makes a code that replaces any earlier one, and mails or prints it. */
 export async function sendCode(context: Context, email: string): Promise<void> {
   const code = context.demo?.code ?? randomInt(1_000_000).toString().padStart(6, '0');
@@ -61,6 +78,7 @@ export async function sendCode(context: Context, email: string): Promise<void> {
         wait,
       );
     }
+    if (email.includes('+')) await limitAliases(work, email);
     await save(work, {
       ...row,
       codeHash,

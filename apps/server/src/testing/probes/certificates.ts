@@ -1,7 +1,7 @@
 import { readToday } from '../../db/organization';
 import type { Bulk, Probes } from '../probe';
 import { earnCertificate } from '../safety';
-import { personas, type World } from '../world';
+import { memberPersonas, personas, type World } from '../world';
 
 const hers = async (world: World) => ({ params: { id: await earnCertificate(world, world.student.id) } });
 
@@ -12,6 +12,11 @@ export const probes: Probes = {
     call: async (world) => ({ ...(await hers(world)), body: {} }),
   },
   'DELETE /certificates/:id/link': { allowed: ['student'], call: hers },
+  'GET /me/paused-certificate-links': { allowed: ['student', ...memberPersonas] },
+  'PUT /users/:id/accepted-name': {
+    allowed: ['staff'],
+    call: ({ student }) => ({ params: { id: student.id }, body: { name: student.name } }),
+  },
   'GET /certificate-links/:token': {
     allowed: personas,
     async call(world) {

@@ -1,5 +1,5 @@
 import type { Probes } from '../probe';
-import { memberPersonas } from '../world';
+import { memberPersonas, personas } from '../world';
 
 export const probes: Probes = {
   'GET /me': { allowed: memberPersonas },
@@ -12,6 +12,7 @@ export const probes: Probes = {
       return {};
     },
   },
+  'GET /account-deletions/:receipt': { allowed: personas, call: () => ({ params: { receipt: 'unknown' } }) },
   'POST /me/email/code': { allowed: memberPersonas, call: () => ({ body: { email: 'new@example.org' } }) },
   'PUT /me/email': {
     allowed: memberPersonas,

@@ -25,6 +25,7 @@ export const probes: Probes = {
     }),
   },
   'DELETE /users/:id/background-check': { allowed: ['staff'], call: aboutVolunteer },
+  'GET /users/:id/cautions': { allowed: ['staff'], call: aboutVolunteer },
   'GET /uncovered-sessions': { allowed: ['staff'] },
   'GET /conduct': { allowed: memberPersonas },
   'PUT /conduct': { allowed: ['staff'], call: () => ({ body: { text: 'Be kind.' } }) },

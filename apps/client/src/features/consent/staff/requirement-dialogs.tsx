@@ -6,17 +6,16 @@ import type { ObjectSchema } from 'joi';
 import { type ReactNode, useState } from 'react';
 import { request } from '#/api/client';
 import { hasCode } from '#/api/failure';
-import { useWrite } from '#/api/hooks';
 import { ProgramField } from '#/features/programs/program-field';
 import { SessionField } from '#/features/schedule/session-field';
 import { toast } from '#/platform/toast';
-import { ask, Declined } from '#/ui/ask';
 import { Chips, optionsOf } from '#/ui/chips';
 import { FormDialog } from '#/ui/form/form-parts';
 import { TextField } from '#/ui/form/text-field';
 import { Toggle } from '#/ui/form/toggles';
 import { useForm } from '#/ui/form/use-form';
 import { Notice } from '#/ui/status';
+import { useChange } from '#/ui/use-change';
 
 const kindNames = { program: 'A program', event: 'An event' };
 const textProps = {
@@ -25,26 +24,30 @@ const textProps = {
   placeholder: 'Say what she will do, where, with whom, and what you are asking her guardian to agree to.',
 };
 
+const requiring = { title: 'Require consent?', action: 'Require consent' };
+const waiving = { title: 'Stop requiring consent?', action: 'Stop requiring it', destructive: true };
+const signaturesStay = 'Signatures so far stay valid, and keep the text that was signed.';
+
 const newRequirement = requirementInput.append({
   id: field.id('A program or event').required(),
 }) as ObjectSchema<RequirementInput & { id: string }>;
 
 export function NewRequirementDialog({ onClose }: { onClose(): void }): ReactNode {
   const [kind, setKind] = useState<keyof typeof kindNames>('program');
-  const save = useWrite('PUT /consent-requirements/:id');
+  const save = useChange('PUT /consent-requirements/:id');
   const form = useForm({
     schema: newRequirement,
     initial: { text: '' },
     async onSubmit({ id, text }) {
       try {
         // Only a form that has never been saved is at version 0.
-        await save({ params: { id }, body: { text, version: 0 } });
+        await save({ params: { id }, body: { text, version: 0 } }, requiring);
       } catch (error) {
         if (!hasCode(error, 'stale')) throw error;
-        const message = 'Signatures so far stay valid, and keep the text that was signed.';
-        if (!(await ask({ title: 'It already has a consent form', message, action: 'Replace its text' })))
-          throw new Declined();
-        await save({ params: { id }, body: { text } });
+        await save(
+          { params: { id }, body: { text } },
+          { title: 'It already has a consent form', message: signaturesStay, action: 'Replace its text' },
+        );
       }
       toast('Consent is now required');
       onClose();
@@ -83,29 +86,21 @@ export function EditRequirementDialog({
   onClose(): void;
 }): ReactNode {
   const { id, text, required, version } = requirement;
-  const save = useWrite('PUT /consent-requirements/:id');
+  const save = useChange('PUT /consent-requirements/:id');
   const form = useForm({
     schema: requirementInput,
     initial: { text, required, version },
     readNewest: () => request('GET /consent-requirements/:id', { params: { id } }),
     async onSubmit(body) {
-      await save({ params: { id }, body });
+      await save({ params: { id }, body }, body.required ? requiring : waiving);
       toast('Consent form saved');
       onClose();
     },
   });
   return (
     <FormDialog title="Edit the consent form" form={form} submitLabel="Save" onClose={onClose}>
-      <TextField
-        {...form.field('text')}
-        {...textProps}
-        hint="Signatures so far stay valid, and keep the text that was signed."
-      />
-      <Toggle
-        {...form.field('required')}
-        label="Consent is required"
-        hint="If you turn this off, every student takes part in full, even where a guardian refused."
-      />
+      <TextField {...form.field('text')} {...textProps} hint={signaturesStay} />
+      <Toggle {...form.field('required')} label="Consent is required" />
     </FormDialog>
   );
 }

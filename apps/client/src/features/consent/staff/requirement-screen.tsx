@@ -17,7 +17,8 @@ import { EditRequirementDialog } from './requirement-dialogs';
 import { HistoryDialog, PaperFormDialog } from './student-dialogs';
 import { StudentTable, type StudentTask } from './student-table';
 
-const useStudentOptions = (search: string): Loaded<Option[]> => usePeopleOptions(search, ['student']);
+const useStudentOptions = (search: string): Loaded<Option[]> =>
+  usePeopleOptions(search, ['student', 'alumna']);
 
 function TaskDialog({
   subjectId,
@@ -28,14 +29,27 @@ function TaskDialog({
   if (task === 'history') return <HistoryDialog student={student} onClose={onClose} />;
   if (task === 'paper') return <PaperFormDialog subjectId={subjectId} student={student} onClose={onClose} />;
   const initial = { subjectId, userId: student.id, guardianEmail: student.guardianEmail ?? '' };
-  return <GuardianDialog initial={initial} studentName={student.name} onClose={onClose} />;
+  return (
+    <GuardianDialog
+      initial={initial}
+      studentName={student.name}
+      followsRefusal={student.onlyStaffAsk}
+      onClose={onClose}
+    />
+  );
 }
 
 /** An open event has no list of its own, so staff pick who is coming. */
 function AddStudent({ onOpen }: { onOpen(task: StudentTask): void }): ReactNode {
   const [task, setTask] = useState<StudentTask['task'] | null>(null);
   function pick({ value, label }: Option): void {
-    const blank = { consentId: null, guardianEmail: null, requestedAt: null, decidedAt: null };
+    const blank = {
+      consentId: null,
+      guardianEmail: null,
+      requestedAt: null,
+      decidedAt: null,
+      onlyStaffAsk: false,
+    };
     if (task) onOpen({ task, student: { ...blank, id: value, name: label, status: 'missing' } });
     setTask(null);
   }

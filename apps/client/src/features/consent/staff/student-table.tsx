@@ -10,6 +10,7 @@ import { Button } from '#/ui/button';
 import { Segments } from '#/ui/chips';
 import { EmptyState } from '#/ui/empty-state';
 import { FilterBar } from '#/ui/filter-bar';
+import { Row } from '#/ui/layout';
 import { QueryTable, type Selected } from '#/ui/query-table';
 import { Badge } from '#/ui/status';
 import { consentColors, consentNames } from './names';
@@ -98,7 +99,14 @@ export function StudentTable({ subjectId, onOpen }: Props): ReactNode {
         columns={[
           {
             title: 'Consent',
-            cell: ({ status }) => <Badge label={consentNames[status]} status={consentColors[status]} />,
+            cell: ({ status, onlyStaffAsk }) => (
+              <Row wrap gap="xs">
+                <Badge label={consentNames[status]} status={consentColors[status]} />
+                {onlyStaffAsk && status !== 'refused' && status !== 'withdrawn' && (
+                  <Badge label="Said no before" status="warning" />
+                )}
+              </Row>
+            ),
           },
           { title: 'Guardian', share: 2, cell: ({ guardianEmail }) => guardianEmail ?? '' },
         ]}

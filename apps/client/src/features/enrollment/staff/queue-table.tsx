@@ -1,5 +1,6 @@
 import type { QueueEntry } from '@finlit/shared/enrollment/contract';
 import type { EnrollmentStatus } from '@finlit/shared/enrollment/statuses';
+import { cautionNames } from '@finlit/shared/safeguarding/cautions';
 import { joinDetails } from '@finlit/shared/text/details';
 import { formatDay } from '@finlit/shared/time/format';
 import Inbox from 'lucide-react-native/icons/inbox';
@@ -77,7 +78,8 @@ const emptyWords: Record<EnrollmentStatus, { title: string; message: string }> =
 function describeStudent(entry: QueueEntry): string {
   const { email, gradYear, verified } = entry;
   const facts = joinDetails(gradYear !== null && `Class of ${gradYear}`, !verified && 'Not verified');
-  return [email, facts, noteOn(entry)].filter(Boolean).join('\n');
+  const cautions = entry.cautions.map((caution) => `Check: ${cautionNames[caution]}`);
+  return [email, facts, noteOn(entry), ...cautions].filter(Boolean).join('\n');
 }
 
 interface Props {

@@ -42,6 +42,12 @@ function OrganizationForm({ organization, reload }: Props): ReactNode {
         {...form.field('timeZone')}
         hint="New career events and schools start in this zone. Sessions follow their school's."
       />
+      <TextField
+        {...form.field('contactEmail')}
+        label="Contact email"
+        kind="email"
+        hint="Gets a copy of each email begun in the app between an adult and a minor. If blank, your longest-serving staff member does, and cohorts see her address."
+      />
       <FormFailure form={form} />
       <Row>
         <SubmitButton form={form} label="Save" />

@@ -7,9 +7,11 @@ import { type ReactNode, useState } from 'react';
 import { useRead } from '#/api/hooks';
 import { useMe } from '#/api/me';
 import { RecentActivity } from '#/features/audit/staff/recent-activity';
+import { ChangedNameNotice } from '#/features/certificates/changed-name-notice';
 import { PersonRegistrations } from '#/features/enrollment/staff/person-registrations';
 import { PersonFacts } from '#/features/profile/person-facts';
 import { ClearancePanel } from '#/features/safeguarding/staff/clearance-panel';
+import { PersonCautions } from '#/features/safeguarding/staff/person-cautions';
 import { deviceDay } from '#/platform/time-zone';
 import { Button } from '#/ui/button';
 import { Columns, Stack } from '#/ui/layout';
@@ -49,6 +51,8 @@ function PersonRecord({ person }: { person: User }): ReactNode {
   return (
     <>
       <AccountStatusNotice person={person} />
+      <ChangedNameNotice person={person} />
+      <PersonCautions person={person} />
       <Columns>
         <Stack gap="xl">
           <Section title="Details">

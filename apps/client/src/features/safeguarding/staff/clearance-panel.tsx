@@ -14,7 +14,7 @@ export function ClearancePanel({ userId }: { userId: string }): ReactNode {
   const clearance = useRead('GET /users/:id/background-check', { params: { id: userId } });
   const [isEditing, setEditing] = useState(false);
   const { data } = clearance;
-  if (data?.role === 'student') return null;
+  if (data?.role === 'student' || data?.underAge) return null;
   return (
     <Section
       title="Clearance"

@@ -1,0 +1,198 @@
+import { expect, test } from 'vitest';
+import {
+  answerForm,
+  askGuardian,
+  consentText,
+  requireConsent,
+  signUp,
+  titlesFor,
+} from '../../testing/safety';
+import { setUpSeating } from '../../testing/seating';
+import { startTestServer } from '../../testing/test-server';
+import { upgradeAgain } from '../../testing/upgrading';
+import { createWorld } from '../../testing/world';
+import { consentFeature } from './feature';
+
+const ask = (student, subjectId, guardianEmail = 'second-me@example.org') =>
+  student.send('POST /consents', { body: { subjectId, guardianEmail } });
+const setRequired = (staff, id, required, query = {}) =>
+  staff.call('PUT /consent-requirements/:id', {
+    params: { id },
+    query,
+    body: { text: consentText, required },
+  });
+const lastToken = async (server) => server.drain().then(() => server.printed.at(-1).split('/consent/')[1]);
+
+/** Her guardian has signed for the program, and `withdraw` takes it back. */
+async function start() {
+  const world = await createWorld(await startTestServer());
+  const { student, programId, eventId, signedOut } = world;
+  await requireConsent(world, programId);
+  await requireConsent(world, eventId);
+  const token = await askGuardian(world, programId, student.id);
+  await answerForm(world, token);
+  return {
+    ...world,
+    withdraw: () => signedOut.call('POST /consent-links/:token/withdrawal', { params: { token } }),
+  };
+}
+
+test.each([
+  ['staff send the form again', (world) => askGuardian(world, world.programId, world.student.id)],
+  [
+    'the requirement is turned off and on',
+    async ({ staff, programId }) => {
+      await setRequired(staff, programId, false);
+      await setRequired(staff, programId, true);
+    },
+  ],
+  [
+    'she is made an alumna',
+    ({ staff, student }) => staff.call('POST /users/:id/graduate', { params: { id: student.id } }),
+  ],
+])('after a no she cannot choose the address for any form, though %s', async (_, change) => {
+  const world = await start();
+  const { staff, student, programId, eventId } = world;
+  await world.withdraw();
+  await change(world);
+  for (const subjectId of [programId, eventId])
+    expect((await ask(student, subjectId)).body.code).toBe('only-staff');
+  expect((await student.call('GET /me/safety')).consents).toMatchObject([
+    { subjectId: programId, onlyStaffAsk: true },
+  ]);
+  expect(
+    (await staff.call('GET /users/:id/cautions', { params: { id: student.id } })).refusedForms,
+  ).toMatchObject([{ id: programId }]);
+  expect((await answerForm(world, await askGuardian(world, programId, student.id))).status).toBe(200);
+});
+
+test('a no holds for a later program, an alias, a new address and a new account', async () => {
+  const world = await start();
+  const { server, student, schoolId } = world;
+  await world.withdraw();
+  const { programId } = await server.add.program(schoolId);
+  await requireConsent(world, programId);
+  async function tryAs(her) {
+    await her.call('POST /enrollments', { body: { programId } });
+    const { body } = await ask(her, programId);
+    await her.call('DELETE /me');
+    return body.code;
+  }
+  const alias = await signUp(world, student.email.replace('@', '+2@'));
+  const email = 'fresh@example.org';
+  await alias.call('POST /me/email/code', { body: { email } });
+  await alias.call('PUT /me/email', { body: { email, code: server.lastCodeFor(email) } });
+  const codes = [await tryAs(student), await tryAs(alias), await tryAs(await signUp(world, student.email))];
+  expect(codes).toEqual(['only-staff', 'only-staff', 'only-staff']);
+});
+
+test('a no ends the links that she had sent elsewhere, and not those that staff sent', async () => {
+  const world = await start();
+  const { server, student, eventId, sessionId } = world;
+  await ask(student, eventId);
+  const hers = await lastToken(server);
+  await requireConsent(world, sessionId);
+  await world.staff.call('POST /consents', {
+    body: { subjectId: sessionId, userId: student.id, guardianEmail: 'dad@example.org' },
+  });
+  const theirs = await lastToken(server);
+  await world.withdraw();
+  expect([(await answerForm(world, hers)).status, (await answerForm(world, theirs)).status]).toEqual([
+    404, 200,
+  ]);
+});
+
+test.each([
+  ['she', 404],
+  ['staff', 200],
+])('a link that %s addressed after a no, under 1.0.0, answers %i', async (who, status) => {
+  const world = await start();
+  const { server, staff, student, programId } = world;
+  const { db } = server.context;
+  await world.withdraw();
+  await staff.call('POST /consents', {
+    body: { subjectId: programId, userId: student.id, guardianEmail: 'other@example.org' },
+  });
+  const token = await lastToken(server);
+  const requestedAt = server.clock.now() + (who === 'she' ? 60_000 : -3);
+  await db.updateTable('consents').set({ addressedByStaff: 0, requestedAt }).execute();
+  await db.deleteFrom('mailboxCounts').execute();
+
+  await upgradeAgain(server, consentFeature);
+  expect((await answerForm(world, token)).status).toBe(status);
+  expect((await ask(student, world.eventId)).body.code).toBe('only-staff');
+  expect(await db.selectFrom('mailboxCounts').select('kind').execute()).toEqual([
+    { kind: 'guardian said no' },
+  ]);
+});
+
+test.each(['signs after all', 'is no longer asked'])(
+  'the waitlist passes over her after a no, until her guardian %s',
+  async (how) => {
+    const server = await startTestServer();
+    const { staff, programId, applicant, decide, standingOf } = await setUpSeating(server, { capacity: 1 });
+    const world = { server, staff, signedOut: server.visitor };
+    const [seated, ana] = [await applicant('approved'), await applicant()];
+    await requireConsent(world, programId);
+    await answerForm(world, await askGuardian(world, programId, ana.id), 'refused');
+    const token = await askGuardian(world, programId, ana.id);
+    await decide(seated.enrollmentId, 'declined');
+    expect((await staff.call('GET /enrollments', { query: { status: 'waitlisted' } })).items).toMatchObject([
+      { cautions: ['guardian-said-no'] },
+    ]);
+
+    await (how === 'signs after all' ? answerForm(world, token) : setRequired(staff, programId, false));
+    expect((await standingOf(ana)).status).toBe('approved');
+  },
+);
+
+test("her RSVP, staff's list and the count agree as consent comes and goes, and everyone is told", async () => {
+  const world = await createWorld(await startTestServer());
+  const { staff, student, signedOut, eventId } = world;
+  const params = { id: eventId };
+  async function views() {
+    const { going, rsvpCount } = await student.call('GET /sessions/:id', { params });
+    const { consents } = await student.call('GET /me/consents', { query: { sessionId: eventId } });
+    const listed = (await staff.call('GET /sessions/:id/rsvps', { params })).items.length;
+    return [going, rsvpCount === 1, listed === 1, !consents[0]?.rsvpOnHold];
+  }
+  const lastNews = async (person) => (await person.call('GET /me/notifications')).items[0];
+  await student.call('PUT /sessions/:id/rsvp', { params });
+  expect(await setRequired(staff, eventId, true, { preview: true })).toMatchObject({
+    consequences: [{ code: 'rsvp-on-hold', examples: [student.name] }],
+    peopleTold: 1,
+  });
+  expect(await views()).not.toContain(false);
+
+  await requireConsent(world, eventId);
+  expect(await views()).not.toContain(true);
+  expect(await titlesFor(student)).toEqual(['Your RSVP is on hold']);
+  const token = await askGuardian(world, eventId, student.id);
+  await answerForm(world, token);
+  expect(await views()).not.toContain(false);
+  expect((await lastNews(student)).body).toContain('back on the list');
+
+  await signedOut.call('POST /consent-links/:token/withdrawal', { params: { token } });
+  expect(await views()).not.toContain(true);
+  expect((await lastNews(student)).body).toContain('on hold');
+  await answerForm(world, await askGuardian(world, eventId, student.id), 'refused');
+  expect(await titlesFor(staff)).toEqual(['A guardian refused consent', 'A guardian withdrew consent']);
+
+  const { consequences } = await setRequired(staff, eventId, false, { preview: true });
+  expect(consequences.map(({ code }) => code)).toEqual(['overrides-refusal', 'rsvp-restored']);
+  await setRequired(staff, eventId, false);
+  expect(await views()).not.toContain(false);
+  expect((await lastNews(student)).title).toBe("You're back on the list");
+});
+
+test('new words, and a form for what is over, trouble nobody', async () => {
+  const world = await createWorld(await startTestServer());
+  const { server, staff, student, programId, cohortId } = world;
+  await requireConsent(world, programId);
+  await staff.call('PUT /consent-requirements/:id', {
+    params: { id: programId },
+    body: { text: 'New words.' },
+  });
+  await requireConsent(world, await server.add.session(cohortId, { startsAt: 1 }));
+  expect(await titlesFor(student)).toEqual(['Guardian consent needed']);
+});
