@@ -78,9 +78,9 @@ async function expectWorking(folder: string): Promise<void> {
   });
   const student = await signIn('maya@example.org');
   await student.call('PUT /me', {
-    body: { name: 'Maya', role: 'student', schoolId, gradYear: year + 2, birthMonth: `${year - 16}-05` },
+    body: { name: '王小明', role: 'student', schoolId, gradYear: year + 2, birthMonth: `${year - 16}-05` },
   });
-  const { id } = await student.call('POST /enrollments', { body: { programId } });
+  const { id, userId } = await student.call('POST /enrollments', { body: { programId } });
   const { cohortId } = await staff.call('PATCH /enrollments/:id', {
     params: { id },
     body: { status: 'approved' },
@@ -88,6 +88,23 @@ async function expectWorking(folder: string): Promise<void> {
   const times = { startsAt: `${year + 1}-03-01T15:00:00Z`, endsAt: `${year + 1}-03-01T16:00:00Z` };
   await staff.call('POST /sessions', { body: { kind: 'session', title: 'Budgets', cohortId, ...times } });
   expect((await student.call('GET /me/schedule')).items).toMatchObject([{ title: 'Budgets' }]);
+
+  // Her certificate needs fonts that the package only depends on.
+  const past = { startsAt: `${year - 1}-03-01T15:00:00Z`, endsAt: `${year - 1}-03-01T16:00:00Z` };
+  await staff.call('PATCH /programs/:id', {
+    params: { id: programId },
+    body: { startDate: `${year - 1}-01-01`, endDate: `${year - 1}-06-30` },
+  });
+  const held = await staff.call('POST /sessions', {
+    body: { kind: 'session', title: 'Saving', cohortId, ...past },
+  });
+  await staff.call('POST /sessions/:id/attendance', {
+    params: { id: held.id },
+    body: { marks: [{ userId, status: 'present' }] },
+  });
+  expect((await student.send('GET /certificates/:id', { params: { id } })).bytes.toString()).toContain(
+    'NotoSansSC',
+  );
 
   await run(folder, 'node_modules/.bin/finlit', 'backup', 'backup.tar.gz');
   await expectWebApp((await start(folder, 'demo')).url);

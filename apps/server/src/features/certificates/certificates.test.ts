@@ -20,25 +20,58 @@ async function start(name) {
   };
 }
 
-async function printedText(reader, params) {
+async function printedItems(reader, params) {
   const { bytes } = await reader.send('GET /certificates/:id', { params });
   const pdf = await getDocument({ data: new Uint8Array(bytes), verbosity: 0 }).promise;
   expect(pdf.numPages).toBe(1);
-  const { items } = await (await pdf.getPage(1)).getTextContent();
-  return items
+  return (await (await pdf.getPage(1)).getTextContent()).items;
+}
+
+async function printedText(reader, params) {
+  return (await printedItems(reader, params))
     .map(({ str }) => str)
     .join('')
     .replaceAll(' ', '');
 }
 
-test.each(['Ana Núñez', 'Nguyễn Thị Łucja', 'Maximiliana '.repeat(10).trim()])(
-  'the PDF prints %s on one page',
+test.each([
+  'Ana Núñez',
+  'Nguyễn Thị Łucja',
+  '王小明',
+  '陳嘉欣 (Karen)',
+  '김민지',
+  '渡邊 さくら',
+  'Анастасія Їжакевич',
+  'Ελένη Παππά',
+  'נועה לוי',
+  'ሰላማዊት ተስፋዬ',
+  'Maximiliana '.repeat(10).trim(),
+])('the PDF prints %s on one page', async (name) => {
+  const { graduate, params, share } = await start(name);
+  const url = await share({});
+  const text = await printedText(graduate, params);
+  for (const words of [name, 'Stock Pitch Lab', '1 of 1', url])
+    expect(text).toContain(words.replaceAll(' ', ''));
+});
+
+test('a name that reads from the right has its first word on the right', async () => {
+  const { graduate, params } = await start('נועה לוי');
+  const items = await printedItems(graduate, params);
+  const [first, last] = ['נועה', 'לוי'].map(
+    (word) => items.find(({ str }) => str.includes(word)).transform[4],
+  );
+  expect(first).toBeGreaterThan(last);
+});
+
+// These scripts draw some letters out of their typed order, several as one, or one as several.
+test.each(['فاطمة حسن', 'प्रिया त्रिपाठी', 'শ্রেয়া চৌধুরী', 'น้ำทิพย์ ศรีสุข'])(
+  'the PDF has a glyph for each letter of %s',
   async (name) => {
-    const { graduate, params, share } = await start(name);
-    const url = await share({});
-    const text = await printedText(graduate, params);
-    for (const words of [name, 'Stock Pitch Lab', '1 of 1', url])
-      expect(text).toContain(words.replaceAll(' ', ''));
+    const { graduate, params } = await start(name);
+    const text = (await printedText(graduate, params)).normalize('NFKD');
+    expect([...name.normalize('NFKD').replace(' ', '')].filter((letter) => !text.includes(letter))).toEqual(
+      [],
+    );
   },
 );
 

@@ -1,8 +1,9 @@
-import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { formatDay } from '@finlit/shared/time/format';
 import PDFDocument from 'pdfkit';
+import { type Box, writeInBox } from './lettering';
 import type { Certificate } from './service';
+import { Typefaces } from './typefaces';
 
 const colors = {
   brand: '#5A0F2B',
@@ -31,33 +32,15 @@ function drawCover(pdf: Document): void {
   pdf.restore();
 }
 
-interface Box {
-  y: number;
-  height: number;
-  font: 'regular' | 'bold';
-  size: number;
-  color?: string;
-  x?: number;
-  width?: number;
-  link?: string;
-}
+type Write = (text: string, box: Pick<Box, 'y' | 'height' | 'weight' | 'size'> & Partial<Box>) => void;
 
-/** Shrinks the type until the words fit their box, as names and titles can be very long. */
-function write(pdf: Document, text: string, box: Box): void {
-  const options = { width: box.width ?? width, link: box.link };
-  let size = box.size;
-  pdf.font(box.font).fillColor(box.color ?? colors.ink);
-  while (size > 6 && pdf.fontSize(size).heightOfString(text, options) > box.height) size--;
-  pdf.text(text.normalize('NFC'), box.x ?? left, box.y, options);
-}
-
-function drawFacts(pdf: Document, facts: [label: string, value: string][]): void {
+function drawFacts(pdf: Document, write: Write, facts: [label: string, value: string][]): void {
   pdf.rect(left, 426, width, 1.5).fill(colors.ink);
   const column = width / facts.length;
   for (const [index, [label, value]] of facts.entries()) {
     const place = { x: left + index * column, width: column - 16 };
-    write(pdf, label, { ...place, y: 440, height: 16, font: 'regular', size: 11, color: colors.muted });
-    write(pdf, value, { ...place, y: 457, height: 38, font: 'bold', size: 15 });
+    write(label, { ...place, y: 440, height: 16, weight: 'regular', size: 11, color: colors.muted });
+    write(value, { ...place, y: 457, height: 38, weight: 'bold', size: 15 });
   }
   pdf.rect(left, 500, width, 0.75).fill(colors.rule);
 }
@@ -68,42 +51,42 @@ export function drawCertificate(
   installDir: string,
 ): Promise<Buffer> {
   const { name, programTitle, schoolName, term, endDate, attended, counted, link } = certificate;
-  const fontFile = (weight: string): string => join(installDir, 'content/fonts', `PublicSans_${weight}.ttf`);
+  const typefaces = new Typefaces(installDir);
   const pdf = new PDFDocument({
     size: [page.width, page.height],
     margin: 0,
-    font: fontFile('400Regular'),
     lang: 'en-US',
     info: { Title: `Certificate of completion: ${name}`, Author: organizationName },
   });
-  pdf.registerFont('regular', fontFile('400Regular')).registerFont('bold', fontFile('800ExtraBold'));
+  const write: Write = (text, box) =>
+    writeInBox(pdf, typefaces, text, { x: left, width, color: colors.ink, ...box });
 
   drawCover(pdf);
-  write(pdf, organizationName, { y: 62, height: 24, font: 'bold', size: 15, color: colors.brand });
-  write(pdf, 'Certificate of completion', { y: 90, height: 48, font: 'bold', size: 34 });
-  write(pdf, 'This certifies that', { y: 186, height: 22, font: 'regular', size: 15, color: colors.muted });
-  write(pdf, name, { y: 210, height: 66, font: 'bold', size: 52, color: colors.brand });
+  write(organizationName, { y: 62, height: 24, weight: 'bold', size: 15, color: colors.brand });
+  write('Certificate of completion', { y: 90, height: 48, weight: 'bold', size: 34 });
+  write('This certifies that', { y: 186, height: 22, weight: 'regular', size: 15, color: colors.muted });
+  write(name, { y: 210, height: 66, weight: 'bold', size: 52, color: colors.brand });
   for (const y of [284, 290]) pdf.rect(left, y, 72, 2.5).fill(colors.brand);
-  write(pdf, 'has completed', { y: 312, height: 22, font: 'regular', size: 15, color: colors.muted });
-  write(pdf, programTitle, { y: 334, height: 36, font: 'bold', size: 26 });
-  write(pdf, `at ${schoolName}`, { y: 372, height: 36, font: 'regular', size: 15, color: colors.muted });
-  drawFacts(pdf, [
+  write('has completed', { y: 312, height: 22, weight: 'regular', size: 15, color: colors.muted });
+  write(programTitle, { y: 334, height: 36, weight: 'bold', size: 26 });
+  write(`at ${schoolName}`, { y: 372, height: 36, weight: 'regular', size: 15, color: colors.muted });
+  drawFacts(pdf, write, [
     ['Term', term],
     ['Completed', formatDay(endDate)],
     ['Sessions attended', `${attended} of ${counted}`],
   ]);
   if (link) {
-    write(pdf, 'Check this certificate at', {
+    write('Check this certificate at', {
       y: 522,
       height: 16,
-      font: 'regular',
+      weight: 'regular',
       size: 11,
       color: colors.muted,
     });
-    write(pdf, link.url, {
+    write(link.url, {
       y: 538,
       height: 16,
-      font: 'regular',
+      weight: 'regular',
       size: 11,
       color: colors.brand,
       link: link.url,
