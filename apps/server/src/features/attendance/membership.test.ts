@@ -153,3 +153,13 @@ test('archiving a program that has ended takes no certificate back, though a cla
   await staff.call('DELETE /programs/:id', { params: { id: programId } });
   expect(await totalOf(regular)).toBe('1 of 1, completed');
 });
+
+test('someone who has only been on a trip sees her mark for it', async () => {
+  const { server, newStudent, staff, mark } = await setUp();
+  const her = await newStudent();
+  await staff.call('POST /users/:id/verify', { params: { id: her.id } });
+  const id = await server.add.session(null, { startsAt: server.clock.now() });
+  await her.call('PUT /sessions/:id/rsvp', { params: { id } });
+  await mark(id, [[her, 'present']]);
+  expect((await her.call('GET /me/attendance/sessions')).items).toMatchObject([{ id, status: 'present' }]);
+});

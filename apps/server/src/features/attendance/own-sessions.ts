@@ -22,7 +22,13 @@ export async function listOwnSessions(
     .where('userId', '=', userId)
     .execute();
   const history = await readHistory(db, programs, now);
-  const marks = history.marksOf(userId);
+  // Not from the history, which is empty for someone who has been only to events.
+  const marked = await db
+    .selectFrom('attendance')
+    .select(['sessionId', 'status'])
+    .where('userId', '=', userId)
+    .execute();
+  const marks = new Map(marked.map(({ sessionId, status }) => [sessionId, status]));
   const classIds = programs.flatMap((program) => countedClassesOf(history, program, now).map(({ id }) => id));
   const sessions = sessionsInPlace(db)
     .select(['sessions.id', 'sessions.title', 'sessions.startsAt', 'programs.title as programTitle'])
