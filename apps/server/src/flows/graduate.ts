@@ -1,7 +1,6 @@
 import { hasReachedAge } from '@finlit/shared/people/age';
 import type { ClassInput } from '@finlit/shared/people/inputs';
 import { countOf } from '@finlit/shared/text/counts';
-import { sql } from 'kysely';
 import type { Consequence } from '../db/effects';
 import { letOthersIn } from '../db/pace';
 import type { Database } from '../db/tables';
@@ -16,17 +15,6 @@ import type { WriteStep } from '../http/ledger';
 function selectClass(db: Database, { gradYear, schoolId }: ClassInput) {
   const students = db.selectFrom('users').where('role', '=', 'student').where('gradYear', '=', gradYear);
   return schoolId ? students.where('schoolId', '=', schoolId) : students;
-}
-
-function selectOwnWaitlistPlaces(db: Database) {
-  return (
-    db
-      .selectFrom('enrollments')
-      .select('enrollments.id')
-      .where('enrollments.userId', '=', sql.ref<string>('users.id'))
-      // Wrapped, so that SQLite seeks by her id and does not walk everyone who has this status.
-      .where(sql`coalesce(enrollments.status, '')`, '=', 'waitlisted')
-  );
 }
 
 const becomeAlumnae: Consequence = {
@@ -82,20 +70,13 @@ export async function graduate(work: Work, userIds: readonly string[]): Promise<
 
 /** Works in short transactions. If it is cut off, running it again finishes the rest. */
 export async function graduateClass(db: Database, writeStep: WriteStep, input: ClassInput): Promise<number> {
-  // Those on a waitlist go first, so that none is promoted into a seat that she then gives up.
-  const students = await selectClass(db, input)
-    .select('id')
-    .orderBy((eb) => eb.exists(selectOwnWaitlistPlaces(db)), 'desc')
-    .orderBy('schoolId')
-    .execute();
+  const students = await selectClass(db, input).select('id').orderBy('schoolId').execute();
+  const leavingIds = new Set(students.map(({ id }) => id));
   let count = 0;
-  for (const batch of inBatches(
-    students.map(({ id }) => id),
-    100,
-  )) {
+  for (const batch of inBatches([...leavingIds], 100)) {
     count += await writeStep(async (work) => {
       await lockProgramsOf(work, batch);
-      return graduate(work, batch);
+      return graduate({ ...work, leavingIds }, batch);
     });
     await letOthersIn();
   }

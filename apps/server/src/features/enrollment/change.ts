@@ -2,14 +2,14 @@ import type { Enrollment } from '@finlit/shared/enrollment/contract';
 import type { EnrollmentChange } from '@finlit/shared/enrollment/inputs';
 import type { SeatObstacle } from '@finlit/shared/enrollment/rules';
 import { canChange, findSeatObstacle } from '@finlit/shared/enrollment/rules';
-import { isActive } from '@finlit/shared/enrollment/statuses';
+import { type EnrollmentStatus, isActive } from '@finlit/shared/enrollment/statuses';
 import type { Program } from '@finlit/shared/programs/contract';
 import { leaveCohort } from '../../belonging/membership-changes';
 import type { Work } from '../../db/transact';
 import { conflict } from '../../http/problem';
 import { readUser, verifyPeople } from '../people/public';
 import { lockPrograms, readLiveProgram } from '../programs/public';
-import { tellStudents } from './news';
+import { type News, tellStudents } from './news';
 import { offerSeats } from './promotion';
 import { seat, setStatus } from './seats';
 import { readEnrollment } from './store';
@@ -18,6 +18,11 @@ const obstacles: Record<SeatObstacle, string> = {
   'not-a-student': 'She is no longer a student.',
   'other-school': "She is no longer at this program's school.",
   suspended: 'Her account is suspended. Lift that first.',
+};
+
+const newsOfLosingSeat: Partial<Record<EnrollmentStatus, News>> = {
+  declined: 'removed',
+  withdrawn: 'seatWithdrawn',
 };
 
 async function refuseIneligible({ tx, now }: Work, userId: string, program: Program): Promise<void> {
@@ -47,12 +52,7 @@ async function changeStatus(
 
   // If she moves up as soon as she is waitlisted, that is all that she hears.
   if ((await offerSeats(work, program.id, Number(from === 'approved'))).includes(userId)) return;
-  await tellStudents(
-    work,
-    [userId],
-    program,
-    from === 'approved' && status === 'declined' ? 'removed' : status,
-  );
+  await tellStudents(work, [userId], program, (from === 'approved' && newsOfLosingSeat[status]) || status);
 }
 
 async function changeCohort(

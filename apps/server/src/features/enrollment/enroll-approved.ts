@@ -5,7 +5,7 @@ import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
 import { inBatches } from '../../db/values';
 import { verifyPeople } from '../people/public';
-import { readLiveProgram } from '../programs/public';
+import { readLiveProgram, readSeatsToOffer, saveSeatsToOffer } from '../programs/public';
 import { readLines } from './line';
 import { tellStudents } from './news';
 import { offerSeats } from './promotion';
@@ -133,4 +133,9 @@ export async function enrollApproved(
     await tx.insertInto('enrollments').values(rows).execute();
   }
   work.effects.touch(placements.waitlisted);
+
+  // A newcomer may have been given a seat that was on offer to a waitlist which could not take it.
+  const seatsLeft = program.seatsLeft - newcomers(placements.approved).length;
+  if ((await readSeatsToOffer(work, program.id)) > seatsLeft)
+    await saveSeatsToOffer(work, program.id, seatsLeft);
 }

@@ -248,3 +248,24 @@ test('a student who loses two seats is one student in the preview', async () => 
   );
   expect(consequences).toMatchObject([{ text: '1 student loses her seat.', examples: { length: 2 } }]);
 });
+
+test.each(['declined', 'withdrawn'])('staff see that a student who is %s loses her seat', async (status) => {
+  const { staff, applicant } = await setUp();
+  const { enrollmentId: id } = await applicant('approved');
+  const change = { params: { id }, query: { preview: true }, body: { status } };
+  expect((await staff.call('PATCH /enrollments/:id', change)).consequences).toMatchObject([
+    { code: 'loses-seat' },
+  ]);
+});
+
+test('once an import has filled a seat that was on offer, no seat is said to be kept', async () => {
+  const { programId, staff, applicant, decide, withdraw } = await setUp({ capacity: 1 });
+  const [seated] = [await applicant(), await applicant()];
+  await decide(seated.enrollmentId, 'approved');
+  await staff.call('POST /users/:id/suspend', { params: { id: (await applicant()).id } });
+  await withdraw(seated);
+  const file = Buffer.from('Name,Email\nAna Diaz,ana@example.org\nBea Cruz,bea@example.org');
+  await staff.call('POST /imports/people', { file, query: { commit: true, role: 'student', programId } });
+  const { items } = await staff.call('GET /enrollments', { query: { status: 'pending' } });
+  expect(items).toMatchObject([{ seatsLeft: 0, keepsSeat: false }]);
+});

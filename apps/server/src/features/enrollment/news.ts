@@ -76,6 +76,11 @@ const wordings = {
     consequence: losesSeat,
   },
   withdrawn: { heading: 'Withdrawn', body: 'Your registration has been withdrawn.' },
+  seatWithdrawn: {
+    heading: 'Withdrawn',
+    body: 'Your registration has been withdrawn.',
+    consequence: losesSeat,
+  },
   seatLapsed: {
     heading: 'Withdrawn',
     body: "You no longer have a seat, because you aren't listed as a student at this school. If that's a mistake, tell program staff.",
