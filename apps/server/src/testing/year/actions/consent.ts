@@ -1,0 +1,122 @@
+import type { Dice } from '../dice';
+import {
+  concernedBy,
+  isStillToCome,
+  needsForm,
+  openConsent,
+  recordAnswer,
+  type Subject,
+} from '../model/consent';
+import type { Model } from '../model/records';
+import { tripsOf } from '../model/sessions';
+import { consentOf } from '../model/standing';
+import { day } from '../model/time';
+import { type Actions, staffFor, step } from '../step';
+
+function pickSubject(model: Model, dice: Dice, isWanted: (subject: Subject) => boolean): Subject {
+  return dice.prefer([...model.programs, ...tripsOf(model)].filter(isWanted), (one) =>
+    isStillToCome(model, one),
+  );
+}
+
+function pickForm(model: Model, dice: Dice) {
+  const subject = pickSubject(model, dice, ({ needsConsent }) => needsConsent);
+  const student = dice.prefer(
+    model.people.filter(({ role }) => role !== 'staff'),
+    (one) => needsForm(model, one, subject),
+  );
+  const isSigned = consentOf(model, student, subject)?.status === 'signed';
+  return { student, subject, isSigned, isNeeded: needsForm(model, student, subject) };
+}
+
+export const consentActions: Actions = {
+  switchConsent: {
+    times: 3,
+    plan(model, dice) {
+      const required = !dice.oneIn(3);
+      const subject = pickSubject(model, dice, ({ needsConsent }) => needsConsent !== required);
+      return step('PUT /consent-requirements/:id', {
+        by: staffFor('school' in subject ? subject.school : null),
+        says: `${required ? 'requires' : 'stops requiring'} consent for ${subject.name}`,
+        params: { id: subject.id },
+        body: { text: 'She may take part.', required },
+        apply() {
+          subject.needsConsent = required;
+          if (isStillToCome(model, subject))
+            model.tell(
+              concernedBy(model, subject).filter(
+                (one) => consentOf(model, one, subject)?.status !== 'signed',
+              ),
+            );
+        },
+      });
+    },
+  },
+
+  askGuardian: {
+    times: 4,
+    plan(model, dice) {
+      const { student, subject, isNeeded, isSigned } = pickForm(model, dice);
+      const isHerChoice = dice.oneIn(2);
+      const guardianEmail = `guardian${model.nextNumber()}@example.org`;
+      return step('POST /consents', {
+        by: isHerChoice ? student : staffFor(student.school),
+        says: `asks ${student.name}'s guardian about ${subject.name}`,
+        body: { subjectId: subject.id, userId: student.id, guardianEmail },
+        allowed: isNeeded && !isSigned && !(isHerChoice && student.wasEverRefused),
+        async apply(_, { server }) {
+          await server.drain();
+          const printed = server.printed.findLast((line) => line.includes(guardianEmail));
+          const link = {
+            token: printed?.split('/consent/')[1] ?? 'missing',
+            expiresAt: model.now + 14 * day,
+            isHerChoice,
+          };
+          Object.assign(openConsent(model, student, subject), { status: 'requested', link });
+        },
+      });
+    },
+  },
+
+  guardianAnswers: {
+    times: 4,
+    plan(model, dice) {
+      const consent = dice.prefer(
+        model.consents.filter(({ link }) => link),
+        ({ status }) => status === 'requested' || status === 'signed',
+      );
+      const { student, subject, status, link } = consent;
+      const request = { by: 'A guardian', params: { token: link?.token ?? '' } } as const;
+      if (status === 'signed')
+        return step('POST /consent-links/:token/withdrawal', {
+          ...request,
+          says: `withdraws ${student.name}'s consent for ${subject.name}`,
+          apply: () => recordAnswer(model, consent, 'withdrawn'),
+        });
+      const decision = dice.pick(['signed', 'signed', 'refused']);
+      return step('POST /consent-links/:token/answer', {
+        ...request,
+        says: `has ${decision} ${student.name}'s form for ${subject.name}`,
+        body: { decision, guardianName: 'Pat Guardian' },
+        allowed: status === 'requested' && model.now < (link?.expiresAt ?? 0),
+        apply: () => recordAnswer(model, consent, decision),
+      });
+    },
+  },
+
+  paperForm: {
+    times: 3,
+    plan(model, dice) {
+      const { student, subject, isNeeded, isSigned } = pickForm(model, dice);
+      const decision = dice.pick(['signed', 'refused']);
+      return step('POST /consents/paper', {
+        by: staffFor(student.school),
+        says: `records ${student.name}'s form for ${subject.name} as ${decision}`,
+        body: { subjectId: subject.id, userId: student.id, decision, guardianName: 'Pat Guardian' },
+        allowed: isNeeded && !(decision === 'signed' && isSigned),
+        apply: () =>
+          recordAnswer(model, Object.assign(openConsent(model, student, subject), { link: null }), decision),
+      });
+    },
+  },
+};

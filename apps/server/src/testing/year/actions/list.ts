@@ -1,0 +1,28 @@
+import type { Actions } from '../step';
+import { certificateActions } from './certificates';
+import { consentActions } from './consent';
+import { importActions } from './imports';
+import { markActions } from './marks';
+import { mergeActions } from './merges';
+import { peopleActions } from './people';
+import { programActions } from './programs';
+import { registrationActions } from './registrations';
+import { schoolActions } from './schools';
+import { sessionActions } from './sessions';
+import { timeActions } from './time';
+import { tripActions } from './trips';
+
+export const actions: Actions = {
+  ...certificateActions,
+  ...consentActions,
+  ...importActions,
+  ...markActions,
+  ...mergeActions,
+  ...peopleActions,
+  ...programActions,
+  ...registrationActions,
+  ...schoolActions,
+  ...sessionActions,
+  ...timeActions,
+  ...tripActions,
+};

@@ -1,0 +1,103 @@
+// What a step does to others: whom it tells, and whether its preview said so.
+
+import type { Preview } from '@finlit/shared/api/preview';
+import { expect } from 'vitest';
+import type { Database } from '../../db/tables';
+import { recordOf } from './model/attendance';
+import type { Model, Person, Registration, Status } from './model/records';
+import { expectedAt } from './model/sessions';
+import { namesOf } from './step';
+
+const distinct = (names: string[]): string[] => [...new Set(names)].sort();
+
+/** Made before a step, and asked afterwards. */
+export class Consequences {
+  private readonly statuses: Map<Registration, Status>;
+  private readonly students: Person[];
+
+  constructor(
+    private readonly model: Model,
+    private readonly actor: Person | null,
+  ) {
+    this.statuses = new Map(model.registrations.map((one) => [one, one.status]));
+    this.students = model.people.filter(({ role }) => role === 'student');
+    model.told.clear();
+  }
+
+  private get told(): Person[] {
+    return this.model.people.filter((person) => this.model.told.has(person) && person !== this.actor);
+  }
+
+  /** `earlierIds` are the notices that jobs wrote at the same moment. */
+  async checkNotices(db: Database, earlierIds: Set<string>): Promise<void> {
+    const notices = (await readNotices(db, this.model.now)).filter(
+      ({ id, userId }) => !earlierIds.has(id) && userId !== this.actor?.id,
+    );
+    const lines = notices.map(({ userId, title }) => `${this.model.nameOf(userId)}: ${title}`);
+    const heard = new Set(notices.map(({ userId }) => this.model.nameOf(userId)));
+    expect([...heard].sort(), `Who is told (${lines.join('; ')})`).toEqual(namesOf(this.told).sort());
+    // That two programs became one is news of its own, besides whatever it does to her seat.
+    const topics = notices
+      .filter(({ title }) => !title.startsWith('Program update'))
+      .map(({ userId, targetType, targetId }) =>
+        [userId, targetType, targetType === 'session' ? '' : targetId].join(),
+      );
+    expect(new Set(topics).size, `Each is told once of each thing (${lines.join('; ')})`).toBe(topics.length);
+  }
+
+  checkOwnPreview(predicted: Pick<Preview, 'peopleTold'>, done: object): void {
+    expect(predicted, 'The preview').toEqual({ ...done, peopleTold: this.told.length });
+  }
+
+  checkPreview({ consequences, peopleTold }: Preview): void {
+    const named = (...codes: string[]): string[] =>
+      distinct(
+        consequences
+          .filter(({ code }) => codes.includes(code))
+          .flatMap(({ code, count, examples }) => {
+            const names = distinct(examples.map((example) => example.split(' ')[0] ?? ''));
+            expect(count, `The preview's count of ${code}: ${examples}`).toBe(names.length);
+            return names;
+          }),
+      );
+    const changed = (test: (before: Status, after: Status) => boolean): string[] =>
+      distinct(
+        [...this.statuses]
+          .filter(([one, before]) => one.status !== before && test(before, one.status))
+          .map(([{ student }]) => student.name),
+      );
+    expect(
+      {
+        seated: named('gets-seat', 'promoted'),
+        unseated: named('loses-seat'),
+        waitlisted: named('waitlisted'),
+        graduated: named('graduates'),
+        peopleTold,
+      },
+      'The preview',
+    ).toEqual({
+      seated: changed((_, after) => after === 'approved'),
+      unseated: changed((before) => before === 'approved'),
+      waitlisted: changed((_, after) => after === 'waitlisted'),
+      graduated: namesOf(this.students.filter(({ role }) => role === 'alumna')).sort(),
+      peopleTold: this.told.length,
+    });
+  }
+}
+
+export function readNotices(db: Database, sentAt: number) {
+  return db.selectFrom('notifications').selectAll().where('sentAt', '=', sentAt).execute();
+}
+
+/** A job announces only a certificate that is earned, and reminds only those who are expected. */
+export async function checkJobNotices(model: Model, db: Database): Promise<void> {
+  for (const { userId, title, targetType, targetId } of await readNotices(db, model.now)) {
+    const session = model.sessions.find(({ id, cancelledAt }) => id === targetId && !cancelledAt);
+    const certified = model.registrations
+      .filter((one) => one.program.id === targetId && recordOf(model, one).completed)
+      .map(({ student }) => student);
+    const rightful = session ? expectedAt(model, session) : certified;
+    if (targetType === 'session' || targetType === 'certificate')
+      expect(namesOf(rightful), `Who may be told "${title}"`).toContain(model.nameOf(userId));
+  }
+}

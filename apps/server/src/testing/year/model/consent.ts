@@ -1,0 +1,52 @@
+import { membersOf } from './cohorts';
+import type { Consent, Model, Person, Program, Session } from './records';
+import { active, registrationsIn } from './seats';
+import { isInvited } from './sessions';
+import { consentOf, isProtected, isRunning } from './standing';
+
+export type Subject = Program | Session;
+
+export function isStillToCome(model: Model, subject: Subject): boolean {
+  return 'audience' in subject
+    ? subject.endsAt > model.now && !subject.cancelledAt
+    : isRunning(model, subject);
+}
+
+/** Those who have a part in a program, or have shown that they mean to go on a trip. */
+export function concernedBy(model: Model, subject: Subject): Person[] {
+  const people =
+    'audience' in subject
+      ? [...subject.rsvps, ...model.people.filter((person) => consentOf(model, person, subject))]
+      : [
+          ...registrationsIn(model, subject, ...active).map(({ student }) => student),
+          ...model.cohorts.flatMap((cohort) => (cohort.program === subject ? membersOf(model, cohort) : [])),
+        ];
+  return people.filter((person) => isProtected(model, person));
+}
+
+export function needsForm(model: Model, person: Person, subject: Subject): boolean {
+  if (!subject.needsConsent || !isProtected(model, person)) return false;
+  if ('audience' in subject) return !subject.cancelledAt && person.verified && isInvited(person, subject);
+  return !subject.archived && concernedBy(model, subject).includes(person);
+}
+
+export function openConsent(model: Model, student: Person, subject: Subject): Consent {
+  const known = consentOf(model, student, subject);
+  if (known) return known;
+  const consent: Consent = { student, subject, status: 'requested', saidNo: false, link: null };
+  model.consents.push(consent);
+  return consent;
+}
+
+/** After any no, staff are told, and only they choose whom to ask: links that she sent for herself stop working. */
+export function recordAnswer(model: Model, consent: Consent, status: Consent['status']): void {
+  const { student } = consent;
+  Object.assign(consent, { status, saidNo: status !== 'signed' });
+  model.tell([student]);
+  if (!consent.saidNo) return;
+  student.wasEverRefused = true;
+  model.tellStaff();
+  for (const other of model.consents)
+    if (other.student === student && other.status === 'requested' && other.link?.isHerChoice)
+      other.link.expiresAt = model.now;
+}

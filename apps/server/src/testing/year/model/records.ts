@@ -1,0 +1,151 @@
+// The rules of the program, kept as plain lists. Nothing in this folder imports the product, so the two can disagree.
+
+export type Role = 'student' | 'alumna' | 'volunteer' | 'staff';
+export type Status = 'pending' | 'waitlisted' | 'approved' | 'declined' | 'withdrawn';
+export type Mark = 'present' | 'absent' | 'excused';
+
+export interface Named {
+  id: string;
+  /** Unique in the year, so that a failure can be read without ids. */
+  name: string;
+}
+
+export interface School extends Named {
+  zone: string;
+  archived: boolean;
+}
+
+export interface Person extends Named {
+  email: string;
+  role: Role;
+  school: School | null;
+  gradYear: number | null;
+  birthMonth: string;
+  verified: boolean;
+  suspended: boolean;
+  hasBackgroundCheck: boolean;
+  wasEverRefused?: boolean;
+  /** What she has since typed in her profile. Her certificates take it once staff have accepted it. */
+  newName?: string;
+  nameAwaitsStaff?: boolean;
+  /** The one school of a staff member who does not reach them all. */
+  onlyReaches?: School;
+}
+
+export interface Program extends Named {
+  school: School;
+  term: string;
+  startDate: string;
+  endDate: string;
+  capacity: number;
+  threshold: number;
+  open: boolean;
+  archived: boolean;
+  needsConsent: boolean;
+  /** Seats that have freed and that the waitlist has yet to take. Other free seats stay free. */
+  seatsOnOffer: number;
+}
+
+export interface Cohort extends Named {
+  program: Program;
+  archivedAt: number | null;
+  /** Its program was archived while it still had classes to come. */
+  calledOff: boolean;
+}
+
+export interface Registration {
+  id: string;
+  student: Person;
+  program: Program;
+  status: Status;
+  cohort: Cohort | null;
+  /** What it was when a change of her school or role ended it. */
+  lapsedFrom: Status | null;
+  /** They are asked once to decide on her, when a seat is kept for her. */
+  staffWereAsked?: boolean;
+  /** The token of her certificate's public link. */
+  sharedAs?: string;
+}
+
+/** A time in a cohort. It lasts until infinity while she is there. */
+export interface Stay {
+  person: Person;
+  cohort: Cohort;
+  hasSeat: boolean;
+  from: number;
+  to: number;
+}
+
+/** A class, or with no cohort a trip. */
+export interface Session extends Named {
+  cohort: Cohort | null;
+  startsAt: number;
+  endsAt: number;
+  place: string;
+  cancelledAt: number | null;
+  teachers: Person[];
+  audience: Role[];
+  rsvps: Person[];
+  needsConsent: boolean;
+  /** A deleted student's mark stays if it was the only one, since attendance was still taken. */
+  marks: Map<Person, Mark>;
+}
+
+export interface Consent {
+  student: Person;
+  subject: Program | Session;
+  status: 'requested' | 'signed' | 'refused' | 'withdrawn';
+  /** The guardian's last word was no, even if she has been asked again since. */
+  saidNo: boolean;
+  link: { token: string; expiresAt: number; isHerChoice: boolean } | null;
+}
+
+/** What one student adds to one program's figures in the report. */
+export interface Figures {
+  student: Person;
+  program: Program;
+  /** As they were when she was counted. The totals of a deleted student cannot be told apart after a merge. */
+  termThen: string;
+  schoolThen: string;
+  approved: boolean;
+  completed: boolean;
+  attended: number;
+  counted: number;
+}
+
+export class Model {
+  schools: School[] = [];
+  people: Person[] = [];
+  programs: Program[] = [];
+  cohorts: Cohort[] = [];
+  /** Oldest first, which is the order of the line. */
+  registrations: Registration[] = [];
+  stays: Stay[] = [];
+  sessions: Session[] = [];
+  consents: Consent[] = [];
+  figuresOfTheDeleted: Figures[] = [];
+  /** Who should hear of the present step. */
+  readonly told = new Set<Person>();
+  /** The actions that have worked, and the notable states that have come about. */
+  readonly reached = new Set<string>();
+  private serial = 0;
+
+  constructor(public now: number) {}
+
+  nextNumber(): number {
+    return ++this.serial;
+  }
+
+  tell(people: readonly Person[]): void {
+    for (const person of people) if (!person.suspended) this.told.add(person);
+  }
+
+  tellStaff(): void {
+    this.tell(this.people.filter(({ role }) => role === 'staff'));
+  }
+
+  nameOf(id: string): string {
+    const lists: Named[][] = [this.people, this.sessions, this.programs, this.cohorts, this.schools];
+    return lists.flat().find((record) => record.id === id)?.name ?? id;
+  }
+}

@@ -1,0 +1,48 @@
+import { countsFor, recordOf, wasHeld } from './model/attendance';
+import { listedIn } from './model/cohorts';
+import type { Model } from './model/records';
+import { goingTo } from './model/sessions';
+import { isProtected } from './model/standing';
+
+const recordsOf = (model: Model) =>
+  model.registrations.filter(({ status }) => status === 'approved').map((seat) => recordOf(model, seat));
+
+/** What a year must come to for its checks to mean something. The model notes those with no test as they happen. */
+export const states: Record<string, ((model: Model) => boolean) | null> = {
+  'a promotion': null,
+  'a promotion of someone unverified': null,
+  'a kept seat': null,
+  'someone passed over': null,
+  'a seat given back': null,
+  'a program reopened': null,
+  'a refusal beyond her reach': null,
+  'a certificate earned': (model) => recordsOf(model).some(({ completed }) => completed),
+  'a certificate missed': (model) =>
+    recordsOf(model).some(({ ended, completed, counted }) => ended && !completed && counted > 0),
+  'someone drifting': (model) => recordsOf(model).some(({ drifting }) => drifting),
+  'a class missed in a gap': (model) =>
+    model.stays.some(({ person, cohort, hasSeat, to }) =>
+      model.stays.some(
+        (later) =>
+          hasSeat &&
+          later.hasSeat &&
+          later.person === person &&
+          later.cohort.program === cohort.program &&
+          model.sessions.some(
+            (session) =>
+              session.cohort === cohort &&
+              to < session.startsAt &&
+              session.startsAt < later.from &&
+              session.marks.size > 0 &&
+              wasHeld(model, session) &&
+              !countsFor(model, person, session),
+          ),
+      ),
+    ),
+  'a minor alumna in a cohort list': (model) =>
+    model.cohorts.some((cohort) =>
+      listedIn(model, cohort).some((person) => person.role === 'alumna' && isProtected(model, person)),
+    ),
+  'an RSVP that holds no place': (model) =>
+    model.sessions.some((trip) => goingTo(model, trip).length < trip.rsvps.length),
+};

@@ -1,0 +1,129 @@
+import type { Dice } from './dice';
+import type { Cohort, Model, Program, School, Session } from './model/records';
+import { addDays, hour, instantOf } from './model/time';
+import type { Site } from './site';
+import { idsOf } from './step';
+
+export interface Term {
+  name: string;
+  /** A Monday. Each term's classes run across a change of the clocks. */
+  startDate: string;
+}
+
+export const terms: Term[] = [
+  { name: 'Fall', startDate: '2026-10-12' },
+  { name: 'Spring', startDate: '2027-02-22' },
+];
+
+const weeks = 4;
+const details = { title: 'Budgets', location: 'Library', videoUrl: 'https://video.example/room' };
+
+function addSession(
+  model: Model,
+  values: Pick<Session, 'id' | 'name' | 'startsAt'> & Partial<Session>,
+): void {
+  model.sessions.push({
+    cohort: null,
+    endsAt: values.startsAt + hour,
+    place: details.location,
+    cancelledAt: null,
+    teachers: [],
+    audience: [],
+    rsvps: [],
+    needsConsent: false,
+    marks: new Map(),
+    ...values,
+  });
+}
+
+async function addWeeklyClasses(site: Site, model: Model, dice: Dice, cohort: Cohort): Promise<void> {
+  const firstDate = addDays(cohort.program.startDate, dice.between(0, 4));
+  const teachers = dice
+    .shuffle(
+      model.people.filter(({ role, verified, suspended }) => role === 'volunteer' && verified && !suspended),
+    )
+    .slice(0, 1);
+  const { sessions } = await (await site.asDirector()).call('POST /session-series', {
+    body: {
+      ...details,
+      cohortId: cohort.id,
+      firstDate,
+      lastDate: addDays(firstDate, 7 * (weeks - 1)),
+      startTime: '15:30',
+      endTime: '16:30',
+      volunteerIds: idsOf(teachers),
+    },
+  });
+  for (const [week, { id }] of sessions.entries()) {
+    const startsAt = instantOf(`${addDays(firstDate, 7 * week)} 15:30`, cohort.program.school.zone);
+    addSession(model, { id, name: `${cohort.name} class ${week + 1}`, cohort, startsAt, teachers });
+  }
+}
+
+async function addProgram(
+  site: Site,
+  model: Model,
+  dice: Dice,
+  term: Term,
+  school: School,
+): Promise<Program> {
+  const director = await site.asDirector();
+  const isBusy = school === model.schools[0];
+  const values = {
+    term: term.name,
+    startDate: term.startDate,
+    endDate: addDays(term.startDate, 7 * weeks - 3),
+    capacity: isBusy ? dice.between(4, 5) : 2,
+  };
+  const saved = await director.call('POST /programs', {
+    body: { ...values, title: 'Money Basics', schoolId: school.id },
+  });
+  const program: Program = {
+    ...values,
+    id: saved.id,
+    name: `${school.name} ${term.name}`,
+    school,
+    threshold: 80,
+    open: true,
+    archived: false,
+    needsConsent: false,
+    seatsOnOffer: 0,
+  };
+  model.programs.push(program);
+
+  const cohortIds = idsOf(saved.cohorts);
+  for (const name of isBusy ? ['Cohort 2', 'Cohort 3'].slice(0, dice.between(1, 2)) : [])
+    cohortIds.push((await director.call('POST /programs/:id/cohorts', { params: saved, body: { name } })).id);
+  for (const [index, id] of cohortIds.entries()) {
+    const cohort = {
+      id,
+      name: `${program.name} ${'ABC'[index]}`,
+      program,
+      archivedAt: null,
+      calledOff: false,
+    };
+    model.cohorts.push(cohort);
+    await addWeeklyClasses(site, model, dice, cohort);
+  }
+  return program;
+}
+
+/** A program with weekly classes at each school that is not archived, and a trip in the last week. */
+export async function openTerm(site: Site, model: Model, dice: Dice, term: Term): Promise<Program[]> {
+  const programs = [];
+  for (const school of model.schools)
+    if (!school.archived) programs.push(await addProgram(site, model, dice, term, school));
+  const startsAt = Date.parse(addDays(term.startDate, 7 * weeks - 4)) + 14 * hour;
+  const audience: Session['audience'] = ['student', 'alumna', 'volunteer'];
+  const { id } = await (await site.asDirector()).call('POST /sessions', {
+    body: {
+      ...details,
+      kind: 'career_event',
+      audience,
+      startsAt: new Date(startsAt).toISOString(),
+      endsAt: new Date(startsAt + hour).toISOString(),
+    },
+  });
+  addSession(model, { id, name: `the ${term.name} trip`, startsAt, audience });
+  return programs;
+}
