@@ -74,7 +74,9 @@ test('the same name at the same school under another email is flagged, and liste
     ].join('\n'),
     options,
   );
-  expect(warnings).toEqual([expect.stringContaining('2 new people have the name of someone else')]);
+  expect(warnings).toEqual([
+    expect.stringContaining('with another email: Uma Patel, row 3; Bea Kim, row 5.'),
+  ]);
   expect(rows.map(({ row, warning }) => [row, warning])).toEqual([
     [3, 'uma@gmial.example already has this name at the same school'],
     [5, 'Row 4 has this name at the same school'],

@@ -84,6 +84,16 @@ test('a pending student on the list gets the seat that was kept for her, ahead o
   expect(await noticesOf(ana)).toEqual(['Approved: Money Basics']);
 });
 
+test('a seat that 1.0.0 left her at her old school goes when she gets a new one', async () => {
+  const { server, importAsPreviewed, expectSoundSeats, programId, cohortId, haleId } = await setUp(5);
+  const ana = await server.add.person('student', { schoolId: haleId });
+  await server.add.seat({ programId, cohortId }, ana.id);
+  expect((await importAsPreviewed(listOf([ana, 'Hale High']), term)).consequences).toMatchObject([
+    { code: 'loses-seat' },
+  ]);
+  expect((await expectSoundSeats()).seatsLeft).toBe(5);
+});
+
 test('moving her back seats her again, once', async () => {
   const { applicant, importAsPreviewed, expectSoundSeats } = await setUp(5);
   const ana = await applicant('approved');

@@ -90,7 +90,7 @@ export async function flagNamesakes(
     for (const person of await readAll(group)) saved.set(identityOf(person), person.email);
 
   const earlierRows = new Map<string, number>();
-  let flagged = 0;
+  const flagged: string[] = [];
   for (const { user, result } of additions) {
     const identity = identityOf(user);
     const [email, row] = [saved.get(identity), earlierRows.get(identity)];
@@ -98,10 +98,10 @@ export async function flagNamesakes(
     if (email) result.warnings.push(`${email} already has this name${where}`);
     else if (row) result.warnings.push(`Row ${row} has this name${where}`);
     else earlierRows.set(identity, result.row);
-    if (email || row) flagged++;
+    if (email || row) flagged.push(`${user.name}, row ${result.row}`);
   }
-  if (flagged > 0)
+  if (flagged.length > 0)
     findings.warnings.push(
-      `${countOf(flagged, 'new person has', 'new people have')} the name of someone else, with another email. If they are the same person, she would get two accounts. Correct the email on her page or in the file first.`,
+      `${countOf(flagged.length, 'new person has', 'new people have')} the name of someone else, with another email: ${flagged.slice(0, 3).join('; ')}${flagged.length > 3 ? '; and more' : ''}. If they are the same person, she would get two accounts. Correct the email on her page or in the file first.`,
     );
 }

@@ -57,6 +57,8 @@ export const peopleImporter: Importer<'people', PersonRow> = {
     const updates: UserUpdate[] = [];
     const unverified: string[] = [];
     const members: Member[] = [];
+    // 1.0.0 left a student her old school's seat, which must go before she gets another.
+    const strays: string[] = [];
 
     findings.sift(entries, ({ row, input }) => {
       const { name, email, gradYear, phone, employer } = input;
@@ -73,7 +75,8 @@ export const peopleImporter: Importer<'people', PersonRow> = {
         (role === 'volunteer' ? undefined : destinations.onlySchoolId);
       if (role === 'student' && !schoolId)
         throw new RowProblem('A student needs a school. Fill it in, or choose one for rows that have none.');
-      const program = destinations.programFor({ role, schoolId }, placesOf.get(before?.id ?? '') ?? []);
+      const places = placesOf.get(before?.id ?? '') ?? [];
+      const program = destinations.programFor({ role, schoolId }, places);
 
       const keepsName = before !== undefined && saysLess(input, before.name);
       const details = { name: keepsName ? before.name : name, schoolId, gradYear, phone, employer };
@@ -86,6 +89,7 @@ export const peopleImporter: Importer<'people', PersonRow> = {
       }
       members.push({ id: before.id, role, program, result, hasSignedIn: before.birthMonth !== null });
 
+      if (program && places.some((place) => place.schoolId !== schoolId)) strays.push(before.id);
       const changes = changesTo(before, details);
       if (Object.keys(changes).length > 0) updates.push({ before, changes });
       if (before.verifiedAt === null) unverified.push(before.id);
@@ -103,7 +107,7 @@ export const peopleImporter: Importer<'people', PersonRow> = {
 
     const moves = updates.filter(({ changes }) => changes.schoolId);
     const held = await readProgramsOf(
-      moves.map(({ before }) => before.id),
+      [...new Set([...moves.map(({ before }) => before.id), ...strays])],
       setting,
     );
     const leaverIds = new Set(held.map(({ userId }) => userId));

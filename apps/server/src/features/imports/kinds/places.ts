@@ -140,7 +140,7 @@ function withoutOwnSeats({ consequences, peopleTold }: Preview): Preview {
 
 interface Trial {
   programIds: string[];
-  /** Someone who holds a seat or a place in line changes school. */
+  /** Someone who holds a seat or a place in line may have to leave it. */
   hasLeavers: boolean;
   changePeople(work: Work): Promise<void>;
 }
