@@ -20,7 +20,6 @@ export async function listEntries(
   query: PageQuery & AuditFilters,
 ): Promise<PageOf<AuditEntry>> {
   const isConcernAboutHer = await readConcernsAbout(db, readerId);
-  const search = await searchEntries(db, query.search);
   let entries = db
     .selectFrom('auditEntries')
     .leftJoin('users as actor', 'actor.id', 'auditEntries.actorId')
@@ -28,7 +27,7 @@ export async function listEntries(
     .select('actor.name as actorName')
     .where((eb) => eb('detail', 'is', null).or('detail', '!=', previewOnly))
     .where((eb) => eb.not(isConcernAboutHer('auditEntries.targetId')))
-    .where(search.condition);
+    .where(await searchEntries(db, query.search));
   if (query.actorId) entries = entries.where('actorId', '=', query.actorId);
   if (query.targetId)
     entries = entries.where(
@@ -37,7 +36,7 @@ export async function listEntries(
       db.selectFrom('auditSubjects').select('entryId').where('subjectId', '=', query.targetId),
     );
 
-  const isNarrow = Boolean(query.targetId) || search.isNarrow;
+  const isNarrow = Boolean(query.targetId);
   const order = { by: 'auditEntries.createdAt', id: 'auditEntries.id', descending: true, isNarrow } as const;
   const { items, nextCursor } = await readPage(entries, query, order, ({ touched, ...row }) => ({
     ...row,

@@ -1,7 +1,7 @@
 export { editUser } from './edit-user';
 export { refuseLastStaff, refuseTakenEmail, refuseUnfitDetails, refuseWhileTeaching } from './guards';
 export { findLikelyDuplicates, selectNamesakes } from './namesakes';
-export { findPeopleWith, searchPeople } from './search';
+export { searchPeople } from './search';
 export {
   changeEmail,
   createUser,

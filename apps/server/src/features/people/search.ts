@@ -42,7 +42,7 @@ export function selectWordMatches(db: Database, search: string) {
 }
 
 /** Gives a test of whether a column holds the id of someone with a word that starts this way. */
-export async function findPeopleWith(
+async function findPeopleWith(
   db: Database,
   word: string,
 ): Promise<{ areFew: boolean; include(column: string): Expression<SqlBool> }> {
