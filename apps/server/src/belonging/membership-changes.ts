@@ -1,26 +1,29 @@
 // Every change of membership. A period that ends is kept, so that later changes never rewrite what was.
 
-import { forUpdate, insertUnlessPresent } from '../db/dialect';
+import { insertUnlessPresent } from '../db/dialect';
 import { newId } from '../db/tokens';
 import type { Work } from '../db/transact';
 import { inBatches, toBit } from '../db/values';
 import type { SeatPeriod } from './membership';
 
+/**
+ * The caller has locked the program, or the people. The read takes no lock of its own: for someone who is not there,
+ * MySQL would lock the gap, and approvals in other programs would deadlock on it.
+ */
 export async function leaveCohort(
   { tx, now, effects }: Work,
   cohortId: string,
   userIds: readonly string[],
 ): Promise<void> {
   for (const batch of inBatches(userIds)) {
-    const leaving = await forUpdate(
-      tx,
-      tx
-        .selectFrom('cohortMembers')
-        .selectAll()
-        .where('cohortId', '=', cohortId)
-        .where('userId', 'in', batch),
-    ).execute();
+    const leaving = await tx
+      .selectFrom('cohortMembers')
+      .selectAll()
+      .where('cohortId', '=', cohortId)
+      .where('userId', 'in', batch)
+      .execute();
     if (leaving.length === 0) continue;
+    const leavingIds = leaving.map(({ userId }) => userId);
     const periods = leaving.map(({ userId, seatedAt, createdAt }) => ({
       id: newId(),
       cohortId,
@@ -33,9 +36,9 @@ export async function leaveCohort(
     await tx
       .deleteFrom('cohortMembers')
       .where('cohortId', '=', cohortId)
-      .where('userId', 'in', batch)
+      .where('userId', 'in', leavingIds)
       .execute();
-    effects.touch(leaving.map(({ userId }) => userId));
+    effects.touch(leavingIds);
   }
 }
 

@@ -1,5 +1,8 @@
 import { expect, onTestFinished, test } from 'vitest';
+import { leaveCohort } from '../../belonging/membership-changes';
+import { transact } from '../../db/transact';
 import { createClient } from '../../testing/client';
+import { mysqlServerUrl } from '../../testing/database';
 import { setUpSeating } from '../../testing/seating';
 import { startServerProcess } from '../../testing/server-process';
 import { startTestServer } from '../../testing/test-server';
@@ -113,4 +116,14 @@ test('200 changes at once, over two processes, never overfill, enroll twice or s
   expect(items.map(({ waitlistPlace }) => waitlistPlace)).toEqual(
     items.map((_, index) => index + 1 + (index < stillInLine.length ? 0 : pending.length)),
   );
+});
+
+test.runIf(mysqlServerUrl)('a seat being given in one program holds up no approval in another', async () => {
+  const server = await startTestServer();
+  const [busy, other] = [await setUpSeating(server), await setUpSeating(server)];
+  const [first, second] = [await busy.applicant(), await other.applicant()];
+  await transact(server.context, async (work) => {
+    await leaveCohort(work, busy.cohortId, [first.id]);
+    expect((await other.decide(second.enrollmentId, 'approved')).status).toBe(200);
+  });
 });
