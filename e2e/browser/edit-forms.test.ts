@@ -12,7 +12,10 @@ async function startDesk() {
   const sent: unknown[] = [];
   desk.page.on(
     'request',
-    (request) => /^(PATCH|PUT)$/.test(request.method()) && sent.push(request.postDataJSON()),
+    (request) =>
+      /^(PATCH|PUT)$/.test(request.method()) &&
+      !request.url().includes('preview=true') &&
+      sent.push(request.postDataJSON()),
   );
   return { ...world, desk, sent, colleague: await server.add.person('staff') };
 }

@@ -59,7 +59,7 @@ test('she sees her place in the whole line, and staff see whom a free seat waits
 
   await withdraw(first);
   const desk = await deskAt('/console');
-  await desk.see('Student whom a free seat waits on');
+  await desk.see('Registration holding up a free seat');
   await desk.press('Decide now');
   await desk.see('registered before those on the waitlist');
   await desk.press(`Decline ${pending.name}`);

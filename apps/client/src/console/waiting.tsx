@@ -30,7 +30,7 @@ const tasks: Task[] = [
   },
   {
     kind: 'seatKeepers',
-    titles: ['Student whom a free seat waits on', 'Students whom a free seat waits on'],
+    titles: ['Registration holding up a free seat', 'Registrations holding up a free seat'],
     detail: 'Still pending, and ahead of the waitlist.',
     action: 'Decide now',
     href: '/console/queue?attention=keeps-seat',

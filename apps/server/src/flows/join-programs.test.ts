@@ -126,13 +126,17 @@ test("signed forms stay signed, and a guardian's no outlasts a yes", async () =>
   });
 });
 
-test('consent that only the other program required is still required', async () => {
+test('consent that only the other program required is still required, and those who now need it are told', async () => {
   const world = await start();
   await requireConsent(world, world.from.programId);
+  const student = await world.seated(world.into);
   expect((await world.join({ preview: true })).body.consequences.map(({ code }) => code)).toContain(
     'consent-required',
   );
   await world.join();
+  expect((await student.call('GET /me/notifications')).items).toMatchObject([
+    { title: 'Guardian consent needed' },
+  ]);
   const params = { id: world.into.programId };
   expect(await world.staff.call('GET /consent-requirements/:id', { params })).toMatchObject({
     required: true,

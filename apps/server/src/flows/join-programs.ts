@@ -51,7 +51,7 @@ export async function joinPrograms(work: Work, fromId: string, intoId: string): 
 
   const freedSeats = await joinLines(work, from, into, seatsByClaim);
   await joinThresholds(work, fromId, intoId);
-  await joinConsentRequirements(work, fromId, intoId);
+  await joinConsentRequirements(work, fromId, into);
   await movePastTotals(work, fromId, intoId);
   await absorbProgram(work, from, into);
 

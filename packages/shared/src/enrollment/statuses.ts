@@ -15,7 +15,7 @@ export function isActive(status: EnrollmentStatus): boolean {
 
 /** Why a registration should be looked at before the others. */
 export const attentionNames = {
-  'keeps-seat': 'A free seat waits on her',
+  'keeps-seat': 'Holding up a free seat',
   'left-school': 'Now at another school',
 };
 export type Attention = keyof typeof attentionNames;

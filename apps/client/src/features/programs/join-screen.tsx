@@ -71,7 +71,8 @@ function Closed({ closure, openProgram }: { closure: Closure } & Pick<Invitation
 function NextStep({ invitation }: { invitation: Invitation }): ReactNode {
   const isSignedIn = useAtomValue(sessionAtom)?.signedIn;
   const { id, closure, openProgram } = invitation;
-  if (closure === null)
+  // She may have registered before it closed, and its own page then tells her where she stands.
+  if (closure === null || (closure === 'closed' && isSignedIn && !openProgram))
     return isSignedIn ? (
       <Onward invitation={invitation} />
     ) : (

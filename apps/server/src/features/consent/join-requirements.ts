@@ -1,9 +1,11 @@
 import { groupBy } from '@finlit/shared/lists/group-by';
+import type { Program } from '@finlit/shared/programs/contract';
 import type { SqlBool } from 'kysely';
 import { lastWordWasNo } from '../../belonging/standing';
 import type { Consequence } from '../../db/effects';
 import type { Work } from '../../db/transact';
 import type { Consent } from './decisions';
+import { tellOfRequirement } from './news';
 
 const nowRequired: Consequence = {
   code: 'consent-required',
@@ -43,7 +45,11 @@ async function joinConsents({ tx }: Work, fromId: string, intoId: string): Promi
 }
 
 /** For two programs that become one, which requires consent if either did. */
-export async function joinConsentRequirements(work: Work, fromId: string, intoId: string): Promise<void> {
+export async function joinConsentRequirements(
+  work: Work,
+  fromId: string,
+  { id: intoId, title, ended }: Program,
+): Promise<void> {
   const { tx, effects } = work;
   const rules = await tx
     .selectFrom('consentRequirements as rule')
@@ -52,7 +58,8 @@ export async function joinConsentRequirements(work: Work, fromId: string, intoId
     .where('rule.id', 'in', [fromId, intoId])
     .execute();
   const [from, into] = [fromId, intoId].map((id) => rules.find((rule) => rule.id === id));
-  if (Boolean(from?.required) !== Boolean(into?.required)) effects.state(nowRequired);
+  const isNewForSome = Boolean(from?.required) !== Boolean(into?.required);
+  if (isNewForSome) effects.state(nowRequired);
   else if (into?.required && from?.text !== into.text) effects.state(oneWording);
 
   const keepsOwn = into && (into.required || !from?.required);
@@ -62,4 +69,5 @@ export async function joinConsentRequirements(work: Work, fromId: string, intoId
     .execute();
   await tx.updateTable('consentRequirements').set({ id: intoId }).where('id', '=', fromId).execute();
   await joinConsents(work, fromId, intoId);
+  if (isNewForSome && !ended) await tellOfRequirement(work, { id: intoId, kind: 'program', title }, true);
 }

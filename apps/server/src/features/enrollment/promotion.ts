@@ -16,8 +16,8 @@ const seatIsKept: Consequence = {
     'A free seat waits for your decision on a pending student, who registered before those on the waitlist.',
 };
 
-async function askStaffToDecide(work: Work, program: Program, { id, userId }: InLine): Promise<void> {
-  work.effects.state(seatIsKept, [{ userId }]);
+async function askStaffToDecide(work: Work, program: Program, { id }: InLine): Promise<void> {
+  work.effects.state(seatIsKept, [{ detail: `${program.title} at ${program.schoolName}` }]);
   await tellStaff(work, ['program', program.id], {
     title: 'A free seat needs your decision',
     body: `In ${program.title} at ${program.schoolName}, a pending student registered before those on the waitlist.`,

@@ -32,9 +32,9 @@ export function PersonRegistrations({ userId }: { userId: string }): ReactNode {
           placeInLine !== null && `Number ${placeInLine} in line`,
         )}
         href={`/console/programs/${programId}`}
-        trailing={<StatusBadge status={status} />}
         actions={needsDecision && <DecisionButtons entries={[entry]} name={programTitle} decide={decide} />}
       >
+        <StatusBadge status={status} />
         {note && <Text variant="small">{note}</Text>}
       </ListRow>
     );
