@@ -78,14 +78,14 @@ test.each([
   'a student who %s is told that her seat is given up, and it goes to the next in line',
   async (_, leave) => {
     const server = await startTestServer();
-    const { staff, applicant, standingOf, noticesOf } = await setUpSeating(server, { capacity: 1 });
+    const { staff, applicant, registrationOf, noticesOf } = await setUpSeating(server, { capacity: 1 });
     const ana = await applicant('approved');
     const bea = await applicant();
     await staff.call('PATCH /users/:id', { params: { id: ana.id }, body: { birthMonth: '2008-06' } });
     await leave({ server, staff }, ana);
 
     expect(await noticesOf(ana)).toContain('Withdrawn: Money Basics');
-    expect((await standingOf(bea)).status).toBe('approved');
+    expect((await registrationOf(bea)).status).toBe('approved');
   },
 );
 

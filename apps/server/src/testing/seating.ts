@@ -35,7 +35,7 @@ export async function setUpSeating(server: Harness, values: Partial<Insertable<P
     },
     setCapacity: (capacity: number) =>
       staff.send('PATCH /programs/:id', { params: { id: programId }, body: { capacity } }),
-    standingOf: async (student: TestPerson) =>
+    registrationOf: async (student: TestPerson) =>
       (await student.call('GET /me/enrollments', { query: { programId } })).items[0],
     async noticesOf({ id }: { id: string }): Promise<string[]> {
       const rows = await db

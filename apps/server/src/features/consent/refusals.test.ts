@@ -130,7 +130,9 @@ test.each(['signs after all', 'is no longer asked'])(
   'the waitlist passes over her after a no, until her guardian %s',
   async (how) => {
     const server = await startTestServer();
-    const { staff, programId, applicant, decide, standingOf } = await setUpSeating(server, { capacity: 1 });
+    const { staff, programId, applicant, decide, registrationOf } = await setUpSeating(server, {
+      capacity: 1,
+    });
     const world = { server, staff, signedOut: server.visitor };
     const [seated, ana] = [await applicant('approved'), await applicant()];
     await requireConsent(world, programId);
@@ -142,7 +144,7 @@ test.each(['signs after all', 'is no longer asked'])(
     ]);
 
     await (how === 'signs after all' ? answerForm(world, token) : setRequired(staff, programId, false));
-    expect((await standingOf(ana)).status).toBe('approved');
+    expect((await registrationOf(ana)).status).toBe('approved');
   },
 );
 

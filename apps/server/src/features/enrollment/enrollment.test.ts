@@ -43,14 +43,14 @@ test('approval gives her a cohort, verifies her and tells her once, however ofte
 });
 
 test('she joins the cohort that staff pick, or else the smallest', async () => {
-  const { server, schoolId, programId, cohortId, applicant, decide, standingOf } = await setUp();
+  const { server, schoolId, programId, cohortId, applicant, decide, registrationOf } = await setUp();
   const second = await server.add.cohort(programId, 'Cohort 2');
   const [ana, bea] = [await applicant(), await applicant()];
   const foreign = await server.add.program(schoolId);
   expect((await decide(ana.enrollmentId, 'approved', foreign.cohortId)).body.fields).toHaveProperty(
     'cohortId',
   );
-  expect((await standingOf(ana)).status).toBe('pending');
+  expect((await registrationOf(ana)).status).toBe('pending');
   expect((await decide(ana.enrollmentId, 'approved', cohortId)).body.cohortId).toBe(cohortId);
   expect((await decide(bea.enrollmentId, 'approved')).body.cohortId).toBe(second);
 });
@@ -80,14 +80,14 @@ test('of two approvals for the last seat, one is refused as full', async () => {
 });
 
 test('two more seats go to the first two of three in line, who are told once and stay unverified', async () => {
-  const { applicant, cohortId, setCapacity, standingOf, noticesOf } = await setUp({ capacity: 2 });
+  const { applicant, cohortId, setCapacity, registrationOf, noticesOf } = await setUp({ capacity: 2 });
   await applicant('approved');
   await applicant('approved');
   const line = [await applicant(), await applicant(), await applicant()];
-  expect((await standingOf(line[2])).waitlistPlace).toBe(3);
+  expect((await registrationOf(line[2])).waitlistPlace).toBe(3);
 
   expect((await setCapacity(4)).body).toMatchObject({ seatsLeft: 0, waitlistCount: 1 });
-  expect(await Promise.all(line.map(standingOf))).toMatchObject([
+  expect(await Promise.all(line.map(registrationOf))).toMatchObject([
     { status: 'approved', cohortId },
     { status: 'approved', cohortId },
     { status: 'waitlisted', waitlistPlace: 1 },
@@ -116,7 +116,7 @@ test('after a withdrawal she rejoins at the back, and after a decline only staff
 });
 
 test("promotion goes on through the program's last day at its school, and resumes if that is put back", async () => {
-  const { server, staff, programId, applicant, decide, standingOf } = await setUp({
+  const { server, staff, programId, applicant, decide, registrationOf } = await setUp({
     capacity: 2,
     endDate: '2027-01-11',
   });
@@ -126,12 +126,12 @@ test("promotion goes on through the program's last day at its school, and resume
   await decide(seated[0].enrollmentId, 'declined');
   server.clock.set('2027-01-12T05:00:00Z');
   await decide(seated[1].enrollmentId, 'withdrawn');
-  expect(await Promise.all(line.map(standingOf))).toMatchObject([
+  expect(await Promise.all(line.map(registrationOf))).toMatchObject([
     { status: 'approved' },
     { status: 'waitlisted' },
   ]);
   await staff.call('PATCH /programs/:id', { params: { id: programId }, body: { endDate: '2027-02-01' } });
-  expect((await standingOf(line[1])).status).toBe('approved');
+  expect((await registrationOf(line[1])).status).toBe('approved');
 });
 
 test('a decision made from a stale queue is refused', async () => {
@@ -161,11 +161,11 @@ test('a bulk approval gives the last seats to those who asked first, with a resu
 });
 
 test('deleting her account gives her seat to the next in line', async () => {
-  const { applicant, standingOf, expectSoundSeats } = await setUp({ capacity: 1 });
+  const { applicant, registrationOf, expectSoundSeats } = await setUp({ capacity: 1 });
   const ana = await applicant('approved');
   const bea = await applicant();
   await ana.call('DELETE /me');
-  expect((await standingOf(bea)).status).toBe('approved');
+  expect((await registrationOf(bea)).status).toBe('approved');
   expect((await expectSoundSeats()).rows).toHaveLength(1);
 });
 
@@ -184,7 +184,7 @@ test('a class that graduates keeps its cohort, and its seats pass over its own m
 });
 
 test('a list of students fills only the seats that nobody is in line for, and can be repeated', async () => {
-  const { programId, applicant, newStudent, underLock, standingOf, noticesOf, expectSoundSeats } =
+  const { programId, applicant, newStudent, underLock, registrationOf, noticesOf, expectSoundSeats } =
     await setUp({
       capacity: 3,
     });
@@ -206,7 +206,7 @@ test('a list of students fills only the seats that nobody is in line for, and ca
     waitlisted: [overflows.id],
     unchanged: [inLine.id, declined.id],
   });
-  expect((await standingOf(overflows)).waitlistPlace).toBe(2);
+  expect((await registrationOf(overflows)).waitlistPlace).toBe(2);
   expect(await enroll()).toEqual({ approved: [], waitlisted: [], unchanged: expect.arrayContaining(ids) });
   expect([await noticesOf(pending), await noticesOf(fits)]).toEqual([['Approved: Money Basics'], []]);
   await expectSoundSeats();

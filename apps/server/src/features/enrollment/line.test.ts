@@ -6,7 +6,7 @@ async function setUp(values = {}) {
   const server = await startTestServer();
   const seating = await setUpSeating(server, values);
   const statusesOf = (...students) =>
-    Promise.all(students.map(async (student) => (await seating.standingOf(student)).status));
+    Promise.all(students.map(async (student) => (await seating.registrationOf(student)).status));
   const edit = (student, body, query) =>
     seating.staff.call('PATCH /users/:id', { params: { id: student.id }, body, query });
   const withdraw = (student) =>
@@ -32,10 +32,12 @@ async function fiveForTwoSeats() {
 }
 
 test('the line goes by time of registration, whenever she was waitlisted', async () => {
-  const { first, third, fifth, decide, withdraw, standingOf, statusesOf } = await fiveForTwoSeats();
-  expect((await standingOf(fifth)).waitlistPlace).toBe(3);
+  const { first, third, fifth, decide, withdraw, registrationOf, statusesOf } = await fiveForTwoSeats();
+  expect((await registrationOf(fifth)).waitlistPlace).toBe(3);
   await decide(third.enrollmentId, 'waitlisted');
-  expect([(await standingOf(third)).waitlistPlace, (await standingOf(fifth)).waitlistPlace]).toEqual([1, 3]);
+  expect([(await registrationOf(third)).waitlistPlace, (await registrationOf(fifth)).waitlistPlace]).toEqual([
+    1, 3,
+  ]);
   await withdraw(first);
   expect(await statusesOf(third, fifth)).toEqual(['approved', 'waitlisted']);
 });
@@ -149,9 +151,11 @@ test('nobody registers after the end, or at an archived school', async () => {
 });
 
 test('a mistaken graduation comes with a warning, and can be undone', async () => {
-  const { server, programId, staff, applicant, decide, edit, standingOf, expectSoundSeats } = await setUp({
-    capacity: 2,
-  });
+  const { server, programId, staff, applicant, decide, edit, registrationOf, expectSoundSeats } = await setUp(
+    {
+      capacity: 2,
+    },
+  );
   const cohortId = await server.add.cohort(programId, 'Thursdays');
   const [ana, bea] = [await applicant(), await applicant()];
   for (const { enrollmentId } of [ana, bea]) await decide(enrollmentId, 'approved', cohortId);
@@ -167,8 +171,8 @@ test('a mistaken graduation comes with a warning, and can be undone', async () =
 
   await staff.call('POST /users/bulk', { body });
   for (const student of [ana, bea]) await edit(student, { role: 'student' });
-  expect(await standingOf(ana)).toMatchObject({ status: 'approved', cohortId });
-  expect(await standingOf(bea)).toMatchObject({ status: 'waitlisted', waitlistPlace: 1 });
+  expect(await registrationOf(ana)).toMatchObject({ status: 'approved', cohortId });
+  expect(await registrationOf(bea)).toMatchObject({ status: 'waitlisted', waitlistPlace: 1 });
   await expectSoundSeats();
 });
 

@@ -35,7 +35,7 @@ async function setUp(capacity: number) {
 }
 
 test('a change of school shows first which seat she loses and who moves up', async () => {
-  const { applicant, standingOf, importAsPreviewed, expectSoundSeats, hale } = await setUp(1);
+  const { applicant, registrationOf, importAsPreviewed, expectSoundSeats, hale } = await setUp(1);
   const [ana, bea] = [await applicant('approved'), await applicant()];
   const { consequences, rows, notes, peopleTold } = await importAsPreviewed(listOf([ana, 'Hale High']), term);
 
@@ -49,7 +49,7 @@ test('a change of school shows first which seat she loses and who moves up', asy
   expect(
     (await ana.call('GET /me/enrollments')).items.filter(({ status }) => status === 'approved'),
   ).toMatchObject([{ programId: hale.programId }]);
-  expect((await standingOf(bea))?.status).toBe('approved');
+  expect((await registrationOf(bea))?.status).toBe('approved');
   await expectSoundSeats();
 });
 
@@ -72,12 +72,12 @@ test('a seat that one row frees is counted for another, unless someone was waiti
 });
 
 test('a pending student on the list gets the seat that was kept for her, ahead of newcomers', async () => {
-  const { applicant, decide, standingOf, noticesOf, importAsPreviewed } = await setUp(1);
+  const { applicant, decide, registrationOf, noticesOf, importAsPreviewed } = await setUp(1);
   const [ana, bea] = [await applicant(), await applicant('approved')];
   const cat = await applicant();
   await decide(bea.enrollmentId, 'declined');
   await importAsPreviewed(listOf([newcomer('Dee'), 'Lincoln High'], [ana, 'Lincoln High']), term);
-  expect([(await standingOf(ana))?.status, (await standingOf(cat))?.status]).toEqual([
+  expect([(await registrationOf(ana))?.status, (await registrationOf(cat))?.status]).toEqual([
     'approved',
     'waitlisted',
   ]);
@@ -177,7 +177,7 @@ test('only the programs that the file can change are locked', async () => {
 });
 
 test('a registration made while the import starts is withdrawn too', async () => {
-  const { server, staff, newStudent, standingOf, programId } = await setUp(5);
+  const { server, staff, newStudent, registrationOf, programId } = await setUp(5);
   const { context, clock } = server;
   const ana = await newStudent();
   const entries = [{ row: 2, input: { name: ana.name, email: ana.email, school: 'Hale High' } }];
@@ -213,5 +213,5 @@ test('a registration made while the import starts is withdrawn too', async () =>
     () => {},
   );
   expect(plans).toBe(3);
-  expect(await standingOf(ana)).toMatchObject({ status: 'withdrawn', lapsed: true });
+  expect(await registrationOf(ana)).toMatchObject({ status: 'withdrawn', lapsed: true });
 });

@@ -76,7 +76,8 @@ test('the join link shows a visitor nothing about seats or people', async () => 
 });
 
 test('staff add a volunteer, which verifies her, and move a student, who must first be approved', async () => {
-  const { server, staff, params, cohortId, applicant, decide, standingOf, expectSoundSeats } = await setUp();
+  const { server, staff, params, cohortId, applicant, decide, registrationOf, expectSoundSeats } =
+    await setUp();
   const second = await staff.call('POST /programs/:id/cohorts', { params, body: { name: 'Thursdays' } });
   const put = (id, { id: userId }) =>
     staff.send('PUT /cohorts/:id/members/:userId', { params: { id, userId } });
@@ -88,11 +89,11 @@ test('staff add a volunteer, which verifies her, and move a student, who must fi
   expect((await put(second.id, ana)).body.code).toBe('not-approved');
   await decide(ana.enrollmentId, 'approved', cohortId);
   await put(second.id, ana);
-  expect((await standingOf(ana)).cohortName).toBe('Thursdays');
+  expect((await registrationOf(ana)).cohortName).toBe('Thursdays');
   await expectSoundSeats();
 
   await staff.call('DELETE /cohorts/:id/members/:userId', { params: { id: second.id, userId: ana.id } });
-  expect((await standingOf(ana)).status).toBe('declined');
+  expect((await registrationOf(ana)).status).toBe('declined');
   await expectSoundSeats();
 });
 
