@@ -36,9 +36,9 @@ export class Consequences {
     const lines = notices.map(({ userId, title }) => `${this.model.nameOf(userId)}: ${title}`);
     const heard = new Set(notices.map(({ userId }) => this.model.nameOf(userId)));
     expect([...heard].sort(), `Who is told (${lines.join('; ')})`).toEqual(namesOf(this.told).sort());
-    // That two programs became one is news of its own, besides whatever it does to her seat.
+    // That two programs became one, or now need consent, is news of its own, besides whatever happens to her seat.
     const topics = notices
-      .filter(({ title }) => !title.startsWith('Program update'))
+      .filter(({ title }) => !/^(Program update|Guardian consent needed)/.test(title))
       .map(({ userId, targetType, targetId }) =>
         [userId, targetType, targetType === 'session' ? '' : targetId].join(),
       );

@@ -7,7 +7,7 @@ import {
   recordAnswer,
   type Subject,
 } from '../model/consent';
-import type { Model } from '../model/records';
+import type { Consent, Model } from '../model/records';
 import { tripsOf } from '../model/sessions';
 import { consentOf } from '../model/standing';
 import { day } from '../model/time';
@@ -29,6 +29,14 @@ function pickForm(model: Model, dice: Dice) {
   return { student, subject, isSigned, isNeeded: needsForm(model, student, subject) };
 }
 
+/** For when a form has become, or stopped being, required of them. */
+export function tellUnsigned(model: Model, subject: Consent['subject']): void {
+  if (!isStillToCome(model, subject)) return;
+  model.tell(
+    concernedBy(model, subject).filter((one) => consentOf(model, one, subject)?.status !== 'signed'),
+  );
+}
+
 export const consentActions: Actions = {
   switchConsent: {
     times: 3,
@@ -42,12 +50,7 @@ export const consentActions: Actions = {
         body: { text: 'She may take part.', required },
         apply() {
           subject.needsConsent = required;
-          if (isStillToCome(model, subject))
-            model.tell(
-              concernedBy(model, subject).filter(
-                (one) => consentOf(model, one, subject)?.status !== 'signed',
-              ),
-            );
+          tellUnsigned(model, subject);
         },
       });
     },

@@ -5,6 +5,7 @@ import type { Consent, Model, Program, Registration, School } from '../model/rec
 import { active, registrationsIn, seatsLeft } from '../model/seats';
 import { hasEnded, isRunning } from '../model/standing';
 import { type Actions, staffFor, step } from '../step';
+import { tellUnsigned } from './consent';
 import { planZoneChange } from './schools';
 
 /** Of her registrations in two programs that become one, the strongest stands, or else the earliest. */
@@ -52,6 +53,7 @@ function joinPrograms(model: Model, from: Program, into: Program): void {
   into.capacity += from.capacity;
   into.threshold = Math.min(into.threshold, from.threshold);
   into.open ||= from.open;
+  if (into.needsConsent !== from.needsConsent) tellUnsigned(model, into);
   into.needsConsent ||= from.needsConsent;
   if (from.endDate > into.endDate) into.endDate = from.endDate;
 }
