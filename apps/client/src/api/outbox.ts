@@ -18,6 +18,7 @@ export interface UnsentMark {
 
 export interface Roster {
   session: ClassSession;
+  /** Those who joined later are among them. */
   students: RosterEntry[];
 }
 
@@ -31,7 +32,7 @@ export const refusalAtom = atom<string | null>(null);
 const store = getDefaultStore();
 // A key for each mark, so that two tabs cannot overwrite each other's.
 const prefix = 'outbox:';
-const finalRefusals = ['forbidden', 'bad-input', 'no-class'];
+const finalRefusals = ['forbidden', 'bad-input', 'no-class', 'too-early'];
 
 export async function readSavedMarks(ownerId: string): Promise<UnsentMark[]> {
   return (await deviceStore.all<UnsentMark>(prefix)).filter((unsent) => unsent.ownerId === ownerId);
@@ -77,6 +78,7 @@ export async function queueMark(
 
 async function showOnRoster(
   sessionId: string,
+  markedIds: string[],
   { entries }: ResponseOf<'POST /sessions/:id/attendance'>,
 ): Promise<void> {
   const queryClient = store.get(sessionAtom)?.queryClient;
@@ -88,7 +90,10 @@ async function showOnRoster(
     (roster) =>
       roster && {
         ...roster,
-        students: roster.students.map((old) => entries.find(({ id }) => id === old.id) ?? old),
+        // Someone who was there only for her mark leaves the roster when it is cleared.
+        students: roster.students.flatMap((old) =>
+          markedIds.includes(old.id) ? entries.filter(({ id }) => id === old.id) : old,
+        ),
       },
   );
 }
@@ -104,7 +109,13 @@ async function sendBatch({ ownerId, sessionId }: UnsentMark): Promise<boolean> {
       params: { id: sessionId },
       body: { marks: batch.map(({ mark }) => mark), sentAt: new Date().toISOString(), markedById: ownerId },
     });
-    await showOnRoster(sessionId, answer);
+    await showOnRoster(
+      sessionId,
+      batch.map(({ mark }) => mark.userId),
+      answer,
+    );
+    if (answer.tooEarly.length > 0)
+      store.set(refusalAtom, 'Some marks were made before the day of the session. The others were saved.');
     if (answer.notOnRoster.length > 0)
       store.set(
         refusalAtom,

@@ -13,8 +13,12 @@ export const RosterEntry = Type.Object({
   id: Id,
   name: Text,
   lacksConsent: Flag,
+  /** She had a seat at the time, or an RSVP. Otherwise the session counts for her only if she is marked. */
+  expected: Flag,
   mark: Nullable(Mark),
-  /** The latest mark that says otherwise, which the standing one replaced. */
+  /** Set while her last mark stands cleared. */
+  clearedAt: Nullable(Instant),
+  /** The latest mark that says otherwise, which was replaced or cleared. */
   replaced: Nullable(Mark),
 });
 export type RosterEntry = Static<typeof RosterEntry>;
@@ -29,6 +33,8 @@ export const ClassSession = Type.Object({
   lessonId: Nullable(Id),
   lessonTitle: Nullable(Text),
   cancelled: Flag,
+  /** Its day has come, so it takes marks. */
+  open: Flag,
 });
 export type ClassSession = Static<typeof ClassSession>;
 
@@ -44,6 +50,8 @@ export const AttendanceRecord = Type.Object({
   endDate: Day,
   attended: Count,
   counted: Count,
+  /** Sessions that are left out of `counted`. */
+  excused: Count,
   missedInARow: Count,
   threshold: Count,
   ended: Flag,
@@ -84,7 +92,12 @@ export const attendanceContract = {
   'POST /sessions/:id/attendance': {
     summary: 'Mark attendance',
     body: marksInput,
-    response: Type.Object({ entries: Type.Array(RosterEntry), notOnRoster: Type.Array(Id) }),
+    response: Type.Object({
+      entries: Type.Array(RosterEntry),
+      notOnRoster: Type.Array(Id),
+      /** Students whose marks were made before the day, and were not saved. */
+      tooEarly: Type.Array(Id),
+    }),
   },
   'GET /me/classes': {
     summary: 'List the sessions whose rosters my device should keep',

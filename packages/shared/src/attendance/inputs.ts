@@ -7,7 +7,8 @@ export interface MarkInput {
   /** Chosen by the device. A mark that arrives again under the same id changes nothing. */
   id?: string;
   userId: string;
-  status: MarkStatus;
+  /** Null clears her mark. */
+  status: MarkStatus | null;
   markedAt?: string;
   /** The `markedAt` of the mark that this one corrects. */
   replacesMarkAt?: string;
@@ -24,7 +25,7 @@ export interface MarksInput {
 const mark = Joi.object<MarkInput>({
   id: field.id('Mark'),
   userId: field.id('Student').required(),
-  status: field.choice('Mark', markStatuses).required(),
+  status: field.choice('Mark', markStatuses).allow(null).required(),
   markedAt: field.instant('Time of the mark'),
   replacesMarkAt: field.instant('Time of the earlier mark'),
 });

@@ -1,3 +1,4 @@
+import { dayAt } from '../time/days';
 import { minute } from '../time/units';
 
 export const markStatuses = ['present', 'absent', 'excused'] as const;
@@ -28,6 +29,14 @@ export function attendancePercent({
   counted: number;
 }): number | null {
   return counted > 0 ? Math.floor((attended * 100) / counted) : null;
+}
+
+/** Marks are taken from the start of a session's day, where it is held. */
+export function isBeforeTheDay(
+  { startsAt, timeZone }: { startsAt: number | string; timeZone: string },
+  moment: number,
+): boolean {
+  return dayAt(moment, timeZone) < dayAt(startsAt, timeZone);
 }
 
 /** The mark that was made last comes first, whenever it arrived. Ids settle a tie, so every order of arrival agrees. */

@@ -1,5 +1,6 @@
 import type { MyRecord } from '@finlit/shared/attendance/contract';
 import { attendancePercent, attendanceRateDefinition, markNames } from '@finlit/shared/attendance/rules';
+import { countOf } from '@finlit/shared/text/counts';
 import { formatDay } from '@finlit/shared/time/format';
 import Award from 'lucide-react-native/icons/award';
 import type { ReactNode } from 'react';
@@ -19,11 +20,21 @@ import { Text } from '#/ui/text';
 import { markColors } from './mark-colors';
 
 function describeGoal(record: MyRecord): string {
-  const { threshold, ended, endDate } = record;
+  const { threshold, ended, endDate, calledOff, counted } = record;
+  if (calledOff)
+    return 'This program was closed before its last sessions, so it gives no certificates. That is not because of your attendance.';
+  if (ended && counted === 0)
+    return 'A certificate needed at least one session attended. If that looks wrong, tell program staff.';
   if (ended)
     return `A certificate needed ${threshold}% attendance. If a mark looks wrong, tell program staff.`;
   const goal = `Attend ${threshold}% of sessions to earn a certificate after ${formatDay(endDate)}.`;
   return (attendancePercent(record) ?? 0) >= threshold ? `You're on track. ${goal}` : goal;
+}
+
+function describeNoFigure({ excused, ended, calledOff }: MyRecord): string {
+  if (excused > 0)
+    return `You were excused from ${countOf(excused, 'session')}. That doesn't count against you.`;
+  return ended || calledOff ? 'No session counted for you.' : 'No session counts for you yet.';
 }
 
 function ProgramRecord({ record, featured }: { record: MyRecord; featured: boolean }): ReactNode {
@@ -44,7 +55,7 @@ function ProgramRecord({ record, featured }: { record: MyRecord; featured: boole
   return (
     <Section title={programTitle} note={term} padded>
       <Row wrap justify="space-between" align="flex-start">
-        {figure || <Text variant="strong">No attendance has been taken yet.</Text>}
+        {figure || <Text variant="strong">{describeNoFigure(record)}</Text>}
         {completed && <Badge label="Certificate earned" status="success" />}
       </Row>
       {percent !== null && <ProgressBar value={percent / 100} label={`Attendance in ${programTitle}`} />}

@@ -7,11 +7,11 @@ import { type Roster, rosterKey } from '#/api/outbox';
 
 /** Every page at once, since there is no "Show more" in a room with no signal. */
 async function readRoster(id: string, cursor?: string): Promise<Roster> {
-  const { session, items, nextCursor } = await request('GET /sessions/:id/attendance', {
+  const { session, items, joinedLater, nextCursor } = await request('GET /sessions/:id/attendance', {
     params: { id },
     query: { limit: limits.largestPageSize, cursor },
   });
-  const rest = nextCursor ? (await readRoster(id, nextCursor)).students : [];
+  const rest = nextCursor ? (await readRoster(id, nextCursor)).students : joinedLater;
   return { session, students: [...items, ...rest] };
 }
 

@@ -14,20 +14,20 @@ import { markColors } from './mark-colors';
 
 interface Props {
   student: RosterEntry;
-  /** Her newest mark on this device, if the server does not have it yet. */
-  unsent: MarkStatus | undefined;
-  disabled: boolean;
-  onMark(status: MarkStatus): void;
+  /** Her newest mark on this device, if the server does not have it yet. Null is a clearing. */
+  unsent: MarkStatus | null | undefined;
+  allows: 'marking' | 'clearing' | 'nothing';
+  onMark(status: MarkStatus | null): void;
 }
 
 function describe({ status, markedAt, markedByName }: Mark): string {
   return `${markNames[status]} by ${markedByName ?? 'a former volunteer'}, ${formatMoment(markedAt, deviceTimeZone())}`;
 }
 
-export function RosterRow({ student, unsent, disabled, onMark }: Props): ReactNode {
+export function RosterRow({ student, unsent, allows, onMark }: Props): ReactNode {
   const colors = useColors();
   const { name, mark, replaced, lacksConsent } = student;
-  const shown = unsent ?? mark?.status;
+  const shown = unsent === undefined ? mark?.status : unsent;
   return (
     <Stack gap="xs" style={{ paddingVertical: space.md, borderBottomWidth: 1, borderColor: colors.rule }}>
       <Row wrap>
@@ -45,8 +45,8 @@ export function RosterRow({ student, unsent, disabled, onMark }: Props): ReactNo
                 role="radio"
                 aria-label={`${name}: ${markNames[status]}`}
                 aria-checked={isChosen}
-                disabled={disabled}
-                onPress={() => onMark(status)}
+                disabled={allows === 'nothing' || (allows === 'clearing' && !isChosen)}
+                onPress={() => onMark(isChosen ? null : status)}
                 style={{
                   flex: 1,
                   flexDirection: 'row',
@@ -69,9 +69,10 @@ export function RosterRow({ student, unsent, disabled, onMark }: Props): ReactNo
           })}
         </Row>
       </Row>
-      {mark && replaced && !unsent && (
+      {replaced && unsent === undefined && (
         <Text variant="small" color="muted">
-          {describe(mark)}, replaced the earlier mark: {describe(replaced)}.
+          {mark ? `${describe(mark)}, replaced the earlier mark` : 'An earlier mark was cleared'}:{' '}
+          {describe(replaced)}.
         </Text>
       )}
     </Stack>

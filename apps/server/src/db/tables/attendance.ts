@@ -14,7 +14,11 @@ export interface AttendanceTables {
   /** The mark that stands for each student at each session. */
   attendance: AttendanceTable;
   /** Every mark that has arrived, under the id that its device gave it. */
-  attendanceMarks: AttendanceTable & { id: string; receivedAt: number };
+  attendanceMarks: Omit<AttendanceTable, 'status'> & {
+    id: string;
+    status: AttendanceTable['status'] | 'cleared';
+    receivedAt: number;
+  };
 
   /** Its id is the program's. A program without a row has the default threshold. */
   attendanceThresholds: { id: string; percent: number; version: Generated<number> };

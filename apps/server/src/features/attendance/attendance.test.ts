@@ -43,7 +43,7 @@ test('whatever the order of arrival and however often marks are resent, the late
   );
   await fc.assert(
     fc.asyncProperty(taps, async (made) => {
-      const id = await server.add.session(cohortId);
+      const id = await server.add.session(cohortId, { startsAt: server.clock.now() });
       const deliver = ({ minutesAgo, status, byStaff }) =>
         send(byStaff ? staff : volunteer, id, [
           {
@@ -76,6 +76,7 @@ test('whatever the order of arrival and however often marks are resent, the late
 
 test('a mark resent from a device with a wrong clock does not overrule a later correction', async () => {
   const { server, sessionId, volunteer, staff, student, send, roster } = await start();
+  server.clock.advance(3 * day);
   const nextYear = toInstant(server.clock.now() + 365 * day);
   const original = () =>
     send(volunteer, sessionId, [{ id: 'one', userId: student.id, status: 'absent', markedAt: nextYear }], {
@@ -93,6 +94,7 @@ test('a mark resent from a device with a wrong clock does not overrule a later c
 
 test('marks are refused under another account, off the roster, and for a cancelled session', async () => {
   const { server, sessionId, cohortId, volunteer, staff, student, outsider, send, roster } = await start();
+  server.clock.advance(3 * day);
   const marks = [student, outsider].map(({ id }) => ({ userId: id, status: 'present' }));
   expect((await send(staff, sessionId, marks, { markedById: volunteer.id })).body.code).toBe('other-account');
   expect((await send(await server.add.person('volunteer'), sessionId, marks)).status).toBe(403);

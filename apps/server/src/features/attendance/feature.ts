@@ -1,5 +1,6 @@
 import { toInstant } from '@finlit/shared/time/units';
 import type { Feature } from '../feature';
+import { clearEarlyMarks } from './early-marks';
 import { eraseMarks } from './erase-marks';
 import { recordRoutes } from './record-routes';
 import { rosterRoutes } from './roster-routes';
@@ -7,7 +8,7 @@ import { deriveSeatPeriods } from './seat-history';
 
 export const attendanceFeature: Feature = {
   routes: [...rosterRoutes, ...recordRoutes],
-  upgrades: [deriveSeatPeriods],
+  upgrades: [clearEarlyMarks, deriveSeatPeriods],
 
   erasePerson: (work, { id }) => eraseMarks(work, id),
 

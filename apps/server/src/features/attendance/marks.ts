@@ -1,19 +1,37 @@
 import type { ResponseOf } from '@finlit/shared/api/types';
 import type { MarksInput } from '@finlit/shared/attendance/inputs';
-import { latestFirst, timeOfMark } from '@finlit/shared/attendance/rules';
+import { isBeforeTheDay, latestFirst, timeOfMark } from '@finlit/shared/attendance/rules';
+import { dayAt } from '@finlit/shared/time/days';
+import { formatDay } from '@finlit/shared/time/format';
 import { forUpdate, insertUnlessPresent, upsert } from '../../db/dialect';
+import type { Tables } from '../../db/tables';
 import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
+import { inBatches } from '../../db/values';
 import { conflict } from '../../http/problem';
 import { readClass, selectMarkable, toEntries } from './roster';
 
+type NewMark = Omit<Tables['attendanceMarks'], 'sessionId' | 'receivedAt'>;
+
 /** Works the standing marks out again from all that have arrived, so that the order of arrival never matters. */
-async function settle({ tx }: Work, sessionId: string, userIds: string[]): Promise<void> {
+export async function saveMarks(
+  { tx, now }: Work,
+  sessionId: string,
+  added: readonly NewMark[],
+): Promise<void> {
+  if (added.length === 0) return;
+  const rows = added.map((mark) => ({ ...mark, sessionId, receivedAt: now }));
+  for (const batch of inBatches(rows))
+    await insertUnlessPresent(tx, tx.insertInto('attendanceMarks').values(batch));
   const marks = await tx
     .selectFrom('attendanceMarks')
     .selectAll()
     .where('sessionId', '=', sessionId)
-    .where('userId', 'in', userIds)
+    .where(
+      'userId',
+      'in',
+      added.map(({ userId }) => userId),
+    )
     .execute();
   const standing = new Map(
     marks
@@ -22,10 +40,41 @@ async function settle({ tx }: Work, sessionId: string, userIds: string[]): Promi
       .map((mark) => [mark.userId, mark]),
   );
   for (const { userId, status, markedAt, markedById } of standing.values()) {
+    if (status === 'cleared') {
+      await tx
+        .deleteFrom('attendance')
+        .where('sessionId', '=', sessionId)
+        .where('userId', '=', userId)
+        .execute();
+      continue;
+    }
     const mark = { status, markedAt, markedById };
     await upsert(tx, tx.insertInto('attendance').values({ sessionId, userId, ...mark }), mark);
   }
 }
+
+function toNewMarks(
+  { marks, sentAt: sentAtByDevice }: MarksInput,
+  markedById: string,
+  now: number,
+): NewMark[] {
+  const sentAt = sentAtByDevice ? Date.parse(sentAtByDevice) : now;
+  return marks.map(({ id = newId(), userId, status, markedAt, replacesMarkAt }) => {
+    const timing = {
+      tappedAt: markedAt ? Date.parse(markedAt) : sentAt,
+      replacesMarkAt: replacesMarkAt ? Date.parse(replacesMarkAt) : null,
+    };
+    return {
+      id,
+      userId,
+      status: status ?? 'cleared',
+      markedById,
+      markedAt: timeOfMark({ ...timing, sentAt, now }),
+    };
+  });
+}
+
+const studentsOf = (marks: readonly NewMark[]): string[] => [...new Set(marks.map(({ userId }) => userId))];
 
 export async function recordMarks(
   work: Work,
@@ -38,37 +87,29 @@ export async function recordMarks(
     throw conflict('These marks were made under another account.', 'other-account');
   // Two devices that regain their signal together take turns here.
   await forUpdate(tx, tx.selectFrom('sessions').select('id').where('id', '=', sessionId)).execute();
-  const session = await readClass(tx, sessionId);
+  const session = await readClass(tx, sessionId, now);
   if (session.cancelled) throw conflict('That session was cancelled, so it has no attendance.', 'no-class');
 
-  const named = [...new Set(input.marks.map(({ userId }) => userId))];
-  const roster = selectMarkable(tx, session, now).where('users.id', 'in', named);
-  const onRoster = (await roster.execute()).map(({ id }) => id);
-  const sentAt = input.sentAt ? Date.parse(input.sentAt) : now;
-  const rows = input.marks
-    .filter(({ userId }) => onRoster.includes(userId))
-    .map(({ id = newId(), userId, status, markedAt, replacesMarkAt }) => {
-      const timing = {
-        tappedAt: markedAt ? Date.parse(markedAt) : sentAt,
-        replacesMarkAt: replacesMarkAt ? Date.parse(replacesMarkAt) : null,
-      };
-      return {
-        id,
-        sessionId,
-        userId,
-        status,
-        markedById,
-        markedAt: timeOfMark({ ...timing, sentAt, now }),
-        receivedAt: now,
-      };
-    });
-  if (rows.length > 0) {
-    await insertUnlessPresent(tx, tx.insertInto('attendanceMarks').values(rows));
-    await settle(work, sessionId, onRoster);
-    work.effects.touch(onRoster);
+  // It goes by when she tapped, so a mark that was made on the day may arrive at any time.
+  const marks = toNewMarks(input, markedById, now);
+  const early = marks.filter(
+    ({ status, markedAt }) => status !== 'cleared' && isBeforeTheDay(session, markedAt),
+  );
+  if (early.length === marks.length) {
+    const day = formatDay(dayAt(session.startsAt, session.timeZone), 'weekday', dayAt(now, session.timeZone));
+    throw conflict(`Attendance can't be marked before the day of the session, ${day}.`, 'too-early');
   }
+
+  const roster = selectMarkable(tx, session, now).where('users.id', 'in', studentsOf(marks));
+  const onRoster = new Set((await roster.execute()).map(({ id }) => id));
+  const accepted = marks.filter((mark) => onRoster.has(mark.userId) && !early.includes(mark));
+  await saveMarks(work, sessionId, accepted);
+  work.effects.touch(studentsOf(accepted));
   return {
-    entries: await toEntries(tx, sessionId, await roster.execute()),
-    notOnRoster: named.filter((id) => !onRoster.includes(id)),
+    entries: await toEntries(tx, session, await roster.execute(), now),
+    notOnRoster: studentsOf(
+      marks.filter(({ userId, status }) => !onRoster.has(userId) && status !== 'cleared'),
+    ),
+    tooEarly: studentsOf(early),
   };
 }

@@ -16,7 +16,7 @@ export const rosterRoutes = [
     policy: ({ db }, { viewer, params }) => mayTakeAttendance(db, viewer, params.id),
     async handle({ db, clock }, { params, query }) {
       const now = clock.now();
-      const session = await readClass(db, params.id);
+      const session = await readClass(db, params.id, now);
       // Not by searchText: it holds her email, which the cursor would give away.
       const order = { by: 'users.name', id: 'users.id' } as const;
       const page = await readPage(selectRoster(db, session, now), query, order, (row) => row);
@@ -24,7 +24,7 @@ export const rosterRoutes = [
         .orderBy('users.name')
         .limit(limits.largestPageSize)
         .execute();
-      const entries = await toEntries(db, session.id, [...page.items, ...later]);
+      const entries = await toEntries(db, session, [...page.items, ...later], now);
       return {
         ...page,
         session,

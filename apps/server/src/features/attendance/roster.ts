@@ -1,5 +1,5 @@
 import type { ClassSession, Mark, RosterEntry } from '@finlit/shared/attendance/contract';
-import { latestFirst } from '@finlit/shared/attendance/rules';
+import { isBeforeTheDay, latestFirst } from '@finlit/shared/attendance/rules';
 import { minorsBornSince } from '@finlit/shared/people/age';
 import { day, toInstant } from '@finlit/shared/time/units';
 import { type InferResult, type SqlBool, sql } from 'kysely';
@@ -33,7 +33,7 @@ export async function findComingClasses(db: Database, viewer: Viewer, now: numbe
   return sessions.map(({ id }) => id);
 }
 
-export async function readClass(db: Database, id: string): Promise<ClassRow> {
+export async function readClass(db: Database, id: string, now: number): Promise<ClassRow> {
   const row = await sessionsInPlace(db)
     .leftJoin('lessons', (join) =>
       join.onRef('lessons.id', '=', 'sessions.lessonId').on('lessons.archivedAt', 'is', null),
@@ -61,6 +61,7 @@ export async function readClass(db: Database, id: string): Promise<ClassRow> {
     timeZone: row.zone,
     startsAt: toInstant(row.startsAt),
     cancelled: row.cancelledAt !== null,
+    open: !isBeforeTheDay({ startsAt: row.startsAt, timeZone: row.zone }, now),
   };
 }
 
@@ -111,15 +112,16 @@ function toMark(row: Pick<AttendanceTable, 'status' | 'markedAt'> & { markedByNa
 
 export async function toEntries(
   db: Database,
-  sessionId: string,
+  session: ClassRow,
   rows: InferResult<ReturnType<typeof selectRoster>>,
+  now: number,
 ): Promise<RosterEntry[]> {
   if (rows.length === 0) return [];
   const history = await db
     .selectFrom('attendanceMarks as marks')
     .leftJoin('users', 'users.id', 'marks.markedById')
     .select(['marks.id', 'userId', 'status', 'markedAt', 'users.name as markedByName'])
-    .where('sessionId', '=', sessionId)
+    .where('sessionId', '=', session.id)
     .where(
       'userId',
       'in',
@@ -127,14 +129,20 @@ export async function toEntries(
     )
     .execute();
   history.sort(latestFirst);
+  const expected = new Set((await selectExpected(db, session, now).execute()).map(({ userId }) => userId));
   return rows.map(({ id, name, lacksConsent, status, markedAt, markedByName }) => {
-    const replaced = history.find((mark) => mark.userId === id && mark.status !== status);
+    const hers = history.filter((mark) => mark.userId === id);
+    const [replaced] = hers.flatMap(({ status: was, ...mark }) =>
+      was === 'cleared' || was === status ? [] : toMark({ ...mark, status: was }),
+    );
     return {
       id,
       name,
       lacksConsent: Boolean(lacksConsent),
+      expected: expected.has(id),
       mark: status && markedAt !== null ? toMark({ status, markedAt, markedByName }) : null,
-      replaced: replaced ? toMark(replaced) : null,
+      clearedAt: hers[0]?.status === 'cleared' ? toInstant(hers[0].markedAt) : null,
+      replaced: replaced ?? null,
     };
   });
 }

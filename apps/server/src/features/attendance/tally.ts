@@ -38,7 +38,7 @@ export function countClasses(
     .map(({ id }) => ({ id, status: marks.get(id) ?? null }));
 }
 
-export type Tally = Pick<AttendanceRecord, 'attended' | 'counted' | 'missedInARow'>;
+export type Tally = Pick<AttendanceRecord, 'attended' | 'counted' | 'excused' | 'missedInARow'>;
 
 /** The classes are oldest first. */
 export function tallyOf(classes: readonly CountedClass[]): Tally {
@@ -46,12 +46,13 @@ export function tallyOf(classes: readonly CountedClass[]): Tally {
   return {
     attended: came.filter(Boolean).length,
     counted: came.length,
+    excused: classes.length - came.length,
     missedInARow: came.length - 1 - came.lastIndexOf(true),
   };
 }
 
 export function meetsThreshold(
-  { attended, counted }: Omit<Tally, 'missedInARow'>,
+  { attended, counted }: Pick<Tally, 'attended' | 'counted'>,
   threshold: number,
 ): boolean {
   return attended > 0 && attended * 100 >= threshold * counted;

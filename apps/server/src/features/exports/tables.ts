@@ -208,6 +208,7 @@ export const exportTables: Record<ExportKey, ExportTable> = {
     'Missed in a row': 'missedInARow',
     'Drifting away': 'drifting',
     Completed: 'completed',
+    'Program archived early': 'calledOff',
   }),
   'POST /exports/surveys': table('GET /surveys', {
     Title: 'title',

@@ -11,8 +11,8 @@ export const probes: Probes = {
   },
   'POST /sessions/:id/attendance': {
     allowed: ['volunteer', 'staff'],
-    call: ({ sessionId, student }) => ({
-      params: { id: sessionId },
+    call: async ({ server, cohortId, student, volunteer }) => ({
+      params: { id: await server.add.session(cohortId, { startsAt: server.clock.now() }, [volunteer.id]) },
       body: { marks: [{ userId: student.id, status: 'present' }] },
     }),
   },

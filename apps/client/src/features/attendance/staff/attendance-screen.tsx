@@ -34,12 +34,14 @@ const whenEmpty: Record<View, { title: string; message: string }> = {
   },
 };
 
-function Standing({ completed, drifting, ended, counted, attended, threshold }: AttendanceRecord): ReactNode {
+function Standing(record: AttendanceRecord): ReactNode {
+  const { completed, drifting, ended, calledOff, counted, excused, threshold } = record;
   if (completed) return <Badge label="Completed" status="success" />;
   if (drifting) return <Badge label="Drifting" status="danger" />;
-  if (counted === 0) return <Badge label="Not taken" />;
+  if (calledOff) return <Badge label="Archived early" />;
+  if (counted === 0) return <Badge label={excused > 0 ? 'Only excused' : 'None counted'} />;
   if (ended) return <Badge label="Not completed" />;
-  const isOnTrack = (attendancePercent({ attended, counted }) ?? 0) >= threshold;
+  const isOnTrack = (attendancePercent(record) ?? 0) >= threshold;
   return isOnTrack ? (
     <Badge label="On track" status="info" />
   ) : (
@@ -107,6 +109,12 @@ export function AttendanceScreen(): ReactNode {
         ]}
         actions={view === 'completed' ? { width: 140, cell: download } : undefined}
       />
+      {records.data?.some(({ calledOff }) => calledOff) && (
+        <Text variant="small" color="muted">
+          Archived early: the program was archived with sessions still to come, so it gives no certificates,
+          whatever her attendance.
+        </Text>
+      )}
       <Text variant="small" color="muted">
         How it's counted: {attendanceRateDefinition}
       </Text>

@@ -1,0 +1,165 @@
+import type { RosterEntry } from '@finlit/shared/attendance/contract';
+import { isBeforeTheDay, type MarkStatus } from '@finlit/shared/attendance/rules';
+import { countOf } from '@finlit/shared/text/counts';
+import { dayAt } from '@finlit/shared/time/days';
+import { formatDay } from '@finlit/shared/time/format';
+import { useAtomValue } from 'jotai';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { useMe } from '#/api/me';
+import { countMarks, queueMark, type Roster, sendUnsentMarks, unsentMarksAtom } from '#/api/outbox';
+import { useNow } from '#/features/schedule/use-now';
+import { deviceDay } from '#/platform/time-zone';
+import { ask, tell } from '#/ui/ask';
+import { Button } from '#/ui/button';
+import { EmptyNote, EmptyState } from '#/ui/empty-state';
+import { BrandPanel, Figure } from '#/ui/figures';
+import { Row } from '#/ui/layout';
+import { Section } from '#/ui/list';
+import { Notice } from '#/ui/status';
+import { Text } from '#/ui/text';
+import { RosterRow } from './roster-row';
+
+function describeSaving(unsentCount: number, hasMarks: boolean): string {
+  if (unsentCount > 0) return `${countOf(unsentCount, 'mark')} saved on this device, waiting to be sent`;
+  return hasMarks ? 'All marks sent' : 'You can mark students even with no signal';
+}
+
+export function Register({ session, students }: Roster): ReactNode {
+  const me = useMe();
+  const unsent = useAtomValue(unsentMarksAtom).filter(({ sessionId }) => sessionId === session.id);
+  const unsentStatuses = new Map(unsent.map(({ mark }) => [mark.userId, mark.status]));
+  const statusOf = ({ id, mark }: RosterEntry): MarkStatus | null | undefined =>
+    unsentStatuses.has(id) ? unsentStatuses.get(id) : mark?.status;
+  // A roster that an earlier release saved says nothing of who was expected.
+  const later = students.filter(({ expected }) => expected === false && session.cohortName !== null);
+  const listed = students.filter((student) => !later.includes(student));
+  const marked = students.filter(statusOf);
+  const unmarked = listed.filter((student) => student.expected !== false && !statusOf(student));
+  const present = students.filter((student) => statusOf(student) === 'present');
+  const withoutConsent = students.filter(({ lacksConsent }) => lacksConsent).length;
+  // A saved roster opens by the device's clock, and a slow clock cannot close one that the server has opened.
+  const isEarly = isBeforeTheDay(session, useNow()) && !session.open;
+  const openness = isEarly ? 'clearing' : 'marking';
+  const allows = session.cancelled ? 'nothing' : openness;
+
+  async function mark(chosen: RosterEntry[], status: MarkStatus | null): Promise<void> {
+    await Promise.all(
+      chosen.map(({ id, mark, clearedAt }) =>
+        queueMark(me.id, session.id, {
+          userId: id,
+          status,
+          replacesMarkAt: mark?.markedAt ?? clearedAt ?? undefined,
+        }),
+      ),
+    ).catch(() =>
+      tell('This device is out of space', 'Keep the app open until it says that all marks are sent.'),
+    );
+    void sendUnsentMarks();
+  }
+
+  async function clearAll(): Promise<void> {
+    const agreed = await ask({
+      title: `Clear ${countOf(marked.length, 'mark')}?`,
+      message: 'With no marks, attendance was not taken, and this session counts for nobody.',
+      action: 'Clear marks',
+      destructive: true,
+    });
+    if (agreed) await mark(marked, null);
+  }
+
+  const toRow = (student: RosterEntry): ReactNode => (
+    <RosterRow
+      key={student.id}
+      student={student}
+      unsent={unsentStatuses.get(student.id)}
+      allows={allows}
+      onMark={(status) => void mark([student], status)}
+    />
+  );
+
+  return (
+    <>
+      <BrandPanel>
+        <Figure onBrand value={`${present.length} of ${marked.length + unmarked.length}`} label="present" />
+        {session.lessonId && (
+          <Row wrap justify="space-between" gap="md">
+            <Text variant="strong" color="onBrand">
+              Lesson: {session.lessonTitle}
+            </Text>
+            <Button
+              kind="accent"
+              compact
+              icon={BookOpen}
+              label="Open the lesson"
+              href={`/lessons/${session.lessonId}`}
+            />
+          </Row>
+        )}
+        <Text variant="small" color="onBrandMuted" aria-live="polite">
+          {describeSaving(
+            countMarks(unsent),
+            students.some(({ mark, clearedAt }) => mark ?? clearedAt),
+          )}
+        </Text>
+      </BrandPanel>
+      {session.cancelled && (
+        <Notice status="warning" title="This session was cancelled, so its attendance does not count." />
+      )}
+      {allows === 'clearing' && (
+        <Notice
+          title={`You can take attendance from ${formatDay(dayAt(session.startsAt, session.timeZone), 'weekday', deviceDay())}.`}
+        />
+      )}
+      {withoutConsent > 0 && (
+        <Notice status="warning" title={`${countOf(withoutConsent, 'student')} without guardian consent`}>
+          They are flagged below. Check with program staff before they take part.
+        </Notice>
+      )}
+      <Section
+        title="Roster"
+        action={
+          unmarked.length > 0 &&
+          allows === 'marking' && (
+            <Button
+              kind="quiet"
+              compact
+              label={marked.length === 0 ? 'Mark all present' : 'Mark the rest present'}
+              onPress={() => void mark(unmarked, 'present')}
+            />
+          )
+        }
+      >
+        {listed.length === 0 && later.length > 0 && (
+          <EmptyNote>Nobody had a seat yet at this session.</EmptyNote>
+        )}
+        {students.length === 0 && (
+          <EmptyState
+            icon={Users}
+            title="Nobody is on this roster yet"
+            message="Students appear here once they are approved, or have an RSVP."
+          />
+        )}
+        {listed.map(toRow)}
+      </Section>
+      {later.length > 0 && (
+        <Section title="Joined later">
+          <EmptyNote>They had no seat here yet, so this session counts only for those you mark.</EmptyNote>
+          {later.map(toRow)}
+        </Section>
+      )}
+      {students.length > 0 && (
+        <Text variant="small" color="muted">
+          Tap a mark again to clear it. Once anyone is marked, whoever is left unmarked on the roster counts
+          as absent. If two people mark the same student, the later tap stands.
+        </Text>
+      )}
+      {marked.length > 0 && allows !== 'nothing' && (
+        <Row>
+          <Button kind="quiet" compact flush="start" label="Clear all marks" onPress={clearAll} />
+        </Row>
+      )}
+    </>
+  );
+}
