@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { samplePdf } from '../../apps/server/src/testing/pdf';
+import { createWorld } from '../../apps/server/src/testing/world';
 import { startStage } from './stage';
 
 test('staff write a lesson, and a student reads it, answers and finishes', async () => {
@@ -109,4 +110,49 @@ test('an uploaded PDF is drawn and stays readable offline, and a broken one says
   await student.press('Sign out');
   await student.see('Send code');
   expect(await student.page.evaluate(() => caches.has('saved-files'))).toBe(false);
+});
+
+test("a session's lesson picker is in the order of the curriculum", async () => {
+  const { server, device } = await startStage();
+  const { staff, sessionId } = await createWorld(server);
+  const { id: moduleId } = await staff.call('POST /modules', { body: { title: 'Earning' } });
+  const add = (title: string) =>
+    staff.call('POST /lessons', { body: { moduleId, title, body: 'Read this.' } });
+  await add('Pay: taxes');
+  await staff.call('POST /lessons/:id/move', {
+    params: { id: (await add('Pay: wages')).id },
+    body: { direction: 'up' },
+  });
+  const desk = await device(staff);
+  await desk.open(`/sessions/${sessionId}`);
+  await desk.press('Edit');
+  await desk.page.locator('[aria-label^="Lesson: "]').click();
+  await desk.see('Pay: taxes');
+  expect(await desk.page.getByText(/^Pay: /).allInnerTexts()).toEqual(['Pay: wages', 'Pay: taxes']);
+});
+
+test('the forms of a resource and of a lesson name the PDF that was uploaded earlier', async () => {
+  const { server, device } = await startStage();
+  const [staff, student] = [await server.add.person('staff'), await server.add.person('student')];
+  const desk = await device(staff);
+  await desk.open('/console/resources');
+  await desk.press('Add resource');
+  await desk.type('Title', 'Worksheet');
+  const [chooser] = await Promise.all([desk.page.waitForEvent('filechooser'), desk.press('Upload a PDF')]);
+  await chooser.setFiles({
+    name: 'Budget é.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.from(samplePdf),
+  });
+  await desk.see('Uploaded Budget é.pdf');
+  await desk.press('Save resource');
+  await desk.press('Worksheet');
+  await desk.see('Budget é.pdf is attached');
+
+  const [{ fileKey, fileName }] = (await student.call('GET /resources')).items;
+  expect(fileName).toBeNull();
+  const { id: moduleId } = await staff.call('POST /modules', { body: { title: 'Earning' } });
+  const { id } = await staff.call('POST /lessons', { body: { moduleId, title: 'Pay', fileKey } });
+  await desk.open(`/console/curriculum/${id}`);
+  await desk.see('Budget é.pdf is attached');
 });

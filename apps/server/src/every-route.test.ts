@@ -1,10 +1,12 @@
 import { contract } from '@finlit/shared/api/contract';
 import { toHttpRequest } from '@finlit/shared/api/request';
+import { checkInput } from '@finlit/shared/input/check';
 import { limits } from '@finlit/shared/limits';
 import { minute } from '@finlit/shared/time/units';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { startHarness } from './testing/harness';
 import { loadProbeFiles } from './testing/probe';
+import { holds, prepareValues, variants, writeOnlyFields } from './testing/round-trip';
 import { awkwardText, spoil, unknownId } from './testing/spoil';
 import { watchTables } from './testing/table-state';
 import { createWorld } from './testing/world';
@@ -36,6 +38,7 @@ async function prepare(key) {
   // A wrong sign-in code has to be counted.
   const withoutCounts = ({ signInCodes: _, ...rest }) => rest;
   return {
+    world,
     server: world.server,
     url: world.server.url,
     caller: world[persona],
@@ -219,4 +222,53 @@ test.each(changesOpenToStaff)('%s is found in the log under everyone whose rows 
         altered.join('\n'),
       ).not.toEqual([]);
   }
+});
+
+const saves = keys.filter(
+  (key) => contract[key].body && (contract[key].creates || /^(PUT|PATCH) /.test(key)),
+);
+
+test.each(saves)('%s gives back every field that it accepts', async (key) => {
+  const { world, caller, sound, tables } = await prepare(key);
+  const valuesFor = await prepareValues(world);
+  const prepared = await tables.read();
+  const { body: schema, creates } = contract[key];
+  const variant = variants[key]?.(world);
+  const calls = [
+    sound,
+    ...(variant ? [{ ...sound, ...variant, body: { ...sound.body, ...variant.body } }] : []),
+  ];
+
+  /** The answer, and the record read afresh where it can be. Null if it is refused. */
+  async function save({ caller: saver = caller, ...call }, name, value) {
+    const body = { ...call.body, [name]: value };
+    if (!checkInput(schema, body).ok) return null;
+    const reply = await saver.send(key, { ...call, body });
+    if (reply.status >= 300) return null;
+    const read = key.replace(/^\w+/, 'GET') + (creates ? '/:id' : '');
+    const params = creates ? { id: reply.body.id } : call.params;
+    const again = contract[read] && (await saver.send(read, { params })).body;
+    await tables.restore(prepared);
+    return [reply.body, again];
+  }
+
+  /** What would be there anyway proves nothing, unless every other value is refused. */
+  async function comesBack(name, field) {
+    const outcomes = new Set();
+    for (const call of calls) {
+      const without = await save(call, name, undefined);
+      for (const value of [call.body[name], ...valuesFor(name, field)].filter((one) => one !== undefined)) {
+        const answer = await save(call, name, value);
+        if (holds(answer, name, value) && !holds(without, name, value)) return true;
+        if (answer) outcomes.add(holds(answer, name, value) ? 'as it was' : 'lost');
+      }
+    }
+    return outcomes.has('as it was') && !outcomes.has('lost');
+  }
+
+  const lost = [];
+  for (const [name, field] of Object.entries(schema.describe().keys)) {
+    if (name !== 'version' && !(await comesBack(name, field))) lost.push(name);
+  }
+  expect(lost.sort()).toEqual(Object.keys(writeOnlyFields[key] ?? {}).sort());
 });

@@ -23,6 +23,7 @@ import {
   type Stage,
   stages,
 } from './names';
+import { fits } from './rules';
 
 export const Posting = Type.Object({
   id: Id,
@@ -52,7 +53,9 @@ export type Posting = Static<typeof Posting>;
 /** A posting with the reader's own standing toward it. */
 export const PostingForMe = Type.Object({
   ...Posting.properties,
+  /** She is known to fit its grades and ages. */
   openToMe: Flag,
+  fit: OneOf(fits),
   stage: Nullable(OneOf(stages)),
   remindAt: Nullable(Instant),
 });
@@ -60,6 +63,12 @@ export type PostingForMe = Static<typeof PostingForMe>;
 
 export const ManagedPosting = Type.Object({ ...Posting.properties, suggestedByName: Nullable(Text) });
 export type ManagedPosting = Static<typeof ManagedPosting>;
+
+const SavedPosting = Type.Object({
+  ...Posting.properties,
+  /** It is in Careers. One whose deadline has passed can be saved, and is not. */
+  listed: Flag,
+});
 
 export interface PostingFilters {
   /** The reader's. The default is the organization's. */
@@ -79,6 +88,7 @@ const filters = {
   search: field.search,
   type: field.choice('Type', postingTypes),
 };
+const inZone = Joi.object<Pick<PostingFilters, 'timeZone'>>({ timeZone: filters.timeZone });
 const selection = Joi.object<{ ids: string[] }>({ ids: field.ids('Postings').min(1).required() });
 
 export const careersContract = {
@@ -101,13 +111,34 @@ export const careersContract = {
     }),
     response: Page(ManagedPosting),
   },
-  'POST /postings': { summary: 'Add a posting', body: postingInput, response: Posting, creates: true },
-  'PATCH /postings/:id': { summary: 'Edit a posting', body: postingChanges, response: Posting },
-  'DELETE /postings/:id': { summary: 'Delete a posting' },
-  'POST /postings/delete': { summary: 'Delete several postings', body: selection, response: BulkResult },
-  'POST /postings/:id/publish': { summary: 'Publish a suggested posting', response: Posting },
+  'POST /postings': {
+    summary: 'Add a posting',
+    query: inZone,
+    body: postingInput,
+    response: SavedPosting,
+    creates: true,
+  },
+  'PATCH /postings/:id': {
+    summary: 'Edit a posting',
+    query: inZone,
+    body: postingChanges,
+    response: SavedPosting,
+  },
+  'DELETE /postings/:id': { summary: 'Delete a posting', previews: true },
+  'POST /postings/delete': {
+    summary: 'Delete several postings',
+    previews: true,
+    body: selection,
+    response: BulkResult,
+  },
+  'POST /postings/:id/publish': {
+    summary: 'Publish a suggested posting',
+    query: inZone,
+    response: SavedPosting,
+  },
   'POST /me/suggested-postings': {
     summary: 'Suggest a posting',
+    query: inZone,
     body: postingInput,
     response: Posting,
     creates: true,

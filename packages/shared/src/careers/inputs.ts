@@ -36,7 +36,7 @@ const fields = {
   maxGrade: grade('Highest grade'),
   minAge: age('Youngest age'),
   maxAge: age('Oldest age'),
-};
+} satisfies field.FieldsOf<PostingInput>;
 
 export const postingInput = Joi.object<PostingInput>(fields).fork(
   ['title', 'employer', 'location', 'type', 'applyUrl'],

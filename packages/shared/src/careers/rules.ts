@@ -18,9 +18,10 @@ interface Profile {
   birthMonth: string | null;
 }
 
-/** From July, she counts as being in the grade that she is about to start. */
-function gradeOf({ role, gradYear }: Profile, today: string): number | null {
-  if (gradYear === null) return role === 'student' ? null : afterHighSchool;
+/** From July, she counts as being in the grade that she is about to start. With no year, only an adult's is known. */
+function gradeOf({ role, gradYear }: Profile, age: number | null, today: string): number | null {
+  const isAdult = role === 'volunteer' || role === 'staff' || (role === 'alumna' && (age ?? 0) >= 18);
+  if (gradYear === null) return isAdult ? afterHighSchool : null;
   const schoolYearEnds = Number(today.slice(0, 4)) + (today.slice(5) >= '07' ? 1 : 0);
   return Math.min(afterHighSchool, 12 - (gradYear - schoolYearEnds));
 }
@@ -33,15 +34,26 @@ function ageOf({ birthMonth }: Profile, now: number): number | null {
 }
 
 export function toApplicant(profile: Profile, now: number): Applicant {
-  return { grade: gradeOf(profile, dayAt(now, 'UTC')), age: ageOf(profile, now) };
+  const age = ageOf(profile, now);
+  return { grade: gradeOf(profile, age, dayAt(now, 'UTC')), age };
 }
 
-const isWithin = (value: number | null, min: number | null, max: number | null): boolean =>
-  value === null || (value >= (min ?? value) && value <= (max ?? value));
+export const fits = ['fits', 'outside', 'unknown'] as const;
+export type Fit = (typeof fits)[number];
 
-/** What is not known about her rules nothing out. */
-export function isOpenTo({ grade, age }: Applicant, posting: Eligibility): boolean {
-  return isWithin(grade, posting.minGrade, posting.maxGrade) && isWithin(age, posting.minAge, posting.maxAge);
+function fitOfRange(value: number | null, min: number | null, max: number | null): Fit {
+  if (min === null && max === null) return 'fits';
+  if (value === null) return 'unknown';
+  return value >= (min ?? value) && value <= (max ?? value) ? 'fits' : 'outside';
+}
+
+/** A limit on something that is not known about her is no match, and does not rule her out either. */
+export function fitOf({ grade, age }: Applicant, { minGrade, maxGrade, minAge, maxAge }: Eligibility): Fit {
+  const both = [
+    fitOfRange(grade, minGrade, maxGrade === afterHighSchool ? null : maxGrade),
+    fitOfRange(age, minAge, maxAge),
+  ];
+  return (['outside', 'unknown'] as const).find((fit) => both.includes(fit)) ?? 'fits';
 }
 
 /** A message for each range that runs backwards. */

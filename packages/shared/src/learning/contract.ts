@@ -61,6 +61,8 @@ export const LessonDraft = Type.Object({
   ...content,
   facilitatorNotes: Text,
   questions: Type.Array(Type.Object({ ...asked, ...key })),
+  /** What its upload was called, if that is known. */
+  fileName: Nullable(Text),
   /** How many people have progress in it. */
   readers: Count,
   version: Count,

@@ -8,7 +8,10 @@ export interface ModuleInput {
   summary?: string;
 }
 
-const moduleFields = { title: field.line('Title'), summary: field.line('Summary').allow('') };
+const moduleFields = {
+  title: field.line('Title'),
+  summary: field.line('Summary').allow(''),
+} satisfies field.FieldsOf<ModuleInput>;
 
 export const moduleInput = Joi.object<ModuleInput>({ ...moduleFields, title: moduleFields.title.required() });
 export const moduleChanges = Joi.object<Partial<ModuleInput> & { version?: number }>({
@@ -75,7 +78,7 @@ const lessonFields = {
     .max(lessonLimits.questions)
     .label('Questions')
     .messages({ 'array.max': 'A lesson can have at most {#limit} questions.' }),
-};
+} satisfies field.FieldsOf<LessonInput>;
 
 export const lessonInput = Joi.object<LessonInput>(lessonFields).fork(['moduleId', 'title'], (key) =>
   key.required(),

@@ -3,7 +3,7 @@ import Joi from 'joi';
 import { BulkResult, Count, type Endpoints, Id, Instant, Nullable, OneOf, Page, Text } from '../api/endpoint';
 import * as field from '../input/fields';
 import { type Role, roles } from '../people/roles';
-import { resourceChanges, resourceInput } from './inputs';
+import { resourceChanges, resourceInput, uploadQuery } from './inputs';
 import { fileTypes, toTopic } from './names';
 
 export const Resource = Type.Object({
@@ -20,7 +20,12 @@ export const Resource = Type.Object({
 });
 export type Resource = Static<typeof Resource>;
 
-export const ListedResource = Type.Object({ ...Resource.properties, sessionTitle: Nullable(Text) });
+export const ListedResource = Type.Object({
+  ...Resource.properties,
+  sessionTitle: Nullable(Text),
+  /** For staff: what its upload was called, if that is known. */
+  fileName: Nullable(Text),
+});
 export type ListedResource = Static<typeof ListedResource>;
 
 export interface ResourceFilters {
@@ -56,6 +61,7 @@ export const resourcesContract = {
   },
   'POST /uploads': {
     summary: 'Upload a PDF for a resource or a lesson',
+    query: uploadQuery,
     upload: 'application/pdf',
     response: Type.Object({ fileKey: Id }),
     creates: true,

@@ -14,6 +14,8 @@ export const sourceFields = {
   fileKey: field.clearable(field.id('PDF')),
 };
 
+export const uploadQuery = Joi.object<{ fileName?: string }>({ fileName: field.line('File name') });
+
 export interface ResourceInput extends Source {
   title: string;
   fileType?: FileType;
@@ -31,7 +33,7 @@ const fields = {
   topic: field.line('Topic', 64).custom(toTopic),
   roles: field.roleList('Who can see it'),
   sessionId: field.clearable(field.id('Session')),
-};
+} satisfies field.FieldsOf<ResourceInput>;
 
 export const resourceInput = Joi.object<ResourceInput>(fields).fork(['title', 'roles'], (key) =>
   key.required(),

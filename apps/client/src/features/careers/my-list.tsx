@@ -14,11 +14,7 @@ const furthestFirst = [...stages].reverse();
 export function MyList(): ReactNode {
   const saved = useList('GET /me/saved-postings', {}, { keepOffline: true });
   const empty = (
-    <EmptyState
-      icon={Bookmark}
-      title="Nothing saved yet"
-      message="Save an opening to track it here and get a reminder before it closes."
-    />
+    <EmptyState icon={Bookmark} title="Nothing saved yet" message="Save an opening to track it here." />
   );
   return (
     <>

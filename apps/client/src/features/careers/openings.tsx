@@ -13,6 +13,7 @@ import { Row, Stack } from '#/ui/layout';
 import { Section } from '#/ui/list';
 import { QueryView } from '#/ui/query-view';
 import { SearchBox } from '#/ui/search-box';
+import { Notice } from '#/ui/status';
 import { space } from '#/ui/theme';
 import { PostingRow } from './posting-parts';
 import { openings } from './queries';
@@ -26,7 +27,8 @@ const switches = [
 ] as const;
 
 export function Openings(): ReactNode {
-  const isStaff = useMe().role === 'staff';
+  const { role, gradYear } = useMe();
+  const isStaff = role === 'staff';
   const [filters, setFilters] = useState<SeekerFilters>({});
   const change = (changes: SeekerFilters): void => setFilters((others) => ({ ...others, ...changes }));
   const isFiltered = Object.values(filters).some(Boolean);
@@ -61,6 +63,9 @@ export function Openings(): ReactNode {
           ))}
         </Row>
       </Row>
+      {filters.openToMe && role === 'student' && gradYear === null && (
+        <Notice>We don't know your graduation year, so openings for certain grades are left out.</Notice>
+      )}
       <QueryView query={open} empty={empty}>
         {(postings) => (
           <Section title="By deadline">

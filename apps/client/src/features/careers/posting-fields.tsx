@@ -1,7 +1,8 @@
 import type { PostingInput } from '@finlit/shared/careers/inputs';
 import { postingTypeNames } from '@finlit/shared/careers/names';
-import { afterHighSchool, firstGrade } from '@finlit/shared/careers/rules';
+import { afterHighSchool, firstGrade, isPastDeadline } from '@finlit/shared/careers/rules';
 import type { ReactNode } from 'react';
+import { deviceDay } from '#/platform/time-zone';
 import { optionsOf } from '#/ui/chips';
 import { ChoiceField } from '#/ui/form/choice-fields';
 import { DateField } from '#/ui/form/date-field';
@@ -43,12 +44,35 @@ const gradeOptions = [
   { value: String(afterHighSchool), label: 'After high school' },
 ];
 
-export function PostingFields({
-  form,
-}: {
-  form: Pick<Form<PostingInput>, 'field' | 'set' | 'values'>;
-}): ReactNode {
+type PostingForm = Pick<Form<PostingInput>, 'field' | 'set' | 'values'>;
+
+export function DeadlineFields({ form, error }: { form: PostingForm; error?: string }): ReactNode {
   const isRolling = form.values.deadline === null;
+  const hasPassed = isPastDeadline(form.values.deadline || null, deviceDay());
+  return (
+    <>
+      <Toggle
+        label="Rolling, with no set closing date"
+        value={isRolling}
+        onChange={(rolling) => form.set('deadline', rolling ? null : '')}
+      />
+      {!isRolling && (
+        <DateField
+          {...form.field('deadline')}
+          {...(error && { error })}
+          label="Deadline"
+          hint={
+            hasPassed
+              ? 'This day has passed, so the posting will not be listed.'
+              : 'It stays listed through the end of this day.'
+          }
+        />
+      )}
+    </>
+  );
+}
+
+export function PostingFields({ form }: { form: PostingForm }): ReactNode {
   const gradeField = (name: 'minGrade' | 'maxGrade', label: string): ReactNode => (
     <SelectField
       {...form.field(name)}
@@ -66,18 +90,7 @@ export function PostingFields({
       </FieldRow>
       <ChoiceField {...form.field('type')} label="Type" options={optionsOf(postingTypeNames)} />
       <TextField {...form.field('applyUrl')} label="Application link" kind="link" />
-      <Toggle
-        label="Rolling, with no set closing date"
-        value={isRolling}
-        onChange={(rolling) => form.set('deadline', rolling ? null : '')}
-      />
-      {!isRolling && (
-        <DateField
-          {...form.field('deadline')}
-          label="Deadline"
-          hint="It stays listed through the end of this day."
-        />
-      )}
+      <DeadlineFields form={form} />
       <ChoiceField
         label="Pay"
         options={payOptions}

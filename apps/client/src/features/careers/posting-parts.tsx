@@ -21,7 +21,7 @@ export function describePay({ paid }: Pick<Posting, 'paid'>): string | null {
 
 /** What she must know at a glance: that it is gone, or is about to be. */
 function warningFor({ deadline, removed, suggested }: Posting): ReactNode {
-  if (removed) return <Badge label="No longer listed" />;
+  if (removed) return <Badge label={suggested ? 'Not published' : 'No longer listed'} />;
   if (suggested) return <Badge label="Waiting for staff" status="warning" />;
   if (isPastDeadline(deadline, deviceDay())) return <Badge label="Closed" />;
   if (deadline === null || daysBetween(deviceDay(), deadline) > 7) return null;

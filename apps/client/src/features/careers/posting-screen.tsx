@@ -1,6 +1,6 @@
 import type { PostingForMe } from '@finlit/shared/careers/contract';
 import { postingTypeNames } from '@finlit/shared/careers/names';
-import { describeDue, describeEligibility, isPastDeadline } from '@finlit/shared/careers/rules';
+import { describeDue, describeEligibility, type Fit, isPastDeadline } from '@finlit/shared/careers/rules';
 import { formatDay } from '@finlit/shared/time/format';
 import { useLocalSearchParams } from 'expo-router';
 import ExternalLink from 'lucide-react-native/icons/external-link';
@@ -18,12 +18,21 @@ import { QueryView } from '#/ui/query-view';
 import { Screen } from '#/ui/screen';
 import { Badge, Notice } from '#/ui/status';
 import { Text } from '#/ui/text';
+import type { Status } from '#/ui/theme';
 import { describePay } from './posting-parts';
 import { Progress } from './progress';
 import { openings } from './queries';
 import { SaveButton } from './save-button';
 
-function headline({ deadline, removed }: PostingForMe): { value: string; label: string } {
+const fitBadges: Record<Fit, { label: string; status: Status }> = {
+  fits: { label: 'Fits your grade and age', status: 'success' },
+  outside: { label: 'Outside your grade or age', status: 'warning' },
+  unknown: { label: 'Check that this fits you', status: 'neutral' },
+};
+
+function headline({ deadline, removed, suggested }: PostingForMe): { value: string; label: string } {
+  if (removed && suggested)
+    return { value: 'Not published', label: 'Staff decided not to list your suggestion.' };
   if (removed) return { value: 'Removed', label: 'Staff have taken this posting down.' };
   if (deadline === null) return { value: 'Rolling', label: 'There is no set deadline, so sooner is better.' };
   if (isPastDeadline(deadline, deviceDay()))
@@ -35,11 +44,13 @@ function headline({ deadline, removed }: PostingForMe): { value: string; label: 
 }
 
 function Details({ posting }: { posting: PostingForMe }): ReactNode {
-  const { applyUrl, deadline, description, location, openToMe, remote, stage, suggested, type } = posting;
+  const { applyUrl, deadline, description, location, fit, remote, removed, stage, suggested, type } = posting;
   const eligibility = describeEligibility(posting);
   return (
     <>
-      {suggested && <Notice status="warning">This suggestion is waiting for staff to publish it.</Notice>}
+      {suggested && !removed && (
+        <Notice status="warning">This suggestion is waiting for staff to publish it.</Notice>
+      )}
       <BrandPanel>
         <Figure onBrand {...headline(posting)} />
         <Row wrap>
@@ -51,7 +62,7 @@ function Details({ posting }: { posting: PostingForMe }): ReactNode {
             disabled={!applyUrl || isPastDeadline(deadline, deviceDay())}
             onPress={() => applyUrl && Linking.openURL(applyUrl)}
           />
-          {!suggested && <SaveButton posting={posting} kind="onBrand" />}
+          {!suggested && (stage || !removed) && <SaveButton posting={posting} kind="onBrand" />}
         </Row>
       </BrandPanel>
       {stage && <Progress {...posting} stage={stage} />}
@@ -61,19 +72,14 @@ function Details({ posting }: { posting: PostingForMe }): ReactNode {
         <Fact label="Pay">{describePay(posting) ?? 'Not stated'}</Fact>
         <Fact label="Open to">
           <Text>{eligibility.join(' · ') || 'Any grade or age'}</Text>
-          {eligibility.length > 0 && (
-            <Badge
-              label={openToMe ? 'Fits your grade and age' : 'Outside your grade or age'}
-              status={openToMe ? 'success' : 'warning'}
-            />
-          )}
+          {eligibility.length > 0 && <Badge {...fitBadges[fit ?? 'unknown']} />}
         </Fact>
         {applyUrl && <Fact label="Apply at">{applyUrl.split(/[/?#\\]/)[2]}</Fact>}
       </Section>
       {description && (
         <Section title="About the role" padded>
           {/* Staff have yet to vouch for a suggestion, and may have removed a posting for its links. */}
-          {suggested || posting.removed ? (
+          {suggested || removed ? (
             <Text selectable>{description}</Text>
           ) : (
             <LinkedText>{description}</LinkedText>

@@ -1,6 +1,7 @@
 import { postingInput } from '@finlit/shared/careers/inputs';
 import type { ReactNode } from 'react';
 import { useWrite } from '#/api/hooks';
+import { deviceTimeZone } from '#/platform/time-zone';
 import { toast } from '#/platform/toast';
 import { FormFailure, SubmitButton } from '#/ui/form/form-parts';
 import { useForm } from '#/ui/form/use-form';
@@ -16,7 +17,7 @@ export function SuggestScreen(): ReactNode {
     schema: postingInput,
     initial: blankPosting,
     async onSubmit(body) {
-      await suggest({ body });
+      await suggest({ body, query: { timeZone: deviceTimeZone() } });
       toast('Sent to staff. Thank you!');
       goBack(back);
     },

@@ -83,6 +83,27 @@ describe('the list', () => {
     const { items } = await student.call('GET /postings');
     expect(items.filter(({ openToMe }) => openToMe).map(({ title }) => title)).toEqual(open);
   });
+
+  test.each(['student', 'alumna'] as const)(
+    'a limit on the unknown grade of a 14-year-old %s is no match',
+    async (role) => {
+      const { server, post } = await start();
+      const girl = await server.add.person(role, { gradYear: null, birthMonth: '2012-05' });
+      await post({ title: 'After high school', minGrade: 13 });
+      await post({ title: 'Any grade', maxGrade: 13, minAge: 14 });
+      await post({ title: 'For adults', minGrade: 13, minAge: 18 });
+      const list = async (query = {}) =>
+        (await girl.call('GET /postings', { query })).items.map(
+          ({ title, fit, openToMe }) => `${title}: ${fit}, ${openToMe}`,
+        );
+      expect((await list()).sort()).toEqual([
+        'After high school: unknown, false',
+        'Any grade: fits, true',
+        'For adults: outside, false',
+      ]);
+      expect(await list({ openToMe: true })).toEqual(['Any grade: fits, true']);
+    },
+  );
 });
 
 describe('editing', () => {
@@ -164,6 +185,16 @@ describe('tracking', () => {
     expect(await noticesAt('2027-01-17T09:00:00-08:00')).toHaveLength(2);
   });
 
+  test('saving it again after its reminder brings the reminder that she is then promised', async () => {
+    const { student, post, save, noticesAt } = await start();
+    const params = await post({ deadline: '2027-01-15' });
+    await save(params);
+    expect(await noticesAt('2027-01-12T09:00:00-08:00')).toHaveLength(1);
+    await student.call('DELETE /me/saved-postings/:id', { params });
+    const { remindAt } = await save(params);
+    expect((await noticesAt(String(remindAt)))[0]).toBe('A posting you saved closes tomorrow');
+  });
+
   test('no reminder goes out once she has applied, the posting is deleted, or the deadline has passed', async () => {
     const { staff, student, post, save, noticesAt } = await start();
     const applied = await post({ deadline: '2027-01-18' });
@@ -176,6 +207,38 @@ describe('tracking', () => {
 });
 
 describe('suggestions', () => {
+  test('one whose deadline has passed is refused at the date, while staff can still save such a posting', async () => {
+    const { server, staff, noticesAt } = await start();
+    const alumna = await server.add.person('alumna');
+    const body = { ...samplePosting, deadline: '2027-01-11' };
+    const params = { id: (await alumna.call('POST /me/suggested-postings', { body })).id };
+    server.clock.set('2027-01-12T01:00:00-05:00');
+    for (const reply of [
+      await staff.send('POST /postings/:id/publish', { params }),
+      await alumna.send('POST /me/suggested-postings', { body }),
+    ])
+      expect(reply.body.fields).toEqual({
+        deadline: expect.stringContaining('January 11, 2027, has passed'),
+      });
+    expect(await noticesAt('2027-01-12T01:01:00-05:00', alumna)).toEqual([]);
+    expect((await staff.call('POST /postings', { body })).listed).toBe(false);
+    const query = { timeZone: losAngeles };
+    expect((await staff.call('POST /postings/:id/publish', { params, query })).listed).toBe(true);
+  });
+
+  test('a deleted one stays in her list without its link, she is told, and nobody else can open it', async () => {
+    const { server, staff, student, noticesAt } = await start();
+    const alumna = await server.add.person('alumna');
+    const params = { id: (await alumna.call('POST /me/suggested-postings', { body: samplePosting })).id };
+    await staff.call('DELETE /postings/:id', { params });
+    expect(await noticesAt('2027-01-11T16:00:00Z', alumna)).toEqual(["Your suggestion wasn't published"]);
+    const declined = { suggested: true, removed: true, applyUrl: null };
+    expect((await alumna.call('GET /me/suggested-postings')).items).toMatchObject([declined]);
+    expect(await alumna.call('GET /postings/:id', { params })).toMatchObject(declined);
+    for (const other of [student, staff])
+      expect((await other.send('GET /postings/:id', { params })).status).toBe(404);
+  });
+
   test('one stays hidden until staff publish it, and its author is told once', async () => {
     const { server, staff, student, titles, noticesAt } = await start();
     const alumna = await server.add.person('alumna');

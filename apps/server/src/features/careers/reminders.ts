@@ -46,13 +46,14 @@ export async function rescheduleReminders(
 async function remindNextGroup(work: Work): Promise<boolean> {
   const { tx, now } = work;
   const due = tx.selectFrom('savedPostings').where('remindAt', '<=', now);
-  const group = await due.select(['postingId', 'timeZone']).limit(1).executeTakeFirst();
+  const group = await due.select(['postingId', 'timeZone', 'remindAt']).limit(1).executeTakeFirst();
   if (!group) return false;
-  const { postingId, timeZone } = group;
+  const { postingId, timeZone, remindAt } = group;
   const saves = await due
     .select(['userId', 'stage'])
     .where('postingId', '=', postingId)
     .where('timeZone', '=', timeZone)
+    .where('remindAt', '=', remindAt)
     .limit(batchSize)
     .execute();
   await tx
@@ -82,7 +83,8 @@ async function remindNextGroup(work: Work): Promise<boolean> {
     body: `${posting.title} at ${posting.employer}`,
     targetType: 'posting',
     targetId: postingId,
-    uniqueKey: `deadline:${postingId}:${posting.deadline}`,
+    // Each moment was promised to her, also one that comes of saving it again.
+    uniqueKey: `deadline:${postingId}:${remindAt}`,
     expiresAt: momentAt(addDays(posting.deadline, 1), '00:00', timeZone),
   });
   return true;

@@ -5,7 +5,6 @@ import { suggestPosting } from './service';
 import {
   matchesFilters,
   readApplicant,
-  selectPostings,
   selectSaved,
   selectWithTracking,
   todayFor,
@@ -64,14 +63,15 @@ export const careerRoutes = [
   route('POST /me/suggested-postings', {
     access: suggesters,
     policy: (_, { viewer }) => viewer.verified,
-    handle: (_, { viewer, body, write }) => write((work) => suggestPosting(work, viewer.id, body)),
+    handle: (_, { viewer, query, body, write }) =>
+      write(async (work) => suggestPosting(work, viewer.id, body, await todayFor(work.tx, query, work.now))),
   }),
 
   route('GET /me/suggested-postings', {
     access: suggesters,
     handle: ({ db }, { viewer, query }) =>
       readPage(
-        selectPostings(db).where('suggestedBy', '=', viewer.id),
+        db.selectFrom('postings').selectAll().where('suggestedBy', '=', viewer.id),
         query,
         { by: 'createdAt', id: 'id', descending: true },
         toPosting,

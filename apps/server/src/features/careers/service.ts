@@ -1,8 +1,13 @@
 import type { Posting } from '@finlit/shared/careers/contract';
 import type { PostingChanges, PostingInput } from '@finlit/shared/careers/inputs';
 import { mostWaitingSuggestions } from '@finlit/shared/careers/names';
-import { backwardRanges, type Eligibility } from '@finlit/shared/careers/rules';
+import { backwardRanges, type Eligibility, isPastDeadline } from '@finlit/shared/careers/rules';
+import { countOf } from '@finlit/shared/text/counts';
+import { formatDay } from '@finlit/shared/time/format';
 import { type Insertable, sql } from 'kysely';
+import { asColumns } from '../../db/columns';
+import { forUpdate } from '../../db/dialect';
+import type { Consequence } from '../../db/effects';
 import { searchColumn } from '../../db/search';
 import type { PostingsTable } from '../../db/tables/careers';
 import { newId } from '../../db/tokens';
@@ -17,6 +22,12 @@ import { type PostingRow, readPostingRow, selectPostings, toPosting } from './st
 
 const afterEveryDeadline = '9999-12-31';
 
+const isNotPublished: Consequence = {
+  code: 'suggestion-not-published',
+  say: (count) =>
+    `${countOf(count, 'suggestion shows', 'suggestions show')} as not published to whoever sent it.`,
+};
+
 function checkRanges(posting: Partial<Eligibility>): void {
   const problems = backwardRanges(posting);
   if (Object.keys(problems).length > 0) throw badFields(problems);
@@ -25,37 +36,31 @@ function checkRanges(posting: Partial<Eligibility>): void {
 /** Every column that follows from what staff type. Fields that are left out take their defaults. */
 function toColumns(input: PostingInput): Omit<Insertable<PostingsTable>, 'id' | 'createdAt'> {
   checkRanges(input);
-  const {
-    title,
-    employer,
-    location,
-    type,
-    applyUrl,
-    deadline = null,
-    description = null,
-    paid = null,
-    remote = false,
-  } = input;
-  const { minGrade = null, maxGrade = null, minAge = null, maxAge = null } = input;
+  const { deadline = null, paid = null, remote = false, ...plain } = input;
   return {
-    ...{
-      title,
-      employer,
-      location,
-      type,
-      applyUrl,
-      deadline,
-      description,
-      minGrade,
-      maxGrade,
-      minAge,
-      maxAge,
-    },
+    ...asColumns('postings', plain),
+    deadline,
     paid: paid === null ? null : toBit(paid),
     remote: toBit(remote),
     listedThrough: deadline ?? afterEveryDeadline,
-    searchText: searchColumn(title, employer, location),
+    searchText: searchColumn(plain.title, plain.employer, plain.location),
   };
+}
+
+/** A stored posting as it would be typed, with these changes. */
+function withChanges(row: PostingRow, changes: Partial<PostingInput>): PostingInput {
+  const { id, listedThrough, suggested, suggestedBy, searchText, archivedAt, version, createdAt, ...typed } =
+    row;
+  const { paid, remote } = toPosting(row);
+  const given = Object.entries(changes).filter(([, value]) => value !== undefined);
+  return { ...typed, paid, remote, ...Object.fromEntries(given) };
+}
+
+function refusePastDeadline(deadline: string | null | undefined, today: string): void {
+  if (deadline && isPastDeadline(deadline, today))
+    throw badFields({
+      deadline: `The deadline, ${formatDay(deadline)}, has passed, so it would not be listed. Choose a later one.`,
+    });
 }
 
 /** Adds any number of postings in a few statements, and gives their ids in order. With `suggestedBy`, they wait for staff. */
@@ -80,7 +85,13 @@ export async function createPosting(work: Work, input: PostingInput, suggestedBy
   return toPosting(await readPostingRow(work.tx, id));
 }
 
-export async function suggestPosting(work: Work, userId: string, input: PostingInput): Promise<Posting> {
+export async function suggestPosting(
+  work: Work,
+  userId: string,
+  input: PostingInput,
+  today: string,
+): Promise<Posting> {
+  refusePastDeadline(input.deadline, today);
   const waiting = await selectPostings(work.tx)
     .where('suggestedBy', '=', userId)
     .where('suggested', '=', 1)
@@ -100,8 +111,7 @@ export async function updatePosting(
   // This takes the row's lock, so the changes are merged with its newest state.
   await updateVersioned(work, 'postings', { id, version, thing: 'posting' }, {});
   const before = await readPostingRow(work.tx, id);
-  const given = Object.fromEntries(Object.entries(changes).filter(([, value]) => value !== undefined));
-  const after = toColumns({ ...toPosting(before), applyUrl: before.applyUrl, ...given });
+  const after = toColumns(withChanges(before, changes));
   await work.tx.updateTable('postings').set(after).where('id', '=', id).execute();
   if (after.deadline !== before.deadline) await rescheduleReminders(work, id, after.deadline ?? null);
   return toPosting(await readPostingRow(work.tx, id));
@@ -109,14 +119,16 @@ export async function updatePosting(
 
 export interface PostingUpdate {
   before: PostingRow;
-  after: PostingInput;
+  changes: Partial<PostingInput>;
 }
 
 /** Changes many postings in a few statements. Only the columns that differ are written. */
 export async function updatePostings(work: Work, updates: readonly PostingUpdate[]): Promise<void> {
-  const rows = updates.map(({ before, after }) => ({
+  const rows = updates.map(({ before, changes }) => ({
     ...Object.fromEntries(
-      Object.entries(toColumns(after)).filter(([name, value]) => value !== before[name as keyof PostingRow]),
+      Object.entries(toColumns(withChanges(before, changes))).filter(
+        ([name, value]) => value !== before[name as keyof PostingRow],
+      ),
     ),
     id: before.id,
     version: before.version + 1,
@@ -135,7 +147,7 @@ export async function updatePostings(work: Work, updates: readonly PostingUpdate
 }
 
 /** Publishing twice changes nothing. */
-export async function publishPosting(work: Work, id: string): Promise<Posting> {
+export async function publishPosting(work: Work, id: string, today: string): Promise<Posting> {
   const { numUpdatedRows } = await work.tx
     .updateTable('postings')
     .set({ suggested: 0 })
@@ -143,6 +155,7 @@ export async function publishPosting(work: Work, id: string): Promise<Posting> {
     .where('suggested', '=', 1)
     .executeTakeFirst();
   const row = await readPostingRow(work.tx, id);
+  if (numUpdatedRows > 0) refusePastDeadline(row.deadline, today);
   if (numUpdatedRows > 0 && row.suggestedBy) {
     await notify(work, [row.suggestedBy], {
       kind: 'essential',
@@ -157,15 +170,27 @@ export async function publishPosting(work: Work, id: string): Promise<Posting> {
 
 /** Archives them whether or not anyone saved them, so that staff cannot tell which. Gives those that it found. */
 export async function deletePostings(
-  { tx, now }: Work,
+  work: Work,
   ids: readonly string[],
 ): Promise<{ id: string; title: string }[]> {
-  const rows = await selectPostings(tx).where('id', 'in', ids).execute();
+  const { tx, now } = work;
+  const rows = await forUpdate(tx, selectPostings(tx).where('id', 'in', ids)).execute();
   await tx
     .updateTable('postings')
     .set({ archivedAt: now, version: sql`version + 1` })
     .where('id', 'in', ids)
     .where('archivedAt', 'is', null)
     .execute();
+  for (const { id, title, employer, suggested, suggestedBy } of rows) {
+    if (!suggested || !suggestedBy) continue;
+    work.effects.state(isNotPublished, [{ id, userId: suggestedBy, detail: title }]);
+    await notify(work, [suggestedBy], {
+      kind: 'essential',
+      title: "Your suggestion wasn't published",
+      body: `Staff decided not to list ${title} at ${employer}. Thank you for sending it.`,
+      targetType: 'posting',
+      targetId: id,
+    });
+  }
   return rows;
 }

@@ -7,7 +7,7 @@ import { readPage } from '../../http/paging';
 import { found } from '../../http/problem';
 import { route } from '../../http/route';
 import { createPosting, deletePostings, publishPosting, updatePosting } from './service';
-import { matchesFilters, todayFor, toPosting } from './store';
+import { matchesFilters, todayFor, toPosting, withListed } from './store';
 
 export const staffCareerRoutes = [
   route('GET /managed-postings', {
@@ -41,19 +41,28 @@ export const staffCareerRoutes = [
   route('POST /postings', {
     access: staff,
     reach: everywhereOnly,
-    handle: (_, { body, write }) => write((work) => createPosting(work, body)),
+    handle: (_, { query, body, write }) =>
+      write(async (work) =>
+        withListed(await createPosting(work, body), await todayFor(work.tx, query, work.now)),
+      ),
   }),
 
   route('PATCH /postings/:id', {
     access: staff,
     reach: everywhereOnly,
-    handle: (_, { params, body, write }) => write((work) => updatePosting(work, params.id, body)),
+    handle: (_, { params, query, body, write }) =>
+      write(async (work) =>
+        withListed(await updatePosting(work, params.id, body), await todayFor(work.tx, query, work.now)),
+      ),
   }),
 
   route('POST /postings/:id/publish', {
     access: staff,
     reach: everywhereOnly,
-    handle: (_, { params, write }) => write((work) => publishPosting(work, params.id)),
+    handle: async ({ db, clock }, { params, query, write }) => {
+      const today = await todayFor(db, query, clock.now());
+      return write(async (work) => withListed(await publishPosting(work, params.id, today), today));
+    },
   }),
 
   route('DELETE /postings/:id', {

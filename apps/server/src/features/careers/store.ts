@@ -1,6 +1,12 @@
 import type { Posting, PostingFilters, PostingForMe, SeekerFilters } from '@finlit/shared/careers/contract';
 import type { Stage } from '@finlit/shared/careers/names';
-import { type Applicant, isOpenTo, toApplicant } from '@finlit/shared/careers/rules';
+import {
+  type Applicant,
+  afterHighSchool,
+  fitOf,
+  isPastDeadline,
+  toApplicant,
+} from '@finlit/shared/careers/rules';
 import { dayAt } from '@finlit/shared/time/days';
 import { toInstant } from '@finlit/shared/time/units';
 import { type RawBuilder, type Selectable, type SqlBool, sql } from 'kysely';
@@ -26,13 +32,19 @@ export function toPosting(row: PostingRow): Posting {
   };
 }
 
+export function withListed(posting: Posting, today: string): Posting & { listed: boolean } {
+  return { ...posting, listed: !posting.suggested && !isPastDeadline(posting.deadline, today) };
+}
+
 export function toPostingFor(
   applicant: Applicant,
   row: PostingRow & { stage: Stage | null; remindAt: number | null },
 ): PostingForMe {
+  const fit = fitOf(applicant, row);
   return {
     ...toPosting(row),
-    openToMe: isOpenTo(applicant, row),
+    fit,
+    openToMe: fit === 'fits',
     stage: row.stage,
     remindAt: row.stage === 'saved' && row.archivedAt === null ? toInstant(row.remindAt) : null,
   };
@@ -82,22 +94,28 @@ export async function todayFor(db: Database, { timeZone }: PostingFilters, now: 
   return dayAt(now, await zoneOrDefault(db, timeZone));
 }
 
-/** The filters as one condition. With an applicant, it keeps what `isOpenTo` would. */
+/** The filters as one condition. With an applicant, it keeps what `fitOf` says that she fits. */
 export function matchesFilters(
   { search, type, paid, remote }: SeekerFilters,
   applicant?: Applicant,
 ): RawBuilder<SqlBool> {
-  const within = (value: number | null | undefined, min: string, max: string): RawBuilder<unknown> | false =>
-    typeof value === 'number' &&
-    sql`${value} between coalesce(${sql.ref(min)}, ${value}) and coalesce(${sql.ref(max)}, ${value})`;
+  const within = (
+    value: number | null,
+    min: string,
+    max: string,
+    noLimit: number | null,
+  ): RawBuilder<unknown> =>
+    value === null
+      ? sql`${sql.ref(min)} is null and (${sql.ref(max)} is null or ${sql.ref(max)} = ${noLimit})`
+      : sql`${value} between coalesce(${sql.ref(min)}, ${value}) and coalesce(${sql.ref(max)}, ${value})`;
   const tests = [
     sql`postings.${sql.ref('archivedAt')} is null`,
     search && matchesSearch('postings.searchText', search),
     type && sql`postings.type = ${type}`,
     paid !== undefined && sql`paid = ${toBit(paid)}`,
     remote !== undefined && sql`remote = ${toBit(remote)}`,
-    within(applicant?.grade, 'minGrade', 'maxGrade'),
-    within(applicant?.age, 'minAge', 'maxAge'),
+    applicant && within(applicant.grade, 'minGrade', 'maxGrade', afterHighSchool),
+    applicant && within(applicant.age, 'minAge', 'maxAge', null),
   ];
   return sql`(${sql.join(tests.filter(Boolean), sql` and `)})`;
 }

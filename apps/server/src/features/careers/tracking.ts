@@ -8,7 +8,7 @@ import { conflict, notFound } from '../../http/problem';
 import { reminderMoment } from './reminders';
 import { readApplicant, selectWithTracking, toPostingFor, zoneOrDefault } from './store';
 
-/** A suggestion is for staff and its author. A deleted posting stays only with those who had saved it. */
+/** A suggestion is for staff and its author. A deleted posting stays only with its author and those who had saved it. */
 export async function readPostingFor(
   db: Database,
   viewer: Viewer,
@@ -16,8 +16,10 @@ export async function readPostingFor(
   now: number,
 ): Promise<PostingForMe> {
   const row = await selectWithTracking(db, viewer.id).where('postings.id', '=', id).executeTakeFirst();
-  const isHidden = row?.suggested === 1 && viewer.role !== 'staff' && row.suggestedBy !== viewer.id;
-  if (!row || isHidden || (row.archivedAt !== null && row.stage === null)) throw notFound('posting');
+  const isHers = row?.suggestedBy === viewer.id;
+  const isHidden = row?.suggested === 1 && viewer.role !== 'staff';
+  if (!row || (!isHers && (isHidden || (row.archivedAt !== null && row.stage === null))))
+    throw notFound('posting');
   return toPostingFor(await readApplicant(db, viewer.id, now), row);
 }
 
@@ -29,6 +31,7 @@ export async function trackPosting(
   choice: { stage?: Stage; timeZone?: string },
 ): Promise<PostingForMe> {
   const posting = await readPostingFor(tx, viewer, postingId, now);
+  if (posting.removed && !posting.stage) throw notFound('posting');
   if (posting.suggested) throw conflict('This can be saved once staff have published it.');
   const stage = choice.stage ?? posting.stage ?? 'saved';
   const timeZone = await zoneOrDefault(tx, choice.timeZone);

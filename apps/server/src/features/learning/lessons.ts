@@ -4,6 +4,7 @@ import { readingMinutes } from '@finlit/shared/learning/rules';
 import type { Source } from '@finlit/shared/resources/inputs';
 import { guessFileType } from '@finlit/shared/resources/links';
 import type { Selectable } from 'kysely';
+import { asColumns } from '../../db/columns';
 import { searchColumn } from '../../db/search';
 import type { LessonsTable } from '../../db/tables/learning';
 import { newId } from '../../db/tokens';
@@ -64,22 +65,22 @@ export async function createLesson(
   input: LessonInput,
   starterKey: string | null = null,
 ): Promise<string> {
-  const { title, facilitatorNotes = '', facilitatorOnly = false, questions = [] } = input;
+  const { moduleId, kind, body, url, fileKey, facilitatorOnly = false, questions = [], ...plain } = input;
   const modules = await lockModules(work);
-  const content = await settleContent(work, input);
+  const content = await settleContent(work, { kind, body, url, fileKey });
   const id = newId();
   await work.tx
     .insertInto('lessons')
     .values({
+      ...asColumns('lessons', plain),
       ...content,
-      ...(await placeIn(work, modules, input.moduleId)),
+      ...(await placeIn(work, modules, moduleId)),
       id,
-      title,
-      facilitatorNotes,
+      facilitatorNotes: plain.facilitatorNotes ?? '',
       facilitatorOnly: toBit(facilitatorOnly),
       minutes: content.kind === 'text' ? readingMinutes(content.body, questions.length) : null,
       starterKey,
-      searchText: searchColumn(title),
+      searchText: searchColumn(plain.title),
       createdAt: work.now,
     })
     .execute();
@@ -90,8 +91,18 @@ export async function createLesson(
 export async function updateLesson(work: Work, id: string, changes: LessonChanges): Promise<void> {
   const modules = await lockModules(work);
   const before = await findLesson(work, id);
-  const { title = before.title, moduleId = before.moduleId, questions, version } = changes;
-  const content = await settleContent(work, changes, before);
+  const {
+    moduleId = before.moduleId,
+    kind,
+    body,
+    url,
+    fileKey,
+    facilitatorOnly,
+    questions,
+    version,
+    ...plain
+  } = changes;
+  const content = await settleContent(work, { kind, body, url, fileKey }, before);
   const asked =
     questions ??
     (await work.tx.selectFrom('lessonQuestions').select('id').where('lessonId', '=', id).execute());
@@ -100,13 +111,12 @@ export async function updateLesson(work: Work, id: string, changes: LessonChange
     'lessons',
     { id, version, thing: 'lesson' },
     {
+      ...asColumns('lessons', plain),
       ...content,
       ...(moduleId !== before.moduleId && (await placeIn(work, modules, moduleId))),
-      title,
-      facilitatorNotes: changes.facilitatorNotes,
-      facilitatorOnly: toBit(changes.facilitatorOnly),
+      facilitatorOnly: toBit(facilitatorOnly),
       minutes: content.kind === 'text' ? readingMinutes(content.body, asked.length) : null,
-      searchText: searchColumn(title),
+      searchText: searchColumn(plain.title ?? before.title),
     },
   );
   if (questions) await replaceQuestions(work, id, questions);

@@ -1,5 +1,6 @@
 import type { Direction, ModuleInput } from '@finlit/shared/learning/inputs';
 import { lessonLimits } from '@finlit/shared/learning/names';
+import { asColumns } from '../../db/columns';
 import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
 import { conflict, notFound } from '../../http/problem';
@@ -8,7 +9,7 @@ import { lessonsOf, lockModules, moveAmong, positionAfter } from './ordering';
 
 export async function createModule(
   work: Work,
-  { title, summary = '' }: ModuleInput,
+  { summary = '', ...plain }: ModuleInput,
   starterKey: string | null = null,
 ): Promise<string> {
   const modules = await lockModules(work);
@@ -17,7 +18,14 @@ export async function createModule(
   const id = newId();
   await work.tx
     .insertInto('modules')
-    .values({ id, title, summary, starterKey, position: positionAfter(modules), createdAt: work.now })
+    .values({
+      ...asColumns('modules', plain),
+      id,
+      summary,
+      starterKey,
+      position: positionAfter(modules),
+      createdAt: work.now,
+    })
     .execute();
   return id;
 }

@@ -1,4 +1,5 @@
 import type { QuestionInput } from '@finlit/shared/learning/inputs';
+import { asColumns } from '../../db/columns';
 import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
 
@@ -14,11 +15,13 @@ export async function replaceQuestions(
     .where('lessonId', '=', lessonId)
     .execute();
   const dropped = new Set(before.map(({ id }) => id));
-  const rows = questions.map(({ id, prompt, answer, explanation, ...question }, position) => {
-    const choices = JSON.stringify(question.choices);
-    const same = before.find((old) => old.id === id && old.choices === choices && old.answer === answer);
+  const rows = questions.map(({ id, choices: listed, ...plain }, position) => {
+    const choices = JSON.stringify(listed);
+    const same = before.find(
+      (old) => old.id === id && old.choices === choices && old.answer === plain.answer,
+    );
     const keptId = same && dropped.delete(same.id) ? same.id : undefined;
-    return { id: keptId ?? newId(), lessonId, position, prompt, choices, answer, explanation };
+    return { ...asColumns('lessonQuestions', plain), id: keptId ?? newId(), lessonId, position, choices };
   });
 
   if (dropped.size > 0)

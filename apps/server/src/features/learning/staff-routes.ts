@@ -1,5 +1,7 @@
 import { lessonLimits } from '@finlit/shared/learning/names';
+import { sql } from 'kysely';
 import { anyReach, everywhereOnly } from '../../belonging/reach';
+import { asColumns } from '../../db/columns';
 import { matchesSearch } from '../../db/search';
 import { staff } from '../../http/access';
 import { readPage } from '../../http/paging';
@@ -36,7 +38,12 @@ export const staffRoutes = [
     reach: everywhereOnly,
     handle: (_, { viewer, params: { id }, body: { version, ...changes }, write }) =>
       write(async (work) => {
-        await updateVersioned(work, 'modules', { id, version, thing: 'module' }, changes);
+        await updateVersioned(
+          work,
+          'modules',
+          { id, version, thing: 'module' },
+          asColumns('modules', changes),
+        );
         return readModule(work.tx, viewer, id);
       }),
   }),
@@ -59,9 +66,15 @@ export const staffRoutes = [
     handle({ db }, { query }) {
       let lessons = liveLessons(db)
         .innerJoin('modules', 'modules.id', 'lessons.moduleId')
-        .select(['lessons.id', 'lessons.title', 'modules.title as moduleTitle']);
+        .select(['lessons.id', 'lessons.title', 'modules.title as moduleTitle'])
+        .select(sql<number>`modules.position * 1000000 + lessons.position`.as('place'));
       if (query.search) lessons = lessons.where(matchesSearch('searchText', query.search));
-      return readPage(lessons, query, { by: 'modules.position', id: 'lessons.id' }, (row) => row);
+      return readPage(
+        db.selectFrom(lessons.as('found')).selectAll(),
+        query,
+        { by: 'place', id: 'id' },
+        (row) => row,
+      );
     },
   }),
 

@@ -36,12 +36,12 @@ export async function addStarter(work: Work, starter: StarterModule[]): Promise<
     .select('starterKey')
     .where('starterKey', 'is not', null)
     .execute();
-  for (const module of starter) {
-    const missing = module.lessons.filter(({ key }) => !present.some(({ starterKey }) => starterKey === key));
+  for (const { key: moduleKey, lessons, ...module } of starter) {
+    const missing = lessons.filter(({ key }) => !present.some(({ starterKey }) => starterKey === key));
     if (missing.length === 0) continue;
     const moduleId =
-      modules.find(({ starterKey }) => starterKey === module.key)?.id ??
-      (await createModule(work, module, module.key));
-    for (const lesson of missing) await createLesson(work, { ...lesson, moduleId }, lesson.key);
+      modules.find(({ starterKey }) => starterKey === moduleKey)?.id ??
+      (await createModule(work, module, moduleKey));
+    for (const { key, ...lesson } of missing) await createLesson(work, { ...lesson, moduleId }, key);
   }
 }

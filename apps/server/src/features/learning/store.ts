@@ -10,6 +10,7 @@ import type { ModulesTable } from '../../db/tables/learning';
 import type { Viewer } from '../../db/viewers';
 import { readPage } from '../../http/paging';
 import { found } from '../../http/problem';
+import { fileNameOf } from '../resources/public';
 
 export function liveLessons(db: Database) {
   return db.selectFrom('lessons').where('lessons.archivedAt', 'is', null);
@@ -108,6 +109,7 @@ async function readWhole(db: Database, viewer: Viewer, id: string) {
     await selectSummaries(db, viewer)
       .innerJoin('modules', 'modules.id', 'lessons.moduleId')
       .select(['modules.title as moduleTitle', 'body', 'facilitatorNotes', 'lessons.version'])
+      .select(fileNameOf('lessons.fileKey').as('fileName'))
       .where('lessons.id', '=', id)
       .executeTakeFirst(),
     'lesson',

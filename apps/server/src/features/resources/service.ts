@@ -3,6 +3,7 @@ import type { Resource } from '@finlit/shared/resources/contract';
 import type { ResourceChanges, ResourceInput, Source } from '@finlit/shared/resources/inputs';
 import { guessFileType } from '@finlit/shared/resources/links';
 import type { FileType } from '@finlit/shared/resources/names';
+import { asColumns } from '../../db/columns';
 import { forUpdate } from '../../db/dialect';
 import { searchColumn } from '../../db/search';
 import { newId } from '../../db/tokens';
@@ -32,18 +33,18 @@ function fileTypeOf({ url }: Source, chosen: FileType | undefined): FileType {
 }
 
 export async function createResource(work: Work, input: ResourceInput): Promise<Resource> {
-  const { title, topic = 'general', sessionId = null } = input;
-  const source = await settleSource(work, input);
+  const { url, fileKey, fileType, roles, topic = 'general', sessionId = null, ...plain } = input;
+  const source = await settleSource(work, { url, fileKey });
   await checkSession(work, sessionId);
   const row = {
+    ...asColumns('resources', plain),
     ...source,
     id: newId(),
-    title,
     topic,
     sessionId,
-    fileType: fileTypeOf(source, input.fileType),
-    roles: toRoleMask(input.roles),
-    searchText: searchColumn(title, topic),
+    fileType: fileTypeOf(source, fileType),
+    roles: toRoleMask(roles),
+    searchText: searchColumn(plain.title, topic),
     version: 0,
     createdAt: work.now,
   };
@@ -52,25 +53,25 @@ export async function createResource(work: Work, input: ResourceInput): Promise<
 }
 
 export async function updateResource(work: Work, id: string, changes: ResourceChanges): Promise<Resource> {
-  const before = found((await lockResources(work, 'id', [id]))[0], 'resource');
-  const { title = before.title, topic = before.topic, sessionId = before.sessionId } = changes;
-  const source = await settleSource(work, changes, before);
-  await checkSession(work, changes.sessionId);
-  const values = {
-    ...source,
-    title,
-    topic,
-    sessionId,
-    fileType: fileTypeOf(
-      source,
-      changes.fileType ?? (source.url === before.url ? before.fileType : undefined),
-    ),
-    roles: changes.roles ? toRoleMask(changes.roles) : before.roles,
-    searchText: searchColumn(title, topic),
-  };
-  await updateVersioned(work, 'resources', { id, version: changes.version, thing: 'resource' }, values);
+  const { url, fileKey, fileType, roles, version, ...plain } = changes;
+  const lock = async () => found((await lockResources(work, 'id', [id]))[0], 'resource');
+  const before = await lock();
+  const source = await settleSource(work, { url, fileKey }, before);
+  await checkSession(work, plain.sessionId);
+  await updateVersioned(
+    work,
+    'resources',
+    { id, version, thing: 'resource' },
+    {
+      ...asColumns('resources', plain),
+      ...source,
+      fileType: fileTypeOf(source, fileType ?? (source.url === before.url ? before.fileType : undefined)),
+      roles: roles && toRoleMask(roles),
+      searchText: searchColumn(plain.title ?? before.title, plain.topic ?? before.topic),
+    },
+  );
   await releaseUploads(work, [before]);
-  return toResource({ ...before, ...values, version: before.version + 1 });
+  return toResource(await lock());
 }
 
 async function remove(work: Work, ids: string[]): Promise<{ id: string; title: string }[]> {

@@ -14,6 +14,7 @@ import type { Viewer } from '../../db/viewers';
 import { encodeCursor, readPage } from '../../http/paging';
 import { found } from '../../http/problem';
 import { type ResourceRow, resourceColumns, toResource } from './to-resource';
+import { fileNameOf } from './uploads';
 
 const isFor = (role: Viewer['role']) => sql<SqlBool>`(resources.roles & ${roleBits[role]}) <> 0`;
 
@@ -36,8 +37,8 @@ export async function readResource(db: Database, viewer: Viewer, id: string): Pr
   );
 }
 
-function toListed(row: ResourceRow & { sessionTitle: string | null }): ListedResource {
-  return { ...toResource(row), sessionTitle: row.sessionTitle };
+function toListed(row: ResourceRow & Pick<ListedResource, 'sessionTitle' | 'fileName'>): ListedResource {
+  return { ...toResource(row), sessionTitle: row.sessionTitle, fileName: row.fileName };
 }
 
 function mergePages(pages: PageOf<ListedResource>[], limit: number): PageOf<ListedResource> {
@@ -54,7 +55,8 @@ export async function listResources(
   viewer: Viewer,
   query: PageQuery & ResourceFilters,
 ): Promise<PageOf<ListedResource>> {
-  let resources = visibleResources(db, viewer);
+  const fileName = viewer.role === 'staff' ? fileNameOf('resources.fileKey') : sql<null>`null`;
+  let resources = visibleResources(db, viewer).select(fileName.as('fileName'));
   if (query.search) resources = resources.where(matchesSearch('resources.searchText', query.search));
   // A topic is the quickest way in only for staff, who see every cohort's resources.
   const isWide = viewer.role === 'staff' && !query.sessionId && query.attached !== false;

@@ -1,5 +1,6 @@
 import type { Source } from '@finlit/shared/resources/inputs';
 import { day, hour } from '@finlit/shared/time/units';
+import { type RawBuilder, sql } from 'kysely';
 import { forUpdate } from '../../db/dialect';
 import { newId } from '../../db/tokens';
 import { transact, type Work } from '../../db/transact';
@@ -14,13 +15,25 @@ function isPdf(bytes: Buffer): boolean {
   return /^%PDF-\d\.\d/.test(bytes.toString('latin1', 0, 8)) && bytes.subarray(-4096).includes('%%EOF');
 }
 
-export async function storeUpload({ files }: Context, writeStep: WriteStep, bytes: Buffer): Promise<string> {
+export async function storeUpload(
+  { files }: Context,
+  writeStep: WriteStep,
+  bytes: Buffer,
+  fileName?: string,
+): Promise<string> {
   if (!isPdf(bytes)) throw badFields({ fileKey: "That file isn't a complete PDF. Choose another." });
   const id = newId();
   // The row comes first, so that a crash cannot leave a file that the sweep knows nothing of.
-  await writeStep(({ tx, now }) => tx.insertInto('uploads').values({ id, createdAt: now }).execute());
+  await writeStep(({ tx, now }) =>
+    tx.insertInto('uploads').values({ id, fileName, createdAt: now }).execute(),
+  );
   await files.put(id, bytes);
   return id;
+}
+
+/** What the upload whose key is in this column was called on the device that it came from. */
+export function fileNameOf(fileKey: string): RawBuilder<string | null> {
+  return sql`(select fileName from uploads where uploads.id = ${sql.ref(fileKey)})`;
 }
 
 export async function openUpload({ files }: Context, fileKey: string | null): Promise<Download> {

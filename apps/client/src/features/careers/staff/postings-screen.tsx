@@ -36,7 +36,7 @@ export function PostingsScreen(): ReactNode {
   const filters = useFilters({ search: 'text', type: typeNames });
   const query = { ...filters.values, standing: tabs.value, timeZone: deviceTimeZone() };
   const postings = useList('GET /managed-postings', { query }, { keepPrevious: filters.isActive });
-  const [editing, setEditing] = useState<{ posting?: Posting } | null>(null);
+  const [editing, setEditing] = useState<{ posting?: Posting; refusal?: string } | null>(null);
 
   return (
     <Screen
@@ -70,7 +70,7 @@ export function PostingsScreen(): ReactNode {
             }
           />
         }
-        onEdit={(posting) => setEditing({ posting })}
+        onEdit={(posting, refusal) => setEditing({ posting, refusal })}
       />
       {editing && <PostingDialog {...editing} onClose={() => setEditing(null)} />}
     </Screen>

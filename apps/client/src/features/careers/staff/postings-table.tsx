@@ -6,13 +6,15 @@ import { formatDay } from '@finlit/shared/time/format';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
+import { ApiFailure } from '#/api/failure';
 import { type Loaded, useWrite } from '#/api/hooks';
 import { idsInParts } from '#/api/send-in-parts';
+import { deviceTimeZone } from '#/platform/time-zone';
 import { toast } from '#/platform/toast';
-import { ask } from '#/ui/ask';
 import { Button } from '#/ui/button';
 import type { Column } from '#/ui/data-table';
 import { QueryTable, type Selected } from '#/ui/query-table';
+import { useChange } from '#/ui/use-change';
 import { describePay } from '../posting-parts';
 
 const deadline: Column<ManagedPosting> = {
@@ -40,27 +42,36 @@ interface Props {
   postings: Loaded<ManagedPosting[]>;
   empty: ReactNode;
   isFiltered: boolean;
-  onEdit(posting: ManagedPosting): void;
+  onEdit(posting: ManagedPosting, refusal?: string): void;
 }
 
 export function PostingsTable({ postings, onEdit, ...whenEmpty }: Props): ReactNode {
   const areSuggestions = postings.data?.[0]?.suggested;
-  const deleteMany = useWrite('POST /postings/delete');
+  const deleteMany = useChange('POST /postings/delete');
   const publishOne = useWrite('POST /postings/:id/publish');
 
   async function remove(chosen: ManagedPosting[]): Promise<void> {
-    const what = chosen.length === 1 ? `“${chosen[0]?.title}”` : countOf(chosen.length, 'posting');
     const message = areSuggestions
-      ? 'A deleted suggestion is never listed, and leaves the list of the person who sent it.'
+      ? 'A deleted suggestion is never listed.'
       : 'A deleted posting leaves Careers, and its reminders stop. Anyone who saved it keeps its title in her list, without the link.';
-    if (!(await ask({ title: `Delete ${what}?`, message, action: 'Delete', destructive: true }))) return;
-    for (const ids of idsInParts(chosen)) await deleteMany({ body: { ids } });
+    for (const ids of idsInParts(chosen)) {
+      const what = chosen.length === 1 ? `“${chosen[0]?.title}”` : countOf(ids.length, 'posting');
+      await deleteMany(
+        { body: { ids } },
+        { title: `Delete ${what}?`, message, action: 'Delete', destructive: true },
+      );
+    }
     toast(`${countOf(chosen.length, 'posting')} deleted`);
   }
 
-  async function publish(id: string): Promise<void> {
-    await publishOne({ params: { id } });
-    toast('Published');
+  async function publish(posting: ManagedPosting): Promise<void> {
+    try {
+      await publishOne({ params: { id: posting.id }, query: { timeZone: deviceTimeZone() } });
+      toast('Published');
+    } catch (error) {
+      if (!(error instanceof ApiFailure && error.fields.deadline)) throw error;
+      onEdit(posting, error.fields.deadline);
+    }
   }
 
   const actions = (posting: ManagedPosting): ReactNode => (
@@ -71,7 +82,7 @@ export function PostingsTable({ postings, onEdit, ...whenEmpty }: Props): ReactN
           label="Publish"
           fullLabel={`Publish ${posting.title}`}
           needsNetwork
-          onPress={() => publish(posting.id)}
+          onPress={() => publish(posting)}
         />
       )}
       <Button

@@ -105,7 +105,7 @@ export function LessonForm({ draft, moduleId }: Props): ReactNode {
               {...form.field('body')}
             />
           )}
-          {kind === 'pdf' && <SourceField form={form} />}
+          {kind === 'pdf' && <SourceField form={form} savedName={draft?.fileName} />}
           {kind === 'page' && <TextField label="Link" kind="link" {...form.field('url')} />}
         </Stack>
         <Stack gap="xl">

@@ -75,7 +75,7 @@ export function ResourceDialog({ resource, sessionId, onClose }: Props): ReactNo
       extra={deleteButton}
     >
       <TextField label="Title" {...form.field('title')} />
-      <SourceField form={form} onNewLink={guessTypeAgain} />
+      <SourceField form={form} savedName={resource?.fileName} onNewLink={guessTypeAgain} />
       {url ? (
         <ChoiceField
           label="Type"

@@ -1,5 +1,6 @@
+import { checkInput } from '@finlit/shared/input/check';
 import { limits } from '@finlit/shared/limits';
-import type { Source } from '@finlit/shared/resources/inputs';
+import { type Source, uploadQuery } from '@finlit/shared/resources/inputs';
 import Upload from 'lucide-react-native/icons/upload';
 import { type ReactNode, useState } from 'react';
 import { request } from '#/api/client';
@@ -16,13 +17,16 @@ const mostSize = `${limits.uploadBytes / 1024 / 1024} MB`;
 
 interface Props {
   form: Pick<Form<Source>, 'field' | 'set'>;
+  /** What the record's own PDF was called. */
+  savedName?: string | null;
   onNewLink?(url: string): void;
 }
 
 /** A link, or a PDF that is uploaded as soon as it is chosen. */
-export function SourceField({ form, onNewLink }: Props): ReactNode {
+export function SourceField({ form, savedName, onNewLink }: Props): ReactNode {
   const fileKey = form.field('fileKey');
   const [fileName, setFileName] = useState<string>();
+  const saved = savedName ? `${savedName} is attached` : 'A PDF is attached';
   const [problem, setProblem] = useState<string>();
 
   async function upload(): Promise<void> {
@@ -30,7 +34,10 @@ export function SourceField({ form, onNewLink }: Props): ReactNode {
     if (!file) return;
     if (file.size > limits.uploadBytes) return setProblem(`A file can be at most ${mostSize}.`);
     try {
-      fileKey.onChange((await request('POST /uploads', { file: await file.read() })).fileKey);
+      // A name that could not be saved must not keep the file out.
+      const name = checkInput(uploadQuery, { fileName: file.name });
+      const query = name.ok ? name.value : {};
+      fileKey.onChange((await request('POST /uploads', { query, file: await file.read() })).fileKey);
       form.set('url', '');
       setFileName(file.name);
       setProblem(undefined);
@@ -45,7 +52,7 @@ export function SourceField({ form, onNewLink }: Props): ReactNode {
       <Field label="PDF" error={error}>
         <Notice
           status="success"
-          title={fileName ? `Uploaded ${fileName}` : 'A PDF is attached'}
+          title={fileName ? `Uploaded ${fileName}` : saved}
           action={<Button kind="secondary" compact label="Remove PDF" onPress={() => fileKey.onChange('')} />}
         />
       </Field>

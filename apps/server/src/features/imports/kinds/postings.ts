@@ -93,7 +93,7 @@ export const postingsImporter: Importer<'postings', Input> = {
       const changes = changesTo(current, input);
       const details = describeChanges(current, changes, fieldsOf.postings);
       refuseBackwardRanges({ ...current, ...changes });
-      if (details.length > 0) updates.push({ before, after: { ...current, ...changes } });
+      if (details.length > 0) updates.push({ before, changes });
       return findings.record(
         row,
         input.title,
