@@ -68,7 +68,7 @@ test('marks left by an expired sign-in wait, unseen by whoever comes between, un
   for (const leave of ['expiry', 'choice']) {
     await signIn(app, room.backstage, room.anita.email);
     await app.see('0 of 2');
-    await app.see('You can mark students even with no signal');
+    await app.see('you can mark students even with no signal');
     if (leave === 'expiry') {
       await app.page.context().clearCookies();
       await app.page.reload();

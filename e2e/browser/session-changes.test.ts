@@ -37,7 +37,7 @@ test("correcting a school's zone shows what either choice does, and keeps a 3:30
   await desk.see('A 3:30 PM class stays at 3:30 PM');
   await desk.press("Keep coming sessions' clock times");
   await desk.press('Save');
-  await desk.see('at 12:30 PM PT, not 3:30 PM ET');
+  await desk.see('12:30 PM PT, not 3:30 PM ET');
   await desk.press('Cancel');
   await desk.press("Keep coming sessions' clock times");
   await desk.press('Save');
@@ -161,6 +161,29 @@ test('a copy warns of kept dates, and of the sessions that a shorter term leaves
   await desk.see(named(45));
   await desk.press('Copy anyway');
   await desk.see('1 of 1 done');
+});
+
+test('shortening a program names the sessions that it leaves outside', async () => {
+  const { desk, program, addSeries } = await startDesk();
+  await addSeries(3);
+  await desk.open(`/console/programs/${program.programId}`);
+  await desk.press('Edit');
+  await desk.pick('End date', inDays(12));
+  await desk.press('Save program');
+  await desk.see("1 session is outside the program's dates");
+  await desk.see(`${named(17)} · Money club`);
+});
+
+test('moving a series onto the date that it skipped names that date', async () => {
+  const { desk, addSeries } = await startDesk();
+  const [first] = await addSeries(3, { skipDates: [inDays(10)] });
+  await desk.open(`/sessions/${first.id}`);
+  await desk.press('Edit');
+  await desk.press('This and following');
+  await desk.pick('Date', inDays(10));
+  await desk.press('Save session');
+  await desk.see('1 session falls on a date that this series skipped');
+  await desk.see(`${named(10)} · Money club`);
 });
 
 test('an RSVP promises a reminder only if one will be sent', async () => {

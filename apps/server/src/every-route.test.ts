@@ -50,6 +50,7 @@ async function prepare(key) {
   };
 }
 
+const isImport = (key) => contract[key].query?.describe().keys.commit;
 const brief = (value) => JSON.stringify(value).slice(0, 60);
 
 function spoilFields(key, sound) {
@@ -168,7 +169,7 @@ test.each(staffChanges)('%s is saved with its audit entry, or not at all', async
   const { db, log } = server.context;
   const before = await tables.read();
   const send = () =>
-    caller.send(key, contract[key].upload ? { ...sound, query: { ...sound.query, commit: true } } : sound);
+    caller.send(key, isImport(key) ? { ...sound, query: { ...sound.query, commit: true } } : sound);
   expect((await send()).status).toBeLessThan(300);
   const after = await tables.read();
   if (JSON.stringify(after) !== JSON.stringify(before))
@@ -198,10 +199,7 @@ test.each(changesOpenToStaff)('%s is found in the log under everyone whose rows 
     await others.execute(),
     await findEntries({}),
   ];
-  await caller.call(
-    key,
-    contract[key].upload ? { ...sound, query: { ...sound.query, commit: true } } : sound,
-  );
+  await caller.call(key, isImport(key) ? { ...sound, query: { ...sound.query, commit: true } } : sound);
   const [after, peopleAfter] = [await tables.read(), await others.execute()];
 
   const rowsOf = (state, id) =>

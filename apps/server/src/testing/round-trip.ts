@@ -15,7 +15,11 @@ const isChoice = 'It says how to make the change, and is no part of the record';
 
 /** The fields that are taken and never given back under their own names. `version` is every route's. */
 export const writeOnlyFields: Partial<Record<RouteKey, Record<string, string>>> = {
-  'PUT /me': { newSchool: 'It becomes a school, which comes back as `schoolId`' },
+  'PUT /me': {
+    newSchool: 'It becomes a school, which comes back as `schoolId`',
+    birthMonthConfirmed: isChoice,
+  },
+  'PUT /users/:id/accepted-name': { name: 'It must be the name that she already has' },
   'PATCH /me': { pushToken: isSecret },
   'PUT /me/email': { code: isSecret },
   'PATCH /schools/:id': { keepClockTimes: isChoice },
@@ -50,7 +54,7 @@ const asLink = { url: 'https://example.org/page', fileKey: undefined };
 /** A change to a probe's call, for the fields that only another kind of record or person has. */
 export const variants: Partial<Record<RouteKey, (world: World) => Variant>> = {
   'PUT /me': ({ newcomer }) => ({ caller: newcomer }),
-  'PATCH /me': ({ alumna }) => ({ caller: alumna }),
+  'PATCH /me': ({ stranger }) => ({ caller: stranger }),
   'PATCH /enrollments/:id': () => ({ body: { status: 'approved' } }),
   'POST /sessions': () => ({ body: { kind: 'career_event', cohortId: null, audience: ['alumna'] } }),
   'PATCH /sessions/:id': ({ eventId }) => ({ params: { id: eventId } }),

@@ -23,7 +23,7 @@ import { RosterRow } from './roster-row';
 
 function describeSaving(unsentCount: number, hasMarks: boolean): string {
   if (unsentCount > 0) return `${countOf(unsentCount, 'mark')} saved on this device, waiting to be sent`;
-  return hasMarks ? 'All marks sent' : 'You can mark students even with no signal';
+  return hasMarks ? 'All marks sent' : 'On the day, you can mark students even with no signal';
 }
 
 export function Register({ session, students }: Roster): ReactNode {

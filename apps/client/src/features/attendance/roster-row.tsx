@@ -38,6 +38,7 @@ export function RosterRow({ student, unsent, allows, onMark }: Props): ReactNode
         <Row role="radiogroup" aria-label={name} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 320 }}>
           {markStatuses.map((status) => {
             const isChosen = status === shown;
+            const isOff = allows === 'nothing' || (allows === 'clearing' && !isChosen);
             const { text, fill } = statusColors(isChosen ? markColors[status] : 'neutral');
             return (
               <Tap
@@ -45,10 +46,11 @@ export function RosterRow({ student, unsent, allows, onMark }: Props): ReactNode
                 role="radio"
                 aria-label={`${name}: ${markNames[status]}`}
                 aria-checked={isChosen}
-                disabled={allows === 'nothing' || (allows === 'clearing' && !isChosen)}
+                disabled={isOff}
                 onPress={() => onMark(isChosen ? null : status)}
                 style={{
                   flex: 1,
+                  opacity: isOff && !isChosen ? 0.4 : 1,
                   flexDirection: 'row',
                   alignItems: 'center',
                   justifyContent: 'center',

@@ -48,7 +48,7 @@ type PostingForm = Pick<Form<PostingInput>, 'field' | 'set' | 'values'>;
 
 export function DeadlineFields({ form, error }: { form: PostingForm; error?: string }): ReactNode {
   const isRolling = form.values.deadline === null;
-  const hasPassed = isPastDeadline(form.values.deadline || null, deviceDay());
+  const hasPassed = !error && isPastDeadline(form.values.deadline || null, deviceDay());
   return (
     <>
       <Toggle

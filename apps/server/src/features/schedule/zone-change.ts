@@ -1,7 +1,6 @@
 import { groupBy } from '@finlit/shared/lists/group-by';
 import type { ZoneChoice } from '@finlit/shared/schools/inputs';
 import { countOf } from '@finlit/shared/text/counts';
-import { joinDetails } from '@finlit/shared/text/details';
 import { formatZonedTime } from '@finlit/shared/time/format';
 import { minute } from '@finlit/shared/time/units';
 import { momentAt, wallClockAt } from '@finlit/shared/time/wall-clock';
@@ -11,7 +10,8 @@ import type { Database } from '../../db/tables';
 import type { Work } from '../../db/transact';
 import { updateMany } from '../../db/update-many';
 import { inBatches } from '../../db/values';
-import { describeStart, tellExpected } from './notices';
+import { toCases } from './cases';
+import { tellExpected } from './notices';
 import { selectCohortPlaces, selectZoned, type ZonedSession } from './store';
 
 const keepsClockTime: Consequence = {
@@ -72,9 +72,7 @@ function atSameClockTime({ session, oldZone }: Rezoned): ZonedSession {
   return { ...session, startsAt, endsAt: startsAt + session.endsAt - session.startsAt };
 }
 
-function toCase(session: ZonedSession, before = '') {
-  return { id: session.id, detail: joinDetails(session.title, describeStart(session) + before) };
-}
+const describeClock = ({ startsAt, zone }: ZonedSession): string => formatZonedTime(startsAt, zone);
 
 /** Cancelled sessions move too, in silence, so that one which is restored is right. */
 async function moveToSameClockTimes(work: Work, rezoned: readonly Rezoned[]): Promise<void> {
@@ -93,9 +91,14 @@ async function moveToSameClockTimes(work: Work, rezoned: readonly Rezoned[]): Pr
     })),
   );
   const standing = moved.filter(({ cancelledAt }) => cancelledAt === null);
-  const cases = (sessions: ZonedSession[]) => sessions.map((session) => toCase(session));
-  effects.state(keepsClockTime, cases(standing));
-  effects.state(hasThenBegun, cases(standing.filter(({ startsAt }) => startsAt <= now)));
+  effects.state(keepsClockTime, toCases(standing, describeClock));
+  effects.state(
+    hasThenBegun,
+    toCases(
+      standing.filter(({ startsAt }) => startsAt <= now),
+      describeClock,
+    ),
+  );
   await tellExpected(work, standing, 'newZone');
 }
 
@@ -130,8 +133,11 @@ export async function withZoneChange<Result>(
       changesClockTime,
       rezoned
         .filter(({ session }) => session.cancelledAt === null)
-        .map(({ session, oldZone }) =>
-          toCase(session, `, not ${formatZonedTime(session.startsAt, oldZone)}`),
+        .flatMap(({ session, oldZone }) =>
+          toCases(
+            [session],
+            () => `${describeClock(session)}, not ${formatZonedTime(session.startsAt, oldZone)}`,
+          ),
         ),
     );
   return result;
