@@ -24,6 +24,8 @@ export interface TableProps<Item> {
     share?: number;
     name(item: Item): string;
     detail?(item: Item): string | null;
+    /** What she should notice before she acts on the row. */
+    warning?(item: Item): string;
     href?(item: Item): string;
     onPress?(item: Item): void;
   };
@@ -53,6 +55,7 @@ function Cell({ children, prefix }: { children: ReactNode; prefix?: string }): R
 function Lead<Item>({ lead, item }: Pick<TableProps<Item>, 'lead'> & { item: Item }): ReactNode {
   const { href, onPress } = lead;
   const detail = lead.detail?.(item);
+  const warning = lead.warning?.(item);
   const style = { minHeight: touchTarget, justifyContent: 'center' } as const;
   const words = (
     <>
@@ -62,6 +65,11 @@ function Lead<Item>({ lead, item }: Pick<TableProps<Item>, 'lead'> & { item: Ite
       {detail ? (
         <Text variant="small" color="muted">
           {detail}
+        </Text>
+      ) : null}
+      {warning ? (
+        <Text variant="label" color="warning">
+          {warning}
         </Text>
       ) : null}
     </>

@@ -5,6 +5,7 @@ import { isAmong } from '../db/narrowing';
 import type { Work } from '../db/transact';
 import { certificateIsReady } from '../features/certificates/public';
 import { notify } from '../features/notifications/public';
+import { vouchedNameColumns, vouchedNameOf } from '../features/people/public';
 import { findCertifiedOnlyIn, readSeatRecords } from './seat-records';
 
 const gainsCertificate: Consequence = {
@@ -23,8 +24,15 @@ const losesCertificate: Consequence = {
 async function tellOfGains(
   work: Work,
   program: { id: string; title: string },
-  userIds: string[],
+  gainerIds: string[],
 ): Promise<void> {
+  const gainers = await work.tx
+    .selectFrom('users')
+    .select(['id', ...vouchedNameColumns])
+    .where(isAmong('id', gainerIds))
+    .execute();
+  // Hers is not ready until staff have vouched for her name.
+  const userIds = gainers.filter((gainer) => vouchedNameOf(gainer) !== null).map(({ id }) => id);
   const told = await work.tx
     .selectFrom('certificates')
     .innerJoin('enrollments', 'enrollments.id', 'certificates.id')

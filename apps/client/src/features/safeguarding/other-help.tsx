@@ -20,7 +20,7 @@ export function OtherHelp({ title, children }: { title: string; children: string
   );
   return (
     <Notice status="warning" title={title} action={call}>
-      {`${children}\n\nPlease also tell an adult you trust, like a parent, a teacher or your school counselor. Or call or text the Childhelp hotline at ${childhelp}, at any hour.`}
+      {`${children}\n\nPlease also tell an adult you trust, like a parent, a teacher or your school counselor. Or call or text the Childhelp hotline, at any hour:\n${childhelp}`}
     </Notice>
   );
 }

@@ -61,8 +61,8 @@ function ConcernForm({ onSent }: { onSent(receipt: ConcernReceipt): void }): Rea
         hint="Use your own words. Say when and where, if you can."
       />
       <Text variant="small" color="muted">
-        Only program staff can read this, but not anyone that you name in it. They will see your name, so that
-        they can check on you. The app tells nobody else.
+        Only program staff can read this, and we hide it from any whose name we find in it. Those who read it
+        will see your name, so that they can check on you. The app tells nobody else.
       </Text>
       <FormFailure form={form} />
       <SubmitButton form={form} label="Send to staff" />

@@ -78,8 +78,7 @@ const emptyWords: Record<EnrollmentStatus, { title: string; message: string }> =
 function describeStudent(entry: QueueEntry): string {
   const { email, gradYear, verified } = entry;
   const facts = joinDetails(gradYear !== null && `Class of ${gradYear}`, !verified && 'Not verified');
-  const cautions = entry.cautions.map((caution) => `Check: ${cautionNames[caution]}`);
-  return [email, facts, noteOn(entry), ...cautions].filter(Boolean).join('\n');
+  return [email, facts, noteOn(entry)].filter(Boolean).join('\n');
 }
 
 interface Props {
@@ -112,6 +111,7 @@ export function QueueTable({ status, entries, isFiltered }: Props): ReactNode {
           share: 2.3,
           name: ({ name }) => name,
           detail: describeStudent,
+          warning: ({ cautions }) => cautions.map((caution) => cautionNames[caution]).join('\n'),
           href: ({ userId }) => `/console/people/${userId}`,
         }}
         columns={columns}
