@@ -72,6 +72,7 @@ test("the student's journey and the queue work by keyboard alone, on a laptop zo
   await ana.choose('Birth month', 'May');
   await ana.type('Birth year', String(new Date().getFullYear() - 16));
   await ana.page.keyboard.press('Enter');
+  await ana.press("Yes, that's right");
   await ana.press('Find my program');
   await ana.press('Money Basics');
   await ana.press('Register');

@@ -112,6 +112,8 @@ test('a term runs from consent to the report, whose figures match the roll', asy
   await staff.choose('Program', 'Money Basics · Lincoln High');
   await staff.type('Consent text', 'She may take part, and answer two surveys.');
   await staff.press('Require it');
+  await staff.see('24 students are left out of cohort lists');
+  await staff.press('Require consent');
   await staff.see('Not asked yet');
   await ana.open('/');
   await ana.press('Ask my guardian');

@@ -1,4 +1,4 @@
-import { searchWords, toSearchText } from '@finlit/shared/text/search';
+import { searchWords, toNameKey, toSearchText } from '@finlit/shared/text/search';
 import type { RawBuilder, SqlBool } from 'kysely';
 import { sql } from 'kysely';
 
@@ -16,4 +16,9 @@ export function matchesSearch(columns: string | readonly string[], search: strin
     return sql`(${sql.join(places, sql` or `)})`;
   });
   return tests.length > 0 ? sql`(${sql.join(tests, sql` and `)})` : sql`(1 = 1)`;
+}
+
+/** The value for a `nameKey` column, cut to the column's length. */
+export function toKeyColumn(name: string): string {
+  return [...toNameKey(name)].slice(0, 255).join('');
 }

@@ -28,6 +28,8 @@ export async function up(db: AnyDatabase): Promise<void> {
   await addColumn(db, 'users', 'acceptedName', optional(text(120)));
   await addColumn(db, 'users', 'mailbox', optional(text(254)));
   await addIndex(db, 'users', ['mailbox']);
+  await addColumn(db, 'users', 'nameKey', optional(text(255)));
+  await addIndex(db, 'users', ['nameKey', 'schoolId']);
   await addColumn(db, 'consents', 'addressedByStaff', bit(0));
   await addColumn(db, 'organization', 'contactEmail', optional(text(254)));
 }

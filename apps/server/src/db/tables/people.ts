@@ -9,6 +9,8 @@ export interface UsersTable {
   /** See `mailboxOf`. */
   mailbox: string | null;
   name: string;
+  /** Equal for two spellings of one name. */
+  nameKey: string | null;
   /** The name that staff last vouched for, while she goes by another that they have yet to accept. */
   acceptedName: string | null;
   phone: string | null;

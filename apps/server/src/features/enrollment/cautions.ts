@@ -1,11 +1,15 @@
 import type { Caution } from '@finlit/shared/safeguarding/cautions';
-import { looksTooOld } from '@finlit/shared/safeguarding/cautions';
+import { cautions, looksTooOld } from '@finlit/shared/safeguarding/cautions';
+import type { SqlBool } from 'kysely';
 import { sql } from 'kysely';
 import { hasGuardianRefused } from '../../belonging/standing';
 import { isAmong } from '../../db/narrowing';
 import type { Database } from '../../db/tables';
-import { findLikelyDuplicates } from '../people/public';
+import { duplicateSigns } from '../people/public';
 import { findDeclinedBefore } from './mailboxes';
+
+const hasDuplicate = (sign: keyof typeof duplicateSigns) =>
+  sql<SqlBool>`exists (select 1 from users as other where ${duplicateSigns[sign]})`;
 
 /** What staff should know before they decide, by registration. */
 export async function readCautions(
@@ -16,29 +20,29 @@ export async function readCautions(
   const rows = await db
     .selectFrom('enrollments')
     .innerJoin('users', 'users.id', 'enrollments.userId')
+    .select(['enrollments.id', 'userId', 'programId', 'status', 'email', 'role', 'birthMonth'])
     .select([
-      'enrollments.id as enrollmentId',
-      'userId',
-      'programId',
-      'users.id',
-      'name',
-      'email',
-      'role',
-      'schoolId',
-      'birthMonth',
+      hasDuplicate('same-mailbox').as('sharesMailbox'),
+      hasDuplicate('same-name').as('sharesName'),
+      hasGuardianRefused(sql.ref('users.id'), sql.ref('enrollments.programId')).as('isRefused'),
     ])
-    .select(hasGuardianRefused(sql.ref('users.id'), sql.ref('enrollments.programId')).as('isRefused'))
     .where(isAmong('enrollments.id', enrollmentIds))
     .execute();
-  const duplicatesOf = await findLikelyDuplicates(db, rows);
-  const declined = await findDeclinedBefore(db, rows, now);
+  const declined = await findDeclinedBefore(
+    db,
+    rows.filter(({ status }) => status === 'pending'),
+    now,
+  );
   return new Map(
     rows.map((row) => {
-      const found = new Set<Caution>(duplicatesOf(row).map(({ reason }) => reason));
-      if (looksTooOld(row, now)) found.add('too-old');
-      if (declined.includes(row)) found.add('declined-before');
-      if (row.isRefused) found.add('guardian-said-no');
-      return [row.enrollmentId, [...found]];
+      const holds: Record<Caution, SqlBool> = {
+        'too-old': looksTooOld(row, now),
+        'same-mailbox': row.sharesMailbox,
+        'same-name': row.sharesName,
+        'declined-before': declined.includes(row),
+        'guardian-said-no': row.isRefused,
+      };
+      return [row.id, cautions.filter((caution) => holds[caution])];
     }),
   );
 }

@@ -1,6 +1,7 @@
 // Anyone can make any number of accounts from one mailbox, or delete hers and start again. Programs must be locked.
 
 import { registrationsPerMailbox } from '@finlit/shared/enrollment/rules';
+import { groupBy } from '@finlit/shared/lists/group-by';
 import { mailboxOf } from '@finlit/shared/people/mailbox';
 import { day } from '@finlit/shared/time/units';
 import { countForMailbox, findCounted } from '../../db/mailbox-counts';
@@ -35,10 +36,9 @@ async function readRelated(db: Database, applicants: readonly Applicant[]) {
       ),
     )
     .execute();
+  const byPlace = groupBy(rows, ({ mailbox, programId }) => `${mailbox} ${programId}`);
   return ({ userId, email, programId }: Applicant) =>
-    rows.filter(
-      (row) => row.mailbox === mailboxOf(email) && row.programId === programId && row.userId !== userId,
-    );
+    byPlace.get(`${mailboxOf(email)} ${programId}`)?.filter((row) => row.userId !== userId) ?? [];
 }
 
 async function isAnyCrowded(db: Database, applicants: readonly Applicant[]): Promise<boolean> {
@@ -76,6 +76,7 @@ export async function findDeclinedBefore<One extends Applicant>(
   applicants: readonly One[],
   now: number,
 ): Promise<One[]> {
+  if (applicants.length === 0) return [];
   const relatedTo = await readRelated(db, applicants);
   const cases = applicants.map((one) => ({
     one,

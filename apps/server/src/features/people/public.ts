@@ -1,6 +1,6 @@
+export { duplicateSigns } from './duplicates';
 export { editUser } from './edit-user';
 export { refuseLastStaff, refuseTakenEmail, refuseUnfitDetails, refuseWhileTeaching } from './guards';
-export { findLikelyDuplicates, selectNamesakes } from './namesakes';
 export { searchPeople } from './search';
 export {
   changeEmail,

@@ -1,7 +1,8 @@
+import { mailboxOf } from '@finlit/shared/people/mailbox';
 import { searchWords } from '@finlit/shared/text/search';
 import { type Expression, expressionBuilder, type SqlBool, sql } from 'kysely';
 import { hasRow, idsIfFew, isAmong, type Narrowing } from '../../db/narrowing';
-import { matchesSearch } from '../../db/search';
+import { matchesSearch, searchColumn, toKeyColumn } from '../../db/search';
 import type { Database, Tables } from '../../db/tables';
 import { inBatches } from '../../db/values';
 
@@ -12,6 +13,11 @@ interface Searchable {
 
 const wordLength = 40;
 const clip = (text: string, length: number): string => [...text].slice(0, length).join('');
+
+/** What is worked out from her name and address, to find her and her likely duplicates by. */
+export function toLookupColumns({ name, email }: { name: string; email: string }) {
+  return { searchText: searchColumn(name, email), nameKey: toKeyColumn(name), mailbox: mailboxOf(email) };
+}
 
 function toWordRows({ id, searchText }: Searchable): Tables['userWords'][] {
   const words = searchText.split(' ');

@@ -1,8 +1,6 @@
 import { adultsOnly, isTooYoungFor } from '@finlit/shared/people/age';
-import { mailboxOf } from '@finlit/shared/people/mailbox';
 import type { Insertable, Selectable } from 'kysely';
 import { forUpdate } from '../../db/dialect';
-import { searchColumn } from '../../db/search';
 import type { UsersTable } from '../../db/tables/people';
 import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
@@ -11,7 +9,7 @@ import { inBatches } from '../../db/values';
 import { conflict } from '../../http/problem';
 import { updateVersioned } from '../../http/versions';
 import { rememberNames } from './names';
-import { indexPeople, unindexPeople } from './search';
+import { indexPeople, toLookupColumns, unindexPeople } from './search';
 
 // In an insert of several rows, SQLite gives null, not the default, to a column that only some of them name.
 const defaultChoices = {
@@ -30,8 +28,7 @@ export async function createUsers({ tx, now, effects }: Work, users: readonly Ne
     ...defaultChoices,
     ...user,
     id: newId(),
-    searchText: searchColumn(user.name, user.email),
-    mailbox: mailboxOf(user.email),
+    ...toLookupColumns(user),
     createdAt: now,
   }));
   for (const batch of inBatches(rows)) await tx.insertInto('users').values(batch).execute();
@@ -53,11 +50,7 @@ export async function refreshSearch({ tx }: Work, userIds: readonly string[]): P
       .select(['id', 'name', 'email'])
       .where('id', 'in', batch)
       .execute();
-    const rows = people.map(({ id, name, email }) => ({
-      id,
-      searchText: searchColumn(name, email),
-      mailbox: mailboxOf(email),
-    }));
+    const rows = people.map((person) => ({ id: person.id, ...toLookupColumns(person) }));
     await updateMany(tx, 'users', rows);
     await unindexPeople(tx, batch);
     await indexPeople(tx, rows);

@@ -1,24 +1,25 @@
-import { toNameKey } from '@finlit/shared/text/search';
 import { readConcernsAbout } from '../../belonging/concerns';
 import type { Naming } from '../../belonging/mentions';
 import { mentionsIn } from '../../belonging/mentions';
 import { findStaffWhoReach } from '../../belonging/reach';
-import { insertUnlessPresent } from '../../db/dialect';
+import { insertUnlessPresent, unindexed } from '../../db/dialect';
 import { isAmong } from '../../db/narrowing';
+import { toKeyColumn } from '../../db/search';
 import type { Database } from '../../db/tables';
 import type { Work } from '../../db/transact';
 import type { Upgrade } from '../../db/upgrade';
 import { upgradeOfRows } from '../../db/upgrade';
 import { inBatches } from '../../db/values';
 import { withdrawConcernNotices } from '../notifications/public';
-import { selectNamesakes } from '../people/public';
 
 /** She picked a person, or typed in full the name of someone whom staff have verified. */
 async function namesOnePerson(db: Database, { aboutName, aboutEmail }: Naming): Promise<boolean> {
   if (aboutEmail !== null) return true;
   if (!aboutName?.includes(' ')) return false;
-  const people = await selectNamesakes(db, [aboutName]).where('verifiedAt', 'is not', null).execute();
-  return people.some(({ name }) => toNameKey(name) === toNameKey(aboutName));
+  const namesakes = db.selectFrom('users').select('id').where('nameKey', '=', toKeyColumn(aboutName));
+  return (
+    (await namesakes.where(unindexed('verifiedAt'), 'is not', null).limit(1).executeTakeFirst()) !== undefined
+  );
 }
 
 export async function saveMentions({ tx }: Work, concern: Naming & { id: string }): Promise<void> {

@@ -4,7 +4,7 @@ import { groupBy } from '@finlit/shared/lists/group-by';
 import { toNameKey } from '@finlit/shared/text/search';
 import type { Selectable } from 'kysely';
 import { forUpdate } from '../../db/dialect';
-import { searchColumn } from '../../db/search';
+import { searchColumn, toKeyColumn } from '../../db/search';
 import type { SchoolsTable } from '../../db/tables/people';
 import type { Work } from '../../db/transact';
 import { updateMany } from '../../db/update-many';
@@ -13,8 +13,6 @@ import { inBatches } from '../../db/values';
 import { readFormerSchools } from './former';
 
 type Row = Selectable<SchoolsTable>;
-
-const toKeyColumn = (name: string): string => [...toNameKey(name)].slice(0, 255).join('');
 
 /** The columns that follow from a name and a city. Call `relabelSchools` once they are saved. */
 export function nameColumns(
