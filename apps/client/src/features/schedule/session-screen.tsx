@@ -30,7 +30,8 @@ function isWhole(session: OpenedSession): session is Session {
 
 function Details({ session, lessons }: { session: OpenedSession; lessons: LessonSummary[] }): ReactNode {
   const now = useNow();
-  const isStaff = useMe().role === 'staff';
+  const { role } = useMe();
+  const isStaff = role === 'staff';
   if (session.cancelledAt) {
     return (
       <Notice
@@ -53,7 +54,7 @@ function Details({ session, lessons }: { session: OpenedSession; lessons: Lesson
       {session.withheld === 'unverified' && <UnverifiedNotice />}
 
       {session.description && <LinkedText>{session.description}</LinkedText>}
-      {session.kind === 'career_event' && !isStaff && !isOver(session, now) && (
+      {session.audience.includes(role) && !isStaff && !isOver(session, now) && (
         <Rsvp event={session} now={now} />
       )}
       <Lesson item={session} lessons={lessons} />

@@ -4,7 +4,7 @@ import { minorsBornSince } from '@finlit/shared/people/age';
 import type { Role } from '@finlit/shared/people/roles';
 import { isMeantFor, mayKnowDetails } from '../../belonging/sessions';
 import { lacksConsent } from '../../belonging/standing';
-import { goingToIt, selectPeopleOf } from '../../belonging/ties';
+import { goingToIt, hasTie, invitedToIt, selectPeopleOf } from '../../belonging/ties';
 import { insertUnlessPresent } from '../../db/dialect';
 import type { Database } from '../../db/tables';
 import type { Work } from '../../db/transact';
@@ -22,6 +22,7 @@ export async function addRsvp({ tx, now }: Work, viewer: Viewer, sessionId: stri
       'cohortId',
       'audience',
       lacksConsent(viewer.id, sessionId, minorsBornSince(now)).as('lacksConsent'),
+      hasTie(invitedToIt, viewer.id).as('isInvited'),
     ])
     .where('id', '=', sessionId)
     .where(isMeantFor(viewer));
@@ -29,6 +30,7 @@ export async function addRsvp({ tx, now }: Work, viewer: Viewer, sessionId: stri
   if (event.kind !== 'career_event') throw conflict("Your cohort's sessions need no RSVP.");
   if (event.cancelledAt !== null) throw conflict('This event was cancelled.');
   if (event.endsAt <= now) throw conflict('This event is over.');
+  if (!event.isInvited) throw conflict("You're volunteering at this event, so you need no RSVP.");
   if (!mayKnowDetails(viewer, event))
     throw new Problem(403, 'You can RSVP once program staff have confirmed who you are.', {
       code: 'unverified',

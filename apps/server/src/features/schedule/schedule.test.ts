@@ -202,3 +202,12 @@ test('paging through a schedule gives exactly what the visibility rule allows, i
     );
   }
 });
+
+test('a volunteer who works at an event for students is told that she needs no RSVP', async () => {
+  const { volunteer, addEvent } = await createClass(await startTestServer());
+  const { id } = await addEvent(day, { volunteerIds: [volunteer.id] });
+  expect((await volunteer.send('PUT /sessions/:id/rsvp', { params: { id } })).body).toMatchObject({
+    status: 409,
+    detail: expect.stringContaining('need no RSVP'),
+  });
+});
