@@ -8,6 +8,8 @@ import type { Model, Person, Registration, Status } from './model/records';
 import { expectedAt } from './model/sessions';
 import { namesOf } from './step';
 
+type Notice = Awaited<ReturnType<typeof readNotices>>[number];
+
 const distinct = (names: string[]): string[] => [...new Set(names)].sort();
 
 /** Made before a step, and asked afterwards. */
@@ -28,11 +30,8 @@ export class Consequences {
     return this.model.people.filter((person) => this.model.told.has(person) && person !== this.actor);
   }
 
-  /** `earlierIds` are the notices that jobs wrote at the same moment. */
-  async checkNotices(db: Database, earlierIds: Set<string>): Promise<void> {
-    const notices = (await readNotices(db, this.model.now)).filter(
-      ({ id, userId }) => !earlierIds.has(id) && userId !== this.actor?.id,
-    );
+  checkNotices(sent: Notice[]): void {
+    const notices = sent.filter(({ userId }) => userId !== this.actor?.id);
     const lines = notices.map(({ userId, title }) => `${this.model.nameOf(userId)}: ${title}`);
     const heard = new Set(notices.map(({ userId }) => this.model.nameOf(userId)));
     expect([...heard].sort(), `Who is told (${lines.join('; ')})`).toEqual(namesOf(this.told).sort());

@@ -66,22 +66,24 @@ async function addProgram(
   dice: Dice,
   term: Term,
   school: School,
+  isExtra = false,
 ): Promise<Program> {
   const director = await site.asDirector();
   const isBusy = school === model.schools[0];
   const values = {
+    title: isExtra ? 'Stock Lab' : 'Money Basics',
     term: term.name,
     startDate: term.startDate,
     endDate: addDays(term.startDate, 7 * weeks - 3),
     capacity: isBusy ? dice.between(4, 5) : 2,
   };
   const saved = await director.call('POST /programs', {
-    body: { ...values, title: 'Money Basics', schoolId: school.id },
+    body: { ...values, schoolId: school.id },
   });
   const program: Program = {
     ...values,
     id: saved.id,
-    name: `${school.name} ${term.name}`,
+    name: `${school.name} ${term.name}${isExtra ? ' Lab' : ''}`,
     school,
     threshold: 80,
     open: true,
@@ -113,6 +115,10 @@ export async function openTerm(site: Site, model: Model, dice: Dice, term: Term)
   const programs = [];
   for (const school of model.schools)
     if (!school.archived) programs.push(await addProgram(site, model, dice, term, school));
+  // So that a student can be in two programs at once, and staff can join them.
+  const [, second] = model.schools;
+  if (second && !second.archived && dice.oneIn(2))
+    programs.push(await addProgram(site, model, dice, term, second, true));
   const startsAt = Date.parse(addDays(term.startDate, 7 * weeks - 4)) + 14 * hour;
   const audience: Session['audience'] = ['student', 'alumna', 'volunteer'];
   const { id } = await (await site.asDirector()).call('POST /sessions', {

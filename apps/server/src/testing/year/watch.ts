@@ -6,9 +6,13 @@ import { allViews } from './views/list';
 import { refused, type View } from './views/view';
 
 /** The director's tables that hold the whole state of seats, lines and attendance. */
-const overviews = ['GET /enrollments', 'GET /programs', 'GET /attendance', 'GET /reports/impact'].map(
-  (key) => `Director: ${key} `,
-);
+const overviews = [
+  'GET /enrollments',
+  'GET /programs',
+  'GET /programs past',
+  'GET /attendance',
+  'GET /reports/impact',
+].map((name) => `Director: ${name}`);
 
 /**
  * There are some 2,000 views, too many to read after each step. So it reads the overviews, every list that the

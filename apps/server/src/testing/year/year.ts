@@ -28,6 +28,9 @@ const enrollmentWeek = [
 const afterTerm = deal({
   shareCertificate: 2,
   correctMarks: 1,
+  changeThreshold: 1,
+  cancelSession: 1,
+  restoreSession: 1,
   changeLastDay: 1,
   changeName: 1,
   graduate: 1,
@@ -65,8 +68,11 @@ export class Year {
     const programs = await openTerm(this.site, model, dice, term);
     this.note(`Programs open: ${programs.map(({ name, capacity }) => `${name} for ${capacity}`).join(', ')}`);
     for (const name of enrollmentWeek) await this.tryAction(name);
+    // What did not work in an earlier term gets more turns.
+    const owed = term === terms[0] ? [] : Object.keys(actions).filter((name) => !model.reached.has(name));
     while (nextSession(model))
-      for (const name of dice.shuffle(deck)) if (nextSession(model)) await this.tryAction(name);
+      for (const name of dice.shuffle([...deck, ...owed, ...owed]))
+        if (nextSession(model)) await this.tryAction(name);
     for (const moment of comingEnds(model)) await this.passTimeUntil(moment);
     for (const name of dice.shuffle([...afterTerm, ...dice.shuffle(deck).slice(0, 10)]))
       await this.tryAction(name);
@@ -116,9 +122,10 @@ export class Year {
     const hasPreview = ownPreview || (step.previews && actor?.role === 'staff');
     const preview = hasPreview && (await send(ownPreview?.query ?? { preview: true }));
     const answer = await send();
+    const notices = (await readNotices(db, model.now)).filter(({ id }) => !earlier.has(id));
     if (isAllowed) await step.apply(answer, site);
     offerSeats(model);
-    await consequences.checkNotices(db, earlier);
+    consequences.checkNotices(notices);
     if (isAllowed && ownPreview)
       consequences.checkOwnPreview(ownPreview.predicts(preview as never), ownPreview.predicts(answer));
     else if (isAllowed && preview) consequences.checkPreview(preview);

@@ -1,13 +1,13 @@
 import type { Dice } from '../dice';
 import {
-  concernedBy,
   isStillToCome,
   needsForm,
   openConsent,
   recordAnswer,
   type Subject,
+  tellUnsigned,
 } from '../model/consent';
-import type { Consent, Model } from '../model/records';
+import type { Model } from '../model/records';
 import { tripsOf } from '../model/sessions';
 import { consentOf } from '../model/standing';
 import { day } from '../model/time';
@@ -27,14 +27,6 @@ function pickForm(model: Model, dice: Dice) {
   );
   const isSigned = consentOf(model, student, subject)?.status === 'signed';
   return { student, subject, isSigned, isNeeded: needsForm(model, student, subject) };
-}
-
-/** For when a form has become, or stopped being, required of them. */
-export function tellUnsigned(model: Model, subject: Consent['subject']): void {
-  if (!isStillToCome(model, subject)) return;
-  model.tell(
-    concernedBy(model, subject).filter((one) => consentOf(model, one, subject)?.status !== 'signed'),
-  );
 }
 
 export const consentActions: Actions = {

@@ -1,5 +1,5 @@
 import { expect } from 'vitest';
-import type { Model, Registration } from '../model/records';
+import type { Model, Program, Registration } from '../model/records';
 import {
   couldAttend,
   lapseWhatNoLongerFits,
@@ -30,7 +30,18 @@ export const importActions: Actions = {
         model.programs.filter((one) => isRunning(model, one) && !one.school.archived),
       );
       const { school } = program;
-      const listed = dice.some(students(model), 5);
+      // After a merge, a list may not put her in a second program of the same name.
+      const isTwin = (other: Program): boolean =>
+        other !== program &&
+        other.school === school &&
+        other.term === program.term &&
+        other.title === program.title;
+      const listed = dice.some(
+        students(model).filter(
+          (student) => !registrationsOf(model, student).some((one) => isTwin(one.program)),
+        ),
+        5,
+      );
       const enrolls = !dice.oneIn(4);
       const rows = listed.map(({ name, email }) => `${name},${email},${school.name}`);
       return step('POST /imports/people', {

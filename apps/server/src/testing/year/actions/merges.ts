@@ -1,11 +1,11 @@
 import { NothingToDo } from '../dice';
 import { recordOf, tallyOf } from '../model/attendance';
 import { leaveCohort } from '../model/cohorts';
+import { tellUnsigned } from '../model/consent';
 import type { Consent, Model, Program, Registration, School } from '../model/records';
 import { active, registrationsIn, seatsLeft } from '../model/seats';
 import { hasEnded, isRunning } from '../model/standing';
 import { type Actions, staffFor, step } from '../step';
-import { tellUnsigned } from './consent';
 import { planZoneChange } from './schools';
 
 /** Of her registrations in two programs that become one, the strongest stands, or else the earliest. */
@@ -81,7 +81,7 @@ export const mergeActions: Actions = {
       const joins = dice.oneIn(3);
       const pairs = runningAt(duplicate).flatMap((from) =>
         runningAt(kept)
-          .filter(({ term }) => joins && term === from.term)
+          .filter(({ term, title }) => joins && term === from.term && title === from.title)
           .map((into) => ({ from, into })),
       );
       return step('POST /schools/:id/merge', {

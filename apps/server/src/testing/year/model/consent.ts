@@ -13,7 +13,7 @@ export function isStillToCome(model: Model, subject: Subject): boolean {
 }
 
 /** Those who have a part in a program, or have shown that they mean to go on a trip. */
-export function concernedBy(model: Model, subject: Subject): Person[] {
+function concernedBy(model: Model, subject: Subject): Person[] {
   const people =
     'audience' in subject
       ? [...subject.rsvps, ...model.people.filter((person) => consentOf(model, person, subject))]
@@ -49,4 +49,12 @@ export function recordAnswer(model: Model, consent: Consent, status: Consent['st
   for (const other of model.consents)
     if (other.student === student && other.status === 'requested' && other.link?.isHerChoice)
       other.link.expiresAt = model.now;
+}
+
+/** For when a form has become, or stopped being, required of them. */
+export function tellUnsigned(model: Model, subject: Subject): void {
+  if (!isStillToCome(model, subject)) return;
+  model.tell(
+    concernedBy(model, subject).filter((one) => consentOf(model, one, subject)?.status !== 'signed'),
+  );
 }

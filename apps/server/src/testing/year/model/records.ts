@@ -34,6 +34,7 @@ export interface Person extends Named {
 
 export interface Program extends Named {
   school: School;
+  title: string;
   term: string;
   startDate: string;
   endDate: string;

@@ -28,7 +28,7 @@ export function view<Key extends ReadKey, Shown>(
   { by, of = '', expected, shows, ...call }: Expectation<ResponseOf<Key>, Shown> & CallOf<Key>,
 ): View {
   return {
-    name: `${by?.name ?? 'A visitor'}: ${key} ${of}`,
+    name: `${by?.name ?? 'A visitor'}: ${key} ${of}`.trim(),
     by,
     key,
     call: call as LooseCall,
