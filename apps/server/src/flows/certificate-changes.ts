@@ -3,9 +3,8 @@ import { countOf } from '@finlit/shared/text/counts';
 import type { Consequence } from '../db/effects';
 import { isAmong } from '../db/narrowing';
 import type { Work } from '../db/transact';
-import { certificateIsReady } from '../features/certificates/public';
+import { announceEarned } from '../features/certificates/public';
 import { notify } from '../features/notifications/public';
-import { vouchedNameColumns, vouchedNameOf } from '../features/people/public';
 import { findCertifiedOnlyIn, readSeatRecords } from './seat-records';
 
 const gainsCertificate: Consequence = {
@@ -19,34 +18,6 @@ const losesCertificate: Consequence = {
   say: (count) =>
     `${countOf(count, 'student loses her certificate', 'students lose their certificates')}, and shared links stop working.`,
 };
-
-/** Whoever has a row has had the news once already, under the key that keeps the job from sending it again. */
-async function tellOfGains(
-  work: Work,
-  program: { id: string; title: string },
-  gainerIds: string[],
-): Promise<void> {
-  const gainers = await work.tx
-    .selectFrom('users')
-    .select(['id', ...vouchedNameColumns])
-    .where(isAmong('id', gainerIds))
-    .execute();
-  // Hers is not ready until staff have vouched for her name.
-  const userIds = gainers.filter((gainer) => vouchedNameOf(gainer) !== null).map(({ id }) => id);
-  const told = await work.tx
-    .selectFrom('certificates')
-    .innerJoin('enrollments', 'enrollments.id', 'certificates.id')
-    .select('certificates.userId')
-    .where('programId', '=', program.id)
-    .execute();
-  const isAgain = (userId: string): boolean => told.some((row) => row.userId === userId);
-  await notify(
-    work,
-    userIds.filter((userId) => !isAgain(userId)),
-    certificateIsReady(program),
-  );
-  await notify(work, userIds.filter(isAgain), { ...certificateIsReady(program), uniqueKey: undefined });
-}
 
 /** Makes a change, then states who gains or loses a certificate of these programs by it, and tells them. */
 export async function withCertificateChanges<Result>(
@@ -69,7 +40,7 @@ export async function withCertificateChanges<Result>(
         .map(({ userId, attended, counted }) => ({ userId, id, detail: `${attended} of ${counted}` }));
     work.effects.state(gainsCertificate, toCases(gained));
     work.effects.state(losesCertificate, toCases(lost));
-    if (gained.length > 0) await tellOfGains(work, { id, title }, gained);
+    if (gained.length > 0) await announceEarned(work, { id, title }, gained);
     await notify(work, lost, {
       kind: 'essential',
       title: 'Your certificate has been taken back',

@@ -112,6 +112,20 @@ test('after the end, cancelling or restoring a class names and tells whoever gai
   expect(await headingsOf(ana)).toEqual([ready]);
 });
 
+test('a certificate that is given, taken back and given again within the hour is announced each time', async () => {
+  const { server, staff, program, bea, hold, cancel, restore, headingsOf } = await start();
+  await hold(5, 'present', 'present');
+  const missed = await hold(4, 'present', 'absent');
+  await staff.call('PATCH /programs/:id', {
+    params: { id: program.programId },
+    body: { endDate: '2027-01-09' },
+  });
+  for (const change of [cancel, restore, cancel]) await change(missed);
+  await server.passTime(7 * hour);
+  const ready = 'Your certificate is ready';
+  expect(await headingsOf(bea)).toEqual([ready, 'Your certificate has been taken back', ready]);
+});
+
 test('a new threshold shows who gains or loses a certificate by it', async () => {
   const { staff, program, bea, hold, recordOf } = await start();
   const params = { id: program.programId };

@@ -2,36 +2,32 @@ import { dayAt } from '@finlit/shared/time/days';
 import { day, hour } from '@finlit/shared/time/units';
 import { readEndedCondition } from '../../belonging/program-end';
 import { insertUnlessPresent } from '../../db/dialect';
+import { isAmong } from '../../db/narrowing';
 import { withRest } from '../../db/pace';
 import { transact, type Work } from '../../db/transact';
 import { inBatches } from '../../db/values';
 import type { Job } from '../../jobs/job';
 import { toRecords } from '../attendance/public';
-import { type Notice, notify } from '../notifications/public';
+import { notify } from '../notifications/public';
 import { vouchedNameOf } from '../people/public';
 import { selectWithSharing } from './service';
 
 /** Marks can still arrive after the last session, so a program is looked at for this long after it ends. */
 const daysWatched = 30;
 
-export function certificateIsReady(program: { id: string; title: string }): Notice {
-  return {
-    kind: 'essential',
-    title: 'Your certificate is ready',
-    body: `You completed ${program.title}. Well done!`,
-    targetType: 'certificate',
-    targetId: program.id,
-    uniqueKey: `certificate:${program.id}`,
-  };
-}
-
-async function announce(work: Work, program: { id: string; title: string }): Promise<void> {
+/** Tells those whose records earn a certificate, and makes the rows that keep the job from telling them again. */
+export async function announceEarned(
+  work: Work,
+  program: { id: string; title: string },
+  gainerIds?: readonly string[],
+): Promise<void> {
   const { tx, now } = work;
-  const untold = await selectWithSharing(tx)
-    .where('programs.id', '=', program.id)
-    .where('certificates.id', 'is', null)
-    .execute();
-  const earned = (await toRecords(tx, untold, now))
+  const seats = selectWithSharing(tx).where('programs.id', '=', program.id);
+  const untold = gainerIds
+    ? seats.where(isAmong('enrollments.userId', gainerIds))
+    : seats.where('certificates.id', 'is', null);
+  // Hers is not ready until staff have vouched for her name.
+  const earned = (await toRecords(tx, await untold.execute(), now))
     .filter((record) => record.completed && vouchedNameOf(record) !== null)
     .map(({ id, userId }) => ({ id, userId }));
   for (const rows of inBatches(earned))
@@ -39,7 +35,15 @@ async function announce(work: Work, program: { id: string; title: string }): Pro
   await notify(
     work,
     earned.map(({ userId }) => userId),
-    certificateIsReady(program),
+    {
+      kind: 'essential',
+      title: 'Your certificate is ready',
+      body: `You completed ${program.title}. Well done!`,
+      targetType: 'certificate',
+      targetId: program.id,
+      // One that staff's change gives back is news each time.
+      uniqueKey: gainerIds ? undefined : `certificate:${program.id}`,
+    },
   );
 }
 
@@ -57,6 +61,6 @@ export const announceCertificates: Job = {
       .where('endDate', '>=', dayAt(now - daysWatched * day, 'UTC'))
       .execute();
     for (const program of programs)
-      await withRest(() => transact(context, (work) => announce(work, program)));
+      await withRest(() => transact(context, (work) => announceEarned(work, program)));
   },
 };

@@ -1,1 +1,1 @@
-export { certificateIsReady } from './jobs';
+export { announceEarned } from './jobs';
