@@ -179,3 +179,22 @@ test('only programs of one school and term, both running or both ended, can be j
     expect(body.fields).toHaveProperty('intoId');
   }
 });
+
+test("a minor alumna in a cohort that moves over hears that she now needs a guardian's consent", async () => {
+  const { add } = await startTestServer();
+  const schoolId = await add.school();
+  const [from, into] = [await add.program(schoolId), await add.program(schoolId)];
+  const [staff, alumna] = [await add.person('staff'), await add.person('alumna', { birthMonth: '2010-01' })];
+  await add.member(from.cohortId, alumna.id);
+  await staff.call('PUT /consent-requirements/:id', {
+    params: { id: into.programId },
+    body: { text: 'I agree.' },
+  });
+  await staff.call('POST /programs/:id/merge', {
+    params: { id: from.programId },
+    body: { intoId: into.programId },
+  });
+  expect((await alumna.call('GET /me/notifications')).items).toMatchObject([
+    { title: 'Guardian consent needed' },
+  ]);
+});

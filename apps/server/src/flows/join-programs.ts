@@ -51,9 +51,10 @@ export async function joinPrograms(work: Work, fromId: string, intoId: string): 
 
   const freedSeats = await joinLines(work, from, into, seatsByClaim);
   await joinThresholds(work, fromId, intoId);
-  await joinConsentRequirements(work, fromId, into);
   await movePastTotals(work, fromId, intoId);
   await absorbProgram(work, from, into);
+  // After the cohorts have moved, so that a minor who is in one without a seat hears of the form too.
+  await joinConsentRequirements(work, fromId, into);
 
   const losers = findCertifiedOnlyIn(before, await readSeatRecords(work, [intoId]));
   if (losers.length > 0)
