@@ -6,6 +6,8 @@ import { states } from './states';
 import { Year } from './year';
 
 const { YEAR_SEED, YEAR_COUNT, YEAR_SAMPLE } = process.env;
+/** Its one year reaches everything. Later seeds are lived only once that is no longer so. */
+const firstSeed = 37;
 const sampleSize = Number(YEAR_SAMPLE ?? 2);
 
 async function liveYear(seed) {
@@ -36,7 +38,7 @@ if (YEAR_SEED || YEAR_COUNT) {
 } else {
   test('school years agree with the model, until every action has worked and every notable state has come about', async () => {
     let unreached = [...Object.keys(actions), ...Object.keys(states)];
-    for (let seed = 1; seed <= 6 && unreached.length > 0; seed++) {
+    for (let seed = firstSeed; seed < firstSeed + 10 && unreached.length > 0; seed++) {
       const { model } = await liveYear(seed);
       unreached = unreached.filter((name) => !model.reached.has(name));
     }

@@ -94,6 +94,7 @@ export function tellOfCertificates(model: Model, change: () => unknown): void {
   const before = earned();
   change();
   const after = earned();
-  for (const one of model.registrations)
-    if (before.includes(one) !== after.includes(one)) model.tell([one.student]);
+  const lost = before.filter((one) => !after.includes(one));
+  const ready = after.filter((one) => !before.includes(one) && one.student.verified);
+  model.tell([...lost, ...ready].map(({ student }) => student));
 }
