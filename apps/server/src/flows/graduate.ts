@@ -10,7 +10,7 @@ import { lockProgramsOf, withdrawIneligible } from '../features/enrollment/publi
 import { notify } from '../features/notifications/public';
 import type { UserRow } from '../features/people/public';
 import { makeAlumnae } from '../features/people/public';
-import type { WriteStep } from '../http/ledger';
+import type { WriteStep } from '../http/route';
 
 function selectClass(db: Database, { gradYear, schoolId }: ClassInput) {
   const students = db.selectFrom('users').where('role', '=', 'student').where('gradYear', '=', gradYear);

@@ -13,8 +13,8 @@ import {
   verifyPeople,
 } from '../features/people/public';
 import { forgetAddress } from '../features/sign-in/public';
-import type { WriteEach } from '../http/ledger';
 import { conflict } from '../http/problem';
+import type { WriteEach } from '../http/route';
 import { eraseAccount } from './erase-account';
 import { graduate } from './graduate';
 import { stateLossOfCertificates } from './seat-records';

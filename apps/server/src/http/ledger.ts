@@ -1,6 +1,5 @@
 import { contract } from '@finlit/shared/api/contract';
 import type { BulkResult, Endpoint } from '@finlit/shared/api/endpoint';
-import type { RouteKey } from '@finlit/shared/api/types';
 import { countOf } from '@finlit/shared/text/counts';
 import { joinDetails } from '@finlit/shared/text/details';
 import type { FastifyRequest } from 'fastify';
@@ -16,20 +15,7 @@ import type { Context } from '../ports/context';
 import { unlessRepeated } from './idempotency';
 import { tryStep } from './preview';
 import { Problem } from './problem';
-import type { Route } from './route';
-
-/** Runs one of a request's transactions. `filedAs` gives its audit entry another record or route than the request's. */
-export type WriteStep = <Result>(
-  task: (work: Work) => Promise<Result>,
-  filedAs?: Partial<Pick<AuditNote, 'route' | 'targetId'>>,
-) => Promise<Result>;
-
-/** Gives each row a short transaction and an audit entry of its own, so that one refusal holds up nobody else. */
-export type WriteEach = <Row extends { id: string; name: string }>(
-  rows: readonly Row[],
-  task: (work: Work, row: Row) => Promise<unknown>,
-  route?: RouteKey,
-) => Promise<BulkResult>;
+import type { Route, WriteEach, WriteStep } from './route';
 
 const isLeftOut: Consequence = {
   code: 'left-out',

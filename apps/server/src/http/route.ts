@@ -1,10 +1,11 @@
 import type { Readable } from 'node:stream';
+import type { BulkResult } from '@finlit/shared/api/endpoint';
 import type { BodyOf, Contract, ParamsOf, QueryOf, ResponseOf, RouteKey } from '@finlit/shared/api/types';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { AuditNote } from '../db/audit';
 import type { Work } from '../db/transact';
 import type { Context } from '../ports/context';
 import type { Access, StaffMember } from './access';
-import type { WriteEach, WriteStep } from './ledger';
 
 export interface Download {
   content: Buffer | string | Readable;
@@ -18,6 +19,19 @@ export type Answer<Key extends RouteKey> = Contract[Key] extends { download: str
     ? ResponseOf<Key>
     : // biome-ignore lint/suspicious/noConfusingVoidType: a handler with no response may end without returning
       void;
+
+/** Runs one of a request's transactions. `filedAs` gives its audit entry another record or route than the request's. */
+export type WriteStep = <Result>(
+  task: (work: Work) => Promise<Result>,
+  filedAs?: Partial<Pick<AuditNote, 'route' | 'targetId'>>,
+) => Promise<Result>;
+
+/** Gives each row a short transaction and an audit entry of its own, so that one refusal holds up nobody else. */
+export type WriteEach = <Row extends { id: string; name: string }>(
+  rows: readonly Row[],
+  task: (work: Work, row: Row) => Promise<unknown>,
+  route?: RouteKey,
+) => Promise<BulkResult>;
 
 export interface RouteRequest<Key extends RouteKey> {
   params: ParamsOf<Key>;

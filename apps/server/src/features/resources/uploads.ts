@@ -4,9 +4,8 @@ import { type RawBuilder, sql } from 'kysely';
 import { forUpdate } from '../../db/dialect';
 import { newId } from '../../db/tokens';
 import { transact, type Work } from '../../db/transact';
-import type { WriteStep } from '../../http/ledger';
 import { badFields, found } from '../../http/problem';
-import type { Download } from '../../http/route';
+import type { Download, WriteStep } from '../../http/route';
 import { enqueue, type Job } from '../../jobs/job';
 import type { Context } from '../../ports/context';
 

@@ -7,8 +7,8 @@ import { countForMailbox } from '../../db/mailbox-counts';
 import type { Tables } from '../../db/tables';
 import { newId } from '../../db/tokens';
 import { transact, type Work } from '../../db/transact';
-import type { WriteStep } from '../../http/ledger';
 import { badFields, type Problem, tooMany } from '../../http/problem';
+import type { WriteStep } from '../../http/route';
 import type { Context } from '../../ports/context';
 import { describeFault } from '../../ports/faults';
 
