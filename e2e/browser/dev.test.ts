@@ -89,7 +89,7 @@ test('npm run dev shows each edit in the open page, and leaves nothing behind', 
     'font/woff2',
   );
 
-  const screenFile = 'apps/client/src/features/schools/staff/school-dialog.tsx';
+  const screenFile = 'apps/client/src/features/schools/public/school-dialog.tsx';
   const serverFile = 'apps/server/src/http/app.ts';
   // This rewrites answers after their ETag is made, so it also has to switch off 304s.
   const rename = `app.addHook('onSend', async (_, __, answer) =>

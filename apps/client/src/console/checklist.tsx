@@ -1,6 +1,6 @@
 import type { Overview } from '@finlit/shared/organization/contract';
 import type { ReactNode } from 'react';
-import { setupSteps } from '#/features/organization/staff/setup-steps';
+import { setupSteps } from '#/features/organization/public/setup-steps';
 import { Button } from '#/ui/button';
 import { BrandPanel } from '#/ui/figures';
 import { Row, Stack } from '#/ui/layout';

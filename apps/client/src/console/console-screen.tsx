@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useRead } from '#/api/hooks';
 import { useConfig } from '#/api/me';
-import { RecentActivity } from '#/features/audit/staff/recent-activity';
+import { RecentActivity } from '#/features/audit/public/recent-activity';
 import { Columns, Stack } from '#/ui/layout';
 import { ListRow, Section } from '#/ui/list';
 import { QueryView } from '#/ui/query-view';

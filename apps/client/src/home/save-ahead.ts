@@ -7,10 +7,10 @@ import { day, minute } from '@finlit/shared/time/units';
 import type { QueryClient } from '@tanstack/react-query';
 import { readQuery } from '#/api/hooks';
 import { createSaver, type Saver } from '#/api/saver';
-import { openings } from '#/features/careers/queries';
-import { allEnrollments } from '#/features/enrollment/queries';
-import { newestResources } from '#/features/resources/newest-resources';
-import { pastSchedule } from '#/features/schedule/queries';
+import { openings } from '#/features/careers/public/queries';
+import { allEnrollments } from '#/features/enrollment/public/queries';
+import { newestResources } from '#/features/resources/public/newest-resources';
+import { pastSchedule } from '#/features/schedule/public/queries';
 import { saveClasses } from './save-classes';
 
 const usualAge = 5 * minute;

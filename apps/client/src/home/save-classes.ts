@@ -2,10 +2,15 @@ import type { User } from '@finlit/shared/profile/contract';
 import type { ScheduleItem } from '@finlit/shared/schedule/contract';
 import { day } from '@finlit/shared/time/units';
 import type { Saver } from '#/api/saver';
-import { rosterQuery } from '#/features/attendance/roster-query';
-import { lessonsIn, wholeCurriculum } from '#/features/learning/queries';
-import { keepPdf } from '#/features/resources/load-pdf';
-import { isEmbedded, lessonMaterial, type Material, resourceMaterial } from '#/features/resources/material';
+import { rosterQuery } from '#/features/attendance/public/roster-query';
+import { lessonsIn, wholeCurriculum } from '#/features/learning/public/queries';
+import { keepPdf } from '#/features/resources/public/load-pdf';
+import {
+  isEmbedded,
+  lessonMaterial,
+  type Material,
+  resourceMaterial,
+} from '#/features/resources/public/material';
 
 type Savers = Record<'often' | 'daily', Saver>;
 

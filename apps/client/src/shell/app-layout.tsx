@@ -1,8 +1,8 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useAttendanceSync } from '#/features/attendance/use-attendance-sync';
-import { usePush } from '#/features/notifications/use-push';
+import { useAttendanceSync } from '#/features/attendance/public/use-attendance-sync';
+import { usePush } from '#/features/notifications/public/use-push';
 import { OfflineCopy } from '#/home/offline-copy';
 import { useColors, useWide } from '#/ui/theme';
 import { MemberGate } from './member-gate';

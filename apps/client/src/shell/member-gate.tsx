@@ -3,8 +3,8 @@ import { useAtomValue } from 'jotai';
 import { type ReactNode, useState } from 'react';
 import { MeContext, useProfile } from '#/api/me';
 import { sessionAtom } from '#/api/session';
-import { useSchoolWatch } from '#/features/schools/own-school';
-import { needsSetUp, withNext } from '#/features/sign-in/next';
+import { useSchoolWatch } from '#/features/schools/public/own-school';
+import { needsSetUp, withNext } from '#/features/sign-in/public/next';
 import { QueryView } from '#/ui/query-view';
 import { Screen } from '#/ui/screen';
 

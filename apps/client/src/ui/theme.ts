@@ -81,6 +81,14 @@ const dark: Colors = {
   dangerWash: '#41190F',
 };
 
+/** Paper has no dark theme. */
+export const paperColors = {
+  ground: light.ground,
+  ink: light.ink,
+  muted: light.muted,
+  primary: light.primary,
+};
+
 // Every word on a screen asks for its colours, so they share one listener. The web's useColorScheme
 // adds one for each, and misses a change that comes between a component's render and its effect.
 const schemeListeners = new Set<() => void>();

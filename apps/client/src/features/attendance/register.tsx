@@ -9,7 +9,6 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useMe } from '#/api/me';
 import { countMarks, queueMark, type Roster, sendUnsentMarks, unsentMarksAtom } from '#/api/outbox';
-import { useNow } from '#/features/schedule/use-now';
 import { deviceDay } from '#/platform/time-zone';
 import { ask, tell } from '#/ui/ask';
 import { Button } from '#/ui/button';
@@ -19,6 +18,7 @@ import { Row } from '#/ui/layout';
 import { Section } from '#/ui/list';
 import { Notice } from '#/ui/status';
 import { Text } from '#/ui/text';
+import { useNow } from '#/ui/use-now';
 import { RosterRow } from './roster-row';
 
 function describeSaving(unsentCount: number, hasMarks: boolean): string {

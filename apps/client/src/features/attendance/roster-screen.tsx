@@ -8,8 +8,8 @@ import type { Roster } from '#/api/outbox';
 import { deviceDay, deviceTimeZone } from '#/platform/time-zone';
 import { QueryView } from '#/ui/query-view';
 import { Screen } from '#/ui/screen';
+import { rosterQuery } from './public/roster-query';
 import { Register } from './register';
-import { rosterQuery } from './roster-query';
 
 function describeSession({ startsAt, timeZone, location, cohortName }: Roster['session']): string {
   const when = `${formatDay(dayAt(startsAt, timeZone), 'weekday', deviceDay())}, ${formatZonedTime(startsAt, timeZone, deviceTimeZone())}`;

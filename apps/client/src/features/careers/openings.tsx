@@ -16,7 +16,7 @@ import { SearchBox } from '#/ui/search-box';
 import { Notice } from '#/ui/status';
 import { space } from '#/ui/theme';
 import { PostingRow } from './posting-parts';
-import { openings } from './queries';
+import { openings } from './public/queries';
 import { SaveButton } from './save-button';
 import { TypeFilter } from './type-filter';
 

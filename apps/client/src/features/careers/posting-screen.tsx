@@ -21,7 +21,7 @@ import { Text } from '#/ui/text';
 import type { Status } from '#/ui/theme';
 import { describePay } from './posting-parts';
 import { Progress } from './progress';
-import { openings } from './queries';
+import { openings } from './public/queries';
 import { SaveButton } from './save-button';
 
 const fitBadges: Record<Fit, { label: string; status: Status }> = {

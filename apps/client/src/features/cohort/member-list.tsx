@@ -7,7 +7,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import { type ReactNode, useState } from 'react';
 import { Linking, View } from 'react-native';
 import { useMe } from '#/api/me';
-import { reportConcernAbout } from '#/features/safeguarding/concern-subject';
+import { reportConcernAbout } from '#/features/safeguarding/public/concern-subject';
 import { Button } from '#/ui/button';
 import { Dialog } from '#/ui/dialog';
 import { Row } from '#/ui/layout';

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { request } from '#/api/client';
-import { FrontDoor } from '#/features/sign-in/front-door';
 import { Button } from '#/ui/button';
+import { FrontDoor } from '#/ui/front-door';
 
 /** It takes a press, since mail filters open every link in an email. */
 export function UnsubscribeScreen(): ReactNode {

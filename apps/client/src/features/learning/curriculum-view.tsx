@@ -13,8 +13,8 @@ import { IconTile, ListRow, Section } from '#/ui/list';
 import { QueryView } from '#/ui/query-view';
 import { Text } from '#/ui/text';
 import { space, useColors } from '#/ui/theme';
-import { describeLesson, LessonRow } from './lesson-row';
-import { countDone, lessonsIn, useCurriculum } from './queries';
+import { describeLesson, LessonRow } from './public/lesson-row';
+import { countDone, lessonsIn, useCurriculum } from './public/queries';
 
 /** One mark for each lesson, filled once it is finished. */
 function Tally({ lessons }: { lessons: LessonSummary[] }): ReactNode {

@@ -5,6 +5,7 @@ import ChartBar from 'lucide-react-native/icons/chart-bar';
 import type { ReactNode } from 'react';
 import { useRead } from '#/api/hooks';
 import { useMe } from '#/api/me';
+import { CohortField } from '#/pickers/cohort-field';
 import { EmptyState } from '#/ui/empty-state';
 import { Figure } from '#/ui/figures';
 import { SelectField } from '#/ui/form/select-field';
@@ -14,8 +15,7 @@ import { Screen } from '#/ui/screen';
 import { Badge, ProgressBar } from '#/ui/status';
 import { Text } from '#/ui/text';
 import { space, useColors } from '#/ui/theme';
-import { CohortField } from '../programs/cohort-field';
-import { useCurriculum } from './queries';
+import { useCurriculum } from './public/queries';
 
 function QuestionResults({ question }: { question: HardQuestion }): ReactNode {
   const { prompt, lessonTitle, choices, picks, answer, answered, explanation } = question;

@@ -1,10 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { MarketCard } from '#/features/markets/public/market-card';
+import { ResourceLibrary } from '#/features/resources/public/resource-library';
+import { ToolList } from '#/features/tools/public/tool-list';
 import { optionsOf, Segments } from '#/ui/chips';
 import { Screen } from '#/ui/screen';
-import { MarketCard } from '../markets/market-card';
-import { ResourceLibrary } from '../resources/resource-library';
-import { ToolList } from '../tools/tool-list';
 import { CurriculumView } from './curriculum-view';
 
 const views = optionsOf({ lessons: 'Lessons', resources: 'Resources', tools: 'Tools' });

@@ -12,7 +12,7 @@ import { Row, Stack } from '#/ui/layout';
 import { Section } from '#/ui/list';
 import { Badge } from '#/ui/status';
 import { Text } from '#/ui/text';
-import { lessonsIn, useCurriculum } from './queries';
+import { lessonsIn, useCurriculum } from './public/queries';
 import { QuestionCard } from './question-card';
 
 export function FinishButton({ lesson, compact }: { lesson: Lesson; compact?: boolean }): ReactNode {

@@ -5,7 +5,7 @@ import { useOffline } from '#/api/connection';
 import { describeFailure } from '#/api/failure';
 import { useWrite } from '#/api/hooks';
 import { profileKey, useMe } from '#/api/me';
-import { PushSettings } from '#/features/notifications/push-settings';
+import { PushSettings } from '#/features/notifications/public/push-settings';
 import { toast } from '#/platform/toast';
 import { Toggle } from '#/ui/form/toggles';
 import { Section } from '#/ui/list';

@@ -7,7 +7,7 @@ import {
   dropDeletionReceipt,
   newDeletionReceipt,
   wasAccountDeleted,
-} from '#/features/sign-in/deletion-receipt';
+} from '#/features/sign-in/public/deletion-receipt';
 import { toast } from '#/platform/toast';
 import { ask, tell } from '#/ui/ask';
 import { Button } from '#/ui/button';

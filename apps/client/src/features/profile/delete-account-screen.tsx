@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { useConfig, useProfile } from '#/api/me';
 import { sessionAtom } from '#/api/session';
-import { withNext } from '#/features/sign-in/next';
+import { withNext } from '#/features/sign-in/public/next';
 import { Button } from '#/ui/button';
 import { Row } from '#/ui/layout';
 import { QueryView } from '#/ui/query-view';

@@ -2,7 +2,7 @@ import { profileChanges } from '@finlit/shared/profile/inputs';
 import type { ReactNode } from 'react';
 import { useWrite } from '#/api/hooks';
 import { useMe } from '#/api/me';
-import { SchoolField } from '#/features/schools/school-field';
+import { SchoolField } from '#/pickers/school-field';
 import { toast } from '#/platform/toast';
 import { FormDialog } from '#/ui/form/form-parts';
 import { TextField } from '#/ui/form/text-field';

@@ -8,7 +8,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { type ReactNode, useState } from 'react';
 import { requestFile } from '#/api/client';
 import { useMe } from '#/api/me';
-import { signOut } from '#/features/sign-in/sign-out';
+import { signOut } from '#/features/sign-in/public/sign-out';
 import { saveFile } from '#/platform/save-file';
 import { Button } from '#/ui/button';
 import { BrandPanel } from '#/ui/figures';
@@ -22,7 +22,7 @@ import { NotificationChoices, SharingChoices } from './choices';
 import { DeleteAccountButton } from './delete-account-button';
 import { DetailsDialog } from './details-dialog';
 import { EmailDialog } from './email-dialog';
-import { PersonFacts } from './person-facts';
+import { PersonFacts } from './public/person-facts';
 
 const links: { title: string; detail: string; href: string; icon: Glyph; roles?: Role[] }[] = [
   {

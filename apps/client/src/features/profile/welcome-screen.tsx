@@ -10,10 +10,9 @@ import { describeFailure, hasCode } from '#/api/failure';
 import { useWrite } from '#/api/hooks';
 import { useProfile } from '#/api/me';
 import { endSession, sessionAtom } from '#/api/session';
-import { SchoolField } from '#/features/schools/school-field';
-import { FrontDoor } from '#/features/sign-in/front-door';
-import { needsSetUp, useNext, withNext } from '#/features/sign-in/next';
-import { signOut } from '#/features/sign-in/sign-out';
+import { needsSetUp, useNext, withNext } from '#/features/sign-in/public/next';
+import { signOut } from '#/features/sign-in/public/sign-out';
+import { SchoolField } from '#/pickers/school-field';
 import { deviceDay, deviceTimeZone } from '#/platform/time-zone';
 import { ask, Declined, tell } from '#/ui/ask';
 import { Button } from '#/ui/button';
@@ -22,11 +21,12 @@ import { ChoiceField } from '#/ui/form/choice-fields';
 import { FormFailure, SubmitButton } from '#/ui/form/form-parts';
 import { TextField } from '#/ui/form/text-field';
 import { useForm } from '#/ui/form/use-form';
+import { FrontDoor } from '#/ui/front-door';
 import { Stack } from '#/ui/layout';
 import { QueryView } from '#/ui/query-view';
 import { Text } from '#/ui/text';
 import { leave } from '#/ui/unsaved';
-import { BirthMonthField } from './birth-month-field';
+import { BirthMonthField } from './public/birth-month-field';
 
 /** Everyone is asked, in the same words, so that nothing hints at which answers are accepted. */
 async function confirmBirthMonth(birthMonth: string): Promise<void> {

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { orFromList, useList, useRead } from '#/api/hooks';
 import { QueryView } from '#/ui/query-view';
 import { Screen } from '#/ui/screen';
-import { isEmbedded, resourceMaterial } from './material';
-import { MaterialView } from './material-view';
+import { isEmbedded, resourceMaterial } from './public/material';
+import { MaterialView } from './public/material-view';
 
 export function ResourceScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

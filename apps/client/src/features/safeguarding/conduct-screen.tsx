@@ -11,13 +11,13 @@ import { FormDialog } from '#/ui/form/form-parts';
 import { TextField } from '#/ui/form/text-field';
 import { Checkbox } from '#/ui/form/toggles';
 import { useForm } from '#/ui/form/use-form';
+import { formatDayOf } from '#/ui/format-when';
 import { Row } from '#/ui/layout';
 import { QueryView } from '#/ui/query-view';
 import { Screen } from '#/ui/screen';
 import { Notice } from '#/ui/status';
 import { Text } from '#/ui/text';
 import { space, useColors } from '#/ui/theme';
-import { formatDayOf } from './format-when';
 
 function EditDialog({
   conduct: { text, version },

@@ -15,8 +15,8 @@ import { Fact } from '#/ui/list';
 import { goBack, Screen } from '#/ui/screen';
 import { Notice } from '#/ui/status';
 import { Text } from '#/ui/text';
-import { useConcernSubject } from './concern-subject';
 import { OtherHelp } from './other-help';
+import { useConcernSubject } from './public/concern-subject';
 
 function ConcernForm({ onSent }: { onSent(receipt: ConcernReceipt): void }): ReactNode {
   const subject = useConcernSubject();

@@ -4,7 +4,7 @@ import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { useMe } from '#/api/me';
-import { AddToCalendar } from '#/features/calendar/add-to-calendar';
+import { AddToCalendar } from '#/features/calendar/public/add-to-calendar';
 import { Button } from '#/ui/button';
 import { ButtonGroup } from '#/ui/button-group';
 import { BrandPanel } from '#/ui/figures';

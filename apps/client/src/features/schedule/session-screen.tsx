@@ -5,19 +5,19 @@ import { joinDetails } from '@finlit/shared/text/details';
 import { useLocalSearchParams } from 'expo-router';
 import { lazy, type ReactNode, Suspense } from 'react';
 import { useMe } from '#/api/me';
-import { ConsentNotice } from '#/features/consent/consent-notice';
-import { lessonsIn, useCurriculum } from '#/features/learning/queries';
-import { UnverifiedNotice } from '#/features/profile/unverified-notice';
+import { ConsentNotice } from '#/features/consent/public/consent-notice';
+import { lessonsIn, useCurriculum } from '#/features/learning/public/queries';
+import { UnverifiedNotice } from '#/features/profile/public/unverified-notice';
 import { Button } from '#/ui/button';
 import { LinkedText } from '#/ui/linked-text';
 import { QueryView, Skeleton } from '#/ui/query-view';
 import { Screen } from '#/ui/screen';
 import { Notice } from '#/ui/status';
-import { type OpenedSession, useSession } from './queries';
+import { useNow } from '#/ui/use-now';
+import { type OpenedSession, useSession } from './public/queries';
 import { Rsvp } from './rsvp';
 import { SessionPanel } from './session-panel';
 import { Lesson, Resources, Volunteers } from './session-sections';
-import { useNow } from './use-now';
 import { describeDay, describeStartTime, isOver } from './wording';
 
 // Staff's forms are large, and a student never needs them.

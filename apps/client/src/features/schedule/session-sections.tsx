@@ -1,8 +1,8 @@
 import type { LessonSummary } from '@finlit/shared/learning/contract';
 import type { ScheduleItem } from '@finlit/shared/schedule/contract';
 import type { ReactNode } from 'react';
-import { LessonRow } from '#/features/learning/lesson-row';
-import { ResourceRow } from '#/features/resources/resource-row';
+import { LessonRow } from '#/features/learning/public/lesson-row';
+import { ResourceRow } from '#/features/resources/public/resource-row';
 import { Avatar, ListRow, Section } from '#/ui/list';
 import { Text } from '#/ui/text';
 

@@ -9,8 +9,8 @@ import { sessionAtom } from '#/api/session';
 import { FormFailure, SubmitButton } from '#/ui/form/form-parts';
 import { TextField } from '#/ui/form/text-field';
 import { useForm } from '#/ui/form/use-form';
-import { FrontDoor } from './front-door';
-import { withNext } from './next';
+import { FrontDoor } from '#/ui/front-door';
+import { withNext } from './public/next';
 
 export function FirstStaffScreen(): ReactNode {
   const { key = '' } = useLocalSearchParams<{ key?: string }>();

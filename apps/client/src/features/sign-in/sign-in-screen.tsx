@@ -4,10 +4,10 @@ import { type ReactNode, useCallback, useState } from 'react';
 import { useConfig } from '#/api/me';
 import { sessionAtom } from '#/api/session';
 import { Button } from '#/ui/button';
+import { FrontDoor } from '#/ui/front-door';
 import { CodeForm, EmailForm } from './code-forms';
 import { DemoAccounts } from './demo-accounts';
-import { FrontDoor } from './front-door';
-import { useNext } from './next';
+import { useNext } from './public/next';
 import { useSignInMethod } from './use-sign-in-method';
 
 export function SignInScreen(): ReactNode {

@@ -3,8 +3,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Screen } from '#/ui/screen';
 import { useWide } from '#/ui/theme';
-import { MoneyTool } from './money-tool';
-import { ToolList } from './tool-list';
+import { MoneyTool } from './public/money-tool';
+import { ToolList } from './public/tool-list';
 
 const back = '/learn?view=tools';
 

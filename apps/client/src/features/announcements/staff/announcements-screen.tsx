@@ -5,7 +5,7 @@ import { second } from '@finlit/shared/time/units';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { type ReactNode, useState } from 'react';
 import { useList } from '#/api/hooks';
-import { ExportButton } from '#/features/exports/export-button';
+import { ExportButton } from '#/features/exports/public/export-button';
 import { deviceTimeZone } from '#/platform/time-zone';
 import { EmptyState } from '#/ui/empty-state';
 import { Columns, Stack } from '#/ui/layout';

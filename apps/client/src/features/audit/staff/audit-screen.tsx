@@ -4,7 +4,7 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useList } from '#/api/hooks';
-import { ExportButton } from '#/features/exports/export-button';
+import { ExportButton } from '#/features/exports/public/export-button';
 import { useFilters } from '#/ui/address';
 import type { Column } from '#/ui/data-table';
 import { EmptyState } from '#/ui/empty-state';

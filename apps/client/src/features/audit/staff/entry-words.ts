@@ -1,5 +1,5 @@
 import type { AuditEntry, AuditRecord } from '@finlit/shared/audit/contract';
-import { formatWhen } from '#/features/safeguarding/format-when';
+import { formatWhen } from '#/ui/format-when';
 
 export function actorOf({ actorName }: AuditEntry): string {
   return actorName ?? 'A deleted account';

@@ -4,7 +4,7 @@ import Briefcase from 'lucide-react-native/icons/briefcase';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useList } from '#/api/hooks';
-import { ExportButton } from '#/features/exports/export-button';
+import { ExportButton } from '#/features/exports/public/export-button';
 import { deviceTimeZone } from '#/platform/time-zone';
 import { useFilters, useTabs } from '#/ui/address';
 import { Button } from '#/ui/button';

@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useList, useRead } from '#/api/hooks';
-import { CohortField, cohortOption } from '#/features/programs/cohort-field';
+import { CohortField, cohortOption } from '#/pickers/cohort-field';
 import { Button } from '#/ui/button';
 import { EmptyState } from '#/ui/empty-state';
 import { QueryView } from '#/ui/query-view';

@@ -1,6 +1,6 @@
 import type { ConsentRequirement } from '@finlit/shared/consent/contract';
 import type { ConsentStatus } from '@finlit/shared/consent/rules';
-import { formatDayOf } from '#/features/safeguarding/format-when';
+import { formatDayOf } from '#/ui/format-when';
 import type { Status } from '#/ui/theme';
 
 export const consentNames: Record<ConsentStatus, string> = {

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
 import { type Loaded, useRead } from '#/api/hooks';
-import { usePeopleOptions } from '#/features/people/person-field';
+import { usePeopleOptions } from '#/pickers/people-options';
 import { Button } from '#/ui/button';
 import type { Option } from '#/ui/chips';
 import { Figure } from '#/ui/figures';

@@ -2,7 +2,7 @@ import FilePen from 'lucide-react-native/icons/file-pen-line';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useList } from '#/api/hooks';
-import { ExportButton } from '#/features/exports/export-button';
+import { ExportButton } from '#/features/exports/public/export-button';
 import { useFilters } from '#/ui/address';
 import { Button } from '#/ui/button';
 import { EmptyState } from '#/ui/empty-state';

@@ -3,7 +3,6 @@ import { type PaperFormInput, paperFormInput } from '@finlit/shared/consent/inpu
 import { consentDecisions } from '@finlit/shared/consent/rules';
 import type { ReactNode } from 'react';
 import { useList, useWrite } from '#/api/hooks';
-import { formatWhen } from '#/features/safeguarding/format-when';
 import { toast } from '#/platform/toast';
 import { optionsOf } from '#/ui/chips';
 import { Dialog } from '#/ui/dialog';
@@ -11,6 +10,7 @@ import { ChoiceField } from '#/ui/form/choice-fields';
 import { FormDialog } from '#/ui/form/form-parts';
 import { TextField } from '#/ui/form/text-field';
 import { useForm } from '#/ui/form/use-form';
+import { formatWhen } from '#/ui/format-when';
 import { Section } from '#/ui/list';
 import { QueryView } from '#/ui/query-view';
 import { Text } from '#/ui/text';

@@ -3,7 +3,7 @@ import FilePen from 'lucide-react-native/icons/file-pen-line';
 import type { ReactNode } from 'react';
 import { useList, useWrite } from '#/api/hooks';
 import { sendInParts } from '#/api/send-in-parts';
-import { ExportButton } from '#/features/exports/export-button';
+import { ExportButton } from '#/features/exports/public/export-button';
 import { useFilters, useTabs } from '#/ui/address';
 import { reportResults } from '#/ui/bulk';
 import { Button } from '#/ui/button';

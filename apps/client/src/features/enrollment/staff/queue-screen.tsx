@@ -1,9 +1,9 @@
 import { type Attention, attentionNames, statusNames } from '@finlit/shared/enrollment/statuses';
 import type { ReactNode } from 'react';
 import { useList } from '#/api/hooks';
-import { ExportButton } from '#/features/exports/export-button';
-import { ProgramFilter } from '#/features/programs/staff/program-filter';
-import { SchoolFilter } from '#/features/schools/staff/school-filter';
+import { ExportButton } from '#/features/exports/public/export-button';
+import { ProgramFilter } from '#/pickers/program-filter';
+import { SchoolFilter } from '#/pickers/school-filter';
 import { useFilters, useTabs } from '#/ui/address';
 import { optionsOf, Segments } from '#/ui/chips';
 import { FilterBar, FilterMenu } from '#/ui/filter-bar';

@@ -6,7 +6,7 @@ import { formatDay } from '@finlit/shared/time/format';
 import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactNode } from 'react';
 import type { Loaded } from '#/api/hooks';
-import { VerifyButton } from '#/features/people/staff/verify-button';
+import { VerifyButton } from '#/features/people/public/verify-button';
 import { deviceDay } from '#/platform/time-zone';
 import type { Column } from '#/ui/data-table';
 import { EmptyState } from '#/ui/empty-state';

@@ -2,8 +2,8 @@ import type { ImpactReport } from '@finlit/shared/impact/contract';
 import { describeScope, headlines, type ReportSection, sections } from '@finlit/shared/impact/sections';
 import { escapeHtml } from '@finlit/shared/text/html';
 import { formatDay } from '@finlit/shared/time/format';
-import { paperColors } from '#/features/programs/staff/poster';
 import { printPage } from '#/platform/print';
+import { paperColors } from '#/ui/theme';
 
 /** A longer list gets the page's width and may run over several pages. */
 const shortList = 12;

@@ -4,6 +4,7 @@ import { lessonKindNames } from '@finlit/shared/learning/names';
 import { countOf } from '@finlit/shared/text/counts';
 import type { ReactNode } from 'react';
 import { useWrite } from '#/api/hooks';
+import { SourceField } from '#/features/resources/public/source-field';
 import { toast } from '#/platform/toast';
 import type { Question } from '#/ui/ask';
 import { optionsOf } from '#/ui/chips';
@@ -16,8 +17,7 @@ import { Toggle } from '#/ui/form/toggles';
 import { useForm } from '#/ui/form/use-form';
 import { Columns, Row, Stack } from '#/ui/layout';
 import { goBack } from '#/ui/screen';
-import { SourceField } from '../../resources/staff/source-field';
-import { useCurriculum } from '../queries';
+import { useCurriculum } from '../public/queries';
 import { MarkdownField } from './markdown-field';
 import { QuestionsField } from './questions-field';
 

@@ -11,7 +11,7 @@ import { useForm } from '#/ui/form/use-form';
 import { Row, Stack } from '#/ui/layout';
 import { QueryView } from '#/ui/query-view';
 import { Screen } from '#/ui/screen';
-import { NextStep } from './next-step';
+import { NextStep } from '../public/next-step';
 
 interface Props {
   organization: Organization;

@@ -1,7 +1,7 @@
 import { classInput } from '@finlit/shared/people/inputs';
 import { countOf } from '@finlit/shared/text/counts';
 import type { ReactNode } from 'react';
-import { SchoolField } from '#/features/schools/school-field';
+import { SchoolField } from '#/pickers/school-field';
 import { toast } from '#/platform/toast';
 import { ChoiceField } from '#/ui/form/choice-fields';
 import { FormDialog } from '#/ui/form/form-parts';

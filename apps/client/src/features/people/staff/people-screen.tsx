@@ -4,8 +4,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useState } from 'react';
 import { useList } from '#/api/hooks';
-import { ExportButton } from '#/features/exports/export-button';
-import { SchoolFilter } from '#/features/schools/staff/school-filter';
+import { ExportButton } from '#/features/exports/public/export-button';
+import { SchoolFilter } from '#/pickers/school-filter';
 import { useFilters, useTabs } from '#/ui/address';
 import { Button } from '#/ui/button';
 import { optionsOf, Segments } from '#/ui/chips';
@@ -14,10 +14,10 @@ import { EmptyState } from '#/ui/empty-state';
 import { FilterBar, FilterMenu } from '#/ui/filter-bar';
 import { QueryTable } from '#/ui/query-table';
 import { Screen } from '#/ui/screen';
-import { AccountStatusBadge } from './account-status-badge';
+import { AccountStatusBadge } from '../public/account-status-badge';
+import { PersonDialog } from '../public/person-dialog';
 import { GraduateDialog } from './graduate-dialog';
 import { PeopleActions } from './people-actions';
-import { PersonDialog } from './person-dialog';
 
 const columns: Column<User>[] = [
   { title: 'Role', share: 0.8, cell: ({ role }) => roleNames[role] },

@@ -4,7 +4,7 @@ import { countOf } from '@finlit/shared/text/counts';
 import { addDays, daysBetween, isDay } from '@finlit/shared/time/days';
 import { formatDay } from '@finlit/shared/time/format';
 import { type ReactNode, useState } from 'react';
-import { useSchoolOptions } from '#/features/schools/school-field';
+import { useSchoolOptions } from '#/pickers/school-field';
 import { reportResults } from '#/ui/bulk';
 import { optionsOf } from '#/ui/chips';
 import { ChoiceField } from '#/ui/form/choice-fields';

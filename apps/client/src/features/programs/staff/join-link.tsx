@@ -12,7 +12,8 @@ import { Row, Stack } from '#/ui/layout';
 import { Section } from '#/ui/list';
 import { QueryView } from '#/ui/query-view';
 import { Text } from '#/ui/text';
-import { drawQrCode, joinLinkOf, paperColors, printPosters } from './poster';
+import { paperColors } from '#/ui/theme';
+import { drawQrCode, joinLinkOf, printPosters } from './poster';
 
 /** Dark on light in either theme, as not every scanner reads the reverse. */
 function QrCode({ link }: { link: string }): ReactNode {

@@ -3,10 +3,8 @@ import type { PublicConfig } from '@finlit/shared/sign-in/contract';
 import { escapeHtml } from '@finlit/shared/text/html';
 import { encode } from 'uqr';
 import { printPage } from '#/platform/print';
+import { paperColors } from '#/ui/theme';
 import { formatDates } from '../wording';
-
-/** Paper has no dark theme. */
-export const paperColors = { ground: '#FFFFFF', ink: '#1F1216', muted: '#66555B', primary: '#701434' };
 
 /** A QR code as one SVG path, a unit to a square, with the blank margin that scanners need. */
 export function drawQrCode(text: string): { size: number; path: string } {

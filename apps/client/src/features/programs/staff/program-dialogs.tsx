@@ -3,8 +3,8 @@ import { type ProgramDetails, programChanges, programInput } from '@finlit/share
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useWrite } from '#/api/hooks';
-import { SchoolField } from '#/features/schools/school-field';
-import { SchoolDialog } from '#/features/schools/staff/school-dialog';
+import { SchoolDialog } from '#/features/schools/public/school-dialog';
+import { SchoolField } from '#/pickers/school-field';
 import { toast } from '#/platform/toast';
 import type { Option } from '#/ui/chips';
 import { DateField } from '#/ui/form/date-field';

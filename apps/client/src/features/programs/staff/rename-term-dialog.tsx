@@ -1,11 +1,11 @@
 import { termRename } from '@finlit/shared/programs/inputs';
 import type { ReactNode } from 'react';
+import { TermField } from '#/pickers/term-field';
 import { toast } from '#/platform/toast';
 import { FormDialog } from '#/ui/form/form-parts';
 import { TextField } from '#/ui/form/text-field';
 import { useForm } from '#/ui/form/use-form';
 import { useChange } from '#/ui/use-change';
-import { TermField } from '../term-field';
 
 export function RenameTermDialog({ onClose }: { onClose(): void }): ReactNode {
   const rename = useChange('POST /terms/rename');

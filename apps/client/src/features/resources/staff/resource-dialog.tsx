@@ -5,6 +5,7 @@ import { guessFileType } from '@finlit/shared/resources/links';
 import { fileTypeNames, topicNames } from '@finlit/shared/resources/names';
 import type { ReactNode } from 'react';
 import { useWrite } from '#/api/hooks';
+import { SessionField } from '#/pickers/session-field';
 import { toast } from '#/platform/toast';
 import { optionsOf } from '#/ui/chips';
 import { DeleteButton } from '#/ui/delete-button';
@@ -12,8 +13,7 @@ import { ChoiceField, MultiChoiceField } from '#/ui/form/choice-fields';
 import { FormDialog } from '#/ui/form/form-parts';
 import { TextField } from '#/ui/form/text-field';
 import { useForm } from '#/ui/form/use-form';
-import { SessionField } from '../../schedule/session-field';
-import { SourceField } from './source-field';
+import { SourceField } from '../public/source-field';
 
 interface Props {
   /** Left out for a new one. */

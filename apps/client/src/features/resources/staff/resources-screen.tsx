@@ -8,7 +8,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useList, useWrite } from '#/api/hooks';
 import { idsInParts } from '#/api/send-in-parts';
-import { ExportButton } from '#/features/exports/export-button';
+import { ExportButton } from '#/features/exports/public/export-button';
 import { toast } from '#/platform/toast';
 import { useFilters } from '#/ui/address';
 import { ask } from '#/ui/ask';

@@ -4,14 +4,14 @@ import { formatDay } from '@finlit/shared/time/format';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactNode, useState } from 'react';
 import { useList } from '#/api/hooks';
-import { ExportButton } from '#/features/exports/export-button';
+import { ExportButton } from '#/features/exports/public/export-button';
 import { useFilters } from '#/ui/address';
 import { Button } from '#/ui/button';
 import { optionsOf } from '#/ui/chips';
 import { EmptyState } from '#/ui/empty-state';
 import { FilterBar, FilterMenu } from '#/ui/filter-bar';
+import { formatDayOf } from '#/ui/format-when';
 import { QueryTable } from '#/ui/query-table';
-import { formatDayOf } from '../format-when';
 import { CheckBadge } from './badges';
 import { CheckDialog } from './check-dialog';
 

@@ -8,7 +8,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { type Loaded, useList } from '#/api/hooks';
-import { ExportButton } from '#/features/exports/export-button';
+import { ExportButton } from '#/features/exports/public/export-button';
 import { deviceTimeZone } from '#/platform/time-zone';
 import { useTabs } from '#/ui/address';
 import { Button } from '#/ui/button';

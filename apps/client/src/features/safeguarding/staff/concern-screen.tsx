@@ -10,13 +10,13 @@ import { ChoiceField } from '#/ui/form/choice-fields';
 import { FormDialog } from '#/ui/form/form-parts';
 import { TextField } from '#/ui/form/text-field';
 import { type Form, useForm } from '#/ui/form/use-form';
+import { formatWhen } from '#/ui/format-when';
 import { Columns, Stack } from '#/ui/layout';
 import { Avatar, ListRow, Section } from '#/ui/list';
 import { QueryView } from '#/ui/query-view';
 import { Screen } from '#/ui/screen';
 import { Notice } from '#/ui/status';
 import { Text } from '#/ui/text';
-import { formatWhen } from '../format-when';
 import { ConcernBadge, concernStatusNames } from './badges';
 
 function UpdateDialog({

@@ -1,14 +1,14 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useList } from '#/api/hooks';
-import { ExportButton } from '#/features/exports/export-button';
+import { ExportButton } from '#/features/exports/public/export-button';
 import { useFilters, useTabs } from '#/ui/address';
 import { Segments } from '#/ui/chips';
 import { EmptyState } from '#/ui/empty-state';
 import { FilterBar } from '#/ui/filter-bar';
+import { formatDayOf } from '#/ui/format-when';
 import { QueryTable } from '#/ui/query-table';
 import { Screen } from '#/ui/screen';
-import { formatDayOf } from '../format-when';
 import { ConcernBadge } from './badges';
 
 const tabNames = { unresolved: 'Still open', closed: 'Closed', all: 'All' };

@@ -3,7 +3,7 @@ import type { SessionSummary } from '@finlit/shared/schedule/contract';
 import type { SessionDetails } from '@finlit/shared/schedule/inputs';
 import type { ReactNode } from 'react';
 import { type Loaded, useRead } from '#/api/hooks';
-import { usePeopleOptions } from '#/features/people/person-field';
+import { usePeopleOptions } from '#/pickers/people-options';
 import type { Option } from '#/ui/chips';
 import { DateField } from '#/ui/form/date-field';
 import type { Binding } from '#/ui/form/field';

@@ -4,7 +4,7 @@ import { countOf } from '@finlit/shared/text/counts';
 import { isDay } from '@finlit/shared/time/days';
 import { formatDay } from '@finlit/shared/time/format';
 import type { ReactNode } from 'react';
-import { CohortField, cohortOption } from '#/features/programs/cohort-field';
+import { CohortField, cohortOption } from '#/pickers/cohort-field';
 import { toast } from '#/platform/toast';
 import { optionsOf } from '#/ui/chips';
 import { ChoiceField, MultiChoiceField } from '#/ui/form/choice-fields';

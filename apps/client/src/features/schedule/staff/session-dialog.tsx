@@ -4,8 +4,8 @@ import { type SessionKind, sessionKindNames, sessionNouns } from '@finlit/shared
 import type { ReactNode } from 'react';
 import { request } from '#/api/client';
 import { useRead } from '#/api/hooks';
-import { LessonField } from '#/features/learning/lesson-field';
-import { CohortField, cohortOption } from '#/features/programs/cohort-field';
+import { LessonField } from '#/features/learning/public/lesson-field';
+import { CohortField, cohortOption } from '#/pickers/cohort-field';
 import { toast } from '#/platform/toast';
 import { optionsOf } from '#/ui/chips';
 import { MultiChoiceField } from '#/ui/form/choice-fields';

@@ -4,7 +4,7 @@ import { formatCount } from '@finlit/shared/text/counts';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
 import { useList } from '#/api/hooks';
-import { SessionResources } from '#/features/resources/staff/session-resources';
+import { SessionResources } from '#/features/resources/public/session-resources';
 import { Button } from '#/ui/button';
 import { EmptyNote } from '#/ui/empty-state';
 import { Avatar, ListRow, Section } from '#/ui/list';

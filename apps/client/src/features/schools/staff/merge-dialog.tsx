@@ -2,13 +2,13 @@ import type { School } from '@finlit/shared/schools/contract';
 import { mergeInput } from '@finlit/shared/schools/inputs';
 import type { ReactNode } from 'react';
 import { useRead } from '#/api/hooks';
+import { SchoolField } from '#/pickers/school-field';
 import { toast } from '#/platform/toast';
 import { FormDialog } from '#/ui/form/form-parts';
 import { Toggle } from '#/ui/form/toggles';
 import { useForm } from '#/ui/form/use-form';
 import { useChange } from '#/ui/use-change';
-import { SchoolField } from '../school-field';
-import { ClockTimesField } from './clock-times-field';
+import { ClockTimesField } from '../public/clock-times-field';
 
 export function MergeDialog({ school, onClose }: { school: School; onClose(): void }): ReactNode {
   const merge = useChange('POST /schools/:id/merge');

@@ -4,7 +4,7 @@ import { interestPrompt, privateQuestions, privateQuestionsOf } from '@finlit/sh
 import type { ReactNode } from 'react';
 import { request } from '#/api/client';
 import { useWrite } from '#/api/hooks';
-import { TermField } from '#/features/programs/term-field';
+import { TermField } from '#/pickers/term-field';
 import { toast } from '#/platform/toast';
 import { optionsOf } from '#/ui/chips';
 import { DeleteButton } from '#/ui/delete-button';

@@ -5,7 +5,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useList } from '#/api/hooks';
-import { ExportButton } from '#/features/exports/export-button';
+import { ExportButton } from '#/features/exports/public/export-button';
 import { toast } from '#/platform/toast';
 import { useFilters } from '#/ui/address';
 import { Button } from '#/ui/button';

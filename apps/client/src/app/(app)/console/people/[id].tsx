@@ -1,1 +1,1 @@
-export { PersonScreen as default } from '#/features/people/staff/person-screen';
+export { PersonScreen as default } from '#/console/person-screen';

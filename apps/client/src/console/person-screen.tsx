@@ -1,0 +1,75 @@
+import { roleNames } from '@finlit/shared/people/roles';
+import type { User } from '@finlit/shared/profile/contract';
+import { formatDay } from '@finlit/shared/time/format';
+import { useLocalSearchParams } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { type ReactNode, useState } from 'react';
+import { useRead } from '#/api/hooks';
+import { useMe } from '#/api/me';
+import { RecentActivity } from '#/features/audit/public/recent-activity';
+import { ChangedNameNotice } from '#/features/certificates/public/changed-name-notice';
+import { PersonRegistrations } from '#/features/enrollment/public/person-registrations';
+import { AccountStatusBadge } from '#/features/people/public/account-status-badge';
+import { AccountActions, AccountStatusNotice } from '#/features/people/public/person-actions';
+import { PersonDialog } from '#/features/people/public/person-dialog';
+import { PersonFacts } from '#/features/profile/public/person-facts';
+import { ClearancePanel } from '#/features/safeguarding/public/clearance-panel';
+import { PersonCautions } from '#/features/safeguarding/public/person-cautions';
+import { deviceDay } from '#/platform/time-zone';
+import { Button } from '#/ui/button';
+import { Columns, Stack } from '#/ui/layout';
+import { Fact, Section } from '#/ui/list';
+import { QueryView } from '#/ui/query-view';
+import { Screen } from '#/ui/screen';
+
+function PersonRecord({ person }: { person: User }): ReactNode {
+  const isSelf = useMe().id === person.id;
+  return (
+    <>
+      <AccountStatusNotice person={person} />
+      <ChangedNameNotice person={person} />
+      <PersonCautions person={person} />
+      <Columns>
+        <Stack gap="xl">
+          <Section title="Details">
+            <Fact label="Status">
+              <AccountStatusBadge person={person} />
+            </Fact>
+            <PersonFacts person={person} />
+            <Fact label="Added">{formatDay(deviceDay(person.createdAt))}</Fact>
+          </Section>
+          <PersonRegistrations userId={person.id} />
+        </Stack>
+        <Stack gap="xl">
+          {person.role !== 'student' && <ClearancePanel userId={person.id} />}
+          {!isSelf && <AccountActions person={person} />}
+          <RecentActivity title="Changes by staff" targetId={person.id} />
+        </Stack>
+      </Columns>
+    </>
+  );
+}
+
+export function PersonScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useRead('GET /users/:id', { params: { id } });
+  const [isEditing, setEditing] = useState(false);
+  const person = query.data;
+  return (
+    <Screen
+      title={person?.name ?? 'Person'}
+      historyTitle="Person"
+      subtitle={person && roleNames[person.role]}
+      back="/console/people"
+      width="wide"
+      actions={
+        person && (
+          <Button kind="secondary" icon={Pencil} label="Edit" needsNetwork onPress={() => setEditing(true)} />
+        )
+      }
+    >
+      <QueryView query={query}>{(loaded) => <PersonRecord person={loaded} />}</QueryView>
+      {isEditing && person && <PersonDialog person={person} onClose={() => setEditing(false)} />}
+    </Screen>
+  );
+}

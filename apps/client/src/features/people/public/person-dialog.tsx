@@ -1,0 +1,110 @@
+import {
+  type PersonChanges,
+  type PersonInput,
+  personChanges,
+  personInput,
+} from '@finlit/shared/people/inputs';
+import { type Role, roleNames, staffWarning } from '@finlit/shared/people/roles';
+import type { User } from '@finlit/shared/profile/contract';
+import type { ReactNode } from 'react';
+import { useWrite } from '#/api/hooks';
+import { useMe } from '#/api/me';
+import { BirthMonthField } from '#/features/profile/public/birth-month-field';
+import { SchoolField } from '#/pickers/school-field';
+import { toast } from '#/platform/toast';
+import { optionsOf } from '#/ui/chips';
+import { ChoiceField } from '#/ui/form/choice-fields';
+import { FieldRow, FormDialog } from '#/ui/form/form-parts';
+import { TextField } from '#/ui/form/text-field';
+import { useForm } from '#/ui/form/use-form';
+import { Notice } from '#/ui/status';
+import { useChange } from '#/ui/use-change';
+
+function valuesOf({
+  name,
+  email,
+  role,
+  phone,
+  schoolId,
+  gradYear,
+  employer,
+  birthMonth,
+  version,
+}: User): PersonChanges {
+  return {
+    name,
+    email,
+    role,
+    phone,
+    schoolId,
+    gradYear,
+    employer,
+    birthMonth: birthMonth ?? undefined,
+    version,
+  };
+}
+
+interface Props {
+  /** Left out to add one. */
+  person?: User;
+  /** The role that a new person starts with. */
+  suggestedRole?: Role;
+  onSaved?(person: User): void;
+  onClose(): void;
+}
+
+export function PersonDialog({ person, suggestedRole = 'student', onSaved, onClose }: Props): ReactNode {
+  const isSelf = useMe().id === person?.id;
+  const add = useWrite('POST /users');
+  const edit = useChange('PATCH /users/:id');
+  const form = useForm<PersonChanges>({
+    schema: person ? personChanges : personInput,
+    initial: person ? valuesOf(person) : { name: '', email: '', role: suggestedRole },
+    async onSubmit(body, changes) {
+      const saved = await (person
+        ? edit(
+            { params: { id: person.id }, body: changes },
+            { title: `Save changes to ${person.name}?`, action: 'Save changes' },
+          )
+        : add({ body: body as PersonInput }));
+      toast(person ? 'Person saved' : 'Person added');
+      onSaved?.(saved);
+      onClose();
+    },
+  });
+  const { role } = form.values;
+  const wentToSchool = role === 'student' || role === 'alumna';
+
+  return (
+    <FormDialog
+      title={person ? 'Edit person' : 'Add a person'}
+      form={form}
+      submitLabel="Save"
+      onClose={onClose}
+    >
+      <TextField {...form.field('name')} label="Name" kind="name" autoComplete="off" autoFocus={!person} />
+      <TextField
+        {...form.field('email')}
+        label="Email"
+        kind="email"
+        hint={
+          person ? 'A new address signs out the old one.' : 'She signs in with it, and counts as verified.'
+        }
+      />
+      {!isSelf && <ChoiceField {...form.field('role')} label="Role" options={optionsOf(roleNames)} />}
+      {!person && role === 'staff' && <Notice status="warning">{staffWarning}</Notice>}
+      {wentToSchool && (
+        <FieldRow>
+          <SchoolField
+            {...form.field('schoolId')}
+            known={person?.schoolId ? [{ value: person.schoolId, label: person.schoolName ?? '' }] : []}
+          />
+          <TextField {...form.field('gradYear')} label="Graduation year" kind="number" />
+        </FieldRow>
+      )}
+      {role === 'volunteer' && <TextField {...form.field('employer')} label="Employer" />}
+      <TextField {...form.field('phone')} label="Phone" kind="phone" autoComplete="off" hint="Optional." />
+      {person && <BirthMonthField {...form.field('birthMonth')} />}
+    </FormDialog>
+  );
+}
