@@ -2,86 +2,106 @@ const server = '^apps/server/src';
 const client = '^apps/client/src';
 const forbid = (name, from, to) => ({ name, severity: 'error', from, to });
 
-/** From the top. Nothing imports from a layer above its own. */
+// These two lists are the folder list in docs/architecture.md, line for line. Change them together.
 const serverLayers = [
-  'commands|demo',
-  'flows|workers',
-  'features',
-  'belonging',
-  'http|adapters',
-  'jobs',
-  'db|ports',
+  ['testing/'],
+  ['main.ts'],
+  ['commands/', 'demo/'],
+  ['context.ts', 'server.ts'],
+  ['flows/', 'workers/'],
+  ['features/'],
+  ['belonging/'],
+  ['http/', 'adapters/'],
+  ['jobs/'],
+  ['db/', 'ports/'],
+  ['config.ts'],
 ];
 
-const layers = (root, names) =>
-  names
-    .slice(1)
-    .map((name, index) =>
-      forbid(
-        `imports-point-down-from-${name}`,
-        { path: `${root}/(${name})/` },
-        { path: `${root}/(${names.slice(0, index + 1).join('|')})/` },
-      ),
+const clientLayers = [
+  ['entry.ts', 'entry.web.ts'],
+  ['app/'],
+  ['shell/'],
+  ['home/', 'console/'],
+  ['features/'],
+  ['pickers/'],
+  ['ui/'],
+  ['api/'],
+  ['platform/'],
+];
+
+/** Nothing imports from a line above its own, and a new folder has to be given a line. */
+function layers(root, lines) {
+  const anyOf = (names) => `${root}/(${names.join('|').replaceAll('.', '\\.')})`;
+  const pointDown = (line, index) =>
+    forbid(
+      `imports-point-down-from-${line[0].split(/\W/)[0]}`,
+      { path: anyOf(line) },
+      { path: anyOf(lines.slice(0, index + 1).flat()) },
     );
+  return [
+    ...lines.slice(1).map(pointDown),
+    forbid('every-file-has-a-layer', { path: root, pathNot: anyOf(lines.flat()) }, {}),
+  ];
+}
 
-/** From outside a feature, only its public surface may be imported, and no two features depend on each other. */
-const featureRules = (root, surface, exempt) => [
-  forbid(
-    'features-meet-at-their-surfaces',
-    { path: `${root}/features/([^/]+)/` },
-    { path: `${root}/features/[^/]+/`, pathNot: `${root}/features/($1/|[^/]+/${surface})` },
-  ),
-  forbid(
-    'features-are-entered-at-their-surfaces',
-    { path: root, pathNot: `${root}/features/[^/]+/|${exempt}` },
-    { path: `${root}/features/[^/]+/`, pathNot: `${root}/features/[^/]+/${surface}` },
-  ),
-  {
-    ...forbid('no-cycles-between-features', { path: `${root}/features/[^/]+$` }, { circular: true }),
-    scope: 'folder',
-  },
-];
+/**
+ * From outside a feature, only its public `surface` may be imported. What mounts the features (`mount.from`) may also
+ * import their entry points (`mount.entry`). Circles of features are for scripts/check-feature-cycles.ts.
+ */
+function featureRules(root, surface, mount) {
+  const feature = `${root}/features/[^/]+/`;
+  const mounter = `${root}/${mount.from}`;
+  return [
+    forbid(
+      'features-meet-at-their-surfaces',
+      { path: `${root}/features/([^/]+)/` },
+      { path: feature, pathNot: [`${root}/features/$1/`, feature + surface] },
+    ),
+    forbid(
+      'features-are-entered-at-their-surfaces',
+      { path: root, pathNot: [feature, mounter, `${root}/testing/`] },
+      { path: feature, pathNot: feature + surface },
+    ),
+    forbid(
+      'features-are-mounted-by-their-entries',
+      { path: mounter },
+      { path: feature, pathNot: [feature + surface, feature + mount.entry] },
+    ),
+  ];
+}
 
 module.exports = {
   forbidden: [
     forbid('no-cycles', {}, { circular: true }),
+    ...layers(server, serverLayers),
+    ...layers(client, clientLayers),
+    ...featureRules(server, 'public\\.ts$', { from: 'features/list\\.ts$', entry: 'feature\\.ts$' }),
+    // A folder, because Metro does not tree-shake: an index file would load the whole surface with any part of it.
+    ...featureRules(client, 'public/', { from: 'app/', entry: '.*-screen\\.tsx$' }),
+    forbid(
+      'only-context-and-commands-pick-adapters',
+      { path: server, pathNot: `${server}/(context\\.ts|adapters/|commands/)` },
+      { path: `${server}/adapters/` },
+    ),
+    forbid('client-never-imports-server', { path: client }, { path: server }),
+    forbid('server-never-imports-client', { path: server }, { path: client }),
     forbid(
       'shared-stands-alone',
       { path: '^packages/shared' },
       { path: '^apps|node_modules/(react|kysely)' },
     ),
     forbid('shared-has-no-node', { path: '^packages/shared' }, { dependencyTypes: ['core'] }),
-    forbid('client-never-imports-server', { path: client }, { path: server }),
-    forbid('server-never-imports-client', { path: server }, { path: client }),
-    forbid(
-      'only-context-picks-adapters',
-      { path: server, pathNot: `${server}/(context\\.ts|adapters|commands|testing|demo)` },
-      { path: `${server}/adapters` },
-    ),
-    ...layers(server, serverLayers),
-    ...featureRules(server, 'public\\.ts$', `${server}/(testing|features/list\\.ts)`),
-    forbid('product-never-imports-tests', { pathNot: '/testing/' }, { path: '/testing/' }),
-    forbid('nothing-imports-routes', { path: client, pathNot: 'entry\\.web' }, { path: `${client}/app/` }),
-    forbid(
-      'features-sit-below-screens',
-      { path: `${client}/features` },
-      { path: `${client}/(home|console|shell)` },
-    ),
-    forbid(
-      'client-base-knows-no-feature',
-      { path: `${client}/(ui|api|platform)` },
-      { path: `${client}/(features|home|console|shell)` },
-    ),
-    forbid('platform-is-the-floor', { path: `${client}/platform` }, { path: `${client}/(ui|api)` }),
     forbid(
       'app-takes-only-types-from-contracts',
       { path: client },
-      { path: '^packages/shared/.*contract\\.ts$' },
+      { path: '^packages/shared/.*contract\\.ts$', dependencyTypesNot: ['type-only'] },
     ),
   ],
   options: {
     doNotFollow: { path: 'node_modules' },
     exclude: { path: '\\.test\\.tsx?$' },
+    // Imports of types count too.
+    tsPreCompilationDeps: true,
     tsConfig: { fileName: require.resolve('./tsconfig.imports.json') },
     enhancedResolveOptions: { exportsFields: ['exports'], conditionNames: ['import', 'require', 'default'] },
   },
