@@ -15,17 +15,17 @@ export const verbs =
 
 /** Words that name nobody, wherever they stand. */
 export const neverNames =
-  setOf(`i im ive we you she they it me us her him them who what that there here this the a and or but
+  setOf(`i im ive we you he she they it me us her him them who what that there here this the a and or but
   of to in on at for from with my our your his their its someone somebody nobody everyone something nothing staff program
-  teacher volunteer coordinator student jr sr ii iii`);
+  teacher volunteer coordinator student man woman lady girl jr sr ii iii`);
 
 /** Names that are also everyday words. Alone in a sentence, they count only where they are used like a name. */
 export const everydayNames =
-  setOf(`amber an angel april art august autumn baker ball banks bar bell best bill bird black blue
+  setOf(`ally amber an angel april art august autumn baker ball banks bar bell best bill bird black blue
   bond book booker brown bush can cash chance charity chase church city cook cross dawn day de dear dean del destiny do down
-  drew early east faith fall field fields ford frank free friend gates gay gene glass gold good grace grant gray green guy
-  hall hand happy hard harmony he head hill honor hope house hunter iris ivy joy june just key king la lane law le light
-  little long love low ma major man march mark may melody miles mom money moon more new nice night north page park pat
+  drew early east ed em faith fall field fields ford frank free friend gates gay gene glass gold good grace grant gray green guy
+  hall hand happy hard harmony head hill honor hope house hunter iris ivy jack joy june just key king kitty la lane law le light
+  little long love low ma major march mark may melody miles mom money moon more new nice night north page park pat
   patience patient pay peace penny person play pope post power precious price rain ray read real rice rich ring river rob
   rock rose ruby said sales say school see sharp short sky small smart snow so son song soon spring star still stock stone
   story street strong sue summer sun swift tell than to true trust van wall ward water way weeks well wells west white will

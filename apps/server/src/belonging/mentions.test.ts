@@ -27,6 +27,9 @@ test.each([
   ],
   ['Renée O’Brien-Núñez', ['renee', 'Mrs OBrien', "o'brien", 'Nunez', 'Rene']],
   ['Katherine Wu', ['Cathryn', 'Kat', 'Miss Woo']],
+  ['Elizabeth Cruz', ['Liz', 'Miss Beth', 'Ms. C', 'mrs e', 'Coach C.']],
+  ['Peggy Adams', ['Margaret', 'Ms A']],
+  ['Mei He', ['He', 'Ms. He']],
   ['Sam Her', ['Samantha', 'Ms Her']],
   ['Hope Park', ['hope', 'park']],
   ['王小明', ['王小明', '王老师']],
@@ -58,6 +61,7 @@ test.each([
       'Hope and I were alone',
     ],
   ],
+  ['Jennifer Cruz', ['jenny yelled at me', 'I was with Jen', 'It was Ms. C. She shouted.']],
   ['Will May', ['Will keeps texting me', 'I was with Mr. May', 'I am scared of Will.']],
   ['王小明', ['王小明对我大喊']],
 ])('%s is named in a description', (name, descriptions) => {
@@ -70,6 +74,8 @@ test.each([
     ['I hope someone can help.', 'Hope you can help. The park was dark.', 'We wait at the park.'],
   ],
   ['Will May', ['Will you call me? It may happen again, and I will be alone.', 'It began in May.']],
+  ['Amy Ho', ['He said not to tell. He keeps texting.', 'I had to miss a class.']],
+  ['William Moon', ['I will pay the bill. Man, it was bad.']],
   ['Grace Young', ['He said that I look young.']],
   ['Dana Cole', ['The side door was locked. Call me. It was cold.']],
 ])('an everyday word does not name %s', (name, descriptions) => {
@@ -89,4 +95,13 @@ test("another person's whole name does not name someone who shares a part of it"
       names(name, { aboutName: 'Maria Lopez' }, true),
     ),
   ).toEqual([false, true, true]);
+});
+
+test.each([
+  ['Sarah keeps texting me. I am scared of Sarah Kim.', false],
+  ['Sarah Jones saw it, and laughed.', true],
+  ['The other Sarah saw it, and laughed.', true],
+  ['Ms. Sarah saw it, and laughed.', true],
+])('in a report about Sarah Kim, "%s" names Sarah Jones: %s', (description, isNamed) => {
+  expect(names('Sarah Jones', { aboutName: 'Sarah Kim', description }, true)).toBe(isNamed);
 });

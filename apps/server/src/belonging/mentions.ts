@@ -4,6 +4,7 @@
 import { toWords } from '@finlit/shared/text/search';
 import { hashToken } from '../db/tokens';
 import { determiners, everydayNames, neverNames, titles, verbs } from './everyday-words';
+import { nicknamesOf } from './nicknames';
 
 /** Alike for spellings of one sound, such as Katherine and Cathryn. */
 function soundOf(word: string): string {
@@ -57,6 +58,8 @@ export function mentionsOf({ email, names }: { email: string; names: string[] })
         `word ${word}`,
         `sound ${soundOf(word)}`,
         `long for ${word}`,
+        `initial ${word[0]}`,
+        ...nicknamesOf(word).map((nickname) => `word ${nickname}`),
         ...slipsOf(word),
         ...startsOf(word).map((start) => `short for ${start}`),
       ]),
@@ -91,9 +94,15 @@ function toTokens(sentence: string): Token[] {
   );
 }
 
+/** "Ms. C" may be anyone with that initial, but "I miss a class" is nobody. */
+function keysAfterTitle(title: string, word: string): string[] {
+  if (word.length > 1) return looselyFor(word);
+  return neverNames.has(word) && title.length > 3 ? [] : [`initial ${word}`];
+}
+
 function keysOfToken({ word, isCapitalized, isPossessive }: Token, at: number, sentence: Token[]): string[] {
   const [before = '', after = ''] = [sentence[at - 1]?.word, sentence[at + 1]?.word];
-  if (titles.has(before)) return looselyFor(word);
+  if (titles.has(before)) return keysAfterTitle(before, word);
   if (neverNames.has(word) || titles.has(word) || word.length < 2) return [];
   const acts = (verbs.has(after) || /..[^e]ed$|^used$/.test(after)) && !determiners.has(before);
   const isMonth =
@@ -106,13 +115,31 @@ function keysOfToken({ word, isCapitalized, isPossessive }: Token, at: number, s
   return everydayNames.has(word) ? [] : [`word ${word}`, `word ${word.replace(/(?<=....)s$/, '')}`];
 }
 
-function keysOfDescription(description: string): string[] {
+/** In a report about Sarah Kim, a plain "Sarah" is she. `subject` is the words of that name. */
+function keysOfSentence(sentence: Token[], subject: string[]): string[] {
+  const words = sentence.map(({ word }) => word);
+  const isSubject = (at: number): boolean => {
+    const before = words[at - 1] ?? '';
+    return subject.includes(words[at] ?? '') && !titles.has(before) && before !== 'other';
+  };
+  return [
+    ...sentence.flatMap((token, at) => (isSubject(at) ? [] : keysOfToken(token, at, sentence))),
+    ...pairsOf(words),
+  ];
+}
+
+function keysOfDescription(description: string, subject: string[] = []): string[] {
   const sentences = description
     .replace(/\b(mrs?|ms|mx|dr|prof|\p{L})\./giu, '$1 ')
     .split(/[.!?]+(?:\s|$)|\n/);
-  return sentences
-    .map(toTokens)
-    .flatMap((sentence) => [...sentence.flatMap(keysOfToken), ...pairsOf(sentence.map(({ word }) => word))]);
+  return sentences.flatMap((sentence) => keysOfSentence(toTokens(sentence), subject));
+}
+
+function keysOfTypedName(name: string): string[] {
+  return [
+    ...partsOfName(name).flatMap((word) => (neverNames.has(word) ? `word ${word}` : looselyFor(word))),
+    ...keysOfDescription(name),
+  ];
 }
 
 export interface Naming {
@@ -127,9 +154,7 @@ export function mentionsIn({ aboutName, aboutEmail, description }: Naming, isWho
   return toStored([
     ...(aboutEmail ? [`word ${aboutEmail}`] : []),
     ...(words.length > 0 ? [`whole ${words.join('')}`] : []),
-    ...(isWholeName
-      ? endsOf(words)
-      : words.flatMap((word) => (neverNames.has(word) ? `word ${word}` : looselyFor(word)))),
-    ...keysOfDescription(description),
+    ...(isWholeName ? endsOf(words) : keysOfTypedName(aboutName ?? '')),
+    ...keysOfDescription(description, isWholeName ? words : []),
   ]);
 }
