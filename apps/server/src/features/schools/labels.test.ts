@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { runUpgrades } from '../../db/upgrade';
 import { startImporting } from '../../testing/importing';
+import { startTestServer } from '../../testing/test-server';
 import { labelsUpgrade } from './labels';
 
 async function setUp() {
@@ -78,4 +79,20 @@ test.each(['St. Mary’s', 'st marys', 'saint mary'])('%s finds St. Mary’s Aca
   const { id } = await addSchool("St. Mary's Academy", 'Portland');
   await addSchool('Marysville High', 'Marysville');
   expect((await staff.call('GET /schools', { query: { search } })).items).toMatchObject([{ id }]);
+});
+
+test('a whole class can type in one unlisted school at the same moment', async () => {
+  const server = await startTestServer();
+  const pupils = [];
+  for (let count = 0; count < 30; count++) pupils.push(await server.signIn(`pupil${count}@example.org`));
+  const newSchool = { name: 'Hale High', city: 'Troy', timeZone: 'UTC' };
+  const body = {
+    name: 'Ana Ruiz',
+    role: 'student',
+    gradYear: 2029,
+    birthMonth: '2010-05',
+    newSchool,
+  } as const;
+  const replies = await Promise.all(pupils.map((pupil) => pupil.send('PUT /me', { body })));
+  expect(replies.filter(({ status }) => status !== 200)).toEqual([]);
 });

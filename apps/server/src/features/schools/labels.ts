@@ -37,12 +37,15 @@ function withLabels(namesakes: Row[]): (Row & { newLabel: string })[] {
 }
 
 /** Call it after any change to schools, with the keys of the names that they had and have. */
-export async function relabelSchools({ tx }: Work, schools: readonly Pick<Row, 'nameKey'>[]): Promise<void> {
+export async function relabelSchools(
+  { tx }: Work,
+  schools: readonly Pick<Row, 'nameKey'>[],
+  { changesOthers } = { changesOthers: true },
+): Promise<void> {
   for (const keys of inBatches([...new Set(schools.map(({ nameKey }) => nameKey))])) {
-    const rows = await forUpdate(
-      tx,
-      tx.selectFrom('schools').selectAll().where('nameKey', 'in', keys),
-    ).execute();
+    const namesakes = tx.selectFrom('schools').selectAll().where('nameKey', 'in', keys);
+    // A whole class may type one school in at once, and on MySQL their locks would deadlock.
+    const rows = await (changesOthers ? forUpdate(tx, namesakes) : namesakes).execute();
     const changed = [...groupBy(rows, ({ nameKey }) => nameKey).values()]
       .flatMap(withLabels)
       .filter(({ label, newLabel }) => label !== newLabel);

@@ -23,7 +23,7 @@ export async function createSchools(work: Work, inputs: readonly SchoolInput[]):
     createdAt: now,
   }));
   for (const batch of inBatches(rows)) await tx.insertInto('schools').values(batch).execute();
-  await relabelSchools(work, rows);
+  await relabelSchools(work, rows, { changesOthers: rows.some(({ active }) => active) });
   return rows.map(({ id }) => id);
 }
 
