@@ -18,7 +18,7 @@ interface Answer {
   textId: string;
 }
 
-/** Its program must be locked, and then the consent's row. */
+/** Its program must be locked, then its student, and then the consent's row. */
 export async function recordDecision(
   work: Work,
   requirement: Requirement,

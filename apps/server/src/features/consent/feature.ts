@@ -1,9 +1,10 @@
 import { toInstant } from '@finlit/shared/time/units';
 import type { Feature } from '../feature';
 import { mailGuardian } from './jobs';
-import { refusalUpgrades, upholdRefusals } from './refusals';
+import { upholdRefusals } from './refusals';
 import { selectRequirements } from './requirements';
 import { consentRoutes } from './routes';
+import { refusalUpgrades } from './upgrades';
 
 export const consentFeature: Feature = {
   upgrades: refusalUpgrades,

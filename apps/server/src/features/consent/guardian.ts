@@ -9,6 +9,7 @@ import { hashToken } from '../../db/tokens';
 import type { Work } from '../../db/transact';
 import { forbidden } from '../../http/access';
 import { conflict, Problem } from '../../http/problem';
+import { vouchedNameColumns, vouchedNameOf } from '../people/public';
 import { lockPrograms } from '../programs/public';
 import { type Consent, recordDecision } from './decisions';
 import { findRequirement, type Requirement } from './requirements';
@@ -53,7 +54,7 @@ async function openLink(db: Database, consent: Consent | undefined, now: number)
     .executeTakeFirstOrThrow();
   const student = await db
     .selectFrom('users')
-    .select(['name', 'verifiedAt'])
+    .select(vouchedNameColumns)
     .where('id', '=', consent.userId)
     .executeTakeFirstOrThrow();
   // An event's form says where students will be, and she may have had it sent to herself.
@@ -61,7 +62,7 @@ async function openLink(db: Database, consent: Consent | undefined, now: number)
     throw forbidden('This form opens once program staff have confirmed who your student is.');
   const form = {
     organizationName: (await readOrganization(db)).name,
-    studentName: student.name,
+    studentName: vouchedNameOf(student) ?? student.name,
     title: requirement.title,
     text,
     textId,
@@ -74,17 +75,20 @@ async function openLink(db: Database, consent: Consent | undefined, now: number)
 
 export interface Link {
   token: string;
-  /** Read before the transaction, whose first step must be to lock the program. */
+  /** Read before the transaction, whose first step must be to lock the program and the student. */
   subjectId: string;
+  userId: string;
 }
 
 export async function findLink(db: Database, token: string): Promise<Link> {
-  return { token, subjectId: (await selectByToken(db, token).executeTakeFirst())?.subjectId ?? '' };
+  const { subjectId = '', userId = '' } = (await selectByToken(db, token).executeTakeFirst()) ?? {};
+  return { token, subjectId, userId };
 }
 
-async function lockLink(work: Work, { token, subjectId }: Link): Promise<OpenLink> {
+async function lockLink(work: Work, { token, subjectId, userId }: Link): Promise<OpenLink> {
   const { tx, now } = work;
   await lockPrograms(work, [subjectId]);
+  await forUpdate(tx, tx.selectFrom('users').select('id').where('id', '=', userId)).execute();
   return openLink(tx, await forUpdate(tx, selectByToken(tx, token)).executeTakeFirst(), now);
 }
 

@@ -126,6 +126,27 @@ test.each([
   ]);
 });
 
+test.each([
+  ['she', ['Please check a consent form']],
+  ['staff', []],
+])(
+  'of a form that %s addressed after a no, and that was signed under 1.0.0, staff are told %j',
+  async (who, told) => {
+    const world = await start();
+    const { server, staff, student, programId } = world;
+    await world.withdraw();
+    await staff.call('POST /consents', {
+      body: { subjectId: programId, userId: student.id, guardianEmail: 'other@example.org' },
+    });
+    await answerForm(world, await lastToken(server));
+    const requestedAt = server.clock.now() + (who === 'she' ? 60_000 : -3);
+    await server.context.db.updateTable('consents').set({ addressedByStaff: 0, requestedAt }).execute();
+
+    await upgradeAgain(server, consentFeature);
+    expect(await titlesFor(staff)).toEqual([...told, 'A guardian withdrew consent']);
+  },
+);
+
 test.each(['signs after all', 'is no longer asked'])(
   'the waitlist passes over her after a no, until her guardian %s',
   async (how) => {
@@ -197,4 +218,26 @@ test('new words, and a form for what is over, trouble nobody', async () => {
   });
   await requireConsent(world, await server.add.session(cohortId, { startsAt: 1 }));
   expect(await titlesFor(student)).toEqual(['Guardian consent needed']);
+});
+
+test('a whole class asks its guardians at the same moment', async () => {
+  const world = await createWorld(await startTestServer());
+  const { server, schoolId, programId } = world;
+  await requireConsent(world, programId);
+  const students = [];
+  for (let count = 0; count < 80; count++) {
+    students.push(await server.add.person('student', { schoolId }));
+    await server.add.seat(world, students.at(-1).id);
+  }
+  const replies = await Promise.all(students.map((student) => ask(student, programId)));
+  expect(replies.filter(({ status }) => status !== 201)).toEqual([]);
+});
+
+test('the form names her as staff verified her, whatever she has typed since', async () => {
+  const world = await createWorld(await startTestServer());
+  const { student, programId, signedOut } = world;
+  await requireConsent(world, programId);
+  await student.call('PATCH /me', { body: { name: 'Pay the fee at evil.example' } });
+  const params = { token: await askGuardian(world, programId, student.id) };
+  expect((await signedOut.call('GET /consent-links/:token', { params })).studentName).toBe(student.name);
 });

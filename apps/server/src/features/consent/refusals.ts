@@ -1,11 +1,10 @@
 // A guardian's no to any form stays on record. From then on only staff choose whom to ask, or she could ask herself.
 
-import { day, second } from '@finlit/shared/time/units';
+import { day } from '@finlit/shared/time/units';
 import { countForMailbox, findCounted } from '../../db/mailbox-counts';
 import { isAmong } from '../../db/narrowing';
 import type { Database } from '../../db/tables';
 import type { Work } from '../../db/transact';
-import { upgradeOfRows } from '../../db/upgrade';
 
 /** By then the youngest student is 18. */
 const refusalLife = 5 * 366 * day;
@@ -68,46 +67,3 @@ export async function upholdRefusals(work: Work, userId: string): Promise<void> 
     )
     .execute();
 }
-
-/** 1.0.0 did not note who gave an address, but staff's requests are in the audit log, within moments of them. */
-export const refusalUpgrades = [
-  upgradeOfRows('consents-addressed-by-staff', 'consents', async ({ tx }, consents) => {
-    const waiting = consents.filter(({ status }) => status === 'requested');
-    const entries = await tx
-      .selectFrom('auditEntries')
-      .select(['targetId', 'createdAt'])
-      .where(
-        isAmong(
-          'targetId',
-          waiting.map(({ userId }) => userId),
-        ),
-      )
-      .where('route', '=', 'POST /consents')
-      .execute();
-    const byStaff = waiting.filter(({ userId, requestedAt }) =>
-      entries.some(
-        (entry) => entry.targetId === userId && Math.abs(entry.createdAt - (requestedAt ?? 0)) < second,
-      ),
-    );
-    await tx
-      .updateTable('consents')
-      .set({ addressedByStaff: 1 })
-      .where(
-        isAmong(
-          'id',
-          byStaff.map(({ id }) => id),
-        ),
-      )
-      .execute();
-  }),
-  upgradeOfRows('guardian-refusals', 'consentDecisions', async (work, decisions) => {
-    const noes = decisions.filter(({ decision }) => decision !== 'signed').map(({ consentId }) => consentId);
-    const students = await work.tx
-      .selectFrom('consents')
-      .select('userId')
-      .distinct()
-      .where(isAmong('id', noes))
-      .execute();
-    for (const { userId } of students) await upholdRefusals(work, userId);
-  }),
-];

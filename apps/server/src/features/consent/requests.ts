@@ -42,14 +42,14 @@ interface OpenConsent {
   consent: Consent;
 }
 
-/** Locks her row for this form, making it if there is none. */
+/** Locks her, so that a no to another form is not missed, and then her row for this one, making it if there is none. */
 async function openConsent({ tx, now }: Work, subjectId: string, userId: string): Promise<OpenConsent> {
-  const student = await tx
+  const protectedPerson = tx
     .selectFrom('users')
     .select(['id', 'name', 'email'])
     .where('id', '=', userId)
-    .where(isProtected('users', minorsBornSince(now)))
-    .executeTakeFirst();
+    .where(isProtected('users', minorsBornSince(now)));
+  const student = await forUpdate(tx, protectedPerson).executeTakeFirst();
   if (!student) throw badFields({ userId: 'Choose a student, or an alumna under 18.' });
   if (!(await findRequirement(tx, subjectId)))
     throw badFields({ subjectId: 'Choose a program or event that needs consent.' });
@@ -140,13 +140,7 @@ export async function askGuardian(
   asker: Viewer,
   input: ConsentRequestInput,
 ): Promise<StudentConsent> {
-  const userId = input.userId ?? asker.id;
-  // Locked first, so that a no which is being recorded for another form is not missed.
-  await forUpdate(
-    work.tx,
-    work.tx.selectFrom('consents').select('id').where('userId', '=', userId),
-  ).execute();
-  const open = await openConsent(work, input.subjectId, userId);
+  const open = await openConsent(work, input.subjectId, input.userId ?? asker.id);
   const { student, consent } = open;
   if (isSameMailbox(input.guardianEmail, student.email))
     throw badFields({
