@@ -26,6 +26,8 @@ export type ImportReceipt = Static<typeof ImportReceipt>;
 export const ImportReport = Type.Object({
   ...ImportReceipt.properties,
   peopleTold: Count,
+  /** How many of the problems are only rows that the file marks as no longer current. They stop no commit. */
+  gone: Count,
   /** What may well be a mistake, though it stops nothing. */
   warnings: Type.Array(Text),
   /** False while the file lacks a column or a value, so that no row could be checked. */

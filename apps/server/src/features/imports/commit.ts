@@ -23,7 +23,16 @@ const mostAttempts = 3;
 export async function findEarlierReport(db: Database, task: ImportTask): Promise<ImportReport | undefined> {
   const receipt = await findEarlierReceipt(db, task);
   return (
-    receipt && { ...receipt, checked: true, peopleTold: 0, warnings: [], rows: [], columns: [], fields: [] }
+    receipt && {
+      ...receipt,
+      checked: true,
+      gone: 0,
+      peopleTold: 0,
+      warnings: [],
+      rows: [],
+      columns: [],
+      fields: [],
+    }
   );
 }
 
@@ -47,7 +56,7 @@ async function attempt(
   const locked = new Set(programIds);
   if (plan.programIds?.some((id) => !locked.has(id))) return plan.programIds;
   const planned = draft.report(findings);
-  if (planned.problems.length > 0 && !options.skipProblems) return planned;
+  if (planned.problems.length > planned.gone && !options.skipProblems) return planned;
 
   const id = newId();
   await plan.save(work, id, advance);

@@ -6,7 +6,7 @@ import { type SelectQueryBuilder, type SqlBool, sql } from 'kysely';
 import type { Database, Tables } from '../../db/tables';
 import type { Work } from '../../db/transact';
 import type { Row, Table } from './reading/table';
-import { quote, RowProblem } from './reading/values';
+import { GoneRow, quote, RowProblem } from './reading/values';
 
 export interface ImportTask {
   kind: ImportKind;
@@ -30,6 +30,8 @@ export interface RowResult {
 export class Findings {
   readonly results: RowResult[] = [];
   readonly problems: { row: number; reason: string }[] = [];
+  /** How many of the problems are rows that the file marks as gone. */
+  gone = 0;
   readonly notes: string[] = [];
   readonly warnings: string[] = [];
   effects: Preview = { consequences: [], peopleTold: 0 };
@@ -42,6 +44,7 @@ export class Findings {
       } catch (error) {
         if (!(error instanceof RowProblem)) throw error;
         this.problems.push({ row: item.row, reason: error.reason });
+        if (error instanceof GoneRow) this.gone++;
         return [];
       }
     });

@@ -51,6 +51,7 @@ function toReport(
   return {
     id: null,
     checked: true,
+    gone: reading.gone,
     uninvited: 0,
     ...planning.effects,
     warnings: planning.warnings,
@@ -109,6 +110,10 @@ export async function runImport(
     }),
     reading,
   );
+  if (reading.gone > 0)
+    reading.notes.push(
+      `${countOf(reading.gone, 'row is', 'rows are')} marked as no longer current, and left out.`,
+    );
   advance(0.25);
 
   const draft: Draft = {

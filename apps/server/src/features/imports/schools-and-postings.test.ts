@@ -56,6 +56,12 @@ test('an ambiguous deadline waits for the date order, and a later file updates t
   expect(await postings()).toMatchObject([{ type: 'internship', deadline: '2027-05-01', paid: true }]);
 });
 
+test('a new posting whose deadline has passed is flagged', async () => {
+  const { preview } = await startImporting('postings');
+  const file = 'Title,Employer,Location,Deadline,Link\nTeller,Elm Bank,Troy,2026-03-04,https://example.org/a';
+  expect((await preview(file, { type: 'job' })).rows[0]?.warning).toContain("won't be listed");
+});
+
 test.each([
   ['%PDF-1.7', 422, 'a PDF'],
   ['', 422, 'empty'],

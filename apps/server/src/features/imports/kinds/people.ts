@@ -1,4 +1,5 @@
 import { type Role, roleNames } from '@finlit/shared/people/roles';
+import { countOf } from '@finlit/shared/text/counts';
 import type { Work } from '../../../db/transact';
 import { badFields } from '../../../http/problem';
 import { withdrawIneligible } from '../../enrollment/public';
@@ -104,6 +105,11 @@ export const peopleImporter: Importer<'people', PersonRow> = {
       if (result.details.length > 1) result.outcome = 'updated';
       if (keepsName) result.details.push(`Keeps her name, though the file has “${name}”`);
     });
+
+    if (unverified.length > 0)
+      findings.warnings.push(
+        `This verifies ${countOf(unverified.length, 'person', 'people')} whom nobody has vouched for yet. If you don't know them, take their rows out.`,
+      );
 
     const moves = updates.filter(({ changes }) => changes.schoolId);
     const held = await readProgramsOf(

@@ -3,7 +3,7 @@ import { inSpokenOrder } from '@finlit/shared/people/names';
 import type { Role } from '@finlit/shared/people/roles';
 import { toNameKey, toWords } from '@finlit/shared/text/search';
 import type { Row, Table } from '../reading/table';
-import { checkRow, oneOf, RowProblem, readId, tidyCase, yesOrNo } from '../reading/values';
+import { checkRow, GoneRow, oneOf, readId, tidyCase, yesOrNo } from '../reading/values';
 import type { SchoolClues } from './known-schools';
 
 export interface PersonRow extends Omit<PersonInput, 'role' | 'schoolId'>, SchoolClues {
@@ -45,8 +45,7 @@ function readName(
 }
 
 export function readPersonRow(values: Values, table: Table<'people'>): PersonRow {
-  if (readEnabled(values.enabled) === false)
-    throw new RowProblem('The file marks this person as not active.');
+  if (readEnabled(values.enabled) === false) throw new GoneRow('The file marks this person as not active.');
   const { name, isHalfName } = readName(values, table);
   const person = checkRow(rowSchema, {
     name: tidyCase(name),

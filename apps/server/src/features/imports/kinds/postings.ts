@@ -1,5 +1,6 @@
 import { type PostingInput, postingInput } from '@finlit/shared/careers/inputs';
-import { backwardRanges } from '@finlit/shared/careers/rules';
+import { backwardRanges, isPastDeadline } from '@finlit/shared/careers/rules';
+import { readToday } from '../../../db/organization';
 import { searchColumn } from '../../../db/search';
 import { inBatches } from '../../../db/values';
 import type { PostingRow, PostingUpdate } from '../../careers/public';
@@ -60,7 +61,8 @@ export const postingsImporter: Importer<'postings', Input> = {
 
   identify: (input) => ({ key: identityOf(input), name: input.title, by: 'title, employer and location' }),
 
-  async plan(entries, { db, options, findings }) {
+  async plan(entries, { db, now, options, findings }) {
+    const today = await readToday(db, now);
     const known = new Map<string, PostingRow>();
     for (const batch of inBatches(entries, 5000)) {
       const texts = batch.map(({ input }) => searchColumn(input.title, input.employer, input.location));
@@ -81,13 +83,16 @@ export const postingsImporter: Importer<'postings', Input> = {
         if (!type) throw new RowProblem('Type is needed. Fill it in, or choose one for rows that have none.');
         refuseBackwardRanges(input);
         additions.push({ ...input, type });
-        return findings.record(
+        const result = findings.record(
           row,
           input.title,
           'created',
           input.employer,
           input.deadline ? `Apply by ${input.deadline}` : 'Rolling deadline',
         );
+        if (isPastDeadline(input.deadline ?? null, today))
+          result.warnings.push("Its deadline has passed, so it won't be listed in Careers");
+        return result;
       }
       const current = { ...toPosting(before), applyUrl: before.applyUrl };
       const changes = changesTo(current, input);

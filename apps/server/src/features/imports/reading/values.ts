@@ -7,6 +7,9 @@ export class RowProblem {
   constructor(readonly reason: string) {}
 }
 
+/** The file itself says that this row is no longer current. There is nothing to mend, so it holds up no other. */
+export class GoneRow extends RowProblem {}
+
 /** Whatever a message repeats from the file goes through here, so that `withoutQuotes` can take it out again. */
 export function quote(value: string): string {
   const short = value.length > 60 ? `${[...value.slice(0, 120)].slice(0, 60).join('')}…` : value;
@@ -70,7 +73,7 @@ export function oneOf<Choice extends string>(
 export function yesOrNo(label: string): (value: string | undefined) => boolean | undefined {
   const read = oneOf(label, 'yes or no', {
     yes: `yes, y, true, t, 1, x, ${label}`,
-    no: `no, n, false, f, 0, un${label}, not ${label}`,
+    no: `no, n, false, f, 0, un${label}, in${label}, not ${label}`,
   });
   return (value) => (value === undefined ? undefined : read(value) === 'yes');
 }
@@ -84,7 +87,7 @@ const goneWords = new Set(
 /** Rosters and directories go on listing whoever or whatever has gone, with a status that says so. */
 export function refuseGone(status: string | undefined): void {
   const word = toWord(status ?? '');
-  if (goneWords.has(word)) throw new RowProblem(`This row's status is ${word}, so it is not imported.`);
+  if (goneWords.has(word)) throw new GoneRow(`This row's status is ${word}, so it is not imported.`);
 }
 
 const zoneNames: [RegExp, string][] = [
