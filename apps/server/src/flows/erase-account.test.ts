@@ -162,32 +162,41 @@ test('a mistyped year erases nothing until she confirms it, and then staff learn
   expect(await placesHolding(server, details)).toEqual([]);
 });
 
-test("Ann's leaving does not make a retried announcement go out twice", async () => {
+test.each(['Announcement: room change', 'Our trip to Ann Arbor'])(
+  'once Ann has left, a retry of "%s" gets its first answer',
+  async (title) => {
+    const { server, staff } = await createWorld(await startTestServer());
+    const ann = await server.add.person('student', { name: 'Ann' });
+    const call = { body: { title, body: 'Room 5.', audience: {} }, idempotencyKey: 'once' };
+    const first = await staff.call('POST /announcements', call);
+    await ann.call('DELETE /me');
+    expect(await staff.call('POST /announcements', call)).toEqual(first);
+    expect((await staff.call('GET /announcements')).items).toHaveLength(1);
+  },
+);
+
+test('a stored answer that holds her record goes with her, and its retry still does nothing', async () => {
   const { server, staff } = await createWorld(await startTestServer());
-  const ann = await server.add.person('student', { name: 'Ann' });
-  const call = {
-    body: { title: 'Announcement: room change', body: 'Room 5.', audience: {} },
-    idempotencyKey: 'once',
-  };
-  const first = await staff.call('POST /announcements', call);
-  await ann.call('DELETE /me');
-  expect(await staff.call('POST /announcements', call)).toEqual(first);
-  expect((await staff.call('GET /announcements')).items).toHaveLength(1);
+  const call = { body: { name, email, role: 'volunteer' }, idempotencyKey: 'once' };
+  const { id } = await staff.call('POST /users', call);
+  await staff.call('DELETE /users/:id', { params: { id } });
+
+  expect(await placesHolding(server, details)).toEqual([]);
+  expect((await staff.send('POST /users', call)).body.code).toBe('already-done');
 });
 
-test.each([
-  ['her id', 'POST /users', { name: 'Second', email: 'second@example.org', role: 'volunteer' }],
-  ['only a name of hers', 'POST /schools', { name: `${name} Academy`, city: 'Troy', timeZone: 'UTC' }],
-])('a stored answer that holds %s goes with her, and its retry still does nothing', async (_, key, body) => {
+test('so does one that only names her, by a name that she has since changed', async () => {
   const { server, staff, schoolId } = await createWorld(await startTestServer());
-  const her = await signUp(server, { schoolId });
+  const her = await signUp(server, { schoolId, role: 'alumna', gradYear: 2020, birthMonth: '2002-05' });
+  await staff.call('POST /users/:id/verify', { params: { id: her.id } });
+  const posting = { title: 'Analyst', employer: 'Acme', location: 'Troy', type: 'job' };
+  const { id } = await her.call('POST /me/suggested-postings', {
+    body: { ...posting, applyUrl: 'https://acme.example' },
+  });
+  await staff.call('PATCH /postings/:id', { params: { id }, body: { paid: true }, idempotencyKey: 'once' });
   await her.call('PATCH /me', { body: { name: 'Someone Else' } });
-  const call = { body, idempotencyKey: 'once' };
-  const { id } = await staff.call(key, call);
-  await staff.call('DELETE /users/:id', { params: { id: key === 'POST /users' ? id : her.id } });
-
-  expect(await placesHolding(server, [id])).not.toContain('idempotencyKeys');
-  expect((await staff.send(key, call)).body.code).toBe('already-done');
+  await her.call('DELETE /me');
+  expect(await placesHolding(server, details)).toEqual([]);
 });
 
 test('a receipt says whether her account was deleted, once her sign-in is gone', async () => {

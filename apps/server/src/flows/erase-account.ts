@@ -16,6 +16,6 @@ export async function eraseAccount(work: Work, userId: string): Promise<void> {
   await refuseLastStaff(work, user);
   // Last to first, so that each feature can still read the rows of those that it builds on.
   for (const holder of holders.toReversed()) await holder.erasePerson?.(work, user);
-  await eraseStoredAnswers(work, userId, [user.email, ...(await readNames(work.tx, userId))]);
+  await eraseStoredAnswers(work, userId, await readNames(work.tx, userId));
   await removeUser(work, userId);
 }

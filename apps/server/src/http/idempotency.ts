@@ -3,7 +3,7 @@ import type { FastifyRequest } from 'fastify';
 import type { SqlBool } from 'kysely';
 import { sql } from 'kysely';
 import { insertUnlessPresent } from '../db/dialect';
-import type { Database, Tables } from '../db/tables';
+import type { Database } from '../db/tables';
 import { hashToken } from '../db/tokens';
 import type { Work } from '../db/transact';
 import { inBatches } from '../db/values';
@@ -11,6 +11,9 @@ import { conflict } from './problem';
 
 /** Stands in for an answer that may not be kept. The key stays, or a retry would run again. It is no JSON. */
 const erasedAnswer = 'erased';
+
+/** SQLite limits the size of a condition. */
+const mostNames = 200;
 
 /** The same key with other values is a new request, as when a refused form is corrected. */
 function hashOfRequest(
@@ -62,40 +65,26 @@ export async function unlessRepeated(
   return answer;
 }
 
-/** As a whole word of some text in it, so that Ann is not found in "Announcement". */
-function holdsAny(response: string, words: readonly string[]): boolean {
-  const escaped = words.map((word) => word.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'));
-  const pattern = new RegExp(`(?<![\\p{L}\\p{N}])(?:${escaped.join('|')})(?![\\p{L}\\p{N}])`, 'u');
-  const isIn = (value: unknown): boolean =>
-    typeof value === 'string' ? pattern.test(value) : Object.values(value ?? {}).some(isIn);
-  return isIn(JSON.parse(response));
-}
-
-/** Answers kept for retries are copies of records, so other people's requests may hold her id, names or address too. */
+/**
+ * Answers kept for retries are copies of records, so other people's requests may hold hers. They are known by her id.
+ * Only a field such as `suggestedByName` names her without it, and then her name is all that the field holds.
+ */
 export async function eraseStoredAnswers(
   { tx }: Work,
   userId: string,
-  details: readonly string[],
+  names: readonly string[],
 ): Promise<void> {
-  const words = [userId, ...details];
+  const signs = [userId, ...names.slice(0, mostNames).map((name) => `Name":${JSON.stringify(name)}`)];
   // Found first and changed by key, since a change that scans would lock the whole table on MySQL.
-  const found = new Map<string, Tables['idempotencyKeys']>();
-  for (const batch of inBatches(words, 50)) {
-    const tests = batch.map(
-      (word) => sql<SqlBool>`instr(response, ${JSON.stringify(word).slice(1, -1)}) > 0`,
-    );
-    const rows = await tx
-      .selectFrom('idempotencyKeys')
-      .selectAll()
-      .where((eb) => eb.or([eb('userId', '=', userId), ...tests]))
-      .execute();
-    for (const row of rows) found.set(row.keyHash, row);
-  }
-  const hers = [...found.values()].filter((row) => row.userId === userId);
-  const aboutHer = [...found.values()].filter(
-    (row) =>
-      row.userId !== userId && row.response !== erasedAnswer && holdsAny(row.response ?? 'null', words),
-  );
+  const rows = await tx
+    .selectFrom('idempotencyKeys')
+    .select(['keyHash', 'userId'])
+    .where((eb) =>
+      eb.or([eb('userId', '=', userId), ...signs.map((sign) => sql<SqlBool>`instr(response, ${sign}) > 0`)]),
+    )
+    .execute();
+  const hers = rows.filter((row) => row.userId === userId);
+  const aboutHer = rows.filter((row) => row.userId !== userId);
   for (const keys of inBatches(hers.map(({ keyHash }) => keyHash)))
     await tx.deleteFrom('idempotencyKeys').where('keyHash', 'in', keys).execute();
   for (const keys of inBatches(aboutHer.map(({ keyHash }) => keyHash)))
