@@ -2,7 +2,7 @@ import { minute } from '@finlit/shared/time/units';
 import { withRest } from '../db/pace';
 import type { Database } from '../db/tables';
 import { transact } from '../db/transact';
-import { changeEmail, lockUser, refuseTakenEmail } from '../features/people/public';
+import { editUser, lockUser, refuseTakenEmail } from '../features/people/public';
 import { saveMirror } from '../features/sign-in/public';
 import { Problem } from '../http/problem';
 import type { Job } from '../jobs/job';
@@ -37,7 +37,7 @@ async function reconcile(context: Context, clerkId: string): Promise<void> {
     if (current.clerkId !== clerkId || current.email !== ours.email) return;
     if (movedTo) {
       await refuseTakenEmail(work, movedTo);
-      await changeEmail(work, ours.id, movedTo);
+      await editUser(work, current, { email: movedTo });
     }
     await saveMirror(work, { clerkId, email: movedTo ?? ours.email, role: ours.role });
   });

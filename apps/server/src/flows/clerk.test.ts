@@ -160,6 +160,19 @@ test('an address that she left at Clerk gives her profile to nobody else, and a 
   expect((await send(user, 'GET /me')).body).toMatchObject({ id, email: 'ana@home.example' });
 });
 
+test("her mailbox's limits follow an address that she changes at Clerk", async () => {
+  const { clerk, member, send, passTime, post, drain } = await start();
+  const { user } = await member('ana@school.example');
+  const report = async () =>
+    (await send(user, 'POST /concerns', { body: { description: 'A worry.' } })).status;
+  await passTime(minute);
+  for (let count = 0; count < 20; count++) await report();
+  user.email_addresses[0].email_address = 'ana@home.example';
+  await post(clerk.webhook('user.updated', { id: user.id }));
+  await drain();
+  expect([(await send(user, 'GET /me')).body.email, await report()]).toEqual(['ana@home.example', 429]);
+});
+
 test('unsigned, altered, old and replayed webhooks are refused', async () => {
   const { clerk, member, post, users } = await start();
   const { user } = await member('ana@example.org');

@@ -14,13 +14,19 @@ async function start() {
   return { ...world, cautionsOf };
 }
 
-test('one mailbox gets two places in line, however its aliases are spelled or moved', async () => {
+test('one mailbox gets three places in line, as sisters may need, however its aliases are spelled or moved', async () => {
   const world = await start();
   const { server, register } = world;
   const statuses = [];
-  for (const email of ['ana.n@gmail.com', 'ana.n+1@gmail.com', 'ana.n+2@gmail.com', 'a.nan@googlemail.com'])
+  for (const email of [
+    'ana.n@gmail.com',
+    'ana.n+1@gmail.com',
+    'an.an@gmail.com',
+    'ana.n+2@gmail.com',
+    'a.nan@googlemail.com',
+  ])
     statuses.push((await register(await signUp(world, email))).status);
-  expect(statuses).toEqual([201, 201, 409, 409]);
+  expect(statuses).toEqual([201, 201, 201, 409, 409]);
 
   const mover = await signUp(world, 'other@example.org');
   await register(mover);
@@ -32,14 +38,14 @@ test('one mailbox gets two places in line, however its aliases are spelled or mo
   ).toContain('one mailbox');
 });
 
-test('aliases that register at the same moment still get two places', async () => {
+test('aliases that register at the same moment still get three places', async () => {
   const { server, schoolId, register } = await start();
   const aliases = await Promise.all(
     [1, 2, 3, 4, 5, 6].map((tag) =>
       server.add.person('student', { schoolId, email: `ana+${tag}@example.org` }),
     ),
   );
-  expect((await Promise.all(aliases.map(register))).filter(({ status }) => status === 201)).toHaveLength(2);
+  expect((await Promise.all(aliases.map(register))).filter(({ status }) => status === 201)).toHaveLength(3);
 });
 
 test('staff see a shared mailbox, a namesake at the school, and a student born in 1975', async () => {

@@ -132,7 +132,14 @@ test.each([
   ['Call us to pay', false, 'A student'],
   ['Pay at evil.example', true, 'A student'],
   ['Call 212 555 0100', true, 'A student'],
-  ["Ana O'Neil-Núñez Jr.", true, "Ana O'Neil-Núñez Jr."],
+  ['Pay at t.co', true, 'A student'],
+  ...[
+    "Ana O'Neil-Núñez Jr.",
+    'A.J. Lee',
+    'María de los Ángeles García López',
+    '陳嘉欣 (Karen)',
+    '阿依古丽·买买提',
+  ].map((name) => [name, true, name]),
 ])(
   'the email for "%s" (verified: %s) names "%s", whatever she has called herself since',
   async (name, isVerified, named) => {

@@ -3,7 +3,7 @@ import { findClosure, type ProgramState } from '../programs/rules';
 import { type EnrollmentStatus, isActive } from './statuses';
 
 /** Sisters may share a parent's mailbox. Staff can add more. */
-export const registrationsPerMailbox = 2;
+export const registrationsPerMailbox = 3;
 
 export const registrationRefusals = {
   'not-a-student': 'Only students can register.',

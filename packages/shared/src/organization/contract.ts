@@ -26,6 +26,8 @@ export const Overview = Type.Object({
   }),
   /** The steps from an empty install to the first open program. */
   setup: Type.Object({ named: Flag, hasSchool: Flag, hasProgram: Flag, hasOpened: Flag }),
+  /** The staff member's own address that is copied on emails, for as long as the organization has none. */
+  standInEmail: Nullable(Text),
 });
 export type Overview = Static<typeof Overview>;
 

@@ -2,7 +2,7 @@ import type { Overview } from '@finlit/shared/organization/contract';
 import { mostCounted } from '@finlit/shared/organization/waiting';
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import { reaches } from '../../belonging/reach';
-import { readOrganization } from '../../db/organization';
+import { readContactEmail, readOrganization } from '../../db/organization';
 import type { Database } from '../../db/tables';
 import type { Viewer } from '../../db/viewers';
 import { findLeftBehind, findSeatKeepers } from '../enrollment/public';
@@ -16,7 +16,7 @@ function countUpTo<DB, Table extends keyof DB, Row>(
 }
 
 export async function readOverview(db: Database, viewer: Viewer, now: number): Promise<Overview> {
-  const { timeZone } = await readOrganization(db);
+  const { timeZone, contactEmail } = await readOrganization(db);
   const concerns = await selectConcerns(db, viewer);
   const schools = db
     .selectFrom('schools')
@@ -72,5 +72,6 @@ export async function readOverview(db: Database, viewer: Viewer, now: number): P
       // An enrollment shows that a program was open once, so the checklist does not return between terms.
       hasOpened: openPrograms + enrollments > 0,
     },
+    standInEmail: contactEmail ? null : await readContactEmail(db),
   };
 }

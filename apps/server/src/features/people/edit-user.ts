@@ -1,5 +1,6 @@
 import { isMinor } from '@finlit/shared/people/age';
 import type { Updateable } from 'kysely';
+import { carryCountsOver } from '../../db/mailbox-counts';
 import type { UsersTable } from '../../db/tables/people';
 import type { Work } from '../../db/transact';
 import { updateVersioned } from '../../http/versions';
@@ -31,5 +32,6 @@ export async function editUser(
     { ...(isRenamed && { acceptedName: null }), ...changes, ...(mayNotShare && { sharePhone: 0 }) },
   );
   if (isRenamed) await rememberNames(work, [before]);
+  if (email !== before.email) await carryCountsOver(work, before.email, email);
   if (isRenamed || email !== before.email) await refreshSearch(work, [id]);
 }

@@ -3,7 +3,6 @@ export { editUser } from './edit-user';
 export { refuseLastStaff, refuseTakenEmail, refuseUnfitDetails, refuseWhileTeaching } from './guards';
 export { searchPeople } from './search';
 export {
-  changeEmail,
   createUser,
   createUsers,
   makeAlumnae,

@@ -7,7 +7,6 @@ import type { Work } from '../../db/transact';
 import { updateMany } from '../../db/update-many';
 import { inBatches } from '../../db/values';
 import { conflict } from '../../http/problem';
-import { updateVersioned } from '../../http/versions';
 import { rememberNames } from './names';
 import { indexPeople, toLookupColumns, unindexPeople } from './search';
 
@@ -81,11 +80,6 @@ export async function updateUsers(work: Work, updates: readonly UserUpdate[]): P
     work,
     rows.filter(({ name }) => name).map(({ id }) => id),
   );
-}
-
-export async function changeEmail(work: Work, id: string, email: string): Promise<void> {
-  await updateVersioned(work, 'users', { id, version: undefined, thing: 'person' }, { email });
-  await refreshSearch(work, [id]);
 }
 
 export async function setClerkId({ tx }: Work, userId: string, clerkId: string | null): Promise<void> {

@@ -9,8 +9,8 @@ export function vouchedNameOf({ name, acceptedName, verifiedAt }: Named): string
   return acceptedName ?? (verifiedAt === null ? null : name);
 }
 
-/** A few words of letters. A full stop may end a word, but cannot stand inside one, as it does in a web address. */
-const plainName = /^(?:[\p{L}\p{M}'’ʼ-]+\.?,?(?: |$)){1,5}$/u;
+/** A few words of letters. A full stop may end a word or an initial, but cannot join two words, as in a web address. */
+const plainName = /^(?:\(?(?:(?:\p{L}\.)+\p{L}?|[\p{L}\p{M}\p{Join_Control}'’·・-]+\.?)\)?,?(?:\s|$)){1,7}$/u;
 
 /** Her name for an email to someone who has not signed in. Staff approve in bulk, so their word alone is not enough. */
 export function mailableNameOf(person: Named): string | null {

@@ -3,7 +3,7 @@ import { badFields, Problem } from '../../http/problem';
 import { route } from '../../http/route';
 import { lockPerson, refuseMoveToCrowdedMailbox } from '../enrollment/public';
 import type { Feature } from '../feature';
-import { changeEmail, readUser } from '../people/public';
+import { editUser, readUser } from '../people/public';
 import { redeemCode, sendCode } from '../sign-in/public';
 import { editProfile } from './edit-profile';
 import { prepareEmailMove, requireCodeDelivery } from './move-email';
@@ -46,7 +46,7 @@ export const profileFeature: Feature = {
           const user = await lockPerson(work, viewer.id);
           await refuseMoveToCrowdedMailbox(work, user, body.email);
           await prepareEmailMove(work, user, body.email, caller.signInHash);
-          await changeEmail(work, user.id, body.email);
+          await editUser(work, user, { email: body.email });
           return readUser(work.tx, user.id, work.now);
         });
       },

@@ -1,5 +1,4 @@
 import { isSameMailbox } from '@finlit/shared/people/mailbox';
-import { carryCountsOver } from '../../db/mailbox-counts';
 import type { Work } from '../../db/transact';
 import { badFields, conflict } from '../../http/problem';
 import type { Context } from '../../ports/context';
@@ -31,6 +30,5 @@ export async function prepareEmailMove(
     .execute();
   if (forms.some(({ guardianEmail }) => guardianEmail && isSameMailbox(guardianEmail, email)))
     throw badFields({ email: "This is the guardian's address on a consent form. Use a different one." });
-  await carryCountsOver(work, user.email, email);
   await moveSignIn(work, user.email, email, signInHash);
 }
