@@ -57,3 +57,8 @@ export function hasGuardianRefused(userId: Operand, subjectId: Operand): RawBuil
     join consentRequirements as refusedRule on refusedRule.id = refusal.subjectId and refusedRule.required = 1
     where refusal.userId = ${userId} and refusal.subjectId = ${subjectId} and ${lastWordWasNo('refusal')})`;
 }
+
+/** Her first sign-in asks her age. Until then she hears of her account only when staff send invitations. */
+export function findSignedIn(people: readonly { id: string; birthMonth: string | null }[]): string[] {
+  return people.filter(({ birthMonth }) => birthMonth !== null).map(({ id }) => id);
+}

@@ -2,10 +2,10 @@ import type { Cohort } from '@finlit/shared/programs/contract';
 import { countOf } from '@finlit/shared/text/counts';
 import type { Consequence } from '../db/effects';
 import type { Work } from '../db/transact';
+import { readSeatRecords } from '../features/certificates/public';
 import { closeEnrollment, tellOfClosedCohorts } from '../features/enrollment/public';
 import { archiveCohort, archiveProgram, lockPrograms, readLiveProgram } from '../features/programs/public';
 import { cancelCohortSessions } from '../features/schedule/public';
-import { readSeatRecords } from './seat-records';
 
 const noCertificates: Consequence = {
   code: 'no-certificates',
@@ -22,7 +22,7 @@ export async function archiveWholeProgram(work: Work, id: string): Promise<void>
   await tellOfClosedCohorts(work, program, cohortIds);
   await archiveProgram(work, id);
 
-  const deprived = (await readSeatRecords(work, [id])).filter(({ calledOff }) => calledOff);
+  const deprived = (await readSeatRecords(work, { programIds: [id] })).filter(({ calledOff }) => calledOff);
   work.effects.state(
     noCertificates,
     deprived.map(({ userId, attended, counted }) => ({

@@ -1,7 +1,8 @@
 import { day } from '@finlit/shared/time/units';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { runUpgrades } from '../db/upgrade';
 import { upgradeOfLeftBehind } from '../features/enrollment/attention';
+import { readTables } from '../testing/installation';
 import { dayFromNow, earnCertificate } from '../testing/safety';
 import { startTestServer } from '../testing/test-server';
 import { createWorld } from '../testing/world';
@@ -60,11 +61,11 @@ test('a change of the end date says whose certificate it gives or takes', async 
   expect(await preview('PATCH /programs/:id', endIn(30))).toEqual({});
   expect(await preview('PATCH /programs/:id', endIn(-1))).toMatchObject({
     'program-ends': { isWarning: true },
-    'gets-certificate': { examples: [student.name] },
+    'gets-certificate': { examples: [`${student.name} · 1 of 1`] },
   });
   await staff.call('PATCH /programs/:id', endIn(-1));
   expect(await preview('PATCH /programs/:id', endIn(30))).toMatchObject({
-    'loses-certificate': { isWarning: true, examples: [student.name] },
+    'loses-certificate': { isWarning: true, examples: [`${student.name} · 1 of 1`] },
   });
   await staff.call('PATCH /programs/:id', endIn(30));
   expect(await noticesOf(student)).toContain('Your certificate is on hold');
@@ -122,4 +123,41 @@ test('staff are shown the seats that 1.0.0 left with students who changed school
   );
   await staff.call('PATCH /enrollments/:id', { params: { id: enrollmentId }, body: { status: 'declined' } });
   expect(await count()).toBe(0);
+});
+
+test('putting an unverified adult in a cohort or a session says that it verifies her, and shows her address', async () => {
+  const { server, preview, cohortId, sessionId, alumna } = await start();
+  const { id, name, email } = await server.add.person('volunteer', { verifiedAt: null });
+  const adding = (userId) =>
+    preview('PUT /cohorts/:id/members/:userId', { params: { id: cohortId, userId } });
+  const warning = { verifies: { isWarning: true, examples: [`${name} · ${email}`] } };
+  expect(await adding(id)).toMatchObject(warning);
+  expect(
+    await preview('PATCH /sessions/:id', { params: { id: sessionId }, body: { volunteerIds: [id] } }),
+  ).toMatchObject(warning);
+  expect(await adding(alumna.id)).toEqual({});
+});
+
+test("a large class's preview counts every seat that frees, holds one school at a time, and saves nothing", async () => {
+  const { server, staff, preview } = await start();
+  const { add, context } = server;
+  for (const name of ['East', 'West']) {
+    const schoolId = await add.school({ name });
+    const program = await add.program(schoolId, { capacity: 105 });
+    const student = (gradYear) => add.person('student', { schoolId, gradYear });
+    for (let seat = 0; seat < 105; seat++) await add.seat(program, (await student(2027)).id);
+    for (let place = 0; place < 103; place++)
+      await (await student(2029)).call('POST /enrollments', { body: { programId: program.programId } });
+  }
+  const body = { gradYear: 2027 };
+  const before = await readTables(context.db);
+  const transactions = vi.spyOn(context.db, 'transaction');
+  expect(await preview('POST /graduations', { body })).toMatchObject({
+    graduates: { count: 210 },
+    promoted: { count: 206 },
+  });
+  expect(transactions).toHaveBeenCalledTimes(2);
+  expect(await readTables(context.db)).toEqual(before);
+  await staff.call('POST /graduations', { body });
+  expect((await staff.call('GET /enrollments', { query: { status: 'waitlisted' } })).items).toEqual([]);
 });

@@ -3,10 +3,9 @@ import { limits } from '@finlit/shared/limits';
 import type { Program } from '@finlit/shared/programs/contract';
 import type { CopyInput, ProgramDetails } from '@finlit/shared/programs/inputs';
 import { formatCount } from '@finlit/shared/text/counts';
-import { toNameKey } from '@finlit/shared/text/search';
 import { addDays, daysBetween, isDay } from '@finlit/shared/time/days';
 import { formatDay } from '@finlit/shared/time/format';
-import { lockTerms } from '../belonging/terms';
+import { isSameTerm, lockTerms } from '../belonging/terms';
 import type { Consequence } from '../db/effects';
 import { isAmong } from '../db/narrowing';
 import type { Database } from '../db/tables';
@@ -86,7 +85,7 @@ async function findSchools(
 
 /** A new term that begins on the original's first day. */
 function findKeptDates(original: Program, { term, startDate, endDate }: ProgramDetails): Consequence[] {
-  if (toNameKey(term) === toNameKey(original.term) || startDate !== original.startDate) return [];
+  if (isSameTerm(term, original.term) || startDate !== original.startDate) return [];
   const span = `${formatDay(startDate, 'medium')} to ${formatDay(endDate, 'medium')}`;
   const sentence = `The copy is for ${term}, but starts on the same day as ${original.term}: ${span}.`;
   return [{ code: 'keeps-dates', isWarning: true, say: () => sentence }];

@@ -1,10 +1,20 @@
+import type { MarksInput } from '@finlit/shared/attendance/inputs';
+import { hasEnded } from '@finlit/shared/programs/rules';
 import { countOf } from '@finlit/shared/text/counts';
 import { overRecord, overRecords } from '../belonging/reach';
+import { mayTakeAttendance } from '../belonging/sessions';
+import { isAmong } from '../db/narrowing';
 import type { Work } from '../db/transact';
-import { setThreshold } from '../features/attendance/public';
+import { attendanceTakers, lockClass, recordMarks, setThreshold } from '../features/attendance/public';
+import type { Seats } from '../features/certificates/public';
+import { reviewOnceMarked, withCertificateChanges } from '../features/certificates/public';
 import type { Feature } from '../features/feature';
+import { lockPrograms, selectPrograms } from '../features/programs/public';
+import type { ZonedSession } from '../features/schedule/public';
 import {
   cancelSessions,
+  editSession,
+  lockSession,
   readChosen,
   readSession,
   readToCancel,
@@ -13,19 +23,60 @@ import {
 } from '../features/schedule/public';
 import { staff } from '../http/access';
 import { route } from '../http/route';
-import { findProgramsOf, withCertificateChanges } from './certificate-changes';
 
-async function recount(
-  work: Work,
-  change: typeof cancelSessions,
-  sessions: Parameters<typeof cancelSessions>[1],
-): Promise<void> {
-  await withCertificateChanges(work, await findProgramsOf(work, sessions), () => change(work, sessions));
+/** Until a program has ended, it has no certificates to give or take. */
+async function findSeatsAt({ tx, now }: Work, sessions: readonly ZonedSession[]): Promise<Seats> {
+  const cohortIds = [...new Set(sessions.flatMap(({ cohortId }) => cohortId ?? []))];
+  const programs = await selectPrograms(tx)
+    .where(
+      'programs.id',
+      'in',
+      tx.selectFrom('cohorts').select('programId').where(isAmong('cohorts.id', cohortIds)),
+    )
+    .execute();
+  return { programIds: programs.filter((program) => hasEnded(program, now)).map(({ id }) => id) };
 }
 
-/** Changes to which classes count, and to how many are needed. Each can give or take a certificate. */
+async function recount(work: Work, change: typeof cancelSessions, sessions: ZonedSession[]): Promise<void> {
+  await withCertificateChanges(work, await findSeatsAt(work, sessions), () => change(work, sessions));
+}
+
+async function takeMarks(work: Work, sessionId: string, markedById: string, input: MarksInput) {
+  const session = await lockClass(work, sessionId);
+  const record = () => recordMarks(work, session, markedById, input);
+  if (!session.programId || !session.programEnded) return record();
+  await reviewOnceMarked(work, session.programId);
+  const userIds = input.marks.map(({ userId }) => userId);
+  return withCertificateChanges(work, { programIds: [session.programId], userIds }, record);
+}
+
+/** Changes to marks, to which classes count and to how many are needed. Each can give or take a certificate. */
 export const countedClassesFlows: Feature = {
   routes: [
+    route('POST /sessions/:id/attendance', {
+      access: attendanceTakers,
+      reach: overRecord('session'),
+      policy: ({ db }, { viewer, params }) => mayTakeAttendance(db, viewer, params.id),
+      handle: (_, { viewer, params, body, write }) =>
+        write((work) => takeMarks(work, params.id, viewer.id, body)),
+    }),
+
+    route('PATCH /sessions/:id', {
+      access: staff,
+      reach: overRecords(({ params, body }) => ({ session: params.id, person: body.volunteerIds })),
+      handle: (_, { viewer, params, query, body: { version, ...changes }, write, noteForAudit }) =>
+        write(async (work) => {
+          const session = await lockSession(work, params.id, version);
+          const { count, warnings } = await withCertificateChanges(
+            work,
+            await findSeatsAt(work, [session]),
+            () => editSession(work, session, changes, query.scope),
+          );
+          if (count > 1) noteForAudit(countOf(count, 'session'));
+          return { ...(await readSession(work.tx, viewer, params.id, work.now)), warnings };
+        }),
+    }),
+
     route('DELETE /sessions/:id', {
       access: staff,
       reach: overRecord('session'),
@@ -72,7 +123,10 @@ export const countedClassesFlows: Feature = {
       reach: overRecord('program'),
       handle(_, { params: { id }, body, write, noteForAudit }) {
         noteForAudit(`${body.percent}%`);
-        return write((work) => withCertificateChanges(work, [id], () => setThreshold(work, id, body)));
+        return write(async (work) => {
+          await lockPrograms(work, [id]);
+          return withCertificateChanges(work, { programIds: [id] }, () => setThreshold(work, id, body));
+        });
       },
     }),
   ],

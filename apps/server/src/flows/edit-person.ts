@@ -2,6 +2,7 @@ import type { PersonChanges } from '@finlit/shared/people/inputs';
 import { type Role, roleNames, staffWarning } from '@finlit/shared/people/roles';
 import { selectMemberships } from '../belonging/membership';
 import { leaveCohort } from '../belonging/membership-changes';
+import { findSignedIn } from '../belonging/standing';
 import type { Consequence } from '../db/effects';
 import type { Work } from '../db/transact';
 import { lockPerson, reinstate, stateLossOfCohort, withdrawIneligible } from '../features/enrollment/public';
@@ -61,14 +62,9 @@ const becomesStaff: Consequence = {
 };
 const leavesStaff: Consequence = { code: 'leaves-staff', say: () => 'She loses the console at once.' };
 
-/** Someone who has never signed in hears from us only when staff send invitations. */
-async function tellOfNewRole(
-  work: Work,
-  { id, role: oldRole, birthMonth }: UserRow,
-  role: Role,
-): Promise<void> {
-  if (birthMonth === null && oldRole !== 'staff') return;
-  await notify(work, [id], {
+/** Staff are never asked their age, so there is no telling whether they have signed in. */
+async function tellOfNewRole(work: Work, user: UserRow, role: Role): Promise<void> {
+  await notify(work, user.role === 'staff' ? [user.id] : findSignedIn([user]), {
     kind: 'essential',
     title: `Your role is now ${roleNames[role]}`,
     body: "Program staff changed it. If that's a mistake, please tell them.",

@@ -1,6 +1,8 @@
+import { groupBy } from '@finlit/shared/lists/group-by';
 import { hasReachedAge } from '@finlit/shared/people/age';
 import type { ClassInput } from '@finlit/shared/people/inputs';
 import { countOf } from '@finlit/shared/text/counts';
+import { findSignedIn } from '../belonging/standing';
 import type { Consequence } from '../db/effects';
 import { letOthersIn } from '../db/pace';
 import type { Database } from '../db/tables';
@@ -10,7 +12,7 @@ import { lockProgramsOf, withdrawIneligible } from '../features/enrollment/publi
 import { notify } from '../features/notifications/public';
 import type { UserRow } from '../features/people/public';
 import { makeAlumnae } from '../features/people/public';
-import type { WriteStep } from '../http/route';
+import type { RouteRequest } from '../http/route';
 
 function selectClass(db: Database, { gradYear, schoolId }: ClassInput) {
   const students = db.selectFrom('users').where('role', '=', 'student').where('gradYear', '=', gradYear);
@@ -56,9 +58,7 @@ export async function graduate(work: Work, userIds: readonly string[]): Promise<
   );
   const count = await makeAlumnae(work, ids);
   await withdrawIneligible(work, ids);
-  // Someone who has never signed in hears from us only when staff send invitations.
-  const joined = students.filter(({ birthMonth }) => birthMonth !== null).map(({ id }) => id);
-  await notify(work, joined, {
+  await notify(work, findSignedIn(students), {
     kind: 'essential',
     title: "You're an alumna now",
     body: 'Congratulations! If you sign in with a school email, change it in Profile before your school closes it.',
@@ -68,12 +68,22 @@ export async function graduate(work: Work, userIds: readonly string[]): Promise<
   return count;
 }
 
-/** Works in short transactions. If it is cut off, running it again finishes the rest. */
-export async function graduateClass(db: Database, writeStep: WriteStep, input: ClassInput): Promise<number> {
-  const students = await selectClass(db, input).select('id').orderBy('schoolId').execute();
+/**
+ * Works in short transactions. If it is cut off, running it again finishes the rest. A preview forgets each step
+ * before the next, so it takes a whole school at a time, with all the seats that free there.
+ */
+export async function graduateClass(
+  db: Database,
+  { body, writeStep, isPreview }: RouteRequest<'POST /graduations'>,
+): Promise<number> {
+  const students = await selectClass(db, body).select(['id', 'schoolId']).orderBy('schoolId').execute();
   const leavingIds = new Set(students.map(({ id }) => id));
+  const steps = isPreview
+    ? groupBy(students, ({ schoolId }) => schoolId ?? '').values()
+    : inBatches(students, 100);
   let count = 0;
-  for (const batch of inBatches([...leavingIds], 100)) {
+  for (const step of steps) {
+    const batch = step.map(({ id }) => id);
     count += await writeStep(async (work) => {
       await lockProgramsOf(work, batch);
       return graduate({ ...work, leavingIds }, batch);

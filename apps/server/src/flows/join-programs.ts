@@ -4,12 +4,13 @@ import { formatDay } from '@finlit/shared/time/format';
 import type { Consequence } from '../db/effects';
 import type { Work } from '../db/transact';
 import { joinThresholds } from '../features/attendance/public';
+import type { SeatRecord } from '../features/certificates/public';
+import { findEarnedOnlyIn, readSeatRecords, reportCertificateChanges } from '../features/certificates/public';
 import { joinConsentRequirements } from '../features/consent/public';
 import { joinLines, offerSeats } from '../features/enrollment/public';
 import { movePastTotals } from '../features/impact/public';
 import { absorbProgram, findProgram, readLiveProgram, readSeatsToOffer } from '../features/programs/public';
 import { badFields } from '../http/problem';
-import { findCertifiedOnlyIn, readSeatRecords } from './seat-records';
 
 const becomeOne: Consequence = {
   code: 'programs-joined',
@@ -31,13 +32,24 @@ function refuseUnlike(from: Program, into: Program | undefined): asserts into is
     );
 }
 
+/** A student who had a seat in both keeps one certificate, or the join is refused. */
+async function keepCertificates(work: Work, before: SeatRecord[], after: SeatRecord[]): Promise<void> {
+  const kept = before.filter(({ id }) => after.some((seat) => seat.id === id));
+  const losers = findEarnedOnlyIn(kept, after);
+  if (losers.length > 0)
+    throw badFields({
+      intoId: `Joining them would take a certificate from ${countOf(losers.length, 'student')} who had a seat in both. Give them different titles instead.`,
+    });
+  await reportCertificateChanges(work, kept, after);
+}
+
 /** Makes one program of two. Both must be locked before the transaction's first read. */
 export async function joinPrograms(work: Work, fromId: string, intoId: string): Promise<Program> {
   const { tx, now, effects } = work;
   const from = await readLiveProgram(tx, fromId, now);
   const into = await findProgram(tx, intoId, now);
   refuseUnlike(from, into);
-  const before = await readSeatRecords(work, [fromId, intoId]);
+  const before = await readSeatRecords(work, { programIds: [fromId, intoId] });
   const seatsByClaim = before
     .toSorted(
       (one, other) => Number(other.completed) - Number(one.completed) || other.attended - one.attended,
@@ -56,11 +68,7 @@ export async function joinPrograms(work: Work, fromId: string, intoId: string): 
   // After the cohorts have moved, so that a minor who is in one without a seat hears of the form too.
   await joinConsentRequirements(work, fromId, into);
 
-  const losers = findCertifiedOnlyIn(before, await readSeatRecords(work, [intoId]));
-  if (losers.length > 0)
-    throw badFields({
-      intoId: `Joining them would take a certificate from ${countOf(losers.length, 'student')} who had a seat in both. Give them different titles instead.`,
-    });
+  await keepCertificates(work, before, await readSeatRecords(work, { programIds: [intoId] }));
   await offerSeats(work, intoId, offered + freedSeats);
 
   const joined = await readLiveProgram(tx, intoId, now);

@@ -2,6 +2,7 @@ import { overRecord, overRecords } from '../belonging/reach';
 import type { Feature } from '../features/feature';
 import { readUser } from '../features/people/public';
 import { staff } from '../http/access';
+import { previewStepByStep } from '../http/preview';
 
 import { badFields } from '../http/problem';
 import { route } from '../http/route';
@@ -42,11 +43,13 @@ export const peopleFlows: Feature = {
     route('POST /graduations', {
       access: staff,
       reach: overRecords(({ body }) => ({ school: body.schoolId ?? null })),
-      async handle({ db, clock }, { body, writeStep, noteForAudit }) {
+      previewer: previewStepByStep,
+      async handle({ db, clock }, request) {
+        const { body, noteForAudit } = request;
         if (body.gradYear > new Date(clock.now()).getUTCFullYear())
           throw badFields({ gradYear: `The class of ${body.gradYear} is still in school.` });
         noteForAudit(`class of ${body.gradYear}`);
-        return { count: await graduateClass(db, writeStep, body) };
+        return { count: await graduateClass(db, request) };
       },
     }),
 

@@ -4,6 +4,7 @@ import type { BulkAction } from '@finlit/shared/people/bulk-actions';
 import type { PeopleBulkInput } from '@finlit/shared/people/inputs';
 import type { Database } from '../db/tables';
 import type { Work } from '../db/transact';
+import { stateLossOfCertificates } from '../features/certificates/public';
 import { lockPerson, reviewLinesOf } from '../features/enrollment/public';
 import {
   editUser,
@@ -17,7 +18,6 @@ import { conflict } from '../http/problem';
 import type { WriteEach } from '../http/route';
 import { eraseAccount } from './erase-account';
 import { graduate } from './graduate';
-import { stateLossOfCertificates } from './seat-records';
 
 interface PersonAction {
   key: Extract<RouteKey, `${'POST' | 'DELETE'} /users/:id${'' | `/${BulkAction}`}`>;

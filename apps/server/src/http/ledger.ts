@@ -13,7 +13,7 @@ import { transact } from '../db/transact';
 import type { Viewer } from '../db/viewers';
 import type { Context } from '../ports/context';
 import { unlessRepeated } from './idempotency';
-import { tryStep } from './preview';
+import type { Trial } from './preview';
 import { Problem } from './problem';
 import type { Route, WriteEach, WriteStep } from './route';
 
@@ -33,7 +33,7 @@ export class Ledger {
     private readonly route: Route,
     private readonly request: FastifyRequest,
     private readonly viewer: Viewer | null,
-    private readonly trial?: Work,
+    private readonly trial?: Trial,
   ) {
     this.isAudited = viewer?.role === 'staff' && (route.audited ?? !route.key.startsWith('GET'));
   }
@@ -43,7 +43,7 @@ export class Ledger {
   };
 
   readonly write = async (task: (work: Work) => Promise<unknown>): Promise<unknown> => {
-    if (this.trial) return tryStep(this.trial, task);
+    if (this.trial) return this.trial.step(task);
     const named = await this.findNamed();
     return this.begin((work) =>
       unlessRepeated(work, this.request, this.route.key, () => this.runAndAudit(work, task, { named })),
@@ -51,7 +51,7 @@ export class Ledger {
   };
 
   readonly writeStep: WriteStep = async (task, filedAs) => {
-    if (this.trial) return tryStep(this.trial, task);
+    if (this.trial) return this.trial.step(task);
     const named = await this.findNamed(filedAs?.targetId);
     return this.begin((work) => this.runAndAudit(work, task, { ...filedAs, named }));
   };

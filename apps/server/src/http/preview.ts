@@ -20,7 +20,10 @@ export function takePreviewFlag(query: unknown, isOffered: boolean): { isPreview
 }
 
 /** Names are looked up once the change is undone, since it may have deleted the people whom it names. */
-export async function describeEffects(db: Database, { effects, actorId }: Work): Promise<Preview> {
+export async function describeEffects(
+  db: Database,
+  { effects, actorId }: Pick<Work, 'effects' | 'actorId'>,
+): Promise<Preview> {
   const { stated } = effects;
   const userIds = stated.flatMap(({ affected }) =>
     affected.slice(0, mostExamples).flatMap(({ userId }) => userId ?? []),
@@ -48,27 +51,53 @@ export async function describeEffects(db: Database, { effects, actorId }: Work):
   };
 }
 
-class Undo {
-  constructor(readonly work: Work) {}
+class Undo<Result> {
+  constructor(
+    readonly effects: Effects,
+    readonly result: Result,
+  ) {}
+}
+
+type Transacting = Parameters<typeof transact>[0];
+
+async function tryAndUndo<Result>(
+  context: Transacting,
+  actorId: string | undefined,
+  change: (work: Work) => Promise<Result>,
+): Promise<Undo<Result>> {
+  const outcome = await transact(context, async (work) => {
+    throw new Undo(work.effects, await change({ ...work, actorId }));
+  }).catch((thrown: unknown) => thrown);
+  if (!(outcome instanceof Undo)) throw outcome;
+  return outcome;
 }
 
 /** Makes the real change in a transaction and undoes it, so that a preview cannot differ from what it previews. */
 export async function previewChange(
-  context: Parameters<typeof transact>[0],
+  context: Transacting,
   actorId: string | undefined,
   change: (trial: Work) => Promise<unknown>,
 ): Promise<Preview> {
-  const outcome = await transact(context, async (work) => {
-    const trial = { ...work, actorId };
-    await change(trial);
-    throw new Undo(trial);
-  }).catch((thrown: unknown) => thrown);
-  if (!(outcome instanceof Undo)) throw outcome;
-  return describeEffects(context.db, outcome.work);
+  const { effects } = await tryAndUndo(context, actorId, change);
+  return describeEffects(context.db, { effects, actorId });
 }
 
-/** One of a change's transactions, inside its trial. If it is refused, the steps before it stand. */
-export async function tryStep<Result>(trial: Work, task: (work: Work) => Promise<Result>): Promise<Result> {
+/** What a request that is being previewed works with. */
+export interface Trial {
+  db: Database;
+  /** Stands in for one of its transactions. */
+  step<Result>(task: (work: Work) => Promise<Result>): Promise<Result>;
+  effects: Effects;
+}
+
+export type Previewer = (
+  context: Transacting,
+  actorId: string | undefined,
+  change: (trial: Trial) => Promise<unknown>,
+) => Promise<Preview>;
+
+/** If it is refused, the steps before it stand. */
+async function tryStep<Result>(trial: Work, task: (work: Work) => Promise<Result>): Promise<Result> {
   const effects = new Effects();
   await sql`savepoint step`.execute(trial.tx);
   try {
@@ -80,3 +109,24 @@ export async function tryStep<Result>(trial: Work, task: (work: Work) => Promise
     throw error;
   }
 }
+
+/** Each step sees those before it. The request's database is the trial, so it cannot start a transaction that would last. */
+export const previewAsOne: Previewer = (context, actorId, change) =>
+  previewChange(context, actorId, (trial) =>
+    change({ db: trial.tx, effects: trial.effects, step: (task) => tryStep(trial, task) }),
+  );
+
+/** For a long change whose steps do not depend on each other. Each is undone before the next, so no lock is held for long. */
+export const previewStepByStep: Previewer = async (context, actorId, change) => {
+  const effects = new Effects();
+  await change({
+    db: context.db,
+    effects,
+    async step(task) {
+      const undone = await tryAndUndo(context, actorId, task);
+      effects.include(undone.effects);
+      return undone.result;
+    },
+  });
+  return describeEffects(context.db, { effects, actorId });
+};

@@ -10,7 +10,7 @@ import { anyone, forbidden } from './access';
 import { readToken } from './credentials';
 import { readInput } from './input';
 import { Ledger } from './ledger';
-import { previewChange, takePreviewFlag } from './preview';
+import { previewAsOne, takePreviewFlag } from './preview';
 import type { Download, Route } from './route';
 
 declare module 'fastify' {
@@ -92,10 +92,9 @@ export function registerRoute(
       await route.reach?.(context, input);
       if (route.policy && !(await route.policy(context, input))) throw forbidden();
       if (isPreview) {
-        // The handler gets the trial as its database, so it cannot start a transaction that would last.
-        const preview = await previewChange(context, viewer?.id, (trial) =>
+        const preview = await (route.previewer ?? previewAsOne)(context, viewer?.id, (trial) =>
           route.handle(
-            { ...context, db: trial.tx },
+            { ...context, db: trial.db },
             inputFor(new Ledger(context, route, request, viewer, trial)),
           ),
         );

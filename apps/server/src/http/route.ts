@@ -6,6 +6,7 @@ import type { AuditNote } from '../db/audit';
 import type { Work } from '../db/transact';
 import type { Context } from '../ports/context';
 import type { Access, StaffMember } from './access';
+import type { Previewer } from './preview';
 
 export interface Download {
   content: Buffer | string | Readable;
@@ -64,6 +65,8 @@ export interface RouteDefinition<Key extends RouteKey, Who> {
   policy?(context: Context, request: RouteRequest<Key> & Who): Promise<boolean> | boolean;
   /** Staff's changes are audited, and reads are not, unless this says otherwise. */
   audited?: boolean;
+  /** How its preview is made, if not in one transaction. */
+  previewer?: Previewer;
   handle(context: Context, request: RouteRequest<Key> & Who): Promise<Answer<Key>>;
 }
 
@@ -74,6 +77,7 @@ export interface Route {
   reach?(context: Context, request: object): Promise<void> | void;
   policy?(context: Context, request: object): Promise<boolean> | boolean;
   audited?: boolean;
+  previewer?: Previewer;
   handle(context: Context, request: object): Promise<unknown>;
 }
 

@@ -35,6 +35,8 @@ export const ClassSession = Type.Object({
   cancelled: Flag,
   /** Its day has come, so it takes marks. */
   open: Flag,
+  /** A mark can now give or take a certificate. */
+  programEnded: Flag,
 });
 export type ClassSession = Static<typeof ClassSession>;
 

@@ -18,6 +18,7 @@ import * as protection from './016-protection';
 import * as skippedDatesAndFileNames from './017-skipped-dates-and-file-names';
 import * as namesAndReceipts from './018-names-and-receipts';
 import * as termsAndMerges from './019-terms-and-merges';
+import * as certificateNews from './021-certificate-news';
 
 /** A released migration is never edited: a change is a new one at the end. */
 export const migrations: Record<string, Migration> = {
@@ -40,4 +41,5 @@ export const migrations: Record<string, Migration> = {
   '017-skipped-dates-and-file-names': skippedDatesAndFileNames,
   '018-names-and-receipts': namesAndReceipts,
   '019-terms-and-merges': termsAndMerges,
+  '021-certificate-news': certificateNews,
 };

@@ -22,7 +22,7 @@ export interface AttendanceTables {
 
   /** Its id is the program's. A program without a row has the default threshold. */
   attendanceThresholds: { id: string; percent: number; version: Generated<number> };
-  /** How she shares a certificate. Its id is the enrollment's, and the row also records that she has been told of it. */
+  /** How she shares a certificate. Its id is the enrollment's. */
   certificates: {
     id: string;
     userId: string;
@@ -31,5 +31,7 @@ export interface AttendanceTables {
     showFullName: Generated<Bit>;
     showSchool: Generated<Bit>;
     showAttendance: Generated<Bit>;
+    /** The last that she heard was that she has it. With no row, she has heard nothing. */
+    isTold: Generated<Bit>;
   };
 }

@@ -1,11 +1,10 @@
 import type { MarkStatus } from '@finlit/shared/attendance/rules';
 import { groupBy } from '@finlit/shared/lists/group-by';
-import type { SqlBool } from 'kysely';
-import { sql } from 'kysely';
 import type { SeatPeriod } from '../../belonging/membership';
 import { selectSeatPeriods } from '../../belonging/membership';
 import type { Database } from '../../db/tables';
 import { inBatches } from '../../db/values';
+import { wasTaken } from '../schedule/public';
 import type { CountedClass, HeldClass } from './tally';
 import { countClasses } from './tally';
 
@@ -22,9 +21,6 @@ export function selectHeldClasses(db: Database, now: number) {
     .where('sessions.startsAt', '<=', now)
     .where('sessions.cancelledAt', 'is', null);
 }
-
-/** On `sessions`. With `exists`, MySQL would read every mark. */
-export const wasTaken = sql<SqlBool>`(select 1 from attendance as anyMark where anyMark.sessionId = sessions.id limit 1) is not null`;
 
 export interface History {
   /** Oldest first. */

@@ -8,7 +8,8 @@ import { saveMarks } from './marks';
 
 /**
  * 1.0.0 took marks weeks ahead, and one of them would make everyone else absent. Those at classes that have yet to
- * begin are cleared, and the roster goes on showing what they were. What has already counted is left as it is.
+ * begin are cleared, and the roster goes on showing what they were. An excuse was meant, so it stays, as does
+ * whatever has already counted.
  */
 export const clearEarlyMarks = upgradeOfRows('early-marks', 'sessions', async (work, sessions) => {
   const { tx, now } = work;
@@ -17,6 +18,7 @@ export const clearEarlyMarks = upgradeOfRows('early-marks', 'sessions', async (w
     .innerJoin('attendance', 'attendance.sessionId', 'sessions.id')
     .select(['sessionId', 'userId', 'markedById', 'markedAt', 'startsAt'])
     .where(isAmong('sessions.id', comingIds))
+    .where('status', '!=', 'excused')
     .execute();
   const early = marks.filter(({ startsAt, zone, markedAt }) =>
     isBeforeTheDay({ startsAt, timeZone: zone }, markedAt),

@@ -1,5 +1,6 @@
 import type { Work } from '../../db/transact';
 import { inBatches } from '../../db/values';
+import { showsItWasTaken } from '../schedule/public';
 
 /**
  * Where hers was the only mark, one that names nobody takes its place. Attendance was still taken, so her
@@ -8,9 +9,12 @@ import { inBatches } from '../../db/values';
 export async function eraseMarks({ tx }: Work, userId: string): Promise<void> {
   const markedAlone = await tx
     .selectFrom('attendance as hers')
+    .innerJoin('sessions', 'sessions.id', 'hers.sessionId')
     .innerJoin('attendance as anyones', 'anyones.sessionId', 'hers.sessionId')
     .select('hers.sessionId')
     .where('hers.userId', '=', userId)
+    .where(showsItWasTaken('hers'))
+    .where(showsItWasTaken('anyones'))
     .groupBy('hers.sessionId')
     .having((eb) => eb.fn.countAll(), '=', 1)
     .execute();

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { transact } from '../../db/transact';
 import { startTestServer } from '../../testing/test-server';
 import { clearEarlyMarks } from './early-marks';
+import { saveMarks } from './marks';
 
 /** A Los Angeles class of two, on Tuesday, January 12 at 3:30 PM. */
 async function start(now) {
@@ -121,4 +122,33 @@ test("an earlier release's marks at a coming class are cleared and still shown, 
   expect((await roster()).items[0]).toMatchObject({ mark: null, replaced: { status: 'present' } });
   clock.advance(7 * day);
   expect(await counts()).toEqual(['1 of 1', '0 of 1']);
+});
+
+test('an excuse that an earlier release took ahead is kept, and makes nobody else absent', async () => {
+  const { server, staff, ana, bea, params, mark, roster, counts } = await start('2027-01-08T09:00-08:00');
+  const { context, clock } = server;
+  const excuse = {
+    id: 'tap',
+    userId: ana.id,
+    status: 'excused',
+    markedById: staff.id,
+    markedAt: clock.now(),
+  } as const;
+  await transact(context, (work) => saveMarks(work, params.id, [excuse]));
+  await transact(context, (work) => clearEarlyMarks.step(work, ''));
+  expect((await roster()).items[0]).toMatchObject({ mark: { status: 'excused' } });
+  clock.advance(7 * day);
+  expect(await counts()).toEqual(['0 of 0', '0 of 0']);
+  await mark(bea, 'present');
+  expect(await counts()).toEqual(['0 of 0', '1 of 1']);
+});
+
+test('an excuse that moved to a later day with its class makes nobody absent, even once she is erased', async () => {
+  const { server, staff, ana, params, mark, counts } = await start('2027-01-12T09:00-08:00');
+  await mark(ana, 'excused');
+  await staff.call('PATCH /sessions/:id', { params, body: { startsAt: '2027-01-19T15:30-08:00' } });
+  server.clock.advance(8 * day);
+  expect(await counts()).toEqual(['0 of 0', '0 of 0']);
+  await ana.call('DELETE /me');
+  expect(await counts()).toEqual(['0 of 0']);
 });

@@ -9,7 +9,7 @@ import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
 import { inBatches } from '../../db/values';
 import { conflict } from '../../http/problem';
-import { readClass, selectMarkable, toEntries } from './roster';
+import { type ClassRow, readClass, selectMarkable, toEntries } from './roster';
 
 type NewMark = Omit<Tables['attendanceMarks'], 'sessionId' | 'receivedAt'>;
 
@@ -76,18 +76,21 @@ function toNewMarks(
 
 const studentsOf = (marks: readonly NewMark[]): string[] => [...new Set(marks.map(({ userId }) => userId))];
 
+/** Two devices that regain their signal together take turns here. */
+export async function lockClass({ tx, now }: Work, id: string): Promise<ClassRow> {
+  await forUpdate(tx, tx.selectFrom('sessions').select('id').where('id', '=', id)).execute();
+  return readClass(tx, id, now);
+}
+
 export async function recordMarks(
   work: Work,
-  sessionId: string,
+  session: ClassRow,
   markedById: string,
   input: MarksInput,
 ): Promise<ResponseOf<'POST /sessions/:id/attendance'>> {
   const { tx, now } = work;
   if ((input.markedById ?? markedById) !== markedById)
     throw conflict('These marks were made under another account.', 'other-account');
-  // Two devices that regain their signal together take turns here.
-  await forUpdate(tx, tx.selectFrom('sessions').select('id').where('id', '=', sessionId)).execute();
-  const session = await readClass(tx, sessionId, now);
   if (session.cancelled) throw conflict('That session was cancelled, so it has no attendance.', 'no-class');
 
   // It goes by when she tapped, so a mark that was made on the day may arrive at any time.
@@ -103,7 +106,7 @@ export async function recordMarks(
   const roster = selectMarkable(tx, session, now).where('users.id', 'in', studentsOf(marks));
   const onRoster = new Set((await roster.execute()).map(({ id }) => id));
   const accepted = marks.filter((mark) => onRoster.has(mark.userId) && !early.includes(mark));
-  await saveMarks(work, sessionId, accepted);
+  await saveMarks(work, session.id, accepted);
   work.effects.touch(studentsOf(accepted));
   return {
     entries: await toEntries(tx, session, await roster.execute(), now),

@@ -11,7 +11,8 @@ import type { Database } from '../../db/tables';
 import type { Viewer } from '../../db/viewers';
 import { readPage, readSiftedPage } from '../../http/paging';
 import { searchPeople } from '../people/public';
-import { selectHeldClasses, wasTaken } from './classes';
+import { wasTaken } from '../schedule/public';
+import { selectHeldClasses } from './classes';
 import { selectSeated, toRecords } from './records';
 
 export async function listRecords(

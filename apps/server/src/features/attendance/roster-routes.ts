@@ -4,14 +4,13 @@ import { mayTakeAttendance } from '../../belonging/sessions';
 import { only } from '../../http/access';
 import { readPage } from '../../http/paging';
 import { route } from '../../http/route';
-import { recordMarks } from './marks';
 import { findComingClasses, readClass, selectJoinedLater, selectRoster, toEntries } from './roster';
 
-const adults = only('volunteer', 'alumna', 'staff');
+export const attendanceTakers = only('volunteer', 'alumna', 'staff');
 
 export const rosterRoutes = [
   route('GET /sessions/:id/attendance', {
-    access: adults,
+    access: attendanceTakers,
     reach: overRecord('session'),
     policy: ({ db }, { viewer, params }) => mayTakeAttendance(db, viewer, params.id),
     async handle({ db, clock }, { params, query }) {
@@ -34,16 +33,8 @@ export const rosterRoutes = [
     },
   }),
 
-  route('POST /sessions/:id/attendance', {
-    access: adults,
-    reach: overRecord('session'),
-    policy: ({ db }, { viewer, params }) => mayTakeAttendance(db, viewer, params.id),
-    handle: (_, { viewer, params, body, write }) =>
-      write((work) => recordMarks(work, params.id, viewer.id, body)),
-  }),
-
   route('GET /me/classes', {
-    access: adults,
+    access: attendanceTakers,
     handle: async ({ db, clock }, { viewer }) => ({
       sessionIds: await findComingClasses(db, viewer, clock.now()),
     }),

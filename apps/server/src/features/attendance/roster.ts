@@ -1,6 +1,7 @@
 import type { ClassSession, Mark, RosterEntry } from '@finlit/shared/attendance/contract';
 import { isBeforeTheDay, latestFirst } from '@finlit/shared/attendance/rules';
 import { minorsBornSince } from '@finlit/shared/people/age';
+import { hasEnded } from '@finlit/shared/programs/rules';
 import { day, toInstant } from '@finlit/shared/time/units';
 import { type InferResult, type SqlBool, sql } from 'kysely';
 import { selectSeatedDuring } from '../../belonging/membership';
@@ -47,6 +48,8 @@ export async function readClass(db: Database, id: string, now: number): Promise<
       'sessions.cancelledAt',
       'sessions.cohortId',
       'cohorts.programId',
+      'programs.endDate',
+      'schools.timeZone as schoolZone',
       'cohorts.name as cohortName',
       'lessons.id as lessonId',
       'lessons.title as lessonTitle',
@@ -54,8 +57,10 @@ export async function readClass(db: Database, id: string, now: number): Promise<
     .where('sessions.id', '=', id)
     .executeTakeFirst();
   if (!row) throw new Problem(404, 'That session has been removed.', { code: 'no-class' });
+  const { endDate, schoolZone } = row;
   return {
     ...row,
+    programEnded: endDate !== null && schoolZone !== null && hasEnded({ endDate, timeZone: schoolZone }, now),
     from: row.startsAt,
     to: row.endsAt,
     timeZone: row.zone,

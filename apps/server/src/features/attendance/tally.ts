@@ -12,7 +12,6 @@ export interface HeldClass {
   cohortId: string | null;
   startsAt: number;
   endsAt: number;
-  /** Somebody was marked at it. */
   wasTaken: SqlBool;
 }
 

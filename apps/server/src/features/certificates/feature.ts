@@ -1,5 +1,5 @@
 import type { Feature } from '../feature';
-import { announceCertificates } from './jobs';
+import { announceCertificates, reviewCertificates } from './jobs';
 import { sharingColumns, toLink } from './links';
 import { certificateRoutes } from './routes';
 import { keepIssuedNames } from './service';
@@ -7,7 +7,7 @@ import { keepIssuedNames } from './service';
 export const certificatesFeature: Feature = {
   upgrades: [keepIssuedNames],
   routes: certificateRoutes,
-  jobs: [announceCertificates],
+  jobs: [announceCertificates, reviewCertificates],
 
   async erasePerson({ tx }, { id }) {
     await tx.deleteFrom('certificates').where('userId', '=', id).execute();

@@ -1,49 +1,26 @@
 import { dayAt } from '@finlit/shared/time/days';
 import { day, hour } from '@finlit/shared/time/units';
 import { readEndedCondition } from '../../belonging/program-end';
-import { insertUnlessPresent } from '../../db/dialect';
-import { isAmong } from '../../db/narrowing';
 import { withRest } from '../../db/pace';
 import { transact, type Work } from '../../db/transact';
-import { inBatches } from '../../db/values';
-import type { Job } from '../../jobs/job';
-import { toRecords } from '../attendance/public';
-import { notify } from '../notifications/public';
-import { vouchedNameOf } from '../people/public';
-import { selectWithSharing } from './service';
+import { enqueue, type Job } from '../../jobs/job';
+import { lockPrograms } from '../programs/public';
+import { readSeatRecords, tellOfEarned, tellOfLost } from './news';
 
-/** Marks can still arrive after the last session, so a program is looked at for this long after it ends. */
+/** Staff may yet verify a name, so a program is looked at for this long after it ends. */
 const daysWatched = 30;
 
-/** Tells those whose records earn a certificate, and makes the rows that keep the job from telling them again. */
-export async function announceEarned(
-  work: Work,
-  program: { id: string; title: string },
-  gainerIds?: readonly string[],
-): Promise<void> {
-  const { tx, now } = work;
-  const seats = selectWithSharing(tx).where('programs.id', '=', program.id);
-  const untold = gainerIds
-    ? seats.where(isAmong('enrollments.userId', gainerIds))
-    : seats.where('certificates.id', 'is', null);
-  // Hers is not ready until staff have vouched for her name.
-  const earned = (await toRecords(tx, await untold.execute(), now))
-    .filter((record) => record.completed && vouchedNameOf(record) !== null)
-    .map(({ id, userId }) => ({ id, userId }));
-  for (const rows of inBatches(earned))
-    await insertUnlessPresent(tx, tx.insertInto('certificates').values(rows));
-  await notify(
+/** Tells each student whose record no longer agrees with what she last heard. */
+async function review(work: Work, programId: string): Promise<void> {
+  await lockPrograms(work, [programId]);
+  const records = await readSeatRecords(work, { programIds: [programId] });
+  await tellOfEarned(
     work,
-    earned.map(({ userId }) => userId),
-    {
-      kind: 'essential',
-      title: 'Your certificate is ready',
-      body: `You completed ${program.title}. Well done!`,
-      targetType: 'certificate',
-      targetId: program.id,
-      // One that staff's change gives back is news each time.
-      uniqueKey: gainerIds ? undefined : `certificate:${program.id}`,
-    },
+    records.filter(({ completed }) => completed),
+  );
+  await tellOfLost(
+    work,
+    records.filter(({ completed, isTold }) => isTold && !completed),
   );
 }
 
@@ -56,11 +33,22 @@ export const announceCertificates: Job = {
     const programs = await context.db
       .selectFrom('programs')
       .innerJoin('schools', 'schools.id', 'programs.schoolId')
-      .select(['programs.id', 'title'])
+      .select('programs.id')
       .where(await readEndedCondition(context.db, now))
       .where('endDate', '>=', dayAt(now - daysWatched * day, 'UTC'))
       .execute();
-    for (const program of programs)
-      await withRest(() => transact(context, (work) => announceEarned(work, program)));
+    for (const { id } of programs) await withRest(() => transact(context, (work) => review(work, id)));
   },
 };
+
+export const reviewCertificates: Job<{ programId: string }> = {
+  kind: 'review-certificates',
+  queue: 'upkeep',
+  run: (context, { programId }) => transact(context, (work) => review(work, programId)),
+};
+
+/** A class's first mark makes everyone else absent until she is marked too, so what follows for them waits. */
+export function reviewOnceMarked(work: Work, programId: string): Promise<void> {
+  const timing = { runAt: work.now + hour, uniqueKey: `review-certificates:${programId}` };
+  return enqueue(work, reviewCertificates, { programId }, timing);
+}

@@ -1,1 +1,8 @@
-export { announceEarned } from './jobs';
+export {
+  findEarnedOnlyIn,
+  reportCertificateChanges,
+  stateLossOfCertificates,
+  withCertificateChanges,
+} from './changes';
+export { reviewOnceMarked } from './jobs';
+export { readSeatRecords, type SeatRecord, type Seats } from './news';

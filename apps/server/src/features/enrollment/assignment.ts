@@ -3,7 +3,7 @@ import { hasEnded } from '@finlit/shared/programs/rules';
 import { joinCohort, leaveCohort } from '../../belonging/membership-changes';
 import type { Work } from '../../db/transact';
 import { conflict } from '../../http/problem';
-import { lockUser, stateTeachingAhead, verifyPeople } from '../people/public';
+import { lockUser, stateTeachingAhead, vouchByAssigning } from '../people/public';
 import { lockPrograms, readCohort, selectCohortPeople, toMember } from '../programs/public';
 import { changeEnrollment } from './change';
 import { tellOfJoining, tellOfLeaving } from './cohort-news';
@@ -12,7 +12,8 @@ async function lockSeat(work: Work, cohort: Cohort, userId: string) {
   await lockPrograms(work, [cohort.programId]);
   // Locked too, so that a change of role or a deletion cannot pass unseen.
   const { role } = await lockUser(work, userId);
-  await readCohort(work.tx, cohort.id);
+  if ((await readCohort(work.tx, cohort.id)).programId !== cohort.programId)
+    throw conflict('Its program has just been joined with another. Please try again.', 'stale');
   const seat = await work.tx
     .selectFrom('enrollments')
     .select(['id', 'programId', 'cohortId'])
@@ -29,6 +30,7 @@ async function lockSeat(work: Work, cohort: Cohort, userId: string) {
 /** Adds a volunteer or a graduate, or moves someone who has a seat over from another of the program's cohorts. */
 export async function assignToCohort(work: Work, cohort: Cohort, userId: string): Promise<ProgramMember> {
   const { role, seat, isMember } = await lockSeat(work, cohort, userId);
+  await vouchByAssigning(work, [userId]);
   if (seat) {
     await changeEnrollment(work, seat, { status: 'approved', cohortId: cohort.id });
   } else if (role === 'student') {
@@ -37,7 +39,6 @@ export async function assignToCohort(work: Work, cohort: Cohort, userId: string)
     await tellOfJoining(work, cohort, userId);
   }
   await joinCohort(work, cohort.id, [userId]);
-  await verifyPeople(work, [userId]);
   return toMember(
     await selectCohortPeople(work.tx, cohort.id).where('users.id', '=', userId).executeTakeFirstOrThrow(),
   );

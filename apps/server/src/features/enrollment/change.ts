@@ -7,6 +7,7 @@ import type { Program } from '@finlit/shared/programs/contract';
 import { leaveCohort } from '../../belonging/membership-changes';
 import type { Work } from '../../db/transact';
 import { conflict } from '../../http/problem';
+import { withCertificateChanges } from '../certificates/public';
 import { readUser, verifyPeople } from '../people/public';
 import { lockPrograms, readLiveProgram } from '../programs/public';
 import { type News, tellStudents } from './news';
@@ -82,7 +83,9 @@ export async function changeEnrollment(
 
   // Only staff can ask for these two, and doing so vouches for her.
   if (status === 'approved' || status === 'waitlisted') await verifyPeople(work, [enrollment.userId]);
-  if (status !== enrollment.status) await changeStatus(work, program, enrollment, change);
+  const herSeat = { programIds: program.ended ? [programId] : [], userIds: [enrollment.userId] };
+  if (status !== enrollment.status)
+    await withCertificateChanges(work, herSeat, () => changeStatus(work, program, enrollment, change));
   else if (status === 'approved' && cohortId && cohortId !== enrollment.cohortId)
     await changeCohort(work, program, enrollment, cohortId);
   return readEnrollment(tx, id, now);

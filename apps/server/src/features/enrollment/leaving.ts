@@ -1,6 +1,7 @@
 // For these, the caller has locked the people's programs. A seat in a program that has ended is history, and stays.
 
 import { findSeatObstacle } from '@finlit/shared/enrollment/rules';
+import { groupBy } from '@finlit/shared/lists/group-by';
 import type { Program } from '@finlit/shared/programs/contract';
 import { hasEnded } from '@finlit/shared/programs/rules';
 import type { InferResult } from 'kysely';
@@ -11,7 +12,7 @@ import type { EnrollmentsTable } from '../../db/tables/programs';
 import type { Work } from '../../db/transact';
 import { inBatches } from '../../db/values';
 import { readLiveProgram } from '../programs/public';
-import { type News, stateNews, tellStudents } from './news';
+import { stateNews, tellStudents } from './news';
 import { offerSeats } from './promotion';
 import { seat, setStatus } from './seats';
 import { selectEnrollments } from './store';
@@ -35,7 +36,6 @@ const programOf = ({ programId, programTitle, schoolName }: Held) => ({
   title: programTitle,
   schoolName,
 });
-const newsOfLapse = ({ status }: Held): News => (status === 'approved' ? 'seatLapsed' : 'placeLapsed');
 
 /** A suspension is meant to be lifted, so it ends nothing. */
 function belongsThere({ role, ownSchoolId, schoolId }: Held): boolean {
@@ -50,19 +50,35 @@ export async function findHeldPlaces(db: Database, userIds: readonly string[], n
   return held.filter((row) => row.status !== 'approved' || !hasEnded(row, now));
 }
 
+/** Those who leave the same place in the same way, so that a whole class takes few statements. */
+function groupAlike(leaving: readonly Held[]) {
+  const groups = groupBy(leaving, ({ programId, cohortId, status, role }) =>
+    [programId, cohortId, status, role].join(),
+  );
+  return [...groups.values()].flatMap(([first, ...rest]) => {
+    if (!first) return [];
+    const rows = [first, ...rest];
+    return { ...first, ids: rows.map(({ id }) => id), userIds: rows.map(({ userId }) => userId) };
+  });
+}
+
 /** All leave before any seat is offered, so that none of them is given one on her way out. */
-async function withdraw(work: Work, leaving: readonly Held[]): Promise<void> {
+async function withdraw(
+  work: Work,
+  leaving: readonly Held[],
+  report: typeof stateNews | typeof tellStudents,
+): Promise<void> {
   const freed = new Map<string, number>();
-  for (const { id, userId, role, programId, cohortId, status } of leaving) {
-    await setStatus(work, [id], {
-      status: 'withdrawn',
-      lapsedFrom: status as EnrollmentsTable['lapsedFrom'],
-    });
-    freed.set(programId, (freed.get(programId) ?? 0) + Number(status === 'approved'));
+  for (const group of groupAlike(leaving)) {
+    const { ids, userIds, role, programId, cohortId, status } = group;
+    if (!hasEnded(group, work.now))
+      await report(work, userIds, programOf(group), status === 'approved' ? 'seatLapsed' : 'placeLapsed');
+    await setStatus(work, ids, { status: 'withdrawn', lapsedFrom: status as EnrollmentsTable['lapsedFrom'] });
+    freed.set(programId, (freed.get(programId) ?? 0) + (status === 'approved' ? ids.length : 0));
     if (!cohortId) continue;
-    await leaveCohort(work, cohortId, [userId]);
+    await leaveCohort(work, cohortId, userIds);
     // A graduate keeps her cohort, though its classes no longer count for her.
-    if (role === 'alumna') await joinCohort(work, cohortId, [userId]);
+    if (role === 'alumna') await joinCohort(work, cohortId, userIds);
   }
   for (const [programId, count] of freed) await offerSeats(work, programId, count);
 }
@@ -70,17 +86,12 @@ async function withdraw(work: Work, leaving: readonly Held[]): Promise<void> {
 /** Call it once people's new roles or schools are saved. They leave the programs where they no longer belong. */
 export async function withdrawIneligible(work: Work, userIds: readonly string[]): Promise<void> {
   const leaving = (await findHeldPlaces(work.tx, userIds, work.now)).filter((row) => !belongsThere(row));
-  for (const row of leaving.filter((one) => !hasEnded(one, work.now)))
-    await tellStudents(work, [row.userId], programOf(row), newsOfLapse(row));
-  await withdraw(work, leaving);
+  await withdraw(work, leaving, tellStudents);
 }
 
 /** For an account that is being deleted. */
 export async function withdrawEverywhere(work: Work, userId: string): Promise<void> {
-  const leaving = await findHeldPlaces(work.tx, [userId], work.now);
-  for (const row of leaving.filter((one) => !hasEnded(one, work.now)))
-    stateNews(work, [userId], programOf(row), newsOfLapse(row));
-  await withdraw(work, leaving);
+  await withdraw(work, await findHeldPlaces(work.tx, [userId], work.now), stateNews);
 }
 
 /**

@@ -117,7 +117,11 @@ const wordings = {
 
 export type News = keyof typeof wordings;
 
-type Named = Pick<Program, 'id' | 'title' | 'schoolName'>;
+type Named = Pick<Program, 'id' | 'title' | 'schoolName'> & { ended?: boolean };
+
+/** These speak of what is to come, which is nothing once the program has ended. */
+const looksAhead: readonly News[] = ['pending', 'approved', 'waitlisted'];
+const recordIsCorrected = 'Program staff corrected your record. This program has ended.';
 
 /** States the change for a preview and the audit log. */
 export function stateNews({ effects }: Work, userIds: readonly string[], program: Named, news: News): void {
@@ -143,7 +147,7 @@ export function tellStudents(
   return notify(work, userIds, {
     kind: 'enrollment',
     title: `${heading}: ${program.title}`,
-    body,
+    body: program.ended && looksAhead.includes(news) ? recordIsCorrected : body,
     targetType: 'program',
     targetId: program.id,
   });

@@ -18,4 +18,5 @@ export {
 } from './service';
 export { lockUser, readUser, selectUsers, toUser, type UserRow } from './store';
 export { stateTeachingAhead } from './teaching-ahead';
+export { vouchByAssigning } from './vouch';
 export { mailableNameOf, vouchedNameColumns, vouchedNameOf } from './vouched-name';

@@ -12,15 +12,8 @@ import { badFields, conflict } from '../../http/problem';
 import { describeDate, toCases } from './cases';
 import { tellExpected } from './notices';
 import { notOver } from './places';
-import {
-  findMarked,
-  idsOf,
-  readFollowing,
-  readSessions,
-  readZoned,
-  selectZoned,
-  type ZonedSession,
-} from './store';
+import { idsOf, readFollowing, readSessions, readZoned, selectZoned, type ZonedSession } from './store';
+import { findTaken } from './taken';
 import { stateWarnings } from './warnings';
 
 const isCancelled: Consequence = {
@@ -95,7 +88,7 @@ export async function cancelSessions(work: Work, sessions: readonly ZonedSession
   const cancelled = await setCancelled(work, sessions, true);
   work.effects.touch(idsOf(cancelled));
   work.effects.state(isCancelled, toCases(cancelled));
-  work.effects.state(stopsCounting, toCases(await findMarked(work.tx, cancelled)));
+  work.effects.state(stopsCounting, toCases(await findTaken(work.tx, cancelled)));
   await tellExpected(work, notOver(cancelled, work.now), 'cancelled');
 }
 
@@ -129,7 +122,7 @@ export async function restoreSessions(work: Work, sessions: readonly ZonedSessio
   const restored = await setCancelled(work, sessions, false);
   work.effects.touch(idsOf(restored));
   work.effects.state(isRestored, toCases(restored));
-  work.effects.state(countsAgain, toCases(await findMarked(work.tx, restored)));
+  work.effects.state(countsAgain, toCases(await findTaken(work.tx, restored)));
   await stateWarnings(work, idsOf(restored));
   await tellExpected(work, notOver(restored, work.now), 'restored');
 }

@@ -7,7 +7,8 @@ import { dayOf, toCases } from './cases';
 import { type Edit, findReplaced } from './following';
 import { type News, tellEach } from './notices';
 import { placesWithout, type Snapshot, tellOfPlaces } from './places';
-import { findMarked, idsOf, type ZonedSession } from './store';
+import { idsOf, type ZonedSession } from './store';
+import { findTaken } from './taken';
 
 const changesToo: Consequence = {
   code: 'later-sessions-change',
@@ -23,7 +24,7 @@ const losesItsOwn: Consequence = {
 
 const isMoved: Consequence = {
   code: 'moved',
-  say: () => 'People are expected, and its time, place or link changes.',
+  say: () => 'Its time, place or link changes for everyone who is expected.',
 };
 
 const takesMarksAlong: Consequence = {
@@ -73,7 +74,7 @@ export async function reportEdit(work: Work, before: Snapshot, after: Snapshot):
   effects.state(
     takesMarksAlong,
     toCases(
-      await findMarked(
+      await findTaken(
         tx,
         redated.map((edit) => edit.before),
       ),

@@ -54,17 +54,21 @@ async function compareVolunteers({ tx }: Work, id: string, wanted?: string[]): P
   };
 }
 
-/** Gives how many sessions it reached, and their warnings. A lesson belongs to one session, so it never spreads. */
+export async function lockSession(work: Work, id: string, version?: number): Promise<ZonedSession> {
+  await updateVersioned(work, 'sessions', { id, version, thing: 'session' }, {});
+  return readZoned(work.tx, id);
+}
+
+/** For a locked session. Gives how many sessions it reached, and their warnings. A lesson belongs to one session, so it never spreads. */
 export async function editSession(
   work: Work,
-  id: string,
-  { version, kind, cohortId, ...changes }: SessionChanges,
+  session: ZonedSession,
+  { kind, cohortId, ...changes }: Omit<SessionChanges, 'version'>,
   scope: SeriesScope = 'one',
 ): Promise<{ count: number; warnings: string[] }> {
   const { tx, now } = work;
   const { startsAt, endsAt, lessonId, audience, timeZone, volunteerIds, ...rest } = changes;
-  await updateVersioned(work, 'sessions', { id, version, thing: 'session' }, {});
-  const session = await readZoned(tx, id);
+  const { id } = session;
   refuseWhatIsFixed(session, { kind, cohortId });
   if (lessonId !== session.lessonId) await checkLesson(work, lessonId);
   const following = scope === 'following' ? await readFollowing(tx, session) : [];

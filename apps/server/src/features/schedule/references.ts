@@ -7,7 +7,7 @@ import type { Work } from '../../db/transact';
 import { toRoleMask } from '../../db/values';
 import { badFields } from '../../http/problem';
 import { liveLessons } from '../learning/public';
-import { verifyPeople } from '../people/public';
+import { vouchByAssigning } from '../people/public';
 import { selectCohortPlace } from './store';
 
 export function checkDuration(
@@ -41,12 +41,11 @@ export async function checkLesson({ tx }: Work, lessonId: string | null | undefi
   if (!lesson) throw badFields({ lessonId: "We couldn't find that lesson. It may have been removed." });
 }
 
-/** Assigning someone vouches for her. */
 export async function vouchForVolunteers(work: Work, userIds: readonly string[]): Promise<void> {
   if (userIds.length === 0) return;
   if ((await findAbleToTeach(work.tx, userIds, work.now)).size < userIds.length)
     throw badFields({
       volunteerIds: 'Choose volunteers, alumnae or staff who are 18 or over, and whose accounts are active.',
     });
-  await verifyPeople(work, userIds);
+  await vouchByAssigning(work, userIds);
 }

@@ -3,7 +3,6 @@ import { appliedInQuery, overRecord, overRecords } from '../../belonging/reach';
 import { members, staff } from '../../http/access';
 import { route } from '../../http/route';
 import { createSeries, createSession } from './create';
-import { editSession } from './edit';
 import { readSchedule } from './my-schedule';
 import { listSessions, readSession, selectSessionRecords, toSummaries } from './records';
 import { addRsvp, listRsvps, removeRsvp } from './rsvps';
@@ -30,17 +29,6 @@ export const scheduleRoutes = [
     reach: overRecords(({ body }) => ({ cohort: body.cohortId ?? null, person: body.volunteerIds })),
     handle: (_, { viewer, body, write }) =>
       write(async (work) => readSession(work.tx, viewer, await createSession(work, body), work.now)),
-  }),
-
-  route('PATCH /sessions/:id', {
-    access: staff,
-    reach: overRecords(({ params, body }) => ({ session: params.id, person: body.volunteerIds })),
-    handle: (_, { viewer, params, query, body, write, noteForAudit }) =>
-      write(async (work) => {
-        const { count, warnings } = await editSession(work, params.id, body, query.scope);
-        if (count > 1) noteForAudit(countOf(count, 'session'));
-        return { ...(await readSession(work.tx, viewer, params.id, work.now)), warnings };
-      }),
   }),
 
   route('POST /session-series', {

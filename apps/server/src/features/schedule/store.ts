@@ -67,13 +67,3 @@ export async function readSessions(db: Database, ids: readonly string[]): Promis
     sessions.push(await selectZoned(db).where('sessions.id', 'in', batch).execute());
   return sessions.flat().sort((one, other) => one.startsAt - other.startsAt);
 }
-
-/** Those of them at which somebody is marked. */
-export async function findMarked(db: Database, sessions: readonly ZonedSession[]): Promise<ZonedSession[]> {
-  const markedIds = new Set<string>();
-  for (const batch of inBatches(idsOf(sessions))) {
-    const marks = db.selectFrom('attendance').select('sessionId').distinct().where('sessionId', 'in', batch);
-    for (const { sessionId } of await marks.execute()) markedIds.add(sessionId);
-  }
-  return sessions.filter(({ id }) => markedIds.has(id));
-}

@@ -1,3 +1,4 @@
+import { findSignedIn } from '../../belonging/standing';
 import type { Work } from '../../db/transact';
 import { inBatches } from '../../db/values';
 import { notify } from '../notifications/public';
@@ -5,11 +6,6 @@ import { notify } from '../notifications/public';
 interface Person {
   id: string;
   birthMonth: string | null;
-}
-
-/** Someone who has never signed in hears from us only when staff send invitations. */
-function haveSignedIn(people: readonly Person[]): string[] {
-  return people.filter(({ birthMonth }) => birthMonth !== null).map(({ id }) => id);
 }
 
 export async function tellOfConfirmation(work: Work, schoolIds: readonly string[]): Promise<void> {
@@ -23,7 +19,7 @@ export async function tellOfConfirmation(work: Work, schoolIds: readonly string[
         .execute()),
     );
   work.effects.touch(people.map(({ id }) => id));
-  await notify(work, haveSignedIn(people), {
+  await notify(work, findSignedIn(people), {
     kind: 'essential',
     title: 'Your school is confirmed',
     body: 'Program staff added it to the list. Its programs will show here once they open.',
@@ -33,7 +29,7 @@ export async function tellOfConfirmation(work: Work, schoolIds: readonly string[
 }
 
 export function tellOfMerge(work: Work, people: readonly Person[], label: string): Promise<void> {
-  return notify(work, haveSignedIn(people), {
+  return notify(work, findSignedIn(people), {
     kind: 'essential',
     title: `Your school is listed as ${label}`,
     body: "Program staff joined two listings for one school. If this isn't your school, please tell them.",

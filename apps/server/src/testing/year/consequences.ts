@@ -88,15 +88,22 @@ export function readNotices(db: Database, sentAt: number) {
   return db.selectFrom('notifications').selectAll().where('sentAt', '=', sentAt).execute();
 }
 
-/** A job announces only a certificate that is earned, and reminds only those who are expected. */
+/** A job tells only of a certificate that she has newly earned or lost, and reminds only those who are expected. */
 export async function checkJobNotices(model: Model, db: Database): Promise<void> {
   for (const { userId, title, targetType, targetId } of await readNotices(db, model.now)) {
     const session = model.sessions.find(({ id, cancelledAt }) => id === targetId && !cancelledAt);
-    const certified = model.registrations
-      .filter((one) => one.program.id === targetId && recordOf(model, one).completed)
-      .map(({ student }) => student);
-    const rightful = session ? expectedAt(model, session) : certified;
+    const isReady = title === 'Your certificate is ready';
+    const seats = model.registrations.filter(
+      (one) =>
+        one.program.id === targetId &&
+        one.status === 'approved' &&
+        recordOf(model, one).completed === isReady &&
+        Boolean(one.believesCertified) !== isReady,
+    );
+    const rightful = session ? expectedAt(model, session) : seats.map(({ student }) => student);
     if (targetType === 'session' || targetType === 'certificate')
       expect(namesOf(rightful), `Who may be told "${title}"`).toContain(model.nameOf(userId));
+    if (targetType === 'certificate')
+      for (const seat of seats) if (seat.student.id === userId) seat.believesCertified = isReady;
   }
 }

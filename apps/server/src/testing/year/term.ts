@@ -32,6 +32,7 @@ function addSession(
     rsvps: [],
     needsConsent: false,
     marks: new Map(),
+    markedAt: new Map(),
     ...values,
   });
 }

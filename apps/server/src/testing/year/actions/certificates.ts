@@ -15,7 +15,10 @@ export const certificateActions: Actions = {
         params: { id },
         body: { showFullName: true, showAttendance: true },
         allowed: recordOf(model, registration).completed && student.verified,
-        apply: ({ url }) => Object.assign(registration, { sharedAs: url.split('/').at(-1) }),
+        apply({ url }) {
+          registration.sharedAs = url.split('/').at(-1);
+          registration.believesCertified ??= true;
+        },
       });
     },
   },

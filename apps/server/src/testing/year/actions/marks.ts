@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 import { type Dice, NothingToDo } from '../dice';
-import { wasHeld } from '../model/attendance';
+import { tellOfCertificates, wasHeld } from '../model/attendance';
 import type { Mark, Model, Person, Session } from '../model/records';
 import { mayTakeAttendance, rosterOf, schoolOf } from '../model/sessions';
 import { dayAt, hour, minute } from '../model/time';
@@ -32,8 +32,13 @@ function marking(model: Model, dice: Dice, session: Session, most: number): Step
     allowed: mayTakeAttendance(model, marker, session) && !session.cancelledAt && hasDayCome(model, session),
     apply({ notOnRoster }) {
       expect(notOnRoster).toEqual(idsOf([...named].filter((student) => !markable.includes(student))));
-      for (const { student, status } of marks)
-        if (markable.includes(student)) session.marks.set(student, status);
+      const mark = (): void => {
+        for (const { student, status } of marks.filter((one) => markable.includes(one.student))) {
+          session.marks.set(student, status);
+          session.markedAt.set(student, model.now);
+        }
+      };
+      tellOfCertificates(model, mark, [...named]);
     },
   });
 }
@@ -71,9 +76,8 @@ export const markActions: Actions = {
         params: { id: session.id },
         body: { marks: cleared.map(({ id }) => ({ userId: id, status: null })) },
         allowed: !session.cancelledAt,
-        apply() {
-          for (const student of cleared) session.marks.delete(student);
-        },
+        apply: () =>
+          tellOfCertificates(model, () => cleared.map((student) => session.marks.delete(student)), cleared),
       });
     },
   },

@@ -1,5 +1,5 @@
 import { NothingToDo } from '../dice';
-import { recordOf, tallyOf } from '../model/attendance';
+import { recordOf, tallyOf, tellOfCertificates } from '../model/attendance';
 import { leaveCohort } from '../model/cohorts';
 import { tellUnsigned } from '../model/consent';
 import type { Consent, Model, Program, Registration, School } from '../model/records';
@@ -124,7 +124,7 @@ export const mergeActions: Actions = {
           !into.archived &&
           hasEnded(model, from) === hasEnded(model, into) &&
           !costsCertificate,
-        apply: () => joinPrograms(model, from, into),
+        apply: () => tellOfCertificates(model, () => joinPrograms(model, from, into)),
       });
     },
   },

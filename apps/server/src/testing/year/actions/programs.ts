@@ -1,5 +1,5 @@
 import type { Dice } from '../dice';
-import { recordOf, tellOfCertificates } from '../model/attendance';
+import { tellOfCertificates } from '../model/attendance';
 import { cohortsOf, membersOf } from '../model/cohorts';
 import type { Cohort, Model, Program } from '../model/records';
 import {
@@ -25,12 +25,8 @@ const about = (program: Program) => ({ by: staffFor(program.school), params: { i
 /** One that runs again takes back its certificates, and offers its free seats and those of people who have moved on. */
 function changeLastDay(model: Model, program: Program, endDate: string): void {
   const hadEnded = hasEnded(model, program);
-  const certified = registrationsIn(model, program, 'approved').filter(
-    (seat) => recordOf(model, seat).completed,
-  );
-  program.endDate = endDate;
+  tellOfCertificates(model, () => Object.assign(program, { endDate }));
   if (!hadEnded || hasEnded(model, program)) return;
-  model.tell(certified.map(({ student }) => student));
   program.seatsOnOffer = seatsLeft(model, program);
   lapseWhatNoLongerFits(model);
   model.reached.add('a program reopened');

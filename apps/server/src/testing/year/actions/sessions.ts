@@ -53,9 +53,10 @@ export const sessionActions: Actions = {
         ...request,
         says: `moves ${which} by ${days} days, to ${newTime ?? 'the same time'}`,
         body: { startsAt: new Date(startOf(session)).toISOString() },
-        apply() {
-          for (const one of sessions) retime(model, one, startOf(one), lengthOf(one));
-        },
+        apply: () =>
+          tellOfCertificates(model, () => {
+            for (const one of sessions) retime(model, one, startOf(one), lengthOf(one));
+          }),
       });
     },
   },

@@ -2,9 +2,17 @@ import { staysIn } from './cohorts';
 import type { Figures, Model, Person, Program, Registration, Session } from './records';
 import { inOrder } from './sessions';
 import { hasEnded, isRunning } from './standing';
+import { day } from './time';
 
 export function wasHeld({ now }: Model, session: Session): boolean {
   return !session.cancelledAt && session.startsAt <= now;
+}
+
+/** Whose marks show that attendance was taken. An excuse from more than a day ahead does not. */
+export function takenFor({ marks, markedAt, startsAt }: Session): Person[] {
+  return [...marks.keys()].filter(
+    (student) => marks.get(student) !== 'excused' || (markedAt.get(student) ?? 0) > startsAt - day,
+  );
 }
 
 function hadSeatAt(model: Model, student: Person, { cohort, startsAt }: Session): boolean {
@@ -17,7 +25,7 @@ function hadSeatAt(model: Model, student: Person, { cohort, startsAt }: Session)
 export function countsFor(model: Model, student: Person, session: Session): boolean {
   if (!wasHeld(model, session)) return false;
   if (session.marks.has(student)) return true;
-  return session.marks.size > 0 && session.endsAt <= model.now && hadSeatAt(model, student, session);
+  return takenFor(session).length > 0 && session.endsAt <= model.now && hadSeatAt(model, student, session);
 }
 
 export function tallyOf(model: Model, student: Person, programs: Program[]) {
@@ -88,13 +96,17 @@ export function totalsOf(figures: Figures[], { ofTerm = false, ofSchool = false 
   };
 }
 
-/** Makes a change, and tells whoever gains or loses a certificate by it. */
-export function tellOfCertificates(model: Model, change: () => unknown): void {
+/** Makes a change, and tells those of these people who gain or lose a certificate by it, unless it is no news. */
+export function tellOfCertificates(model: Model, change: () => unknown, people = model.people): void {
   const earned = (): Registration[] => model.registrations.filter((one) => recordOf(model, one).completed);
   const before = earned();
   change();
   const after = earned();
-  const lost = before.filter((one) => !after.includes(one));
-  const ready = after.filter((one) => !before.includes(one) && one.student.verified);
-  model.tell([...lost, ...ready].map(({ student }) => student));
+  for (const one of model.registrations.filter(({ student }) => people.includes(student))) {
+    const hasIt = after.includes(one);
+    if (hasIt === before.includes(one) || (hasIt && (one.believesCertified || !one.student.verified)))
+      continue;
+    model.tell([one.student]);
+    if (hasIt || one.believesCertified) one.believesCertified = hasIt;
+  }
 }

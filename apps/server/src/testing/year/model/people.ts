@@ -1,4 +1,4 @@
-import { figuresOf } from './attendance';
+import { figuresOf, takenFor } from './attendance';
 import { leaveCohort } from './cohorts';
 import type { Model, Person } from './records';
 import {
@@ -71,7 +71,9 @@ export function erase(model: Model, person: Person): void {
   for (const session of model.sessions) {
     session.teachers = others(session.teachers);
     session.rsvps = others(session.rsvps);
-    if (session.marks.size > 1) session.marks.delete(person);
+    const marked = takenFor(session);
+    if (marked.length === 1 && marked[0] === person) session.marks.set(person, 'absent');
+    else session.marks.delete(person);
   }
 }
 

@@ -66,6 +66,8 @@ export interface Registration {
   staffWereAsked?: boolean;
   /** The token of her certificate's public link. */
   sharedAs?: string;
+  /** Whether the last that she heard was that she has her certificate. */
+  believesCertified?: boolean;
 }
 
 /** A time in a cohort. It lasts until infinity while she is there. */
@@ -90,6 +92,7 @@ export interface Session extends Named {
   needsConsent: boolean;
   /** A deleted student's mark stays if it was the only one, since attendance was still taken. */
   marks: Map<Person, Mark>;
+  markedAt: Map<Person, number>;
 }
 
 export interface Consent {

@@ -1,3 +1,4 @@
+import { tellOfCertificates } from './attendance';
 import { cohortsOf, joinCohort, leaveCohort } from './cohorts';
 import type { Cohort, Model, Person, Program, Registration, Status } from './records';
 import { consentOf, hasEnded, isRunning } from './standing';
@@ -148,6 +149,6 @@ export function decide(model: Model, registration: Registration, status: Status,
   if (status === 'approved' || status === 'waitlisted') student.verified = true;
   const isNew = status !== registration.status;
   const isMove = status === 'approved' && chosen !== undefined && chosen !== registration.cohort;
-  if (isNew || isMove) setStatus(model, registration, status, chosen);
+  if (isNew || isMove) tellOfCertificates(model, () => setStatus(model, registration, status, chosen));
   if (isNew || (isMove && !hasEnded(model, program))) model.tell([student]);
 }
