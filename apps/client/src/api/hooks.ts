@@ -50,13 +50,13 @@ type ReadArguments<Key extends RouteKey> =
     ? [call?: CallOf<Key>, options?: ReadOptions]
     : [call: CallOf<Key>, options?: ReadOptions];
 
-const loosely = request as (key: RouteKey, call: LooseCall) => Promise<unknown>;
+const requestUntyped = request as (key: RouteKey, call: LooseCall) => Promise<unknown>;
 
 /** The options of a query whose answers are saved on the device. */
 export const keptOffline = { meta: { keepOffline: true }, gcTime: Number.POSITIVE_INFINITY };
 
 export function readQuery(key: RouteKey, values: LooseCall) {
-  return queryOptions({ queryKey: [key, values], queryFn: () => loosely(key, values) });
+  return queryOptions({ queryKey: [key, values], queryFn: () => requestUntyped(key, values) });
 }
 
 export function listQuery<Key extends ListKey>(key: Key, values: LooseCall) {
@@ -64,7 +64,7 @@ export function listQuery<Key extends ListKey>(key: Key, values: LooseCall) {
     queryKey: [key, values, 'pages'],
     initialPageParam: null as string | null,
     queryFn: ({ pageParam }) =>
-      loosely(key, { ...values, query: { ...values.query, cursor: pageParam } }) as Promise<
+      requestUntyped(key, { ...values, query: { ...values.query, cursor: pageParam } }) as Promise<
         PageOf<ItemOf<Key>>
       >,
     getNextPageParam: (page) => page.nextCursor,
@@ -144,7 +144,7 @@ export function useWrite<Key extends RouteKey>(
     unconfirmed = attempt;
     try {
       const keyed = key.startsWith('POST') ? { idempotencyKey: attempt.idempotencyKey } : {};
-      const answer = await loosely(key, { ...keyed, ...(call as LooseCall) });
+      const answer = await requestUntyped(key, { ...keyed, ...(call as LooseCall) });
       if (unconfirmed === attempt) unconfirmed = null;
       return answer as ResponseOf<Key>;
     } finally {

@@ -26,7 +26,10 @@ export interface Session {
 }
 
 /** `leaving` is signed out here, while the server has yet to be told. */
-type SavedStanding = 'signed-in' | 'leaving' | 'signed-out';
+type SignInState = 'signed-in' | 'leaving' | 'signed-out';
+
+/** Devices already hold it under this name. With another, everyone would be signed out. */
+const signInKey = 'standing';
 
 /** Null until what was saved has been read, and in a tab whose sign-in ended in another. */
 export const sessionAtom = atom<Session | null>(null);
@@ -54,10 +57,10 @@ function createSession(signedIn: boolean, leftByChoice = false): Session {
   };
 }
 
-async function switchTo(session: Session, standing: SavedStanding): Promise<void> {
+async function switchTo(session: Session, state: SignInState): Promise<void> {
   const previous = store.get(sessionAtom);
   previous?.stopSaving();
-  await Promise.all([deviceStore.set('standing', standing), accountStore.clear(), wipeSavedFiles()]);
+  await Promise.all([deviceStore.set(signInKey, state), accountStore.clear(), wipeSavedFiles()]);
   store.set(sessionAtom, session);
   previous?.queryClient.clear();
   otherTabs.tellOfSwitch();
@@ -91,7 +94,7 @@ export async function restoreSession(): Promise<void> {
 
   // Saved with the sign-in, so that a first request need not wait to learn how to prove who she is.
   store.set(clerkKeyAtom, await deviceStore.get<string>('clerk-key'));
-  const session = createSession((await deviceStore.get<SavedStanding>('standing')) === 'signed-in');
+  const session = createSession((await deviceStore.get<SignInState>(signInKey)) === 'signed-in');
   // Signed out, the wipe is repeated in case the app was closed in the middle of it.
   await (session.signedIn
     ? restoreQueries(session.queryClient)
@@ -111,7 +114,7 @@ let revoking: Promise<void> | null = null;
 /** Tells the server of a sign-out that it has not heard of yet. Every other request waits for this. */
 export function finishSigningOut(): Promise<void> {
   revoking ??= (async () => {
-    if ((await deviceStore.get<SavedStanding>('standing')) !== 'leaving') return;
+    if ((await deviceStore.get<SignInState>(signInKey)) !== 'leaving') return;
     const token = await deviceStore.get<string>('push-token');
     if (token) await send('POST /devices/release', { body: { token } });
     await deviceStore.remove('push-token');
@@ -119,7 +122,7 @@ export function finishSigningOut(): Promise<void> {
     await send('DELETE /auth/session', {}, usesClerk ? await clerkHeaders({ fresh: false }) : {});
     if (usesClerk) await withClerk((link) => link.signOut());
     await credentials.save(null);
-    await deviceStore.set('standing', 'signed-out');
+    await deviceStore.set(signInKey, 'signed-out');
   })().finally(() => {
     revoking = null;
   });

@@ -133,11 +133,11 @@ export function createClerkDirectory(
     async setEmail(id, email) {
       const addresses = (await readUser(id))?.emailAddresses ?? [];
       const kept = addresses.find(({ emailAddress }) => emailAddress.toLowerCase() === email);
-      const standing = { verified: true, primary: true };
+      const flags = { verified: true, primary: true };
       const saved = await ask(
         kept
-          ? emailAddresses.updateEmailAddress(kept.id, standing)
-          : emailAddresses.createEmailAddress({ userId: id, emailAddress: email, ...standing }),
+          ? emailAddresses.updateEmailAddress(kept.id, flags)
+          : emailAddresses.createEmailAddress({ userId: id, emailAddress: email, ...flags }),
         timeout,
       );
       if (!saved?.id) throw nonsense();

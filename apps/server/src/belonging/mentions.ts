@@ -68,7 +68,7 @@ export function mentionsOf({ email, names }: { email: string; names: string[] })
 }
 
 /** For a word that is surely meant as a name, however it was spelled. "Sam" and "Samantha" find each other. */
-function looselyFor(word: string): string[] {
+function keysOfAnySpelling(word: string): string[] {
   return [
     `word ${word}`,
     `sound ${soundOf(word)}`,
@@ -96,7 +96,7 @@ function toTokens(sentence: string): Token[] {
 
 /** "Ms. C" may be anyone with that initial, but "I miss a class" is nobody. */
 function keysAfterTitle(title: string, word: string): string[] {
-  if (word.length > 1) return looselyFor(word);
+  if (word.length > 1) return keysOfAnySpelling(word);
   return neverNames.has(word) && title.length > 3 ? [] : [`initial ${word}`];
 }
 
@@ -137,7 +137,7 @@ function keysOfDescription(description: string, subject: string[] = []): string[
 
 function keysOfTypedName(name: string): string[] {
   return [
-    ...partsOfName(name).flatMap((word) => (neverNames.has(word) ? `word ${word}` : looselyFor(word))),
+    ...partsOfName(name).flatMap((word) => (neverNames.has(word) ? `word ${word}` : keysOfAnySpelling(word))),
     ...keysOfDescription(name),
   ];
 }

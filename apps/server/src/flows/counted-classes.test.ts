@@ -70,15 +70,15 @@ test('restoring the rest of a series leaves a holiday that was cancelled on its 
       endTime: '16:30',
     },
   });
-  const standing = async () =>
+  const uncancelledDays = async () =>
     (await staff.call('GET /sessions')).items.map(({ startsAt }) => startsAt.slice(8, 10));
   await cancel(sessions[2]);
   server.clock.advance(hour);
   await cancel(sessions[0], { scope: 'following' });
   await restore(sessions[0], { scope: 'following' });
-  expect(await standing()).toEqual(['02', '09', '23']);
+  expect(await uncancelledDays()).toEqual(['02', '09', '23']);
   await staff.call('POST /sessions/restore', { body: { ids: sessions.map(({ id }) => id) } });
-  expect(await standing()).toEqual(['02', '09', '16', '23']);
+  expect(await uncancelledDays()).toEqual(['02', '09', '16', '23']);
 });
 
 test('in an archived program, only a class from before the archiving can be restored', async () => {

@@ -6,7 +6,7 @@ export const memberPersonas = ['stranger', 'outsider', 'student', 'volunteer', '
 export const personas = ['signedOut', 'newcomer', ...memberPersonas] as const;
 export type Persona = (typeof personas)[number];
 
-/** One cohort with a session ahead, and a person of every standing toward it. */
+/** One cohort with a session ahead, and a person in every relation to it. */
 export interface World extends Record<(typeof memberPersonas)[number], TestPerson> {
   server: Harness;
   schoolId: string;

@@ -15,14 +15,7 @@ import {
 } from '../api/endpoint';
 import * as field from '../input/fields';
 import { postingChanges, postingInput } from './inputs';
-import {
-  type PostingStanding,
-  type PostingType,
-  postingStandings,
-  postingTypes,
-  type Stage,
-  stages,
-} from './names';
+import { type PostingList, type PostingType, postingLists, postingTypes, type Stage, stages } from './names';
 import { fits } from './rules';
 
 export const Posting = Type.Object({
@@ -50,7 +43,7 @@ export const Posting = Type.Object({
 });
 export type Posting = Static<typeof Posting>;
 
-/** A posting with the reader's own standing toward it. */
+/** A posting with what the reader herself has done with it. */
 export const PostingForMe = Type.Object({
   ...Posting.properties,
   /** She is known to fit its grades and ages. */
@@ -105,9 +98,9 @@ export const careersContract = {
   'GET /postings/:id': { summary: 'Read a posting', response: PostingForMe },
   'GET /managed-postings': {
     summary: 'List open, past or suggested postings for staff',
-    query: field.pageQuery<PostingFilters & { standing?: PostingStanding }>({
+    query: field.pageQuery<PostingFilters & { standing?: PostingList }>({
       ...filters,
-      standing: field.choice('Standing', postingStandings),
+      standing: field.choice('Standing', postingLists),
     }),
     response: Page(ManagedPosting),
   },

@@ -12,7 +12,7 @@ export const stageNames: Record<Stage, string> = {
 };
 
 /** How staff sort postings: listed now, past their deadline, or waiting to be published. */
-export const postingStandings = ['open', 'past', 'suggested'] as const;
-export type PostingStanding = (typeof postingStandings)[number];
+export const postingLists = ['open', 'past', 'suggested'] as const;
+export type PostingList = (typeof postingLists)[number];
 
 export const mostWaitingSuggestions = 20;

@@ -13,7 +13,7 @@ import { type ClassRow, readClass, selectMarkable, toEntries } from './roster';
 
 type NewMark = Omit<Tables['attendanceMarks'], 'sessionId' | 'receivedAt'>;
 
-/** Works the standing marks out again from all that have arrived, so that the order of arrival never matters. */
+/** Works the marks that count out again from all that have arrived, so that the order of arrival never matters. */
 export async function saveMarks(
   { tx, now }: Work,
   sessionId: string,
@@ -33,13 +33,13 @@ export async function saveMarks(
       added.map(({ userId }) => userId),
     )
     .execute();
-  const standing = new Map(
+  const latest = new Map(
     marks
       .sort(latestFirst)
       .reverse()
       .map((mark) => [mark.userId, mark]),
   );
-  for (const { userId, status, markedAt, markedById } of standing.values()) {
+  for (const { userId, status, markedAt, markedById } of latest.values()) {
     if (status === 'cleared') {
       await tx
         .deleteFrom('attendance')

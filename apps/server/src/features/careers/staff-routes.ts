@@ -14,22 +14,20 @@ export const staffCareerRoutes = [
     access: staff,
     reach: everywhereOnly,
     async handle({ db, clock }, { query }) {
-      const { standing = 'open' } = query;
+      const { standing: list = 'open' } = query;
       const today = await todayFor(db, query, clock.now());
       const postings = db
         .selectFrom('postings')
         .leftJoin('users', 'users.id', 'suggestedBy')
         .selectAll('postings')
         .select('users.name as suggestedByName')
-        .where('suggested', '=', toBit(standing === 'suggested'))
+        .where('suggested', '=', toBit(list === 'suggested'))
         .where(matchesFilters(query))
-        .$if(standing !== 'suggested', (all) =>
-          all.where('listedThrough', standing === 'past' ? '<' : '>=', today),
-        );
+        .$if(list !== 'suggested', (all) => all.where('listedThrough', list === 'past' ? '<' : '>=', today));
       return readPage(
         postings,
         query,
-        { by: 'listedThrough', id: 'postings.id', descending: standing === 'past' },
+        { by: 'listedThrough', id: 'postings.id', descending: list === 'past' },
         (row) => ({
           ...toPosting(row),
           suggestedByName: row.suggestedByName,

@@ -44,7 +44,7 @@ export async function planEnrollment(
     .execute();
   const line = program.waitlistCount > 0 ? await readLines(db, [program.id]) : [];
   const couldMoveUp = new Set(line.filter(({ couldAttend }) => couldAttend).map(({ id }) => id));
-  const hasStanding = new Set(
+  const stillRegistered = new Set(
     registrations.filter(({ status }) => status !== 'withdrawn').map(({ userId }) => userId),
   );
 
@@ -62,7 +62,7 @@ export async function planEnrollment(
   }
   for (const { id, userId, status, lapsedFrom } of registrations) {
     if (status === 'waitlisted' && couldMoveUp.has(id)) room--;
-    const isOpen = status === 'pending' || (lapsedFrom !== null && !hasStanding.has(userId));
+    const isOpen = status === 'pending' || (lapsedFrom !== null && !stillRegistered.has(userId));
     if (isOpen && unplaced.delete(userId)) plan.decided.push({ id, userId, status: place(userId) });
   }
   for (const { userId } of registrations) if (unplaced.delete(userId)) plan.placements.unchanged.push(userId);

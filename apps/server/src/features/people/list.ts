@@ -19,7 +19,7 @@ export function matchesFilters({
   role,
   schoolId,
   gradYear,
-  standing,
+  standing: status,
 }: PeopleFilters): Expression<SqlBool> {
   const eb = expressionBuilder<Tables, 'users'>();
   const byStatus = {
@@ -32,7 +32,7 @@ export function matchesFilters({
   if (role) tests.push(eb('users.role', 'in', role.split(',') as Role[]));
   if (schoolId) tests.push(eb('users.schoolId', '=', schoolId));
   if (gradYear) tests.push(eb(schoolId ? unindexed('users.gradYear') : 'users.gradYear', '=', gradYear));
-  if (standing) tests.push(byStatus[standing]);
+  if (status) tests.push(byStatus[status]);
   return eb.and(tests);
 }
 

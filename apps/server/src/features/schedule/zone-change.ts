@@ -90,16 +90,16 @@ async function moveToSameClockTimes(work: Work, rezoned: readonly Rezoned[]): Pr
       version: version + 1,
     })),
   );
-  const standing = moved.filter(({ cancelledAt }) => cancelledAt === null);
-  effects.state(keepsClockTime, toCases(standing, describeClock));
+  const uncancelled = moved.filter(({ cancelledAt }) => cancelledAt === null);
+  effects.state(keepsClockTime, toCases(uncancelled, describeClock));
   effects.state(
     hasThenBegun,
     toCases(
-      standing.filter(({ startsAt }) => startsAt <= now),
+      uncancelled.filter(({ startsAt }) => startsAt <= now),
       describeClock,
     ),
   );
-  await tellExpected(work, standing, 'newZone');
+  await tellExpected(work, uncancelled, 'newZone');
 }
 
 /**

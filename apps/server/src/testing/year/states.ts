@@ -1,8 +1,8 @@
 import { countsFor, recordOf, wasHeld } from './model/attendance';
 import { listedIn } from './model/cohorts';
+import { isProtected } from './model/conditions';
 import type { Model } from './model/records';
 import { goingTo } from './model/sessions';
-import { isProtected } from './model/standing';
 
 const recordsOf = (model: Model) =>
   model.registrations.filter(({ status }) => status === 'approved').map((seat) => recordOf(model, seat));

@@ -34,7 +34,7 @@ const whenEmpty: Record<View, { title: string; message: string }> = {
   },
 };
 
-function Standing(record: AttendanceRecord): ReactNode {
+function ProgressBadge(record: AttendanceRecord): ReactNode {
   const { completed, drifting, ended, calledOff, counted, excused, threshold } = record;
   if (completed) return <Badge label="Completed" status="success" />;
   if (drifting) return <Badge label="Drifting" status="danger" />;
@@ -105,7 +105,7 @@ export function AttendanceScreen(): ReactNode {
           { title: 'Term', wideOnly: true, cell: ({ term }) => term },
           { title: 'Attended', cell: describeRate },
           { title: 'Missed in a row', cell: ({ missedInARow }) => missedInARow || '' },
-          { title: 'Standing', cell: (record) => <Standing {...record} /> },
+          { title: 'Standing', cell: (record) => <ProgressBadge {...record} /> },
         ]}
         actions={view === 'completed' ? { width: 140, cell: download } : undefined}
       />

@@ -1,4 +1,5 @@
 import type { Dice } from '../dice';
+import { consentOf } from '../model/conditions';
 import {
   isStillToCome,
   needsForm,
@@ -9,7 +10,6 @@ import {
 } from '../model/consent';
 import type { Model } from '../model/records';
 import { tripsOf } from '../model/sessions';
-import { consentOf } from '../model/standing';
 import { day } from '../model/time';
 import { type Actions, staffFor, step } from '../step';
 

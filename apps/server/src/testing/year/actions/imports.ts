@@ -1,4 +1,5 @@
 import { expect } from 'vitest';
+import { isRunning } from '../model/conditions';
 import type { Model, Program, Registration } from '../model/records';
 import {
   couldAttend,
@@ -9,7 +10,6 @@ import {
   seatsLeft,
   setStatus,
 } from '../model/seats';
-import { isRunning } from '../model/standing';
 import { type Actions, namesOf, staffFor, step } from '../step';
 import { students } from './people';
 

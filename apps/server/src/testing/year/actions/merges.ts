@@ -1,10 +1,10 @@
 import { NothingToDo } from '../dice';
 import { recordOf, tallyOf, tellOfCertificates } from '../model/attendance';
 import { leaveCohort } from '../model/cohorts';
+import { hasEnded, isRunning } from '../model/conditions';
 import { tellUnsigned } from '../model/consent';
 import type { Consent, Model, Program, Registration, School } from '../model/records';
 import { active, registrationsIn, seatsLeft } from '../model/seats';
-import { hasEnded, isRunning } from '../model/standing';
 import { type Actions, staffFor, step } from '../step';
 import { planZoneChange } from './schools';
 

@@ -1,6 +1,7 @@
 import type { Dice } from '../dice';
 import { tellOfCertificates } from '../model/attendance';
 import { cohortsOf, membersOf } from '../model/cohorts';
+import { hasEnded, isRunning } from '../model/conditions';
 import type { Cohort, Model, Program } from '../model/records';
 import {
   active,
@@ -12,7 +13,6 @@ import {
   waiting,
 } from '../model/seats';
 import { cancel } from '../model/sessions';
-import { hasEnded, isRunning } from '../model/standing';
 import { addDays, day, dayAt, endOf } from '../model/time';
 import { type Actions, staffFor, step } from '../step';
 

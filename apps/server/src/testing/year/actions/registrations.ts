@@ -1,5 +1,6 @@
 import type { Dice } from '../dice';
 import { cohortsOf, joinCohort, leaveCohort, membersOf } from '../model/cohorts';
+import { hasEnded, isRunning } from '../model/conditions';
 import type { Cohort, Model, Person, Program, Registration, Status } from '../model/records';
 import {
   active,
@@ -13,7 +14,6 @@ import {
   seatsLeft,
   waiting,
 } from '../model/seats';
-import { hasEnded, isRunning } from '../model/standing';
 import { type Action, type Actions, idsOf, staffFor, step } from '../step';
 
 function mayRegister(model: Model, student: Person, program: Program): boolean {

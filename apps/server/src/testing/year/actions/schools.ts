@@ -1,8 +1,8 @@
 import type { Dice } from '../dice';
 import { NothingToDo } from '../dice';
+import { hasEnded } from '../model/conditions';
 import type { Model, School } from '../model/records';
 import { expectedAt, schoolOf } from '../model/sessions';
-import { hasEnded } from '../model/standing';
 import { clockAt, instantOf } from '../model/time';
 import { type Actions, staffFor, step } from '../step';
 

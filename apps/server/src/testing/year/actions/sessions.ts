@@ -1,8 +1,8 @@
 import type { Dice } from '../dice';
 import { tellOfCertificates } from '../model/attendance';
+import { isProtected } from '../model/conditions';
 import type { Model, Session } from '../model/records';
 import { cancel, expectedAt, restore, schoolOf, withFollowing } from '../model/sessions';
-import { isProtected } from '../model/standing';
 import { addDays, clockAt, dayAt, instantOf, minute } from '../model/time';
 import { type Actions, idsOf, namesOf, staffFor, step } from '../step';
 

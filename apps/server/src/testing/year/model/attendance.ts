@@ -1,7 +1,7 @@
 import { staysIn } from './cohorts';
+import { hasEnded, isRunning } from './conditions';
 import type { Figures, Model, Person, Program, Registration, Session } from './records';
 import { inOrder } from './sessions';
-import { hasEnded, isRunning } from './standing';
 import { day } from './time';
 
 export function wasHeld({ now }: Model, session: Session): boolean {

@@ -1,5 +1,5 @@
+import { lacksConsent } from './conditions';
 import type { Cohort, Model, Person, Program, Stay } from './records';
-import { lacksConsent } from './standing';
 
 export function cohortsOf(model: Model, program: Program): Cohort[] {
   return model.cohorts.filter((cohort) => cohort.program === program && !cohort.archivedAt);

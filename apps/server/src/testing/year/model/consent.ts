@@ -1,8 +1,8 @@
 import { membersOf } from './cohorts';
+import { consentOf, isProtected, isRunning } from './conditions';
 import type { Consent, Model, Person, Program, Session } from './records';
 import { active, registrationsIn } from './seats';
 import { isInvited } from './sessions';
-import { consentOf, isProtected, isRunning } from './standing';
 
 export type Subject = Program | Session;
 

@@ -1,5 +1,6 @@
 import { figuresOf, takenFor } from './attendance';
 import { leaveCohort } from './cohorts';
+import { isRunning } from './conditions';
 import type { Model, Person } from './records';
 import {
   belongsAt,
@@ -10,7 +11,6 @@ import {
   seatsLeft,
   setStatus,
 } from './seats';
-import { isRunning } from './standing';
 
 /** An unverified student, unless the details say otherwise. */
 export function addPerson(model: Model, details: Pick<Person, 'id' | 'name'> & Partial<Person>): Person {

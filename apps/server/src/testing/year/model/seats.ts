@@ -1,7 +1,7 @@
 import { tellOfCertificates } from './attendance';
 import { cohortsOf, joinCohort, leaveCohort } from './cohorts';
+import { consentOf, hasEnded, isRunning } from './conditions';
 import type { Cohort, Model, Person, Program, Registration, Status } from './records';
-import { consentOf, hasEnded, isRunning } from './standing';
 
 export const waiting: Status[] = ['pending', 'waitlisted'];
 export const active: Status[] = [...waiting, 'approved'];

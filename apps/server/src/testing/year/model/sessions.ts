@@ -1,6 +1,6 @@
 import { membersOf, staysIn } from './cohorts';
+import { isProtected, lacksConsent, reaches } from './conditions';
 import type { Model, Person, School, Session } from './records';
-import { isProtected, lacksConsent, reaches } from './standing';
 
 export function schoolOf({ cohort }: Session): School | null {
   return cohort?.program.school ?? null;

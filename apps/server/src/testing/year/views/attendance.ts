@@ -1,8 +1,8 @@
 import type { AttendanceRecord } from '@finlit/shared/attendance/contract';
 import { countsFor, recordOf } from '../model/attendance';
+import { lacksConsent, reaches } from '../model/conditions';
 import type { Model, Person, Registration, Session } from '../model/records';
 import { mayTakeAttendance, rosterOf } from '../model/sessions';
-import { lacksConsent, reaches } from '../model/standing';
 import { line, refused, type View, view } from './view';
 
 type Facts = ReturnType<typeof recordOf>;

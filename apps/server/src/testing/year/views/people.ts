@@ -1,7 +1,7 @@
 import type { CohortMember } from '@finlit/shared/cohort/contract';
 import { listedIn, membersOf } from '../model/cohorts';
+import { hasEnded, reaches, seesEmailOf } from '../model/conditions';
 import type { Cohort, Model, Person } from '../model/records';
-import { hasEnded, reaches, seesEmailOf } from '../model/standing';
 import { everyRow, line, refused, type View, view } from './view';
 
 function expectedList(model: Model, by: Person, cohort: Cohort): string[] {

@@ -1,7 +1,7 @@
 import type { Reach } from '@finlit/shared/impact/contract';
 import { allFigures, recordOf, totalsOf } from '../model/attendance';
+import { reaches } from '../model/conditions';
 import type { Model, Person, Program } from '../model/records';
-import { reaches } from '../model/standing';
 import { line, refused, type View, view } from './view';
 
 function totalsLine(scope: string, totals: Reach): string {

@@ -1,8 +1,8 @@
 import type { ScheduleItem } from '@finlit/shared/schedule/contract';
 import { membersOf } from '../model/cohorts';
+import { reaches } from '../model/conditions';
 import type { Model, Person, Session } from '../model/records';
 import { goingTo, isMeantFor, schoolOf, seesLinkOf, seesPlaceOf, teaches, tripsOf } from '../model/sessions';
-import { reaches } from '../model/standing';
 import { namesOf } from '../step';
 import { everyRow, line, refused, type View, view } from './view';
 
@@ -52,10 +52,10 @@ function scheduleView(model: Model, by: Person, when: 'coming' | 'past', hers: S
 
 export function scheduleViews(model: Model, by: Person): View[] {
   const hers = model.sessions.filter((session) => isMeantFor(model, by, session));
-  const standing = hers.filter(({ cancelledAt }) => !cancelledAt);
+  const uncancelled = hers.filter(({ cancelledAt }) => !cancelledAt);
   return [
-    scheduleView(model, by, 'coming', standing),
-    scheduleView(model, by, 'past', standing),
+    scheduleView(model, by, 'coming', uncancelled),
+    scheduleView(model, by, 'past', uncancelled),
     ...model.sessions.map((session) =>
       view('GET /sessions/:id', {
         by,

@@ -1,8 +1,8 @@
 import type { Enrollment } from '@finlit/shared/enrollment/contract';
 import { cohortsOf } from '../model/cohorts';
+import { hasEnded, reaches } from '../model/conditions';
 import type { Model, Person, Registration } from '../model/records';
 import { keepsSeat, placeInLine, registrationsIn, registrationsOf, seatsLeft, sizeOf } from '../model/seats';
-import { hasEnded, reaches } from '../model/standing';
 import { everyRow, line, type View, view } from './view';
 
 function expectedLines(model: Model, registrations: Registration[]): string[] {
