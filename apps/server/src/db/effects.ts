@@ -17,6 +17,10 @@ export interface Affected {
   id?: string;
 }
 
+export function asPeople(userIds: readonly string[]): Affected[] {
+  return userIds.map((userId) => ({ userId }));
+}
+
 /**
  * What a change has done to other records and people, noted by the code that does it. A preview shows it to staff
  * before the change is made for good, and the audit log files the change under everyone whom it touched.

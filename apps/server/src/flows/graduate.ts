@@ -4,6 +4,7 @@ import type { ClassInput } from '@finlit/shared/people/inputs';
 import { countOf } from '@finlit/shared/text/counts';
 import { findSignedIn } from '../belonging/standing';
 import type { Consequence } from '../db/effects';
+import { asPeople } from '../db/effects';
 import { letOthersIn } from '../db/pace';
 import type { Database } from '../db/tables';
 import type { Work } from '../db/transact';
@@ -48,10 +49,7 @@ export async function graduate(work: Work, userIds: readonly string[]): Promise<
     .execute();
   if (students.length === 0) return 0;
   const ids = students.map(({ id }) => id);
-  work.effects.state(
-    becomeAlumnae,
-    ids.map((userId) => ({ userId })),
-  );
+  work.effects.state(becomeAlumnae, asPeople(ids));
   work.effects.state(
     looksEarly,
     students.filter((student) => isEarly(student, work.now)).map(({ id }) => ({ userId: id })),

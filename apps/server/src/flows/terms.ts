@@ -34,7 +34,7 @@ const severalSurveys: Consequence = {
   code: 'several-surveys',
   isWarning: true,
   say: (count) =>
-    `The term will have ${count} surveys, and the report adds up their results. A student who began one is asked only that one. Anyone who had answered both counts twice.`,
+    `The term will have ${countOf(count, 'survey')}, and the report adds up their results. A student who began one is asked only that one. Anyone who had answered both counts twice.`,
 };
 const gainsSurvey: Consequence = {
   code: 'gains-survey',

@@ -13,33 +13,33 @@ interface Form {
   title: string;
 }
 
-const students = (count: number, one: string, many: string): string =>
-  countOf(count, `student ${one}`, `students ${many}`);
-
 const rsvpOnHold: Consequence = {
   code: 'rsvp-on-hold',
   isWarning: true,
-  say: (count) => `${students(count, 'comes', 'come')} off the RSVP list until a guardian signs.`,
+  say: (count) =>
+    `${countOf(count, 'student comes', 'students come')} off the RSVP list until a guardian signs.`,
 };
 const needsSignature: Record<Form['kind'], Consequence> = {
   program: {
     code: 'needs-consent',
     say: (count) =>
-      `${students(count, 'is', 'are')} left out of cohort lists and video links until a guardian signs. Nobody loses a seat.`,
+      `${countOf(count, 'student is', 'students are')} left out of cohort lists and video links until a guardian signs. Nobody loses a seat.`,
   },
   event: {
     code: 'needs-consent',
-    say: (count) => `${students(count, 'needs', 'need')} a guardian's signature to take part.`,
+    say: (count) =>
+      `${countOf(count, 'student needs', 'students need')} a guardian's signature to take part.`,
   },
 };
 const rsvpRestored: Consequence = {
   code: 'rsvp-restored',
-  say: (count) => `${students(count, 'is', 'are')} back on the RSVP list.`,
+  say: (count) => `${countOf(count, 'student is', 'students are')} back on the RSVP list.`,
 };
 const overridesNo: Consequence = {
   code: 'overrides-refusal',
   isWarning: true,
-  say: (count) => `${students(count, 'whose guardian', 'whose guardians')} said no can take part in full.`,
+  say: (count) =>
+    `${countOf(count, 'student whose guardian', 'students whose guardians')} said no can take part in full.`,
 };
 
 export function tellAboutForm(

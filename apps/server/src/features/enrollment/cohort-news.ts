@@ -4,6 +4,7 @@ import type { Cohort, Program } from '@finlit/shared/programs/contract';
 import { countOf } from '@finlit/shared/text/counts';
 import { selectMemberships } from '../../belonging/membership';
 import type { Consequence } from '../../db/effects';
+import { asPeople } from '../../db/effects';
 import type { Work } from '../../db/transact';
 import { notify } from '../notifications/public';
 
@@ -14,10 +15,7 @@ const losesCohort: Consequence = {
 };
 
 export function stateLossOfCohort({ effects }: Work, userIds: readonly string[]): void {
-  effects.state(
-    losesCohort,
-    userIds.map((userId) => ({ userId })),
-  );
+  effects.state(losesCohort, asPeople(userIds));
 }
 
 function tell(

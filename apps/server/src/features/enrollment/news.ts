@@ -11,31 +11,30 @@ interface Wording {
   consequence?: Consequence;
 }
 
-const students = (count: number, one: string, many: string): string =>
-  `${countOf(count, `student ${one}`, `students ${many}`)}.`;
-
 const getsSeat: Consequence = {
   code: 'gets-seat',
-  say: (count) => students(count, 'gets a seat', 'get seats'),
+  say: (count) => `${countOf(count, 'student gets a seat', 'students get seats')}.`,
 };
 const losesSeat: Consequence = {
   code: 'loses-seat',
   isWarning: true,
-  say: (count) => students(count, 'loses her seat', 'lose their seats'),
+  say: (count) => `${countOf(count, 'student loses her seat', 'students lose their seats')}.`,
 };
 const leavesLine: Consequence = {
   code: 'leaves-line',
-  say: (count) => students(count, 'loses her place in line', 'lose their places in line'),
+  say: (count) =>
+    `${countOf(count, 'student loses her place in line', 'students lose their places in line')}.`,
 };
 const movesUp: Consequence = {
   code: 'promoted',
-  say: (count) => students(count, 'on the waitlist gets a seat', 'on the waitlist get seats'),
+  say: (count) =>
+    `${countOf(count, 'student on the waitlist gets a seat', 'students on the waitlist get seats')}.`,
 };
 
 const losesProgram: Consequence = {
   code: 'program-cancelled',
   isWarning: true,
-  say: (count) => students(count, 'loses her place in it', 'lose their places in it'),
+  say: (count) => `${countOf(count, 'student loses her place in it', 'students lose their places in it')}.`,
 };
 
 const wordings = {
@@ -63,7 +62,7 @@ const wordings = {
     body: "You're on the waitlist. We'll tell you as soon as a seat opens for you.",
     consequence: {
       code: 'waitlisted',
-      say: (count) => students(count, 'joins a waitlist', 'join a waitlist'),
+      say: (count) => `${countOf(count, 'student joins a waitlist', 'students join a waitlist')}.`,
     },
   },
   declined: {

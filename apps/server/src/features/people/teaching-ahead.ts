@@ -11,18 +11,17 @@ export function selectTeachingAhead({ tx, now }: Work, userId: string) {
     .where('cancelledAt', 'is', null);
 }
 
-const comingSessions = (count: number): string => countOf(count, 'coming session');
-
 const outcomes = {
   kept: {
     code: 'still-teaches',
     isWarning: true,
-    say: (count) => `She is still down to teach ${comingSessions(count)}, until you choose someone else.`,
+    say: (count) =>
+      `She is still down to teach ${countOf(count, 'coming session')}, until you choose someone else.`,
   },
   dropped: {
     code: 'stops-teaching',
     isWarning: true,
-    say: (count) => `${comingSessions(count)} will be without this volunteer.`,
+    say: (count) => `${countOf(count, 'coming session')} will be without this volunteer.`,
   },
 } satisfies Record<string, Consequence>;
 
