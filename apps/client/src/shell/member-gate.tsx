@@ -1,10 +1,11 @@
+import { hasSetUp } from '@finlit/shared/people/account-status';
 import { Redirect, usePathname, useUnstableGlobalHref } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import { type ReactNode, useState } from 'react';
 import { MeContext, useProfile } from '#/api/me';
 import { sessionAtom } from '#/api/session';
 import { useSchoolWatch } from '#/features/schools/public/own-school';
-import { needsSetUp, withNext } from '#/features/sign-in/public/next';
+import { withNext } from '#/features/sign-in/public/next';
 import { QueryView } from '#/ui/query-view';
 import { Screen } from '#/ui/screen';
 
@@ -18,7 +19,7 @@ function ProfileGate({ children }: { children: ReactNode }): ReactNode {
   const profile = useProfile();
   useSchoolWatch(profile.data);
   const inConsole = usePathname().startsWith('/console');
-  if (profile.data === null || (profile.data && needsSetUp(profile.data)))
+  if (profile.data === null || (profile.data && !hasSetUp(profile.data)))
     return <Detour to="/welcome" comeBack />;
   // A courtesy: it is the server that keeps staff's data from everyone else.
   if (profile.data && profile.data.role !== 'staff' && inConsole) return <Redirect href="/" />;

@@ -6,6 +6,7 @@ import { minute } from '@finlit/shared/time/units';
 import { isLoopback, SetupError } from '../config';
 import { pendingMigrations } from '../db/migrate';
 import { newId } from '../db/tokens';
+import { hasStaff } from '../features/sign-in/public';
 import type { Context } from '../ports/context';
 import { describeFault } from '../ports/faults';
 import { explainFault } from './explain';
@@ -35,7 +36,7 @@ async function checkDatabase({ db, config, clock }: Context): Promise<Finding> {
       ? fix('It is behind this release. Run "finlit migrate".')
       : note(`${name}. Its tables will be brought up to date when the server starts.`);
   }
-  if (!(await db.selectFrom('users').select('id').where('role', '=', 'staff').limit(1).executeTakeFirst()))
+  if (!(await hasStaff(db)))
     return note(`${name}. There is no staff member yet: run "finlit staff add EMAIL --name NAME".`);
 
   const jobs = db.selectFrom('jobs').select('id').limit(1);

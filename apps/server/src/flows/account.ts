@@ -1,3 +1,4 @@
+import { hasSetUp } from '@finlit/shared/people/account-status';
 import { isOldEnoughToJoin } from '@finlit/shared/people/age';
 import { User } from '@finlit/shared/profile/contract';
 import type { FirstProfileInput } from '@finlit/shared/profile/inputs';
@@ -68,7 +69,7 @@ async function turnAwayChild(
   if (birthMonth > dayAt(now, 'UTC')) throw badFields({ birthMonth: 'That month has not come yet.' });
   // Only a first answer counts, or one wrong request would erase a settled account.
   const user = caller.viewer && (await readUser(context.db, caller.viewer.id, now));
-  if (user && (user.birthMonth !== null || user.role === 'staff')) throw alreadySetUp();
+  if (user && hasSetUp(user)) throw alreadySetUp();
   if (user && !birthMonthConfirmed)
     throw new Problem(403, "We can't set up your account with this birth month. Check that it is right.", {
       code: 'too-young',

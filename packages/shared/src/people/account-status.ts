@@ -1,3 +1,5 @@
+import type { Role } from './roles';
+
 export const accountStatuses = ['verified', 'unverified', 'suspended'] as const;
 export type AccountStatus = (typeof accountStatuses)[number];
 
@@ -16,4 +18,9 @@ export function accountStatusOf({
 }): AccountStatus {
   if (suspended) return 'suspended';
   return verified ? 'verified' : 'unverified';
+}
+
+/** An imported person has a profile, but gives her birth month only when she first signs in. Staff are not asked. */
+export function hasSetUp({ birthMonth, role }: { birthMonth: string | null; role: Role }): boolean {
+  return birthMonth !== null || role === 'staff';
 }

@@ -1,3 +1,4 @@
+import { hasSetUp } from '@finlit/shared/people/account-status';
 import { roleNames, signUpRoles } from '@finlit/shared/people/roles';
 import type { User } from '@finlit/shared/profile/contract';
 import { firstProfileInput, newProfileInput } from '@finlit/shared/profile/inputs';
@@ -10,7 +11,7 @@ import { describeFailure, hasCode } from '#/api/failure';
 import { useWrite } from '#/api/hooks';
 import { useProfile } from '#/api/me';
 import { endSession, sessionAtom } from '#/api/session';
-import { needsSetUp, useNext, withNext } from '#/features/sign-in/public/next';
+import { useNext, withNext } from '#/features/sign-in/public/next';
 import { signOut } from '#/features/sign-in/public/sign-out';
 import { SchoolField } from '#/pickers/school-field';
 import { deviceDay, deviceTimeZone } from '#/platform/time-zone';
@@ -134,7 +135,7 @@ export function WelcomeScreen(): ReactNode {
   const user = profile.data;
 
   if (!session?.signedIn) return <Redirect href={withNext('/sign-in', next)} />;
-  if (user && !needsSetUp(user)) return <Redirect href={next} />;
+  if (user && hasSetUp(user)) return <Redirect href={next} />;
   return (
     <FrontDoor
       title={user ? `Welcome, ${user.name}` : 'Tell us about you'}

@@ -1,4 +1,5 @@
 import { registrationRefusals } from '@finlit/shared/enrollment/rules';
+import { hasSetUp } from '@finlit/shared/people/account-status';
 import type { Invitation } from '@finlit/shared/programs/contract';
 import type { Closure } from '@finlit/shared/programs/rules';
 import { Redirect, useLocalSearchParams } from 'expo-router';
@@ -9,7 +10,7 @@ import { useRead } from '#/api/hooks';
 import { useProfile } from '#/api/me';
 import { sessionAtom } from '#/api/session';
 import { useProfileCheck } from '#/features/schools/public/own-school';
-import { needsSetUp, withNext } from '#/features/sign-in/public/next';
+import { withNext } from '#/features/sign-in/public/next';
 import { Button } from '#/ui/button';
 import { FrontDoor } from '#/ui/front-door';
 import { LinkedText } from '#/ui/linked-text';
@@ -32,8 +33,7 @@ function Onward({ invitation: { id, schoolId, schoolName } }: { invitation: Invi
               href={`${withNext('/welcome', next)}&${new URLSearchParams({ schoolId, schoolName })}`}
             />
           );
-        if (needsSetUp(me) || me.schoolId === schoolId || me.role === 'staff')
-          return <Redirect href={next} />;
+        if (!hasSetUp(me) || me.schoolId === schoolId || me.role === 'staff') return <Redirect href={next} />;
         return (
           <Notice
             title={`This program is for students at ${schoolName}`}

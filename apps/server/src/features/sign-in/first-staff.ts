@@ -5,7 +5,7 @@ import type { Work } from '../../db/transact';
 import { forbidden } from '../../http/access';
 import type { Context } from '../../ports/context';
 
-async function hasStaff(db: Database): Promise<boolean> {
+export async function hasStaff(db: Database): Promise<boolean> {
   return (
     (await db.selectFrom('users').select('id').where('role', '=', 'staff').limit(1).executeTakeFirst()) !==
     undefined

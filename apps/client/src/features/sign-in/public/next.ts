@@ -1,4 +1,3 @@
-import type { User } from '@finlit/shared/profile/contract';
 import { useLocalSearchParams } from 'expo-router';
 
 export function withNext(path: string, next: string): string {
@@ -9,9 +8,4 @@ export function withNext(path: string, next: string): string {
 export function useNext(): string {
   const { next } = useLocalSearchParams();
   return typeof next === 'string' && /^\/\w/.test(next) ? next : '/';
-}
-
-/** An imported person has a profile, but has yet to give her birth month. */
-export function needsSetUp(user: User): boolean {
-  return user.birthMonth === null && user.role !== 'staff';
 }
