@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 import type { Backstage } from './driver';
 
-export interface RemoteServer {
+interface RemoteServer {
   url: string;
   backstage: Backstage;
   stop(): Promise<void>;

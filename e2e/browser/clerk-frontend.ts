@@ -9,7 +9,7 @@ const library = dirname(createRequire(import.meta.url).resolve('@clerk/clerk-js'
 
 export const clerkCode = '424242';
 
-export interface ClerkFrontend {
+interface ClerkFrontend {
   /** `stuck`: the library never arrives. `unreachable`: it cannot be fetched. `api-down`: it loads, and gets no answers. */
   state: 'up' | 'stuck' | 'unreachable' | 'api-down';
   /** How many of the next sign-in starts are refused with 429. */

@@ -2,7 +2,7 @@
 import { addDays, dayAt } from '../../packages/shared/src/time/days';
 import { type Driver, type Scene, signIn } from '../driver';
 
-export const school = 'Lincoln High';
+const school = 'Lincoln High';
 export const zone = 'America/New_York';
 
 export async function dayFromNow({ backstage }: Scene, days: number): Promise<string> {

@@ -1,5 +1,5 @@
 /** What one phone holds between launches of the app. */
-export interface Hardware {
+interface Hardware {
   storage: Map<string, string>;
   keychain: Map<string, string>;
   isOnline: boolean;

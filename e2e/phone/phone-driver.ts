@@ -11,7 +11,7 @@ import { sessionAtom } from '#/api/session';
 import type { Driver } from '../driver';
 import { current, newHardware } from './hardware';
 
-export interface PhoneDriver extends Driver {
+interface PhoneDriver extends Driver {
   hardware: ReturnType<typeof newHardware>;
 }
 

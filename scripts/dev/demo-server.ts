@@ -12,7 +12,7 @@ const content = 'apps/server/content';
 /** What the sample data is made from. A change to anything else keeps the data. */
 const seedInputs = ['apps/server/src/db/migrations', 'apps/server/src/demo', content];
 
-export interface DemoServer {
+interface DemoServer {
   /** Waits out a restart. Null while the source doesn't build or start. */
   port(): Promise<number | null>;
   stop(): Promise<unknown>;

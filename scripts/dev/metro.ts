@@ -16,7 +16,7 @@ const settings = {
   NODE_ENV: 'development',
 };
 
-export interface Metro extends Child {
+interface Metro extends Child {
   /** Waits until it is listening. */
   port: Promise<number>;
 }

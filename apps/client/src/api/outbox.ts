@@ -10,7 +10,7 @@ import { request } from './client';
 import { describeFailure, hasCode } from './failure';
 import { isCurrent, sessionAtom } from './session';
 
-export interface UnsentMark {
+interface UnsentMark {
   ownerId: string;
   sessionId: string;
   mark: MarkInput & { id: string; markedAt: string };

@@ -1,4 +1,4 @@
-export interface ConsoleSection {
+interface ConsoleSection {
   label: string;
   href: string;
   /** What staff do there. */

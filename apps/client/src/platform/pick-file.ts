@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-export interface PickedFile {
+interface PickedFile {
   name: string;
   size: number;
   /** Reading waits until it is needed, so that an oversized file can be refused first. */

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-export interface Store {
+interface Store {
   get<Value>(name: string): Promise<Value | null>;
   set(name: string, value: unknown): Promise<void>;
   remove(name: string): Promise<void>;

@@ -15,7 +15,7 @@ export interface Filter<Value extends string = string> {
   onChange(value: Value | undefined): void;
 }
 
-export interface Filters<Rules extends Record<string, Rule>> {
+interface Filters<Rules extends Record<string, Rule>> {
   values: { [Name in keyof Rules]?: ValueOf<Rules[Name]> };
   field<Name extends keyof Rules & string>(name: Name): Filter<ValueOf<Rules[Name]>>;
   isActive: boolean;
@@ -51,7 +51,7 @@ export function useFilters<Rules extends Record<string, Rule>>(rules: Rules): Fi
   };
 }
 
-export interface Tabs<Value extends string> {
+interface Tabs<Value extends string> {
   options: Option<Value>[];
   value: Value;
   onChange(value: Value): void;

@@ -7,7 +7,7 @@ const doublePressTime = 500;
 const fingerWidth = 24;
 
 /** A click in a browser, or a touch on a phone. */
-export interface Press {
+interface Press {
   /** The browser's own count of clicks, which is 0 from the keyboard. */
   detail?: number;
   pointerType?: string;

@@ -11,7 +11,7 @@ import { isDoublePress, useRowsJustMoved } from './double-press';
 import { type Color, useColors } from './theme';
 import { leave } from './unsaved';
 
-export interface TapProps extends Omit<PressableProps, 'style' | 'onPress'> {
+interface TapProps extends Omit<PressableProps, 'style' | 'onPress'> {
   /** A screen of this app. On the web it makes a real link. */
   href?: string;
   onPress?(): void;

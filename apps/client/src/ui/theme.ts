@@ -57,7 +57,7 @@ const light = {
   dangerWash: '#FFE9E2',
 };
 
-export type Colors = typeof light;
+type Colors = typeof light;
 export type Color = keyof Colors;
 
 const dark: Colors = {

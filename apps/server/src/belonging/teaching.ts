@@ -10,7 +10,7 @@ import type { Work } from '../db/transact';
 import { inBatches } from '../db/values';
 import { isKnownToBeMinor } from './standing';
 
-export interface Assignment {
+interface Assignment {
   sessionId: string;
   userId: string;
 }

@@ -23,7 +23,7 @@ export interface Tie {
 }
 
 /** On a row of `users`. Staff are invited to every event. */
-export function isInAudience(users: string): RawBuilder<SqlBool> {
+function isInAudience(users: string): RawBuilder<SqlBool> {
   const masks = roles.map((role) => sql`when ${sql.lit(role)} then ${sql.lit(maskSeenBy(role))}`);
   return sql`(sessions.audience & case ${sql.ref(`${users}.role`)} ${sql.join(masks, sql` `)} end) <> 0`;
 }
@@ -86,7 +86,7 @@ export function goingToIt(bornSince: string): Tie {
   };
 }
 
-export function tiesOpenTo(role: Role, ties: readonly Tie[]): Tie[] {
+function tiesOpenTo(role: Role, ties: readonly Tie[]): Tie[] {
   return ties.filter((tie) => tie.roles.includes(role));
 }
 

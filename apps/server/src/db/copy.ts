@@ -2,9 +2,9 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from './tables';
 
-export type AnyRow = Record<string, unknown>;
+type AnyRow = Record<string, unknown>;
 
-export interface TableShape {
+interface TableShape {
   name: string;
   columns: string[];
   primaryKey: string[];

@@ -7,7 +7,7 @@ import type { Database, Tables } from './tables';
 import { hashToken } from './tokens';
 import type { Work } from './transact';
 
-export type Counted =
+type Counted =
   'concerns' | 'codes to aliases' | 'guardian said no' | `consent emails ${string}` | `declined ${string}`;
 
 type Row = Tables['mailboxCounts'];
@@ -50,10 +50,6 @@ export async function findCounted<Case extends { email: string; kind: Counted }>
     .where('expiresAt', '>', now)
     .execute();
   return cases.filter((_, index) => rows.some(({ id }) => id === ids[index]));
-}
-
-export async function isCounted(db: Database, email: string, kind: Counted, now: number): Promise<boolean> {
-  return (await findCounted(db, [{ email, kind }], now)).length > 0;
 }
 
 /** A change of address starts nothing afresh. */

@@ -6,7 +6,7 @@ import { unindexed } from '../db/dialect';
 import { letOthersIn } from '../db/pace';
 import { badFields } from './problem';
 
-export type Position = [sortValue: string | number, id: string];
+type Position = [sortValue: string | number, id: string];
 
 interface Order<Column> {
   by: Column;

@@ -14,7 +14,7 @@ export interface Download {
   fileName?: string;
 }
 
-export type Answer<Key extends RouteKey> = Contract[Key] extends { download: string }
+type Answer<Key extends RouteKey> = Contract[Key] extends { download: string }
   ? Download
   : Contract[Key] extends { response: unknown }
     ? ResponseOf<Key>
@@ -57,7 +57,7 @@ export interface RouteRequest<Key extends RouteKey> {
 /** Throws if the request goes beyond her reach. */
 export type ReachCheck<Request> = (context: Context, request: Request) => Promise<void> | void;
 
-export interface RouteDefinition<Key extends RouteKey, Who> {
+interface RouteDefinition<Key extends RouteKey, Who> {
   access: Access<Who>;
   /** How a staff member's reach limits the route. See belonging/reach.ts. */
   reach?: ReachCheck<NoInfer<RouteRequest<Key> & Who>>;

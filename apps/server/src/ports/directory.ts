@@ -1,6 +1,6 @@
 import type { Role } from '@finlit/shared/people/roles';
 
-export interface DirectoryEntry {
+interface DirectoryEntry {
   /** Her primary address, if she has proved that it is hers. */
   email: string | null;
   role: unknown;

@@ -1,7 +1,7 @@
 import { type LooseCall, toHttpRequest } from '@finlit/shared/api/request';
 import type { CallArguments, ProblemDetails, ResponseOf, RouteKey } from '@finlit/shared/api/types';
 
-export interface Reply<Key extends RouteKey> {
+interface Reply<Key extends RouteKey> {
   status: number;
   headers: Headers;
   /** Parsed where it is JSON. */

@@ -13,7 +13,7 @@ import { createRows, type Rows } from './rows';
 export const installDir = join(import.meta.dirname, '../../../../dist');
 
 /** It stands still until it is moved. */
-export interface TestClock extends Clock {
+interface TestClock extends Clock {
   advance(milliseconds: number): void;
   set(instant: string | number): void;
 }

@@ -37,7 +37,7 @@ export async function readContents({ db, files }: Context): Promise<object> {
   return { tables: await readTables(db), files: contents };
 }
 
-export interface Load {
+interface Load {
   /** The ids of the schools whose creation was answered with 201. */
   acknowledged: string[];
   /** Every status seen, in order. 0 is a broken connection. */

@@ -28,7 +28,7 @@ export interface Bulk {
   sessions: { id: string; cohortId: string; startsAt: number }[];
 }
 
-export interface ProbeFile {
+interface ProbeFile {
   probes: Probes;
   /** Adds a feature's own rows to the benchmark's data set. */
   fill?(bulk: Bulk): Promise<void>;

@@ -5,7 +5,7 @@ import { encodeCursor } from '../http/paging';
 export const unknownId = '01900000-0000-7000-8000-000000000000';
 export const awkwardText = `%_'"\\ ?; -- 😀 \u0301`;
 
-export interface Spoiled {
+interface Spoiled {
   /** Named as an error names it, such as `marks.0.status`. */
   field: string;
   value: unknown;

@@ -3,9 +3,9 @@ import type { Database } from '../db/tables';
 import { inBatches } from '../db/values';
 
 /** Each table's rows, as sorted lines of JSON. Empty tables are left out. */
-export type TableState = Record<string, string[]>;
+type TableState = Record<string, string[]>;
 
-export interface TableWatch {
+interface TableWatch {
   read(): Promise<TableState>;
   restore(state: TableState): Promise<void>;
 }

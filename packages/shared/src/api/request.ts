@@ -8,7 +8,7 @@ export interface LooseCall {
   idempotencyKey?: string;
 }
 
-export interface HttpRequest {
+interface HttpRequest {
   method: string;
   path: string;
   headers: Record<string, string>;

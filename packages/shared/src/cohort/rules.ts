@@ -9,7 +9,7 @@ export interface Party {
   isProtected: boolean;
 }
 
-export interface Sharer extends Party {
+interface Sharer extends Party {
   email: string;
   phone: string | null;
   birthMonth: string | null;

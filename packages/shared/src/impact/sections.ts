@@ -5,7 +5,7 @@ import { countOf, formatCount } from '../text/counts';
 import type { Breakdown, ImpactReport, Reach } from './contract';
 import { smallestGroup } from './rules';
 
-export interface ReportFigure {
+interface ReportFigure {
   label: string;
   value: number | null;
   /** The value as it is shown. */

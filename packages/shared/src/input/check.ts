@@ -1,6 +1,6 @@
 import type { ObjectSchema, ValidationOptions } from 'joi';
 
-export type Checked<Value> = { ok: true; value: Value } | { ok: false; fields: Record<string, string> };
+type Checked<Value> = { ok: true; value: Value } | { ok: false; fields: Record<string, string> };
 
 const missing = '{#label} is needed.';
 const preferences: ValidationOptions = {

@@ -25,7 +25,7 @@ export function isOldEnoughToJoin(birthMonth: string, now: number): boolean {
 }
 
 /** Someone whom staff have entered gives her age only at her first sign-in, and may be assigned before that. */
-export function isKnownMinor(birthMonth: string | null, now: number): boolean {
+function isKnownMinor(birthMonth: string | null, now: number): boolean {
   return birthMonth !== null && isMinor(birthMonth, now);
 }
 

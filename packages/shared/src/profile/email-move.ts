@@ -2,7 +2,7 @@ import Joi from 'joi';
 import * as field from '../input/fields';
 import { sixDigitCode } from '../sign-in/inputs';
 
-export interface EmailMoveInput {
+interface EmailMoveInput {
   email: string;
   code: string;
 }

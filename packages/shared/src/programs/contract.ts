@@ -93,7 +93,7 @@ export interface ProgramFilters {
   period?: ProgramPeriod;
 }
 
-export interface CohortFilters {
+interface CohortFilters {
   search?: string;
   programId?: string;
   schoolId?: string;

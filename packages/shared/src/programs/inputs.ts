@@ -40,7 +40,7 @@ export const programInput = Joi.object<ProgramInput>(details).fork(
 
 export const programChanges = Joi.object<ProgramChanges>({ ...details, version: field.version });
 
-export interface TermRename {
+interface TermRename {
   term: string;
   /** Where it is another term's name, the two are joined. */
   name: string;

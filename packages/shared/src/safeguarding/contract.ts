@@ -53,14 +53,13 @@ export const SafetyPrompts = Type.Object({
 export type SafetyPrompts = Static<typeof SafetyPrompts>;
 
 /** What staff should know about a person, besides her profile. */
-export const PersonCautions = Type.Object({
+const PersonCautions = Type.Object({
   looksTooOld: Flag,
   /** The first few accounts that may be hers too. */
   duplicates: Type.Array(Type.Object({ id: Id, name: Text, reason: OneOf(['same-mailbox', 'same-name']) })),
   /** The forms to which her guardian's last word was no. */
   refusedForms: Type.Array(Type.Object({ id: Id, title: Text })),
 });
-export type PersonCautions = Static<typeof PersonCautions>;
 
 export const Concern = Type.Object({
   id: Id,

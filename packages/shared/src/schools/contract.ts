@@ -17,7 +17,7 @@ export const School = Type.Object({
 });
 export type School = Static<typeof School>;
 
-export interface SchoolFilters {
+interface SchoolFilters {
   search?: string;
   active?: boolean;
   /** For staff: archived schools in place of the others. */

@@ -2,7 +2,7 @@ import Joi from 'joi';
 import * as field from '../input/fields';
 import { personName } from '../profile/inputs';
 
-export interface CodeRequestInput {
+interface CodeRequestInput {
   email: string;
 }
 export const codeRequestInput = Joi.object<CodeRequestInput>({ email: field.email().required() });
@@ -13,7 +13,7 @@ export const sixDigitCode = field.must(
   'The code has six digits.',
 );
 
-export interface SignInInput {
+interface SignInInput {
   email: string;
   code: string;
   /** The web app asks for an HttpOnly cookie in place of a token. */
@@ -25,7 +25,7 @@ export const signInInput = Joi.object<SignInInput>({
   cookie: field.flag('Cookie'),
 });
 
-export interface FirstStaffInput {
+interface FirstStaffInput {
   key: string;
   name: string;
 }

@@ -3,7 +3,7 @@ import { type BasisPoints, type Cents, divideAndRound, wholeInBasisPoints } from
 // A balance carries 30 digits beyond the cent, and is rounded only when it is reported.
 const precision = BigInt(`1${'0'.repeat(30)}`);
 
-export interface GrowthPlan {
+interface GrowthPlan {
   start: Cents;
   /** Added at the end of each period. */
   deposit?: Cents;

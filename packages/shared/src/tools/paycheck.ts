@@ -4,14 +4,14 @@ const socialSecurityRate: BasisPoints = 620;
 const medicareRate: BasisPoints = 145;
 export const weeksPerPaycheck = 2;
 
-export interface Job {
+interface Job {
   hourlyPay: Cents;
   /** To two places. */
   hoursPerWeek: number;
   incomeTaxRate: BasisPoints;
 }
 
-export type Paycheck = Record<'gross' | 'socialSecurity' | 'medicare' | 'incomeTax' | 'takeHome', Cents>;
+type Paycheck = Record<'gross' | 'socialSecurity' | 'medicare' | 'incomeTax' | 'takeHome', Cents>;
 
 export function workOutPaycheck({ hourlyPay, hoursPerWeek, incomeTaxRate }: Job): Paycheck {
   const gross = divideAndRound(
@@ -30,7 +30,7 @@ export function workOutPaycheck({ hourlyPay, hoursPerWeek, incomeTaxRate }: Job)
   };
 }
 
-export type Budget = Record<'savings' | 'needs' | 'wants', Cents>;
+type Budget = Record<'savings' | 'needs' | 'wants', Cents>;
 
 /** Wants get what is left, so the parts add up exactly. They are negative if the plan spends more than there is. */
 export function splitBudget(takeHome: Cents, shares: { savings: BasisPoints; needs: BasisPoints }): Budget {

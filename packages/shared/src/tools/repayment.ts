@@ -6,7 +6,7 @@ export interface Debt {
   rate: BasisPoints;
 }
 
-export interface Installment {
+interface Installment {
   payment: Cents;
   interest: Cents;
   /** What is owed after it. */

@@ -3,7 +3,7 @@ import { addDays, daysBetween, mondayOf } from '@finlit/shared/time/days';
 import { formatDay } from '@finlit/shared/time/format';
 import { dayOf } from './wording';
 
-export interface Week {
+interface Week {
   monday: string;
   title: string;
   /** Its dates, where the title does not give them. */

@@ -5,7 +5,7 @@ import { Row } from '../layout';
 import { Text } from '../text';
 import { space, useColors } from '../theme';
 
-export interface Pen {
+interface Pen {
   stroke: string;
   strokeDasharray?: string;
 }

@@ -103,7 +103,7 @@ export function OptionDialog<Value extends string>({
   );
 }
 
-export interface SelectProps<Value extends string = string> extends Labelled {
+interface SelectProps<Value extends string = string> extends Labelled {
   options: OptionSource<Value>;
   /** Names for values that the form starts with, where the options come from the server. */
   known?: readonly Option<Value>[];

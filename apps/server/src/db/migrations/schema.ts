@@ -4,7 +4,7 @@ import { indexName, isMysql, tableOptions } from '../dialect';
 /** Migrations do not use the table types, which describe only the newest schema. */
 export type AnyDatabase = Kysely<unknown>;
 
-export interface Column {
+interface Column {
   type: ColumnDataType | Expression<unknown>;
   nullable?: true;
   initial?: number | string;

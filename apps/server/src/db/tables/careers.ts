@@ -32,7 +32,7 @@ export interface PostingsTable {
 }
 
 /** Private to the person. No route shows it to staff, even as a count. */
-export interface SavedPostingsTable {
+interface SavedPostingsTable {
   userId: string;
   postingId: string;
   stage: Stage;

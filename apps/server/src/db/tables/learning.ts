@@ -35,7 +35,7 @@ export interface LessonsTable {
   createdAt: number;
 }
 
-export interface QuestionsTable {
+interface QuestionsTable {
   id: string;
   lessonId: string;
   position: number;

@@ -37,7 +37,7 @@ export interface AnnouncementsTable {
 }
 
 /** One push or email that is still under way. The row goes once its outcome is known. */
-export interface DeliveriesTable {
+interface DeliveriesTable {
   id: string;
   /** One job sends a batch. */
   batchId: string;

@@ -19,7 +19,7 @@ export interface ConsentsTable {
   decidedAt: number | null;
 }
 
-export interface ConcernsTable {
+interface ConcernsTable {
   id: string;
   /** Null once the reporter has deleted her account. */
   reporterId: string | null;

@@ -22,7 +22,7 @@ export function selectHeldClasses(db: Database, now: number) {
     .where('sessions.cancelledAt', 'is', null);
 }
 
-export interface History {
+interface History {
   /** Oldest first. */
   classesOf(programId: string): HeldClass[];
   periodsOf(userId: string): SeatPeriod[];

@@ -46,7 +46,7 @@ export function selectSeated(db: Database) {
   return selectEnrolled(db).where(unindexed('enrollments.status'), '=', 'approved');
 }
 
-export type EnrolledRow = InferResult<ReturnType<typeof selectEnrolled>>[number];
+type EnrolledRow = InferResult<ReturnType<typeof selectEnrolled>>[number];
 
 export async function toRecords<Row extends EnrolledRow>(
   db: Database,

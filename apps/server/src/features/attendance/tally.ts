@@ -37,7 +37,7 @@ export function countClasses(
     .map(({ id }) => ({ id, status: marks.get(id) ?? null }));
 }
 
-export type Tally = Pick<AttendanceRecord, 'attended' | 'counted' | 'excused' | 'missedInARow'>;
+type Tally = Pick<AttendanceRecord, 'attended' | 'counted' | 'excused' | 'missedInARow'>;
 
 /** The classes are oldest first. */
 export function tallyOf(classes: readonly CountedClass[]): Tally {

@@ -15,7 +15,7 @@ import type { Viewer } from '../../db/viewers';
 import { encodeCursor, readPage } from '../../http/paging';
 
 /** Who is looking, and when. */
-export interface Onlooker extends Party {
+interface Onlooker extends Party {
   id: string;
   now: number;
   /** In the organization's zone. */

@@ -73,7 +73,7 @@ async function openLink(db: Database, consent: Consent | undefined, now: number)
   return { consent, requirement, form };
 }
 
-export interface Link {
+interface Link {
   token: string;
   /** Read before the transaction, whose first step must be to lock the program and the student. */
   subjectId: string;

@@ -10,7 +10,7 @@ import { readPage } from '../../http/paging';
 import type { Queue } from '../../jobs/job';
 import type { Context } from '../../ports/context';
 
-export type Channel = Tables['deliveryTallies']['channel'];
+type Channel = Tables['deliveryTallies']['channel'];
 
 const queueNames: Record<Queue, string> = {
   schedule: 'Reminders and waitlists',

@@ -12,7 +12,7 @@ import { offerSeats } from './promotion';
 import { type StatusChange, seat, setStatus, shareOut, statusColumns } from './seats';
 
 /** The students' ids, by what becomes of them. */
-export interface Placements {
+interface Placements {
   approved: string[];
   /** There was no seat for them, so they join the waitlist. */
   waitlisted: string[];

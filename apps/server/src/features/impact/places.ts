@@ -3,7 +3,7 @@ import { selectEnrolled, toRecords } from '../attendance/public';
 import type { Counts } from '../surveys/public';
 
 /** One student in one program. */
-export interface Place {
+interface Place {
   userId: string;
   programId: string;
   term: string;

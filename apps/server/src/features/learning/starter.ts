@@ -16,7 +16,7 @@ interface StarterLesson {
   questions: QuestionInput[];
 }
 
-export interface StarterModule extends ModuleInput {
+interface StarterModule extends ModuleInput {
   key: string;
   lessons: StarterLesson[];
 }

@@ -14,7 +14,7 @@ import { readPage } from '../../http/paging';
 import { selectWordMatches } from './search';
 import { schoolColumns, selectUsers, toUser } from './store';
 
-export function matchesFilters({
+function matchesFilters({
   search,
   role,
   schoolId,

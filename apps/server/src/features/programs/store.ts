@@ -20,7 +20,7 @@ export function matchesProgram(search: string): RawBuilder<SqlBool> {
   return matchesSearch(['programs.searchText', 'schools.searchText'], search);
 }
 
-export type Seating = Pick<Program, 'pendingCount' | 'waitlistCount' | 'cohorts'> & { approvedCount: number };
+type Seating = Pick<Program, 'pendingCount' | 'waitlistCount' | 'cohorts'> & { approvedCount: number };
 
 /** Who is in, and who is waiting for, each of up to a page of programs. It costs two queries. */
 export async function readSeating(

@@ -13,7 +13,7 @@ import { findDoubleBookings } from './double-bookings';
 import { readSkippedDays } from './skipped-dates';
 import { idsOf, sessionsInPlace } from './store';
 
-export interface Warning {
+interface Warning {
   /** The same for as long as it is the same mistake. */
   key: string;
   consequence: Consequence;

@@ -8,7 +8,7 @@ export type Counts = Record<string, number>;
 /** In place of a school, for totals that appear only in all-schools reports. */
 export const pooled = 'pooled';
 
-export const gainMeasures = ['paired', 'rightBefore', 'rightAfter', 'interestBefore', 'interestAfter'];
+const gainMeasures = ['paired', 'rightBefore', 'rightAfter', 'interestBefore', 'interestAfter'];
 
 /** The measure that counts one answer to a private question. `asked` counts everyone who saw it. */
 export const groupMeasure = (question: string, group: string): string => `${question}:${group}`;

@@ -1,7 +1,7 @@
 import type { PushMessage } from '../../ports/push';
 import { type Answer, type HttpStandIn, startHttpStandIn } from './http';
 
-export interface ExpoStandIn extends HttpStandIn {
+interface ExpoStandIn extends HttpStandIn {
   env: Record<string, string>;
   /** The messages that it took. */
   pushed: PushMessage[];

@@ -5,7 +5,7 @@ import { SMTPServer } from 'smtp-server';
 import { onTestFinished } from 'vitest';
 import type { Fault } from './http';
 
-export interface SmtpStandIn {
+interface SmtpStandIn {
   env: Record<string, string>;
   /** `source` is the message as sent, with its long lines joined again. */
   received: { to: string; source: string }[];

@@ -8,7 +8,7 @@ import type { Model, Named, Person, School } from './model/records';
 import type { Site } from './site';
 
 /** Some staff member. One whose reach lacks any of these schools must be refused. Null is for what has no school. */
-export interface StaffFor {
+interface StaffFor {
   schools: (School | null)[];
 }
 

@@ -1,7 +1,7 @@
 import type { ImportKind, Matching } from '@finlit/shared/imports/names';
 import { toWords } from '@finlit/shared/text/search';
 
-export interface Field {
+interface Field {
   label: string;
   /** What files call it, with the surest name first. */
   names: string[];

@@ -17,7 +17,7 @@ export interface Line {
   width: number;
 }
 
-export interface Sheet {
+interface Sheet {
   lines: Line[];
   note?: string;
 }
@@ -28,7 +28,7 @@ type Judge = (lines: Line[]) => number;
 /** How far down the header may be. */
 export const headerDepth = 20;
 const mostColumns = 500;
-export const mostUnpackedBytes = 500 * 1024 * 1024;
+const mostUnpackedBytes = 500 * 1024 * 1024;
 
 export function tooManyRows(): Problem {
   return new Problem(
@@ -37,7 +37,7 @@ export function tooManyRows(): Problem {
   );
 }
 
-export function tooLargeToOpen(): Problem {
+function tooLargeToOpen(): Problem {
   return new Problem(
     413,
     `This file unpacks to more than ${mostUnpackedBytes / 1024 / 1024} MB. Save only the list itself as CSV.`,

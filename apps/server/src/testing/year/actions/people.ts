@@ -8,7 +8,7 @@ const members = (model: Model): Person[] => model.people.filter(({ role }) => ro
 export const students = (model: Model): Person[] => model.people.filter(({ role }) => role === 'student');
 
 /** Usually someone who has a seat or a place in line to lose. */
-export function pickInvolved(model: Model, dice: Dice, people = members(model)): Person {
+function pickInvolved(model: Model, dice: Dice, people = members(model)): Person {
   return dice.prefer(people, (person) => registrationsOf(model, person).some((one) => isHeld(model, one)));
 }
 

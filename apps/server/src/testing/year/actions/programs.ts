@@ -16,7 +16,7 @@ import { cancel } from '../model/sessions';
 import { addDays, day, dayAt, endOf } from '../model/time';
 import { type Actions, staffFor, step } from '../step';
 
-export function pickProgram(model: Model, dice: Dice): Program {
+function pickProgram(model: Model, dice: Dice): Program {
   return dice.prefer(model.programs, (program) => isRunning(model, program));
 }
 
