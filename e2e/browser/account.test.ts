@@ -1,12 +1,13 @@
 import { expect, test } from 'vitest';
+import { signIn } from '../driver';
 import { startStage } from './stage';
 
 async function start() {
-  const { server, device } = await startStage();
+  const { server, backstage, device } = await startStage();
   const student = await server.add.person('student');
   const app = await device(student);
   await app.open('/profile');
-  return { server, student, app };
+  return { server, backstage, device, student, app };
 }
 
 /** Loses the first reply to a change. With `staysDown`, nothing more gets through until the returned function is called. */
@@ -67,4 +68,42 @@ test('a deletion that never arrived is not reported as done', async () => {
   await askToDelete(app);
   await app.see("Your account isn't deleted yet");
   expect((await student.send('GET /me')).status).toBe(200);
+});
+
+test('the next person at a shared computer is not told of a deletion that was never confirmed', async () => {
+  const { server, backstage, app } = await start();
+  const reconnect = await loseReply(app, 'DELETE', { staysDown: true });
+  await askToDelete(app);
+  await app.see("We can't tell yet if it worked");
+  await app.press('OK');
+  await app.press('Sign out');
+  await app.see('Sign in or join');
+  reconnect();
+  await app.page.reload();
+
+  await signIn(app, backstage, (await server.add.person('student')).email);
+  await app.see('New resources');
+  await app.press('Profile');
+  await loseReply(app, 'DELETE', { arrives: false });
+  await askToDelete(app);
+  await app.see("Your account isn't deleted yet");
+});
+
+test("the reply to staff's deletion of an account is lost, and they are not told that it failed", async () => {
+  const { server, device, student } = await start();
+  const desk = await device(await server.add.person('staff'));
+  await desk.open(`/console/people/${student.id}`);
+  await desk.page.route(
+    (url) => url.href.endsWith(`/users/${student.id}`),
+    async (route) => {
+      if (route.request().method() !== 'DELETE') return route.continue();
+      await route.fetch();
+      await route.abort();
+    },
+  );
+  await desk.press('Delete');
+  await desk.see('This erases the profile');
+  await desk.press('Delete');
+  await desk.see("We didn't hear back");
+  await desk.notSee("That didn't work");
 });

@@ -80,6 +80,19 @@ test('when the request is lost, the app claims nothing, and a retry imports the 
   await desk.see('The file has “bea.kim”');
 });
 
+test('a roster row that is to be deleted is left out, with its reason, and stops nothing', async () => {
+  const { desk } = await setUp();
+  await chooseCsv(desk, [
+    'status,role,givenName,familyName,email',
+    'active,alumna,Ana,Ruiz,ana@example.org',
+    'tobedeleted,alumna,Bea,Kim,bea@example.org',
+  ]);
+  await desk.see('1 row is marked as no longer current');
+  await desk.press('Import people');
+  await desk.see('People imported');
+  await desk.see("This row's status is tobedeleted");
+});
+
 test('someone whose name was saved as "Nguyen, Thuy" is greeted as Thuy', async () => {
   const { server, device } = await setUp();
   const app = await device(await server.add.person('alumna', { name: 'Nguyen, Thuy' }));

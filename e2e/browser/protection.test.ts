@@ -78,6 +78,20 @@ test("a volunteer's email to a student copies the organization", async () => {
     .toBe(`mailto:${student.email}?cc=${staff.email}`);
 });
 
+test('staff are told whose own address is copied, until they give the organization one', async () => {
+  const { staff, device } = await start();
+  const desk = await device(staff);
+  await desk.open('/console');
+  await desk.see(`copied to ${staff.email}`);
+  await desk.press('Add one');
+  await desk.type('Contact email', 'care@example.org');
+  await desk.press('Save');
+  await desk.see('Organization saved');
+  await desk.open('/console');
+  await desk.see('Person to verify');
+  await desk.notSee('has no contact email');
+});
+
 test("a name that staff search for survives a reload and Back, and is in neither the browser's history nor, once she signs out, its storage", async () => {
   const { server, staff, device } = await start();
   await server.add.person('student', { name: 'Xiomara Quetzal' });

@@ -14,6 +14,9 @@ export class ApiFailure extends Error {
   }
 }
 
+/** The request was sent, and nothing of our server's came back. */
+export class NoAnswer extends ApiFailure {}
+
 export function hasCode(error: unknown, code: string): boolean {
   return error instanceof ApiFailure && error.code === code;
 }
@@ -32,7 +35,13 @@ export function describeFailure(error: unknown): string {
   return error instanceof ApiFailure ? error.message : 'Something went wrong. Please try again.';
 }
 
-/** No answer of our server's came back, so the change may or may not have been made. */
-export function isUnanswered(error: unknown): boolean {
-  return !(error instanceof ApiFailure) || error.status === 0 || error.status >= 500;
+/** What a change throws in place of `NoAnswer`, since it may have been made. */
+export function unconfirmedChange(): ApiFailure {
+  const detail =
+    "We can't tell if that went through. Check your connection, and see if it did before you try again.";
+  return new ApiFailure({ status: 0, code: 'unconfirmed', detail });
+}
+
+export function titleOfFailure(error: unknown): string {
+  return hasCode(error, 'unconfirmed') ? "We didn't hear back" : "That didn't work";
 }

@@ -20,7 +20,7 @@ import {
 import { useIsFocused } from 'expo-router';
 import { useId } from 'react';
 import { request } from './client';
-import { isWithdrawn } from './failure';
+import { isWithdrawn, NoAnswer, unconfirmedChange } from './failure';
 
 interface ReadOptions {
   /** Saves the answer on the device, for a cold start with no network. */
@@ -147,6 +147,8 @@ export function useWrite<Key extends RouteKey>(
       const answer = await requestUntyped(key, { ...keyed, ...(call as LooseCall) });
       if (unconfirmed === attempt) unconfirmed = null;
       return answer as ResponseOf<Key>;
+    } catch (error) {
+      throw error instanceof NoAnswer ? unconfirmedChange() : error;
     } finally {
       // A refusal often means that the screen was out of date, so it refreshes then too.
       void queryClient.invalidateQueries();

@@ -5,14 +5,14 @@ import { getDefaultStore } from 'jotai';
 import { credentials } from '#/platform/credentials';
 import { serverAddress } from '#/platform/server-address';
 import { serverAnsweredAtom } from './connection';
-import { ApiFailure } from './failure';
+import { ApiFailure, NoAnswer } from './failure';
 
 async function toFailure(response: Response): Promise<ApiFailure> {
   if (response.headers.get('content-type')?.includes('problem+json'))
     return new ApiFailure(await response.json());
   // A proxy or a school's filter answers with a page of its own. Its 401, 403 or 404 says nothing about her
   // sign-in or her saved data.
-  return new ApiFailure({ status: 502, detail: "The server isn't answering. Try again in a moment." });
+  return new NoAnswer({ status: 502, detail: "The server isn't answering. Try again in a moment." });
 }
 
 /** One HTTP exchange. It throws an ApiFailure for anything but success or 304. Clerk's token comes in `extraHeaders`. */
@@ -36,7 +36,7 @@ export async function send(
     });
   } catch {
     store.set(serverAnsweredAtom, false);
-    throw new ApiFailure({
+    throw new NoAnswer({
       status: 0,
       code: 'offline',
       detail: "We can't connect. Check your connection and try again.",

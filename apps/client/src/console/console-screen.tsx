@@ -2,10 +2,12 @@ import type { ReactNode } from 'react';
 import { useRead } from '#/api/hooks';
 import { useConfig } from '#/api/me';
 import { RecentActivity } from '#/features/audit/public/recent-activity';
+import { Button } from '#/ui/button';
 import { Columns, Stack } from '#/ui/layout';
 import { ListRow, Section } from '#/ui/list';
 import { QueryView } from '#/ui/query-view';
 import { Screen } from '#/ui/screen';
+import { Notice } from '#/ui/status';
 import { useWide } from '#/ui/theme';
 import { Checklist } from './checklist';
 import { consoleGroups } from './sections';
@@ -21,6 +23,17 @@ function SectionList(): ReactNode {
   ));
 }
 
+function NoContactNotice({ standInEmail }: { standInEmail: string }): ReactNode {
+  return (
+    <Notice
+      title="Your organization has no contact email"
+      action={<Button kind="secondary" compact label="Add one" href="/console/organization" />}
+    >
+      {`Until it does, emails between adults and minors are copied to ${standInEmail}, and cohorts can see that address.`}
+    </Notice>
+  );
+}
+
 export function ConsoleScreen(): ReactNode {
   const overview = useRead('GET /overview');
   const isWide = useWide();
@@ -29,10 +42,11 @@ export function ConsoleScreen(): ReactNode {
       <Columns shares={[3, 2]}>
         <Stack gap="xl">
           <QueryView query={overview}>
-            {({ setup, waiting }) => (
+            {({ setup, waiting, standInEmail }) => (
               <>
                 {!setup.hasOpened && <Checklist setup={setup} />}
                 <Waiting counts={waiting} isLeading={setup.hasOpened} />
+                {setup.hasOpened && standInEmail && <NoContactNotice standInEmail={standInEmail} />}
               </>
             )}
           </QueryView>

@@ -70,13 +70,14 @@ function TabScene({ children }: { children: ReactNode }): ReactNode {
 }
 
 export function TabsLayout(): ReactNode {
+  const colors = useColors();
   const isWide = useWide();
   const { role } = useMe();
   return (
     <Tabs
       backBehavior="fullHistory"
       tabBar={() => (isWide ? null : <TabBar />)}
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.ground } }}
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}
     >
       {tabsFor(role).map(({ href }) => (

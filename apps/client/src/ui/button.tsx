@@ -1,7 +1,7 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useOffline } from '#/api/connection';
-import { describeFailure } from '#/api/failure';
+import { describeFailure, titleOfFailure } from '#/api/failure';
 import { Declined, tell } from './ask';
 import { type Glyph, Icon } from './icon';
 import { Tap } from './tap';
@@ -81,7 +81,7 @@ export function Button({
     isUnderWay.current = true;
     setWorking(true);
     await work.catch((error: unknown) => {
-      if (!(error instanceof Declined)) tell("That didn't work", describeFailure(error));
+      if (!(error instanceof Declined)) tell(titleOfFailure(error), describeFailure(error));
     });
     isUnderWay.current = false;
     setWorking(false);

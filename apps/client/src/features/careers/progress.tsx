@@ -3,7 +3,7 @@ import { type Stage, stageNames } from '@finlit/shared/careers/names';
 import { formatDay } from '@finlit/shared/time/format';
 import type { ReactNode } from 'react';
 import { useOffline } from '#/api/connection';
-import { describeFailure } from '#/api/failure';
+import { describeFailure, titleOfFailure } from '#/api/failure';
 import { useMe } from '#/api/me';
 import { deviceDay } from '#/platform/time-zone';
 import { tell } from '#/ui/ask';
@@ -22,7 +22,7 @@ export function Progress({
   const isOffline = useOffline();
   const track = useTrack(id);
   const move = (next: Stage): void =>
-    void track(next).catch((error: unknown) => tell("That didn't save", describeFailure(error)));
+    void track(next).catch((error: unknown) => tell(titleOfFailure(error), describeFailure(error)));
   const reminder =
     remindAt &&
     (notifyReminders

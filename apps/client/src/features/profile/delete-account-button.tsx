@@ -1,7 +1,7 @@
 import { getDefaultStore } from 'jotai';
 import type { ReactNode } from 'react';
 import { request } from '#/api/client';
-import { isUnanswered } from '#/api/failure';
+import { mayHaveWorked } from '#/api/failure';
 import { endSession, isCurrent, sessionAtom } from '#/api/session';
 import {
   dropDeletionReceipt,
@@ -39,7 +39,7 @@ async function deleteAccount(): Promise<void> {
   try {
     await request('DELETE /me', { query: { receipt: await newDeletionReceipt() } });
   } catch (error) {
-    if (!isUnanswered(error)) throw error;
+    if (!mayHaveWorked(error)) throw error;
     return findOut();
   }
   await dropDeletionReceipt();

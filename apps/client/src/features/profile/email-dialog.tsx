@@ -1,7 +1,7 @@
 import { emailMoveInput } from '@finlit/shared/profile/email-move';
 import { codeRequestInput } from '@finlit/shared/sign-in/inputs';
 import { type ReactNode, useState } from 'react';
-import { ApiFailure, isUnanswered } from '#/api/failure';
+import { ApiFailure, mayHaveWorked } from '#/api/failure';
 import { useWrite } from '#/api/hooks';
 import { useConfig } from '#/api/me';
 import { toast } from '#/platform/toast';
@@ -36,7 +36,7 @@ function AddressStep({ onSent, onClose }: Props & { onSent(email: string): void 
 }
 
 function explainSilence(error: unknown): never {
-  if (!isUnanswered(error)) throw error;
+  if (!mayHaveWorked(error)) throw error;
   throw new ApiFailure({
     status: 0,
     detail:
@@ -54,7 +54,7 @@ function CodeStep({ email, onClose }: Props & { email: string }): ReactNode {
     async onSubmit(body) {
       // The server answers a repeat truly, whether or not the first try arrived.
       await move({ body }).catch((error: unknown) => {
-        if (!isUnanswered(error)) throw error;
+        if (!mayHaveWorked(error)) throw error;
         return move({ body }).catch(explainSilence);
       });
       toast('Email changed');

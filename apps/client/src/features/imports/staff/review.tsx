@@ -107,12 +107,9 @@ export function Review({ kind, file, onSaved }: Props): ReactNode {
 
   const { checked, problems, notes, warnings } = report;
   const fineRows = report.created + report.updated + report.unchanged;
+  const mendable = problems.length - report.gone;
   const isReady =
-    checked &&
-    fineRows > 0 &&
-    (problems.length === 0 || skipProblems) &&
-    !lacksPlace(draft) &&
-    !preview.isFetching;
+    checked && fineRows > 0 && (mendable === 0 || skipProblems) && !lacksPlace(draft) && !preview.isFetching;
   return (
     <Columns shares={[2, 3]}>
       <Stack gap="xl">
@@ -143,11 +140,11 @@ export function Review({ kind, file, onSaved }: Props): ReactNode {
           ))
         )}
         {notes.length > 0 && <Notice>{notes.join('\n')}</Notice>}
-        {warnings.length > 0 && <Notice status="warning">{warnings.join('\n')}</Notice>}
+        {warnings.length > 0 && <Notice status="warning">{warnings.join('\n\n')}</Notice>}
         {(report.consequences.length > 0 || report.peopleTold > 0) && <Consequences preview={report} />}
-        {checked && problems.length > 0 && fineRows > 0 && (
+        {checked && mendable > 0 && fineRows > 0 && (
           <Checkbox
-            label={`Leave out ${countOf(problems.length, 'problem row')}`}
+            label={`Leave out ${countOf(mendable, 'problem row')}`}
             hint="Or mend the file, and choose it again."
             value={skipProblems}
             onChange={setSkipProblems}

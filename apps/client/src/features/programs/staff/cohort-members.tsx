@@ -6,7 +6,7 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { describeFailure } from '#/api/failure';
+import { describeFailure, titleOfFailure } from '#/api/failure';
 import { type Loaded, useList, useWrite } from '#/api/hooks';
 import { PersonDialog } from '#/features/people/public/person-dialog';
 import { VerifyButton } from '#/features/people/public/verify-button';
@@ -63,7 +63,7 @@ export function CohortMembers({
     setMoving(undefined);
     put({ params: { id, userId } }).then(
       ({ name }) => toast(`${name} ${done}`),
-      (error: unknown) => tell("That didn't work", describeFailure(error)),
+      (error: unknown) => tell(titleOfFailure(error), describeFailure(error)),
     );
   }
 

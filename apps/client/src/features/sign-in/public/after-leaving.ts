@@ -42,6 +42,8 @@ export function tidyAfterEachSignIn(): void {
   store.sub(sessionAtom, () => {
     const next = store.get(sessionAtom);
     if (last?.signedIn) tidyAfter(last, next);
+    // A receipt that could not be checked was the last person's, and would tell this one that her account is gone.
+    else if (last && next?.signedIn) void dropDeletionReceipt();
     last = next;
   });
 }
