@@ -45,6 +45,7 @@ test.each([
   'Ελένη Παππά',
   'נועה לוי',
   'ሰላማዊት ተስፋዬ',
+  'Անի Հակոբյան',
   'Maximiliana '.repeat(10).trim(),
 ])('the PDF prints %s on one page', async (name) => {
   const { graduate, params, share } = await start(name);
@@ -64,16 +65,22 @@ test('a name that reads from the right has its first word on the right', async (
 });
 
 // These scripts draw some letters out of their typed order, several as one, or one as several.
-test.each(['فاطمة حسن', 'प्रिया त्रिपाठी', 'শ্রেয়া চৌধুরী', 'น้ำทิพย์ ศรีสุข'])(
-  'the PDF has a glyph for each letter of %s',
-  async (name) => {
-    const { graduate, params } = await start(name);
-    const text = (await printedText(graduate, params)).normalize('NFKD');
-    expect([...name.normalize('NFKD').replace(' ', '')].filter((letter) => !text.includes(letter))).toEqual(
-      [],
-    );
-  },
-);
+test.each([
+  'فاطمة حسن',
+  'प्रिया त्रिपाठी',
+  'শ্রেয়া চৌধুরী',
+  'น้ำทิพย์ ศรีสุข',
+  'ਹਰਪ੍ਰੀਤ ਕੌਰ',
+  'પ્રિયા પટેલ',
+  'பிரியா கிருஷ்ணன்',
+  'శ్రావణి రెడ్డి',
+  'ស្រីពៅ ចាន់',
+  'သီရိ ကျော်မြင့်',
+])('the PDF has a glyph for each letter of %s', async (name) => {
+  const { graduate, params } = await start(name);
+  const text = (await printedText(graduate, params)).normalize('NFKD');
+  expect([...name.normalize('NFKD').replace(' ', '')].filter((letter) => !text.includes(letter))).toEqual([]);
+});
 
 test('the link shows only what she chose, and stays dead once she turns it off', async () => {
   const { graduate, params, share, check } = await start('Ana Núñez');

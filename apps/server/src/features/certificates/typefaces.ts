@@ -8,9 +8,9 @@ export type Weight = 'regular' | 'bold';
 const weights = { regular: { file: '400Regular', wght: 400 }, bold: { file: '800ExtraBold', wght: 700 } };
 
 /** For what Public Sans lacks, in the order tried. The first has Greek, Cyrillic and Devanagari, and SC has Japanese too. */
-const notoFamilies = ['', '-arabic', '-hebrew', '-bengali', '-ethiopic', '-thai', '-sc', '-kr'].map(
-  (script) => `noto-sans${script}`,
-);
+const scripts =
+  'arabic hebrew armenian ethiopic bengali gujarati gurmukhi tamil telugu khmer myanmar thai sc kr';
+const notoFamilies = ['noto-sans', ...scripts.split(' ').map((script) => `noto-sans-${script}`)];
 
 const packages = createRequire(import.meta.url);
 
