@@ -107,6 +107,11 @@ export function Register({ session, students }: Roster): ReactNode {
       {session.cancelled && (
         <Notice status="warning" title="This session was cancelled, so its attendance does not count." />
       )}
+      {session.programEnded && allows === 'marking' && (
+        <Notice status="warning" title="This program has ended">
+          A change here can give or take a student's certificate. If it does, she is told.
+        </Notice>
+      )}
       {allows === 'clearing' && (
         <Notice
           title={`You can take attendance from ${formatDay(dayAt(session.startsAt, session.timeZone), 'weekday', deviceDay())}.`}

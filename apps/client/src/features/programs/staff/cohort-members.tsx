@@ -7,12 +7,12 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { describeFailure, titleOfFailure } from '#/api/failure';
-import { type Loaded, useList, useWrite } from '#/api/hooks';
+import { type Loaded, useList } from '#/api/hooks';
 import { PersonDialog } from '#/features/people/public/person-dialog';
 import { VerifyButton } from '#/features/people/public/verify-button';
 import { usePeopleOptions } from '#/pickers/people-options';
 import { toast } from '#/platform/toast';
-import { tell } from '#/ui/ask';
+import { Declined, tell } from '#/ui/ask';
 import { Button } from '#/ui/button';
 import type { Option } from '#/ui/chips';
 import { OptionDialog } from '#/ui/form/select-field';
@@ -48,7 +48,7 @@ export function CohortMembers({
     { params: { id: cohort.id }, query: { search } },
     { keepPrevious: search !== '' },
   );
-  const put = useWrite('PUT /cohorts/:id/members/:userId');
+  const put = useChange('PUT /cohorts/:id/members/:userId');
   const remove = useChange('DELETE /cohorts/:id/members/:userId');
   const otherCohorts = program.cohorts
     .filter(({ id }) => id !== cohort.id)
@@ -58,12 +58,12 @@ export function CohortMembers({
       detail: countOf(studentCount, 'student'),
     }));
 
-  function place(id: string, userId: string, done: string): void {
+  function place(id: string, userId: string, action: 'Add' | 'Move', done: string): void {
     setAdding(undefined);
     setMoving(undefined);
-    put({ params: { id, userId } }).then(
+    put({ params: { id, userId } }, { title: `${action} her to this cohort?`, action }).then(
       ({ name }) => toast(`${name} ${done}`),
-      (error: unknown) => tell(titleOfFailure(error), describeFailure(error)),
+      (error: unknown) => error instanceof Declined || tell(titleOfFailure(error), describeFailure(error)),
     );
   }
 
@@ -143,7 +143,7 @@ export function CohortMembers({
           title={`Add to ${cohort.name}`}
           options={useAdultOptions}
           chosen={members.data?.map(({ id }) => id) ?? []}
-          onPick={({ value }) => place(cohort.id, value, 'added')}
+          onPick={({ value }) => place(cohort.id, value, 'Add', 'added')}
           emptyHint="No volunteer or alumna has signed up yet. You can add one yourself."
           footer={<Button kind="secondary" label="Add someone new" onPress={() => setAdding('new')} />}
           onClose={() => setAdding(undefined)}
@@ -152,7 +152,7 @@ export function CohortMembers({
       {adding === 'new' && (
         <PersonDialog
           suggestedRole="volunteer"
-          onSaved={({ id }) => place(cohort.id, id, `added to ${cohort.name}`)}
+          onSaved={({ id }) => place(cohort.id, id, 'Add', `added to ${cohort.name}`)}
           onClose={() => setAdding(undefined)}
         />
       )}
@@ -161,7 +161,7 @@ export function CohortMembers({
           title={`Move ${moving.name} to`}
           options={otherCohorts}
           chosen={[]}
-          onPick={({ value }) => place(value, moving.id, 'moved')}
+          onPick={({ value }) => place(value, moving.id, 'Move', 'moved')}
           onClose={() => setMoving(undefined)}
         />
       )}
