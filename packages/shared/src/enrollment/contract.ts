@@ -34,6 +34,8 @@ export const Enrollment = Type.Object({
   verified: Flag,
   /** It was withdrawn by a change of her role or school, and not by her. */
   lapsed: Flag,
+  /** Why she could not be given a seat in it now. */
+  obstacle: Nullable(OneOf(seatObstacles)),
   /** 1 is next in the line, which holds the pending and the waitlisted in the order in which they registered. */
   placeInLine: Nullable(Count),
   /** The same, for the waitlisted only. */
@@ -52,8 +54,6 @@ export const QueueEntry = Type.Object({
   gradYear: Nullable(Count),
   schoolName: Text,
   seatsLeft: Count,
-  /** Why she could not be given a seat in it now. */
-  obstacle: Nullable(OneOf(seatObstacles)),
   /** A free seat is kept from the waitlist until staff decide on her. */
   keepsSeat: Flag,
   cautions: Type.Array(OneOf(cautions)),

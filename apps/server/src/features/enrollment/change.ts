@@ -1,14 +1,14 @@
 import type { Enrollment } from '@finlit/shared/enrollment/contract';
 import type { EnrollmentChange } from '@finlit/shared/enrollment/inputs';
 import type { SeatObstacle } from '@finlit/shared/enrollment/rules';
-import { canChange, findSeatObstacle } from '@finlit/shared/enrollment/rules';
+import { canChange } from '@finlit/shared/enrollment/rules';
 import { type EnrollmentStatus, isActive } from '@finlit/shared/enrollment/statuses';
 import type { Program } from '@finlit/shared/programs/contract';
 import { leaveCohort } from '../../belonging/membership-changes';
 import type { Work } from '../../db/transact';
 import { conflict } from '../../http/problem';
 import { withCertificateChanges } from '../certificates/public';
-import { readUser, verifyPeople } from '../people/public';
+import { verifyPeople } from '../people/public';
 import { lockPrograms, readLiveProgram } from '../programs/public';
 import { type News, tellStudents } from './news';
 import { offerSeats } from './promotion';
@@ -26,21 +26,16 @@ const newsOfLosingSeat: Partial<Record<EnrollmentStatus, News>> = {
   withdrawn: 'seatWithdrawn',
 };
 
-async function refuseIneligible({ tx, now }: Work, userId: string, program: Program): Promise<void> {
-  const obstacle = findSeatObstacle(await readUser(tx, userId, now), program);
-  if (obstacle) throw conflict(obstacles[obstacle], obstacle);
-}
-
 async function changeStatus(
   work: Work,
   program: Program,
   enrollment: Enrollment,
   { status, cohortId }: EnrollmentChange,
 ): Promise<void> {
-  const { id, userId, status: from } = enrollment;
+  const { id, userId, status: from, obstacle } = enrollment;
   if (!canChange(enrollment, status))
     throw conflict(`This registration is ${from} now, so it cannot become ${status}.`, 'wrong-status');
-  if (status === 'approved' || !isActive(from)) await refuseIneligible(work, userId, program);
+  if (obstacle && (status === 'approved' || !isActive(from))) throw conflict(obstacles[obstacle], obstacle);
 
   if (status === 'approved') {
     if (program.seatsLeft <= 0)

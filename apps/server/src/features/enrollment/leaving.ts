@@ -19,12 +19,6 @@ import { selectEnrollments } from './store';
 
 function selectOfPeople(db: Database, userIds: readonly string[]) {
   return selectEnrollments(db)
-    .select([
-      'users.role',
-      'users.schoolId as ownSchoolId',
-      'programs.schoolId',
-      'schools.label as schoolName',
-    ])
     .where('enrollments.userId', 'in', userIds)
     .where('programs.archivedAt', 'is', null);
 }

@@ -2,7 +2,6 @@ import type { BulkResult } from '@finlit/shared/api/endpoint';
 import type { PageOf } from '@finlit/shared/api/types';
 import type { QueueEntry, QueueFilters } from '@finlit/shared/enrollment/contract';
 import type { BulkChange } from '@finlit/shared/enrollment/inputs';
-import { findSeatObstacle } from '@finlit/shared/enrollment/rules';
 import type { EnrollmentStatus } from '@finlit/shared/enrollment/statuses';
 import { isActive } from '@finlit/shared/enrollment/statuses';
 import type { PageQuery } from '@finlit/shared/input/fields';
@@ -31,17 +30,7 @@ export async function readQueue(
   const now = clock.now();
   const seatKeepers = await findSeatKeepers(db, viewer, now);
   let entries = selectEnrollments(db)
-    .select([
-      'users.name',
-      'users.email',
-      'users.gradYear',
-      'users.suspendedAt',
-      'users.role',
-      'users.schoolId as ownSchoolId',
-      'programs.schoolId',
-      'schools.label as schoolName',
-      'programs.capacity',
-    ])
+    .select(['users.name', 'users.email', 'users.gradYear', 'programs.capacity'])
     .where('programs.archivedAt', 'is', null)
     .where(reaches(viewer, 'school', 'programs.schoolId'));
   if (programId) entries = entries.where('enrollments.programId', '=', programId);
@@ -93,10 +82,6 @@ export async function readQueue(
       gradYear: row.gradYear,
       schoolName: row.schoolName,
       seatsLeft,
-      obstacle: findSeatObstacle(
-        { role: row.role, schoolId: row.ownSchoolId, suspended: row.suspendedAt !== null },
-        row,
-      ),
       cautions: cautions.get(row.id) ?? [],
       keepsSeat: seatKeepers.includes(row.id),
       cohorts,

@@ -1,4 +1,5 @@
 import type { Enrollment } from '@finlit/shared/enrollment/contract';
+import { findSeatObstacle } from '@finlit/shared/enrollment/rules';
 import { hasEnded } from '@finlit/shared/programs/rules';
 import { toInstant } from '@finlit/shared/time/units';
 import type { Database } from '../../db/tables';
@@ -18,7 +19,12 @@ export function selectEnrollments(db: Database) {
       'programs.term',
       'programs.startDate',
       'programs.endDate',
+      'programs.schoolId',
+      'schools.label as schoolName',
       'schools.timeZone',
+      'users.role',
+      'users.schoolId as ownSchoolId',
+      'users.suspendedAt',
       'users.verifiedAt',
       'cohorts.name as cohortName',
       placeInLine.as('placeInLine'),
@@ -33,6 +39,10 @@ export function toEnrollment(row: Row, now: number): Enrollment {
     programEnded: hasEnded(row, now),
     waitlistPlace: row.status === 'waitlisted' ? row.placeInLine : null,
     verified: row.verifiedAt !== null,
+    obstacle: findSeatObstacle(
+      { role: row.role, schoolId: row.ownSchoolId, suspended: row.suspendedAt !== null },
+      row,
+    ),
     lapsed: row.lapsedFrom !== null,
     createdAt: toInstant(row.createdAt),
     updatedAt: toInstant(row.updatedAt),
