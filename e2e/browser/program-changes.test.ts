@@ -21,7 +21,7 @@ test('ending a program early gives certificates, and archiving it with classes l
   await desk.press('Edit');
   await desk.pick('End date', dayFromNow(server, -2));
   await desk.press('Save program');
-  await desk.see('1 student gets her certificate now.');
+  await desk.see('1 student gains a certificate.');
   await desk.press('Cancel');
   await desk.press('Close');
   await desk.press('Discard');
