@@ -3,6 +3,7 @@ import { formatDay } from '@finlit/shared/time/format';
 import { day, hour, minute } from '@finlit/shared/time/units';
 import { expect, test } from 'vitest';
 import { createClass } from '../../apps/server/src/testing/schedule';
+import { chooseCsv } from './choose-csv';
 import { laptop } from './chromium';
 import { startStage } from './stage';
 
@@ -49,6 +50,33 @@ test("correcting a school's zone shows what either choice does, and keeps a 3:30
   await app.open('/notifications');
   await app.press('New time zone: Money club');
   await app.see('Ends at 4:30 PM PT');
+});
+
+test('a merge into another zone offers the same choice', async () => {
+  const { server, desk, addSeries } = await startDesk();
+  await addSeries(2);
+  await server.add.school({ name: 'Hale High', timeZone: 'America/Los_Angeles' });
+  await desk.open('/console/schools');
+  await desk.press('Merge Lincoln High');
+  await desk.choose('School to keep', 'Hale High');
+  await desk.see('A 3:30 PM class stays at 3:30 PM');
+  await desk.press('Continue');
+  await desk.see('2 coming sessions keep their time on the clock');
+  await desk.press('Cancel');
+  await desk.press("Keep coming sessions' clock times");
+  await desk.press('Continue');
+  await desk.see('12:30 PM PT, not 3:30 PM ET');
+});
+
+test("an import that changes a school's zone offers the same choice", async () => {
+  const { desk, staff, schoolId, addSeries } = await startDesk();
+  await addSeries(2);
+  const { name, city } = await staff.call('GET /schools/:id', { params: { id: schoolId } });
+  await desk.open('/console/import?kind=schools');
+  await chooseCsv(desk, ['Name,City,Time zone', `${name},${city},America/Los_Angeles`]);
+  await desk.see('2 coming sessions keep their time on the clock');
+  await desk.press("Keep coming sessions' clock times");
+  await desk.see('2 coming sessions stay at the same moment');
 });
 
 test('a new end and a new volunteer for the following sessions leave one its own start and its substitute', async () => {
