@@ -24,6 +24,7 @@ export interface Config {
     apiUrl: string | null;
   } | null;
   expoPush: { accessToken: string | null; url: string } | null;
+  webPush: boolean;
   fred: { apiKey: string; url: string } | null;
   s3: {
     bucket: string;
@@ -41,6 +42,7 @@ export const defaultDatabaseTimeout = 10 * second;
 export class SetupError extends Error {}
 
 const setting = Joi.string().trim().empty('');
+const onOrOff = Joi.boolean().truthy('1', 'on').falsy('0', 'off').empty('');
 const address = (...scheme: string[]): Joi.StringSchema =>
   setting
     .uri({ scheme })
@@ -76,7 +78,8 @@ const settings = Joi.object({
   CLERK_SECRET_KEY: setting,
   CLERK_WEBHOOK_SIGNING_SECRET: setting,
   CLERK_API_URL: address('http', 'https'),
-  EXPO_PUSH: Joi.boolean().truthy('1', 'on').falsy('0', 'off').empty(''),
+  WEB_PUSH: onOrOff.default(true),
+  EXPO_PUSH: onOrOff,
   EXPO_ACCESS_TOKEN: setting,
   EXPO_BASE_URL: address('http', 'https').default('https://exp.host'),
   FRED_API_KEY: setting,
@@ -142,6 +145,7 @@ export function readConfig(environment: Record<string, string | undefined>, inst
       (env.EXPO_PUSH ?? env.EXPO_ACCESS_TOKEN)
         ? { accessToken: env.EXPO_ACCESS_TOKEN ?? null, url: env.EXPO_BASE_URL }
         : null,
+    webPush: env.WEB_PUSH,
     fred: env.FRED_API_KEY ? { apiKey: env.FRED_API_KEY, url: env.FRED_API_URL } : null,
     s3: env.S3_BUCKET
       ? {

@@ -3,13 +3,19 @@ import { createBuiltInIdentity } from './adapters/built-in-identity';
 import { createExpoPush } from './adapters/expo-push';
 import { createFileStore } from './adapters/file-store';
 import { createFredSource } from './adapters/fred';
+import { createWebPush } from './adapters/web-push';
 import type { Config } from './config';
 import { openDatabase } from './db/open';
 import { createClerkIdentity } from './flows/clerk-identity';
 import type { Context } from './ports/context';
+import type { WebPushTransport } from './ports/push';
 
 /** Chooses an adapter for each port from the settings. Tests and the demo replace some of them. */
-export async function createContext(config: Config, overrides: Partial<Context> = {}): Promise<Context> {
+export async function createContext(
+  config: Config,
+  overrides: Partial<Context> = {},
+  webPushTransport: WebPushTransport | null = config.webPush ? fetch : null,
+): Promise<Context> {
   const clock = overrides.clock ?? { now: Date.now };
   const log = overrides.log ?? pino({ level: config.logLevel, base: null }, process.stderr);
   const directory =
@@ -25,7 +31,10 @@ export async function createContext(config: Config, overrides: Partial<Context> 
       ? createClerkIdentity({ db, clock, log }, directory)
       : createBuiltInIdentity(db, clock),
     directory,
-    push: config.expoPush && createExpoPush(config.expoPush),
+    push: {
+      phones: config.expoPush && createExpoPush(config.expoPush),
+      browsers: webPushTransport && createWebPush({ db, clock, config }, webPushTransport),
+    },
     files: createFileStore(config),
     mailer: config.smtp && (await import('./adapters/smtp')).createSmtpMailer(config.smtp),
     series: config.fred && createFredSource(config.fred),

@@ -15,7 +15,7 @@ const tablesOf = {
   'features/careers': 'postings savedPostings',
   'features/certificates': 'certificates',
   'features/consent': 'consents consentDecisions consentRequirements consentTexts',
-  'features/delivery': 'deliveries deliveryTallies devices unsubscribeLinks',
+  'features/delivery': 'deliveries deliveryTallies devices unsubscribeLinks webPushKeys',
   'features/enrollment': 'enrollments',
   'features/impact': 'pastStudentTotals pastVolunteerTotals',
   'features/imports': 'imports importLocks invitations',

@@ -95,8 +95,10 @@ async function checkClerk({ directory, config: { clerk } }: Context): Promise<Fi
 }
 
 async function checkPush({ push }: Context): Promise<Finding> {
-  if (!push) return off('Set EXPO_ACCESS_TOKEN to send push notifications.');
-  return (await faultOf(push.check(), 'Check EXPO_ACCESS_TOKEN.')) ?? ok('Expo answers.');
+  const browsers = push.browsers ? 'Web Push is on.' : 'WEB_PUSH is off.';
+  if (!push.phones)
+    return (push.browsers ? ok : off)(`${browsers} Set EXPO_ACCESS_TOKEN to reach the phone apps.`);
+  return (await faultOf(push.phones.check(), 'Check EXPO_ACCESS_TOKEN.')) ?? ok(`${browsers} Expo answers.`);
 }
 
 async function checkFred({ series, clock }: Context): Promise<Finding> {

@@ -2,9 +2,19 @@ import { insertUnlessPresent } from '../db/dialect';
 import { newId } from '../db/tokens';
 import type { Work } from '../db/transact';
 import type { Context } from '../ports/context';
+import type { Carrier } from '../ports/push-carriers';
 
 /** Each queue has its own loop, so a slow outside service holds up only its own work. */
-export type Queue = 'schedule' | 'bulk' | 'upkeep' | 'mail' | 'push' | 'identity' | 'markets' | 'files';
+export type Queue =
+  | 'schedule'
+  | 'bulk'
+  | 'upkeep'
+  | 'mail'
+  | 'push'
+  | `push-${Exclude<Carrier, 'expo'>}`
+  | 'identity'
+  | 'markets'
+  | 'files';
 
 /** A job can run more than once, as after a crash, so running it again must be harmless. */
 export interface Job<Payload = never> {

@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { second } from '@finlit/shared/time/units';
 import type { Selectable } from 'kysely';
@@ -86,6 +87,7 @@ export async function createJobRunner(context: Context, jobs: Job[]): Promise<Jo
   const byKind = new Map(jobs.map((job) => [job.kind, job]));
   const queues = [...new Set(jobs.map((job) => job.queue))];
   const stopping = new AbortController();
+  setMaxListeners(queues.length, stopping.signal);
   let loops: Promise<void>[] = [];
 
   await transact(context, async (work) => {

@@ -21,7 +21,8 @@ export interface Context {
   identity: Identity;
   /** Clerk, where people sign in through it. */
   directory: Directory | null;
-  push: PushService | null;
+  /** Expo Push for the phone apps, and Web Push for browsers. */
+  push: { phones: PushService | null; browsers: PushService | null };
   files: FileStore;
   mailer: Mailer | null;
   series: SeriesSource | null;

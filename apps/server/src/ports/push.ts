@@ -1,5 +1,8 @@
 export interface PushMessage {
+  /** A phone's token, or a browser's endpoint. */
   to: string;
+  /** A browser's, to which the message is encrypted. */
+  keys?: { p256dh: string; auth: string };
   title: string;
   body: string;
   data: Record<string, string>;
@@ -12,9 +15,12 @@ export interface PushFault {
   kind: 'gone' | 'busy' | 'refused';
   /** Safe to store and show. */
   reason: string;
+  /** Milliseconds, where a busy service said how long to stay away. */
+  wait?: number;
 }
 
-export type PushTicket = { ticketId: string } | PushFault;
+/** The id is null where the service took the push and will give no receipt. */
+export type PushTicket = { ticketId: string | null } | PushFault;
 
 export const pushBatchSize = 100;
 
@@ -27,3 +33,6 @@ export interface PushService {
   /** Throws if the service cannot be reached or refuses our access token. */
   check(): Promise<void>;
 }
+
+/** How a request reaches a browser's push host: `fetch`, or in tests a stand-in. */
+export type WebPushTransport = (endpoint: URL, request: RequestInit) => Promise<Response>;

@@ -5,6 +5,7 @@ import { readConfig } from '../config';
 import { createContext } from '../context';
 import type { Clock } from '../ports/clock';
 import type { Context } from '../ports/context';
+import type { WebPushTransport } from '../ports/push';
 import { startServer } from '../server';
 import { type Client, createClient } from './client';
 import { prepareDatabase, releaseDatabase } from './database';
@@ -24,6 +25,8 @@ export interface HarnessOptions {
   env?: Record<string, string>;
   installDir?: string;
   overrides?: Partial<Context>;
+  /** Web Push is off without it, so no test can reach a real push host. */
+  webPushTransport?: WebPushTransport;
 }
 
 export interface Harness {
@@ -71,14 +74,19 @@ export async function startHarness(options: HarnessOptions = {}): Promise<Harnes
     DATABASE_URL: databaseUrl,
     LOG_LEVEL: 'error',
     ...options.env,
+    WEB_PUSH: 'off',
   };
   const clock = createTestClock(options.now ?? '2027-01-11T15:00:00Z');
   const printed: string[] = [];
-  const context = await createContext(readConfig(env, options.installDir ?? installDir), {
-    clock,
-    print: (line) => printed.push(line),
-    ...options.overrides,
-  });
+  const context = await createContext(
+    readConfig(env, options.installDir ?? installDir),
+    {
+      clock,
+      print: (line) => printed.push(line),
+      ...options.overrides,
+    },
+    options.webPushTransport,
+  );
   const server = await startServer(context);
   const url = `http://127.0.0.1:${server.port}`;
   if (!options.env?.PUBLIC_URL) context.config.publicUrl = url;

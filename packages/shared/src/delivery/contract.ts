@@ -2,7 +2,7 @@ import { type Static, Type } from '@sinclair/typebox';
 import Joi from 'joi';
 import { Count, type Endpoints, Flag, Id, Instant, Nullable, Page, Text } from '../api/endpoint';
 import * as field from '../input/fields';
-import { deviceInput } from './inputs';
+import { deviceInput, releaseInput } from './inputs';
 
 /** Its counts are of the last 24 hours. */
 export const ChannelHealth = Type.Object({
@@ -29,8 +29,12 @@ export const FailedJob = Type.Object({ id: Id, name: Text, attempts: Count, faul
 export type FailedJob = Static<typeof FailedJob>;
 
 export const deliveryContract = {
+  'GET /web-push/key': {
+    summary: 'Read the key with which a browser subscribes, or null if Web Push is off',
+    response: Type.Object({ key: Nullable(Text) }),
+  },
   'POST /me/devices': { summary: 'Send my notifications to this device', body: deviceInput },
-  'POST /devices/release': { summary: 'Stop sending notifications to this device', body: deviceInput },
+  'POST /devices/release': { summary: 'Stop sending notifications to this device', body: releaseInput },
   // A mail app's own Unsubscribe button posts a form (RFC 8058).
   'POST /unsubscribe/:token': {
     summary: 'Stop notification emails',

@@ -21,7 +21,15 @@ import type { FileStore } from '../../ports/files';
 import { readyDatabase } from '../serve';
 
 /** A server that was started once and never used has rows in these. */
-const unusedInstallationTables = ['jobs', 'seriesCache', 'setupLinks', 'signInCodes', 'signIns', 'upgrades'];
+const unusedInstallationTables = [
+  'jobs',
+  'seriesCache',
+  'setupLinks',
+  'signInCodes',
+  'signIns',
+  'upgrades',
+  'webPushKeys',
+];
 
 export function filesIn(dataDir: string): FileStore {
   return createFileStore({ dataDir, s3: null });

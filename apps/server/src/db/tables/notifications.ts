@@ -36,6 +36,18 @@ export interface AnnouncementsTable {
   createdAt: number;
 }
 
+interface DevicesTable {
+  /** A phone's Expo token, or the hash of a browser's endpoint, which is too long for a key. */
+  token: string;
+  userId: string;
+  signInHash: string;
+  registeredAt: number;
+  /** These three are a browser's subscription, and null for a phone. */
+  endpoint: string | null;
+  p256dh: string | null;
+  auth: string | null;
+}
+
 /** One push or email that is still under way. The row goes once its outcome is known. */
 interface DeliveriesTable {
   id: string;
@@ -54,7 +66,9 @@ interface DeliveriesTable {
 export interface NotificationTables {
   notifications: NotificationsTable;
   announcements: AnnouncementsTable;
-  devices: { token: string; userId: string; signInHash: string; registeredAt: number };
+  devices: DevicesTable;
+  /** One row: the pair with which every server signs its pushes to browsers. */
+  webPushKeys: { id: string; publicKey: string; privateKey: string };
   deliveries: DeliveriesTable;
   deliveryTallies: {
     channel: 'push' | 'email';

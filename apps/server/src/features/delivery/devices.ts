@@ -1,15 +1,34 @@
+import { type DeviceInput, isEndpoint } from '@finlit/shared/delivery/inputs';
 import { upsert } from '../../db/dialect';
 import type { Database } from '../../db/tables';
+import { hashToken } from '../../db/tokens';
 import type { Work } from '../../db/transact';
 import type { Member } from '../../http/access';
+import { badFields } from '../../http/problem';
 import type { Context } from '../../ports/context';
+import { type Carrier, carrierOfEndpoint } from '../../ports/push-carriers';
 
 const mostDevices = 20;
 
-/** A token has one owner, so registering it takes it from whoever had the phone before. */
-export async function registerDevice(work: Work, { viewer, caller }: Member, token: string): Promise<void> {
+/** What the `devices` table knows a phone's token or a browser's endpoint by. */
+export function keyOfDevice(token: string): string {
+  return isEndpoint(token) ? hashToken(token) : token;
+}
+
+/** A device has one owner, so registering it takes it from whoever had it before. */
+export async function registerDevice(
+  work: Work,
+  { viewer, caller }: Member,
+  device: DeviceInput,
+): Promise<void> {
   const { tx, now } = work;
-  const owner = { userId: viewer.id, signInHash: caller.signInHash, registeredAt: now };
+  const subscription = device.keys && { endpoint: device.token, ...device.keys };
+  if (subscription && !carrierOfEndpoint(subscription.endpoint))
+    throw badFields({
+      token: "We can't send notifications to this browser. Try Chrome, Safari, Firefox or Edge.",
+    });
+  const token = keyOfDevice(device.token);
+  const owner = { userId: viewer.id, signInHash: caller.signInHash, registeredAt: now, ...subscription };
   await upsert(tx, tx.insertInto('devices').values({ token, ...owner }), owner);
   const others = await tx
     .selectFrom('devices')
@@ -52,4 +71,21 @@ export function selectLiveDevices(db: Database, { config, clock }: Pick<Context,
               .where('signIns.expiresAt', '>', clock.now()),
           ),
     );
+}
+
+/** These people's devices, less those whose kind of push is switched off. */
+export async function findReachableDevices(
+  db: Database,
+  context: Context,
+  userIds: string[],
+): Promise<{ userId: string; token: string; carrier: Carrier }[]> {
+  const { phones, browsers } = context.push;
+  const devices = await selectLiveDevices(db, context)
+    .select(['userId', 'token', 'endpoint'])
+    .where('userId', 'in', userIds)
+    .execute();
+  return devices.flatMap(({ endpoint, ...device }) => {
+    const carrier: Carrier | null = endpoint ? browsers && carrierOfEndpoint(endpoint) : phones && 'expo';
+    return carrier ? [{ ...device, carrier }] : [];
+  });
 }

@@ -8,10 +8,10 @@ import type { Context } from '../../ports/context';
 import { pushBatchSize } from '../../ports/push';
 import type { Outgoing } from '../notifications/public';
 import { markDispatched, readOutbox } from '../notifications/public';
-import { selectLiveDevices } from './devices';
+import { findReachableDevices } from './devices';
 import { emailJob } from './email';
 import type { Batch } from './letters';
-import { pushJob } from './push';
+import { pushJobs } from './push';
 
 const emailBatchSize = 20;
 const noticesPerStep = 100;
@@ -53,26 +53,28 @@ async function findEmailable({ tx }: Work, userIds: string[]): Promise<Set<strin
 async function dispatch(context: Context, work: Work, notices: Outgoing[]): Promise<void> {
   await markDispatched(work, notices);
   const userIds = notices.map(({ userId }) => userId);
-  const devices = context.push
-    ? await selectLiveDevices(work.tx, context)
-        .select(['userId', 'token'])
-        .where('userId', 'in', userIds)
-        .execute()
-    : [];
+  const devices = await findReachableDevices(work.tx, context, userIds);
   const emailable = context.mailer ? await findEmailable(work, userIds) : new Set<string>();
-  for (const { userId } of devices) emailable.delete(userId);
+  // A browser may be a school's Chromebook, shut all weekend, so only a phone app stands in for email.
+  for (const { userId, carrier } of devices) if (carrier === 'expo') emailable.delete(userId);
 
   const pushes = notices.flatMap((notice) =>
-    devices.filter(({ userId }) => userId === notice.userId).map(({ token }) => ({ notice, token })),
+    devices.filter(({ userId }) => userId === notice.userId).map((device) => ({ notice, ...device })),
   );
   const emails = notices
     .filter(({ userId }) => emailable.has(userId))
     .map((notice) => ({ notice, token: null }));
-  await queueBatches(work, pushJob, pushes, pushBatchSize);
+  for (const [carrier, job] of pushJobs)
+    await queueBatches(
+      work,
+      job,
+      pushes.filter((push) => push.carrier === carrier),
+      pushBatchSize,
+    );
   await queueBatches(work, emailJob, emails, emailBatchSize);
 }
 
-/** Hands each new notification to the push queue or, for someone with no device, to the mail queue. */
+/** Hands each new notification to the push queues and, for someone without the phone app, to the mail queue. */
 export const dispatchJob: Job = {
   kind: 'delivery.dispatch',
   queue: 'schedule',

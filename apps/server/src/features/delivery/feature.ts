@@ -2,12 +2,14 @@ import { toInstant } from '@finlit/shared/time/units';
 import type { Feature } from '../feature';
 import { dispatchJob } from './dispatch';
 import { emailJob } from './email';
-import { pushJob, receiptsJob } from './push';
+import { pushJobs, receiptsJob } from './push';
 import { deliveryRoutes } from './routes';
+import { makeWebPushKeys } from './web-push-keys';
 
 export const deliveryFeature: Feature = {
   routes: deliveryRoutes,
-  jobs: [dispatchJob, pushJob, receiptsJob, emailJob],
+  jobs: [dispatchJob, ...pushJobs.values(), receiptsJob, emailJob],
+  upgrades: [makeWebPushKeys],
   async erasePerson({ tx }, { id }) {
     for (const table of ['devices', 'deliveries', 'unsubscribeLinks'] as const)
       await tx.deleteFrom(table).where('userId', '=', id).execute();

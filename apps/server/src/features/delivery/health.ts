@@ -9,12 +9,17 @@ import type { Work } from '../../db/transact';
 import { readPage } from '../../http/paging';
 import type { Queue } from '../../jobs/job';
 import type { Context } from '../../ports/context';
+import { browserCarriers } from '../../ports/push-carriers';
 
 type Channel = Tables['deliveryTallies']['channel'];
 
 const queueNames: Record<Queue, string> = {
   schedule: 'Reminders and waitlists',
-  push: 'Sending pushes',
+  push: 'Pushes to the phone apps',
+  'push-google': 'Pushes to Chrome',
+  'push-apple': 'Pushes to Safari',
+  'push-mozilla': 'Pushes to Firefox',
+  'push-microsoft': 'Pushes to Edge',
   mail: 'Sending emails',
   bulk: 'Announcements and imports',
   identity: 'Updating Clerk',
@@ -83,7 +88,8 @@ export async function readQueues(context: Context): Promise<QueueHealth[]> {
     .execute();
   const idle = { waiting: 0, retrying: 0, failed: 0, lastFault: null };
   const services: Record<string, object | null> = {
-    push,
+    push: push.phones,
+    ...Object.fromEntries(browserCarriers.map((carrier) => [`push-${carrier}`, push.browsers])),
     mail: mailer,
     identity: directory,
     markets: series,

@@ -140,7 +140,7 @@ test('after three retries the job waits for staff, whose Retry sends what has no
   expect(expo.calls).toHaveLength(8);
   const { items } = await staff.call('GET /delivery/failed-jobs');
   expect(items).toMatchObject(
-    Array(2).fill({ name: 'Sending pushes', attempts: 4, fault: 'Expo did not answer' }),
+    Array(2).fill({ name: 'Pushes to the phone apps', attempts: 4, fault: 'Expo did not answer' }),
   );
 
   expo.setFault(null);

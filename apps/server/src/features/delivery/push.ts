@@ -1,7 +1,9 @@
 import { day, minute, second } from '@finlit/shared/time/units';
 import { transact, type Work } from '../../db/transact';
-import { enqueue, type Job } from '../../jobs/job';
-import type { PushFault } from '../../ports/push';
+import { enqueue, type Job, RetryLater } from '../../jobs/job';
+import type { Context } from '../../ports/context';
+import type { PushFault, PushMessage, PushService } from '../../ports/push';
+import { type Carrier, carriers } from '../../ports/push-carriers';
 import { shorten } from '../notifications/public';
 import { releaseDevice, selectLiveDevices } from './devices';
 import { tally } from './health';
@@ -17,7 +19,7 @@ interface Outcome {
   fault: PushFault | null;
 }
 
-/** Closes deliveries. A phone that no longer has the app is forgotten, and does not count as a failure. */
+/** Closes deliveries. A device that will take no more pushes is forgotten, and does not count as a failure. */
 async function settle(work: Work, outcomes: Outcome[], accepted: number): Promise<void> {
   for (const { id, token, sentAt, fault } of outcomes) {
     await work.tx.deleteFrom('deliveries').where('id', '=', id).execute();
@@ -39,8 +41,8 @@ export const receiptsJob: Job<Batch> = {
       .where('ticketId', 'is not', null)
       .$narrowType<{ token: string; ticketId: string; sentAt: number }>()
       .execute();
-    if (!push || sent.length === 0) return;
-    const receipts = await push.receipts(sent.map(({ ticketId }) => ticketId));
+    if (!push.phones || sent.length === 0) return;
+    const receipts = await push.phones.receipts(sent.map(({ ticketId }) => ticketId));
     const outcomes = sent
       .filter(({ ticketId, sentAt }) => receipts.has(ticketId) || sentAt + receiptLifetime <= clock.now())
       .map((delivery) => ({ ...delivery, fault: receipts.get(delivery.ticketId) ?? null }));
@@ -52,57 +54,78 @@ export const receiptsJob: Job<Batch> = {
   },
 };
 
-/** A retry sends only what Expo has not yet taken. */
-export const pushJob: Job<Batch> = {
-  kind: 'delivery.push',
-  queue: 'push',
-  async run(context, { batchId }) {
-    const { db, push, clock } = context;
-    const stillHers = selectLiveDevices(db, context).select(['devices.token', 'devices.userId']).as('live');
-    const unsent = await selectUnsent(db, batchId)
-      .innerJoin(stillHers, (join) =>
-        join.onRef('live.token', '=', 'deliveries.token').onRef('live.userId', '=', 'deliveries.userId'),
-      )
-      .select('live.token')
-      .execute();
-    const sentAt = clock.now();
-    const due = unsent.filter((delivery) => expiryOf(delivery) > sentAt);
-    if (!push || due.length === 0) return dropUnsent(db, batchId);
+/** What is left of a batch, for the devices that are still hers. */
+function readUnsent(context: Context, batchId: string) {
+  const stillHers = selectLiveDevices(context.db, context).selectAll('devices').as('live');
+  return selectUnsent(context.db, batchId)
+    .innerJoin(stillHers, (join) =>
+      join.onRef('live.token', '=', 'deliveries.token').onRef('live.userId', '=', 'deliveries.userId'),
+    )
+    .select(['live.token', 'live.endpoint', 'live.p256dh', 'live.auth'])
+    .execute();
+}
 
-    const tickets = await push.send(
-      due.map((delivery) => {
-        const { token, targetType, targetId, notificationId } = delivery;
-        const { title, body } = wordingOf(delivery);
-        return {
-          to: token,
-          // Even at four bytes a character, these keep a message within Expo's 4,096.
-          title: shorten(title, 200),
-          body: shorten(body, 500),
-          data: { targetType, targetId, notificationId },
-          ttl: Math.ceil((expiryOf(delivery) - sentAt) / second),
-        };
-      }),
-    );
+function toMessage(delivery: Awaited<ReturnType<typeof readUnsent>>[number], now: number): PushMessage {
+  const { token, endpoint, p256dh, auth, userId, targetType, targetId, notificationId } = delivery;
+  const { title, body } = wordingOf(delivery);
+  const data = { targetType, targetId, notificationId };
+  return {
+    // A browser may be shared, so its service worker is told whom the push is for.
+    ...(endpoint && p256dh && auth
+      ? { to: endpoint, keys: { p256dh, auth }, data: { ...data, userId } }
+      : { to: token, data }),
+    // Even at four bytes a character, these keep a message within the 4,096 that every carrier allows.
+    title: shorten(title, 200),
+    body: shorten(body, 500),
+    ttl: Math.ceil((expiryOf(delivery) - now) / second),
+  };
+}
 
-    const results = due.map(({ id, token }, index) => ({ id, token, sentAt, ticket: tickets[index] }));
-    const taken = results.flatMap(({ id, ticket }) =>
-      ticket && 'ticketId' in ticket ? [{ id, ...ticket }] : [],
-    );
-    const refused = results.flatMap(({ ticket, ...delivery }) =>
-      ticket && 'kind' in ticket ? [{ ...delivery, fault: ticket }] : [],
-    );
-    await transact(context, async (work) => {
-      for (const { id, ticketId } of taken)
-        await work.tx.updateTable('deliveries').set({ ticketId, sentAt }).where('id', '=', id).execute();
-      await settle(
-        work,
-        refused.filter(({ fault }) => fault.kind !== 'busy'),
-        taken.length,
-      );
-      if (taken.length > 0) await enqueue(work, receiptsJob, { batchId }, { runAt: work.now + receiptDelay });
-    });
-    const busy = refused.find(({ fault }) => fault.kind === 'busy');
-    if (busy) throw new Error(busy.fault.reason);
-    await dropUnsent(db, batchId);
-  },
-};
+/** A retry sends only what the carrier has not yet taken. */
+async function sendBatch(context: Context, push: PushService | null, batchId: string): Promise<void> {
+  const { db, clock } = context;
+  const unsent = await readUnsent(context, batchId);
+  const sentAt = clock.now();
+  const due = unsent.filter((delivery) => expiryOf(delivery) > sentAt);
+  if (!push || due.length === 0) return dropUnsent(db, batchId);
+  const tickets = await push.send(due.map((delivery) => toMessage(delivery, sentAt)));
+
+  const results = due.map(({ id, token }, index) => ({ id, token, sentAt, ticket: tickets[index] }));
+  const taken = results.flatMap(({ ticket, ...delivery }) =>
+    ticket && 'ticketId' in ticket ? [{ ...delivery, ...ticket, fault: null }] : [],
+  );
+  const refused = results.flatMap(({ ticket, ...delivery }) =>
+    ticket && 'kind' in ticket ? [{ ...delivery, fault: ticket }] : [],
+  );
+  const awaited = taken.filter(({ ticketId }) => ticketId !== null);
+  const finished = [
+    ...taken.filter(({ ticketId }) => ticketId === null),
+    ...refused.filter(({ fault }) => fault.kind !== 'busy'),
+  ];
+  await transact(context, async (work) => {
+    for (const { id, ticketId } of awaited)
+      await work.tx.updateTable('deliveries').set({ ticketId, sentAt }).where('id', '=', id).execute();
+    await settle(work, finished, taken.length);
+    if (awaited.length > 0) await enqueue(work, receiptsJob, { batchId }, { runAt: work.now + receiptDelay });
+  });
+
+  const [busy] = refused
+    .map(({ fault }) => fault)
+    .filter(({ kind }) => kind === 'busy')
+    .sort((a, b) => (b.wait ?? 0) - (a.wait ?? 0));
+  if (busy) throw busy.wait ? new RetryLater(busy.reason, busy.wait) : new Error(busy.reason);
+  await dropUnsent(db, batchId);
+}
+
+function createPushJob(carrier: Carrier): Job<Batch> {
+  const queue = carrier === 'expo' ? 'push' : (`push-${carrier}` as const);
+  const devices = carrier === 'expo' ? 'phones' : 'browsers';
+  return {
+    kind: `delivery.${queue}`,
+    queue,
+    run: (context, { batchId }) => sendBatch(context, context.push[devices], batchId),
+  };
+}
+
+/** One job for every carrier, each in a loop of its own, so that a slow one holds up no other. */
+export const pushJobs = new Map(carriers.map((carrier) => [carrier, createPushJob(carrier)]));

@@ -3,22 +3,28 @@ import { everywhereOnly } from '../../belonging/reach';
 import { anyone, members, staff } from '../../http/access';
 import { route } from '../../http/route';
 import { retryJobs } from '../../jobs/job';
-import { registerDevice, releaseDevice } from './devices';
+import { keyOfDevice, registerDevice, releaseDevice } from './devices';
 import { readChannel, readFailedJobs, readQueues } from './health';
 import { unsubscribe } from './unsubscribe';
+import { readWebPushKey } from './web-push-keys';
 
 export const deliveryRoutes = [
+  route('GET /web-push/key', {
+    access: members,
+    handle: async (context) => ({ key: await readWebPushKey(context) }),
+  }),
+
   route('POST /me/devices', {
     access: members,
     audited: false,
-    handle: (_, request) => request.write((work) => registerDevice(work, request, request.body.token)),
+    handle: (_, request) => request.write((work) => registerDevice(work, request, request.body)),
   }),
 
-  // A phone that has signed out has no other proof than the token, which is a secret of its own.
+  // A device that has signed out has no other proof than the token, which is a secret of its own.
   route('POST /devices/release', {
     access: anyone,
     audited: false,
-    handle: (_, { body, write }) => write((work) => releaseDevice(work, body.token)),
+    handle: (_, { body, write }) => write((work) => releaseDevice(work, keyOfDevice(body.token))),
   }),
 
   route('POST /unsubscribe/:token', {
@@ -31,7 +37,7 @@ export const deliveryRoutes = [
     access: staff,
     reach: everywhereOnly,
     handle: async (context) => ({
-      push: { isSetUp: context.push !== null, ...(await readChannel(context, 'push')) },
+      push: { isSetUp: Object.values(context.push).some(Boolean), ...(await readChannel(context, 'push')) },
       email: { isSetUp: context.mailer !== null, ...(await readChannel(context, 'email')) },
       queues: await readQueues(context),
     }),

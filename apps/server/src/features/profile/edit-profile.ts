@@ -54,7 +54,7 @@ export async function editProfile(
   const user = await (changes.schoolId === undefined ? lockUser : lockPerson)(work, member.viewer.id);
   await refuseWhatIsNotHers(work, user, changes);
   if (changes.schoolId && changes.schoolId !== user.schoolId) await eraseSuggestedSchool(work, user.id);
-  if (pushToken) await registerDevice(work, member, pushToken);
+  if (pushToken) await registerDevice(work, member, { token: pushToken });
   const { name = user.name } = changes;
   await editUser(work, user, {
     ...changes,

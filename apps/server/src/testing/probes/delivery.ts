@@ -6,6 +6,7 @@ import { memberPersonas, personas } from '../world';
 const device = () => ({ body: { token: 'ExponentPushToken[probe]' } });
 
 export const probes: Probes = {
+  'GET /web-push/key': { allowed: memberPersonas },
   'POST /me/devices': { allowed: memberPersonas, call: device },
   'POST /devices/release': { allowed: personas, call: device },
   'POST /unsubscribe/:token': {
