@@ -3,9 +3,10 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import FileX from 'lucide-react-native/icons/file-x';
 import Globe from 'lucide-react-native/icons/globe';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 import { useOffline } from '#/api/connection';
 import { describeFailure, hasCode } from '#/api/failure';
+import { openInBrowser } from '#/platform/open-in-browser';
 import { PageView } from '#/platform/page-view';
 import { PdfView } from '#/platform/pdf-view';
 import type { PdfSource } from '#/platform/saved-pdfs';
@@ -22,14 +23,12 @@ import { isEmbedded, type Material } from './material';
 
 const isWeb = process.env.EXPO_OS === 'web';
 
-async function openInBrowser(material: Material): Promise<void> {
+async function openMaterial(material: Material): Promise<void> {
   const { owner, id, url, fileKey } = material;
-  if (!fileKey) return Linking.openURL(url);
+  if (!fileKey) return openInBrowser(url);
   // A phone's browser does not share the app's sign-in, so it gets the web app's page, which can ask for one.
-  if (!isWeb) return Linking.openURL(`${serverAddress()}/${owner}/${id}`);
-  return Linking.openURL(
-    URL.createObjectURL(new Blob([await loadPdf(material)], { type: 'application/pdf' })),
-  );
+  if (!isWeb) return openInBrowser(`${serverAddress()}/${owner}/${id}`);
+  return openInBrowser(URL.createObjectURL(new Blob([await loadPdf(material)], { type: 'application/pdf' })));
 }
 
 function BrowserButton({
@@ -41,7 +40,7 @@ function BrowserButton({
       {...look}
       icon={ExternalLink}
       label="Open in browser"
-      onPress={() => openInBrowser(material)}
+      onPress={() => openMaterial(material)}
       needsNetwork
     />
   );
