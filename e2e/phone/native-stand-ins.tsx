@@ -40,6 +40,7 @@ jest.mock('@react-native-community/netinfo', () => ({
 jest.mock('burnt', () => ({ toast: jest.fn() }));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('@react-native-community/slider', () => 'Slider');
+jest.mock('react-native-blob-util', () => ({ ios: { excludeFromBackupKey: jest.fn(async () => {}) } }));
 jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 

@@ -1,5 +1,5 @@
 import { File } from 'expo-file-system';
-import { savedFilesFolder } from './saved-files';
+import { openPdfFolder } from './saved-files';
 
 /** A file's address on a phone, and its bytes on the web. */
 export type PdfSource = string | Uint8Array<ArrayBuffer>;
@@ -13,8 +13,7 @@ export interface SavedPdf {
 }
 
 export async function savedPdf(name: string): Promise<SavedPdf> {
-  const folder = savedFilesFolder();
-  if (!folder.exists) folder.create({ intermediates: true });
+  const folder = openPdfFolder();
   const file = new File(folder, `${name}.pdf`);
   return {
     exists: async () => file.exists,
