@@ -44,6 +44,10 @@ const unusedPermissions = [
   'WRITE_EXTERNAL_STORAGE',
 ];
 
+/** The App Store refuses a build whose libraries could ask for something and that gives no reason, used or not. */
+const neverAsked = (things: string): string =>
+  `This app does not use your ${things}. If you see this, you can say no, and everything will still work.`;
+
 const fonts = [
   { weight: 400, name: '400Regular' },
   { weight: 600, name: '600SemiBold' },
@@ -65,6 +69,7 @@ const config: ExpoConfig = {
     supportsTablet: true,
     associatedDomains: site ? [`applinks:${site}`] : undefined,
     config: { usesNonExemptEncryption: false },
+    infoPlist: { NSPhotoLibraryUsageDescription: neverAsked('photos') },
   },
   android: {
     package: appId,
@@ -96,7 +101,7 @@ const config: ExpoConfig = {
       {
         // Before iOS 17 even the system's dialog needs access.
         calendarPermission: 'This lets you add a session to your calendar.',
-        remindersPermission: false,
+        remindersPermission: neverAsked('reminders'),
       },
     ],
     '@config-plugins/react-native-blob-util',

@@ -66,13 +66,16 @@ test('Android asks only for the network and for notifications', () => {
   expect(manifest()).toContain('android:allowBackup="false"');
 });
 
-test('iOS asks only for the calendar and for notifications, and has no Sign in with Apple', () => {
-  expect(captures(iosFile('Info.plist'), /<key>NS(\w+)UsageDescription</g)).toEqual([
+test('iOS gives a reason for the calendar and for what its libraries link, and has no Sign in with Apple', () => {
+  expect(captures(iosFile('Info.plist'), /<key>NS(\w+)UsageDescription<\/key>\s*<string>\w/g)).toEqual([
     'Calendars',
     'CalendarsFullAccess',
     'LocalNetwork',
+    'PhotoLibrary',
+    'Reminders',
+    'RemindersFullAccess',
   ]);
-  // The development client adds that last one, with a build step that takes it out of a release.
+  // The development client adds the local network, with a build step that takes it out of a release.
   expect(read('ios/FinancialLiteracyProgram.xcodeproj/project.pbxproj')).toContain(
     'Strip Local Network Keys',
   );

@@ -1,4 +1,5 @@
-import { createEventInCalendarAsync } from 'expo-calendar/legacy';
+import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
+import { Platform } from 'react-native';
 
 export interface CalendarEntry {
   title: string;
@@ -9,13 +10,16 @@ export interface CalendarEntry {
   notes: string;
 }
 
-/** Opens the system's own "new event" form, which needs no permission. False where there is none to open. */
+/** Opens the system's own "new event" form. False where there is none to open. */
 export async function openCalendarForm(entry: CalendarEntry): Promise<boolean> {
   try {
+    // Before iOS 17 the form needs access to the whole calendar, and does not ask for it.
+    if (Platform.OS === 'ios' && Number.parseInt(Platform.Version, 10) < 17)
+      await requestCalendarPermissionsAsync();
     await createEventInCalendarAsync(entry);
     return true;
   } catch {
-    // Before iOS 17 the form wants access to the whole calendar, and an Android phone may have no calendar app.
+    // She may have said no, and an Android phone may have no calendar app.
     return false;
   }
 }

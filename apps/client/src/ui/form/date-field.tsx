@@ -2,7 +2,7 @@ import { formatDay, formatTime } from '@finlit/shared/time/format';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { deviceDay } from '#/platform/time-zone';
 import { type Binding, Field, type Labelled } from './field';
@@ -12,6 +12,8 @@ export interface DateFieldProps extends Labelled, Binding<string> {
   /** A date's value is YYYY-MM-DD, and a time's is HH:mm. */
   mode?: 'date' | 'time';
 }
+
+const isInline = Platform.OS === 'ios';
 
 // The picker works in UTC, so that the day and the time that she sees are never shifted by the phone's zone.
 const modes = {
@@ -34,17 +36,26 @@ const modes = {
 export function DateField({ label, hint, error, value, onChange, mode = 'date' }: DateFieldProps): ReactNode {
   const [isOpen, setOpen] = useState(false);
   const { icon, display, toDate, fromDate, inWords } = modes[mode];
-  const isInline = Platform.OS === 'ios';
 
   function toggle(): void {
     // iOS reports only changes, so the value that it opens on is taken at once.
     if (isInline && !value) onChange(fromDate(toDate()));
     setOpen(!isOpen);
   }
-  function pick(_: unknown, date: Date): void {
-    if (!isInline || mode === 'date') setOpen(false);
-    onChange(fromDate(date));
-  }
+
+  // Android's dialog opens again on the old value whenever it is given new handlers, so these two never change.
+  const newestOnChange = useRef(onChange);
+  useEffect(() => {
+    newestOnChange.current = onChange;
+  });
+  const close = useCallback(() => setOpen(false), []);
+  const pick = useCallback(
+    (_: unknown, date: Date) => {
+      if (!isInline || mode === 'date') setOpen(false);
+      newestOnChange.current(fromDate(date));
+    },
+    [mode, fromDate],
+  );
 
   return (
     <Field label={label} hint={hint} error={error}>
@@ -63,7 +74,7 @@ export function DateField({ label, hint, error, value, onChange, mode = 'date' }
           timeZoneName="UTC"
           value={toDate(value)}
           onValueChange={pick}
-          onDismiss={() => setOpen(false)}
+          onDismiss={close}
         />
       )}
     </Field>
