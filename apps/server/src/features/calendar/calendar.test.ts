@@ -59,6 +59,14 @@ test("a saved posting's deadline is an all-day entry in her feed alone", async (
   expect(await readFeed(await subscribe(bea))).toEqual([]);
 });
 
+test('a feed with nothing in it still has a component, and no entry', async () => {
+  const { ana } = await start();
+  const calendar = new ICAL.Component(ICAL.parse(await (await fetch(await subscribe(ana))).text()));
+  const components = calendar.getAllSubcomponents();
+  expect(components.map(({ name }) => name)).toEqual(['vtimezone']);
+  expect(new ICAL.Timezone(components[0]).utcOffset(ICAL.Time.fromDateString('2027-07-01'))).toBe(0);
+});
+
 test('awkward text comes through whole, in lines of at most 75 bytes', async () => {
   const { ana, addSession } = await start();
   const title = `Núñez; stocks, bonds \\ more ${'💸é'.repeat(40)}`;

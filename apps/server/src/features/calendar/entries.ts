@@ -47,7 +47,21 @@ export function deadlineEntry({ config, clock }: Context, posting: Deadline): IC
   };
 }
 
+/** RFC 5545 wants at least one component. A time zone is the one that no calendar app draws. */
+const utcZone = [
+  'BEGIN:VTIMEZONE',
+  'TZID:Etc/UTC',
+  'BEGIN:STANDARD',
+  'DTSTART:19700101T000000',
+  'TZOFFSETFROM:+0000',
+  'TZOFFSETTO:+0000',
+  'END:STANDARD',
+  'END:VTIMEZONE',
+].join('\r\n');
+
 export function writeCalendar(data: ICalCalendarData): string {
+  const calendar = ical({ ...data, prodId: { company: 'finlit', product: 'schedule' } });
+  const text = calendar.toString();
   // The library leaves the last line unended.
-  return `${ical({ ...data, prodId: { company: 'finlit', product: 'schedule' } }).toString()}\r\n`;
+  return `${calendar.length() > 0 ? text : text.replace(/END:VCALENDAR$/, `${utcZone}\r\n$&`)}\r\n`;
 }
