@@ -44,6 +44,7 @@ async function addServiceWorker(): Promise<void> {
   await build({
     entryPoints: ['apps/client/service-worker/main.ts'],
     outfile: join(output, 'service-worker.js'),
+    bundle: true,
     format: 'iife',
     minify: true,
     define: {

@@ -21,6 +21,7 @@ const icons: Icon[] = [
   { file: 'assets/adaptive-icon.png', size: 1024, share: 0.4375, transparent: true },
   { file: 'assets/splash-icon.png', size: 1024, share: 0.6875, transparent: true },
   { file: 'assets/notification-icon.png', size: 96, share: 0.9, transparent: true, white: true },
+  { file: 'public/notification-badge.png', size: 96, share: 0.9, transparent: true, white: true },
   { file: 'public/icon-192.png', size: 192, share: 2 / 3 },
   { file: 'public/icon-512.png', size: 512, share: 0.625 },
   { file: 'public/icon-maskable.png', size: 512, share: 0.5625 },

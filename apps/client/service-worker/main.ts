@@ -1,6 +1,6 @@
 // Keeps the app's own files, so that it opens at once and with no network. It never touches the API:
 // people's data is saved by the app, which wipes it at sign-out.
-export {};
+import { openTapped, showPush } from './push';
 
 declare const self: ServiceWorkerGlobalScope;
 /** Filled in by the build. `release` also appears in that build's index.html. */
@@ -65,6 +65,8 @@ self.addEventListener('activate', (event) => event.waitUntil(activate()));
 self.addEventListener('message', (event) => {
   if (event.data === 'keep-pdf-reader') event.waitUntil(keepPdfReader().catch(() => {}));
 });
+self.addEventListener('push', (event) => event.waitUntil(showPush(event)));
+self.addEventListener('notificationclick', (event) => event.waitUntil(openTapped(event)));
 self.addEventListener('fetch', (event) => {
   const { request } = event;
   const { origin, pathname } = new URL(request.url);

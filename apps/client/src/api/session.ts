@@ -132,6 +132,6 @@ export function finishSigningOut(): Promise<void> {
 /** Wipes the device at once, with or without a connection. */
 export async function endSession({ byChoice }: { byChoice: boolean }): Promise<void> {
   await switchTo(createSession(false, byChoice), 'leaving');
-  push.dismissAll().catch(() => {});
+  push.forget().catch(() => {});
   finishSigningOut().catch(() => {});
 }

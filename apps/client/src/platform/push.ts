@@ -1,23 +1,29 @@
+import type { DeviceInput } from '@finlit/shared/delivery/inputs';
 import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
 
-/** `blocked` can be undone only in the phone's settings. */
-export type PushPermission = 'granted' | 'unasked' | 'blocked' | 'unsupported';
+/** `blocked` can be undone only in the phone's or the browser's settings. */
+export type PushPermission = 'granted' | 'unasked' | 'blocked' | 'needs-home-screen' | 'unsupported';
 
 export interface Push {
+  device: 'phone' | 'browser';
   permission(): Promise<PushPermission>;
-  askPermission(): Promise<void>;
-  openSettings(): Promise<void>;
-  /** Needs permission, a connection and a build with an Expo project id. */
-  token(): Promise<string>;
+  askPermission(userId: string): Promise<void>;
+  /** Null in a browser, whose settings no page may open. */
+  openSettings: (() => Promise<void>) | null;
+  /** Needs permission and a connection. A phone also needs a build with an Expo project id. */
+  address(readServerKey: () => Promise<string | null>): Promise<DeviceInput>;
   /** Also reports the tap that started the app. Gives the function that stops listening. */
   listen(listeners: {
     onTap(data: Record<string, unknown>): void;
+    /** A tap opened a new page, which is already at its item. */
+    onOpened(notificationId: string): void;
     onArrival(): void;
-    onNewToken(): void;
+    /** The address, or whether there can be one, has changed. */
+    onChange(): void;
   }): () => void;
-  /** Takes what has arrived off the lock screen. */
-  dismissAll(): Promise<void>;
+  /** Takes what has arrived off the screen, and ends a browser's subscription. It needs no connection. */
+  forget(): Promise<void>;
 }
 
 /** Android shows no prompt until a channel exists. The server names this one in each message. */
@@ -32,6 +38,7 @@ async function createChannel(): Promise<void> {
 let deviceToken: Notifications.DevicePushToken | undefined;
 
 export const push: Push = {
+  device: 'phone',
   async permission() {
     const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
     if (granted) return 'granted';
@@ -42,12 +49,12 @@ export const push: Push = {
     await Notifications.requestPermissionsAsync();
   },
   openSettings: () => Linking.openSettings(),
-  async token() {
+  async address() {
     await createChannel();
     // Asking for the device's token again would fire the listener below, and so on without end.
-    return (await Notifications.getExpoPushTokenAsync({ devicePushToken: deviceToken })).data;
+    return { token: (await Notifications.getExpoPushTokenAsync({ devicePushToken: deviceToken })).data };
   },
-  listen({ onTap, onArrival, onNewToken }) {
+  listen({ onTap, onArrival, onChange }) {
     function open(response: Notifications.NotificationResponse | null): void {
       if (!response) return;
       Notifications.clearLastNotificationResponse();
@@ -59,7 +66,7 @@ export const push: Push = {
       Notifications.addPushTokenListener((token) => {
         const isNew = deviceToken?.data !== token.data;
         deviceToken = token;
-        if (isNew) onNewToken();
+        if (isNew) onChange();
       }),
     ];
     open(Notifications.getLastNotificationResponse());
@@ -67,5 +74,5 @@ export const push: Push = {
       for (const subscription of subscriptions) subscription.remove();
     };
   },
-  dismissAll: () => Notifications.dismissAllNotificationsAsync(),
+  forget: () => Notifications.dismissAllNotificationsAsync(),
 };

@@ -1,5 +1,4 @@
-/** Files kept for the signed-in person go in this cache, and nowhere else. */
-export const savedFilesCache = 'saved-files';
+import { savedFilesCache } from '@finlit/shared/browser/service-worker';
 
 export async function wipeSavedFiles(): Promise<void> {
   // Browsers offer caches only to secure pages.

@@ -1,4 +1,4 @@
-import { savedFilesCache } from './saved-files.web';
+import { savedFilesCache } from '@finlit/shared/browser/service-worker';
 import type { SavedPdf } from './saved-pdfs';
 
 /** A saved PDF is no use offline without pdf.js, which the service worker keeps only when asked. */

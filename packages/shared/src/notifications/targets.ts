@@ -25,3 +25,9 @@ export const targetTypes = Object.keys(targetPaths) as TargetType[];
 export function targetPath(targetType: TargetType, targetId: string): string {
   return targetPaths[targetType](encodeURIComponent(targetId));
 }
+
+/** The screen that a tap on a push opens. A newer server may name a kind of item that this build lacks. */
+export function pathOfPush({ targetType, targetId }: Record<string, unknown>): string {
+  const known = targetTypes.find((type) => type === targetType);
+  return known ? targetPath(known, String(targetId)) : '/notifications';
+}

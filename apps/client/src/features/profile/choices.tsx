@@ -77,7 +77,7 @@ export function NotificationChoices(): ReactNode {
       {useMe().role === 'student' && (
         <Choice name="notifyEnrollment" label="Enrollment updates" hint="When your status changes." />
       )}
-      <Choice name="notifyByEmail" label="Email me" hint="When we can't send them to your phone." />
+      <Choice name="notifyByEmail" label="Email me" hint="Unless you get them in the phone app." />
     </Section>
   );
 }

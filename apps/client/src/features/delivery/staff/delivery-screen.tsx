@@ -113,7 +113,7 @@ export function DeliveryScreen(): ReactNode {
             <Channel
               title="Push"
               health={push}
-              without="Phones get no alerts. Whoever runs your server can turn on Expo Push."
+              without="Nobody gets alerts. Whoever runs your server can turn on Web Push for browsers, and Expo Push for the phone apps."
             />
             <Channel
               title="Email"
