@@ -16,7 +16,14 @@ export interface Config {
   databaseUrl: string | null;
   /** How long to wait for a MySQL connection, and for each answer, in milliseconds. */
   databaseTimeout: number;
-  smtp: { url: string; from: string } | null;
+  smtp: {
+    url: string;
+    from: string;
+    requiresTls: boolean;
+    /** This server's share of what the provider allows: connections at once, and messages a second. */
+    connections: number;
+    perSecond: number | null;
+  } | null;
   clerk: {
     publishableKey: string;
     secretKey: string;
@@ -74,6 +81,8 @@ const settings = Joi.object({
     .custom(parsable)
     .messages({ 'any.invalid': unparsable, '*': 'SMTP_URL must start with smtp:// or smtps://' }),
   SMTP_FROM: setting,
+  SMTP_CONNECTIONS: Joi.number().integer().min(1).max(100).empty('').default(10),
+  SMTP_RATE: Joi.number().min(0.01).empty(''),
   CLERK_PUBLISHABLE_KEY: setting,
   CLERK_SECRET_KEY: setting,
   CLERK_WEBHOOK_SIGNING_SECRET: setting,
@@ -107,6 +116,13 @@ export function isLoopback(host: string): boolean {
   return ['127.0.0.1', 'localhost', '::1', '[::1]'].includes(host);
 }
 
+/** As for MySQL, TLS is on except on this computer. `?requireTLS=true` or `=false` in the address decides otherwise. */
+function requiresTls(smtpUrl: string): boolean {
+  const { hostname, searchParams } = new URL(smtpUrl);
+  const asked = searchParams.get('requireTLS');
+  return asked === null ? !isLoopback(hostname) : asked !== 'false';
+}
+
 export function readConfig(environment: Record<string, string | undefined>, installDir: string): Config {
   const { value: env, error } = settings.validate({ ...environment });
   if (error) throw new SetupError(`${error.message}.`);
@@ -131,7 +147,14 @@ export function readConfig(environment: Record<string, string | undefined>, inst
     databaseUrl: env.DATABASE_URL ?? null,
     databaseTimeout: env.DATABASE_TIMEOUT * second,
     smtp: env.SMTP_URL
-      ? { url: env.SMTP_URL, from: env.SMTP_FROM ?? `no-reply@${publicUrl.hostname}` }
+      ? {
+          url: env.SMTP_URL,
+          from: env.SMTP_FROM ?? `no-reply@${publicUrl.hostname}`,
+          requiresTls: requiresTls(env.SMTP_URL),
+          // Messages that only wait for their turn at the rate would stand in front of a code.
+          connections: Math.min(env.SMTP_CONNECTIONS, Math.ceil(env.SMTP_RATE ?? env.SMTP_CONNECTIONS)),
+          perSecond: env.SMTP_RATE ?? null,
+        }
       : null,
     clerk: env.CLERK_SECRET_KEY
       ? {

@@ -6,6 +6,8 @@ import { createFredSource } from './adapters/fred';
 import { createWebPush } from './adapters/web-push';
 import type { Config } from './config';
 import { openDatabase } from './db/open';
+import { features } from './features/list';
+import { createMailSender } from './features/mail/public';
 import { createClerkIdentity } from './flows/clerk-identity';
 import type { Context } from './ports/context';
 import type { WebPushTransport } from './ports/push';
@@ -21,7 +23,7 @@ export async function createContext(
   const directory =
     config.clerk && (await import('./adapters/clerk')).createClerkDirectory(config, config.clerk, clock);
   const db = overrides.db ?? (await openDatabase(config));
-  return {
+  const context: Context = {
     config,
     db,
     clock,
@@ -36,9 +38,14 @@ export async function createContext(
       browsers: webPushTransport && createWebPush({ db, clock, config }, webPushTransport),
     },
     files: createFileStore(config),
-    mailer: config.smtp && (await import('./adapters/smtp')).createSmtpMailer(config.smtp),
+    mailer: config.smtp && (await import('./adapters/smtp')).createSmtpMailer(config.smtp, config.publicUrl),
+    mailSender: createMailSender(
+      () => context,
+      features.flatMap(({ letters }) => letters ?? []),
+    ),
     series: config.fred && createFredSource(config.fred),
     demo: null,
     ...overrides,
   };
+  return context;
 }

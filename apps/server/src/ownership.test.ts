@@ -20,6 +20,7 @@ const tablesOf = {
   'features/impact': 'pastStudentTotals pastVolunteerTotals',
   'features/imports': 'imports importLocks invitations',
   'features/learning': 'modules lessons lessonQuestions lessonAnswers lessonProgress',
+  'features/mail': 'emails mailFaults',
   'features/markets': 'seriesCache',
   'features/notifications': 'notifications',
   'features/organization': 'organization',

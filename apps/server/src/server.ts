@@ -11,7 +11,7 @@ import type { Context } from './ports/context';
 
 export interface Server {
   port: number;
-  /** Not yet started, so that tests can drain it step by step. */
+  /** With the sending of mail. Not yet started, so that tests can drain it step by step. */
   jobs: JobRunner;
   /** Finishes requests and jobs under way, then closes the database. */
   stop(): Promise<void>;
@@ -39,7 +39,7 @@ async function close(app: FastifyInstance): Promise<void> {
 }
 
 export async function startServer(context: Context): Promise<Server> {
-  const { config, db } = context;
+  const { config, db, mailSender } = context;
   const parts = [...features, ...flows];
   await runUpgrades(
     context,
@@ -60,9 +60,17 @@ export async function startServer(context: Context): Promise<Server> {
   config.publicUrl = config.publicUrl.replace(/:0$/, `:${port}`);
   return {
     port,
-    jobs,
+    jobs: {
+      ...jobs,
+      start() {
+        jobs.start();
+        mailSender.start();
+      },
+      drain: () => jobs.drain().then(mailSender.drain),
+    },
     async stop() {
-      await Promise.all([close(app), jobs.stop()]);
+      // Mail stops last, as a request under way may yet make a code.
+      await Promise.all([close(app).then(mailSender.stop), jobs.stop()]);
       await db.destroy();
     },
   };

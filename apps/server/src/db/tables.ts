@@ -3,6 +3,7 @@ import type { AttendanceTables } from './tables/attendance';
 import type { CareerTables } from './tables/careers';
 import type { ImportTables } from './tables/imports';
 import type { LearningTables } from './tables/learning';
+import type { MailTables } from './tables/mail';
 import type { MarketTables } from './tables/markets';
 import type { NotificationTables } from './tables/notifications';
 import type { PeopleTables } from './tables/people';
@@ -22,6 +23,7 @@ export interface Tables
     ScheduleTables,
     ResourceTables,
     NotificationTables,
+    MailTables,
     LearningTables,
     CareerTables,
     MarketTables,

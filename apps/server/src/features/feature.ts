@@ -3,6 +3,7 @@ import type { Work } from '../db/transact';
 import type { Upgrade } from '../db/upgrade';
 import type { Route } from '../http/route';
 import type { Job } from '../jobs/job';
+import type { LetterWriter } from '../ports/letters';
 
 export interface Person {
   id: string;
@@ -14,6 +15,8 @@ export interface Person {
 export interface Feature {
   routes: Route[];
   jobs?: Job[];
+  /** Writes the emails that the feature queues. */
+  letters?: LetterWriter;
   /** They run before the server first answers, in the order of the features. */
   upgrades?: Upgrade[];
   /** Removes what the feature holds about a person, while her user row still exists and her programs are locked. */

@@ -12,6 +12,7 @@ import type { Feature } from './feature';
 import { impactFeature } from './impact/feature';
 import { importsFeature } from './imports/feature';
 import { learningFeature } from './learning/feature';
+import { mailFeature } from './mail/feature';
 import { marketsFeature } from './markets/feature';
 import { notificationsFeature } from './notifications/feature';
 import { organizationFeature } from './organization/feature';
@@ -41,6 +42,7 @@ export const features: Feature[] = [
   notificationsFeature,
   announcementsFeature,
   deliveryFeature,
+  mailFeature,
   resourcesFeature,
   learningFeature,
   careersFeature,

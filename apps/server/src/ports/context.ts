@@ -6,7 +6,7 @@ import type { Clock } from './clock';
 import type { Directory } from './directory';
 import type { FileStore } from './files';
 import type { Identity } from './identity';
-import type { Mailer } from './mailer';
+import type { Mailer, MailSender } from './mailer';
 import type { PushService } from './push';
 import type { SeriesSource } from './series';
 
@@ -24,7 +24,9 @@ export interface Context {
   /** Expo Push for the phone apps, and Web Push for browsers. */
   push: { phones: PushService | null; browsers: PushService | null };
   files: FileStore;
+  /** Only `mailSender` sends with it. */
   mailer: Mailer | null;
+  mailSender: MailSender;
   series: SeriesSource | null;
   /** Only the demo command sets this. No setting can. */
   demo: { code: string; accounts: { role: Role; name: string; email: string }[] } | null;

@@ -12,6 +12,7 @@ import { exportsContract } from '../exports/contract';
 import { impactContract } from '../impact/contract';
 import { importsContract } from '../imports/contract';
 import { learningContract } from '../learning/contract';
+import { mailContract } from '../mail/contract';
 import { marketsContract } from '../markets/contract';
 import { notificationsContract } from '../notifications/contract';
 import { organizationContract } from '../organization/contract';
@@ -41,6 +42,7 @@ export const contract = {
   ...notificationsContract,
   ...announcementsContract,
   ...deliveryContract,
+  ...mailContract,
   ...resourcesContract,
   ...learningContract,
   ...careersContract,

@@ -2,6 +2,7 @@ import { type Static, Type } from '@sinclair/typebox';
 import Joi from 'joi';
 import { Count, type Endpoints, Flag, Id, Instant, Nullable, Page, Text } from '../api/endpoint';
 import * as field from '../input/fields';
+import { MailTrouble } from '../mail/contract';
 import { deviceInput, releaseInput } from './inputs';
 
 /** Its counts are of the last 24 hours. */
@@ -12,6 +13,15 @@ export const ChannelHealth = Type.Object({
   lastFault: Nullable(Text),
 });
 export type ChannelHealth = Static<typeof ChannelHealth>;
+
+/** `failed` is those refused and those that expired. */
+export const MailHealth = Type.Object({
+  ...ChannelHealth.properties,
+  expired: Count,
+  waiting: Count,
+  trouble: Nullable(MailTrouble),
+});
+export type MailHealth = Static<typeof MailHealth>;
 
 export const QueueHealth = Type.Object({
   name: Text,
@@ -42,7 +52,7 @@ export const deliveryContract = {
   },
   'GET /delivery/health': {
     summary: 'Read the health of push, email and background work',
-    response: Type.Object({ push: ChannelHealth, email: ChannelHealth, queues: Type.Array(QueueHealth) }),
+    response: Type.Object({ push: ChannelHealth, email: MailHealth, queues: Type.Array(QueueHealth) }),
   },
   'GET /delivery/failed-jobs': {
     summary: 'List failed jobs',

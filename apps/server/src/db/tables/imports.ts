@@ -26,8 +26,7 @@ export interface ImportTables {
     importId: string;
     /** When staff chose to invite her. */
     requestedAt: number | null;
-    /** Set while her email waits to be sent. */
+    /** Set from then until her email is in the mail queue. */
     dueAt: number | null;
-    attempts: Generated<number>;
   };
 }

@@ -161,7 +161,7 @@ test('the link is mailed once and stored nowhere, and a paper form closes it', a
   const forms = sent.filter(({ text }) => text.includes('/consent/'));
   expect(forms.map(({ to }) => to)).toEqual(['rosa@example.org']);
   const [, token] = forms[0].text.match(/\/consent\/(\S+)/);
-  for (const table of ['consents', 'jobs'])
+  for (const table of ['consents', 'jobs', 'emails'])
     expect(JSON.stringify(await server.context.db.selectFrom(table).selectAll().execute())).not.toContain(
       token,
     );

@@ -1,6 +1,6 @@
 import { toInstant } from '@finlit/shared/time/units';
 import type { Feature } from '../feature';
-import { mailGuardian } from './jobs';
+import { guardianJobOfOldRelease, guardianLetters } from './guardian-email';
 import { upholdRefusals } from './refusals';
 import { selectRequirements } from './requirements';
 import { consentRoutes } from './routes';
@@ -9,7 +9,8 @@ import { refusalUpgrades } from './upgrades';
 export const consentFeature: Feature = {
   upgrades: refusalUpgrades,
   routes: consentRoutes,
-  jobs: [mailGuardian],
+  jobs: [guardianJobOfOldRelease],
+  letters: guardianLetters,
 
   async erasePerson(work, { id }) {
     const { tx } = work;

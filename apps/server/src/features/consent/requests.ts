@@ -15,10 +15,9 @@ import type { Bit } from '../../db/values';
 import { toBit } from '../../db/values';
 import type { Viewer } from '../../db/viewers';
 import { badFields, conflict, found } from '../../http/problem';
-import { enqueue } from '../../jobs/job';
 import { lockPrograms } from '../programs/public';
 import { type Consent, recordDecision } from './decisions';
-import { mailGuardian } from './jobs';
+import { queueGuardianEmail } from './guardian-email';
 import { appliesTo } from './own-consents';
 import { wasEverRefused } from './refusals';
 import { findRequirement, type Requirement, selectRequirements } from './requirements';
@@ -94,14 +93,13 @@ async function sendLink(
   addressedByStaff: Bit,
 ): Promise<void> {
   const { tx, now } = work;
-  const requestCount = consent.requestCount + 1;
   await tx
     .updateTable('consents')
     .set({
       status: 'requested',
       guardianEmail,
       addressedByStaff,
-      requestCount,
+      requestCount: consent.requestCount + 1,
       requestedAt: now,
       decidedAt: null,
       tokenHash: null,
@@ -109,7 +107,7 @@ async function sendLink(
     })
     .where('id', '=', consent.id)
     .execute();
-  await enqueue(work, mailGuardian, { consentId: consent.id, requestCount });
+  await queueGuardianEmail(work, consent);
 }
 
 const alreadySigned = 'A guardian has already signed.';

@@ -9,16 +9,15 @@ import { pushBatchSize } from '../../ports/push';
 import type { Outgoing } from '../notifications/public';
 import { markDispatched, readOutbox } from '../notifications/public';
 import { findReachableDevices } from './devices';
-import { emailJob } from './email';
+import { queueNoticeEmails } from './email';
 import type { Batch } from './letters';
 import { pushJobs } from './push';
 
-const emailBatchSize = 20;
 const noticesPerStep = 100;
 /** Reminders share this queue, so a long backlog is worked off over several runs. */
 const stepsPerRun = 50;
 
-type Parcel = { notice: Outgoing; token: string | null };
+type Parcel = { notice: Outgoing; token: string };
 
 async function queueBatches(work: Work, job: Job<Batch>, parcels: Parcel[], size: number): Promise<void> {
   for (const batch of inBatches(parcels, size)) {
@@ -32,7 +31,7 @@ async function queueBatches(work: Work, job: Job<Batch>, parcels: Parcel[], size
       createdAt: work.now,
     }));
     await work.tx.insertInto('deliveries').values(rows).execute();
-    // Queues run oldest first, so backdating lets a reminder pass an announcement's thousands of emails.
+    // Queues run oldest first, so backdating lets a reminder pass an announcement's thousands of pushes.
     const canWait = batch.every(({ notice }) => notice.targetType === 'announcement');
     await enqueue(work, job, { batchId }, { runAt: canWait ? work.now : work.now - day });
   }
@@ -61,9 +60,7 @@ async function dispatch(context: Context, work: Work, notices: Outgoing[]): Prom
   const pushes = notices.flatMap((notice) =>
     devices.filter(({ userId }) => userId === notice.userId).map((device) => ({ notice, ...device })),
   );
-  const emails = notices
-    .filter(({ userId }) => emailable.has(userId))
-    .map((notice) => ({ notice, token: null }));
+  const emails = notices.filter(({ userId }) => emailable.has(userId)).map(({ id }) => id);
   for (const [carrier, job] of pushJobs)
     await queueBatches(
       work,
@@ -71,7 +68,7 @@ async function dispatch(context: Context, work: Work, notices: Outgoing[]): Prom
       pushes.filter((push) => push.carrier === carrier),
       pushBatchSize,
     );
-  await queueBatches(work, emailJob, emails, emailBatchSize);
+  await queueNoticeEmails(work, emails);
 }
 
 /** Hands each new notification to the push queues and, for someone without the phone app, to the mail queue. */

@@ -55,6 +55,9 @@ test('a dead address is given up and a full mailbox is tried again, and neither 
     isSetUp: true,
     sent: 2,
     failed: 1,
+    expired: 0,
+    waiting: 0,
+    trouble: null,
     lastFault: 'The mail server refused an address (550)',
   });
 });

@@ -1,69 +1,91 @@
 import { apiPrefix } from '@finlit/shared/api/request';
-import { targetPath } from '@finlit/shared/notifications/targets';
-import { readOrganization } from '../../db/organization';
-import { transact } from '../../db/transact';
+import { type TargetType, targetPath } from '@finlit/shared/notifications/targets';
+import { forUpdate } from '../../db/dialect';
+import { isAmong } from '../../db/narrowing';
+import { transact, type Work } from '../../db/transact';
 import type { Job } from '../../jobs/job';
-import { describeFault } from '../../ports/faults';
-import { type Mail, type Mailer, MailRefusal } from '../../ports/mailer';
-import { tally } from './health';
-import { type Batch, dropUnsent, expiryOf, selectUnsent, wordingOf } from './letters';
-import { createUnsubscribeToken } from './unsubscribe';
+import type { Letter, LetterWriter } from '../../ports/letters';
+import { type NewEmail, queueEmails } from '../mail/public';
+import { type Batch, dropUnsent, expiryOf, isStillWanted, wordingOf } from './letters';
+import { createUnsubscribeTokens } from './unsubscribe';
 
-/** Null where it was sent. One address's trouble is given back, so that it holds up no other. */
-async function post(mailer: Mailer, mail: Mail): Promise<MailRefusal | null> {
-  try {
-    await mailer.send(mail);
-    return null;
-  } catch (error) {
-    if (error instanceof MailRefusal) return error;
-    throw error;
-  }
+function kindOf({
+  targetType,
+  expiresAt,
+}: {
+  targetType: TargetType;
+  expiresAt: number | null;
+}): NewEmail['kind'] {
+  if (targetType === 'concern' || targetType === 'person') return 'alert';
+  if (targetType === 'announcement' || targetType === 'survey') return 'announcement';
+  return expiresAt === null ? 'notice' : 'reminder';
 }
 
-/** Each email is ticked off as it goes, so a retry sends only the rest. */
-export const emailJob: Job<Batch> = {
+export async function queueNoticeEmails(work: Work, notificationIds: string[]): Promise<void> {
+  if (notificationIds.length === 0) return;
+  const notices = await work.tx
+    .selectFrom('notifications')
+    .select(['id', 'userId', 'targetType', 'targetId', 'expiresAt', 'sentAt'])
+    .where('id', 'in', notificationIds)
+    .orderBy('id')
+    .execute();
+  await queueEmails(
+    work,
+    notices.map((notice) => ({
+      kind: kindOf(notice),
+      userId: notice.userId,
+      aboutId: notice.id,
+      sourceId: notice.targetType === 'announcement' ? notice.targetId : undefined,
+      expiresAt: expiryOf(notice),
+    })),
+  );
+}
+
+export const noticeLetters: LetterWriter = {
+  kinds: ['alert', 'reminder', 'notice', 'announcement'],
+  async write(work, notificationIds, { publicUrl }) {
+    const notices = await work.tx
+      .selectFrom('notifications')
+      .innerJoin('users', 'users.id', 'notifications.userId')
+      .leftJoin('announcements', 'announcements.id', 'notifications.targetId')
+      .select(['notifications.id', 'userId', 'kind', 'notifications.title', 'notifications.body'])
+      .select(['targetType', 'targetId', 'users.email', 'announcements.body as wholeBody'])
+      .where(isAmong('notifications.id', notificationIds))
+      .where('notifyByEmail', '=', 1)
+      .where(isStillWanted)
+      .execute();
+    const letters = (await createUnsubscribeTokens(work, notices)).map((notice): [string, Letter] => {
+      const { title, body } = wordingOf(notice);
+      const letter = {
+        to: notice.email,
+        subject: title,
+        heading: title,
+        paragraphs: (notice.wholeBody ?? body).split(/\n\s*\n/),
+        action: { label: 'Open in the app', url: publicUrl + targetPath(notice.targetType, notice.targetId) },
+        unsubscribe: {
+          label: 'Stop these emails',
+          url: `${publicUrl}/unsubscribe/${notice.token}`,
+          oneClickUrl: `${publicUrl}${apiPrefix}/unsubscribe/${notice.token}`,
+        },
+      };
+      return [notice.id, letter];
+    });
+    return new Map(letters);
+  },
+};
+
+/** 1.0.0 queued notices' emails in batches of `deliveries`. Any that it left are moved to the mail queue. */
+export const emailJobOfOldRelease: Job<Batch> = {
   kind: 'delivery.email',
   queue: 'mail',
-  // Together these wait out a mail server that is down for nearly four hours.
-  attempts: 7,
-  async run(context, { batchId }) {
-    const { db, mailer, clock, config } = context;
-    const { name: sender } = await readOrganization(db);
-    const unsent = await selectUnsent(db, batchId)
-      .leftJoin('announcements', 'announcements.id', 'notifications.targetId')
-      .select(['users.email', 'announcements.body as wholeBody'])
-      .where('notifyByEmail', '=', 1)
-      .execute();
-
-    let deferred: MailRefusal | null = null;
-    for (const delivery of unsent) {
-      if (!mailer || expiryOf(delivery) <= clock.now()) continue;
-      const { title, body } = wordingOf(delivery);
-      const token = await transact(context, (work) => createUnsubscribeToken(work, delivery.userId));
-      const refusal = await post(mailer, {
-        to: delivery.email,
-        subject: title,
-        text: [
-          delivery.wholeBody ?? body,
-          config.publicUrl + targetPath(delivery.targetType, delivery.targetId),
-          `-- \n${sender}\nTo stop these emails: ${config.publicUrl}/unsubscribe/${token}`,
-        ].join('\n\n'),
-        headers: {
-          'List-Unsubscribe': `<${config.publicUrl}${apiPrefix}/unsubscribe/${token}>`,
-          'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
-          'Auto-Submitted': 'auto-generated',
-        },
-      });
-      if (refusal && !refusal.isFinal) {
-        deferred = refusal;
-        continue;
-      }
-      await transact(context, async (work) => {
-        await work.tx.deleteFrom('deliveries').where('id', '=', delivery.id).execute();
-        await tally(work, 'email', refusal ? 0 : 1, refusal ? [describeFault(refusal)] : []);
-      });
-    }
-    if (deferred) throw deferred;
-    await dropUnsent(db, batchId);
-  },
+  run: (context, { batchId }) =>
+    transact(context, async (work) => {
+      const batch = work.tx.selectFrom('deliveries').select('notificationId').where('batchId', '=', batchId);
+      const unsent = await forUpdate(work.tx, batch).execute();
+      await queueNoticeEmails(
+        work,
+        unsent.map(({ notificationId }) => notificationId),
+      );
+      await dropUnsent(work.tx, batchId);
+    }),
 };

@@ -60,9 +60,10 @@ test.each(names.flatMap((name) => faults.map((fault) => [name, fault])))(
     );
     onTestFinished(runner.stop);
     if (fault === 'slow') runner.start();
+    if (fault === 'slow') context.mailSender.start();
     async function progress() {
       clock.advance(fault === 'slow' ? 50 : 2 * second);
-      if (fault !== 'slow') await runner.drain();
+      if (fault !== 'slow') await runner.drain().then(context.mailSender.drain);
       return { ...done(), hasTried: hasTried() };
     }
     await expect.poll(progress, patiently).toEqual({ ...all, [troubled]: 0, hasTried: true });

@@ -1,14 +1,15 @@
 import { toInstant } from '@finlit/shared/time/units';
 import type { Feature } from '../feature';
 import { dispatchJob } from './dispatch';
-import { emailJob } from './email';
+import { emailJobOfOldRelease, noticeLetters } from './email';
 import { pushJobs, receiptsJob } from './push';
 import { deliveryRoutes } from './routes';
 import { makeWebPushKeys } from './web-push-keys';
 
 export const deliveryFeature: Feature = {
   routes: deliveryRoutes,
-  jobs: [dispatchJob, ...pushJobs.values(), receiptsJob, emailJob],
+  jobs: [dispatchJob, ...pushJobs.values(), receiptsJob, emailJobOfOldRelease],
+  letters: noticeLetters,
   upgrades: [makeWebPushKeys],
   async erasePerson({ tx }, { id }) {
     for (const table of ['devices', 'deliveries', 'unsubscribeLinks'] as const)

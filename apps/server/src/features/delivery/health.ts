@@ -20,7 +20,7 @@ const queueNames: Record<Queue, string> = {
   'push-apple': 'Pushes to Safari',
   'push-mozilla': 'Pushes to Firefox',
   'push-microsoft': 'Pushes to Edge',
-  mail: 'Sending emails',
+  mail: 'Lining up emails',
   bulk: 'Announcements and imports',
   identity: 'Updating Clerk',
   markets: 'Fetching market data',

@@ -1,4 +1,5 @@
 import { day } from '@finlit/shared/time/units';
+import { type SqlBool, sql } from 'kysely';
 import type { Database } from '../../db/tables';
 import type { NotificationsTable } from '../../db/tables/notifications';
 
@@ -25,7 +26,12 @@ export function wordingOf(notice: Pick<NotificationsTable, 'kind' | 'targetType'
   return { title: notice.title, body: notice.body };
 }
 
-/** What is left of a batch, less what she has read, switched off or been suspended from since it was queued. */
+/** On a notification and its reader: she has not read it, switched it off or been suspended since it was queued. */
+export const isStillWanted = sql<SqlBool>`(notifications.readAt is null and users.suspendedAt is null
+  and (notifications.kind <> 'reminder' or users.notifyReminders = 1)
+  and (notifications.kind <> 'enrollment' or users.notifyEnrollment = 1))`;
+
+/** What is left of a batch, and still wanted. */
 export function selectUnsent(db: Database, batchId: string) {
   return db
     .selectFrom('deliveries')
@@ -42,10 +48,7 @@ export function selectUnsent(db: Database, batchId: string) {
     .select(['targetType', 'targetId', 'notifications.expiresAt', 'notifications.sentAt'])
     .where('batchId', '=', batchId)
     .where('ticketId', 'is', null)
-    .where('readAt', 'is', null)
-    .where('suspendedAt', 'is', null)
-    .where((eb) => eb('kind', '!=', 'reminder').or('notifyReminders', '=', 1))
-    .where((eb) => eb('kind', '!=', 'enrollment').or('notifyEnrollment', '=', 1))
+    .where(isStillWanted)
     .orderBy('deliveries.id');
 }
 

@@ -1,2 +1,1 @@
 export { registerDevice } from './devices';
-export { tally } from './health';

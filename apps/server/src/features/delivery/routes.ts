@@ -3,6 +3,7 @@ import { everywhereOnly } from '../../belonging/reach';
 import { anyone, members, staff } from '../../http/access';
 import { route } from '../../http/route';
 import { retryJobs } from '../../jobs/job';
+import { readMailHealth } from '../mail/public';
 import { keyOfDevice, registerDevice, releaseDevice } from './devices';
 import { readChannel, readFailedJobs, readQueues } from './health';
 import { unsubscribe } from './unsubscribe';
@@ -38,7 +39,7 @@ export const deliveryRoutes = [
     reach: everywhereOnly,
     handle: async (context) => ({
       push: { isSetUp: Object.values(context.push).some(Boolean), ...(await readChannel(context, 'push')) },
-      email: { isSetUp: context.mailer !== null, ...(await readChannel(context, 'email')) },
+      email: await readMailHealth(context),
       queues: await readQueues(context),
     }),
   }),

@@ -4,13 +4,18 @@ import { Problem } from '../../http/problem';
 import { stopEmails } from '../people/public';
 
 /** Tokens are stored hashed, so each email gets its own. */
-export async function createUnsubscribeToken({ tx, now }: Work, userId: string): Promise<string> {
-  const token = newToken();
-  await tx
-    .insertInto('unsubscribeLinks')
-    .values({ tokenHash: hashToken(token), userId, createdAt: now })
-    .execute();
-  return token;
+export async function createUnsubscribeTokens<Email extends { userId: string }>(
+  { tx, now }: Work,
+  emails: Email[],
+): Promise<(Email & { token: string })[]> {
+  const withTokens = emails.map((email) => ({ ...email, token: newToken() }));
+  const rows = withTokens.map(({ userId, token }) => ({
+    tokenHash: hashToken(token),
+    userId,
+    createdAt: now,
+  }));
+  if (rows.length > 0) await tx.insertInto('unsubscribeLinks').values(rows).execute();
+  return withTokens;
 }
 
 export async function unsubscribe(work: Work, token: string): Promise<void> {

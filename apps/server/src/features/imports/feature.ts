@@ -1,11 +1,12 @@
 import { toInstant } from '@finlit/shared/time/units';
 import type { Feature } from '../feature';
-import { invitationJob } from './invitations';
+import { invitationJob, invitationLetters } from './invitations';
 import { importRoutes } from './routes';
 
 export const importsFeature: Feature = {
   routes: importRoutes,
   jobs: [invitationJob],
+  letters: invitationLetters,
   async erasePerson({ tx }, { id }) {
     await tx.deleteFrom('invitations').where('userId', '=', id).execute();
   },

@@ -1,20 +1,15 @@
-import { hour } from '@finlit/shared/time/units';
 import { sql } from 'kysely';
-import { upsert } from '../../db/dialect';
-import { readOrganization } from '../../db/organization';
+import { forUpdate, upsert } from '../../db/dialect';
+import { withRest } from '../../db/pace';
 import type { Database } from '../../db/tables';
 import { transact, type Work } from '../../db/transact';
 import { inBatches } from '../../db/values';
 import { enqueue, type Job } from '../../jobs/job';
-import type { Context } from '../../ports/context';
-import { describeFault } from '../../ports/faults';
-import { type Mail, MailRefusal } from '../../ports/mailer';
-import { tally } from '../delivery/public';
-import type { UserRow } from '../people/public';
+import type { Letter, LetterWriter } from '../../ports/letters';
+import { queueEmails } from '../mail/public';
 import { mailableNameOf, vouchedNameColumns } from '../people/public';
 
-const emailsPerRun = 20;
-const mostAttempts = 4;
+const invitationsPerStep = 200;
 
 /** An imported person has given no birth month until she first signs in. */
 function selectInvitable(db: Database) {
@@ -78,74 +73,60 @@ export async function requestInvitations(work: Work, importId: string): Promise<
   return Number(numUpdatedRows);
 }
 
-function toInvitation(
-  { email, ...person }: Pick<UserRow, 'email' | 'name' | 'acceptedName' | 'verifiedAt'>,
-  sender: string,
-  publicUrl: string,
-): Mail {
-  return {
-    to: email,
-    subject: `Your place at ${sender} is ready`,
-    text: [
-      `Hi ${mailableNameOf(person) ?? 'there'},`,
-      `${sender} has set up your account. Sign in with this email address, ${email}, to see your schedule, lessons and more:`,
-      `${publicUrl}/sign-in`,
-      "There's no password: we'll send you a code. If you weren't expecting this, you can ignore it, and we won't invite you again.",
-    ].join('\n\n'),
-    headers: { 'Auto-Submitted': 'auto-generated' },
-  };
-}
-
-async function invite(
-  context: Context,
-  { userId, attempts }: { userId: string; attempts: number },
-  sender: string,
-): Promise<void> {
-  const { db, mailer, config, print } = context;
-  const person = await selectInvitable(db)
-    .select([...vouchedNameColumns, 'email'])
-    .where('id', '=', userId)
-    .executeTakeFirst();
-  let refusal: MailRefusal | undefined;
-  if (person && !mailer) print(`Invitation for ${person.email} to sign in at ${config.publicUrl}/sign-in`);
-  if (person && mailer) {
-    await mailer.send(toInvitation(person, sender, config.publicUrl)).catch((error: unknown) => {
-      if (!(error instanceof MailRefusal)) throw error;
-      refusal = error;
-    });
-  }
-  await transact(context, async (work) => {
-    const triesAgain = refusal && !refusal.isFinal && attempts + 1 < mostAttempts;
-    await work.tx
-      .updateTable('invitations')
-      .set({ attempts: attempts + 1, dueAt: triesAgain ? work.now + hour : null })
-      .where('userId', '=', userId)
+export const invitationLetters: LetterWriter = {
+  kinds: ['invitation'],
+  async write({ tx }, userIds, { organizationName, publicUrl }) {
+    const people = await selectInvitable(tx)
+      .select([...vouchedNameColumns, 'id', 'email'])
+      .where('id', 'in', userIds)
       .execute();
-    if (person && mailer && !triesAgain)
-      await tally(work, 'email', refusal ? 0 : 1, refusal ? [describeFault(refusal)] : []);
-  });
+    const url = `${publicUrl}/sign-in`;
+    const letters = people.map((person): [string, Letter] => [
+      person.id,
+      {
+        to: person.email,
+        subject: `Your place at ${organizationName} is ready`,
+        heading: 'Your place is ready',
+        paragraphs: [
+          `Hi ${mailableNameOf(person) ?? 'there'},`,
+          `${organizationName} has set up your account. Sign in with this email address, ${person.email}, to see your schedule, lessons and more.`,
+        ],
+        action: { label: 'Sign in', url },
+        smallPrint: [
+          "There's no password: we'll send you a code. If you weren't expecting this, you can ignore it, and we won't invite you again.",
+        ],
+        printed: `Invitation for ${person.email} to sign in at ${url}`,
+      },
+    ]);
+    return new Map(letters);
+  },
+};
+
+/** False once none is left. */
+async function queueSome(work: Work, importId: string): Promise<boolean> {
+  const { tx } = work;
+  const asked = tx
+    .selectFrom('invitations')
+    .select('userId')
+    .where('importId', '=', importId)
+    .where('dueAt', 'is not', null)
+    .limit(invitationsPerStep);
+  const userIds = (await forUpdate(tx, asked).execute()).map(({ userId }) => userId);
+  if (userIds.length === 0) return false;
+  await tx.updateTable('invitations').set({ dueAt: null }).where('userId', 'in', userIds).execute();
+  await queueEmails(
+    work,
+    userIds.map((userId) => ({ kind: 'invitation', userId, aboutId: userId, sourceId: importId })),
+  );
+  return true;
 }
 
-/** Sends a few and then queues itself again, so that reminders never wait behind thousands of invitations. */
+/** Moves them to the mail queue in steps, as thousands at once would hold up every other change. */
 export const invitationJob: Job<{ importId: string }> = {
   kind: 'imports.invite',
   queue: 'mail',
   attempts: 7,
   async run(context, { importId }) {
-    const { db, clock } = context;
-    const { name: sender } = await readOrganization(db);
-    const waiting = db
-      .selectFrom('invitations')
-      .select(['userId', 'attempts', 'dueAt'])
-      .where('importId', '=', importId)
-      .where('dueAt', 'is not', null)
-      .orderBy('dueAt');
-    for (const invitation of await waiting.where('dueAt', '<=', clock.now()).limit(emailsPerRun).execute())
-      await invite(context, invitation, sender);
-    const next = await waiting.limit(1).executeTakeFirst();
-    if (next)
-      await transact(context, (work) =>
-        enqueue(work, invitationJob, { importId }, { runAt: Math.max(work.now, next.dueAt ?? 0) }),
-      );
+    while (await withRest(() => transact(context, (work) => queueSome(work, importId))));
   },
 };

@@ -1,6 +1,7 @@
 import { hour } from '@finlit/shared/time/units';
 import { expect, test } from 'vitest';
-import { type Mail, MailRefusal } from '../../ports/mailer';
+import type { Mail } from '../../ports/mailer';
+import { MailFault } from '../../ports/mailer';
 import { startImporting } from '../../testing/importing';
 
 const three = 'email,name\nana@example.org,Ana Núñez\nbea@example.org,Bea Kim\ncat@example.org,Cat Obi\n';
@@ -183,7 +184,7 @@ test('an address that the mail server defers holds up no other invitation, and i
   const sent: Mail[] = [];
   let isBusy = true;
   async function send(mail: Mail): Promise<void> {
-    if (isBusy && mail.to === 'ana@example.org') throw new MailRefusal('Try later', false);
+    if (isBusy && mail.to === 'ana@example.org') throw new MailFault('deferred', 'Try later');
     sent.push(mail);
   }
   const { server, staff, commit } = await startImporting('people', {

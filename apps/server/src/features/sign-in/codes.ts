@@ -1,5 +1,6 @@
 import { randomInt, scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
+import type { CodeMailing } from '@finlit/shared/mail/states';
 import { day, minute } from '@finlit/shared/time/units';
 import type { Selectable } from 'kysely';
 import { upsert } from '../../db/dialect';
@@ -10,7 +11,7 @@ import { transact, type Work } from '../../db/transact';
 import { badFields, type Problem, tooMany } from '../../http/problem';
 import type { WriteStep } from '../../http/route';
 import type { Context } from '../../ports/context';
-import { describeFault } from '../../ports/faults';
+import { mailCode } from '../mail/public';
 
 const codeLimits = {
   lifetime: 10 * minute,
@@ -87,7 +88,7 @@ export async function sendCode(context: Context, email: string): Promise<void> {
       expiresAt: work.now + codeLimits.lifetime,
     });
   });
-  deliverCode(context, email, code);
+  await deliverCode(context, email, code);
 }
 
 /** Uses up the code, and runs `task` in the same transaction. */
@@ -124,14 +125,6 @@ function spentCode(): Problem {
   return badFields({ code: 'That code no longer works. Ask for a new one.' });
 }
 
-/** Not queued, since a queue would have to store the code, and not awaited, so that slow mail holds up no request. */
-function deliverCode({ mailer, print, log }: Context, email: string, code: string): void {
-  if (!mailer) {
-    print(`Sign-in code for ${email}: ${code}`);
-    return;
-  }
-  const text = `Your code is ${code}\n\nIt works once, for 10 minutes. If you didn't ask for it, you can ignore this email.`;
-  mailer
-    .send({ to: email, subject: 'Your sign-in code', text })
-    .catch((error: unknown) => log.error({ fault: describeFault(error) }, 'code not mailed'));
+function deliverCode(context: Context, email: string, code: string): Promise<CodeMailing> {
+  return mailCode(context, { email, code, expiresAt: context.clock.now() + codeLimits.lifetime });
 }

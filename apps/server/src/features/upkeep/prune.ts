@@ -1,3 +1,4 @@
+import { emailStates } from '@finlit/shared/mail/states';
 import { day, hour } from '@finlit/shared/time/units';
 import { type RawBuilder, type SqlBool, sql } from 'kysely';
 import { letOthersIn } from '../../db/pace';
@@ -27,6 +28,14 @@ const retentions: Retention[] = [
   { table: 'notifications', key: 'id', since: 'dispatchedAt', keep: 365 * day },
   { table: 'retiredClerkIds', key: 'idHash', since: 'expiresAt', keep: 0 },
   { table: 'deliveries', key: 'id', since: 'createdAt', keep: 7 * day },
+  {
+    table: 'emails',
+    key: 'id',
+    since: 'settledAt',
+    keep: 60 * day,
+    // Naming the states lets the search use their index.
+    only: sql`state in (${sql.join(emailStates)})`,
+  },
   { table: 'deliveryTallies', key: 'hourAt', since: 'hourAt', keep: 30 * day },
   { table: 'unsubscribeLinks', key: 'tokenHash', since: 'createdAt', keep: 180 * day },
   { table: 'devices', key: 'token', since: 'registeredAt', keep: 180 * day },

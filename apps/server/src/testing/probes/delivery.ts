@@ -1,5 +1,5 @@
 import { transact } from '../../db/transact';
-import { createUnsubscribeToken } from '../../features/delivery/unsubscribe';
+import { createUnsubscribeTokens } from '../../features/delivery/unsubscribe';
 import type { Probes } from '../probe';
 import { memberPersonas, personas } from '../world';
 
@@ -11,9 +11,12 @@ export const probes: Probes = {
   'POST /devices/release': { allowed: personas, call: device },
   'POST /unsubscribe/:token': {
     allowed: personas,
-    call: async ({ server, student }) => ({
-      params: { token: await transact(server.context, (work) => createUnsubscribeToken(work, student.id)) },
-    }),
+    call: async ({ server, student }) => {
+      const [link] = await transact(server.context, (work) =>
+        createUnsubscribeTokens(work, [{ userId: student.id }]),
+      );
+      return { params: { token: link?.token ?? '' } };
+    },
   },
   'GET /delivery/health': { allowed: ['staff'] },
   'GET /delivery/failed-jobs': { allowed: ['staff'] },

@@ -10,8 +10,17 @@ declare module 'smtp-server' {
       disabledCommands: string[];
       disableReverseLookup: boolean;
       closeTimeout: number;
+      onAuth(
+        login: { password: string },
+        session: unknown,
+        done: (error?: Error, result?: object) => void,
+      ): void;
       onRcptTo(recipient: { address: string }, session: unknown, done: Done): void;
-      onData(stream: Readable, session: { envelope: { rcptTo: { address: string }[] } }, done: Done): void;
+      onData(
+        stream: Readable,
+        session: { envelope: { rcptTo: { address: string }[] }; hostNameAppearsAs: string },
+        done: Done,
+      ): void;
     });
     server: Server;
     on(event: 'error', listener: () => void): void;

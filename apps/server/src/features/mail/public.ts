@@ -1,0 +1,4 @@
+export { mailCode } from './codes';
+export { type NewEmail, queueEmails, replaceEmail } from './queue';
+export { createMailSender } from './sender';
+export { readMailHealth } from './states';

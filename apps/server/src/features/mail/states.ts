@@ -1,0 +1,113 @@
+import type { PageOf } from '@finlit/shared/api/types';
+import type { MailHealth } from '@finlit/shared/delivery/contract';
+import type { PageQuery } from '@finlit/shared/input/fields';
+import type { Email, EmailFilter, MailTrouble, UnsentEmails } from '@finlit/shared/mail/contract';
+import { type EmailState, isMissed, missedStates, repeatableKinds } from '@finlit/shared/mail/states';
+import { day, toInstant } from '@finlit/shared/time/units';
+import { isAmong } from '../../db/narrowing';
+import { matchesSearch } from '../../db/search';
+import type { Database } from '../../db/tables';
+import { readPage } from '../../http/paging';
+import type { Context } from '../../ports/context';
+
+/** Who was alerted to a concern would show a staff member that it is about her, so alerts are counted but never named. */
+function selectNamed(db: Database) {
+  return db.selectFrom('emails').innerJoin('users', 'users.id', 'emails.userId').where('kind', '!=', 'alert');
+}
+
+export function listEmails(db: Database, query: EmailFilter & PageQuery): Promise<PageOf<Email>> {
+  const { sourceId, missed, search } = query;
+  let emails = selectNamed(db)
+    .select(['emails.id', 'kind', 'users.id as userId', 'users.name', 'state', 'fault'])
+    .select(['settledAt', 'emails.createdAt']);
+  if (sourceId) emails = emails.where('sourceId', '=', sourceId);
+  if (missed || !sourceId) emails = emails.where('state', 'in', missedStates);
+  if (search) emails = emails.where(matchesSearch('users.searchText', search));
+  return readPage(
+    emails,
+    query,
+    { by: 'emails.id', id: 'emails.id', descending: true, isNarrow: true },
+    (row) => ({
+      ...row,
+      canSendAgain: isMissed(row.state) && repeatableKinds.some((kind) => kind === row.kind),
+      at: toInstant(row.settledAt ?? row.createdAt),
+    }),
+  );
+}
+
+/** Those of the last 24 hours that the mail server refused or never took, as far as they can be named. */
+export function selectLatelyMissed(db: Database, now: number) {
+  return selectNamed(db)
+    .where('state', 'in', ['refused', 'expired'])
+    .where('settledAt', '>', now - day);
+}
+
+export async function countUnsent(
+  db: Database,
+  sourceIds: string[],
+): Promise<(sourceId: string) => UnsentEmails> {
+  const rows = await db
+    .selectFrom('emails')
+    .select((eb) => ['sourceId', 'state', eb.fn.countAll<number>().as('count')])
+    .where(isAmong('sourceId', sourceIds))
+    .where('state', 'in', ['waiting', ...missedStates])
+    .groupBy(['sourceId', 'state'])
+    .execute();
+  return (sourceId) => {
+    const unsent = { waiting: 0, missed: 0 };
+    for (const row of rows)
+      if (row.sourceId === sourceId) unsent[isMissed(row.state) ? 'missed' : 'waiting'] += row.count;
+    return unsent;
+  };
+}
+
+/** For sources that have one email at a time. */
+export async function readStates(db: Database, sourceIds: string[]): Promise<Map<string | null, EmailState>> {
+  if (sourceIds.length === 0) return new Map();
+  const rows = await db
+    .selectFrom('emails')
+    .select(['sourceId', 'state'])
+    .where('sourceId', 'in', sourceIds)
+    .execute();
+  return new Map(rows.map(({ sourceId, state }) => [sourceId, state]));
+}
+
+export async function readMailTrouble({
+  db,
+  mailer,
+}: Pick<Context, 'db' | 'mailer'>): Promise<MailTrouble | null> {
+  const row = mailer && (await db.selectFrom('mailFaults').selectAll().executeTakeFirst());
+  return row ? { fault: row.fault, since: toInstant(row.since) } : null;
+}
+
+export async function readMailHealth(context: Context): Promise<MailHealth> {
+  const { db, clock, mailer } = context;
+  const lately = db.selectFrom('emails').where('settledAt', '>', clock.now() - day);
+  const ended = await lately
+    .select((eb) => ['state', eb.fn.countAll<number>().as('count')])
+    .where('state', 'in', ['sent', 'refused', 'expired'])
+    .groupBy('state')
+    .execute();
+  const countOf = (wanted: EmailState): number => ended.find(({ state }) => state === wanted)?.count ?? 0;
+  const { waiting } = await db
+    .selectFrom('emails')
+    .select((eb) => eb.fn.countAll<number>().as('waiting'))
+    .where('state', '=', 'waiting')
+    .executeTakeFirstOrThrow();
+  const refusal = await lately
+    .select('fault')
+    .where('state', '=', 'refused')
+    .orderBy('settledAt', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  const trouble = await readMailTrouble(context);
+  return {
+    isSetUp: mailer !== null,
+    sent: countOf('sent'),
+    failed: countOf('refused') + countOf('expired'),
+    expired: countOf('expired'),
+    waiting,
+    trouble,
+    lastFault: trouble?.fault ?? refusal?.fault ?? null,
+  };
+}
