@@ -1,6 +1,7 @@
 import Joi from 'joi';
 import * as field from '../input/fields';
 import { type Source, sourceFields } from '../resources/inputs';
+import { findMarkdownExcess } from './markdown';
 import { type LessonKind, lessonKinds, lessonLimits } from './names';
 
 export interface ModuleInput {
@@ -65,13 +66,24 @@ export interface LessonInput extends Source {
 
 export type LessonChanges = Partial<LessonInput> & { version?: number };
 
+function markdown(label: string): Joi.StringSchema {
+  return field
+    .paragraphs(label, lessonLimits.textLength)
+    .allow('')
+    .custom((text: string, helpers) => {
+      // Every rule runs, also on a text that is already too long.
+      const excess = text.length <= lessonLimits.textLength && findMarkdownExcess(text);
+      return excess ? helpers.message({ custom: '{#label} {#excess}' }, { excess }) : text;
+    });
+}
+
 const lessonFields = {
   moduleId: field.id('Module'),
   title: field.line('Title'),
   kind: field.choice('Format', lessonKinds),
   ...sourceFields,
-  body: field.paragraphs('Lesson text', lessonLimits.textLength).allow(''),
-  facilitatorNotes: field.paragraphs('Facilitator notes', lessonLimits.textLength).allow(''),
+  body: markdown('Lesson text'),
+  facilitatorNotes: markdown('Facilitator notes'),
   facilitatorOnly: field.flag('For facilitators only'),
   questions: Joi.array()
     .items(questionInput)

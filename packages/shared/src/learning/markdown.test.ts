@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { checkInput } from '../input/check';
+import { lessonChanges } from './inputs';
 import { parseMarkdown, toolMarker } from './markdown';
 
 function spansIn(value) {
@@ -119,4 +121,35 @@ test('no mix of markup yields a link that is not http(s)', () => {
     ),
     { seed: 7, numRuns: 500 },
   );
+});
+
+const table = (columns: number, rows: string): string =>
+  `${'|a'.repeat(columns)}|\n${'|-'.repeat(columns)}|\n${rows}`;
+const nestedList = (depth: number): string =>
+  Array.from({ length: depth }, (_, level) => `${'  '.repeat(level)}- a`).join('\n');
+
+test.each([
+  ['a table of 3,000 columns', table(3000, 'b\n'.repeat(3000)), 'at most 30 columns'],
+  ['a table whose short rows are filled out', table(30, 'b\n'.repeat(14_000)), 'at most 3,000 paragraphs'],
+  ['a list 171 deep', nestedList(171), 'at most 12 deep'],
+  ['quotes 13 deep', `${'> '.repeat(13)}a`, 'at most 12 deep'],
+  ['styles within styles', `${'*a _a '.repeat(20)}${'a_ a* '.repeat(20)}`, 'at most 12 deep'],
+  ['a paragraph of marks', '_*a'.repeat(9000), 'at most 1,000 marks'],
+  ['thousands of empty items', '-\n'.repeat(14_000), 'at most 3,000 paragraphs'],
+])('%s cannot be saved, and shows as text if it was', (_, body, limit) => {
+  expect(checkInput(lessonChanges, { body, facilitatorNotes: body })).toEqual({
+    ok: false,
+    fields: { body: expect.stringContaining(limit), facilitatorNotes: expect.stringContaining(limit) },
+  });
+  expect(parseMarkdown(body)).toEqual([{ kind: 'paragraph', spans: [{ text: body.trim() }] }]);
+});
+
+test.each([
+  ['table', table(30, `${'|b'.repeat(30)}|\n`.repeat(99))],
+  ['table', table(5, '| 360 | $1,199.10 | $5.97 | $1,193.13 | $0.00 |\n'.repeat(360))],
+  ['list', nestedList(12)],
+  ['list', '- My goal: ____________\n'.repeat(1000)],
+])('a large %s within the limits is kept (%#)', (kind, body) => {
+  expect(checkInput(lessonChanges, { body }).ok).toBe(true);
+  expect(parseMarkdown(body)).toMatchObject([{ kind }]);
 });

@@ -1,6 +1,7 @@
 import { decodeHTMLStrict } from 'entities/decode';
-import { Lexer, type MarkedToken, type Token, type Tokens } from 'marked';
+import type { MarkedToken, Token, Tokens } from 'marked';
 import { siteOf } from '../resources/links';
+import { lexWithinLimits, MarkdownExcess, refusePieces } from './markdown-limits';
 
 /** A run of text. Nothing in it is markup, so whatever draws it cannot be made to run or load anything. */
 export interface Span {
@@ -113,14 +114,43 @@ function toBlocks(tokens: Token[]): Block[] {
   });
 }
 
-// Each level is a nested view, and a phone runs out of stack long before the parser does.
-const nestedTooDeep = /^(?:[ \t]*(?:>|[-*+][ \t]|\d+[.)][ \t])){12}/m;
+const sum = (counts: number[]): number => counts.reduce((total, count) => total + count, 0);
 
-/** Raw HTML, scripts and links that are not http(s) come out as the text that was typed. */
-export function parseMarkdown(source: string): Block[] {
-  if (nestedTooDeep.test(source)) return [asText(source)];
+/** About how many views it takes to draw. What is empty takes one too. */
+function countPieces(blocks: Block[]): number {
+  const inLine = (spans: Span[]): number => spans.length || 1;
+  const inBlock = (block: Block): number => {
+    if (block.kind === 'list') return sum(block.items.map((item) => countPieces(item.blocks)));
+    if (block.kind === 'quote') return countPieces(block.blocks);
+    if (block.kind === 'table') return sum([block.header, ...block.rows].flat().map(inLine));
+    return 'spans' in block ? inLine(block.spans) : 1;
+  };
+  return sum(blocks.map(inBlock)) || 1;
+}
+
+function parseWithinLimits(source: string): Block[] {
+  const blocks = toBlocks(lexWithinLimits(source));
+  refusePieces(countPieces(blocks));
+  return blocks;
+}
+
+/** The limit that it passes, in words that follow the field's name. */
+export function findMarkdownExcess(source: string): string | undefined {
   try {
-    return toBlocks(Lexer.lex(source, { gfm: true }));
+    parseWithinLimits(source);
+  } catch (error) {
+    if (error instanceof MarkdownExcess) return error.message;
+  }
+  return undefined;
+}
+
+/**
+ * Raw HTML, scripts and links that are not http(s) come out as the text that was typed.
+ * So does the whole of a text that passes a limit, as one saved by an earlier release may.
+ */
+export function parseMarkdown(source: string): Block[] {
+  try {
+    return parseWithinLimits(source);
   } catch {
     return [asText(source)];
   }
