@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, open, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
-import { type FileStore, FileStoreFault } from '../ports/files';
+import { diskFault, type FileStore } from '../ports/files';
 
 function ifMissing<Value>(value: Value): (error: NodeJS.ErrnoException) => Value {
   return (error) => {
@@ -13,16 +13,16 @@ function ifMissing<Value>(value: Value): (error: NodeJS.ErrnoException) => Value
 export function createDiskFileStore(folder: string): FileStore {
   const pathOf = (key: string): string => join(folder, basename(key));
   return {
-    async put(key, bytes) {
+    async put(key, content) {
       // A file gets its name only once it is whole, so neither a crash nor a backup sees half of one.
       const draft = join(folder, `.${randomUUID()}`);
       try {
         await mkdir(folder, { recursive: true, mode: 0o700 });
-        await writeFile(draft, bytes, { flush: true });
+        await writeFile(draft, content instanceof Uint8Array ? content : content.stream(), { flush: true });
         await rename(draft, pathOf(key));
       } catch (cause) {
         await rm(draft, { force: true }).catch(() => {});
-        throw new FileStoreFault(`The disk answered ${(cause as NodeJS.ErrnoException).code}`, { cause });
+        diskFault(cause);
       }
     },
     get: (key) => open(pathOf(key)).then((file) => file.createReadStream(), ifMissing(null)),

@@ -8,7 +8,7 @@ export function createFileStore({ s3, dataDir }: Pick<Config, 's3' | 'dataDir'>)
   // The SDK is large, so only an installation that uses S3 loads it.
   const store = import('./s3-files').then(({ createS3FileStore }) => createS3FileStore(s3));
   return {
-    put: async (key, bytes) => (await store).put(key, bytes),
+    put: async (key, content) => (await store).put(key, content),
     get: async (key) => (await store).get(key),
     remove: async (key) => (await store).remove(key),
     list: async () => (await store).list(),

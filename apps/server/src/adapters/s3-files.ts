@@ -7,10 +7,11 @@ import {
   NoSuchKey,
   PutObjectCommand,
   S3Client,
+  type S3ServiceException,
 } from '@aws-sdk/client-s3';
 import { second } from '@finlit/shared/time/units';
 import type { Config } from '../config';
-import { type FileStore, FileStoreFault } from '../ports/files';
+import { type FileStore, FileStoreFault, type StreamedFile } from '../ports/files';
 
 /** Keeps our files apart from anything else in the bucket, such as backups. */
 const prefix = 'uploads/';
@@ -43,6 +44,8 @@ export function createS3FileStore(
     defaultsMode: 'standard',
     ...(endpoint ? { endpoint, forcePathStyle: true } : {}),
     maxAttempts: 2,
+    // Its warnings would go to the console, among the log's lines. Every fault is thrown anyway.
+    logger: { debug() {}, info() {}, warn() {}, error() {} },
     requestHandler: { connectionTimeout: patience, socketTimeout: patience },
     // Not every S3-compatible service takes the newer checksums. All of them check Content-MD5.
     requestChecksumCalculation: 'WHEN_REQUIRED',
@@ -51,10 +54,22 @@ export function createS3FileStore(
   // The socket's time-out alone would let a reply that trickles in go on for ever.
   const deadline = (): { abortSignal: AbortSignal } => ({ abortSignal: AbortSignal.timeout(6 * patience) });
 
-  async function put(key: string, Body: Uint8Array): Promise<void> {
-    const ContentMD5 = hash('md5', Body as Buffer, 'base64');
-    const command = new PutObjectCommand({ Bucket, Key: prefix + key, Body, ContentMD5 });
+  async function send(key: string, content: Uint8Array | StreamedFile): Promise<void> {
+    const body =
+      content instanceof Uint8Array
+        ? { Body: content, ContentMD5: hash('md5', content as Buffer, 'base64') }
+        : { Body: content.stream(), ContentMD5: content.md5, ContentLength: content.size };
+    const command = new PutObjectCommand({ Bucket, Key: prefix + key, ...body });
     if (!(await client.send(command, deadline())).ETag) throw notS3();
+  }
+
+  /** The SDK cannot rewind a stream, so it leaves a stream's second attempt to us. */
+  function put(key: string, content: Uint8Array | StreamedFile): Promise<void> {
+    return send(key, content).catch((error: S3ServiceException) => {
+      const isRefused = (error.$metadata?.httpStatusCode ?? 500) < 500;
+      if (content instanceof Uint8Array || isRefused) throw error;
+      return send(key, content);
+    });
   }
 
   async function get(key: string): Promise<Readable> {
@@ -85,7 +100,7 @@ export function createS3FileStore(
   }
 
   return {
-    put: (key, bytes) => put(key, bytes).catch(toFault),
+    put: (key, content) => put(key, content).catch(toFault),
     get: (key) => get(key).catch((error: unknown) => (error instanceof NoSuchKey ? null : toFault(error))),
     remove: (key) => remove(key).catch(toFault),
     list: () => list().catch(toFault),

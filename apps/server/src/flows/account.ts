@@ -104,6 +104,7 @@ export const accountFlows: Feature = {
 
     route('GET /me/data', {
       access: members,
+      costly: true,
       handle: async (context, { viewer }) => ({
         content: Buffer.from(JSON.stringify(await gatherData(context, viewer.id), null, 2)),
         fileName: 'my-data.json',

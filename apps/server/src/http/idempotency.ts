@@ -8,6 +8,7 @@ import { hashToken } from '../db/tokens';
 import type { Work } from '../db/transact';
 import { inBatches } from '../db/values';
 import { conflict } from './problem';
+import { Upload } from './upload';
 
 /** Stands in for an answer that may not be kept. The key stays, or a retry would run again. It is no JSON. */
 const erasedAnswer = 'erased';
@@ -22,8 +23,11 @@ function hashOfRequest(
   route: RouteKey,
 ): string | undefined {
   const key = headers['idempotency-key'];
+  const content = body instanceof Upload ? body.md5 : body;
   return key
-    ? hashToken(JSON.stringify([userId, key, route, url, Buffer.isBuffer(body) ? body.length : body]))
+    ? hashToken(
+        JSON.stringify([userId, key, route, url, Buffer.isBuffer(content) ? content.length : content]),
+      )
     : undefined;
 }
 

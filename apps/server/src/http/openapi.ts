@@ -1,7 +1,9 @@
+import { gzipSync } from 'node:zlib';
 import { contract } from '@finlit/shared/api/contract';
 import type { Endpoint } from '@finlit/shared/api/endpoint';
 import { Preview } from '@finlit/shared/api/preview';
 import { apiPrefix, splitRouteKey } from '@finlit/shared/api/request';
+import type { FastifyInstance } from 'fastify';
 import type { ObjectSchema } from 'joi';
 import { anyone } from './access';
 import type { Route } from './route';
@@ -61,7 +63,7 @@ function describeOperation({ key, access }: Route): object {
   };
 }
 
-export function describeApi(routes: Route[]): object {
+function describeApi(routes: Route[]): object {
   const paths: Record<string, object> = {};
   for (const route of routes) {
     const { method, template } = splitRouteKey(route.key);
@@ -75,4 +77,20 @@ export function describeApi(routes: Route[]): object {
     components: { schemas: { Preview }, securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
     paths,
   };
+}
+
+/** It is made and packed once, at the first request. */
+export function serveDescription(api: FastifyInstance, routes: Route[]): void {
+  let plain: Buffer | undefined;
+  let packed: Buffer | undefined;
+  api.get('/openapi.json', { compress: false }, (request, reply) =>
+    api.turns.costly(request.ip, () => {
+      plain ??= Buffer.from(JSON.stringify(describeApi(routes)));
+      reply.type('application/json; charset=utf-8').header('vary', 'accept-encoding');
+      if (!/\bgzip\b(?!;q=0(\.0*)?(,|$))/.test(request.headers['accept-encoding'] ?? '')) return plain;
+      packed ??= gzipSync(plain);
+      reply.header('content-encoding', 'gzip');
+      return packed;
+    }),
+  );
 }

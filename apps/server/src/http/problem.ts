@@ -1,6 +1,5 @@
 import { STATUS_CODES } from 'node:http';
 import type { ProblemDetails } from '@finlit/shared/api/types';
-import { limits } from '@finlit/shared/limits';
 import { isDuplicateKey, isOutage } from '../db/dialect';
 
 interface Extras extends Pick<ProblemDetails, 'code' | 'fields'> {
@@ -50,9 +49,11 @@ export function tooMany(detail: string, wait: number): Problem {
   return new Problem(429, detail, { code: 'rate-limited', retryAfterSeconds: Math.ceil(wait / 1000) });
 }
 
-const megabytes = (bytes: number): string => `${bytes / 1024 / 1024} MB`;
+export function unreadableRequest(status: number): Problem {
+  return new Problem(status, "We couldn't read that request. Check its address and its JSON.");
+}
 
-export function toProblem(error: unknown, isUpload = false): Problem {
+export function toProblem(error: unknown): Problem {
   if (error instanceof Problem) return error;
   if (isOutage(error))
     return new Problem(503, "We can't reach our records right now. Try again in a moment.", {
@@ -61,16 +62,7 @@ export function toProblem(error: unknown, isUpload = false): Problem {
   if (isDuplicateKey(error)) return conflict('That already exists.');
 
   const { statusCode = 500 } = error as { statusCode?: number };
-  if (statusCode === 413) {
-    return new Problem(
-      413,
-      isUpload
-        ? `A file can be at most ${megabytes(limits.uploadBytes)}.`
-        : `A request can be at most ${megabytes(limits.jsonBytes)}.`,
-    );
-  }
   if (statusCode === 415) return new Problem(415, 'Send the request as application/json.');
-  if (statusCode < 500)
-    return new Problem(statusCode, "We couldn't read that request. Check its address and its JSON.");
+  if (statusCode < 500) return unreadableRequest(statusCode);
   return new Problem(500, 'Something went wrong on our side. Please try again.');
 }

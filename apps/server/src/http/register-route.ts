@@ -3,24 +3,37 @@ import { contract } from '@finlit/shared/api/contract';
 import type { Endpoint } from '@finlit/shared/api/endpoint';
 import { splitRouteKey } from '@finlit/shared/api/request';
 import { limits } from '@finlit/shared/limits';
-import type { FastifyInstance, FastifyReply } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Viewer } from '../db/viewers';
 import type { Context } from '../ports/context';
-import { anyone, forbidden } from './access';
+import { forbidden } from './access';
+import { type Bodies, hasBody } from './body';
 import { readToken } from './credentials';
-import { readInput } from './input';
+import { readInput, readQuery } from './input';
+import { readJson } from './json';
 import { Ledger } from './ledger';
 import { previewAsOne, takePreviewFlag } from './preview';
-import type { Download, Route } from './route';
+import { type Download, messageTypes, type Route } from './route';
+import { senderOf, type Turns } from './turns';
+import { withUpload } from './upload';
 
 declare module 'fastify' {
   interface FastifyRequest {
     who: { viewer?: Viewer | null } | null;
   }
   interface FastifyContextConfig {
-    isUpload?: boolean;
+    /** It takes its turn once it knows who is calling. */
+    admitsItself?: boolean;
+  }
+  interface FastifyInstance {
+    turns: Turns;
+    bodies: Bodies;
   }
 }
+
+/** Checking this much input can take milliseconds, if it is all tiny fields. */
+const costlyInputBytes = 1024;
+const noBytes = Buffer.alloc(0);
 
 function sendDownload(reply: FastifyReply, mediaType: string, { content, fileName }: Download): FastifyReply {
   if (fileName) {
@@ -39,6 +52,10 @@ function sendUnlessUnchanged(reply: FastifyReply, answer: unknown): FastifyReply
   return reply.type('application/json; charset=utf-8').send(json);
 }
 
+function isLongPage(answer: unknown): boolean {
+  return ((answer as { items?: unknown[] } | null)?.items?.length ?? 0) > limits.defaultPageSize;
+}
+
 export function registerRoute(
   app: FastifyInstance,
   context: Context,
@@ -48,68 +65,95 @@ export function registerRoute(
   const endpoint: Endpoint = contract[route.key];
   const { method, template } = splitRouteKey(route.key);
   const status = endpoint.creates ? 201 : 200;
-  // A webhook or a form is taken unparsed too, but someone who is not signed in has no file to send.
-  const isUpload = endpoint.upload !== undefined && route.access !== anyone;
+  const takesFile = endpoint.upload !== undefined && !messageTypes.some((type) => type === endpoint.upload);
+  const { turns, bodies } = app;
+
+  function check(
+    request: FastifyRequest,
+    bytes: Buffer,
+  ): { isPreview: boolean; query: unknown; body: unknown } {
+    if (!takesFile) request.body = endpoint.upload ? bytes : readJson(bytes);
+    const { isPreview, rest } = takePreviewFlag(
+      request.query,
+      endpoint.previews === true && request.who?.viewer?.role === 'staff',
+    );
+    return {
+      isPreview,
+      query: readQuery(endpoint.query, rest),
+      body: endpoint.upload ? request.body : readInput(endpoint.body, request.body),
+    };
+  }
+
+  async function respond(request: FastifyRequest, reply: FastifyReply): Promise<FastifyReply> {
+    const viewer = request.who?.viewer ?? null;
+    const isToRead = method !== 'GET' && !takesFile && hasBody(request);
+    const bytes = isToRead ? await bodies.readWhole(request) : noBytes;
+    const { isPreview, query, body } =
+      request.url.length + bytes.length > costlyInputBytes
+        ? await turns.costly(senderOf(request), () => check(request, bytes))
+        : check(request, bytes);
+    const inputFor = ({ write, writeStep, writeEach, noteForAudit }: Ledger): object => ({
+      ...request.who,
+      params: request.params,
+      query,
+      body,
+      write,
+      writeStep,
+      writeEach,
+      isPreview,
+      noteForAudit,
+      http: { request, reply },
+    });
+    const ledger = new Ledger(context, route, request, viewer);
+    const input = inputFor(ledger);
+    await route.reach?.(context, input);
+    if (route.policy && !(await route.policy(context, input))) throw forbidden();
+    if (isPreview) {
+      const preview = await (route.previewer ?? previewAsOne)(context, viewer?.id, (trial) =>
+        route.handle(
+          { ...context, db: trial.db },
+          inputFor(new Ledger(context, route, request, viewer, trial)),
+        ),
+      );
+      return reply.type('application/json; charset=utf-8').send(JSON.stringify(preview));
+    }
+    const start = performance.now();
+    const handle = () => route.handle(context, input);
+    const answer = await (route.costly ? turns.costly(senderOf(request), handle) : handle());
+
+    if (endpoint.download) {
+      await ledger.auditDownload();
+      return sendDownload(reply, endpoint.download, answer as Download);
+    }
+    if (!endpoint.response) return reply.code(204).send();
+
+    reply.code(status);
+    if (method !== 'GET') return reply.send(answer);
+    const sent = sendUnlessUnchanged(reply, answer);
+    if (isLongPage(answer)) turns.charge(senderOf(request), performance.now() - start);
+    return sent;
+  }
 
   app.route({
     method,
     url: template,
-    bodyLimit: isUpload ? limits.uploadBytes : limits.jsonBytes,
-    config: { isUpload },
+    config: { admitsItself: true },
     schema: endpoint.response ? { response: { [status]: endpoint.response } } : {},
 
     async onRequest(request) {
       const token = readToken(request);
       const caller = token ? await context.identity.authenticate(token) : null;
+      await turns.admit(caller?.viewer?.id ?? request.ip);
       request.who = route.access(caller);
       if (method !== 'GET') limitWrites(caller?.viewer ?? null, request.ip);
     },
 
     async handler(request, reply) {
-      const viewer = request.who?.viewer ?? null;
-      const { isPreview, rest } = takePreviewFlag(
-        request.query,
-        endpoint.previews === true && viewer?.role === 'staff',
-      );
-      const query = readInput(endpoint.query, rest);
-      const body = endpoint.upload
-        ? (request.body ?? Buffer.alloc(0))
-        : readInput(endpoint.body, request.body);
-      const inputFor = ({ write, writeStep, writeEach, noteForAudit }: Ledger): object => ({
-        ...request.who,
-        params: request.params,
-        query,
-        body,
-        write,
-        writeStep,
-        writeEach,
-        isPreview,
-        noteForAudit,
-        http: { request, reply },
+      if (!takesFile) return respond(request, reply);
+      return withUpload(context.config, bodies.read(request, 'file'), (upload) => {
+        request.body = upload;
+        return respond(request, reply);
       });
-      const ledger = new Ledger(context, route, request, viewer);
-      const input = inputFor(ledger);
-      await route.reach?.(context, input);
-      if (route.policy && !(await route.policy(context, input))) throw forbidden();
-      if (isPreview) {
-        const preview = await (route.previewer ?? previewAsOne)(context, viewer?.id, (trial) =>
-          route.handle(
-            { ...context, db: trial.db },
-            inputFor(new Ledger(context, route, request, viewer, trial)),
-          ),
-        );
-        return reply.type('application/json; charset=utf-8').send(JSON.stringify(preview));
-      }
-      const answer = await route.handle(context, input);
-
-      if (endpoint.download) {
-        await ledger.auditDownload();
-        return sendDownload(reply, endpoint.download, answer as Download);
-      }
-      if (!endpoint.response) return reply.code(204).send();
-
-      reply.code(status);
-      return method === 'GET' ? sendUnlessUnchanged(reply, answer) : reply.send(answer);
     },
   });
 }

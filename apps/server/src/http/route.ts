@@ -7,6 +7,7 @@ import type { Work } from '../db/transact';
 import type { Context } from '../ports/context';
 import type { Access, StaffMember } from './access';
 import type { Previewer } from './preview';
+import type { Upload } from './upload';
 
 export interface Download {
   content: Buffer | string | Readable;
@@ -34,10 +35,19 @@ export type WriteEach = <Row extends { id: string; name: string }>(
   route?: RouteKey,
 ) => Promise<BulkResult>;
 
+/** What a webhook or a form sends is small, and is given as it came. Any other upload is a file, and waits on disk. */
+export const messageTypes = ['application/json', 'application/x-www-form-urlencoded'] as const;
+
+type Body<Key extends RouteKey> = Contract[Key] extends { upload: infer MediaType }
+  ? MediaType extends (typeof messageTypes)[number]
+    ? Buffer
+    : Upload
+  : BodyOf<Key>;
+
 export interface RouteRequest<Key extends RouteKey> {
   params: ParamsOf<Key>;
   query: QueryOf<Key>;
-  body: Contract[Key] extends { upload: string } ? Buffer : BodyOf<Key>;
+  body: Body<Key>;
   /**
    * Runs the request's change in one transaction, with its audit entry and idempotency key.
    * It begins with no read, so a lock taken first sees the newest rows.
@@ -65,6 +75,8 @@ interface RouteDefinition<Key extends RouteKey, Who> {
   policy?(context: Context, request: RouteRequest<Key> & Who): Promise<boolean> | boolean;
   /** Staff's changes are audited, and reads are not, unless this says otherwise. */
   audited?: boolean;
+  /** It takes the thread for milliseconds, and is open to people other than staff. Each sender's calls take turns. */
+  costly?: boolean;
   /** How its preview is made, if not in one transaction. */
   previewer?: Previewer;
   handle(context: Context, request: RouteRequest<Key> & Who): Promise<Answer<Key>>;
@@ -77,6 +89,7 @@ export interface Route {
   reach?(context: Context, request: object): Promise<void> | void;
   policy?(context: Context, request: object): Promise<boolean> | boolean;
   audited?: boolean;
+  costly?: boolean;
   previewer?: Previewer;
   handle(context: Context, request: object): Promise<unknown>;
 }

@@ -1,7 +1,15 @@
 import type { Readable } from 'node:stream';
 
+/** A file too large to hold in memory, which can be read more than once. */
+export interface StreamedFile {
+  size: number;
+  /** In base64. */
+  md5: string;
+  stream(): Readable;
+}
+
 export interface FileStore {
-  put(key: string, bytes: Uint8Array): Promise<void>;
+  put(key: string, content: Uint8Array | StreamedFile): Promise<void>;
   /** Null where there is no such file. */
   get(key: string): Promise<Readable | null>;
   /** Removing a file that is already gone is not a fault. */
@@ -12,3 +20,7 @@ export interface FileStore {
 
 /** The store is slow, away or refusing. The message is for the operator, and a request gets 503. */
 export class FileStoreFault extends Error {}
+
+export function diskFault(cause: unknown): never {
+  throw new FileStoreFault(`The disk answered ${(cause as NodeJS.ErrnoException).code}`, { cause });
+}

@@ -3,9 +3,13 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
+import type { Client } from './client';
+import { createClient } from './client';
 import { prepareDatabase } from './database';
 import { installDir } from './harness';
 import { type ServerProcess, startServerProcess } from './server-process';
+import { smallHeap } from './small-server';
+import { startTestServer } from './test-server';
 
 export type Settings = Record<string, string | undefined>;
 
@@ -37,4 +41,16 @@ export async function serveForTest(env: Settings): Promise<ServerProcess> {
   const server = await startServerProcess({ ...env, LOG_LEVEL: 'silent' });
   onTestFinished(() => server.stop('SIGKILL'));
   return server;
+}
+
+/** Such a server with the small heap, and a staff member of it. */
+export async function serveWithSmallHeap(): Promise<{
+  server: ServerProcess;
+  staff: Client;
+  dataDir: string;
+}> {
+  const { add, env, context } = await startTestServer({ now: Date.now() });
+  const { token } = await add.person('staff');
+  const server = await serveForTest({ ...env, ...smallHeap });
+  return { server, staff: createClient(server.url, token), dataDir: context.config.dataDir };
 }

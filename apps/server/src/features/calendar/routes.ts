@@ -32,6 +32,7 @@ export const calendarRoutes = [
 
   route(feedKey, {
     access: anyone,
+    costly: true,
     handle: async (context, { params }) => ({ content: await writeFeed(context, params.token) }),
   }),
 

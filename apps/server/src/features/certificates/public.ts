@@ -6,3 +6,4 @@ export {
 } from './changes';
 export { reviewOnceMarked } from './jobs';
 export { readSeatRecords, type SeatRecord, type Seats } from './news';
+export { type CertificateOrder, drawHere } from './thread';

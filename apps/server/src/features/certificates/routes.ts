@@ -11,6 +11,7 @@ import { toRecords } from '../attendance/public';
 import { vouchedNameOf } from '../people/public';
 import { toLink } from './links';
 import { acceptName, findCertificate, findPausedLinks, selectWithSharing, shareCertificate } from './service';
+import { drawOnThread } from './thread';
 
 async function isHers(db: Database, userId: string, id: string): Promise<boolean> {
   const enrollment = await db
@@ -56,19 +57,14 @@ export const certificateRoutes = [
   route('GET /certificates/:id', {
     access: members,
     reach: overRecord('registration'),
+    costly: true,
     policy: ({ db }, { viewer, params }) => viewer.role === 'staff' || isHers(db, viewer.id, params.id),
     async handle({ db, clock, config }, { params }) {
       const certificate = found(
         await findCertificate(db, params, { now: clock.now(), publicUrl: config.publicUrl }),
         'certificate',
       );
-      // The PDF library is large, and most servers go for days without needing it.
-      const { drawCertificate } = await import('./pdf');
-      const content = await drawCertificate(
-        certificate,
-        (await readOrganization(db)).name,
-        config.installDir,
-      );
+      const content = await drawOnThread(certificate, (await readOrganization(db)).name, config.installDir);
       return { content, fileName: 'certificate.pdf' };
     },
   }),

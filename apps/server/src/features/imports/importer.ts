@@ -10,7 +10,8 @@ import { GoneRow, quote, RowProblem } from './reading/values';
 
 export interface ImportTask {
   kind: ImportKind;
-  bytes: Uint8Array;
+  /** An open file, which threads share. */
+  file: { descriptor: number; size: number; md5: string };
   options: ImportOptions;
   now: number;
   actorId: string;

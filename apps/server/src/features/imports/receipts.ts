@@ -1,6 +1,5 @@
 // What is kept of an import: counts, and why rows were left out. Nothing that was in a cell, and nobody's name.
 
-import { hash } from 'node:crypto';
 import type { ImportReceipt, PastImport } from '@finlit/shared/imports/contract';
 import { groupBy } from '@finlit/shared/lists/group-by';
 import { toInstant } from '@finlit/shared/time/units';
@@ -21,11 +20,11 @@ export function hashKey(actorId: string, idempotencyKey: string): string {
 }
 
 /** The same key with another file, or other options, is a new import. */
-function hashAttempt({ actorId, idempotencyKey, kind, options, bytes }: ImportTask) {
+function hashAttempt({ actorId, idempotencyKey, kind, options, file }: ImportTask) {
   if (!idempotencyKey) return undefined;
   return {
     keyHash: hashKey(actorId, idempotencyKey),
-    requestHash: hashToken(JSON.stringify([idempotencyKey, kind, options, hash('sha256', bytes)])),
+    requestHash: hashToken(JSON.stringify([idempotencyKey, kind, options, file.md5])),
   };
 }
 

@@ -37,11 +37,12 @@ function importRoute(kind: ImportKind): Route {
     access: staff,
     reach: everywhereOnly,
     async handle({ config, clock }, { viewer, query, body, http }) {
-      refuseOtherFiles(body);
+      refuseOtherFiles(await body.read(0, 64));
+      const file = { descriptor: body.descriptor, size: body.size, md5: body.md5 };
       const idempotencyKey = http.request.headers['idempotency-key']?.toString();
       const report = await importOnThread(
         config,
-        { kind, bytes: body, options: query, now: clock.now(), actorId: viewer.id, idempotencyKey },
+        { kind, file, options: query, now: clock.now(), actorId: viewer.id, idempotencyKey },
         (share) => {
           if (query.commit) progressByStaff.set(viewer.id, share);
         },

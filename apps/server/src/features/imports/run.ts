@@ -1,3 +1,4 @@
+import { readSync } from 'node:fs';
 import type { ImportReport } from '@finlit/shared/imports/contract';
 import { type ImportKind, type Outcome, outcomes, rowsShown } from '@finlit/shared/imports/names';
 import { countOf } from '@finlit/shared/text/counts';
@@ -11,6 +12,12 @@ import { readTable, type Table } from './reading/table';
 import { RowProblem, refuseGone } from './reading/values';
 
 const importers = { schools: schoolsImporter, people: peopleImporter, postings: postingsImporter };
+
+function readWhole({ descriptor, size }: ImportTask['file']): Buffer {
+  const bytes = Buffer.alloc(size);
+  readSync(descriptor, bytes, { position: 0 });
+  return bytes;
+}
 
 function dropRepeats<Input extends object>(
   importer: Importer<ImportKind, Input>,
@@ -78,15 +85,11 @@ export async function runImport(
   task: ImportTask,
   advance: (share: number) => void,
 ): Promise<ImportReport> {
-  const { kind, bytes, options, now, actorId } = task;
+  const { kind, file, options, now, actorId } = task;
   const earlier = options.commit && (await findEarlierReport(db, task));
   if (earlier) return earlier;
   const importer = importers[kind] as unknown as Importer<ImportKind, object>;
-  const table = await readTable<ImportKind>(
-    kind,
-    Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length),
-    options.columns,
-  );
+  const table = await readTable<ImportKind>(kind, readWhole(file), options.columns);
   const lacks = table.looksLike
     ? [
         `This looks like a list of ${table.looksLike}, not ${kind}. Import it as ${table.looksLike}, or match its columns yourself.`,

@@ -183,7 +183,7 @@ test('a registration made while the import starts is withdrawn too', async () =>
   const entries = [{ row: 2, input: { name: ana.name, email: ana.email, school: 'Hale High' } }];
   const task = {
     kind: 'people',
-    bytes: Buffer.alloc(0),
+    file: { descriptor: 0, size: 0, md5: '' },
     options: { commit: true },
     now: clock.now(),
     actorId: staff.id,

@@ -1,9 +1,12 @@
 import { join } from 'node:path';
 import { Worker } from 'node:worker_threads';
 import type { ImportReport } from '@finlit/shared/imports/contract';
+import { minute } from '@finlit/shared/time/units';
+import pLimit from 'p-limit';
 import type { Config } from '../../config';
 import { Problem } from '../../http/problem';
 import type { ImportTask } from './importer';
+import { saveOnlyTheList, tooLarge } from './reading/lines';
 
 export interface Orders {
   task: ImportTask;
@@ -16,9 +19,12 @@ export type Message =
   | { refusal: Pick<Problem, 'status' | 'message' | 'extras'> };
 
 const mostHeapMegabytes = 1024;
+/** Many times what the largest list takes. Its first progress comes once the file is read, with nothing yet saved. */
+const longestReading = 5 * minute;
+/** Each takes a core, and for the largest file a few hundred megabytes. The rest wait, with their files on disk. */
+const takeTurn = pLimit(2);
 
-/** Reading a large file takes seconds, and SQLite blocks whichever thread calls it, so an import has one of its own. */
-export function importOnThread(
+function runThread(
   config: Config,
   task: ImportTask,
   onProgress: (share: number) => void,
@@ -29,8 +35,12 @@ export function importOnThread(
     execArgv: [],
     resourceLimits: { maxOldGenerationSizeMb: mostHeapMegabytes },
   });
+  let reading: NodeJS.Timeout | undefined;
   return new Promise<ImportReport>((resolve, reject) => {
+    const tooSlow = `This file takes more than ${longestReading / minute} minutes to read. ${saveOnlyTheList}`;
+    reading = setTimeout(() => reject(tooLarge(tooSlow)), longestReading);
     worker.on('message', (message: Message) => {
+      clearTimeout(reading);
       if ('progress' in message) onProgress(message.progress);
       else if ('report' in message) resolve(message.report);
       else reject(new Problem(message.refusal.status, message.refusal.message, message.refusal.extras));
@@ -38,10 +48,18 @@ export function importOnThread(
     worker.on('error', (error: NodeJS.ErrnoException) =>
       reject(
         error.code === 'ERR_WORKER_OUT_OF_MEMORY'
-          ? new Problem(413, 'This file is too large to open. Save only the list itself as CSV.')
+          ? tooLarge(
+              'This import needs more memory than the server has. Nothing was imported. Split the file, and import each part.',
+            )
           : error,
       ),
     );
     worker.on('exit', () => reject(new Error('The import thread ended without an answer')));
-  }).finally(() => worker.terminate());
+  }).finally(() => {
+    clearTimeout(reading);
+    return worker.terminate();
+  });
 }
+
+/** Reading a large file takes seconds, and SQLite blocks whichever thread calls it, so an import has one of its own. */
+export const importOnThread: typeof runThread = (...orders) => takeTurn(runThread, ...orders);

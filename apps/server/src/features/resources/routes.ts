@@ -52,8 +52,6 @@ export const resourceRoutes = [
   route('POST /uploads', {
     access: staff,
     reach: anyReach,
-    handle: async (context, { query, body, writeStep }) => ({
-      fileKey: await storeUpload(context, writeStep, body, query.fileName),
-    }),
+    handle: storeUpload,
   }),
 ];

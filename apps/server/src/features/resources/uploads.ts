@@ -5,29 +5,32 @@ import { forUpdate } from '../../db/dialect';
 import { newId } from '../../db/tokens';
 import { transact, type Work } from '../../db/transact';
 import { badFields, found } from '../../http/problem';
-import type { Download, WriteStep } from '../../http/route';
+import type { Download, RouteRequest } from '../../http/route';
+import type { Upload } from '../../http/upload';
 import { enqueue, type Job } from '../../jobs/job';
 import type { Context } from '../../ports/context';
 
 /** A PDF starts with its version and ends with a marker, which a renamed or cut-off file lacks. */
-function isPdf(bytes: Buffer): boolean {
-  return /^%PDF-\d\.\d/.test(bytes.toString('latin1', 0, 8)) && bytes.subarray(-4096).includes('%%EOF');
+async function isPdf(upload: Upload): Promise<boolean> {
+  const [start, end] = [await upload.read(0, 8), await upload.read(-4096, 4096)];
+  return /^%PDF-\d\.\d/.test(start.toString('latin1')) && end.includes('%%EOF');
 }
 
 export async function storeUpload(
-  { files }: Context,
-  writeStep: WriteStep,
-  bytes: Buffer,
-  fileName?: string,
-): Promise<string> {
-  if (!isPdf(bytes)) throw badFields({ fileKey: "That file isn't a complete PDF. Choose another." });
-  const id = newId();
+  { db, files }: Context,
+  { body, query, write }: RouteRequest<'POST /uploads'>,
+): Promise<{ fileKey: string }> {
+  if (!(await isPdf(body))) throw badFields({ fileKey: "That file isn't a complete PDF. Choose another." });
   // The row comes first, so that a crash cannot leave a file that the sweep knows nothing of.
-  await writeStep(({ tx, now }) =>
-    tx.insertInto('uploads').values({ id, fileName, createdAt: now }).execute(),
-  );
-  await files.put(id, bytes);
-  return id;
+  const { fileKey } = await write(async ({ tx, now }) => {
+    const id = newId();
+    await tx.insertInto('uploads').values({ id, fileName: query.fileName, createdAt: now }).execute();
+    return { fileKey: id };
+  });
+  // A retry saves its bytes again, as the first attempt may have got no further than the row.
+  const row = await db.selectFrom('uploads').select('id').where('id', '=', fileKey).executeTakeFirst();
+  if (row) await files.put(fileKey, body);
+  return { fileKey };
 }
 
 /** What the upload whose key is in this column was called on the device that it came from. */

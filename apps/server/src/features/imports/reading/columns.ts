@@ -118,11 +118,20 @@ export function toWord(text: string): string {
     .replace(/[^\p{L}\d]/gu, '');
 }
 
+/** A header is tried against every field of every kind, so its titles are worked on once. */
+const wordsByTitles = new WeakMap<string[], string[]>();
+
+function wordsOf(titles: string[]): string[] {
+  const words = wordsByTitles.get(titles) ?? titles.map(toWord);
+  wordsByTitles.set(titles, words);
+  return words;
+}
+
 /** Every column that could be the field, counted from 1, with the likeliest first. */
 export function candidatesFor({ names }: Field, titles: string[]): number[] {
-  const words = titles.map(toWord);
-  return names
-    .map(toWord)
+  const words = wordsOf(titles);
+  return wordsOf(names)
+    .filter((name) => words.includes(name))
     .flatMap((name) => words.flatMap((word, index) => (word === name ? index + 1 : [])));
 }
 

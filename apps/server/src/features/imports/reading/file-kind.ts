@@ -22,7 +22,7 @@ export function isWorkbook(bytes: Buffer): boolean {
 /** Goes by the first bytes, so that the answer is quick however large the file. */
 export function refuseOtherFiles(bytes: Buffer): void {
   if (bytes.length === 0) throw unreadable('This file is empty.');
-  const start = bytes.toString('latin1', 0, 64);
+  const start = bytes.toString('latin1');
   const other = otherFiles.find(([pattern]) => pattern.test(start));
   if (other) throw unreadable(`This file is ${other[1]}. ${saveAsTable}`);
 }

@@ -1,11 +1,12 @@
 import type { ImportReport } from '@finlit/shared/imports/contract';
 import { type ImportKind, importKinds, type Matching, readMatching } from '@finlit/shared/imports/names';
-import { limits } from '@finlit/shared/limits';
 import { badFields } from '../../../http/problem';
 import { candidatesFor, type FieldName, listFields, matchColumns } from './columns';
-import { unreadable } from './file-kind';
-import { headerDepth, type Line, readSheet, tooManyRows } from './sheets';
-import { toValue } from './values';
+import { isWorkbook, unreadable } from './file-kind';
+import { headerDepth, type Line } from './lines';
+import { Rows } from './rows';
+import { openTextFile } from './text-file';
+import { openWorkbook } from './workbook/sheets';
 
 export interface Row<Kind extends ImportKind> {
   row: number;
@@ -70,7 +71,7 @@ function describeRivals(
   matching: Matching,
   corrections: Matching,
 ): string[] {
-  const titleOf = (column: number): string => `“${titles[column - 1]}”`;
+  const titleOf = (column: number): string => `“${titles[column - 1]?.slice(0, 80)}”`;
   return listFields(kind).flatMap(([name, field]) => {
     const [first, ...rivals] = candidatesFor(field, titles);
     if (!first || first !== matching[name] || rivals.length === 0 || name in corrections) return [];
@@ -78,60 +79,59 @@ function describeRivals(
   });
 }
 
-export async function readTable<Kind extends ImportKind>(
-  kind: Kind,
-  bytes: Buffer,
-  columns: string | undefined,
-): Promise<Table<Kind>> {
-  const { lines, note } = await readSheet(bytes, (top) => findHeader(kind, top).score);
-  const { index, score } = findHeader(kind, lines);
-  const header = lines[index];
+/** What the first lines say about the rest. */
+interface Layout {
+  header: Line;
+  corrections: Matching;
+  matching: Matching;
+  rows: Rows;
+}
+
+function readLayout(kind: ImportKind, top: Line[], columns: string | undefined): Layout {
+  const { index, score } = findHeader(kind, top);
+  const header = top[index];
   if (!header) throw unreadable('This file is empty.');
   const titles = header.cells;
   if (score < 1 && titles.some((title) => /@|:\/\//.test(title)))
     throw unreadable('This file has no header. Add a first row that names each column.');
 
-  // Reports that are made for printing repeat the header on each page.
-  const body = lines.slice(index + 1).filter(({ cells }) => cells.join() !== titles.join());
-  if (body.length > limits.importRows) throw tooManyRows();
-  if (body.length === 0) throw unreadable(`This file has no rows under its header, in row ${header.row}.`);
-
   const corrections = readMatching(columns);
   const matching = correct(matchColumns(kind, titles), corrections, titles.length);
-  const matched = Object.entries(matching).filter(([, column]) => column > 0);
-  const table: Table<Kind> = {
+  const rows = new Rows(
+    header,
+    Object.entries(matching).filter(([, column]) => column > 0),
+  );
+  for (const line of top.slice(index + 1)) rows.add(line);
+  return { header, corrections, matching, rows };
+}
+
+export async function readTable<Kind extends ImportKind>(
+  kind: Kind,
+  bytes: Buffer,
+  columns: string | undefined,
+): Promise<Table<Kind>> {
+  const open = isWorkbook(bytes) ? openWorkbook : openTextFile;
+  const { read, note } = await open(bytes, (lines) => findHeader(kind, lines).score);
+  const top: Line[] = [];
+  let layout: Layout | undefined;
+  await read((line) => {
+    if (layout) layout.rows.add(line);
+    else if (top.push(line) === headerDepth) layout = readLayout(kind, top, columns);
+  });
+  const { header, corrections, matching, rows } = layout ?? readLayout(kind, top, columns);
+  if (rows.isEmpty) throw unreadable(`This file has no rows under its header, in row ${header.row}.`);
+
+  const titles = header.cells;
+  return {
+    ...(rows.sortOut() as Pick<Table<Kind>, 'rows' | 'problems'>),
     headerRow: header.row,
-    rows: [],
-    problems: [],
     has: (field) => Boolean(matching[field]),
     looksLike: columns ? undefined : findOtherKind(kind, titles),
     notes: [...(note ? [note] : []), ...describeRivals(kind, titles, matching, corrections)],
     fields: listFields(kind).map(([name, { label }]) => ({ name, label, column: matching[name] ?? 0 })),
     columns: titles.map((title, at) => ({
       title: title.slice(0, 80) || `Column ${at + 1}`,
-      example: body.find(({ cells }) => cells[at])?.cells[at]?.slice(0, 80) ?? '',
+      example: rows.examples[at] ?? '',
     })),
   };
-  // A stray separator shifts the cells after it, which shows only in the row's width if its last cell is blank.
-  const usualWidth = Math.max(
-    header.width,
-    body.reduce((least, { width }) => Math.min(least, width), Number.POSITIVE_INFINITY),
-  );
-  for (const { row, cells, width } of body) {
-    const values = matched
-      .map(([name, column]) => [name, toValue(cells[column - 1], name === 'description')])
-      .filter(([, value]) => value);
-    if (cells.length > titles.length || width > usualWidth)
-      table.problems.push({
-        row,
-        reason: 'This row has more cells than the header. Look for a stray comma, or a column with no name.',
-      });
-    else if (values.some(([, value]) => value?.includes('\ufffd')))
-      table.problems.push({
-        row,
-        reason: 'A letter in this row was damaged (\ufffd). Retype it, and save the file as CSV UTF-8.',
-      });
-    else table.rows.push({ row, values: Object.fromEntries(values) });
-  }
-  return table;
 }

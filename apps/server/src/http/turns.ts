@@ -1,0 +1,76 @@
+// One thread answers everyone. These keep any one sender, however many connections she opens, to a share of it.
+import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
+import { formatCount } from '@finlit/shared/text/counts';
+import { second } from '@finlit/shared/time/units';
+import type { FastifyRequest } from 'fastify';
+import { LRUCache } from 'lru-cache';
+import { tooMany } from './problem';
+
+/** A whole school can share one address, and each of its browsers opens six connections. */
+const mostWaiting = 5000;
+/** Far more than a screen asks for, so that opening one never waits. */
+const freeInASecond = 50;
+
+/** A person where there is one, and otherwise a network address. */
+export const senderOf = (request: FastifyRequest): string => request.who?.viewer?.id ?? request.ip;
+
+type Line = <Result>(sender: string, task: () => Result | Promise<Result>) => Promise<Result>;
+
+/** Each sender's tasks run one at a time, and her next waits for `rest`. Senders never wait for each other. */
+function createLine(rest: (took: number) => Promise<unknown>): Line {
+  const lines = new Map<string, { length: number; end: Promise<unknown> }>();
+  return async (sender, task) => {
+    const line = lines.get(sender) ?? { length: 0, end: Promise.resolve() };
+    if (line.length >= mostWaiting)
+      throw tooMany(`The limit is ${formatCount(mostWaiting)} waiting requests. Try again soon.`, 5 * second);
+    lines.set(sender, line);
+    line.length++;
+    let start = 0;
+    const result = line.end.then(() => {
+      start = performance.now();
+      return task();
+    });
+    line.end = Promise.allSettled([result]).then(async () => {
+      await rest(performance.now() - start);
+      if (--line.length === 0) lines.delete(sender);
+    });
+    return result;
+  };
+}
+
+const restAfter = (took: number): number => Math.min(4 * took, second);
+
+export interface Turns {
+  /** Lets one step of hers through each time that the event loop goes round. */
+  next(sender: string): Promise<void>;
+  /** The same for a request, once she has sent many within a second. */
+  admit(sender: string): Promise<void> | undefined;
+  /** For work that takes the thread for milliseconds. It gets a fifth of the time. */
+  costly: Line;
+  /** For work that turned out to be costly. Her next requests wait as if it had been known. */
+  charge(sender: string, took: number): void;
+}
+
+export function createTurns(): Turns {
+  const steps = createLine(() => setImmediate());
+  const restsUntil = new LRUCache<string, number>({ max: 1000 });
+  const restLeft = (sender: string): number => (restsUntil.get(sender) ?? 0) - performance.now();
+  const next: Turns['next'] = (sender) =>
+    steps(sender, () => (restLeft(sender) > 0 ? sleep(restLeft(sender)) : undefined));
+  const counts = new Map<string, number>();
+  let countedSince = 0;
+  return {
+    next,
+    admit(sender) {
+      if (performance.now() - countedSince > second) {
+        counts.clear();
+        countedSince = performance.now();
+      }
+      const count = (counts.get(sender) ?? 0) + 1;
+      counts.set(sender, count);
+      return count > freeInASecond || restLeft(sender) > 0 ? next(sender) : undefined;
+    },
+    costly: createLine((took) => sleep(restAfter(took))),
+    charge: (sender, took) => void restsUntil.set(sender, performance.now() + restAfter(took)),
+  };
+}
