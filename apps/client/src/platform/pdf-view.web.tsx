@@ -5,6 +5,8 @@ import type { PdfViewProps } from './pdf-view';
 import { loadPdfjs } from './pdfjs';
 
 const widestCanvas = 2000;
+/** In pixels. An iPhone draws nothing on a larger canvas, as a long infographic would need. */
+const largestCanvas = 4096 * 4096;
 const forScreenReaders = {
   position: 'absolute',
   width: 1,
@@ -13,8 +15,15 @@ const forScreenReaders = {
   clipPath: 'inset(50%)',
 } as const;
 
+type TextChunk = Awaited<ReturnType<PDFPageProxy['getTextContent']>>;
+
+/** Not `getTextContent`, which loops over this stream with `for await`. Safari cannot. */
 async function readText(page: PDFPageProxy): Promise<string> {
-  return (await page.getTextContent()).items.map((item) => ('str' in item ? item.str : '')).join(' ');
+  const reader: ReadableStreamDefaultReader<TextChunk> = page.streamTextContent().getReader();
+  const items: TextChunk['items'] = [];
+  for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read())
+    items.push(...chunk.value.items);
+  return items.map((item) => ('str' in item ? item.str : '')).join(' ');
 }
 
 /** Drawn only while it is near the screen, so that a long PDF fits in a small phone's memory. */
@@ -55,11 +64,13 @@ function Page({
       const { width, height } = page.getViewport({ scale: 1 });
       // At least twice the screen's detail, so that it stays sharp when she zooms in.
       const pixels = Math.min(widestCanvas, target.clientWidth * Math.max(2, devicePixelRatio));
-      const viewport = page.getViewport({ scale: pixels / width });
+      const scale = Math.min(pixels / width, Math.sqrt(largestCanvas / (width * height)));
+      const viewport = page.getViewport({ scale });
       setAspectRatio(width / height);
       Object.assign(target, { width: viewport.width, height: viewport.height });
       await page.render({ canvas: target, viewport }).promise;
-      setText(await readText(page));
+      // A page that is drawn stays, whether or not its text can be read.
+      setText(await readText(page).catch(() => ''));
     };
     draw().catch(() => isWanted && fail());
     return () => {
