@@ -29,6 +29,8 @@ export default defineConfig({
         },
       },
       { test: { ...patient, name: 'browser', include: ['e2e/browser/**/*.test.ts'], testTimeout: 300_000 } },
+      // Firefox and WebKitGTK, where each person in a journey has a whole browser.
+      { test: { ...patient, name: 'engines', include: ['e2e/engines/**/*.test.ts'], testTimeout: 900_000 } },
     ],
   },
 });

@@ -1,16 +1,12 @@
 import type { Locator, Page } from 'playwright-core';
 import type { Driver } from '../driver';
+import { controls, usableArea } from './selectors';
 
 export interface BrowserDriver extends Driver {
   page: Page;
   /** How many presses and field entries she has made. */
   steps(): number;
 }
-
-const controls =
-  'button, a, [role=button], [role=link], [role=radio], [role=checkbox], [role=switch], [role=tab]';
-// Only the newest dialog can be used, and the page only while no dialog is open.
-const usableArea = '[role=dialog]:not(:has([role=dialog])), body:not(:has([role=dialog])) #root';
 
 export function createBrowserDriver(page: Page, url: string): BrowserDriver {
   let steps = 0;

@@ -9,8 +9,9 @@ import { CreateBucketCommand, PutObjectCommand, S3Client } from '@aws-sdk/client
 import { createConnection } from 'mysql2/promise';
 import { vi } from 'vitest';
 import { freePort } from '../../apps/server/src/testing/loopback';
+import { toolsFolder } from '../programs';
 
-const tool = (name: string): string => join(process.env.FINLIT_TOOLS ?? '/tmp/finlit-tools', 'bin', name);
+const tool = (name: string): string => join(toolsFolder, name);
 const run = promisify(execFile);
 const patience = { timeout: 90_000, interval: 200 };
 
