@@ -1,6 +1,7 @@
 import { toast } from 'burnt';
 import { Toaster } from 'burnt/web';
 import { type ReactNode, useEffect, useRef } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const style = {
   fontFamily: 'Public Sans',
@@ -12,6 +13,7 @@ const style = {
 
 /** Shows each message of a growing list once. */
 export function WebToasts({ messages }: { messages: string[] }): ReactNode {
+  const { bottom } = useSafeAreaInsets();
   const shownCount = useRef(0);
   useEffect(() => {
     for (const title of messages.slice(shownCount.current)) toast({ title, preset: 'done', duration: 4 });
@@ -22,7 +24,8 @@ export function WebToasts({ messages }: { messages: string[] }): ReactNode {
       position="bottom-center"
       theme="system"
       invert
-      mobileOffset={{ bottom: 84 }}
+      offset={{ bottom: 24 + bottom }}
+      mobileOffset={{ bottom: 84 + bottom }}
       toastOptions={{ style }}
     />
   );

@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useAtomValue } from 'jotai';
 import { type ReactNode, useEffect } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { restoreSession, sessionAtom } from '#/api/session';
 import { tidyAfterEachSignIn } from '#/features/sign-in/public/after-leaving';
 import { IdentityHost } from '#/features/sign-in/public/identity-host';
@@ -23,11 +24,14 @@ export function RootLayout(): ReactNode {
   if (!session) return null;
   return (
     <QueryClientProvider client={session.queryClient}>
-      <StatusBar style="auto" />
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.ground } }} />
-      <QuestionHost />
-      <ToastHost />
-      <IdentityHost />
+      {/* On the web, Expo Router's own provider measures nothing, and gives insets of zero. */}
+      <SafeAreaProvider>
+        <StatusBar style="auto" />
+        <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.ground } }} />
+        <QuestionHost />
+        <ToastHost />
+        <IdentityHost />
+      </SafeAreaProvider>
     </QueryClientProvider>
   );
 }

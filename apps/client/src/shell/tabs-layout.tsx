@@ -15,7 +15,7 @@ import { tabsFor } from './destinations';
 function TabBar(): ReactNode {
   const colors = useColors();
   const path = usePathname();
-  const { bottom } = useSafeAreaInsets();
+  const { bottom, left, right } = useSafeAreaInsets();
   return (
     <Row
       role="navigation"
@@ -23,6 +23,8 @@ function TabBar(): ReactNode {
       gap="none"
       style={{
         paddingBottom: bottom,
+        paddingLeft: left,
+        paddingRight: right,
         borderTopWidth: 1,
         borderColor: colors.rule,
         backgroundColor: colors.ground,
