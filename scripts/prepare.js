@@ -8,7 +8,7 @@ import { fingerprint } from './fingerprint.js';
 
 process.chdir(join(import.meta.dirname, '..'));
 
-const commonInputs = ['package-lock.json', 'packages/shared/src'];
+const commonInputs = ['package.json', 'package-lock.json', 'packages/shared/src'];
 const steps = {
   install: {
     says: 'Installing packages. The first time takes a few minutes.',
@@ -20,7 +20,6 @@ const steps = {
     says: 'Building the server.',
     inputs: [
       ...commonInputs,
-      'package.json',
       'apps/server/src',
       'apps/server/content',
       'scripts/build-server.ts',

@@ -1,6 +1,9 @@
 import { expect, test } from 'vitest';
+import { createClient } from '../../apps/server/src/testing/client';
+import { uploadPdf } from '../../apps/server/src/testing/pdf';
 import { startClerk } from '../../apps/server/src/testing/stand-ins/clerk';
 import { signIn } from '../driver';
+import type { BrowserDriver } from './browser-driver';
 import { clerkCode, serveClerkFrontend } from './clerk-frontend';
 import { startStage } from './stage';
 
@@ -25,7 +28,7 @@ async function startSignedIn() {
   await stage.app.open('/schedule');
   await signIn(stage.app, codes, ana.email);
   await stage.app.see('Your first budget');
-  return stage;
+  return { ...stage, ana };
 }
 
 test('a newcomer gets in through an outage, a crowded network and a wrong code, and signs out', async () => {
@@ -98,4 +101,74 @@ test('a suspended person is told why she cannot sign in', async () => {
   await app.press('Sign in');
   await app.see('This account is paused.');
   expect(frontend.signedIn).toBeNull();
+});
+
+/** She has read a PDF lesson, and is back at her schedule. */
+async function startWithSavedLesson() {
+  const stage = await startSignedIn();
+  const { app, server, clerk } = stage;
+  const { email } = await server.add.person('staff');
+  const staff = createClient(server.url, await clerk.token(clerk.addUser(email), server.clock.now()));
+  const module = await staff.call('POST /modules', { body: { title: 'Earning' } });
+  const { id } = await staff.call('POST /lessons', {
+    body: { moduleId: module.id, title: 'Reading a pay stub', kind: 'pdf', fileKey: await uploadPdf(staff) },
+  });
+  await app.open(`/lessons/${id}`);
+  await app.see('What do I take home?');
+  await app.open('/schedule');
+  await app.see('Your first budget');
+  await app.page.route(/\/api\/v1\/(lessons|curriculum)/, (route) => route.abort());
+  return { ...stage, lesson: `/lessons/${id}` };
+}
+
+const savedOn = ({ page }: BrowserDriver) =>
+  page.evaluate(async () => ({
+    text: JSON.stringify({ ...localStorage }),
+    pdfs: (await (await caches.open('saved-files')).keys()).length,
+  }));
+
+async function expire({ app, frontend }: Awaited<ReturnType<typeof start>>): Promise<void> {
+  frontend.signedIn = null;
+  await app.page.reload();
+  await app.see('Sign in or join');
+}
+
+test('when Clerk ends her sign-in, her saved lessons wait out of sight until she signs in again', async () => {
+  const stage = await startWithSavedLesson();
+  const { app, ana, lesson } = stage;
+  await expire(stage);
+  await app.open(lesson);
+  await app.see('Sign in or join');
+  expect((await savedOn(app)).text).not.toMatch(/Ana Núñez|Your first budget/);
+
+  await signIn(app, codes, ana.email);
+  await app.see('Reading a pay stub');
+  await app.see('What do I take home?');
+
+  await app.open('/profile');
+  await app.press('Sign out');
+  await app.see('Sign in or join');
+  expect(await savedOn(app)).toEqual({ text: expect.not.stringContaining('pay stub'), pdfs: 0 });
+});
+
+test('they are wiped if someone else signs in next', async () => {
+  const stage = await startWithSavedLesson();
+  const { app, server, clerk, lesson } = stage;
+  const { email } = await server.add.person('student');
+  clerk.addUser(email);
+  await expire(stage);
+  expect((await savedOn(app)).pdfs).toBe(1);
+
+  await app.open(lesson);
+  await signIn(app, codes, email);
+  await app.see("This didn't load");
+  expect(await savedOn(app)).toEqual({ text: expect.not.stringContaining('pay stub'), pdfs: 0 });
+});
+
+test('they are wiped at once if she is suspended', async () => {
+  const { app, server } = await startWithSavedLesson();
+  await server.context.db.updateTable('users').set({ suspendedAt: 1 }).execute();
+  await app.page.reload();
+  await app.see('Sign in or join');
+  expect(await savedOn(app)).toEqual({ text: expect.not.stringContaining('pay stub'), pdfs: 0 });
 });

@@ -3,7 +3,7 @@ import type { CallArguments, ResponseOf, RouteKey } from '@finlit/shared/api/typ
 import { getDefaultStore } from 'jotai';
 import { clerkHeaders, clerkKeyAtom } from './clerk-link';
 import { serverAnsweredAtom } from './connection';
-import { ApiFailure } from './failure';
+import { ApiFailure, hasCode } from './failure';
 import { endSession, finishSigningOut, isCurrent, sessionAtom } from './session';
 import { send } from './transport';
 
@@ -27,6 +27,8 @@ async function sendWithClerk(
     });
     // The token that came may already be the next person's.
     if (!isCurrent(session)) throw signedOutMeanwhile();
+    if (fresh && !proof.authorization)
+      throw new ApiFailure({ status: 401, code: 'sign-in-expired', detail: 'Please sign in.' });
     return send(key, call, { ...headers, ...proof });
   }
   const session = store.get(sessionAtom);
@@ -57,7 +59,7 @@ async function exchange<Result>(
     return result;
   } catch (error) {
     if (isRefusedSignIn(error) && session.signedIn && isCurrent(session))
-      await endSession({ byChoice: false });
+      await endSession({ byChoice: false, hasExpired: hasCode(error, 'sign-in-expired') });
     throw error;
   }
 }

@@ -6,9 +6,7 @@ import { createContext, use } from 'react';
 import { request } from './client';
 import { hasCode } from './failure';
 import { type Loaded, useRead } from './hooks';
-import type { Session } from './session';
-
-export const profileKey = ['GET /me'];
+import { profileKey } from './saved-queries';
 
 async function readProfile(): Promise<User | null> {
   try {
@@ -29,11 +27,6 @@ export function useProfile({ enabled } = { enabled: true }): Loaded<User | null>
     enabled,
   });
   return { data, error, refetch };
-}
-
-/** For code outside the screens. Undefined until her profile has been read. */
-export function userIdOf(session: Session | null): string | undefined {
-  return session?.queryClient.getQueryData<User | null>(profileKey)?.id;
 }
 
 export const MeContext = createContext<User | null>(null);

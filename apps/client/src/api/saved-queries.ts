@@ -1,19 +1,30 @@
-import { type DehydratedState, hydrate, type Query, type QueryClient } from '@tanstack/react-query';
+import { hydrate, type Query, type QueryClient } from '@tanstack/react-query';
 import { accountStore } from '#/platform/storage';
+import { type SavedAnswer, toThisRelease } from './earlier-answers';
 import { isWithdrawn } from './failure';
-
-type SavedQuery = DehydratedState['queries'][number];
+import { thisRelease } from './release';
 
 const prefix = 'query:';
 const mostKept = 200;
 
+export const profileKey = ['GET /me'];
+
+/** Whether this name in the account's store holds an answer of that route. */
+export const isAnswerOf = (key: string, name: string): boolean => name.startsWith(`${prefix}["${key}"`);
+
 export async function restoreQueries(client: QueryClient): Promise<void> {
-  const saved = await accountStore.all<SavedQuery>(prefix);
+  const saved = await accountStore.all<SavedAnswer>(prefix);
   saved.sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
-  for (const { queryHash } of saved.splice(mostKept)) await accountStore.remove(prefix + queryHash);
+  const me = saved.find(({ queryKey }) => queryKey[0] === profileKey[0])?.state.data ?? {};
+  const queries: SavedAnswer[] = [];
+  for (const answer of saved) {
+    const readable = queries.length < mostKept && toThisRelease(answer, { ...me });
+    if (readable) queries.push(readable);
+    else await accountStore.remove(prefix + answer.queryHash);
+  }
   hydrate(
     client,
-    { queries: saved, mutations: [] },
+    { queries, mutations: [] },
     { defaultOptions: { queries: { gcTime: Number.POSITIVE_INFINITY } } },
   );
 }
@@ -27,7 +38,13 @@ function save({ queryKey, queryHash, state }: Query): void {
   const answer = { ...state, status: 'success', error: null, fetchFailureReason: null };
   // A full disk must not break the screen that has just loaded.
   accountStore
-    .set(prefix + queryHash, { queryKey, queryHash, state: answer, meta: { keepOffline: true } })
+    .set(prefix + queryHash, {
+      queryKey,
+      queryHash,
+      state: answer,
+      meta: { keepOffline: true },
+      release: thisRelease,
+    })
     .catch(() => {});
 }
 

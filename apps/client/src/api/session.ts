@@ -1,3 +1,4 @@
+import type { User } from '@finlit/shared/profile/contract';
 import { minute, second } from '@finlit/shared/time/units';
 import { focusManager, onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
 import { atom, getDefaultStore } from 'jotai';
@@ -6,12 +7,12 @@ import { lifecycle } from '#/platform/lifecycle';
 import { otherTabs } from '#/platform/other-tabs';
 import { push } from '#/platform/push';
 import { releases } from '#/platform/releases';
-import { wipeSavedFiles } from '#/platform/saved-files';
-import { accountStore, deviceStore } from '#/platform/storage';
+import { deviceStore } from '#/platform/storage';
 import { clerkHeaders, clerkKeyAtom, withClerk } from './clerk-link';
 import { hasNetworkAtom } from './connection';
 import { isWithdrawn } from './failure';
-import { forgetIfWithdrawn, keepSavingQueries, restoreQueries } from './saved-queries';
+import { dropOthersLessons, holdLessonsFor, wipeAccount } from './held-lessons';
+import { forgetIfWithdrawn, keepSavingQueries, profileKey, restoreQueries } from './saved-queries';
 import { send } from './transport';
 
 /** Each sign-in gets its own caches, so a late reply has nowhere to land once she has left. */
@@ -34,6 +35,11 @@ const signInKey = 'standing';
 /** Null until what was saved has been read, and in a tab whose sign-in ended in another. */
 export const sessionAtom = atom<Session | null>(null);
 const store = getDefaultStore();
+
+/** For code outside the screens. Undefined until her profile has been read. */
+export function userIdOf(session: Session | null): string | undefined {
+  return session?.queryClient.getQueryData<User | null>(profileKey)?.id;
+}
 
 function createSession(signedIn: boolean, leftByChoice = false): Session {
   const queryClient = new QueryClient({
@@ -60,7 +66,8 @@ function createSession(signedIn: boolean, leftByChoice = false): Session {
 async function switchTo(session: Session, state: SignInState): Promise<void> {
   const previous = store.get(sessionAtom);
   previous?.stopSaving();
-  await Promise.all([deviceStore.set(signInKey, state), accountStore.clear(), wipeSavedFiles()]);
+  await Promise.all([deviceStore.set(signInKey, state), wipeAccount()]);
+  if (session.signedIn) await restoreQueries(session.queryClient);
   store.set(sessionAtom, session);
   previous?.queryClient.clear();
   otherTabs.tellOfSwitch();
@@ -83,6 +90,14 @@ function followOtherTab(): void {
   otherTabs.discardThisTab();
 }
 
+async function readSignInState(): Promise<SignInState | null> {
+  const saved = await deviceStore.get<SignInState>(signInKey);
+  if (saved) return saved;
+  const recalled = credentials.recall();
+  if (recalled) await deviceStore.set(signInKey, recalled);
+  return recalled;
+}
+
 export async function restoreSession(): Promise<void> {
   lifecycle.watchForeground((isInFront) => focusManager.setFocused(isInFront));
   lifecycle.watchConnection((isOnline) => {
@@ -94,11 +109,9 @@ export async function restoreSession(): Promise<void> {
 
   // Saved with the sign-in, so that a first request need not wait to learn how to prove who she is.
   store.set(clerkKeyAtom, await deviceStore.get<string>('clerk-key'));
-  const session = createSession((await deviceStore.get<SignInState>(signInKey)) === 'signed-in');
+  const session = createSession((await readSignInState()) === 'signed-in');
   // Signed out, the wipe is repeated in case the app was closed in the middle of it.
-  await (session.signedIn
-    ? restoreQueries(session.queryClient)
-    : Promise.all([accountStore.clear(), wipeSavedFiles()]));
+  await (session.signedIn ? restoreQueries(session.queryClient) : wipeAccount());
   store.set(sessionAtom, session);
   if (!session.signedIn) finishSigningOut().catch(() => {});
 }
@@ -106,6 +119,7 @@ export async function restoreSession(): Promise<void> {
 export async function beginSession(token: string | null): Promise<void> {
   await credentials.save(token);
   await deviceStore.set('clerk-key', store.get(clerkKeyAtom));
+  await dropOthersLessons();
   await switchTo(createSession(true), 'signed-in');
 }
 
@@ -129,8 +143,16 @@ export function finishSigningOut(): Promise<void> {
   return revoking;
 }
 
+interface Ending {
+  byChoice: boolean;
+  /** Clerk let the sign-in go. Our own server did not refuse her. */
+  hasExpired?: boolean;
+}
+
 /** Wipes the device at once, with or without a connection. */
-export async function endSession({ byChoice }: { byChoice: boolean }): Promise<void> {
+export async function endSession({ byChoice, hasExpired }: Ending): Promise<void> {
+  credentials.disown();
+  await holdLessonsFor(hasExpired ? userIdOf(store.get(sessionAtom)) : undefined);
   await switchTo(createSession(false, byChoice), 'leaving');
   push.forget().catch(() => {});
   finishSigningOut().catch(() => {});

@@ -1,4 +1,4 @@
-import { type LooseCall, toHttpRequest } from '@finlit/shared/api/request';
+import { type LooseCall, releaseHeader, toHttpRequest } from '@finlit/shared/api/request';
 import type { RouteKey } from '@finlit/shared/api/types';
 import { minute, second } from '@finlit/shared/time/units';
 import { getDefaultStore } from 'jotai';
@@ -6,6 +6,7 @@ import { credentials } from '#/platform/credentials';
 import { serverAddress } from '#/platform/server-address';
 import { serverAnsweredAtom } from './connection';
 import { ApiFailure, NoAnswer } from './failure';
+import { thisRelease, tooOldAtom } from './release';
 
 async function toFailure(response: Response): Promise<ApiFailure> {
   if (response.headers.get('content-type')?.includes('problem+json'))
@@ -27,7 +28,12 @@ export async function send(
   const timer = setTimeout(() => patience.abort(), call?.file ? 10 * minute : 30 * second);
   let response: Response;
   try {
-    const allHeaders = { ...headers, ...(await credentials.headers()), ...extraHeaders };
+    const allHeaders = {
+      ...headers,
+      [releaseHeader]: thisRelease,
+      ...(await credentials.headers()),
+      ...extraHeaders,
+    };
     response = await fetch(serverAddress() + path, {
       method,
       body,
@@ -45,6 +51,8 @@ export async function send(
     clearTimeout(timer);
   }
   store.set(serverAnsweredAtom, true);
-  if (!response.ok && response.status !== 304) throw await toFailure(response);
+  const failure = response.ok || response.status === 304 ? null : await toFailure(response);
+  store.set(tooOldAtom, failure?.code === 'app-too-old');
+  if (failure) throw failure;
   return response;
 }

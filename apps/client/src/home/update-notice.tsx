@@ -1,5 +1,6 @@
 import { atom, getDefaultStore, useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
+import { tooOldAtom } from '#/api/release';
 import { releases } from '#/platform/releases';
 import { Button } from '#/ui/button';
 import { Notice } from '#/ui/status';
@@ -12,7 +13,9 @@ export function watchForUpdates(): void {
 
 /** The next visit uses the new release anyway. Restarting unasked could lose what she is typing. */
 export function UpdateNotice(): ReactNode {
-  if (!useAtomValue(updateReadyAtom)) return null;
+  const isReady = useAtomValue(updateReadyAtom);
+  // The screen's own notice then has the same button.
+  if (useAtomValue(tooOldAtom) || !isReady) return null;
   return (
     <Notice
       title="A new version is ready"

@@ -6,7 +6,7 @@ interface Store {
   remove(name: string): Promise<void>;
   /** The values whose names start with a prefix. */
   all<Value>(prefix: string): Promise<Value[]>;
-  clear(): Promise<void>;
+  clear(isSpared?: (name: string) => boolean): Promise<void>;
 }
 
 function createStore(scope: string): Store {
@@ -20,7 +20,8 @@ function createStore(scope: string): Store {
       (await AsyncStorage.multiGet(await keysFrom(prefix))).flatMap(([, json]) =>
         json ? [JSON.parse(json)] : [],
       ),
-    clear: async () => AsyncStorage.multiRemove(await keysFrom('')),
+    clear: async (isSpared) =>
+      AsyncStorage.multiRemove((await keysFrom('')).filter((key) => !isSpared?.(key.slice(scope.length)))),
   };
 }
 

@@ -52,8 +52,8 @@ export function QueryView<Data>({ query, empty, skeletonRows, children }: Props<
   const isEmpty = Array.isArray(data) && data.length === 0 && !more && empty !== undefined;
   return (
     <>
-      {/* Being offline is announced once, by the screen. */}
-      {error && !hasCode(error, 'offline') && (
+      {/* Being offline or too old is announced once, by the screen. */}
+      {error && !hasCode(error, 'offline') && !hasCode(error, 'app-too-old') && (
         <Notice status="warning" title="This may be out of date" action={retry}>
           {describeFailure(error)}
         </Notice>

@@ -1,16 +1,19 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { router, useIsFocused } from 'expo-router';
+import { useAtomValue } from 'jotai';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { type ReactNode, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOffline } from '#/api/connection';
+import { tooOldAtom } from '#/api/release';
 import { lifecycle } from '#/platform/lifecycle';
 import { Button } from './button';
 import { Row, Stack } from './layout';
 import { OfflineNotice } from './offline-notice';
 import { Text } from './text';
 import { space, useColors, useWide } from './theme';
+import { TooOldNotice } from './too-old-notice';
 
 /** Past this many characters, a title at full size would fill a phone's first screen. */
 const longTitle = 36;
@@ -52,6 +55,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isOffline = useOffline();
+  const isTooOld = useAtomValue(tooOldAtom);
   const queryClient = useQueryClient();
   const [isRefreshing, setRefreshing] = useState(false);
 
@@ -101,6 +105,7 @@ export function Screen({
         )}
       </Row>
       {isOffline && isFocused && <OfflineNotice />}
+      {isTooOld && isFocused && <TooOldNotice />}
       {children}
     </Stack>
   );

@@ -8,6 +8,7 @@ import { sql } from 'kysely';
 import type { Context } from '../ports/context';
 import { describeFault } from '../ports/faults';
 import { FileStoreFault } from '../ports/files';
+import { refuseOldApps } from './app-release';
 import { Bodies, hasBody } from './body';
 import { serveDescription } from './openapi';
 import { notFound, Problem, toProblem } from './problem';
@@ -71,6 +72,7 @@ async function serveApi(api: FastifyInstance, context: Context, routes: Route[])
     reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
     done();
   });
+  api.addHook('onRequest', refuseOldApps);
   api.setNotFoundHandler((_, reply) => sendProblem(context, notFound('address'), reply));
   serveDescription(api, routes);
 

@@ -1,3 +1,4 @@
+import { signInHints } from '@finlit/shared/sign-in/cookies';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Config } from '../config';
 import { Problem } from './problem';
@@ -38,4 +39,8 @@ export function setTokenCookie(
     maxAge: lifetime / 1000,
   } as const;
   reply.header('set-cookie', reply.server.serializeCookie(cookieName, token, options));
+  // Lax, since a browser may hide a Strict cookie from a page that a link in an email has opened.
+  const readable = { ...options, httpOnly: false, sameSite: 'lax', path: '/' } as const;
+  for (const name of Object.values(signInHints))
+    reply.header('set-cookie', reply.server.serializeCookie(name, token && '1', readable));
 }

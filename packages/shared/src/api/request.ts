@@ -1,4 +1,6 @@
 export const apiPrefix = '/api/v1';
+/** The app names its release in this header, so that it can be told when it is too old. */
+export const releaseHeader = 'x-finlit-release';
 
 export interface LooseCall {
   params?: Record<string, string> | undefined;

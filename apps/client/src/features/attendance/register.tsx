@@ -7,8 +7,10 @@ import { useAtomValue } from 'jotai';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
+import { useOffline } from '#/api/connection';
 import { useMe } from '#/api/me';
 import { countMarks, queueMark, type Roster, sendUnsentMarks, unsentMarksAtom } from '#/api/outbox';
+import { storageLimit } from '#/platform/storage-limit';
 import { deviceDay } from '#/platform/time-zone';
 import { ask, tell } from '#/ui/ask';
 import { Button } from '#/ui/button';
@@ -28,15 +30,15 @@ function describeSaving(unsentCount: number, hasMarks: boolean): string {
 
 export function Register({ session, students }: Roster): ReactNode {
   const me = useMe();
+  const isOffline = useOffline();
   const unsent = useAtomValue(unsentMarksAtom).filter(({ sessionId }) => sessionId === session.id);
   const unsentStatuses = new Map(unsent.map(({ mark }) => [mark.userId, mark.status]));
   const statusOf = ({ id, mark }: RosterEntry): MarkStatus | null | undefined =>
     unsentStatuses.has(id) ? unsentStatuses.get(id) : mark?.status;
-  // A roster that an earlier release saved says nothing of who was expected.
-  const later = students.filter(({ expected }) => expected === false && session.cohortName !== null);
+  const later = students.filter(({ expected }) => !expected && session.cohortName !== null);
   const listed = students.filter((student) => !later.includes(student));
   const marked = students.filter(statusOf);
-  const unmarked = listed.filter((student) => student.expected !== false && !statusOf(student));
+  const unmarked = listed.filter((student) => student.expected && !statusOf(student));
   const present = students.filter((student) => statusOf(student) === 'present');
   const withoutConsent = students.filter(({ lacksConsent }) => lacksConsent).length;
   // A saved roster opens by the device's clock, and a slow clock cannot close one that the server has opened.
@@ -104,6 +106,7 @@ export function Register({ session, students }: Roster): ReactNode {
           )}
         </Text>
       </BrandPanel>
+      {isOffline && unsent.length > 0 && storageLimit && <Notice>{storageLimit}</Notice>}
       {session.cancelled && (
         <Notice status="warning" title="This session was cancelled, so its attendance does not count." />
       )}

@@ -72,7 +72,7 @@ function Details({ posting }: { posting: PostingForMe }): ReactNode {
         <Fact label="Pay">{describePay(posting) ?? 'Not stated'}</Fact>
         <Fact label="Open to">
           <Text>{eligibility.join(' · ') || 'Any grade or age'}</Text>
-          {eligibility.length > 0 && <Badge {...fitBadges[fit ?? 'unknown']} />}
+          {eligibility.length > 0 && <Badge {...fitBadges[fit]} />}
         </Fact>
         {applyUrl && <Fact label="Apply at">{applyUrl.split(/[/?#\\]/)[2]}</Fact>}
       </Section>

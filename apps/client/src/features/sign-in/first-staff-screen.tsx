@@ -4,7 +4,7 @@ import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { request } from '#/api/client';
-import { profileKey } from '#/api/me';
+import { profileKey } from '#/api/saved-queries';
 import { sessionAtom } from '#/api/session';
 import { FormFailure, SubmitButton } from '#/ui/form/form-parts';
 import { TextField } from '#/ui/form/text-field';

@@ -4,7 +4,8 @@ import type { User } from '@finlit/shared/profile/contract';
 import { second } from '@finlit/shared/time/units';
 import { useQueryClient } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useRef } from 'react';
-import { profileKey, useMe } from '#/api/me';
+import { useMe } from '#/api/me';
+import { profileKey } from '#/api/saved-queries';
 import { Notice } from '#/ui/status';
 
 /** How often her profile is read again while her school waits for staff. */

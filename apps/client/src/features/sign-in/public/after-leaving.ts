@@ -1,9 +1,9 @@
 import { countOf } from '@finlit/shared/text/counts';
 import { getDefaultStore } from 'jotai';
-import { userIdOf } from '#/api/me';
 import { countMarks, eraseMarksOf, readSavedMarks, refusalAtom, unsentMarksAtom } from '#/api/outbox';
-import { type Session, sessionAtom } from '#/api/session';
+import { type Session, sessionAtom, userIdOf } from '#/api/session';
 import { forgetPrintedPage } from '#/platform/print';
+import { storageLimit } from '#/platform/storage-limit';
 import { questionAtom, tell } from '#/ui/ask';
 import { dropDeletionReceipt, wasAccountDeleted } from './deletion-receipt';
 
@@ -14,7 +14,7 @@ async function tellOfWaitingMarks(ownerId: string): Promise<void> {
   if (waiting === 0) return;
   tell(
     `${countOf(waiting, 'attendance mark')} not sent yet`,
-    'Your sign-in ended first. They will wait on this device, where nobody else can see them. Sign in here again, with the same email, and they will be sent.',
+    `Your sign-in ended first. They will wait on this device, where nobody else can see them. Sign in here again, with the same email, and they will be sent. ${storageLimit ?? ''}`.trim(),
   );
 }
 

@@ -1,8 +1,7 @@
 import { countOf } from '@finlit/shared/text/counts';
 import { getDefaultStore } from 'jotai';
-import { userIdOf } from '#/api/me';
 import { countMarks, openOutbox, sendUnsentMarks, unsentMarksAtom } from '#/api/outbox';
-import { endSession, sessionAtom } from '#/api/session';
+import { endSession, sessionAtom, userIdOf } from '#/api/session';
 import { ask } from '#/ui/ask';
 
 const store = getDefaultStore();

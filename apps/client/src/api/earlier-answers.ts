@@ -1,0 +1,65 @@
+// What a device saved under one release is read by the next, perhaps with no signal to fetch it again.
+import type { ReadKey } from '@finlit/shared/api/types';
+import type { DehydratedState } from '@tanstack/react-query';
+import { thisRelease } from './release';
+
+/** 1.0.0 left no stamp. */
+export type SavedAnswer = DehydratedState['queries'][number] & { release?: string };
+
+type Fields = Record<string, unknown>;
+type Upgrade = (answer: Fields, me: Fields) => Fields;
+
+/** Gives a record the fields that it lacks. */
+const adding =
+  (fields: Fields | Upgrade): Upgrade =>
+  (record, me) => ({ ...(typeof fields === 'function' ? fields(record, me) : fields), ...record });
+
+const inEach =
+  (list: string, upgrade: Upgrade): Upgrade =>
+  (answer, me) => ({ ...answer, [list]: (answer[list] as Fields[]).map((item) => upgrade(item, me)) });
+
+const postingFit = adding({ fit: 'unknown' });
+const programSchool = adding({ schoolArchived: false });
+const rosterSession = adding({ open: false, programEnded: false });
+const rosterStudents = inEach('students', adding({ expected: true, clearedAt: null }));
+
+/** For each earlier release whose answers can still be read, what has been added to them since. */
+const upgradesFrom: Record<string, { [Key in ReadKey | 'roster']?: Upgrade }> = {
+  '1.0.0': {
+    'GET /me': adding({ acceptedName: null, schoolUnconfirmed: false }),
+    'GET /me/attendance': inEach(
+      'items',
+      adding(({ name }, me) => ({
+        excused: 0,
+        calledOff: false,
+        certificateName: me.verified ? name : null,
+      })),
+    ),
+    'GET /me/consents': inEach('consents', adding({ onlyStaffAsk: false, rsvpOnHold: false })),
+    'GET /me/enrollments': inEach(
+      'items',
+      adding((_, { verified }) => ({ verified, lapsed: false, obstacle: null, placeInLine: null })),
+    ),
+    'GET /me/saved-postings': inEach('items', postingFit),
+    'GET /postings': inEach('items', postingFit),
+    'GET /postings/:id': postingFit,
+    'GET /programs': inEach('items', programSchool),
+    'GET /programs/:id': programSchool,
+    'GET /resources': inEach('items', adding({ fileName: null })),
+    roster: (roster, me) => ({
+      ...rosterStudents(roster, me),
+      session: rosterSession(roster.session as Fields, me),
+    }),
+  },
+};
+
+/** In this release's shape. Null for an answer from a release whose shapes are not known here. */
+export function toThisRelease(saved: SavedAnswer, me: Fields): SavedAnswer | null {
+  const { release = '1.0.0', queryKey, state } = saved;
+  const upgrades = upgradesFrom[release];
+  if (!upgrades) return release === thisRelease ? saved : null;
+  const upgrade = upgrades[queryKey[0] as ReadKey];
+  if (!upgrade || !state.data) return saved;
+  const whole = queryKey.includes('pages') ? inEach('pages', upgrade) : upgrade;
+  return { ...saved, state: { ...state, data: whole(state.data as Fields, me) } };
+}
