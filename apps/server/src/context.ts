@@ -8,6 +8,7 @@ import type { Config } from './config';
 import { openDatabase } from './db/open';
 import { features } from './features/list';
 import { createMailSender } from './features/mail/public';
+import { createUseRecorder, withSecondStep } from './features/sign-in/public';
 import { createClerkIdentity } from './flows/clerk-identity';
 import type { Context } from './ports/context';
 import type { WebPushTransport } from './ports/push';
@@ -23,15 +24,16 @@ export async function createContext(
   const directory =
     config.clerk && (await import('./adapters/clerk')).createClerkDirectory(config, config.clerk, clock);
   const db = overrides.db ?? (await openDatabase(config));
+  const firstStep = directory
+    ? createClerkIdentity({ db, clock, log }, directory)
+    : createBuiltInIdentity(db, clock, createUseRecorder({ db, clock, log }));
   const context: Context = {
     config,
     db,
     clock,
     log,
     print: console.log,
-    identity: directory
-      ? createClerkIdentity({ db, clock, log }, directory)
-      : createBuiltInIdentity(db, clock),
+    identity: withSecondStep(db, firstStep),
     directory,
     push: {
       phones: config.expoPush && createExpoPush(config.expoPush),

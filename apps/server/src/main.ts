@@ -5,8 +5,10 @@ import { version } from '../../../package.json';
 import { runDoctor } from './commands/doctor';
 import { explainFault } from './commands/explain';
 import { runMigrations } from './commands/migrate';
+import { addReviewer, removeReviewer } from './commands/reviewer';
 import { serve } from './commands/serve';
 import { addStaff } from './commands/staff-add';
+import { resetSecondStep } from './commands/staff-reset';
 import { type Config, readConfig } from './config';
 import { createContext } from './context';
 import type { Context } from './ports/context';
@@ -44,15 +46,32 @@ program
   .description('serve sample data from a throw-away folder')
   .action(async () => (await import('./demo/run')).runDemo(installDir));
 
-program
-  .command('staff')
-  .description('manage staff')
+const staff = program.command('staff').description('manage staff');
+
+staff
   .command('add <email>')
   .description('add a staff member, or give an existing person the role')
   .requiredOption('--name <name>', 'her name')
   .action((email: string, { name }: { name: string }) =>
     withContext((context) => addStaff(context, email, name)),
   );
+
+staff
+  .command('reset-second-step <email>')
+  .description("remove a staff member's authenticator app and recovery codes")
+  .action((email: string) => withContext((context) => resetSecondStep(context, email)));
+
+const reviewer = program.command('reviewer').description("manage the sign-in for app stores' reviewers");
+
+reviewer
+  .command('add')
+  .description('print a reusable code for an unverified account, in place of any earlier one')
+  .action(() => withContext(addReviewer));
+
+reviewer
+  .command('remove')
+  .description('stop the code, and end its sign-ins')
+  .action(() => withContext(removeReviewer));
 
 program
   .command('migrate')

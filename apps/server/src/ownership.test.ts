@@ -31,7 +31,8 @@ const tablesOf = {
     'backgroundChecks concerns concernMentions concernNotes conductAcceptances conductCode',
   'features/schedule': 'sessions skippedDates rsvps',
   'features/schools': 'schools formerSchools',
-  'features/sign-in': 'signIns signInCodes setupLinks retiredClerkIds clerkMirrors',
+  'features/sign-in':
+    'signIns signInCodes signInCards reviewCodes secondSteps secondStepPasses secondStepRules setupLinks retiredClerkIds clerkMirrors',
   'features/surveys': 'surveys surveyAnswers surveyTotals',
 };
 

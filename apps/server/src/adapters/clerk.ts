@@ -57,7 +57,7 @@ export function createClerkDirectory(
   timeout = 5 * second,
 ): Directory {
   const issuer = clerkOrigin(publishableKey);
-  const { users, emailAddresses, jwks } = createClerkClient({
+  const { users, emailAddresses, sessions, jwks } = createClerkClient({
     secretKey,
     ...(apiUrl && { apiUrl }),
     telemetry: { disabled: true },
@@ -124,6 +124,17 @@ export function createClerkDirectory(
         email: isVerified ? primary.emailAddress.trim().toLowerCase() : null,
         role: user.publicMetadata?.role,
       };
+    },
+
+    async listSignIns(userId) {
+      const page = await ask(sessions.getSessionList({ userId, status: 'active', limit: 100 }), timeout);
+      if (!Array.isArray(page?.data)) throw nonsense();
+      return page.data.map(({ id, latestActivity: seen, createdAt, lastActiveAt }) => ({
+        id,
+        device: [seen?.browserName, seen?.deviceType].filter(Boolean).join(' on ') || null,
+        createdAt,
+        lastUsedAt: lastActiveAt,
+      }));
     },
 
     async setRole(id, role) {

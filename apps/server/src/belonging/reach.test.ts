@@ -47,7 +47,11 @@ test.each(openToStaff)('%s shows and changes nothing of a school beyond her reac
 
   const changesOthers =
     !key.startsWith('GET') && !contract[key].download && !probes[key].allowed.includes('outsider');
-  if (changesOthers && !['POST /uploads', 'PUT /me/conduct'].includes(key))
+  if (
+    changesOthers &&
+    !['POST /uploads', 'PUT /me/conduct'].includes(key) &&
+    !/(me|auth)\/second-step/.test(key)
+  )
     expect([403, 404]).toContain(status);
 });
 

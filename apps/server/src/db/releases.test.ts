@@ -14,8 +14,8 @@ import type { Database } from './tables';
 const folder = join(import.meta.dirname, '../../fixtures');
 const fixtures = readdirSync(folder).filter((name) => name.endsWith('.tar.gz'));
 
-/** What a release worked out from other rows, and later ones have no use for. */
-const retired = ['attendanceWatch', 'waitlistOrder'];
+/** What a release worked out from other rows, or kept for minutes, and later ones have no use for. */
+const retired = ['attendanceWatch', 'waitlistOrder', 'codeHash', 'tries'];
 
 async function unpack(name: string): Promise<string> {
   const dataDir = testFolder();

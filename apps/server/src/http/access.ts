@@ -16,7 +16,7 @@ export function forbidden(detail = "Your account doesn't have access to this."):
 }
 
 export const anyone: Access<{ viewer: Viewer | null }> = (caller) => ({
-  viewer: caller?.viewer && !caller.viewer.suspended ? caller.viewer : null,
+  viewer: caller?.viewer && !caller.viewer.suspended && !caller.owesSecondStep ? caller.viewer : null,
 });
 
 /** Signed in, with or without a profile. */
@@ -24,6 +24,8 @@ export const signedIn: Access<{ caller: Caller; viewer: Viewer | null }> = (call
   if (!caller) throw new Problem(401, 'Please sign in.', { code: 'signed-out' });
   if (caller.viewer?.suspended)
     throw new Problem(401, 'This account is paused. Contact program staff.', { code: 'suspended' });
+  if (caller.owesSecondStep)
+    throw new Problem(403, 'Finish signing in with your authenticator app first.', { code: 'second-step' });
   return { caller, viewer: caller.viewer };
 };
 
@@ -41,6 +43,10 @@ export function only(...roles: Role[]): Access<Member> {
     return member;
   };
 }
+
+/** Staff, whether or not they owe the second step. Only for the routes that take it or set it up. */
+export const staffAtSecondStep: Access<Member> = (caller) =>
+  only('staff')(caller && { ...caller, owesSecondStep: false });
 
 /** A route with this access does not compile until it says how her reach applies. */
 export interface StaffMember extends Member {

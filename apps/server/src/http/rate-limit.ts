@@ -1,32 +1,79 @@
+import type { RouteKey } from '@finlit/shared/api/types';
+import { formatCount } from '@finlit/shared/text/counts';
 import { minute } from '@finlit/shared/time/units';
 import { LRUCache } from 'lru-cache';
-import type { Viewer } from '../db/viewers';
 import type { Clock } from '../ports/clock';
+import type { Caller } from '../ports/identity';
 import { tooMany } from './problem';
 
-const writeLimits = {
-  // A class shares one address: 300 people can each ask for codes, mistype them and set up a profile.
-  address: { count: 3000, window: 10 * minute, says: 'from one network in 10 minutes' },
-  member: { count: 300, window: minute, says: 'a minute' },
-  staff: { count: 20_000, window: minute, says: 'a minute' },
-};
+interface Limit {
+  count: number;
+  window: number;
+  says: string;
+}
 
-/** Counts writes in this process: by person where there is one, and otherwise by network address. */
-export function createWriteLimiter(clock: Clock): (viewer: Viewer | null, address: string) => void {
-  const windows = new LRUCache<string, { count: number; endsAt: number }>({ max: 20_000 });
-  return (viewer, address) => {
-    const personal = viewer?.role === 'staff' ? writeLimits.staff : writeLimits.member;
-    const limit = viewer ? personal : writeLimits.address;
-    const key = viewer?.id ?? address;
-    const now = clock.now();
+const limits = {
+  // A class shares one address, so these leave room for 300 people to try several times each.
+  codes: { count: 3000, window: 10 * minute, says: 'codes from one network in 10 minutes' },
+  signedOut: { count: 3000, window: 10 * minute, says: 'of these from one network in 10 minutes' },
+  member: { count: 300, window: minute, says: 'changes a minute' },
+  staff: { count: 20_000, window: minute, says: 'changes a minute' },
+} satisfies Record<string, Limit>;
+
+/**
+ * What a device sends on its way in. Were requests counted, anyone on a school's network could shut the school out.
+ * They save nothing unless they send a code, which is counted, or name a code, sign-in or device that exists.
+ */
+const waysIn: RouteKey[] = [
+  'POST /auth/code',
+  'POST /auth/session',
+  'DELETE /auth/session',
+  'POST /devices/release',
+];
+
+export interface Allowance {
+  /** Such as "300 changes a minute". */
+  describe(): string;
+  /** How long until there is more, or 0 while some is left. */
+  wait(): number;
+  spend(): void;
+}
+
+type Windows = LRUCache<string, { count: number; endsAt: number }>;
+
+/** Each server counts in its own memory, by its own clock. */
+const windowsByClock = new WeakMap<Clock, Windows>();
+
+function allowanceOf(clock: Clock, limit: Limit, key: string): Allowance {
+  const windows: Windows = windowsByClock.get(clock) ?? new LRUCache({ max: 20_000 });
+  windowsByClock.set(clock, windows);
+  function current(): { count: number; endsAt: number } {
     const last = windows.get(key);
-    const current = last && last.endsAt > now ? last : { count: 0, endsAt: now + limit.window };
-    windows.set(key, current);
-    if (++current.count > limit.count) {
-      throw tooMany(
-        `The limit is ${limit.count} changes ${limit.says}. Wait a little, then try again.`,
-        current.endsAt - now,
-      );
-    }
+    return last && last.endsAt > clock.now() ? last : { count: 0, endsAt: clock.now() + limit.window };
+  }
+  return {
+    describe: () => `${formatCount(limit.count)} ${limit.says}`,
+    wait: () => (current().count < limit.count ? 0 : current().endsAt - clock.now()),
+    spend: () => void windows.set(key, { ...current(), count: current().count + 1 }),
+  };
+}
+
+export function codesFromNetwork(clock: Clock, ipAddress: string): Allowance {
+  return allowanceOf(clock, limits.codes, `codes ${ipAddress}`);
+}
+
+export type WriteLimiter = (caller: Caller | null, ipAddress: string, route: RouteKey) => void;
+
+/** Counts writes by person, with a profile or without. Signed out, each route has a count for each network. */
+export function createWriteLimiter(clock: Clock): WriteLimiter {
+  return (caller, ipAddress, route) => {
+    if (!caller && waysIn.includes(route)) return;
+    const personal = caller?.viewer?.role === 'staff' ? limits.staff : limits.member;
+    const allowance = caller
+      ? allowanceOf(clock, personal, caller.viewer?.id ?? caller.email)
+      : allowanceOf(clock, limits.signedOut, `${route} ${ipAddress}`);
+    const wait = allowance.wait();
+    if (wait > 0) throw tooMany(`The limit is ${allowance.describe()}. Wait a little, then try again.`, wait);
+    allowance.spend();
   };
 }

@@ -13,6 +13,7 @@ import { readInput, readQuery } from './input';
 import { readJson } from './json';
 import { Ledger } from './ledger';
 import { previewAsOne, takePreviewFlag } from './preview';
+import type { WriteLimiter } from './rate-limit';
 import { type Download, messageTypes, type Route } from './route';
 import { senderOf, type Turns } from './turns';
 import { withUpload } from './upload';
@@ -60,7 +61,7 @@ export function registerRoute(
   app: FastifyInstance,
   context: Context,
   route: Route,
-  limitWrites: (viewer: Viewer | null, address: string) => void,
+  limitWrites: WriteLimiter,
 ): void {
   const endpoint: Endpoint = contract[route.key];
   const { method, template } = splitRouteKey(route.key);
@@ -145,7 +146,7 @@ export function registerRoute(
       const caller = token ? await context.identity.authenticate(token) : null;
       await turns.admit(caller?.viewer?.id ?? request.ip);
       request.who = route.access(caller);
-      if (method !== 'GET') limitWrites(caller?.viewer ?? null, request.ip);
+      if (method !== 'GET') limitWrites(caller, request.ip, route.key);
     },
 
     async handler(request, reply) {

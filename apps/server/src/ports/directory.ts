@@ -25,6 +25,10 @@ export interface Directory {
   verifyEvent(headers: Headers, body: Uint8Array<ArrayBuffer>): Promise<DirectoryEvent | null>;
   /** Null where there is no such person. */
   read(personId: string): Promise<DirectoryEntry | null>;
+  /** Her sign-ins that have not ended. */
+  listSignIns(
+    personId: string,
+  ): Promise<{ id: string; device: string | null; createdAt: number; lastUsedAt: number }[]>;
   setRole(personId: string, role: Role): Promise<void>;
   /** Makes it her only address. */
   setEmail(personId: string, email: string): Promise<void>;

@@ -8,6 +8,8 @@ export interface Caller {
   /** Tells this sign-in from her others. */
   signInHash: string;
   viewer: Viewer | null;
+  /** She is staff, and this sign-in opens nothing until it has taken the second step. */
+  owesSecondStep?: boolean;
 }
 
 export interface Identity {

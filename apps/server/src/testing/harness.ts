@@ -92,7 +92,10 @@ export async function startHarness(options: HarnessOptions = {}): Promise<Harnes
   if (!options.env?.PUBLIC_URL) context.config.publicUrl = url;
   const visitor = createClient(url, null);
   const lastCodeFor: Harness['lastCodeFor'] = (email) =>
-    printed.findLast((line) => line.includes(` ${email.trim().toLowerCase()}:`))?.slice(-6);
+    printed
+      .findLast((line) => line.includes(` ${email.trim().toLowerCase()}:`))
+      ?.split(' ')
+      .at(-1);
 
   return {
     url,

@@ -12,9 +12,12 @@ interface TableWatch {
 
 /** Reads a whole small database in one query, and can put it back as it was. */
 export async function watchTables(db: Database): Promise<TableWatch> {
+  // A sign-in's last use is saved in the background, and is no part of what a request changes.
   const tables = (await db.introspection.getTables()).map(({ name, columns }) => ({
     name,
-    columns: sql.join(columns.map((column) => sql.id(column.name))),
+    columns: sql.join(
+      columns.filter((column) => column.name !== 'lastUsedAt').map((column) => sql.id(column.name)),
+    ),
   }));
   const selects = tables.map(
     ({ name, columns }) =>

@@ -1,6 +1,7 @@
 import { type Static, Type } from '@sinclair/typebox';
 import { Count, type Endpoints, Flag, Id, Instant, Nullable, OneOf, Text } from '../api/endpoint';
 import { roles } from '../people/roles';
+import { CodeSent } from '../sign-in/code-sent';
 import { codeRequestInput } from '../sign-in/inputs';
 import { emailMoveInput } from './email-move';
 import { deletionQuery, firstProfileInput, profileChanges } from './inputs';
@@ -44,6 +45,10 @@ export const profileContract = {
     response: Type.Object({ deleted: Flag }),
   },
   'GET /me/data': { summary: 'Download my data', download: 'application/json' },
-  'POST /me/email/code': { summary: 'Send a code to my new email address', body: codeRequestInput },
+  'POST /me/email/code': {
+    summary: 'Send a code to my new email address',
+    body: codeRequestInput,
+    response: CodeSent,
+  },
   'PUT /me/email': { summary: 'Move to a new email address', body: emailMoveInput, response: User },
 } as const satisfies Endpoints;

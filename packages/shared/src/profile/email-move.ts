@@ -1,6 +1,6 @@
 import Joi from 'joi';
 import * as field from '../input/fields';
-import { sixDigitCode } from '../sign-in/inputs';
+import { shortOrLongCode } from '../sign-in/inputs';
 
 interface EmailMoveInput {
   email: string;
@@ -9,5 +9,5 @@ interface EmailMoveInput {
 
 export const emailMoveInput = Joi.object<EmailMoveInput>({
   email: field.email().required(),
-  code: sixDigitCode.required(),
+  code: shortOrLongCode.required(),
 });

@@ -19,6 +19,7 @@ import * as skippedDatesAndFileNames from './017-skipped-dates-and-file-names';
 import * as namesAndReceipts from './018-names-and-receipts';
 import * as termsAndMerges from './019-terms-and-merges';
 import * as certificateNews from './021-certificate-news';
+import * as signInWays from './022-sign-in-ways';
 import * as emails from './023-emails';
 import * as webPush from './024-web-push';
 
@@ -44,6 +45,7 @@ export const migrations: Record<string, Migration> = {
   '018-names-and-receipts': namesAndReceipts,
   '019-terms-and-merges': termsAndMerges,
   '021-certificate-news': certificateNews,
+  '022-sign-in-ways': signInWays,
   '023-emails': emails,
   '024-web-push': webPush,
 };

@@ -27,12 +27,12 @@ export const profileFeature: Feature = {
     route('POST /me/email/code', {
       access: members,
       audited: false,
-      async handle(context, { viewer, body }) {
+      async handle(context, { viewer, body, http }) {
         requireCodeDelivery(context);
         const { email } = await readUser(context.db, viewer.id, context.clock.now());
         if (body.email === email) throw badFields({ email: 'That is already your address.' });
         // Whether it is taken is said only once she has shown, with the code, that she can read its mail.
-        await sendCode(context, body.email);
+        return sendCode(context, body.email, http.request.ip);
       },
     }),
 

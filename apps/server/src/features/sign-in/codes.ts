@@ -1,130 +1,129 @@
-import { randomInt, scrypt, timingSafeEqual } from 'node:crypto';
-import { promisify } from 'node:util';
-import type { CodeMailing } from '@finlit/shared/mail/states';
-import { day, minute } from '@finlit/shared/time/units';
-import type { Selectable } from 'kysely';
-import { upsert } from '../../db/dialect';
+import { randomInt } from 'node:crypto';
+import { type CodeMailing, describeCodeMailing } from '@finlit/shared/mail/states';
+import type { CodeSent } from '@finlit/shared/sign-in/code-sent';
+import { codeLifetime } from '@finlit/shared/sign-in/rules';
 import { countForMailbox } from '../../db/mailbox-counts';
-import type { Tables } from '../../db/tables';
-import { newId } from '../../db/tokens';
+import type { Database } from '../../db/tables';
 import { transact, type Work } from '../../db/transact';
-import { badFields, type Problem, tooMany } from '../../http/problem';
-import type { WriteStep } from '../../http/route';
+import { Problem } from '../../http/problem';
+import { type Allowance, codesFromNetwork } from '../../http/rate-limit';
 import type { Context } from '../../ports/context';
+import { describeFault } from '../../ports/faults';
 import { mailCode } from '../mail/public';
+import {
+  type CodeRecord,
+  codeLimits,
+  hashShortCode,
+  inTurn,
+  isBudgetSpent,
+  lockCodes,
+  readCodes,
+  saveCodes,
+} from './code-records';
+import { hashLongCode, newLongCode } from './long-codes';
 
-const codeLimits = {
-  lifetime: 10 * minute,
-  tries: 5,
-  sendsPerLifetime: 10,
-  failuresPerDay: 20,
-  sendsToAliases: 50,
-};
-
-type CodeRow = Selectable<Tables['signInCodes']>;
-
-/** A code has few possible values, so its hash is salted and slow. */
-async function hashCode(code: string, salt: string): Promise<string> {
-  const derive = promisify<string, string, number, { N: number }, Buffer>(scrypt);
-  return `${salt}:${(await derive(code, salt, 32, { N: 4096 })).toString('base64url')}`;
+/** A refusal after which her mailbox may hold a code that works, so the app goes on to ask for it. */
+function pastLimit(detail: string, wait: number): Problem {
+  return new Problem(429, detail, { code: 'check-your-mail', retryAfterSeconds: Math.ceil(wait / 1000) });
 }
 
-/** Locks the address's row, and starts its counts afresh where their periods have ended. */
-async function lockCounts({ tx, now }: Work, email: string): Promise<CodeRow> {
-  await upsert(
-    tx,
-    tx.insertInto('signInCodes').values({ email, expiresAt: now, sendsSince: now, failuresSince: now }),
-    { email },
+function pastSharedLimit(limit: string, wait: number): Problem {
+  return pastLimit(
+    `The limit is ${limit}. If you already have an account, check your email for a code all the same. If not, wait a little, then try again.`,
+    wait,
   );
-  const row = await tx
-    .selectFrom('signInCodes')
-    .selectAll()
-    .where('email', '=', email)
-    .executeTakeFirstOrThrow();
-  if (now >= row.sendsSince + codeLimits.lifetime) Object.assign(row, { sends: 0, sendsSince: now });
-  if (now >= row.failuresSince + day) Object.assign(row, { failures: 0, failuresSince: now });
-  if (row.failures >= codeLimits.failuresPerDay) {
-    throw tooMany(
-      `The limit is ${codeLimits.failuresPerDay} wrong codes a day. Try again tomorrow.`,
-      row.failuresSince + day - now,
-    );
-  }
-  return row;
 }
 
-async function save({ tx }: Work, row: CodeRow): Promise<void> {
-  await tx.updateTable('signInCodes').set(row).where('email', '=', row.email).execute();
+const hasSentEnough = ({ sends }: CodeRecord): boolean => sends >= codeLimits.sendsPerLifetime;
+
+/** Only while a code that was sent still works. Otherwise a stranger could spend her sends, then her tries. */
+function refuseAnother({ demo }: Context, record: CodeRecord, now: number): void {
+  if (demo || !hasSentEnough(record) || record.codes.length === 0) return;
+  throw pastLimit(
+    `The limit is ${codeLimits.sendsPerLifetime} codes in 10 minutes. Use the newest one, or wait a little.`,
+    record.sendsSince + codeLifetime - now,
+  );
+}
+
+function addCode(work: Work, record: CodeRecord, hash: string, isLong: boolean): Promise<void> {
+  const code = { hash, isLong, tries: 0, expiresAt: work.now + codeLifetime };
+  return saveCodes(work, { ...record, codes: [code, ...record.codes], sends: record.sends + 1 });
 }
 
 /** There is no end to a mailbox's `+` aliases, so they share a limit. Its plain address is never held up by them. */
-async function limitAliases(work: Work, email: string): Promise<void> {
-  const { count, expiresAt } = await countForMailbox(work, email, 'codes to aliases', codeLimits.lifetime);
-  if (count <= codeLimits.sendsToAliases) return;
-  throw tooMany(
-    `The limit is ${codeLimits.sendsToAliases} codes in 10 minutes for one mailbox. Wait a little, then try again.`,
-    expiresAt - work.now,
+async function findAliasRefusal(work: Work, email: string): Promise<Problem | null> {
+  const { count, expiresAt } = await countForMailbox(work, email, 'codes to aliases', codeLifetime);
+  return count > codeLimits.sendsToAliases
+    ? pastSharedLimit(
+        `${codeLimits.sendsToAliases} codes in 10 minutes for one mailbox`,
+        expiresAt - work.now,
+      )
+    : null;
+}
+
+async function hasAccount(db: Database, email: string): Promise<boolean> {
+  return (
+    (await db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst()) !== undefined
   );
 }
 
-/** Makes a code that replaces any earlier one, and mails or prints it. */
-export async function sendCode(context: Context, email: string): Promise<void> {
-  const code = context.demo?.code ?? randomInt(1_000_000).toString().padStart(6, '0');
-  const codeHash = await hashCode(code, newId());
-  await transact(context, async (work) => {
-    const row = await lockCounts(work, email);
-    if (row.sends >= codeLimits.sendsPerLifetime && !context.demo) {
-      const wait = row.sendsSince + codeLimits.lifetime - work.now;
-      throw tooMany(
-        `The limit is ${codeLimits.sendsPerLifetime} codes in 10 minutes. Use the newest one, or wait a little.`,
-        wait,
-      );
-    }
-    if (email.includes('+')) await limitAliases(work, email);
-    await save(work, {
-      ...row,
-      codeHash,
-      tries: 0,
-      sends: row.sends + 1,
-      expiresAt: work.now + codeLimits.lifetime,
-    });
-  });
-  await deliverCode(context, email, code);
+/**
+ * Strangers can spend a limit that she shares with them, so past it an address with an account still gets one code at
+ * a time. It is a long one, since the answer to a short guess would show that it was sent.
+ */
+async function sendPastSharedLimit(context: Context, email: string): Promise<void> {
+  const holdsOne = ({ codes }: CodeRecord): boolean => codes.some(({ isLong }) => isLong);
+  const { db, clock } = context;
+  if (holdsOne(await readCodes(db, email, clock.now())) || !(await hasAccount(db, email))) return;
+  const code = newLongCode();
+  await transact(context, async (work) =>
+    addCode(work, await lockCodes(work, email), hashLongCode(code), true),
+  );
+  // Not awaited, since the wait would show it too.
+  deliverCode(context, email, code).catch((error: unknown) =>
+    context.log.error({ fault: describeFault(error) }, 'code not mailed'),
+  );
 }
 
-/** Uses up the code, and runs `task` in the same transaction. */
-export async function redeemCode<Result>(
+/** Gives the code, or the refusal of a limit that the address shares with others. */
+async function makeWithinLimits(
   context: Context,
-  { email, code }: { email: string; code: string },
-  writeStep: WriteStep,
-  task: (work: Work) => Promise<Result>,
-): Promise<Result> {
-  // The try is counted, and committed, before the code is compared, so parallel guesses gain nothing.
-  const codeHash = await transact(context, async (work) => {
-    const row = await lockCounts(work, email);
-    if (!row.codeHash || row.expiresAt <= work.now || row.tries >= codeLimits.tries) throw spentCode();
-    await save(work, { ...row, tries: row.tries + 1, failures: row.failures + 1 });
-    return row.codeHash;
-  });
-  const given = await hashCode(code, codeHash.slice(0, codeHash.indexOf(':')));
-  if (!timingSafeEqual(Buffer.from(given), Buffer.from(codeHash)))
-    throw badFields({ code: "That code isn't right. Check it and try again." });
+  email: string,
+  network: Allowance,
+): Promise<string | Problem> {
+  const { db, clock, demo } = context;
+  const before = await readCodes(db, email, clock.now());
+  const waitForNetwork = network.wait();
+  if (waitForNetwork > 0) return pastSharedLimit(network.describe(), waitForNetwork);
+  refuseAnother(context, before, clock.now());
+  network.spend();
 
-  return writeStep(async (work) => {
-    const { numUpdatedRows } = await work.tx
-      .updateTable('signInCodes')
-      .set((eb) => ({ codeHash: null, failures: eb('failures', '-', 1) }))
-      .where('email', '=', email)
-      .where('codeHash', '=', codeHash)
-      .executeTakeFirst();
-    if (numUpdatedRows === 0n) throw spentCode();
-    return task(work);
+  const isLong = isBudgetSpent(before) || (hasSentEnough(before) && !demo);
+  const code = isLong ? newLongCode() : (demo?.code ?? randomInt(1_000_000).toString().padStart(6, '0'));
+  const hash = isLong ? hashLongCode(code) : await hashShortCode(code);
+  const refusal = await transact(context, async (work) => {
+    const record = await lockCodes(work, email);
+    refuseAnother(context, record, work.now);
+    const aliasRefusal = email.includes('+') ? await findAliasRefusal(work, email) : null;
+    // The demo's code is always the same, and has no limit.
+    if (!aliasRefusal) await addCode(work, demo ? { ...record, codes: [] } : record, hash, isLong);
+    return aliasRefusal;
   });
+  return refusal ?? code;
 }
 
-function spentCode(): Problem {
-  return badFields({ code: 'That code no longer works. Ask for a new one.' });
+/** Makes a code, and mails or prints it. It is a long one once short ones are no longer safe for the address. */
+export async function sendCode(context: Context, email: string, ipAddress: string): Promise<CodeSent> {
+  const code = await inTurn(email, async () => {
+    const made = await makeWithinLimits(context, email, codesFromNetwork(context.clock, ipAddress));
+    if (!(made instanceof Problem)) return made;
+    await sendPastSharedLimit(context, email);
+    throw made;
+  });
+  const mailing = await deliverCode(context, email, code);
+  return { mailing, detail: describeCodeMailing(mailing) };
 }
 
 function deliverCode(context: Context, email: string, code: string): Promise<CodeMailing> {
-  return mailCode(context, { email, code, expiresAt: context.clock.now() + codeLimits.lifetime });
+  return mailCode(context, { email, code, expiresAt: context.clock.now() + codeLifetime });
 }

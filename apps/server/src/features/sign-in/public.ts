@@ -1,5 +1,10 @@
 export { forgetClerkPerson, retireClerkId, saveMirror } from './clerk-records';
-export { redeemCode, sendCode } from './codes';
+export { sendCode } from './codes';
 export { hasStaff, printSetupLink } from './first-staff';
+export { createUseRecorder } from './last-use';
 export { moveSignIn } from './move-sign-in';
+export { redeemCode } from './redeem-code';
+export { closeReviewAccess, openReviewAccess } from './review-access';
+export { removeSecondStep, tellOfSecondStep } from './second-step';
+export { withSecondStep } from './second-step-gate';
 export { forgetAddress, forgetCaller, startSignIn } from './service';

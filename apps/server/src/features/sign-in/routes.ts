@@ -5,9 +5,11 @@ import { Problem } from '../../http/problem';
 import { route } from '../../http/route';
 import type { Context } from '../../ports/context';
 import { makeStaff, readUser } from '../people/public';
-import { redeemCode, sendCode } from './codes';
+import { sendCode } from './codes';
+import { nameDevice } from './device-name';
 import { useUpSetupLink } from './first-staff';
-import { endSignIn, signInLifetime, startSignIn } from './service';
+import { endSignIn, signInLifetime } from './service';
+import { signInWith } from './sign-in-with';
 
 function requireBuiltInSignIn({ config }: Context): void {
   if (config.clerk) throw new Problem(404, 'This server signs people in through Clerk.');
@@ -17,10 +19,11 @@ export const signInRoutes = [
   route('GET /config', {
     access: anyone,
     async handle({ db, config, mailer, demo }) {
-      const { name, timeZone } = await readOrganization(db);
+      const { name, timeZone, contactEmail } = await readOrganization(db);
       return {
         organizationName: name,
         timeZone,
+        contactEmail,
         publicUrl: config.publicUrl,
         clerkPublishableKey: config.clerk?.publishableKey ?? null,
         codesArePrinted: !mailer && !config.clerk,
@@ -32,10 +35,9 @@ export const signInRoutes = [
   route('POST /auth/code', {
     access: anyone,
     audited: false,
-    async handle(context, { body }) {
+    async handle(context, { body, http }) {
       requireBuiltInSignIn(context);
-      await sendCode(context, body.email);
-      return { detail: 'A six-digit code is on its way.' };
+      return sendCode(context, body.email, http.request.ip);
     },
   }),
 
@@ -45,7 +47,12 @@ export const signInRoutes = [
     async handle(context, { body, http, writeStep }) {
       requireBuiltInSignIn(context);
       if (body.cookie) refuseCrossSite(http.request);
-      const token = await redeemCode(context, body, writeStep, (work) => startSignIn(work, body.email));
+      const token = await signInWith(
+        context,
+        body,
+        nameDevice(http.request.headers['user-agent']),
+        writeStep,
+      );
       if (!body.cookie) return { token };
       setTokenCookie(context.config, http.reply, token, signInLifetime);
       return { token: null };

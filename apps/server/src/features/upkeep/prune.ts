@@ -21,6 +21,8 @@ const retentions: Retention[] = [
   { table: 'signInCodes', key: 'email', since: 'expiresAt', keep: 2 * day },
   { table: 'mailboxCounts', key: 'id', since: 'expiresAt', keep: 0 },
   { table: 'signIns', key: 'tokenHash', since: 'expiresAt', keep: 0 },
+  { table: 'signInCards', key: 'userId', since: 'expiresAt', keep: 0 },
+  { table: 'secondStepPasses', key: 'signInHash', since: 'expiresAt', keep: 0 },
   { table: 'setupLinks', key: 'keyHash', since: 'expiresAt', keep: 0 },
   { table: 'idempotencyKeys', key: 'keyHash', since: 'createdAt', keep: 7 * day },
   // A person's deletion at Clerk is still owed, however long ago it failed.

@@ -72,6 +72,8 @@ function answerAboutAddress(users: ClerkUser[], { method, body }: Call, id: stri
 export async function startClerk(): Promise<ClerkStandIn> {
   const users = new Map<string, ClerkUser>();
   const keys: JWK[] = [];
+  /** By id. A sign-in begins with its first token. */
+  const sessions = new Map<unknown, { user_id: string }>();
   const webhookKey = randomBytes(24);
   let signer: { kid: string; key: CryptoKey };
 
@@ -86,6 +88,11 @@ export async function startClerk(): Promise<ClerkStandIn> {
     if (call.headers.authorization !== 'Bearer sk_live_secret') return refusal(401, 'clerk_key_invalid');
     const [, , collection, id = ''] = call.path.split('/');
     if (collection === 'jwks') return [200, { keys }];
+    if (collection?.startsWith('sessions?')) {
+      const userId = new URLSearchParams(collection.split('?')[1]).get('user_id');
+      const data = [...sessions.values()].filter(({ user_id }) => user_id === userId);
+      return [200, { data, total_count: data.length }];
+    }
     if (collection === 'email_addresses') return answerAboutAddress([...users.values()], call, id);
     const user = users.get(id);
     if (!user) return refusal(404, 'resource_not_found');
@@ -130,6 +137,16 @@ export async function startClerk(): Promise<ClerkStandIn> {
         v: 2,
         sts: 'active',
       };
+      const session = {
+        object: 'session',
+        id: claims?.sid ?? usual.sid,
+        user_id: id,
+        status: 'active',
+        created_at: now,
+        last_active_at: now,
+        latest_activity: { browser_name: 'Chrome', device_type: 'Macintosh' },
+      };
+      sessions.set(session.id, session);
       return new SignJWT({ ...usual, ...claims })
         .setProtectedHeader({ alg: 'RS256', typ: 'JWT', kid: signer.kid, cat: 'cl_B7d4PD111AAA' })
         .sign(signer.key);
