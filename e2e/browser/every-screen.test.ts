@@ -2,6 +2,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Browser } from 'playwright-core';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { setUpApp } from '../../apps/server/src/testing/authenticator';
 import { createClient } from '../../apps/server/src/testing/client';
 import { type ServerProcess, startServerProcess } from '../../apps/server/src/testing/server-process';
 import { listRoutes } from '../routes';
@@ -145,7 +146,7 @@ test.concurrent.for([
   ['staff', halves[0], under(halves[0])],
   ['staff', halves[1], under(halves[1])],
   ['newcomer', ['/welcome', '/setup?key=old'], () => false],
-  [null, ['/sign-in', '/privacy', '/delete-account', '/nowhere'], () => false],
+  [null, ['/sign-in', '/privacy', '/delete-account', '/card', '/nowhere'], () => false],
 ])(
   'as %s, from %j, no screen breaks WCAG 2.2 AA',
   { timeout: 900_000 },
@@ -167,6 +168,13 @@ test('nor does a page that a link from outside opens', { timeout: 900_000 }, asy
     '/unsubscribe/old',
   ];
   expect(await walk(null, paths, () => false)).toEqual([]);
+});
+
+test('nor does the second step', { timeout: 900_000 }, async () => {
+  tokens.owing = await tokenFor('staff');
+  await setUpApp(createClient(demo.url, tokens.staff), Date.now());
+  expect(await walk('staff', ['/security'], () => false)).toEqual([]);
+  expect(await walk('owing', ['/second-step'], () => false)).toEqual([]);
 });
 
 test('the walk missed no screen', () => {

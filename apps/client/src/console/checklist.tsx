@@ -1,6 +1,7 @@
 import type { Overview } from '@finlit/shared/organization/contract';
 import type { ReactNode } from 'react';
 import { setupSteps } from '#/features/organization/public/setup-steps';
+import { SecondStepRow } from '#/features/sign-in/public/second-step-row';
 import { Button } from '#/ui/button';
 import { BrandPanel } from '#/ui/figures';
 import { Row, Stack } from '#/ui/layout';
@@ -46,6 +47,9 @@ export function Checklist({ setup }: { setup: Overview['setup'] }): ReactNode {
             trailing={setup[done] && <Badge label="Done" status="success" />}
           />
         ))}
+      </Section>
+      <Section title="Before students join">
+        <SecondStepRow />
       </Section>
     </>
   );

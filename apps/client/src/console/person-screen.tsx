@@ -15,6 +15,7 @@ import { PersonDialog } from '#/features/people/public/person-dialog';
 import { PersonFacts } from '#/features/profile/public/person-facts';
 import { ClearancePanel } from '#/features/safeguarding/public/clearance-panel';
 import { PersonCautions } from '#/features/safeguarding/public/person-cautions';
+import { PersonCard } from '#/features/sign-in/public/card-buttons';
 import { deviceDay } from '#/platform/time-zone';
 import { Button } from '#/ui/button';
 import { Columns, Stack } from '#/ui/layout';
@@ -42,6 +43,7 @@ function PersonRecord({ person }: { person: User }): ReactNode {
         </Stack>
         <Stack gap="xl">
           {person.role !== 'student' && <ClearancePanel userId={person.id} />}
+          <PersonCard person={person} />
           {!isSelf && <AccountActions person={person} />}
           <RecentActivity title="Changes by staff" targetId={person.id} />
         </Stack>

@@ -6,6 +6,7 @@ import { MeContext, useProfile } from '#/api/me';
 import { sessionAtom } from '#/api/session';
 import { useSchoolWatch } from '#/features/schools/public/own-school';
 import { withNext } from '#/features/sign-in/public/next';
+import { useOwesSecondStep } from '#/features/sign-in/public/use-owes-second-step';
 import { QueryView } from '#/ui/query-view';
 import { Screen } from '#/ui/screen';
 
@@ -19,6 +20,7 @@ function ProfileGate({ children }: { children: ReactNode }): ReactNode {
   const profile = useProfile();
   useSchoolWatch(profile.data);
   const inConsole = usePathname().startsWith('/console');
+  if (useOwesSecondStep(profile.error)) return <Detour to="/second-step" comeBack />;
   if (profile.data === null || (profile.data && !hasSetUp(profile.data)))
     return <Detour to="/welcome" comeBack />;
   // A courtesy: it is the server that keeps staff's data from everyone else.

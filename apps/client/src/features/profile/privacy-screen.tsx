@@ -17,7 +17,7 @@ const collected: Terms = [
   ],
   [
     'What you do here',
-    'Registrations, cohorts, attendance, RSVPs, lesson progress, saved postings, survey answers and notifications. If you turn on push, an address for your device.',
+    'Registrations, cohorts, attendance, RSVPs, lesson progress, saved postings, survey answers and notifications. If you turn on push, an address for your device. For each sign-in, the kind of browser or phone and when it was last used.',
   ],
   [
     'Safety records',
@@ -36,7 +36,7 @@ const seenBy: Terms = [
   ],
   [
     'Program staff',
-    'Your profile, enrollments, attendance and safety records. They do not see which postings you track. Survey answers about race, ethnicity, major and field reach them only as totals, and groups of under ten are hidden.',
+    'Your profile, enrollments, attendance and safety records. They do not see which postings you track. Survey answers about race, ethnicity, major and field reach them only as totals, and groups of under ten are hidden. They can make a student a card that signs in as her, and she is told whenever they do.',
   ],
   [
     'Services that run the app',

@@ -5,6 +5,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactNode, useState } from 'react';
 import { requestFile } from '#/api/client';
 import { useMe } from '#/api/me';
@@ -45,6 +46,7 @@ const links: { title: string; detail: string; href: string; icon: Glyph; roles?:
     href: '/report-concern',
     icon: Flag,
   },
+  { title: 'Sign-in and security', detail: "Where you're signed in", href: '/security', icon: ShieldCheck },
   { title: 'Privacy', detail: 'What we keep, and who sees it', href: '/privacy', icon: Lock },
 ];
 

@@ -1,27 +1,29 @@
 import { codeRequestInput, signInInput } from '@finlit/shared/sign-in/inputs';
 import type { ReactNode } from 'react';
-import type { SignInMethod } from '#/api/clerk-link';
 import { toast } from '#/platform/toast';
 import { Button } from '#/ui/button';
 import { FormFailure, SubmitButton } from '#/ui/form/form-parts';
 import { TextField } from '#/ui/form/text-field';
 import { useForm } from '#/ui/form/use-form';
 import { Row, Stack } from '#/ui/layout';
+import type { AwaitedCode } from './awaited-code';
 import { ClerkExtras } from './clerk-extras';
+import { NoEmail } from './no-email';
+import type { CodeSteps } from './use-sign-in-method';
 
 interface Props {
-  method: SignInMethod;
+  method: CodeSteps;
   email: string;
+  onSent(awaited: AwaitedCode): Promise<void>;
 }
 
-export function EmailForm({ method, email, onSent }: Props & { onSent(email: string): void }): ReactNode {
+export function EmailForm({ method, email, onSent }: Props): ReactNode {
   const form = useForm({
     schema: codeRequestInput,
     initial: { email },
     leavesFreely: true,
     async onSubmit(values) {
-      await method.sendCode(values.email);
-      onSent(values.email);
+      await onSent({ email: values.email, warning: await method.sendCode(values.email) });
     },
   });
   return (
@@ -34,7 +36,12 @@ export function EmailForm({ method, email, onSent }: Props & { onSent(email: str
   );
 }
 
-export function CodeForm({ method, email, onChangeEmail }: Props & { onChangeEmail(): void }): ReactNode {
+export function CodeForm({
+  method,
+  email,
+  onSent,
+  onChangeEmail,
+}: Props & { onChangeEmail(): void }): ReactNode {
   const form = useForm({
     schema: signInInput,
     initial: { email, code: '' },
@@ -43,8 +50,9 @@ export function CodeForm({ method, email, onChangeEmail }: Props & { onChangeEma
   });
 
   async function resend(): Promise<void> {
-    await method.sendCode(email);
-    toast('New code sent');
+    const warning = await method.sendCode(email);
+    await onSent({ email, warning });
+    if (!warning) toast('New code sent');
   }
   return (
     <Stack gap="lg">
@@ -62,6 +70,7 @@ export function CodeForm({ method, email, onChangeEmail }: Props & { onChangeEma
         <Button kind="quiet" compact flush="start" label="Send a new code" onPress={resend} />
         <Button kind="quiet" compact flush="end" label="Use another email" onPress={onChangeEmail} />
       </Row>
+      <NoEmail email={email} />
     </Stack>
   );
 }

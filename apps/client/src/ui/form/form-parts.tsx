@@ -18,7 +18,8 @@ export function SubmitButton({ form, label }: { form: FormStatus; label: string 
       label={form.isStale ? 'Save mine anyway' : label}
       onPress={() => void form.submit()}
       busy={form.isSubmitting}
-      needsNetwork
+      // A failed attempt makes the app count as offline, and another is the quickest way to learn that it is not.
+      needsNetwork={!form.failure}
     />
   );
 }

@@ -3,12 +3,14 @@ import { organizationInput } from '@finlit/shared/organization/inputs';
 import type { ReactNode } from 'react';
 import { request } from '#/api/client';
 import { useRead, useWrite } from '#/api/hooks';
+import { SecondStepRow } from '#/features/sign-in/public/second-step-row';
 import { toast } from '#/platform/toast';
 import { FormFailure, SubmitButton } from '#/ui/form/form-parts';
 import { TextField } from '#/ui/form/text-field';
 import { TimeZoneField } from '#/ui/form/time-zone-field';
 import { useForm } from '#/ui/form/use-form';
 import { Row, Stack } from '#/ui/layout';
+import { Section } from '#/ui/list';
 import { QueryView } from '#/ui/query-view';
 import { Screen } from '#/ui/screen';
 import { NextStep } from '../public/next-step';
@@ -46,7 +48,7 @@ function OrganizationForm({ organization, reload }: Props): ReactNode {
         {...form.field('contactEmail')}
         label="Contact email"
         kind="email"
-        hint="Gets a copy of each email begun in the app between an adult and a minor. If blank, your longest-serving staff member does, and cohorts see her address."
+        hint="Shown to anyone who can't sign in, and gets a copy of each email begun in the app between an adult and a minor. If blank, your longest-serving staff member gets the copies, and cohorts see her address."
       />
       <FormFailure form={form} />
       <Row>
@@ -64,6 +66,9 @@ export function OrganizationScreen(): ReactNode {
         {(organization) => <OrganizationForm organization={organization} reload={query.refetch} />}
       </QueryView>
       <NextStep after="named" />
+      <Section title="Security">
+        <SecondStepRow />
+      </Section>
     </Screen>
   );
 }

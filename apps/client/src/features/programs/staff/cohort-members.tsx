@@ -10,6 +10,7 @@ import { describeFailure, titleOfFailure } from '#/api/failure';
 import { type Loaded, useList } from '#/api/hooks';
 import { PersonDialog } from '#/features/people/public/person-dialog';
 import { VerifyButton } from '#/features/people/public/verify-button';
+import { CohortCardsButton } from '#/features/sign-in/public/card-buttons';
 import { usePeopleOptions } from '#/pickers/people-options';
 import { toast } from '#/platform/toast';
 import { Declined, tell } from '#/ui/ask';
@@ -116,6 +117,7 @@ export function CohortMembers({
           {cohort.name} · {countOf(cohort.studentCount, 'student')}
         </Text>
         <Button kind="quiet" compact label="Edit cohort" onPress={onEdit} />
+        {cohort.studentCount > 0 && <CohortCardsButton cohort={cohort} />}
         <Button
           kind="secondary"
           compact

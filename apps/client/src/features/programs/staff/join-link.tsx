@@ -2,31 +2,16 @@ import type { Program } from '@finlit/shared/programs/contract';
 import { setStringAsync } from 'expo-clipboard';
 import Link from 'lucide-react-native/icons/link';
 import Printer from 'lucide-react-native/icons/printer';
-import { type ReactNode, useMemo } from 'react';
-import { View } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
+import type { ReactNode } from 'react';
 import { useConfig } from '#/api/me';
 import { toast } from '#/platform/toast';
 import { Button } from '#/ui/button';
 import { Row, Stack } from '#/ui/layout';
 import { Section } from '#/ui/list';
+import { QrCode } from '#/ui/qr-code';
 import { QueryView } from '#/ui/query-view';
 import { Text } from '#/ui/text';
-import { paperColors } from '#/ui/theme';
-import { drawQrCode, joinLinkOf, printPosters } from './poster';
-
-/** Dark on light in either theme, as not every scanner reads the reverse. */
-function QrCode({ link }: { link: string }): ReactNode {
-  const { size, path } = useMemo(() => drawQrCode(link), [link]);
-  return (
-    <View role="img" aria-label="QR code of the join link">
-      <Svg width={132} height={132} viewBox={`0 0 ${size} ${size}`}>
-        <Rect width={size} height={size} fill={paperColors.ground} />
-        <Path d={path} fill={paperColors.ink} />
-      </Svg>
-    </View>
-  );
-}
+import { joinLinkOf, printPosters } from './poster';
 
 async function copyLink(link: string): Promise<void> {
   if (!(await setStringAsync(link))) throw new Error('The clipboard is not available');
@@ -42,7 +27,7 @@ export function JoinLink({ program }: { program: Program }): ReactNode {
           return (
             <>
               <Row gap="lg">
-                <QrCode link={link} />
+                <QrCode link={link} label="QR code of the join link" />
                 <Stack gap="sm" grow>
                   <Text variant="small">
                     It takes a student through sign-up to this program, with her school filled in.

@@ -1,17 +1,10 @@
 import type { Program } from '@finlit/shared/programs/contract';
 import type { PublicConfig } from '@finlit/shared/sign-in/contract';
 import { escapeHtml } from '@finlit/shared/text/html';
-import { encode } from 'uqr';
 import { printPage } from '#/platform/print';
+import { qrCodeMarkup } from '#/ui/qr-code';
 import { paperColors } from '#/ui/theme';
 import { formatDates } from '../wording';
-
-/** A QR code as one SVG path, a unit to a square, with the blank margin that scanners need. */
-export function drawQrCode(text: string): { size: number; path: string } {
-  const { size, data } = encode(text, { ecc: 'M', border: 4 });
-  const squares = data.flatMap((row, y) => row.map((isDark, x) => (isDark ? `M${x} ${y}h1v1h-1z` : '')));
-  return { size, path: squares.join('') };
-}
 
 type Config = Pick<PublicConfig, 'publicUrl' | 'organizationName'>;
 
@@ -40,7 +33,6 @@ const styles = `
 
 function sheet(program: Program, config: Config): string {
   const link = joinLinkOf(program, config);
-  const { size, path } = drawQrCode(link);
   const isWordy = program.title.length + program.schoolName.length > 70;
   return `<section class="${isWordy ? 'wordy' : ''}">
     <header>${escapeHtml(config.organizationName)}</header>
@@ -49,7 +41,7 @@ function sheet(program: Program, config: Config): string {
     <p>${escapeHtml(program.schoolName)}</p>
     <p>${escapeHtml(program.term)} · ${formatDates(program)}</p>
     <figure>
-      <svg viewBox="0 0 ${size} ${size}" shape-rendering="crispEdges" role="img" aria-label="QR code"><path d="${path}"/></svg>
+      ${qrCodeMarkup(link)}
       <figcaption><strong>Scan to register</strong><small>${escapeHtml(link)}</small></figcaption>
     </figure>
   </section>`;

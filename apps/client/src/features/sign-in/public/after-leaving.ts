@@ -5,6 +5,7 @@ import { type Session, sessionAtom, userIdOf } from '#/api/session';
 import { forgetPrintedPage } from '#/platform/print';
 import { storageLimit } from '#/platform/storage-limit';
 import { questionAtom, tell } from '#/ui/ask';
+import { forgetAwaitedCode } from '../awaited-code';
 import { dropDeletionReceipt, wasAccountDeleted } from './deletion-receipt';
 
 const store = getDefaultStore();
@@ -44,6 +45,7 @@ export function tidyAfterEachSignIn(): void {
     if (last?.signedIn) tidyAfter(last, next);
     // A receipt that could not be checked was the last person's, and would tell this one that her account is gone.
     else if (last && next?.signedIn) void dropDeletionReceipt();
+    if (next?.signedIn) void forgetAwaitedCode();
     last = next;
   });
 }

@@ -1,0 +1,1 @@
+export { SecondStepScreen as default } from '#/features/sign-in/second-step-screen';
