@@ -1,4 +1,4 @@
-import { hour, minute, second } from '@finlit/shared/time/units';
+import { day, hour, minute, second } from '@finlit/shared/time/units';
 import { decodeJwt, decodeProtectedHeader, generateKeyPair, SignJWT, UnsecuredJWT } from 'jose';
 import { expect, test } from 'vitest';
 import { createClerkDirectory } from '../adapters/clerk';
@@ -213,6 +213,13 @@ test('a sign-in that ends here or at Clerk is refused at once, and its phone get
   expect(await Promise.all(phones.map(async (phone) => (await phone.send('GET /me')).status))).toEqual([
     401, 401, 200,
   ]);
+
+  await server.passTime(91 * day);
+  await (await as(ana.user, { sid: 'kept' })).call('POST /me/devices', {
+    body: { token: 'ExponentPushToken[kept]' },
+  });
+  await deliverNotice(server, [ana]);
+  expect(expo.pushed.map(({ to }) => to)).toEqual(Array(2).fill('ExponentPushToken[kept]'));
 });
 
 test('the check fails for a wrong key, and for a Clerk that never answers', async () => {

@@ -1,4 +1,5 @@
 import { type DeviceInput, isEndpoint } from '@finlit/shared/delivery/inputs';
+import { day } from '@finlit/shared/time/units';
 import { upsert } from '../../db/dialect';
 import type { Database } from '../../db/tables';
 import { hashToken } from '../../db/tokens';
@@ -9,6 +10,11 @@ import type { Context } from '../../ports/context';
 import { type Carrier, carrierOfEndpoint } from '../../ports/push-carriers';
 
 const mostDevices = 20;
+/**
+ * Clerk does not say when a session runs out, so a device that has not been opened for this long counts as signed out.
+ * A browser may be shared, and gets a session's usual length. A phone gets as long as an ended sign-in is remembered.
+ */
+const idleLimitWithClerk = { browser: 7 * day, phone: 90 * day };
 
 /** What the `devices` table knows a phone's token or a browser's endpoint by. */
 export function keyOfDevice(token: string): string {
@@ -57,13 +63,17 @@ export async function releaseDevice(
 export function selectLiveDevices(db: Database, { config, clock }: Pick<Context, 'config' | 'clock'>) {
   return db
     .selectFrom('devices')
-    .where(({ exists, not, selectFrom }) =>
+    .where(({ and, eb, exists, not, selectFrom }) =>
       config.clerk
-        ? not(
-            exists(
-              selectFrom('retiredClerkIds').select('idHash').whereRef('idHash', '=', 'devices.signInHash'),
+        ? and([
+            not(
+              exists(
+                selectFrom('retiredClerkIds').select('idHash').whereRef('idHash', '=', 'devices.signInHash'),
+              ),
             ),
-          )
+            eb('registeredAt', '>', clock.now() - idleLimitWithClerk.phone),
+            eb('endpoint', 'is', null).or('registeredAt', '>', clock.now() - idleLimitWithClerk.browser),
+          ])
         : exists(
             selectFrom('signIns')
               .select('tokenHash')

@@ -1,14 +1,17 @@
 import { join } from 'node:path';
 import { day, hour, minute, second } from '@finlit/shared/time/units';
 import { expect, test } from 'vitest';
+import { transact } from '../../db/transact';
 import { createClient } from '../../testing/client';
 import { emptyInstallation, finlit, serveForTest, testFolder } from '../../testing/command';
 import { openInstallation } from '../../testing/installation';
 import { deliverNotice } from '../../testing/notices';
+import { startClerk } from '../../testing/stand-ins/clerk';
 import { startExpo } from '../../testing/stand-ins/expo';
 import { startSmtp } from '../../testing/stand-ins/smtp';
 import { startWebPush } from '../../testing/stand-ins/web-push';
 import { startTestServer } from '../../testing/test-server';
+import { createUser } from '../people/service';
 
 async function start(env = {}) {
   const hosts = await startWebPush();
@@ -140,6 +143,24 @@ test('a subscription ends with its sign-in, however that ends, and when it is gi
   const kept = await subscribe(await signIn(left.email));
   await tell([left, lapsed]);
   expect(pushedTo()).toEqual([kept]);
+});
+
+test('with Clerk, a browser that she has not opened for a week gets no more, until she does', async () => {
+  const [clerk, hosts] = [await startClerk(), await startWebPush()];
+  const server = await startTestServer({ env: clerk.env, webPushTransport: hosts.transport });
+  const person = { name: 'Ana', role: 'alumna', email: 'ana@example.org', birthMonth: '2000-01' } as const;
+  await transact(server.context, (work) => createUser(work, person));
+  const account = clerk.addUser(person.email);
+  const visit = async () => createClient(server.url, await clerk.token(account, server.clock.now()));
+  const ana = await (await visit()).call('GET /me');
+  const body = hosts.subscribe((await (await visit()).call('GET /web-push/key')).key);
+
+  for (const daysAway of [7, 6]) {
+    await (await visit()).call('POST /me/devices', { body });
+    server.clock.advance(daysAway * day);
+    await deliverNotice(server, [ana], { title: `After ${daysAway} days` });
+  }
+  expect(hosts.pushed.map(({ content }) => content.title)).toEqual(['After 6 days']);
 });
 
 test('only a known push host is accepted, and only one is ever called', async () => {
