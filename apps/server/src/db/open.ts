@@ -9,17 +9,21 @@ export function sqlitePath(dataDir: string): string {
   return join(dataDir, 'finlit.sqlite');
 }
 
+/** A thread that answers nobody, such as an import's, may leave out `installDir`. It then does its own flushes. */
 export async function openDatabase({
   databaseUrl,
   dataDir,
   databaseTimeout = defaultDatabaseTimeout,
-}: Pick<Config, 'databaseUrl' | 'dataDir'> & { databaseTimeout?: number }): Promise<Database> {
+  installDir,
+}: Pick<Config, 'databaseUrl' | 'dataDir'> &
+  Partial<Pick<Config, 'databaseTimeout' | 'installDir'>>): Promise<Database> {
   if (databaseUrl) {
     const { createMysqlDialect } = await import('./mysql');
     return new Kysely<Tables>({ dialect: createMysqlDialect(databaseUrl, databaseTimeout) });
   }
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  return new Kysely<Tables>({ dialect: createSqliteDialect(sqlitePath(dataDir)) });
+  const logScript = installDir && join(installDir, 'workers/sqlite-log.js');
+  return new Kysely<Tables>({ dialect: createSqliteDialect(sqlitePath(dataDir), logScript) });
 }
 
 /** Opens the SQLite database in a folder for as long as the task takes. */

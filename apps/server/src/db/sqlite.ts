@@ -16,6 +16,7 @@ import {
   SqliteQueryCompiler,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { connect, readLogState, WriteAheadLog } from './sqlite-log';
 
 const longestWait = 20 * second;
 
@@ -35,11 +36,7 @@ class Handle {
   });
 
   constructor(path: string) {
-    this.database = new Sqlite(path);
-    this.database.pragma('journal_mode = WAL');
-    // What was acknowledged must survive a power cut, and what was erased must not linger in free pages.
-    this.database.pragma('synchronous = FULL');
-    this.database.pragma('secure_delete = ON');
+    this.database = connect(path);
   }
 
   run<Row>({ sql, parameters }: CompiledQuery): QueryResult<Row> {
@@ -57,14 +54,22 @@ class Handle {
 class Writer extends Handle {
   private lastInLine: Promise<void> = Promise.resolve();
 
-  constructor(path: string) {
+  constructor(
+    path: string,
+    private readonly reader: Handle,
+    readonly log: WriteAheadLog | null,
+  ) {
     super(path);
     this.database.pragma('busy_timeout = 0');
+    if (!log) return;
+    // Not OFF: if this connection is the last to close, it checkpoints, and that has to flush.
+    this.database.pragma('synchronous = NORMAL');
+    this.database.pragma('wal_autocheckpoint = 0');
   }
 
   /** Waits for this process's turn, then for the file's lock. Gives the function that ends the turn. */
   async begin(): Promise<() => void> {
-    const deadline = Date.now() + longestWait;
+    const deadline = performance.now() + longestWait;
     const ahead = this.lastInLine;
     let endTurn = (): void => {};
     this.lastInLine = new Promise((resolve) => {
@@ -73,16 +78,28 @@ class Writer extends Handle {
     await ahead;
     while (true) {
       try {
-        this.database.exec('begin immediate');
+        while (!this.lock()) await this.log?.restart();
         return endTurn;
       } catch (error) {
         const isBusy = error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY');
-        if (!isBusy || Date.now() > deadline) {
+        if (!isBusy || performance.now() > deadline) {
           endTurn();
           throw error;
         }
         await sleep(1 + Math.random() * 10);
       }
+    }
+  }
+
+  /** False, with the lock given back, if the log has to be restarted first. */
+  private lock(): boolean {
+    this.database.exec('begin immediate');
+    let isReady = false;
+    try {
+      isReady = !this.log?.needsRestart(readLogState(this.reader.database));
+      return isReady;
+    } finally {
+      if (!isReady) this.database.exec('rollback');
     }
   }
 }
@@ -101,7 +118,7 @@ class Connection implements DatabaseConnection {
     await this.begin();
     try {
       const result = this.writer.run<Row>(query);
-      this.commit();
+      await this.commit();
       return result;
     } finally {
       this.rollBack();
@@ -112,9 +129,11 @@ class Connection implements DatabaseConnection {
     this.endTurn = await this.writer.begin();
   }
 
-  commit(): void {
+  /** Even a commit that changed nothing waits, since a retried request answers with what an unflushed one saved. */
+  async commit(): Promise<void> {
     this.writer.database.exec('commit');
     this.release();
+    await this.writer.log?.flush();
   }
 
   rollBack(): void {
@@ -132,19 +151,20 @@ class Connection implements DatabaseConnection {
   }
 }
 
-function createDriver(path: string): Driver {
-  const writer = new Writer(path);
+function createDriver(path: string, logScript: string | undefined): Driver {
   const reader = new Handle(path);
+  const writer = new Writer(path, reader, logScript ? new WriteAheadLog(path, logScript) : null);
   return {
     init: async () => {},
     acquireConnection: async () => new Connection(reader, writer),
     releaseConnection: async () => {},
     beginTransaction: (connection: Connection) => connection.begin(),
-    commitTransaction: async (connection: Connection) => connection.commit(),
+    commitTransaction: (connection: Connection) => connection.commit(),
     rollbackTransaction: async (connection: Connection) => connection.rollBack(),
     async destroy() {
       reader.database.close();
       writer.database.close();
+      await writer.log?.close();
     },
   };
 }
@@ -156,9 +176,10 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
-export function createSqliteDialect(path: string): Dialect {
+/** Without the script of the log's thread, the calling thread waits for the disk. */
+export function createSqliteDialect(path: string, logScript?: string): Dialect {
   return {
-    createDriver: () => createDriver(path),
+    createDriver: () => createDriver(path, logScript),
     createAdapter: () => new TransactionalAdapter(),
     createQueryCompiler: () => new Compiler(),
     createIntrospector: (db) => new SqliteIntrospector(db),

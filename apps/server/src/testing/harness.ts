@@ -79,7 +79,7 @@ export async function startHarness(options: HarnessOptions = {}): Promise<Harnes
   const clock = createTestClock(options.now ?? '2027-01-11T15:00:00Z');
   const printed: string[] = [];
   const context = await createContext(
-    readConfig(env, options.installDir ?? installDir),
+    readConfig(env, installDir),
     {
       clock,
       print: (line) => printed.push(line),
@@ -87,6 +87,7 @@ export async function startHarness(options: HarnessOptions = {}): Promise<Harnes
     },
     options.webPushTransport,
   );
+  context.config.installDir = options.installDir ?? context.config.installDir;
   const server = await startServer(context);
   const url = `http://127.0.0.1:${server.port}`;
   if (!options.env?.PUBLIC_URL) context.config.publicUrl = url;
