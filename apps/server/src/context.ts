@@ -1,8 +1,10 @@
 import { pino } from 'pino';
 import { createBuiltInIdentity } from './adapters/built-in-identity';
+import { createDisk } from './adapters/disk';
 import { createExpoPush } from './adapters/expo-push';
 import { createFileStore } from './adapters/file-store';
 import { createFredSource } from './adapters/fred';
+import { createSystemClock } from './adapters/system-clock';
 import { createWebPush } from './adapters/web-push';
 import type { Config } from './config';
 import { openDatabase } from './db/open';
@@ -19,8 +21,8 @@ export async function createContext(
   overrides: Partial<Context> = {},
   webPushTransport: WebPushTransport | null = config.webPush ? fetch : null,
 ): Promise<Context> {
-  const clock = overrides.clock ?? { now: Date.now };
   const log = overrides.log ?? pino({ level: config.logLevel, base: null }, process.stderr);
+  const clock = overrides.clock ?? createSystemClock(log);
   const directory =
     config.clerk && (await import('./adapters/clerk')).createClerkDirectory(config, config.clerk, clock);
   const db = overrides.db ?? (await openDatabase(config));
@@ -40,6 +42,7 @@ export async function createContext(
       browsers: webPushTransport && createWebPush({ db, clock, config }, webPushTransport),
     },
     files: createFileStore(config),
+    disk: createDisk(config, log),
     mailer: config.smtp && (await import('./adapters/smtp')).createSmtpMailer(config.smtp, config.publicUrl),
     mailSender: createMailSender(
       () => context,

@@ -101,6 +101,9 @@ program
   .description('check each configured service, and say what to fix')
   .action(() => withContext(runDoctor));
 
+// A log on a full disk loses lines, which is no reason to stop.
+for (const output of [process.stdout, process.stderr]) output.on('error', () => {});
+
 await program.parseAsync().catch((error: unknown) => {
   console.error(explainFault(error) ?? error);
   process.exitCode = 1;

@@ -28,7 +28,12 @@ export function isWithdrawn(error: unknown): boolean {
 
 /** No whole answer came from our server, so the change may have been saved all the same. */
 export function mayHaveWorked(error: unknown): boolean {
-  return !(error instanceof ApiFailure) || error.status === 0 || error.status === 502;
+  return (
+    !(error instanceof ApiFailure) ||
+    error.status === 0 ||
+    error.status === 502 ||
+    error.code === 'unconfirmed'
+  );
 }
 
 export function describeFailure(error: unknown): string {

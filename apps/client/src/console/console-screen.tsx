@@ -10,6 +10,7 @@ import { Screen } from '#/ui/screen';
 import { Notice } from '#/ui/status';
 import { useWide } from '#/ui/theme';
 import { Checklist } from './checklist';
+import { DiskNotice } from './disk-notice';
 import { consoleGroups } from './sections';
 import { Waiting } from './waiting';
 
@@ -39,6 +40,7 @@ export function ConsoleScreen(): ReactNode {
   const isWide = useWide();
   return (
     <Screen title="Console" subtitle={useConfig().data?.organizationName} width="wide">
+      <DiskNotice />
       <Columns shares={[3, 2]}>
         <Stack gap="xl">
           <QueryView query={overview}>

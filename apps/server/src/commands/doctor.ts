@@ -8,6 +8,7 @@ import { pendingMigrations } from '../db/migrate';
 import { newId } from '../db/tokens';
 import { hasStaff } from '../features/sign-in/public';
 import type { Context } from '../ports/context';
+import { diskAdvice } from '../ports/disk';
 import { describeFault } from '../ports/faults';
 import { explainFault } from './explain';
 
@@ -63,6 +64,11 @@ async function checkFiles({ files, config: { s3, databaseUrl } }: Context): Prom
     : ok('Uploads are on this disk.');
 }
 
+async function checkDisk({ disk }: Context): Promise<Finding> {
+  const space = await disk.readSpace();
+  return space === 'enough' ? ok('This computer has room.') : fix(diskAdvice[space]);
+}
+
 async function checkAddress({ config: { host, publicUrl } }: Context): Promise<Finding> {
   if (publicUrl.startsWith('https:')) return ok(publicUrl);
   if (isLoopback(host)) return ok(`${publicUrl}, for this computer only.`);
@@ -110,6 +116,7 @@ async function checkFred({ series, clock }: Context): Promise<Finding> {
 const checks = {
   Database: checkDatabase,
   Files: checkFiles,
+  Disk: checkDisk,
   Address: checkAddress,
   'Web app': checkWebApp,
   Email: checkEmail,

@@ -1,4 +1,5 @@
 import { SetupError } from '../config';
+import { isDiskFull } from '../db/dialect';
 import { FileStoreFault } from '../ports/files';
 
 const advice: [code: RegExp, says: string][] = [
@@ -25,13 +26,14 @@ const advice: [code: RegExp, says: string][] = [
     /^(SQLITE_(CANTOPEN|READONLY)|EACCES|EPERM|EROFS)/,
     'This user may not write there. Check who owns the folder.',
   ],
-  [/^(SQLITE_FULL|ENOSPC)/, 'The disk is full.'],
+  [/^SQLITE_IOERR/, 'The disk refused a read or a write. Check that it has room, and is not failing.'],
   [/^(ENOENT|ENOTDIR|EISDIR|EEXIST)/, 'Check the name of the file or folder.'],
 ];
 
 /** What an operator should do about a fault, or null where it is a fault in the program. */
 export function explainFault(error: unknown): string | null {
   if (error instanceof SetupError) return error.message;
+  if (isDiskFull(error)) return 'The disk is full.';
   if (error instanceof FileStoreFault)
     return `Can't use the file store. ${error.message}. Check the S3_ settings, or without them DATA_DIR.`;
   const { code = '', message } = error as NodeJS.ErrnoException;

@@ -68,6 +68,17 @@ export function isDeadlock(error: unknown): boolean {
   return codeOf(error) === 'ER_LOCK_DEADLOCK';
 }
 
+/** Also where it is the cause of a file store's fault. */
+export function isDiskFull(error: unknown): boolean {
+  if (/^(SQLITE_FULL|ENOSPC|EDQUOT|ER_(DISK|RECORD_FILE)_FULL)/.test(codeOf(error))) return true;
+  return error instanceof Error && isDiskFull(error.cause);
+}
+
+/** The change is made, but the disk has not said that it will last. */
+export function isUnconfirmed(error: unknown): boolean {
+  return codeOf(error) === 'SQLITE_IOERR_UNCONFIRMED';
+}
+
 // Vitess reports its own limits as ER_UNKNOWN_ERROR.
 const outageCodes =
   /^(SQLITE_(BUSY|FULL|IOERR)|PROTOCOL_|ECONN|ETIMEDOUT|EPIPE|ENOTFOUND|EAI_AGAIN|ER_(LOCK_|SERVER_SHUTDOWN|CON_COUNT_ERROR|QUERY_(TIMEOUT|INTERRUPTED)|UNKNOWN_ERROR))/;

@@ -61,7 +61,7 @@ export class WriteAheadLog {
         });
       }
       // Whatever the cause, this must not read as a refusal: the commit is made, and may yet last.
-      if (this.hasGap) await this.empty().catch((cause: unknown) => Promise.reject(unconfirmed(cause)));
+      if (this.hasGap) await this.empty().catch(unconfirmed);
     });
     return this.nextFlush;
   }
@@ -83,7 +83,11 @@ export class WriteAheadLog {
 
   private async empty(): Promise<void> {
     const state = await this.ask('restart');
-    if (this.hasGap && state?.busy) throw unconfirmed();
+    if (this.hasGap && state?.busy)
+      throw new Sqlite.SqliteError(
+        'A flush failed, and a long read holds up the repair',
+        'SQLITE_IOERR_FSYNC',
+      );
     this.hasGap = false;
     this.restartAt = { pages: (state?.log ?? 0) + mostPages, time: performance.now() + longestKept };
   }
@@ -107,8 +111,6 @@ export class WriteAheadLog {
   }
 }
 
-function unconfirmed(cause?: unknown): Error {
-  return Object.assign(new Sqlite.SqliteError('The disk did not confirm a write', 'SQLITE_IOERR_FSYNC'), {
-    cause,
-  });
+function unconfirmed({ message }: Error): never {
+  throw new Sqlite.SqliteError(`The disk did not confirm a write: ${message}`, 'SQLITE_IOERR_UNCONFIRMED');
 }

@@ -5,7 +5,9 @@ import { apiPrefix } from '@finlit/shared/api/request';
 import { hour, minute, second } from '@finlit/shared/time/units';
 import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
 import { sql } from 'kysely';
+import { isDiskFull } from '../db/dialect';
 import type { Context } from '../ports/context';
+import { diskAdvice } from '../ports/disk';
 import { describeFault } from '../ports/faults';
 import { FileStoreFault } from '../ports/files';
 import { refuseOldApps } from './app-release';
@@ -19,15 +21,16 @@ import type { Route } from './route';
 import { createTurns } from './turns';
 import { serveWebApp } from './web-app';
 
-function sendProblem({ log }: Context, error: unknown, reply: FastifyReply): FastifyReply {
+function sendProblem({ log, disk }: Context, error: unknown, reply: FastifyReply): FastifyReply {
   const { routeOptions, method } = reply.request;
   const problem =
-    error instanceof FileStoreFault
+    error instanceof FileStoreFault && !isDiskFull(error)
       ? new Problem(503, "We can't reach our files right now. Try again in a moment.", {
           retryAfterSeconds: 5,
         })
       : toProblem(error);
-  if (problem.status >= 500) {
+  disk.noteFault(error);
+  if (problem.status >= 500 && problem.extras.code !== 'disk-full') {
     // The route's pattern is logged, never its address, which can hold a search or a secret.
     const frames =
       problem.status === 500 && error instanceof Error
@@ -105,7 +108,9 @@ export async function createApp(context: Context, routes: Route[]): Promise<Fast
 
   app.get('/healthz', async () => {
     await sql`select 1`.execute(context.db);
-    return { status: 'ready' };
+    const space = await context.disk.readSpace();
+    if (space === 'full') throw new Problem(503, diskAdvice.full, { code: 'disk-full' });
+    return { status: 'ready', warning: space === 'low' ? diskAdvice.low : undefined };
   });
   await app.register((api) => serveApi(api, context, routes), { prefix: apiPrefix });
   await app.register((web) => serveWebApp(web, context.config));

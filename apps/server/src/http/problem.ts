@@ -1,6 +1,6 @@
 import { STATUS_CODES } from 'node:http';
 import type { ProblemDetails } from '@finlit/shared/api/types';
-import { isDuplicateKey, isOutage } from '../db/dialect';
+import { isDiskFull, isDuplicateKey, isOutage, isUnconfirmed } from '../db/dialect';
 
 interface Extras extends Pick<ProblemDetails, 'code' | 'fields'> {
   retryAfterSeconds?: number;
@@ -55,6 +55,17 @@ export function unreadableRequest(status: number): Problem {
 
 export function toProblem(error: unknown): Problem {
   if (error instanceof Problem) return error;
+  if (isDiskFull(error))
+    return new Problem(
+      503,
+      "The server is out of space, so it can't save right now. Tell program staff, and try again later.",
+      { code: 'disk-full', retryAfterSeconds: 60 },
+    );
+  if (isUnconfirmed(error))
+    return new Problem(503, "We can't tell if that was saved. See if it was before you try again.", {
+      code: 'unconfirmed',
+      retryAfterSeconds: 5,
+    });
   if (isOutage(error))
     return new Problem(503, "We can't reach our records right now. Try again in a moment.", {
       retryAfterSeconds: 5,

@@ -56,6 +56,7 @@ export async function enqueue<Payload>(
     queue,
     payload: JSON.stringify(payload ?? null),
     runAt,
+    timedAt: now,
     uniqueKey,
     createdAt: now,
   };
@@ -66,7 +67,7 @@ export async function enqueue<Payload>(
 export async function retryJobs({ tx, now }: Work, ids?: string[]): Promise<number> {
   const failed = tx
     .updateTable('jobs')
-    .set({ failedAt: null, lastError: null, attempts: 0, runAt: now })
+    .set({ failedAt: null, lastError: null, attempts: 0, runAt: now, timedAt: now })
     .where('failedAt', 'is not', null);
   return Number((await (ids ? failed.where('id', 'in', ids) : failed).executeTakeFirst()).numUpdatedRows);
 }

@@ -1,4 +1,4 @@
-import { hour } from '@finlit/shared/time/units';
+import { hour, minute } from '@finlit/shared/time/units';
 import { expect, test } from 'vitest';
 import { transact } from '../db/transact';
 import { startTestServer } from '../testing/test-server';
@@ -40,4 +40,37 @@ test('a failing job is retried three times, then kept with a reason that names n
   expect(runs).toBe(4);
   const row = await context.db.selectFrom('jobs').selectAll().executeTakeFirst();
   expect(row).toMatchObject({ failedAt: expect.any(Number), lastError: '550 no mailbox [address]' });
+});
+
+test('a next run, a retry and a new job that were timed eight hours ahead keep only their delays', async () => {
+  const runs = [];
+  const recurring = {
+    kind: 'tick',
+    queue: 'schedule',
+    every: minute,
+    run: async () => void runs.push('tick'),
+  };
+  const once = {
+    kind: 'once',
+    queue: 'bulk',
+    async run(_, name) {
+      if (runs.push(name) === 1) throw new Error('Not now');
+    },
+  };
+  const { context, clock } = await queueUp(once, ['retry']);
+  clock.advance(8 * hour);
+  await (await createJobRunner(context, [once])).drain();
+  const runner = await createJobRunner(context, [recurring, once]);
+  await runner.drain();
+  await transact(context, (work) => enqueue(work, once, 'new', { runAt: work.now + hour }));
+
+  const runAfter = async (milliseconds) => {
+    runs.splice(1);
+    clock.advance(milliseconds);
+    await runner.drain();
+    return runs.slice(1).sort();
+  };
+  expect(await runAfter(-8 * hour)).toEqual([]);
+  expect(await runAfter(minute)).toEqual(['retry', 'tick']);
+  expect(await runAfter(hour)).toEqual(['new', 'tick']);
 });

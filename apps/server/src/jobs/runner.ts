@@ -1,9 +1,11 @@
 import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { second } from '@finlit/shared/time/units';
-import type { Selectable } from 'kysely';
+import { type Selectable, type SqlBool, sql } from 'kysely';
+import { isDiskFull } from '../db/dialect';
 import type { Tables } from '../db/tables';
 import { transact } from '../db/transact';
+import { clockTolerance } from '../ports/clock';
 import type { Context } from '../ports/context';
 import { describeFault } from '../ports/faults';
 import { enqueue, type Job, type Queue, RetryLater } from './job';
@@ -20,7 +22,24 @@ export interface JobRunner {
 
 const lease = 15 * second;
 const idlePause = second;
+const watchPause = 5 * second;
 const firstRetryDelay = 10 * second;
+
+const runIn = (delay: number, now: number) => ({ runAt: now + delay, timedAt: now });
+
+/** Jobs that were timed by a clock that ran ahead keep their delays, counted from now. */
+async function retime({ db, clock, log }: Context): Promise<void> {
+  const now = clock.now();
+  const isAhead = sql<SqlBool>`${sql.ref('timedAt')} > ${now + clockTolerance}`;
+  if (!(await db.selectFrom('jobs').select('id').where(isAhead).limit(1).executeTakeFirst())) return;
+  // MySQL assigns in order, so `runAt` comes first.
+  await db
+    .updateTable('jobs')
+    .set({ runAt: sql`${sql.ref('runAt')} - ${sql.ref('timedAt')} + ${now}`, timedAt: now })
+    .where(isAhead)
+    .execute();
+  log.warn('jobs were timed by a clock that ran ahead');
+}
 
 /** A conditional update lets exactly one process take a job, without locks that PlanetScale may lack. */
 async function claim({ db, clock }: Context, queue: Queue): Promise<JobRow | null> {
@@ -36,7 +55,7 @@ async function claim({ db, clock }: Context, queue: Queue): Promise<JobRow | nul
       .limit(1)
       .executeTakeFirst();
     if (!row) return null;
-    const taken = { runAt: now + lease, attempts: row.attempts + 1 };
+    const taken = { ...runIn(lease, now), attempts: row.attempts + 1 };
     const { numUpdatedRows } = await db
       .updateTable('jobs')
       .set(taken)
@@ -52,8 +71,8 @@ function afterFailure(job: Job | undefined, row: JobRow, error: unknown, now: nu
   const lastError = describeFault(error);
   const backOff =
     error instanceof RetryLater ? error.delay : firstRetryDelay * 4 ** Math.min(row.attempts - 1, 8);
-  if (job?.every) return { lastError, runAt: now + Math.min(backOff, job.every) };
-  if (row.attempts < (job?.attempts ?? 4)) return { lastError, runAt: now + backOff };
+  if (job?.every) return { lastError, ...runIn(Math.min(backOff, job.every), now) };
+  if (row.attempts < (job?.attempts ?? 4)) return { lastError, ...runIn(backOff, now) };
   return { lastError, failedAt: now, uniqueKey: null };
 }
 
@@ -64,7 +83,7 @@ async function perform(context: Context, job: Job | undefined, row: JobRow): Pro
   let renewal: Promise<unknown> = Promise.resolve();
   const heartbeat = setInterval(() => {
     renewal = own
-      .set({ runAt: clock.now() + lease })
+      .set(runIn(lease, clock.now()))
       .execute()
       .catch(() => log.warn({ job: row.kind }, 'lease not renewed'));
   }, lease / 3);
@@ -73,8 +92,9 @@ async function perform(context: Context, job: Job | undefined, row: JobRow): Pro
   try {
     if (!job) throw new Error('This release has no such job');
     await job.run(context, JSON.parse(row.payload) as never);
-    if (job.every) outcome = { runAt: clock.now() + job.every, attempts: 0, lastError: null };
+    if (job.every) outcome = { ...runIn(job.every, clock.now()), attempts: 0, lastError: null };
   } catch (error) {
+    context.disk.noteFault(error);
     outcome = afterFailure(job, row, error, clock.now());
     log.warn({ job: row.kind, attempt: row.attempts, fault: outcome.lastError }, 'job failed');
   }
@@ -87,7 +107,7 @@ export async function createJobRunner(context: Context, jobs: Job[]): Promise<Jo
   const byKind = new Map(jobs.map((job) => [job.kind, job]));
   const queues = [...new Set(jobs.map((job) => job.queue))];
   const stopping = new AbortController();
-  setMaxListeners(queues.length, stopping.signal);
+  setMaxListeners(queues.length + 1, stopping.signal);
   let loops: Promise<void>[] = [];
 
   await transact(context, async (work) => {
@@ -101,22 +121,37 @@ export async function createJobRunner(context: Context, jobs: Job[]): Promise<Jo
     return row !== null;
   }
 
+  const pause = (delay: number) => sleep(delay, null, { signal: stopping.signal }).catch(() => {});
+
+  function logFault(error: unknown, queue?: Queue): void {
+    context.disk.noteFault(error);
+    // A full disk is logged once, not each second for each queue.
+    if (!isDiskFull(error)) context.log.warn({ queue, fault: describeFault(error) }, 'queue not read');
+  }
+
+  /** Looks out for the two things that would stop every job, and with it any job that looked out for them. */
+  async function watch(): Promise<void> {
+    while (!stopping.signal.aborted) {
+      await context.disk.readSpace();
+      await retime(context).catch(logFault);
+      await pause(watchPause);
+    }
+  }
+
   async function loop(queue: Queue): Promise<void> {
     while (!stopping.signal.aborted) {
-      const worked = await runNext(queue).catch((error: unknown) => {
-        context.log.warn({ queue, fault: describeFault(error) }, 'queue not read');
-        return false;
-      });
+      const worked = await runNext(queue).catch((error: unknown) => logFault(error, queue));
       // SQLite answers without yielding, so even a busy queue pauses to let requests in.
-      await sleep(worked ? 0 : idlePause, null, { signal: stopping.signal }).catch(() => {});
+      await pause(worked ? 0 : idlePause);
     }
   }
 
   return {
     start() {
-      loops = queues.map(loop);
+      loops = [watch(), ...queues.map(loop)];
     },
     async drain() {
+      await retime(context);
       while ((await Promise.all(queues.map(runNext))).includes(true));
     },
     async stop() {

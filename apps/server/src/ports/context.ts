@@ -4,6 +4,7 @@ import type { Config } from '../config';
 import type { Database } from '../db/tables';
 import type { Clock } from './clock';
 import type { Directory } from './directory';
+import type { Disk } from './disk';
 import type { FileStore } from './files';
 import type { Identity } from './identity';
 import type { Mailer, MailSender } from './mailer';
@@ -24,6 +25,7 @@ export interface Context {
   /** Expo Push for the phone apps, and Web Push for browsers. */
   push: { phones: PushService | null; browsers: PushService | null };
   files: FileStore;
+  disk: Disk;
   /** Only `mailSender` sends with it. */
   mailer: Mailer | null;
   mailSender: MailSender;

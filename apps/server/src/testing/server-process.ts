@@ -2,6 +2,7 @@ import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
+import type { Readable, Stream } from 'node:stream';
 import { installDir } from './harness';
 
 export interface ServerProcess {
@@ -15,16 +16,17 @@ export interface ServerProcess {
 export async function startServerProcess(
   env: Record<string, string | undefined>,
   command = 'serve',
+  log: Stream | 'inherit' = 'inherit',
 ): Promise<ServerProcess> {
   const child = spawn(process.execPath, [join(installDir, 'finlit.js'), command], {
     env: { PATH: process.env.PATH, PORT: '0', HOST: '127.0.0.1', LOG_LEVEL: 'error', ...env },
-    stdio: ['ignore', 'pipe', 'inherit'],
+    stdio: ['ignore', 'pipe', log],
   });
   const exited = once(child, 'exit');
   const printed: string[] = [];
   const port = await new Promise<string>((resolve, reject) => {
     exited.then(() => reject(new Error('The server stopped before it was ready')), reject);
-    createInterface(child.stdout).on('line', (line) => {
+    createInterface(child.stdout as Readable).on('line', (line) => {
       printed.push(line);
       if (line.startsWith('Ready at ')) resolve(new URL(line.slice('Ready at '.length)).port);
     });

@@ -1,5 +1,5 @@
 import { type Static, Type } from '@sinclair/typebox';
-import { Count, type Endpoints, Flag, Nullable, Text } from '../api/endpoint';
+import { Count, type Endpoints, Flag, Nullable, OneOf, Text } from '../api/endpoint';
 import { organizationInput } from './inputs';
 
 export const Organization = Type.Object({
@@ -9,6 +9,9 @@ export const Organization = Type.Object({
   version: Count,
 });
 export type Organization = Static<typeof Organization>;
+
+const DiskSpace = OneOf(['enough', 'low', 'full']);
+export type DiskSpace = Static<typeof DiskSpace>;
 
 export const Overview = Type.Object({
   waiting: Type.Object({
@@ -28,6 +31,8 @@ export const Overview = Type.Object({
   setup: Type.Object({ named: Flag, hasSchool: Flag, hasProgram: Flag, hasOpened: Flag }),
   /** The staff member's own address that is copied on emails, for as long as the organization has none. */
   standInEmail: Nullable(Text),
+  /** The server's. While it is full, nothing can be saved. */
+  diskSpace: DiskSpace,
 });
 export type Overview = Static<typeof Overview>;
 

@@ -22,6 +22,7 @@ import * as certificateNews from './021-certificate-news';
 import * as signInWays from './022-sign-in-ways';
 import * as emails from './023-emails';
 import * as webPush from './024-web-push';
+import * as jobTiming from './025-job-timing';
 
 /** A released migration is never edited: a change is a new one at the end. */
 export const migrations: Record<string, Migration> = {
@@ -48,4 +49,5 @@ export const migrations: Record<string, Migration> = {
   '022-sign-in-ways': signInWays,
   '023-emails': emails,
   '024-web-push': webPush,
+  '025-job-timing': jobTiming,
 };

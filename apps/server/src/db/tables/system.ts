@@ -9,6 +9,8 @@ export interface SystemTables {
     payload: string;
     /** While a job runs, this is when its lease ends. */
     runAt: number;
+    /** What the clock said when `runAt` was set. */
+    timedAt: number | null;
     attempts: Generated<number>;
     uniqueKey: string | null;
     failedAt: number | null;

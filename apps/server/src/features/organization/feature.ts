@@ -19,7 +19,10 @@ export const organizationFeature: Feature = {
     route('GET /overview', {
       access: staff,
       reach: appliedInQuery,
-      handle: ({ db, clock }, { viewer }) => readOverview(db, viewer, clock.now()),
+      handle: async ({ db, clock, disk }, { viewer }) => ({
+        ...(await readOverview(db, viewer, clock.now())),
+        diskSpace: await disk.readSpace(),
+      }),
     }),
   ],
 };

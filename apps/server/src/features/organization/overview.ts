@@ -15,7 +15,11 @@ function countUpTo<DB, Table extends keyof DB, Row>(
   return sql`(select count(*) from ${rows.clearSelect().select(sql.lit(1).as('one')).limit(most)} as counted)`;
 }
 
-export async function readOverview(db: Database, viewer: Viewer, now: number): Promise<Overview> {
+export async function readOverview(
+  db: Database,
+  viewer: Viewer,
+  now: number,
+): Promise<Omit<Overview, 'diskSpace'>> {
   const { timeZone, contactEmail } = await readOrganization(db);
   const concerns = await selectConcerns(db, viewer);
   const schools = db

@@ -126,3 +126,21 @@ test('an event reminds and counts only those who RSVP and are still invited', as
   server.clock.advance(2 * day);
   expect((await bea.send('PUT /sessions/:id/rsvp', { params })).body.detail).toBe('This event is over.');
 });
+
+test('after the clock ran eight hours ahead, reminders go on, and one that went early goes again on time', async () => {
+  const { server, ana, addSession, noticesOf } = await start();
+  const soon = await addSession(2 * hour);
+  const later = await addSession(8.5 * hour);
+  const remindersOf = async ({ id }) => (await noticesOf(ana)).filter(({ targetId }) => targetId === id);
+
+  await server.passTime(8 * hour);
+  expect(openings(await remindersOf(later))).toEqual(['Starts in 30 minutes']);
+  await server.passTime(-8 * hour + 3 * second);
+  await server.passTime(15 * second);
+  expect(await noticesOf(ana)).toEqual([]);
+
+  await server.passTime(hour - 18 * second);
+  expect(openings(await remindersOf(soon))).toEqual(['Starts in 1 hour']);
+  await server.passTime(6.5 * hour);
+  expect(openings(await remindersOf(later))).toEqual(['Starts in 1 hour']);
+});

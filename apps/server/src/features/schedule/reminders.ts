@@ -4,19 +4,51 @@ import { readExpected } from '../../belonging/sessions';
 import { letOthersIn } from '../../db/pace';
 import type { Database } from '../../db/tables';
 import { transact, type Work } from '../../db/transact';
+import { inBatches } from '../../db/values';
 import type { Job } from '../../jobs/job';
-import { notify } from '../notifications/public';
+import { clockTolerance } from '../../ports/clock';
+import { notify, withdrawNotices } from '../notifications/public';
 import { describeStart } from './notices';
 import { selectZoned } from './store';
 
 /** It walks the index over the next 24 hours only, however many sessions there are. */
-function findDue(db: Database, now: number) {
+function selectComing(db: Database, now: number) {
   return db
     .selectFrom('sessions')
     .select(['id', 'startsAt', 'scheduledAt'])
     .where('startsAt', '>', now)
     .where('startsAt', '<=', now + Math.max(...reminderOffsets))
-    .where('cancelledAt', 'is', null)
+    .where('cancelledAt', 'is', null);
+}
+
+/** A reminder from a clock that ran ahead was early and untrue, and would stand in the way of the real one. */
+async function takeBackEarly(work: Work, id: string): Promise<void> {
+  const { tx, now } = work;
+  const { numUpdatedRows } = await tx
+    .updateTable('sessions')
+    .set({ remindedAt: null })
+    .where('id', '=', id)
+    .where('remindedAt', '>', now + clockTolerance)
+    .executeTakeFirst();
+  if (numUpdatedRows === 0n) return;
+  for (const userIds of inBatches([...(await readExpected(tx, [id], now)).keys()])) {
+    const early = await tx
+      .selectFrom('notifications')
+      .select('id')
+      .where('userId', 'in', userIds)
+      .where('sentAt', '>', now + clockTolerance)
+      .where('kind', '=', 'reminder')
+      .where('targetId', '=', id)
+      .execute();
+    await withdrawNotices(
+      work,
+      early.map((notice) => notice.id),
+    );
+  }
+}
+
+function findDue(db: Database, now: number) {
+  return selectComing(db, now)
     .where((eb) =>
       eb.or(
         reminderOffsets.map((offset) => {
@@ -68,7 +100,10 @@ export const sendReminders: Job = {
   queue: 'schedule',
   every: 10 * second,
   async run(context) {
-    for (const due of await findDue(context.db, context.clock.now())) {
+    const now = context.clock.now();
+    const early = selectComing(context.db, now).where('remindedAt', '>', now + clockTolerance);
+    for (const { id } of await early.execute()) await transact(context, (work) => takeBackEarly(work, id));
+    for (const due of await findDue(context.db, now)) {
       await transact(context, (work) => remind(work, due));
       await letOthersIn();
     }
