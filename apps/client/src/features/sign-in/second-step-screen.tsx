@@ -4,7 +4,7 @@ import { useAtomValue } from 'jotai';
 import { type ReactNode, useCallback, useState } from 'react';
 import { isWithdrawn } from '#/api/failure';
 import { useRead, useWrite } from '#/api/hooks';
-import { profileKey } from '#/api/me';
+import { profileKey } from '#/api/saved-queries';
 import { sessionAtom } from '#/api/session';
 import { Button } from '#/ui/button';
 import { FrontDoor } from '#/ui/front-door';

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { hasCode } from '#/api/failure';
-import { profileKey } from '#/api/me';
+import { profileKey } from '#/api/saved-queries';
 
 const isOwed = (error: unknown): boolean => hasCode(error, 'second-step');
 
