@@ -31,7 +31,7 @@ async function startSignedIn() {
   return { ...stage, ana };
 }
 
-test('a newcomer gets in through an outage, a crowded network and a wrong code, and signs out', async () => {
+test('a newcomer gets in through an outage, a crowded network, a reload and a wrong code, and signs out', async () => {
   const { app, frontend } = await start();
   // Clerk's loader leaves a rejection unhandled when its script cannot be fetched.
   app.page.removeAllListeners('pageerror');
@@ -45,6 +45,7 @@ test('a newcomer gets in through an outage, a crowded network and a wrong code, 
   await app.press('Send code');
   await app.see("You're in line");
   await app.see('Enter your code');
+  await app.page.reload();
   await app.type('Code', '111111');
   await app.press('Sign in');
   await app.see("That code isn't right");

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { startSmtp } from '../../apps/server/src/testing/stand-ins/smtp';
 import { createWorld } from '../../apps/server/src/testing/world';
 import { signIn } from '../driver';
 import { openDesk } from './desk';
@@ -41,6 +42,23 @@ test('a send that fails can be tried again at once', async () => {
   expect(await app.page.getByRole('button', { name: 'Send code' }).isEnabled()).toBe(true);
   await app.press('Send code');
   await app.see('Enter your code');
+});
+
+test('she is not told that a code was sent when its address was refused, or mail is down', async () => {
+  const smtp = await startSmtp();
+  const { device } = await startStage({ env: { ...smtp.env, LOG_LEVEL: 'silent' } });
+  smtp.refusals.set('anna@example.org', '550 5.1.1 No such user');
+  const app = await device();
+  await app.open('/');
+  await app.type('Email', 'anna@example.org');
+  await app.press('Send code');
+  await app.see('Check it for typos');
+
+  smtp.setFault('down');
+  await app.type('Email', email);
+  await app.press('Send code');
+  await app.see("We couldn't send your code yet");
+  await app.notSee('We sent it');
 });
 
 test('she gets in after a stranger has spent her sends and her tries', async () => {
