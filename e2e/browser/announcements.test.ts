@@ -1,3 +1,4 @@
+import { day, hour } from '@finlit/shared/time/units';
 import { expect, test } from 'vitest';
 import { startSmtp } from '../../apps/server/src/testing/stand-ins/smtp';
 import { startStage } from './stage';
@@ -7,7 +8,7 @@ test('staff send to a cohort, retry its failed emails, and a student reads it an
   const { server, device } = await startStage({ env: smtp.env });
   const { add } = server;
   const program = await add.program(await add.school());
-  const ana = await add.person('student');
+  const ana = await add.person('student', { name: 'Ana Núñez' });
   await add.seat(program, ana.id);
 
   const staff = await device(await add.person('staff'));
@@ -26,13 +27,18 @@ test('staff send to a cohort, retry its failed emails, and a student reads it an
   await staff.see('Sending: 0 of 1');
 
   smtp.setFault('down');
-  for (let hours = 0; hours < 9; hours++) await server.passTime(3 * 3_600_000);
+  for (let round = 0; round < 2; round++) await server.passTime(hour);
   smtp.setFault(null);
-  await staff.open('/console/delivery');
-  await staff.see('1 failed');
-  await staff.press('Retry');
-  await staff.see('Nothing has failed');
+  await staff.open('/console/announcements');
+  await staff.see('1 email waiting');
+  await server.passTime(3 * day);
+  await staff.see("1 email didn't go out");
+  await staff.press('See emails: Room change');
+  await staff.see('Email expired');
+  await staff.press('Send again for Ana Núñez');
+  await staff.see('Email waiting');
   await server.drain();
+  await staff.see('Email sent');
 
   const student = await device(ana);
   await student.open('/');
@@ -44,7 +50,9 @@ test('staff send to a cohort, retry its failed emails, and a student reads it an
   await student.see('Earlier');
 
   const visitor = await device();
-  await visitor.open(/these emails: http:\/\/[^/]+(\S+)/.exec(smtp.received[0].source)[1]);
+  await visitor.open(/List-Unsubscribe: <http:\/\/[^/]+(\S+)>/.exec(smtp.received[0].source)[1]);
+  await visitor.see('Unsubscribe');
+  expect((await ana.call('GET /me')).notifyByEmail).toBe(true);
   await visitor.press('Unsubscribe');
   await visitor.see("You're unsubscribed");
   expect((await ana.call('GET /me')).notifyByEmail).toBe(false);

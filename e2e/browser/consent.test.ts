@@ -27,7 +27,7 @@ test('staff require consent, a student asks, and her guardian signs and later wi
   await student.see("It can't be the student's own.");
   await student.type("Guardian's email", 'rosa@example.org');
   await student.press('Send the form');
-  await student.see('Waiting for your guardian');
+  await student.see("The form wasn't emailed");
 
   await server.drain();
   await guardian.open(server.printed.at(-1).split(server.url)[1]);
@@ -50,7 +50,7 @@ test('staff require consent, a student asks, and her guardian signs and later wi
   await staff.press('Send the form');
   await staff.see('Said no before');
   await student.page.reload();
-  await student.see('Waiting for your guardian');
+  await student.see("The form wasn't emailed");
   await student.notSeeControl('Send it again');
 });
 

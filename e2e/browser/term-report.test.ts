@@ -119,7 +119,7 @@ test('a term runs from consent to the report, whose figures match the roll', asy
   await ana.press('Ask my guardian');
   await ana.type("Guardian's email", 'rosa@example.org');
   await ana.press('Send the form');
-  await ana.see('Waiting for your guardian');
+  await ana.see("The form wasn't emailed");
   await server.drain();
   await guardian.open(server.printed.at(-1).split(server.url)[1]);
   await guardian.press('I give consent');

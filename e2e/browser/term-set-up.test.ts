@@ -94,8 +94,8 @@ test('a coordinator sets up 60 schools, 300 sessions and 3,000 students in at mo
   expect(cohorts).toMatchObject(schools.map(() => ({ sessions: 5, students: 50 })));
 
   await desk.press('Invite 3,000 people');
-  await desk.press('Send invitations');
-  await desk.see('Invitations are on their way');
+  await desk.press('Print invitations');
+  await desk.see('No invitations were emailed');
 
   await desk.open('/console/schools?search=07');
   const [download] = await Promise.all([desk.page.waitForEvent('download'), desk.press('Export to CSV')]);

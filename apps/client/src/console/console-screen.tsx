@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useRead } from '#/api/hooks';
 import { useConfig } from '#/api/me';
 import { RecentActivity } from '#/features/audit/public/recent-activity';
+import { MailTroubleNotice } from '#/features/mail/public/mail-trouble-notice';
 import { Button } from '#/ui/button';
 import { Columns, Stack } from '#/ui/layout';
 import { ListRow, Section } from '#/ui/list';
@@ -44,8 +45,14 @@ export function ConsoleScreen(): ReactNode {
       <Columns shares={[3, 2]}>
         <Stack gap="xl">
           <QueryView query={overview}>
-            {({ setup, waiting, standInEmail }) => (
+            {({ setup, waiting, standInEmail, mailTrouble }) => (
               <>
+                {mailTrouble && (
+                  <MailTroubleNotice
+                    trouble={mailTrouble}
+                    action={<Button kind="secondary" compact label="See details" href="/console/delivery" />}
+                  />
+                )}
                 {!setup.hasOpened && <Checklist setup={setup} />}
                 <Waiting counts={waiting} isLeading={setup.hasOpened} />
                 {setup.hasOpened && standInEmail && <NoContactNotice standInEmail={standInEmail} />}

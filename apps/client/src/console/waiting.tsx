@@ -78,9 +78,16 @@ const tasks: Task[] = [
     href: '/console/postings?view=suggested',
   },
   {
+    kind: 'missedEmails',
+    titles: ["Email that didn't go out", "Emails that didn't go out"],
+    detail: 'Refused or expired in the last 24 hours.',
+    action: 'See who was missed',
+    href: '/console/delivery',
+  },
+  {
     kind: 'failedJobs',
     titles: ['Failed job', 'Failed jobs'],
-    detail: 'Background work that did not finish, such as an email.',
+    detail: 'Background work that did not finish, such as a push.',
     action: 'See what failed',
     href: '/console/delivery',
   },

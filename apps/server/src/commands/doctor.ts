@@ -83,10 +83,19 @@ async function checkWebApp({ config }: Context): Promise<Finding> {
     : note('Not built yet. "npm start" or "npm run build" builds it.');
 }
 
-async function checkEmail({ mailer, config }: Context): Promise<Finding> {
-  if (!mailer) return off(`Set SMTP_URL to send email.${config.clerk ? '' : ' Sign-in codes are printed.'}`);
-  const fault = await faultOf(mailer.check(), 'Check the host, port, user and password in SMTP_URL.');
-  return fault ?? ok(`The mail server answers. Mail is from ${config.smtp?.from}.`);
+async function checkEmail({ mailer, config: { smtp, clerk } }: Context): Promise<Finding> {
+  if (!mailer || !smtp)
+    return off(`Set SMTP_URL to send email.${clerk ? '' : ' Sign-in codes are printed.'}`);
+  const { url, from, requiresTls } = smtp;
+  const fault = await faultOf(
+    mailer.check(),
+    `Check the host, port, user and password in SMTP_URL, and that the provider lets SMTP_FROM send.${requiresTls ? ' For a mail server with no TLS on a network that you trust, add ?requireTLS=false.' : ''}`,
+  );
+  if (fault) return fault;
+  const { protocol, hostname } = new URL(url);
+  if (protocol === 'smtp:' && !requiresTls && !isLoopback(hostname))
+    return note('TLS is not required, so the password and codes may cross the network unprotected.');
+  return ok(`The mail server would take mail from ${from}.`);
 }
 
 async function checkClerk({ directory, config: { clerk } }: Context): Promise<Finding> {

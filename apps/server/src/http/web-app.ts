@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import fastifyStatic from '@fastify/static';
+import { apiPrefix } from '@finlit/shared/api/request';
 import type { FastifyInstance } from 'fastify';
 import type { Config } from '../config';
 import { serveAppLinks } from './app-links';
@@ -19,6 +20,10 @@ export async function serveWebApp(app: FastifyInstance, config: Config): Promise
     serve: false,
   });
 
+  // A mail app posts to this address. A person who opens it is shown the page, where she chooses.
+  app.get<{ Params: { token: string } }>(`${apiPrefix}/unsubscribe/:token`, ({ params }, reply) =>
+    reply.redirect(`/unsubscribe/${encodeURIComponent(params.token)}`),
+  );
   app.get('/*', (request, reply) => {
     const path = `/${(request.params as { '*': string })['*']}`;
     if (/^\/api(\/|$)/.test(path)) throw notFound('address');

@@ -1,6 +1,7 @@
 import { type Static, Type } from '@sinclair/typebox';
 import { Count, type Endpoints, Flag, Id, Instant, Page, Text } from '../api/endpoint';
 import * as field from '../input/fields';
+import { UnsentEmails } from '../mail/contract';
 import { announcementInput, audienceInput } from './inputs';
 
 const Announcement = Type.Object({ id: Id, title: Text, body: Text, createdAt: Instant });
@@ -12,6 +13,7 @@ export const SentAnnouncement = Type.Object({
   headCount: Count,
   reached: Count,
   finished: Flag,
+  unsentEmails: UnsentEmails,
 });
 export type SentAnnouncement = Static<typeof SentAnnouncement>;
 

@@ -13,11 +13,14 @@ import {
   Text,
 } from '../api/endpoint';
 import * as field from '../input/fields';
+import { emailStates } from '../mail/states';
 import { consentRequestInput, guardianAnswer, paperFormInput, requirementInput } from './inputs';
 import { consentDecisions, consentStatuses } from './rules';
 
 const Kind = OneOf(['program', 'event']);
 const Status = OneOf(consentStatuses);
+/** Of the latest email to her guardian. Null where none is on record. */
+const EmailState = Nullable(OneOf(emailStates));
 
 /** Its id is that of the program or event. */
 export const ConsentRequirement = Type.Object({
@@ -42,6 +45,7 @@ export const StudentConsent = Type.Object({
   consentId: Nullable(Id),
   status: Status,
   guardianEmail: Nullable(Text),
+  emailState: EmailState,
   /** A guardian has said no to this form or another, so only staff choose the address. */
   onlyStaffAsk: Flag,
   requestedAt: Nullable(Instant),
@@ -55,6 +59,7 @@ export const MyConsent = Type.Object({
   title: Text,
   status: Status,
   guardianEmail: Nullable(Text),
+  emailState: EmailState,
   /** After a guardian's no, to any form, only staff send one. */
   onlyStaffAsk: Flag,
   /** She said that she would come, and is off the list until a guardian signs. */

@@ -2,6 +2,7 @@ import { type Static, Type } from '@sinclair/typebox';
 import { Count, type Endpoints, Flag, Id, Instant, Nullable, OneOf, Page, Text } from '../api/endpoint';
 import { Preview } from '../api/preview';
 import { line, pageQuery } from '../input/fields';
+import { UnsentEmails } from '../mail/contract';
 import { importOptions } from './inputs';
 import { importKinds, outcomes } from './names';
 
@@ -48,6 +49,8 @@ export const PastImport = Type.Object({
   ...counts,
   leftOut: Count,
   uninvited: Count,
+  invited: Count,
+  unsentEmails: UnsentEmails,
   createdAt: Instant,
 });
 export type PastImport = Static<typeof PastImport>;

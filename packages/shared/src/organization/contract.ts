@@ -1,5 +1,6 @@
 import { type Static, Type } from '@sinclair/typebox';
 import { Count, type Endpoints, Flag, Nullable, OneOf, Text } from '../api/endpoint';
+import { MailTrouble } from '../mail/contract';
 import { organizationInput } from './inputs';
 
 export const Organization = Type.Object({
@@ -25,8 +26,11 @@ export const Overview = Type.Object({
     people: Count,
     schools: Count,
     postings: Count,
+    /** Refused or expired in the last 24 hours. */
+    missedEmails: Count,
     failedJobs: Count,
   }),
+  mailTrouble: Nullable(MailTrouble),
   /** The steps from an empty install to the first open program. */
   setup: Type.Object({ named: Flag, hasSchool: Flag, hasProgram: Flag, hasOpened: Flag }),
   /** The staff member's own address that is copied on emails, for as long as the organization has none. */

@@ -2,6 +2,7 @@ import { type ConsentRequestInput, consentRequestInput } from '@finlit/shared/co
 import { linkLifeDays } from '@finlit/shared/consent/rules';
 import type { ReactNode } from 'react';
 import { useWrite } from '#/api/hooks';
+import { useSendsMail } from '#/features/mail/public/hooks';
 import { toast } from '#/platform/toast';
 import { FormDialog } from '#/ui/form/form-parts';
 import { TextField } from '#/ui/form/text-field';
@@ -20,12 +21,13 @@ interface Props {
 
 export function GuardianDialog({ initial, studentName, followsRefusal, onClose }: Props): ReactNode {
   const send = useWrite('POST /consents');
+  const sendsMail = useSendsMail();
   const form = useForm({
     schema: consentRequestInput,
     initial,
     async onSubmit(body) {
       await send({ body });
-      toast('The form is on its way');
+      if (sendsMail) toast('Sending the form');
       onClose();
     },
   });
@@ -37,9 +39,14 @@ export function GuardianDialog({ initial, studentName, followsRefusal, onClose }
       onClose={onClose}
     >
       <Text>
-        We'll email a link where a parent or guardian can read the form and sign it, with no account. It is
-        good for {linkLifeDays} days, and replaces any earlier link.
+        {sendsMail ? "We'll email" : "We'll make"} a link where a parent or guardian can read the form and
+        sign it, with no account. It is good for {linkLifeDays} days, and replaces any earlier link.
       </Text>
+      {!sendsMail && (
+        <Notice status="warning" title="This server has no email set up">
+          The link is only printed in the server's terminal. A paper form works too.
+        </Notice>
+      )}
       {followsRefusal && (
         <Notice status="warning" title="A guardian has said no before">
           Only staff can choose this address now. Check it against the school's records, and don't take it

@@ -17,7 +17,7 @@ const collected: Terms = [
   ],
   [
     'What you do here',
-    'Registrations, cohorts, attendance, RSVPs, lesson progress, saved postings, survey answers and notifications. If you turn on push, an address for your device. For each sign-in, the kind of browser or phone and when it was last used.',
+    'Registrations, cohorts, attendance, RSVPs, lesson progress, saved postings, survey answers and notifications. For 60 days, whether each email to you or your guardian went out. If you turn on push, an address for your device. For each sign-in, the kind of browser or phone and when it was last used.',
   ],
   [
     'Safety records',

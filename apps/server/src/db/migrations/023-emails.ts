@@ -23,7 +23,7 @@ export async function up(db: AnyDatabase): Promise<void> {
       indexes: [
         ['state', 'priority', 'expiresAt', 'id', 'dueAt'],
         ['state', 'settledAt'],
-        ['sourceId', 'state'],
+        ['sourceId', 'state', 'id'],
         ['userId'],
       ],
     },

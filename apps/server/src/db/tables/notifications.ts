@@ -48,14 +48,14 @@ interface DevicesTable {
   auth: string | null;
 }
 
-/** One push or email that is still under way. The row goes once its outcome is known. */
+/** One push that is still under way. The row goes once its outcome is known. */
 interface DeliveriesTable {
   id: string;
   /** One job sends a batch. */
   batchId: string;
   notificationId: string;
   userId: string;
-  /** Null for an email. */
+  /** Null for an email that 1.0.0 queued. */
   token: string | null;
   /** Set once Expo has taken the push, until its receipt is read. */
   ticketId: string | null;

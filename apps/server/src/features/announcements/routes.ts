@@ -12,10 +12,11 @@ import { readPage } from '../../http/paging';
 import { badFields, found, notFound } from '../../http/problem';
 import { route } from '../../http/route';
 import { enqueue } from '../../jobs/job';
+import { withUnsentEmails } from '../mail/public';
 import { describeAudience } from './audience';
 import { announceJob, noticeKey } from './jobs';
 
-function toAnnouncement(row: Selectable<AnnouncementsTable>): SentAnnouncement {
+function toAnnouncement(row: Selectable<AnnouncementsTable>): Omit<SentAnnouncement, 'unsentEmails'> {
   const { id, title, body, audienceLabel, headCount, reached, finishedAt, createdAt } = row;
   return {
     id,
@@ -33,10 +34,16 @@ export const announcementRoutes = [
   route('GET /announcements', {
     access: staff,
     reach: everywhereOnly,
-    handle({ db }, { query }) {
+    async handle({ db }, { query }) {
       const all = db.selectFrom('announcements').selectAll();
       const matching = query.search ? all.where(matchesSearch('searchText', query.search)) : all;
-      return readPage(matching, query, { by: 'createdAt', id: 'id', descending: true }, toAnnouncement);
+      const page = await readPage(
+        matching,
+        query,
+        { by: 'createdAt', id: 'id', descending: true },
+        toAnnouncement,
+      );
+      return { ...page, items: await withUnsentEmails(db, page.items) };
     },
   }),
 
@@ -85,7 +92,7 @@ export const announcementRoutes = [
         };
         await work.tx.insertInto('announcements').values(row).execute();
         await enqueue(work, announceJob, { id: row.id });
-        return toAnnouncement(row);
+        return { ...toAnnouncement(row), unsentEmails: { waiting: 0, missed: 0 } };
       });
     },
   }),

@@ -8,6 +8,7 @@ import { isProtected, lastWordWasNo } from '../../belonging/standing';
 import { hasTie, inItsCohort, invitedToIt, selectSessionsOf } from '../../belonging/ties';
 import { preparedQuery } from '../../db/prepared';
 import type { Database } from '../../db/tables';
+import { readEmailStates } from '../mail/public';
 import { wasEverRefused } from './refusals';
 import type { Requirement } from './requirements';
 import { selectRequirements } from './requirements';
@@ -29,7 +30,12 @@ function selectOwn(db: Database, userId: string, bornSince: string) {
     .leftJoin('consents', (join) =>
       join.onRef('consents.subjectId', '=', 'rule.id').on('consents.userId', '=', userId),
     )
-    .select(['consents.status', 'consents.guardianEmail', 'consents.linkExpiresAt'])
+    .select([
+      'consents.id as consentId',
+      'consents.status',
+      'consents.guardianEmail',
+      'consents.linkExpiresAt',
+    ])
     .select(({ exists, selectFrom }) =>
       exists(
         selectFrom('rsvps')
@@ -46,8 +52,13 @@ type OwnRow = Awaited<ReturnType<ReturnType<typeof selectOwn>['execute']>>[numbe
 
 async function toMyConsents(db: Database, userId: string, rows: OwnRow[], now: number): Promise<MyConsent[]> {
   const onlyStaffAsk = rows.length > 0 && (await wasEverRefused(db, userId, now));
+  const emailStateOf = await readEmailStates(
+    db,
+    rows.flatMap(({ consentId }) => consentId ?? []),
+  );
   return rows.map((row) => ({
     ...row,
+    emailState: emailStateOf(row.consentId),
     subjectId: row.id,
     status: statusOfConsent(row, now),
     onlyStaffAsk,

@@ -7,6 +7,7 @@ import { selectMemberships } from '../../belonging/membership';
 import { isProtected } from '../../belonging/standing';
 import { inItsCohort, selectPeopleOf } from '../../belonging/ties';
 import type { Database } from '../../db/tables';
+import { readEmailStates } from '../mail/public';
 import { findEverRefused } from './refusals';
 
 /**
@@ -97,8 +98,13 @@ export async function toStudentConsents(
     rows.map(({ id }) => id),
     now,
   );
+  const emailStateOf = await readEmailStates(
+    db,
+    rows.flatMap(({ consentId }) => consentId ?? []),
+  );
   return rows.map((row) => ({
     ...row,
+    emailState: emailStateOf(row.consentId),
     status: statusOfConsent(row, now),
     onlyStaffAsk: refused.has(row.id),
     requestedAt: toInstant(row.requestedAt),

@@ -30,7 +30,8 @@ test("a mail app's one-click unsubscribe stops emails, and merely opening the li
   const [{ source }] = smtp.received;
   expect(source).toContain('List-Unsubscribe-Post: List-Unsubscribe=One-Click');
   const link = /List-Unsubscribe: <(.+)>/.exec(source)[1];
-  await fetch(link);
+  const opened = await fetch(link, { redirect: 'manual' });
+  expect(opened.headers.get('location')).toBe(new URL(link).pathname.replace('/api/v1', ''));
   expect((await ana.call('GET /me')).notifyByEmail).toBe(true);
 
   const click = (address) =>

@@ -197,6 +197,7 @@ export const exportTables: Record<ExportKey, ExportTable> = {
     "Guardian's email": 'guardianEmail',
     Requested: at('requestedAt'),
     Answered: at('decidedAt'),
+    'Latest email': ({ emailState }) => emailState && inWords('emailState')({ emailState }),
   }),
   'POST /exports/attendance': table('GET /attendance', {
     Name: 'name',

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { forUpdate, upsert } from '../../db/dialect';
+import { isAmong } from '../../db/narrowing';
 import { withRest } from '../../db/pace';
 import type { Database } from '../../db/tables';
 import { transact, type Work } from '../../db/transact';
@@ -45,6 +46,21 @@ export async function countUninvited(db: Database, importIds: string[]): Promise
     .groupBy('importId')
     .execute();
   return new Map(counts.map(({ importId, count }) => [importId, count]));
+}
+
+/** How many staff chose to invite, and how many of those have yet to reach the mail queue. */
+export function countInvited(db: Database, importIds: string[]) {
+  return db
+    .selectFrom('invitations')
+    .select(({ fn }) => [
+      'importId',
+      fn.countAll<number>().as('invited'),
+      fn.count<number>('dueAt').as('unqueued'),
+    ])
+    .where(isAmong('importId', importIds))
+    .where('requestedAt', 'is not', null)
+    .groupBy('importId')
+    .execute();
 }
 
 /** Gives how many people it invites. Asking again invites nobody. */

@@ -7,8 +7,9 @@ import type { InferResult } from 'kysely';
 import type { Database } from '../../db/tables';
 import { hashToken } from '../../db/tokens';
 import type { Work } from '../../db/transact';
+import { withUnsentEmails } from '../mail/public';
 import type { ImportTask } from './importer';
-import { countUninvited } from './invitations';
+import { countInvited, countUninvited } from './invitations';
 import { withoutQuotes } from './reading/values';
 
 interface Details extends Pick<ImportReceipt, 'notes' | 'consequences'> {
@@ -101,13 +102,17 @@ export async function toPastImports(
   db: Database,
   rows: InferResult<ReturnType<typeof selectImports>>,
 ): Promise<PastImport[]> {
-  const uninvited = await countUninvited(
-    db,
-    rows.map(({ id }) => id),
-  );
-  return rows.map((row) => ({
-    ...row,
-    uninvited: uninvited.get(row.id) ?? 0,
-    createdAt: toInstant(row.createdAt),
-  }));
+  const ids = rows.map(({ id }) => id);
+  const uninvited = await countUninvited(db, ids);
+  const invitations = await countInvited(db, ids);
+  return (await withUnsentEmails(db, rows)).map(({ unsentEmails, ...row }) => {
+    const { invited = 0, unqueued = 0 } = invitations.find(({ importId }) => importId === row.id) ?? {};
+    return {
+      ...row,
+      uninvited: uninvited.get(row.id) ?? 0,
+      invited,
+      unsentEmails: { ...unsentEmails, waiting: unsentEmails.waiting + unqueued },
+      createdAt: toInstant(row.createdAt),
+    };
+  });
 }

@@ -61,7 +61,7 @@ export class HeldCodes {
         else this.resting.push(tried);
         resolve(fault);
       };
-      this.line.add({ mail: code.mail, priority: priorities.code, onTried });
+      this.line.add({ mail: code.mail, priority: priorities.code, expiresAt: code.expiresAt, onTried });
     });
   }
 

@@ -9,6 +9,7 @@ import { type Mail, MailFault } from '../../ports/mailer';
 export interface Parcel {
   mail: Mail;
   priority: number;
+  expiresAt: number;
   /** Null if it left. */
   onTried(fault: MailFault | null): void;
 }
@@ -16,6 +17,8 @@ export interface Parcel {
 const crowdingMemory = 10 * second;
 const longestPause = 30 * second;
 const pauseWhenBlocked = second / 4;
+/** When this many addresses in a row are put off, the fault is the mail server's and not theirs. */
+const manyPutOff = 5;
 
 /** Emits `change` whenever a try ends. */
 export class Line extends EventEmitter {
@@ -27,6 +30,8 @@ export class Line extends EventEmitter {
   private crowding: { connections: number; at: number } | null = null;
   /** Set from a fault of the mail server's own until it next works. */
   private trouble: { fault: string; outages: number; at: number; pause: number } | null = null;
+  /** The addresses that were put off since a message last left. */
+  private readonly putOff = new Set<string>();
 
   constructor(private readonly context: () => Context) {
     super();
@@ -66,6 +71,9 @@ export class Line extends EventEmitter {
   }
 
   private advance(): void {
+    const now = this.context().clock.now();
+    while (this.waiting[0] && this.waiting[0].expiresAt <= now)
+      this.waiting.shift()?.onTried(new MailFault('deferred', 'It ran out of time behind other mail'));
     for (const parcel of this.waiting.splice(0, Math.max(0, this.width - this.sending)))
       void this.send(parcel);
   }
@@ -87,7 +95,7 @@ export class Line extends EventEmitter {
       this.waiting.unshift(parcel);
     } else {
       this.tries++;
-      this.learnFrom(fault);
+      this.learnFrom(parcel.mail.to, fault);
       const behind = fault?.kind === 'outage' ? this.waiting.splice(0) : [];
       for (const tried of [parcel, ...behind]) tried.onTried(fault);
     }
@@ -95,15 +103,17 @@ export class Line extends EventEmitter {
     this.emit('change');
   }
 
-  private learnFrom(fault: MailFault | null): void {
+  private learnFrom(to: string, fault: MailFault | null): void {
     const { clock, log } = this.context();
-    if (fault?.kind !== 'outage' && fault?.kind !== 'blocked') {
+    if (!fault) this.putOff.clear();
+    else if (fault.kind === 'deferred' && this.putOff.size < manyPutOff) this.putOff.add(to);
+    if (!fault || fault.kind === 'refused' || (fault.kind === 'deferred' && this.putOff.size < manyPutOff)) {
       this.trouble = null;
       return;
     }
     if (!this.trouble) log.warn({ fault: fault.message }, 'mail is failing');
     const outages = this.trouble?.outages ?? 0;
-    if (fault.kind === 'blocked') {
+    if (fault.kind !== 'outage') {
       // It may object to only a few addresses, which must not hold up the rest for long.
       this.trouble = { fault: fault.message, outages, at: clock.now(), pause: pauseWhenBlocked };
       return;

@@ -1,4 +1,10 @@
 export { mailCode } from './codes';
 export { type NewEmail, queueEmails, replaceEmail } from './queue';
 export { createMailSender } from './sender';
-export { readMailHealth } from './states';
+export {
+  readEmailStates,
+  readMailHealth,
+  readMailTrouble,
+  selectLatelyMissed,
+  withUnsentEmails,
+} from './states';

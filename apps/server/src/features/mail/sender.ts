@@ -38,6 +38,7 @@ export function createMailSender(context: () => Context, writers: LetterWriter[]
     line.add({
       mail,
       priority,
+      expiresAt,
       onTried(fault) {
         heldIds.delete(id);
         outcomes.push({ id, attempts: attempts + 1, expiresAt, fault });

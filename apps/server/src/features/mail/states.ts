@@ -26,7 +26,10 @@ export function listEmails(db: Database, query: EmailFilter & PageQuery): Promis
   return readPage(
     emails,
     query,
-    { by: 'emails.id', id: 'emails.id', descending: true, isNarrow: true },
+    // By state is the order of a source's index, and puts the missed first.
+    sourceId
+      ? { by: 'state', id: 'emails.id' }
+      : { by: 'emails.id', id: 'emails.id', descending: true, isNarrow: true },
     (row) => ({
       ...row,
       canSendAgain: isMissed(row.state) && repeatableKinds.some((kind) => kind === row.kind),
@@ -42,34 +45,39 @@ export function selectLatelyMissed(db: Database, now: number) {
     .where('settledAt', '>', now - day);
 }
 
-export async function countUnsent(
+/** Adds to each announcement or import how many of its emails have not left. */
+export async function withUnsentEmails<Source extends { id: string }>(
   db: Database,
-  sourceIds: string[],
-): Promise<(sourceId: string) => UnsentEmails> {
+  sources: Source[],
+): Promise<(Source & { unsentEmails: UnsentEmails })[]> {
   const rows = await db
     .selectFrom('emails')
     .select((eb) => ['sourceId', 'state', eb.fn.countAll<number>().as('count')])
-    .where(isAmong('sourceId', sourceIds))
+    .where(
+      isAmong(
+        'sourceId',
+        sources.map(({ id }) => id),
+      ),
+    )
     .where('state', 'in', ['waiting', ...missedStates])
     .groupBy(['sourceId', 'state'])
     .execute();
-  return (sourceId) => {
-    const unsent = { waiting: 0, missed: 0 };
-    for (const row of rows)
-      if (row.sourceId === sourceId) unsent[isMissed(row.state) ? 'missed' : 'waiting'] += row.count;
-    return unsent;
-  };
+  return sources.map((source) => {
+    const unsentEmails = { waiting: 0, missed: 0 };
+    for (const { sourceId, state, count } of rows)
+      if (sourceId === source.id) unsentEmails[isMissed(state) ? 'missed' : 'waiting'] += count;
+    return { ...source, unsentEmails };
+  });
 }
 
 /** For sources that have one email at a time. */
-export async function readStates(db: Database, sourceIds: string[]): Promise<Map<string | null, EmailState>> {
-  if (sourceIds.length === 0) return new Map();
-  const rows = await db
-    .selectFrom('emails')
-    .select(['sourceId', 'state'])
-    .where('sourceId', 'in', sourceIds)
-    .execute();
-  return new Map(rows.map(({ sourceId, state }) => [sourceId, state]));
+export async function readEmailStates(
+  db: Database,
+  sourceIds: string[],
+): Promise<(sourceId: string | null) => EmailState | null> {
+  const emails = db.selectFrom('emails').select(['sourceId', 'state']).where('sourceId', 'in', sourceIds);
+  const rows = sourceIds.length > 0 ? await emails.execute() : [];
+  return (sourceId) => rows.find((row) => row.sourceId === sourceId)?.state ?? null;
 }
 
 export async function readMailTrouble({

@@ -3,6 +3,7 @@ import { readOrganization } from '../../db/organization';
 import { staff } from '../../http/access';
 import { route } from '../../http/route';
 import type { Feature } from '../feature';
+import { readMailTrouble } from '../mail/public';
 import { readOverview } from './overview';
 import { saveOrganization } from './store';
 
@@ -19,9 +20,10 @@ export const organizationFeature: Feature = {
     route('GET /overview', {
       access: staff,
       reach: appliedInQuery,
-      handle: async ({ db, clock, disk }, { viewer }) => ({
+      handle: async ({ db, clock, disk, mailer }, { viewer }) => ({
         ...(await readOverview(db, viewer, clock.now())),
         diskSpace: await disk.readSpace(),
+        mailTrouble: await readMailTrouble({ db, mailer }),
       }),
     }),
   ],

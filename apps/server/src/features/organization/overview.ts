@@ -6,6 +6,7 @@ import { readContactEmail, readOrganization } from '../../db/organization';
 import type { Database } from '../../db/tables';
 import type { Viewer } from '../../db/viewers';
 import { findLeftBehind, findSeatKeepers } from '../enrollment/public';
+import { selectLatelyMissed } from '../mail/public';
 import { selectConcerns, selectUncoveredSessions } from '../safeguarding/public';
 
 function countUpTo<DB, Table extends keyof DB, Row>(
@@ -19,7 +20,7 @@ export async function readOverview(
   db: Database,
   viewer: Viewer,
   now: number,
-): Promise<Omit<Overview, 'diskSpace'>> {
+): Promise<Omit<Overview, 'diskSpace' | 'mailTrouble'>> {
   const { timeZone, contactEmail } = await readOrganization(db);
   const concerns = await selectConcerns(db, viewer);
   const schools = db
@@ -51,6 +52,9 @@ export async function readOverview(
         mostCounted,
         db.selectFrom('postings').where('suggested', '=', 1).where('archivedAt', 'is', null),
       ).as('postings'),
+      countUpTo(viewer.reach === 'everywhere' ? mostCounted : 0, selectLatelyMissed(db, now)).as(
+        'missedEmails',
+      ),
       countUpTo(mostCounted, db.selectFrom('jobs').where('failedAt', 'is not', null)).as('failedJobs'),
       countUpTo(1, db.selectFrom('organization')).as('named'),
       countUpTo(1, schools.where('active', '=', 1)).as('confirmedSchools'),

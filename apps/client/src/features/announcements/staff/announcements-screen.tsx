@@ -6,6 +6,8 @@ import Megaphone from 'lucide-react-native/icons/megaphone';
 import { type ReactNode, useState } from 'react';
 import { useList } from '#/api/hooks';
 import { ExportButton } from '#/features/exports/public/export-button';
+import { EmailsButton, UnsentBadges } from '#/features/mail/public/emails-button';
+import { useSendsMail } from '#/features/mail/public/hooks';
 import { deviceTimeZone } from '#/platform/time-zone';
 import { EmptyState } from '#/ui/empty-state';
 import { Columns, Stack } from '#/ui/layout';
@@ -17,7 +19,7 @@ import { Badge } from '#/ui/status';
 import { Text } from '#/ui/text';
 import { Composer } from './composer';
 
-function toRow({
+function SentRow({
   id,
   title,
   audienceLabel,
@@ -25,9 +27,16 @@ function toRow({
   reached,
   finished,
   createdAt,
+  unsentEmails,
 }: SentAnnouncement): ReactNode {
+  const sendsMail = useSendsMail();
   return (
-    <ListRow key={id} title={title} detail={audienceLabel} href={`/announcements/${id}`}>
+    <ListRow
+      title={title}
+      detail={audienceLabel}
+      href={`/announcements/${id}`}
+      actions={sendsMail && <EmailsButton sourceId={id} about={title} />}
+    >
       {finished ? (
         <Text variant="caption" color="muted">
           Sent to {countOf(reached, 'person', 'people')} · {formatMoment(createdAt, deviceTimeZone())}
@@ -35,6 +44,7 @@ function toRow({
       ) : (
         <Badge status="info" label={`Sending: ${formatCount(reached)} of ${formatCount(headCount)}`} />
       )}
+      <UnsentBadges unsent={unsentEmails} />
     </ListRow>
   );
 }
@@ -65,7 +75,13 @@ function Sent(): ReactNode {
         <SearchBox label="Search announcements" onSearch={setSearch} />
       )}
       <QueryView query={sent} empty={empty}>
-        {(items) => <Stack gap="none">{items.map(toRow)}</Stack>}
+        {(items) => (
+          <Stack gap="none">
+            {items.map((item) => (
+              <SentRow key={item.id} {...item} />
+            ))}
+          </Stack>
+        )}
       </QueryView>
     </Section>
   );

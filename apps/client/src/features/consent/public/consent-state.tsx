@@ -1,6 +1,8 @@
 import type { MyConsent } from '@finlit/shared/consent/contract';
 import type { ConsentStatus } from '@finlit/shared/consent/rules';
+import { type EmailState, isMissed } from '@finlit/shared/mail/states';
 import { lazy, type ReactNode, Suspense, useState } from 'react';
+import { useEmailState } from '#/features/mail/public/hooks';
 import { Button } from '#/ui/button';
 import { Notice } from '#/ui/status';
 
@@ -16,13 +18,32 @@ const titles: Record<ConsentStatus, string> = {
   withdrawn: 'Your guardian withdrew consent',
 };
 
-function explain({ kind, title, status, guardianEmail, onlyStaffAsk, rsvpOnHold }: MyConsent): string {
+const emailWords: Record<EmailState, (address: string | null) => string> = {
+  waiting: (address) => `The form is waiting to be emailed to ${address}.`,
+  sent: (address) => `We emailed the form to ${address}.`,
+  refused: (address) => `We couldn't email ${address}. Check the address for typos.`,
+  expired: (address) => `We couldn't get the email through to ${address}.`,
+  printed: (address) =>
+    `No email went to ${address}, as this server had none set up. Program staff can help.`,
+  skipped: (address) => `No email went to ${address}, as the form wasn't needed then.`,
+};
+
+function explain({
+  kind,
+  title,
+  status,
+  guardianEmail,
+  emailState,
+  onlyStaffAsk,
+  rsvpOnHold,
+}: MyConsent): string {
   if (status === 'signed') return `You're all set for ${title}.`;
   const effect =
     kind === 'program'
       ? `You keep your place in ${title}, but you won't be in the cohort list or get video links until a guardian signs.`
       : `${rsvpOnHold ? 'Your RSVP is on hold. ' : ''}You can join ${title} once a guardian signs.`;
-  if (status === 'requested') return `We emailed the form to ${guardianEmail}. ${effect}`;
+  if (status === 'requested')
+    return `${emailState ? emailWords[emailState](guardianEmail) : `The form is for ${guardianEmail}.`} ${effect}`;
   return onlyStaffAsk
     ? `${effect} Because a guardian has said no before, only program staff can send the form.`
     : effect;
@@ -31,7 +52,10 @@ function explain({ kind, title, status, guardianEmail, onlyStaffAsk, rsvpOnHold 
 export function ConsentState({ consent }: { consent: MyConsent }): ReactNode {
   const [isAsking, setAsking] = useState(false);
   const { status, subjectId, guardianEmail, onlyStaffAsk } = consent;
-  const tone = status === 'requested' ? 'info' : 'warning';
+  const emailState = useEmailState(consent.emailState);
+  const neverLeft = status === 'requested' && (isMissed(emailState) || emailState === 'skipped');
+  const tone = status === 'requested' && !neverLeft ? 'info' : 'warning';
+  const title = neverLeft ? "The form wasn't emailed" : titles[status];
   const action = status !== 'signed' && !onlyStaffAsk && (
     <Button
       kind="secondary"
@@ -43,8 +67,8 @@ export function ConsentState({ consent }: { consent: MyConsent }): ReactNode {
   );
   return (
     <>
-      <Notice status={status === 'signed' ? 'success' : tone} title={titles[status]} action={action}>
-        {explain(consent)}
+      <Notice status={status === 'signed' ? 'success' : tone} title={title} action={action}>
+        {explain({ ...consent, emailState })}
       </Notice>
       <Suspense>
         {isAsking && (

@@ -46,6 +46,7 @@ function AddStudent({ onOpen }: { onOpen(task: StudentTask): void }): ReactNode 
     const blank = {
       consentId: null,
       guardianEmail: null,
+      emailState: null,
       requestedAt: null,
       decidedAt: null,
       onlyStaffAsk: false,

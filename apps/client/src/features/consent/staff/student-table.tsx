@@ -4,15 +4,18 @@ import type { ReactNode } from 'react';
 import { useList, useWrite } from '#/api/hooks';
 import { sendInParts } from '#/api/send-in-parts';
 import { ExportButton } from '#/features/exports/public/export-button';
+import { EmailBadge } from '#/features/mail/public/email-badge';
+import { useLookAgainSoon } from '#/features/mail/public/hooks';
 import { useFilters, useTabs } from '#/ui/address';
 import { reportResults } from '#/ui/bulk';
 import { Button } from '#/ui/button';
 import { Segments } from '#/ui/chips';
 import { EmptyState } from '#/ui/empty-state';
 import { FilterBar } from '#/ui/filter-bar';
-import { Row } from '#/ui/layout';
+import { Row, Stack } from '#/ui/layout';
 import { QueryTable, type Selected } from '#/ui/query-table';
 import { Badge } from '#/ui/status';
+import { Text } from '#/ui/text';
 import { consentColors, consentNames } from './names';
 
 export interface StudentTask {
@@ -43,6 +46,7 @@ export function StudentTable({ subjectId, onOpen }: Props): ReactNode {
     { params, query },
     { keepPrevious: true },
   );
+  useLookAgainSoon(students.data?.some(({ emailState }) => emailState === 'waiting') ?? false);
   const remind = useWrite('POST /consent-requirements/:id/reminders');
 
   async function remindAll({ selected, clear }: Selected<StudentConsent>): Promise<void> {
@@ -108,7 +112,19 @@ export function StudentTable({ subjectId, onOpen }: Props): ReactNode {
               </Row>
             ),
           },
-          { title: 'Guardian', share: 2, cell: ({ guardianEmail }) => guardianEmail ?? '' },
+          {
+            title: 'Guardian',
+            share: 2,
+            cell: ({ guardianEmail, status, emailState }) =>
+              guardianEmail && emailState && (status === 'requested' || status === 'expired') ? (
+                <Stack gap="xs">
+                  <Text variant="small">{guardianEmail}</Text>
+                  <EmailBadge state={emailState} />
+                </Stack>
+              ) : (
+                (guardianEmail ?? '')
+              ),
+          },
         ]}
         actions={{ width: 230, cell: actionsFor }}
       />

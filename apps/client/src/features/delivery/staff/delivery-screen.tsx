@@ -1,8 +1,10 @@
-import type { ChannelHealth, FailedJob, QueueHealth } from '@finlit/shared/delivery/contract';
+import type { ChannelHealth, FailedJob, MailHealth, QueueHealth } from '@finlit/shared/delivery/contract';
 import { countOf, formatCount } from '@finlit/shared/text/counts';
 import { formatMoment } from '@finlit/shared/time/format';
 import type { ReactNode } from 'react';
 import { useList, useRead, useWrite } from '#/api/hooks';
+import { EmailList } from '#/features/mail/public/email-list';
+import { MailTroubleNotice } from '#/features/mail/public/mail-trouble-notice';
 import { deviceTimeZone } from '#/platform/time-zone';
 import { toast } from '#/platform/toast';
 import { Button } from '#/ui/button';
@@ -18,10 +20,13 @@ function Channel({
   title,
   health,
   without,
+  children,
 }: {
   title: string;
-  health: ChannelHealth;
+  health: ChannelHealth | MailHealth;
   without: string;
+  /** Shown in place of the latest problem. */
+  children?: ReactNode;
 }): ReactNode {
   if (!health.isSetUp) {
     return (
@@ -35,8 +40,15 @@ function Channel({
       <Row wrap gap="huge">
         <Figure value={formatCount(health.sent)} label="Sent in 24 hours" />
         <Figure value={formatCount(health.failed)} label="Not delivered" />
+        {'waiting' in health && <Figure value={formatCount(health.waiting)} label="Waiting" />}
       </Row>
-      {health.lastFault && (
+      {'expired' in health && health.expired > 0 && (
+        <Text color="muted">
+          {countOf(health.expired, 'email')} of those not delivered ran out of time while waiting.
+        </Text>
+      )}
+      {children}
+      {!children && health.lastFault && (
         <Notice status="warning" title="The latest problem">
           {health.lastFault}
         </Notice>
@@ -85,7 +97,7 @@ function FailedJobs(): ReactNode {
   const retryAll = <Button kind="quiet" compact label="Retry all" onPress={() => retry()} needsNetwork />;
   const empty = (
     <ListRow
-      title="Nothing has failed"
+      title="No jobs have failed"
       detail="Work that keeps failing stops and waits here, so that you can retry it."
     />
   );
@@ -118,11 +130,18 @@ export function DeliveryScreen(): ReactNode {
             <Channel
               title="Email"
               health={email}
-              without="People without the phone app get no emails. Whoever runs your server can add a mail service."
-            />
+              without="No emails are sent, not even guardians' forms or invitations. Whoever runs your server can add a mail service."
+            >
+              {email.trouble && <MailTroubleNotice trouble={email.trouble} />}
+            </Channel>
           </Columns>
         )}
       </QueryView>
+      {health.data?.email.isSetUp && (
+        <Section title="Emails that didn't go out" padded>
+          <EmailList />
+        </Section>
+      )}
       <Columns>
         <FailedJobs />
         {health.data && (

@@ -2,8 +2,11 @@ import type { ImportReceipt, PastImport } from '@finlit/shared/imports/contract'
 import { type ImportKind, importKindNames } from '@finlit/shared/imports/names';
 import { countOf, formatCount } from '@finlit/shared/text/counts';
 import { formatMoment } from '@finlit/shared/time/format';
+import { second } from '@finlit/shared/time/units';
 import { type ReactNode, useState } from 'react';
 import { useList, useRead, useWrite } from '#/api/hooks';
+import { EmailsButton, UnsentBadges } from '#/features/mail/public/emails-button';
+import { useSendsMail } from '#/features/mail/public/hooks';
 import { deviceTimeZone } from '#/platform/time-zone';
 import { toast } from '#/platform/toast';
 import { ask } from '#/ui/ask';
@@ -21,11 +24,15 @@ const people = (count: number): string => countOf(count, 'person', 'people');
 
 function InviteButton({ id, count, onSent }: { id: string; count: number; onSent?(): void }): ReactNode {
   const invite = useWrite('POST /imports/:id/invitations');
+  const sendsMail = useSendsMail();
   async function send(): Promise<void> {
-    const message = 'Each gets one email with a link to sign in. Nobody is invited twice.';
-    if (!(await ask({ title: `Invite ${people(count)}?`, message, action: 'Send invitations' }))) return;
+    const message = sendsMail
+      ? 'Each gets one email with a link to sign in. Nobody is invited twice.'
+      : "This server has no email set up, so nobody will get one. The invitations are only printed in the server's terminal. You can email them once it is set up.";
+    const action = sendsMail ? 'Send invitations' : 'Print invitations';
+    if (!(await ask({ title: `Invite ${people(count)}?`, message, action }))) return;
     const { invited } = await invite({ params: { id } });
-    toast(`Inviting ${people(invited)}`);
+    if (sendsMail) toast(`Inviting ${people(invited)}`);
     onSent?.();
   }
   return (
@@ -36,6 +43,30 @@ function InviteButton({ id, count, onSent }: { id: string; count: number; onSent
       needsNetwork
       onPress={send}
     />
+  );
+}
+
+const useImports = () => useList('GET /imports', { query: { limit: 10 } }, { refetchInterval: 5 * second });
+
+function Invitations({ id }: { id: string }): ReactNode {
+  const sendsMail = useSendsMail();
+  const { invited = 0, unsentEmails } = useImports().data?.find((item) => item.id === id) ?? {};
+  if (!unsentEmails || invited === 0) return null;
+  if (!sendsMail)
+    return <Notice status="warning">No invitations were emailed, as this server has no email set up.</Notice>;
+  const { waiting, missed } = unsentEmails;
+  const lines = [
+    waiting > 0 && `${countOf(waiting, 'invitation is', 'invitations are')} waiting to be sent.`,
+    missed > 0 && `${countOf(missed, 'invitation')} didn't go out.`,
+  ].filter(Boolean);
+  const calm = waiting > 0 ? 'info' : 'success';
+  return (
+    <Notice
+      status={missed > 0 ? 'warning' : calm}
+      action={<EmailsButton sourceId={id} about="Invitations" kind="secondary" />}
+    >
+      {lines.join(' ') || 'The invitations have gone out.'}
+    </Notice>
   );
 }
 
@@ -56,7 +87,7 @@ export function Receipt({
         <Totals report={receipt} />
         {notes.length > 0 && <Notice status="neutral">{notes.join('\n')}</Notice>}
         {consequences.length > 0 && <Consequences preview={{ consequences, peopleTold: 0 }} />}
-        {isInvited && <Notice status="success">Invitations are on their way.</Notice>}
+        {id && isInvited && <Invitations id={id} />}
         {id && uninvited > 0 && !isInvited && (
           <Notice
             title="No invitations have been sent"
@@ -95,7 +126,7 @@ function describe({ created, updated, unchanged, createdAt }: PastImport): strin
 }
 
 export function PastImports({ exceptId }: { exceptId?: string | null }): ReactNode {
-  const imports = useList('GET /imports', { query: { limit: 10 } });
+  const imports = useImports();
   const [openId, setOpenId] = useState<string>();
   const earlier = imports.data?.filter(({ id }) => id !== exceptId);
   if (!earlier?.length) return null;
@@ -109,7 +140,7 @@ export function PastImports({ exceptId }: { exceptId?: string | null }): ReactNo
               title={importKindNames[item.kind]}
               detail={describe(item)}
               actions={
-                (item.leftOut > 0 || item.uninvited > 0) && (
+                item.leftOut + item.uninvited + item.invited > 0 && (
                   <>
                     {item.leftOut > 0 && (
                       <Button
@@ -119,11 +150,14 @@ export function PastImports({ exceptId }: { exceptId?: string | null }): ReactNo
                         onPress={() => setOpenId(item.id)}
                       />
                     )}
+                    {item.invited > 0 && <EmailsButton sourceId={item.id} about="Invitations" />}
                     {item.uninvited > 0 && <InviteButton id={item.id} count={item.uninvited} />}
                   </>
                 )
               }
-            />
+            >
+              <UnsentBadges unsent={item.unsentEmails} />
+            </ListRow>
           ))
         }
       </QueryView>
