@@ -30,7 +30,9 @@ function sendProblem({ log, disk }: Context, error: unknown, reply: FastifyReply
         })
       : toProblem(error);
   disk.noteFault(error);
-  if (problem.status >= 500 && problem.extras.code !== 'disk-full') {
+  const hasLeft =
+    reply.request.socket.destroyed && (error as NodeJS.ErrnoException).code === 'ERR_STREAM_PREMATURE_CLOSE';
+  if (problem.status >= 500 && problem.extras.code !== 'disk-full' && !hasLeft) {
     // The route's pattern is logged, never its address, which can hold a search or a secret.
     const frames =
       problem.status === 500 && error instanceof Error

@@ -2,7 +2,7 @@ import { readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { limits } from '@finlit/shared/limits';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { serveWithSmallHeap } from '../testing/command';
 import { largestPdf, manyKeys } from '../testing/large-files';
 import { peakMegabytes, stallBodies, startPost } from '../testing/small-server';
@@ -73,6 +73,26 @@ test('a body that does not state its length is held to the same limit', async ()
   socket.write(`1000\r\n${' '.repeat(4096)}\r\n`.repeat(257));
   expect(await answer).toMatch(/^HTTP\/1.1 413.*at most 1 MB/s);
   socket.destroy();
+});
+
+test('senders who hang up, midway or before the answer, give their places back', async () => {
+  const { url, add } = await startTestServer();
+  const staff = await add.person('staff');
+  const { id: moduleId } = await staff.call('POST /modules', { body: { title: 'Money' } });
+  const lesson = { moduleId, title: 'Saving', body: '€'.repeat(30_000) };
+  const bytes = Buffer.from(JSON.stringify(lesson));
+  const headers = {
+    authorization: `Bearer ${staff.token}`,
+    'accept-encoding': 'gzip',
+    'content-length': bytes.length,
+  };
+  for (let count = 0; count < 60; count++) {
+    const { socket } = startPost(url, '/lessons', headers);
+    await new Promise((resolve) => socket.write(count % 3 ? bytes : bytes.subarray(0, -1), resolve));
+    await sleep(10 + count);
+    socket.destroy();
+  }
+  await vi.waitFor(() => staff.call('POST /lessons', { body: lesson }), { timeout: 15_000 });
 });
 
 test('stalled and trickling bodies are cut off in little memory, while a slow phone finishes', async () => {

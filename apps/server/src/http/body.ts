@@ -2,7 +2,7 @@ import type { IncomingMessage } from 'node:http';
 import { limits } from '@finlit/shared/limits';
 import { second } from '@finlit/shared/time/units';
 import type { FastifyRequest } from 'fastify';
-import { Problem, tooMany } from './problem';
+import { cutShort, Problem, tooMany } from './problem';
 import { senderOf, type Turns } from './turns';
 
 const kilobyte = 1024;
@@ -24,8 +24,6 @@ function tooSlow(): Problem {
     `The connection stopped for ${longestPause / second} seconds, or sent under 1 kB a second. Nothing was saved, so try again.`,
   );
 }
-
-const cutShort = (): Problem => new Problem(400, 'The request was cut short.');
 
 export function hasBody({ headers }: FastifyRequest): boolean {
   return Number(headers['content-length']) > 0 || headers['transfer-encoding'] !== undefined;
@@ -53,41 +51,49 @@ async function* arriving(message: IncomingMessage): AsyncGenerator<Buffer> {
   }
 }
 
+export async function gather(chunks: AsyncIterable<Buffer>): Promise<Buffer> {
+  let kept: Buffer[] = [];
+  for await (const chunk of chunks) {
+    // Sent a byte at a time, the chunks would take a hundred times the body's size.
+    if (kept.push(chunk) > 1000) kept = [Buffer.concat(kept)];
+  }
+  return Buffer.concat(kept);
+}
+
 /** Reads requests' bodies at a fair pace, and within limits of size, time and number. */
 export class Bodies {
   private readonly largeCounts = new Map<string, number>();
 
   constructor(private readonly turns: Turns) {}
 
-  async *read(request: FastifyRequest, kind: keyof typeof kinds): AsyncGenerator<Buffer> {
-    const sender = senderOf(request);
+  /** A large body keeps its place until the task has ended, since it takes memory or disk until then. */
+  async receive<Result>(
+    request: FastifyRequest,
+    kind: keyof typeof kinds,
+    task: (chunks: AsyncIterable<Buffer>) => Promise<Result>,
+  ): Promise<Result> {
+    const pace = kind === 'file' ? this.turns.next : this.turns.slowly;
     let release: (() => void) | undefined;
     const allow = (size: number): void => {
       if (size > kinds[kind])
         throw new Problem(413, `A ${kind} can be at most ${kinds[kind] / kilobyte ** 2} MB.`);
       if (size > largeBytes) release ??= this.holdPlace(request);
     };
-    try {
-      allow(Number(request.headers['content-length']));
+    async function* read(): AsyncGenerator<Buffer> {
       let size = 0;
       for await (const chunk of arriving(request.raw)) {
         size += chunk.length;
         allow(size);
         yield chunk;
-        if (release) await this.turns.next(sender);
+        if (release) await pace(senderOf(request));
       }
+    }
+    try {
+      allow(Number(request.headers['content-length']));
+      return await task(read());
     } finally {
       release?.();
     }
-  }
-
-  async readWhole(request: FastifyRequest): Promise<Buffer> {
-    let chunks: Buffer[] = [];
-    for await (const chunk of this.read(request, 'request')) {
-      // Sent a byte at a time, the chunks would take a hundred times the body's size.
-      if (chunks.push(chunk) > 1000) chunks = [Buffer.concat(chunks)];
-    }
-    return Buffer.concat(chunks);
   }
 
   /**
@@ -100,7 +106,7 @@ export class Bodies {
       for await (const chunk of arriving(request.raw)) {
         size += chunk.length;
         if (size > 2 * limits.uploadBytes) throw cutShort();
-        await this.turns.next(senderOf(request));
+        await this.turns.slowly(senderOf(request));
       }
     } catch {
       request.raw.destroy();

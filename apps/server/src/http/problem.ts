@@ -49,6 +49,10 @@ export function tooMany(detail: string, wait: number): Problem {
   return new Problem(429, detail, { code: 'rate-limited', retryAfterSeconds: Math.ceil(wait / 1000) });
 }
 
+export function cutShort(): Problem {
+  return new Problem(400, 'The request was cut short.');
+}
+
 export function unreadableRequest(status: number): Problem {
   return new Problem(status, "We couldn't read that request. Check its address and its JSON.");
 }

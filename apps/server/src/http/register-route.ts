@@ -7,7 +7,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Viewer } from '../db/viewers';
 import type { Context } from '../ports/context';
 import { forbidden } from './access';
-import { type Bodies, hasBody } from './body';
+import { type Bodies, gather, hasBody } from './body';
 import { readToken } from './credentials';
 import { readInput, readQuery } from './input';
 import { readJson } from './json';
@@ -15,7 +15,7 @@ import { Ledger } from './ledger';
 import { previewAsOne, takePreviewFlag } from './preview';
 import type { WriteLimiter } from './rate-limit';
 import { type Download, messageTypes, type Route } from './route';
-import { senderOf, type Turns } from './turns';
+import { refuseIfGone, senderOf, type Turns } from './turns';
 import { withUpload } from './upload';
 
 declare module 'fastify' {
@@ -34,7 +34,7 @@ declare module 'fastify' {
 
 /** Checking this much input can take milliseconds, if it is all tiny fields. */
 const costlyInputBytes = 1024;
-const noBytes = Buffer.alloc(0);
+const noBytes: Buffer = Buffer.alloc(0);
 
 function sendDownload(reply: FastifyReply, mediaType: string, { content, fileName }: Download): FastifyReply {
   if (fileName) {
@@ -85,13 +85,22 @@ export function registerRoute(
     };
   }
 
-  async function respond(request: FastifyRequest, reply: FastifyReply): Promise<FastifyReply> {
+  function inCostlyTurn<Result>(
+    request: FastifyRequest,
+    task: () => Result | Promise<Result>,
+  ): Promise<Result> {
+    return turns.costly(senderOf(request), () => {
+      refuseIfGone(request);
+      return task();
+    });
+  }
+
+  /** It must not give back the reply: awaiting one never ends if the client has left, and the body would be held for good. */
+  async function respond(request: FastifyRequest, reply: FastifyReply, bytes = noBytes): Promise<void> {
     const viewer = request.who?.viewer ?? null;
-    const isToRead = method !== 'GET' && !takesFile && hasBody(request);
-    const bytes = isToRead ? await bodies.readWhole(request) : noBytes;
     const { isPreview, query, body } =
       request.url.length + bytes.length > costlyInputBytes
-        ? await turns.costly(senderOf(request), () => check(request, bytes))
+        ? await inCostlyTurn(request, () => check(request, bytes))
         : check(request, bytes);
     const inputFor = ({ write, writeStep, writeEach, noteForAudit }: Ledger): object => ({
       ...request.who,
@@ -116,23 +125,22 @@ export function registerRoute(
           inputFor(new Ledger(context, route, request, viewer, trial)),
         ),
       );
-      return reply.type('application/json; charset=utf-8').send(JSON.stringify(preview));
+      return void reply.type('application/json; charset=utf-8').send(JSON.stringify(preview));
     }
     const start = performance.now();
     const handle = () => route.handle(context, input);
-    const answer = await (route.costly ? turns.costly(senderOf(request), handle) : handle());
+    const answer = await (route.costly ? inCostlyTurn(request, handle) : handle());
 
     if (endpoint.download) {
       await ledger.auditDownload();
-      return sendDownload(reply, endpoint.download, answer as Download);
+      return void sendDownload(reply, endpoint.download, answer as Download);
     }
-    if (!endpoint.response) return reply.code(204).send();
+    if (!endpoint.response) return void reply.code(204).send();
 
     reply.code(status);
-    if (method !== 'GET') return reply.send(answer);
-    const sent = sendUnlessUnchanged(reply, answer);
+    if (method !== 'GET') return void reply.send(answer);
+    sendUnlessUnchanged(reply, answer);
     if (isLongPage(answer)) turns.charge(senderOf(request), performance.now() - start);
-    return sent;
   }
 
   app.route({
@@ -145,16 +153,25 @@ export function registerRoute(
       const token = readToken(request);
       const caller = token ? await context.identity.authenticate(token) : null;
       await turns.admit(caller?.viewer?.id ?? request.ip);
+      refuseIfGone(request);
       request.who = route.access(caller);
       if (method !== 'GET') limitWrites(caller, request.ip, route.key);
     },
 
     async handler(request, reply) {
-      if (!takesFile) return respond(request, reply);
-      return withUpload(context.config, bodies.read(request, 'file'), (upload) => {
-        request.body = upload;
-        return respond(request, reply);
-      });
+      if (takesFile)
+        await bodies.receive(request, 'file', (chunks) =>
+          withUpload(context.config, chunks, (upload) => {
+            request.body = upload;
+            return respond(request, reply);
+          }),
+        );
+      else if (method === 'GET' || !hasBody(request)) await respond(request, reply);
+      else
+        await bodies.receive(request, 'request', async (chunks) =>
+          respond(request, reply, await gather(chunks)),
+        );
+      return reply;
     },
   });
 }
