@@ -6,6 +6,7 @@ import { readOrganization } from '../../db/organization';
 import type { Database } from '../../db/tables';
 import type { EmailsTable } from '../../db/tables/mail';
 import type { Work } from '../../db/transact';
+import { clockTolerance } from '../../ports/clock';
 import type { Letter, LetterWriter } from '../../ports/letters';
 import type { Mail } from '../../ports/mailer';
 import { toMail } from './compose';
@@ -41,6 +42,17 @@ export async function findDue(db: Database, now: number, room: number, heldIds: 
 export async function settle({ tx, now }: Work, ids: string[], state: EmailState): Promise<void> {
   if (ids.length > 0)
     await tx.updateTable('emails').set({ state, settledAt: now }).where('id', 'in', ids).execute();
+}
+
+/** Takes back what a clock that ran ahead gave up too soon. */
+export async function reviveEarlyExpiries({ tx, now }: Work): Promise<void> {
+  await tx
+    .updateTable('emails')
+    .set({ state: 'waiting', settledAt: null, dueAt: 0 })
+    .where('state', '=', 'expired')
+    .where('settledAt', '>', now + clockTolerance)
+    .where('kind', '!=', 'code')
+    .execute();
 }
 
 export async function extendLeases({ tx, now }: Work, ids: string[]): Promise<void> {

@@ -112,6 +112,17 @@ test('reminders that run out of time are never sent late, and are counted and na
   expect(await staff.call('POST /emails/retries', { body: {} })).toEqual({ queued: 0 });
 });
 
+test('a clock that runs 8 hours fast for a moment loses no mail, and holds up none', async () => {
+  const { smtp, server, arrivals } = await start();
+  await queueBacklog(server, 3, { kind: 'reminder', expiresAt: server.clock.now() + hour });
+  await queueBacklog(server, 2);
+  smtp.setFault('down');
+  await server.passTime(8 * hour);
+  smtp.setFault(null);
+  await server.passTime(-8 * hour);
+  expect(arrivals()).toHaveLength(5);
+});
+
 test('two servers share the queue, and nobody gets an email twice', async () => {
   const { server, arrivals } = await start({ delay: 5 }, { SMTP_CONNECTIONS: '5' });
   const other = await createContext(server.context.config, { clock: server.clock, db: server.context.db });

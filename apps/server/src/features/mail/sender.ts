@@ -5,11 +5,12 @@ import { once } from 'node:events';
 import { second } from '@finlit/shared/time/units';
 import { letOthersIn } from '../../db/pace';
 import { transact } from '../../db/transact';
+import { clockTolerance } from '../../ports/clock';
 import type { Context } from '../../ports/context';
 import { describeFault } from '../../ports/faults';
 import type { LetterWriter } from '../../ports/letters';
 import type { MailSender } from '../../ports/mailer';
-import { type Claimed, claim, extendLeases, findDue, lease, settle } from './claim';
+import { type Claimed, claim, extendLeases, findDue, lease, reviveEarlyExpiries, settle } from './claim';
 import { HeldCodes } from './held-codes';
 import { Line } from './line';
 import { type CodeOutcome, type Outcome, saveCodeOutcomes, saveOutcomes, saveServiceFault } from './outcomes';
@@ -27,6 +28,8 @@ export function createMailSender(context: () => Context, writers: LetterWriter[]
   /** Taken from the queue, and with no outcome yet. */
   const heldIds = new Set<string>();
   let renewedAt = 0;
+  /** The clock may have been set back while no server ran. */
+  let lastTurnAt = Number.POSITIVE_INFINITY;
   /** How many of the line's tries the database has heard of. */
   let savedTries = 0;
   let isStopping = false;
@@ -49,6 +52,8 @@ export function createMailSender(context: () => Context, writers: LetterWriter[]
   /** False if there was nothing to do. */
   async function takeTurn(): Promise<boolean> {
     const { db, clock, config, mailer, print } = context();
+    if (clock.now() < lastTurnAt - clockTolerance) await transact(context(), reviveEarlyExpiries);
+    lastTurnAt = clock.now();
     codes.review();
     const busyIds = [...heldIds, ...outcomes.map(({ id }) => id)];
     const dueIds = isStopping ? [] : await findDue(db, clock.now(), line.room, busyIds);

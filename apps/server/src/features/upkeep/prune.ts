@@ -36,7 +36,7 @@ const retentions: Retention[] = [
     since: 'settledAt',
     keep: 60 * day,
     // Naming the states lets the search use their index.
-    only: sql`state in (${sql.join(emailStates)})`,
+    only: sql`state in (${sql.join(emailStates.filter((state) => state !== 'waiting'))})`,
   },
   { table: 'deliveryTallies', key: 'hourAt', since: 'hourAt', keep: 30 * day },
   { table: 'unsubscribeLinks', key: 'tokenHash', since: 'createdAt', keep: 180 * day },
