@@ -83,8 +83,6 @@ export async function launch(engine: Engine): Promise<WebDriver> {
     DISPLAY: await startDisplay(),
     TZ: zone,
     LANG: 'C.UTF-8',
-    // There is no graphics card, and drawing without OpenGL is faster than imitating one.
-    WEBKIT_DISABLE_COMPOSITING_MODE: '1',
   };
   const port = await freePort();
   startProgram(...engine.server(port, home), { env, stdio: 'ignore' });
