@@ -49,6 +49,25 @@
         /* biome-ignore lint/complexity/noImportantStyles: the library sets its own inline */
         touch-action: pan-y pinch-zoom !important;
       }
+      /* WebKit's own thumb is white, on a white page. A browser drops any rule that names another's thumb. */
+      ::-webkit-slider-thumb {
+        appearance: none;
+        box-sizing: border-box;
+        width: 22px;
+        height: 22px;
+        border: 11px solid;
+        border-radius: 50%;
+        color: inherit;
+      }
+      ::-moz-range-thumb {
+        appearance: none;
+        box-sizing: border-box;
+        width: 22px;
+        height: 22px;
+        border: 11px solid;
+        border-radius: 50%;
+        color: inherit;
+      }
       :focus-visible {
         outline: 3px solid #1683c8;
         outline-offset: 2px;

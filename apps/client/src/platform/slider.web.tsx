@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { SliderProps } from './slider';
 
-/** The browser's own slider, which already works with a keyboard and a screen reader. */
+/** The browser's own slider, which already works with a keyboard and a screen reader. index.html draws its thumb. */
 export function Slider({
   label,
   value,
@@ -12,6 +12,7 @@ export function Slider({
   colors,
   onChange,
 }: SliderProps): ReactNode {
+  const filled = (100 * (value - min)) / (max - min);
   return (
     <input
       type="range"
@@ -26,7 +27,9 @@ export function Slider({
         width: '100%',
         height: 44,
         margin: 0,
-        accentColor: colors.filled,
+        appearance: 'none',
+        color: colors.filled,
+        background: `linear-gradient(to right, currentColor ${filled}%, ${colors.empty} 0) center / 100% 6px no-repeat`,
         cursor: 'pointer',
         touchAction: 'pan-y',
       }}
