@@ -106,7 +106,6 @@ export function Register({ session, students }: Roster): ReactNode {
           )}
         </Text>
       </BrandPanel>
-      {isOffline && unsent.length > 0 && storageLimit && <Notice>{storageLimit}</Notice>}
       {session.cancelled && (
         <Notice status="warning" title="This session was cancelled, so its attendance does not count." />
       )}
@@ -168,6 +167,8 @@ export function Register({ session, students }: Roster): ReactNode {
           <Button kind="quiet" compact flush="start" label="Clear all marks" onPress={clearAll} />
         </Row>
       )}
+      {/* Last, so that her first mark does not move the rows under her finger. */}
+      {isOffline && unsent.length > 0 && storageLimit && <Notice>{storageLimit}</Notice>}
     </>
   );
 }
