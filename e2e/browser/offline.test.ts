@@ -1,6 +1,7 @@
 import { cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { releaseHeader } from '@finlit/shared/api/request';
 import { expect, onTestFinished, test } from 'vitest';
 import { createWorld } from '../../apps/server/src/testing/world';
 import { signIn } from '../driver';
@@ -54,7 +55,8 @@ test('when the database is away, the screen keeps what it had and offers Retry',
   await app.notSee("We can't reach our records");
 });
 
-test('an installed app takes up a new release', async () => {
+/** The app is installed and open, and the server has just moved on to a release called `second`. */
+async function startBehindTheServer() {
   const installDir = mkdtempSync(join(tmpdir(), 'finlit-release-'));
   onTestFinished(() => rmSync(installDir, { recursive: true }));
   cpSync('dist/web', join(installDir, 'web'), {
@@ -71,8 +73,26 @@ test('an installed app takes up a new release', async () => {
   for (const file of ['index.html', 'service-worker.js'].map((name) => join(installDir, 'web', name))) {
     writeFileSync(file, readFileSync(file, 'utf8').replaceAll(first, 'second'));
   }
+  return { app, release };
+}
+
+test('an installed app takes up a new release', async () => {
+  const { app, release } = await startBehindTheServer();
   await app.open('/');
   await app.press('Update now');
   await app.notSee('Update now');
   await expect.poll(release).toBe('second');
+});
+
+test('one that the server finds too old is brought up to date by one press', async () => {
+  const { app, release } = await startBehindTheServer();
+  await app.page.evaluate((header) => {
+    const send = fetch;
+    window.fetch = (address, init) =>
+      send(address, { ...init, headers: { ...init?.headers, [header]: '0.9.0' } });
+  }, releaseHeader);
+  await app.press('Schedule');
+  await app.see('This version of the app is too old');
+  await Promise.all([app.page.waitForEvent('load'), app.press('Update now')]);
+  expect(await release()).toBe('second');
 });
