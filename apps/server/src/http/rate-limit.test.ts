@@ -1,4 +1,4 @@
-import { minute } from '@finlit/shared/time/units';
+import { hour, minute } from '@finlit/shared/time/units';
 import { expect, test } from 'vitest';
 import { startTestServer } from '../testing/test-server';
 
@@ -15,4 +15,15 @@ test('writes are limited for each person, with the limit named, and reads never 
   expect((await write(bea)).status).toBe(204);
   server.clock.advance(minute);
   expect((await write(ana)).status).toBe(204);
+});
+
+test('a count that began while the clock ran ahead does not outlast it', async () => {
+  const server = await startTestServer();
+  const student = await server.add.person('student');
+  const save = async () => (await student.send('PATCH /me', { body: { notifyReminders: true } })).status;
+  server.clock.advance(8 * hour);
+  await Promise.all(Array.from({ length: 300 }, save));
+  expect(await save()).toBe(429);
+  server.clock.advance(-8 * hour);
+  expect(await save()).toBe(200);
 });

@@ -2,7 +2,7 @@ import type { RouteKey } from '@finlit/shared/api/types';
 import { formatCount } from '@finlit/shared/text/counts';
 import { minute } from '@finlit/shared/time/units';
 import { LRUCache } from 'lru-cache';
-import type { Clock } from '../ports/clock';
+import { type Clock, clockTolerance } from '../ports/clock';
 import type { Caller } from '../ports/identity';
 import { tooMany } from './problem';
 
@@ -49,7 +49,9 @@ function allowanceOf(clock: Clock, limit: Limit, key: string): Allowance {
   windowsByClock.set(clock, windows);
   function current(): { count: number; endsAt: number } {
     const last = windows.get(key);
-    return last && last.endsAt > clock.now() ? last : { count: 0, endsAt: clock.now() + limit.window };
+    const fresh = { count: 0, endsAt: clock.now() + limit.window };
+    // A window that ends later than a new one would was opened by a clock that ran ahead.
+    return last && last.endsAt > clock.now() && last.endsAt <= fresh.endsAt + clockTolerance ? last : fresh;
   }
   return {
     describe: () => `${formatCount(limit.count)} ${limit.says}`,
