@@ -71,6 +71,7 @@ test('a large reply is compressed only for a client that asks, and a request nev
     null,
   ]);
   expect(await packed.json()).toEqual(await plain.json());
+  expect(packed.headers.get('vary')).toBe('accept-encoding');
   expect((await get('/schools', { 'if-none-match': packed.headers.get('etag') })).status).toBe(304);
 
   const headers = { 'content-type': 'application/json', 'content-encoding': 'gzip' };

@@ -1,4 +1,3 @@
-import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import { contract } from '@finlit/shared/api/contract';
 import { apiPrefix } from '@finlit/shared/api/request';
@@ -12,6 +11,7 @@ import { describeFault } from '../ports/faults';
 import { FileStoreFault } from '../ports/files';
 import { refuseOldApps } from './app-release';
 import { Bodies, hasBody } from './body';
+import { compressReplies } from './compression';
 import { serveDescription } from './openapi';
 import { notFound, Problem, toProblem } from './problem';
 import { createWriteLimiter } from './rate-limit';
@@ -70,8 +70,7 @@ async function serveApi(api: FastifyInstance, context: Context, routes: Route[])
   const limitWrites = createWriteLimiter(context.clock);
   const isUpload = ({ key }: Route): boolean => 'upload' in contract[key];
 
-  // A compressed request could grow far past the size limits, so only replies are.
-  await api.register(compress, { encodings: ['gzip'], threshold: 4096, globalDecompression: false });
+  await compressReplies(api);
   api.addHook('onRequest', (_, reply, done) => {
     // Browsers must keep no copy: on a shared computer it would outlast signing out.
     reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');

@@ -8,6 +8,7 @@ import type { Viewer } from '../db/viewers';
 import type { Context } from '../ports/context';
 import { forbidden } from './access';
 import { type Bodies, gather, hasBody } from './body';
+import { compressIfSmall } from './compression';
 import { readToken } from './credentials';
 import { readInput, readQuery } from './input';
 import { readJson } from './json';
@@ -50,7 +51,7 @@ function sendUnlessUnchanged(reply: FastifyReply, answer: unknown): FastifyReply
   const etag = `W/"${hash('sha1', json, 'base64url')}"`;
   reply.header('etag', etag);
   if (reply.request.headers['if-none-match'] === etag) return reply.code(304).send();
-  return reply.type('application/json; charset=utf-8').send(json);
+  return reply.type('application/json; charset=utf-8').send(compressIfSmall(reply, json));
 }
 
 function isLongPage(answer: unknown): boolean {
