@@ -15,16 +15,19 @@ async function start() {
   const { student, sessionId } = await createWorld(server);
   await server.passTime(2000);
   const browser = await openPushBrowser(stage, hosts, student);
+  const owners = async () =>
+    (await server.context.db.selectFrom('devices').select('userId').execute()).map(({ userId }) => userId);
   return {
     ...stage,
     ...browser,
     student,
     sessionId,
-    owners: async () =>
-      (await server.context.db.selectFrom('devices').select('userId').execute()).map(({ userId }) => userId),
+    owners,
     async turnOn() {
       await browser.app.press('Turn on notifications');
       await browser.app.see('Notifications are on');
+      // The words may be left from the last person's turn.
+      await expect.poll(owners, patiently).toHaveLength(1);
     },
     /** Gives the push that the stand-in took, if there was one. */
     async tell(person, title) {
