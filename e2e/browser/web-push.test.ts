@@ -115,6 +115,18 @@ test('she can turn them off in Profile, and a sign-in that is ended elsewhere en
   await expect.poll(() => state.subscription, patiently).toBeNull();
 });
 
+test('a sign-out that was cut short takes her pushes off the screen at the next start', async () => {
+  const { app, state, turnOn, tell, deliver, shown, owners, student } = await start();
+  await turnOn();
+  await deliver(await tell(student, 'On the screen'));
+  await app.page.evaluate(() => localStorage.setItem('device:standing', '"leaving"'));
+  await app.open('/');
+  await app.see('Sign in or join');
+  await expect
+    .poll(async () => [state.subscription, await shown(), await owners()], patiently)
+    .toEqual([null, [], []]);
+});
+
 test.each([
   [null, "This browser couldn't turn on notifications"],
   ['push.example', "We can't send notifications to this browser"],

@@ -113,7 +113,13 @@ export async function restoreSession(): Promise<void> {
   // Signed out, the wipe is repeated in case the app was closed in the middle of it.
   await (session.signedIn ? restoreQueries(session.queryClient) : wipeAccount());
   store.set(sessionAtom, session);
-  if (!session.signedIn) finishSigningOut().catch(() => {});
+  if (!session.signedIn) leaveInBackground();
+}
+
+/** The parts of a sign-out that nothing on screen waits for. */
+function leaveInBackground(): void {
+  push.forget().catch(() => {});
+  finishSigningOut().catch(() => {});
 }
 
 export async function beginSession(token: string | null): Promise<void> {
@@ -154,6 +160,5 @@ export async function endSession({ byChoice, hasExpired }: Ending): Promise<void
   credentials.disown();
   await holdLessonsFor(hasExpired ? userIdOf(store.get(sessionAtom)) : undefined);
   await switchTo(createSession(false, byChoice), 'leaving');
-  push.forget().catch(() => {});
-  finishSigningOut().catch(() => {});
+  leaveInBackground();
 }
