@@ -69,14 +69,15 @@ test('two servers on one MySQL share sign-ins and uploads, and send each reminde
   for (let count = 0; count < 10; count++) await add.seat(program, (await add.person('student')).id);
 
   const staff = await add.person('staff');
-  const { fileKey } = await staff.call('POST /uploads', { file: pdfHolding('Handout') });
+  const handout = pdfHolding('Handout '.repeat(2_000_000));
+  const { fileKey } = await staff.call('POST /uploads', { file: handout });
   const { id } = await staff.call('POST /resources', {
     body: { title: 'Handout', roles: ['staff'], fileKey },
   });
   const fromOther = await createClient(two.url, staff.token).send('GET /resources/:id/file', {
     params: { id },
   });
-  expect(fromOther.bytes).toEqual(pdfHolding('Handout'));
+  expect(fromOther.bytes.equals(handout)).toBe(true);
 
   const due = { startsAt: Date.now() + hour - second, scheduledAt: Date.now() - hour };
   for (let count = 0; count < 30; count++) await add.session(program.cohortId, due);
