@@ -20,7 +20,7 @@ function ProfileGate({ children }: { children: ReactNode }): ReactNode {
   const profile = useProfile();
   useSchoolWatch(profile.data);
   const inConsole = usePathname().startsWith('/console');
-  if (useOwesSecondStep(profile.error)) return <Detour to="/second-step" comeBack />;
+  if (useOwesSecondStep()) return <Detour to="/second-step" comeBack />;
   if (profile.data === null || (profile.data && !hasSetUp(profile.data)))
     return <Detour to="/welcome" comeBack />;
   // A courtesy: it is the server that keeps staff's data from everyone else.

@@ -21,7 +21,7 @@ function GoOn(): ReactNode {
   const queryClient = useQueryClient();
   useFocusEffect(
     useCallback(() => {
-      // The refusal that sent her here is still held, and would send her back. What is held of this step would, later.
+      // Both are out of date: her profile holds a refusal, and this answer would wave her on if she owed the step again.
       for (const queryKey of [profileKey, ['GET /me/second-step']]) queryClient.removeQueries({ queryKey });
       router.replace(next);
     }, [queryClient, next]),

@@ -1,22 +1,20 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { hasCode } from '#/api/failure';
-import { profileKey } from '#/api/saved-queries';
 
-const isOwed = (error: unknown): boolean => hasCode(error, 'second-step');
+const isRefusal = (error: unknown): boolean => hasCode(error, 'second-step');
 
-/** Whichever read is refused first has her profile read again, so she is not left on a screen of refusals. */
-export function useOwesSecondStep(profileError: Error | null): boolean {
+/** True from the first read that is refused for it. A query's own error would not do, as it clears at each retry. */
+export function useOwesSecondStep(): boolean {
   const queryClient = useQueryClient();
+  const [isOwed, setOwed] = useState(false);
   useEffect(
     () =>
       queryClient.getQueryCache().subscribe((event) => {
-        const isRefusal =
-          event.type === 'updated' && event.action.type === 'error' && isOwed(event.action.error);
-        if (isRefusal && event.query.queryKey[0] !== profileKey[0])
-          void queryClient.refetchQueries({ queryKey: profileKey }, { cancelRefetch: false });
+        if (event.type === 'updated' && event.action.type === 'error' && isRefusal(event.action.error))
+          setOwed(true);
       }),
     [queryClient],
   );
-  return isOwed(profileError);
+  return isOwed;
 }
