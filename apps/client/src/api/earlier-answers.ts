@@ -35,7 +35,10 @@ const upgradesFrom: Record<string, { [Key in ReadKey | 'roster']?: Upgrade }> = 
         certificateName: me.verified ? name : null,
       })),
     ),
-    'GET /me/consents': inEach('consents', adding({ onlyStaffAsk: false, rsvpOnHold: false })),
+    'GET /me/consents': inEach(
+      'consents',
+      adding({ onlyStaffAsk: false, rsvpOnHold: false, emailState: null }),
+    ),
     'GET /me/enrollments': inEach(
       'items',
       adding((_, { verified }) => ({ verified, lapsed: false, obstacle: null, placeInLine: null })),
