@@ -1,6 +1,8 @@
 import { type DeviceInput, isEndpoint } from '@finlit/shared/delivery/inputs';
 import { day } from '@finlit/shared/time/units';
+import { sql } from 'kysely';
 import { upsert } from '../../db/dialect';
+import { selectLiveSignIns } from '../../db/live-sign-ins';
 import type { Database } from '../../db/tables';
 import { hashToken } from '../../db/tokens';
 import type { Work } from '../../db/transact';
@@ -75,10 +77,9 @@ export function selectLiveDevices(db: Database, { config, clock }: Pick<Context,
             eb('endpoint', 'is', null).or('registeredAt', '>', clock.now() - idleLimitWithClerk.browser),
           ])
         : exists(
-            selectFrom('signIns')
+            selectLiveSignIns(db, clock.now())
               .select('tokenHash')
-              .whereRef('tokenHash', '=', 'devices.signInHash')
-              .where('signIns.expiresAt', '>', clock.now()),
+              .where('tokenHash', '=', sql.ref<string>('devices.signInHash')),
           ),
     );
 }

@@ -1,11 +1,13 @@
 import { expect, test } from 'vitest';
 import { createClient } from '../../testing/client';
 import { finlit } from '../../testing/command';
+import { deliverNotice } from '../../testing/notices';
+import { startExpo } from '../../testing/stand-ins/expo';
 import { startTestServer } from '../../testing/test-server';
 import { createWorld } from '../../testing/world';
 
-async function start() {
-  const world = await createWorld(await startTestServer());
+async function start(env = {}) {
+  const world = await createWorld(await startTestServer({ env }));
   const { server, schoolId } = world;
   const addReviewer = async () =>
     (await finlit(server.env, 'reviewer', 'add')).output.trim().split(' ').at(-1);
@@ -40,6 +42,17 @@ test.each([
   await change(staff, reviewer.id);
   expect([(await reviewer.send('GET /me')).status, (await use(code)).status]).toEqual([401, 403]);
   expect((await join(await addReviewer())).verified).toBe(false);
+});
+
+test("once staff verify the account, its news no longer reaches the reviewer's phone", async () => {
+  const expo = await startExpo();
+  const { server, code, join, staff } = await start(expo.env);
+  const reviewer = await join(code);
+  await reviewer.call('PATCH /me', { body: { pushToken: 'ExponentPushToken[reviewer]' } });
+  await deliverNotice(server, [reviewer], { title: 'For anyone' });
+  await staff.call('POST /users/:id/verify', { params: { id: reviewer.id } });
+  await deliverNotice(server, [reviewer], { title: 'Where her cohort meets' });
+  expect(expo.pushed.map(({ title }) => title)).toEqual(['For anyone']);
 });
 
 test('removing the reviewer stops the code and its sign-ins', async () => {
