@@ -47,7 +47,7 @@ async function readClerkSignIns(db: Database, directory: Directory, clerkId: str
 }
 
 /** This one first, then by last use. */
-async function listSignIns({ db, clock, directory }: Context, caller: Caller): Promise<SignIn[]> {
+export async function listSignIns({ db, clock, directory }: Context, caller: Caller): Promise<SignIn[]> {
   const held =
     directory && caller.externalId
       ? await readClerkSignIns(db, directory, caller.externalId)

@@ -1,4 +1,4 @@
-import type { SecondStep } from '@finlit/shared/sign-in/contract';
+import type { SecondStep, SignIn } from '@finlit/shared/sign-in/contract';
 import { countOf } from '@finlit/shared/text/counts';
 import { everywhereOnly } from '../../belonging/reach';
 import { insertUnlessPresent } from '../../db/dialect';
@@ -9,6 +9,7 @@ import { type Member, only, staff, staffAtSecondStep } from '../../http/access';
 import { conflict } from '../../http/problem';
 import { type RouteRequest, route } from '../../http/route';
 import { notify } from '../notifications/public';
+import { listSignIns } from './own-sign-ins';
 import {
   notePass,
   removeSecondStep,
@@ -20,6 +21,7 @@ import {
   wrongAppCode,
 } from './second-step';
 import { readSecondStepFacts } from './second-step-gate';
+import { endSignIn } from './service';
 
 async function readSecondStep(db: Database, { viewer, caller }: Member): Promise<SecondStep> {
   const step = db.selectFrom('secondSteps').select('recoveryHashes').where('userId', '=', viewer.id);
@@ -46,6 +48,17 @@ async function withCode<Result>(
   );
   if (!done) throw wrongAppCode();
   return done.result;
+}
+
+/** A sign-in that never took the step may be a stranger's, and would be let through once there is none. */
+async function endThoseWaiting(work: Work, { viewer, caller }: Member, signIns: SignIn[]): Promise<void> {
+  const passes = await work.tx
+    .selectFrom('secondStepPasses')
+    .select('signInHash')
+    .where('userId', '=', viewer.id)
+    .execute();
+  const waiting = signIns.filter(({ id }) => !passes.some(({ signInHash }) => signInHash === id));
+  for (const { id } of waiting) await endSignIn(work, { ...caller, signInHash: id });
 }
 
 const mustSetUp: Consequence = {
@@ -113,12 +126,15 @@ export const secondStepRoutes = [
 
   route('POST /me/second-step/off', {
     access: only('staff'),
-    handle: (_, request) =>
-      withCode(request, async (work) => {
+    async handle(context, request) {
+      const signIns = await listSignIns(context, request.caller);
+      await withCode(request, async (work) => {
         const { id } = request.viewer;
+        await endThoseWaiting(work, request, signIns);
         await removeSecondStep(work, id);
         await tellOfSecondStep(work, id, 'Your second step is off', 'You can set it up again in Profile.');
-      }),
+      });
+    },
   }),
 
   route('PUT /organization/second-step', {

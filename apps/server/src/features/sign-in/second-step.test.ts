@@ -110,6 +110,16 @@ test('turning it off takes a code, and turning it on again asks her other sign-i
   expect(await readPeople(older)).toBe(403);
 });
 
+test('turning it off ends the sign-ins that were waiting at it, rather than letting them in', async () => {
+  const { server, dana, older, nextCode } = await start();
+  const waiting = await server.signIn(dana.email);
+  await takeStep(older, nextCode());
+  await dana.call('POST /me/second-step/off', { body: { code: nextCode() } });
+  expect([await readPeople(dana), await readPeople(older), await readPeople(waiting)]).toEqual([
+    200, 200, 401,
+  ]);
+});
+
 test('the switch holds for staff who are signed in already, and for whoever becomes staff', async () => {
   const { server, dana, setRequired } = await start();
   const [eve, val] = [await server.add.person('staff'), await server.add.person('volunteer')];

@@ -44,7 +44,8 @@ function counterOf({ secret, lastCounter }: Step, token: string, timestamp: numb
 export const wrongAppCode = (): Problem =>
   badFields({ code: "That code isn't right, or was just used. Type the next one that your app shows." });
 
-const alreadyOn = (): Problem => conflict('Your second step is already on.');
+const alreadyOn = (): Problem =>
+  conflict("Your second step is already on. If you weren't shown recovery codes, replace them in Profile.");
 
 /** The same sign-in gets the same key again, since a phone may reload the page while she is in the other app. */
 export async function startSetUp(
@@ -94,7 +95,7 @@ export async function turnOn(work: Work, member: Member, code: string): Promise<
     work,
     userId,
     'Your second step is on',
-    'Signing in now takes your authenticator app.',
+    'Signing in now takes your authenticator app. If you have not saved your recovery codes, replace them in Profile.',
   );
   return renewRecoveryCodes(work, userId);
 }

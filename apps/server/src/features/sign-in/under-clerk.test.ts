@@ -21,6 +21,15 @@ test("the second step applies to each of Clerk's sign-ins", async () => {
   expect((await phone.send('GET /users')).status).toBe(200);
 });
 
+test("turning the second step off ends one of Clerk's sign-ins that was waiting at it", async () => {
+  const { server, laptop, phone } = await start();
+  const { recoveryCodes } = await turnOnSecondStep(server, laptop);
+  await laptop.call('POST /me/second-step/off', { body: { code: recoveryCodes[0] } });
+  expect([(await laptop.send('GET /users')).status, (await phone.send('GET /users')).status]).toEqual([
+    200, 401,
+  ]);
+});
+
 test("she sees Clerk's sign-ins, and one that she ends is refused from then on", async () => {
   const { laptop, phone } = await start();
   const { signIns } = await laptop.call('GET /me/sign-ins');
