@@ -36,6 +36,8 @@ export interface Allowance {
   describe(): string;
   /** How long until there is more, or 0 while some is left. */
   wait(): number;
+  /** How much has been used, from 0 to 1. */
+  shareSpent(): number;
   spend(): void;
 }
 
@@ -56,6 +58,7 @@ function allowanceOf(clock: Clock, limit: Limit, key: string): Allowance {
   return {
     describe: () => `${formatCount(limit.count)} ${limit.says}`,
     wait: () => (current().count < limit.count ? 0 : current().endsAt - clock.now()),
+    shareSpent: () => current().count / limit.count,
     spend: () => void windows.set(key, { ...current(), count: current().count + 1 }),
   };
 }

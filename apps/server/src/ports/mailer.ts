@@ -37,8 +37,11 @@ export class MailFault extends Error {
 
 /** This process's part in sending mail. Every email goes through it. */
 export interface MailSender {
-  /** Sends ahead of the queue, from memory, until it expires. Gives what came of the first try: null if it left. */
-  sendCode(mail: Mail, expiresAt: number): Promise<MailFault | null>;
+  /**
+   * Sends ahead of the queue, from memory, until it expires. Gives what came of the first try: null if it left.
+   * Among codes, the lowest `place` leaves first. It runs from 0 to 1.
+   */
+  sendCode(mail: Mail, expiresAt: number, place: number): Promise<MailFault | null>;
   /** The last thing heard from the mail server was a fault of its own. */
   isFailing(): boolean;
   start(): void;

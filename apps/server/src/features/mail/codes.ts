@@ -31,7 +31,7 @@ function writeCode({ email, code, expiresAt }: Code, now: number): Letter {
 }
 
 /** Call it once the code's hash is saved. The code itself stays in this process's memory until it has left. */
-export async function mailCode(context: Context, code: Code): Promise<CodeMailing> {
+export async function mailCode(context: Context, code: Code, place = 0): Promise<CodeMailing> {
   const { db, clock, mailer, mailSender, print } = context;
   if (!mailer) {
     print(`Sign-in code for ${code.email}: ${code.code}`);
@@ -39,7 +39,7 @@ export async function mailCode(context: Context, code: Code): Promise<CodeMailin
   }
   const mail = toMail(writeCode(code, clock.now()), await readOrganization(db));
   const fault = await Promise.race([
-    mailSender.sendCode(mail, code.expiresAt),
+    mailSender.sendCode(mail, code.expiresAt, place),
     sleep(longestWait, undefined, { ref: false }),
   ]);
   if (fault) return fault.kind === 'refused' ? 'refused' : 'delayed';

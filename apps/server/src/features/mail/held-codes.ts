@@ -15,6 +15,7 @@ const longestRetryDelay = 15 * second;
 interface HeldCode {
   mail: Mail;
   expiresAt: number;
+  place: number;
   attempts: number;
   fault: MailFault | null;
   triedAt: number;
@@ -29,12 +30,12 @@ export class HeldCodes {
     private readonly report: (outcome: CodeOutcome) => void,
   ) {}
 
-  send(mail: Mail, expiresAt: number): Promise<MailFault | null> {
+  send(mail: Mail, expiresAt: number, place: number): Promise<MailFault | null> {
     if (this.resting.length + this.line.size >= mostHeld)
       throw new Problem(503, "We can't send email right now. Try again in a few minutes.", {
         retryAfterSeconds: 60,
       });
-    return this.attempt({ mail, expiresAt, attempts: 0, fault: null, triedAt: 0 });
+    return this.attempt({ mail, expiresAt, place, attempts: 0, fault: null, triedAt: 0 });
   }
 
   /** Tries again those whose rest is over, and gives up those that have expired. */
@@ -61,7 +62,8 @@ export class HeldCodes {
         else this.resting.push(tried);
         resolve(fault);
       };
-      this.line.add({ mail: code.mail, priority: priorities.code, expiresAt: code.expiresAt, onTried });
+      const priority = priorities.code + code.place;
+      this.line.add({ mail: code.mail, priority, expiresAt: code.expiresAt, onTried });
     });
   }
 

@@ -5,6 +5,7 @@ import { prepareConsent, queueBacklog } from '../../testing/mail';
 import { deliverNotice } from '../../testing/notices';
 import { startSmtp } from '../../testing/stand-ins/smtp';
 import { startTestServer } from '../../testing/test-server';
+import { sendCode } from '../sign-in/public';
 
 const patiently = { timeout: 60_000 };
 
@@ -63,6 +64,20 @@ test("a code and a guardian's link pass 20,000 others", async () => {
   letAllGo();
   expect(arrivals().slice(10, 12)).toEqual(['late@example.org', 'rosa@example.org']);
 }, 180_000);
+
+test('a code passes a flood of them from another network', async () => {
+  const { smtp, server, arrivals } = await start({}, { SMTP_CONNECTIONS: '1' });
+  const { letAllGo } = holdMessages(smtp);
+  const ask = (email, network) => sendCode(server.context, email, network);
+  await Promise.all(
+    Array.from({ length: 30 }, (_, index) => ask(`nobody${index}@example.org`, 'a stranger')),
+  );
+  await ask('ana@example.org', 'her school');
+  letAllGo();
+  await server.drain();
+  expect(arrivals()).toHaveLength(31);
+  expect(arrivals().slice(0, 3)).toContain('ana@example.org');
+});
 
 test('a code whose time runs out behind other mail is not sent', async () => {
   const { smtp, server, askCode, arrivals } = await start({}, { SMTP_CONNECTIONS: '1' });

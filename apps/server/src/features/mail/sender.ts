@@ -109,7 +109,7 @@ export function createMailSender(context: () => Context, writers: LetterWriter[]
   }
 
   return {
-    sendCode: (mail, expiresAt) => codes.send(mail, expiresAt),
+    sendCode: (mail, expiresAt, place) => codes.send(mail, expiresAt, place),
     isFailing: () => line.fault !== null,
     start() {
       loop = run();

@@ -98,7 +98,7 @@ async function makeWithinLimits(
   refuseAnother(context, before, clock.now());
   network.spend();
 
-  const isLong = isBudgetSpent(before) || (hasSentEnough(before) && !demo);
+  const isLong = !demo && (isBudgetSpent(before) || hasSentEnough(before));
   const code = isLong ? newLongCode() : (demo?.code ?? randomInt(1_000_000).toString().padStart(6, '0'));
   const hash = isLong ? hashLongCode(code) : await hashShortCode(code);
   const refusal = await transact(context, async (work) => {
@@ -106,7 +106,8 @@ async function makeWithinLimits(
     refuseAnother(context, record, work.now);
     const aliasRefusal = email.includes('+') ? await findAliasRefusal(work, email) : null;
     // The demo's code is always the same, and has no limit.
-    if (!aliasRefusal) await addCode(work, demo ? { ...record, codes: [] } : record, hash, isLong);
+    if (!aliasRefusal)
+      await addCode(work, demo ? { ...record, codes: [], failures: 0 } : record, hash, isLong);
     return aliasRefusal;
   });
   return refusal ?? code;
@@ -114,16 +115,18 @@ async function makeWithinLimits(
 
 /** Makes a code, and mails or prints it. It is a long one once short ones are no longer safe for the address. */
 export async function sendCode(context: Context, email: string, ipAddress: string): Promise<CodeSent> {
+  const network = codesFromNetwork(context.clock, ipAddress);
   const code = await inTurn(email, async () => {
-    const made = await makeWithinLimits(context, email, codesFromNetwork(context.clock, ipAddress));
+    const made = await makeWithinLimits(context, email, network);
     if (!(made instanceof Problem)) return made;
     await sendPastSharedLimit(context, email);
     throw made;
   });
-  const mailing = await deliverCode(context, email, code);
+  // Behind the codes of quieter networks, or a stranger's flood would keep everyone's waiting until they expired.
+  const mailing = await deliverCode(context, email, code, network.shareSpent());
   return { mailing, detail: describeCodeMailing(mailing) };
 }
 
-function deliverCode(context: Context, email: string, code: string): Promise<CodeMailing> {
-  return mailCode(context, { email, code, expiresAt: context.clock.now() + codeLifetime });
+function deliverCode(context: Context, email: string, code: string, place = 0): Promise<CodeMailing> {
+  return mailCode(context, { email, code, expiresAt: context.clock.now() + codeLifetime }, place);
 }

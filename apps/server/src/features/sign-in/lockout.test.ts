@@ -43,6 +43,17 @@ test("once the day's wrong codes are spent, she is sent one that no guessing end
   expect(newest()).toMatch(/^\d{6}$/);
 });
 
+test("wrong codes never stop the demo's own", async () => {
+  const { context, ask, enter, guess } = await start();
+  context.demo = { code: '424242', accounts: [] };
+  for (let round = 0; round < 4; round++) {
+    await ask();
+    await guess(5);
+  }
+  await ask();
+  expect((await enter('424242')).status).toBe(200);
+});
+
 test('asking for more codes does not end the one that she has', async () => {
   const { ask, enter, newest } = await start();
   await ask();
