@@ -1,4 +1,7 @@
 import type { ServerResponse } from 'node:http';
+import { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
+import { hour } from '@finlit/shared/time/units';
 import { expect, test } from 'vitest';
 import { FileStoreFault } from '../ports/files';
 import { pdfHolding } from '../testing/installation';
@@ -37,6 +40,17 @@ test.each([...Object.keys(faults), 'down'])('with S3 %s, no call passes for done
     store.list(),
   ]);
   expect(results).toEqual(Array(4).fill({ status: 'rejected', reason: expect.any(FileStoreFault) }));
+});
+
+test('a file that cannot be read to its end fails the call, and not the process', async () => {
+  const endpoint = await startStandIn((request) => request.resume());
+  async function* pieces() {
+    yield Buffer.from('%PDF');
+    await setImmediate();
+    throw new Error('The disk failed');
+  }
+  const file = { size: 100, md5: '', stream: () => Readable.from(pieces()) };
+  await expect(storeAt(endpoint, hour).put('a', file)).rejects.toThrow(FileStoreFault);
 });
 
 test('an upload that S3 holds up delays no other request, and ends in 503', async () => {

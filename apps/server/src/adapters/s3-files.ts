@@ -52,15 +52,32 @@ export function createS3FileStore(
     responseChecksumValidation: 'WHEN_REQUIRED',
   });
   // The socket's time-out alone would let a reply that trickles in go on for ever.
-  const deadline = (): { abortSignal: AbortSignal } => ({ abortSignal: AbortSignal.timeout(6 * patience) });
+  const longestCall = 6 * patience;
+  const deadline = (): { abortSignal: AbortSignal } => ({ abortSignal: AbortSignal.timeout(longestCall) });
 
   async function send(key: string, content: Uint8Array | StreamedFile): Promise<void> {
+    const call = new AbortController();
+    const cutOff = (): void => call.abort();
+    // The SDK does not listen for a stream's faults, and one that nobody hears ends the process.
     const body =
       content instanceof Uint8Array
         ? { Body: content, ContentMD5: hash('md5', content as Buffer, 'base64') }
-        : { Body: content.stream(), ContentMD5: content.md5, ContentLength: content.size };
+        : {
+            Body: content.stream().on('error', cutOff),
+            ContentMD5: content.md5,
+            ContentLength: content.size,
+          };
     const command = new PutObjectCommand({ Bucket, Key: prefix + key, ...body });
-    if (!(await client.send(command, deadline())).ETag) throw notS3();
+    const timer = setTimeout(cutOff, longestCall);
+    try {
+      if (!(await client.send(command, { abortSignal: call.signal })).ETag) throw notS3();
+    } catch (error) {
+      // After an early refusal it would go on sending a file that its owner is about to close.
+      cutOff();
+      throw error;
+    } finally {
+      clearTimeout(timer);
+    }
   }
 
   /** The SDK cannot rewind a stream, so it leaves a stream's second attempt to us. */

@@ -1,9 +1,18 @@
 import { hash } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
+import { createClient } from '../../testing/client';
+import { serveForTest } from '../../testing/command';
 import { pdfHolding } from '../../testing/installation';
 import { startStandIn } from '../../testing/loopback';
 import { startTestServer } from '../../testing/test-server';
+
+const s3At = (S3_ENDPOINT: string) => ({
+  S3_ENDPOINT,
+  S3_BUCKET: 'files',
+  S3_ACCESS_KEY_ID: 'a',
+  S3_SECRET_ACCESS_KEY: 'b',
+});
 
 test('an upload sent twice with one key is one file, and another file with that key is another', async () => {
   const { add, context } = await startTestServer();
@@ -18,21 +27,13 @@ test('an upload sent twice with one key is one file, and another file with that 
 
 test('an upload that S3 turned away is sent whole again, also when she retries with its key', async () => {
   const received: { path?: string; md5: unknown; bytes: Buffer }[] = [];
-  const S3_ENDPOINT = await startStandIn(async (request, reply) => {
+  const endpoint = await startStandIn(async (request, reply) => {
     const bytes = await buffer(request);
     const count = received.push({ path: request.url, md5: request.headers['content-md5'], bytes });
     if (count <= 3) reply.writeHead(503).end('<Error><Code>SlowDown</Code></Error>');
     else reply.writeHead(200, { etag: '"1"' }).end();
   });
-  const { add } = await startTestServer({
-    env: {
-      LOG_LEVEL: 'silent',
-      S3_ENDPOINT,
-      S3_BUCKET: 'files',
-      S3_ACCESS_KEY_ID: 'a',
-      S3_SECRET_ACCESS_KEY: 'b',
-    },
-  });
+  const { add } = await startTestServer({ env: { LOG_LEVEL: 'silent', ...s3At(endpoint) } });
   const staff = await add.person('staff');
   const call = { file: pdfHolding('Lesson '.repeat(50_000)), idempotencyKey: 'one' };
   expect((await staff.send('POST /uploads', call)).status).toBe(503);
@@ -44,4 +45,17 @@ test('an upload that S3 turned away is sent whole again, also when she retries w
       isWhole: true,
     }),
   );
+});
+
+test('the server outlives uploads that S3 refuses before it has read them', async () => {
+  const endpoint = await startStandIn((_, reply) =>
+    reply.writeHead(403).end('<Error><Code>AccessDenied</Code></Error>'),
+  );
+  const { add, env } = await startTestServer({ now: Date.now() });
+  const { token } = await add.person('staff');
+  const staff = createClient((await serveForTest({ ...env, ...s3At(endpoint) })).url, token);
+  // The SDK asks first whether it may send a file of over 2 MB.
+  for (const size of [1_900_000, 1_900_000, 20_000_000, 20_000_000])
+    expect((await staff.send('POST /uploads', { file: pdfHolding('a'.repeat(size)) })).status).toBe(503);
+  expect((await staff.send('GET /me')).status).toBe(200);
 });
