@@ -10,7 +10,7 @@ import { createClient } from '../../apps/server/src/testing/client';
 import { serveForTest, testFolder } from '../../apps/server/src/testing/command';
 import { prepareDatabase } from '../../apps/server/src/testing/database';
 import { installDir } from '../../apps/server/src/testing/harness';
-import { expectWholeWrites, startLoad } from '../../apps/server/src/testing/installation';
+import { expectWholeWrites, pdfHolding, startLoad } from '../../apps/server/src/testing/installation';
 import { recordDisk } from '../../apps/server/src/testing/recorded-disk';
 import { createRows } from '../../apps/server/src/testing/rows';
 
@@ -99,6 +99,12 @@ test('a retry is not answered before the write that it repeats is on the disk', 
   expect((await Promise.all(attempts)).map(({ status }) => status)).toEqual([201, 201, 201, 201]);
   expect(new Set(acknowledged.map(({ id }) => id)).size).toBe(1);
   await expectToSurvive(disk.readEvents(), acknowledged[0].at);
+});
+
+test("an upload is not acknowledged before its file's name is on the disk", async () => {
+  const { disk, clients } = await serveOnRecordedDisk(1, 200);
+  await clients[0].call('POST /uploads', { file: pdfHolding('Budgets') });
+  expect(disk.readEvents().filter(({ file }) => file === 'files folder')).toMatchObject([{ kind: 'flush' }]);
 });
 
 test('while flushes fail nothing is acknowledged, and afterwards the pages that they lost cost nothing', async () => {

@@ -6,7 +6,7 @@ import { slowDiskSettings } from './test-disk';
 
 // These two lists follow the enums of test-disk.c.
 const kinds = ['write', 'truncate', 'flush', 'failed flush'] as const;
-const files = ['database', 'log'] as const;
+const files = ['database', 'log', 'files folder'] as const;
 const headBytes = 20;
 
 export interface DiskEvent {

@@ -18,7 +18,7 @@
 #define REAL(name) ((__typeof__(&name))dlsym(RTLD_NEXT, #name))
 
 enum { WRITE, TRUNCATE, FLUSH, FAILED_FLUSH };
-enum { DATABASE, LOG, OTHER_DATA, ELSEWHERE };
+enum { DATABASE, LOG, FILES_FOLDER, OTHER_DATA, ELSEWHERE };
 
 static int controls = -1, trace = -1, delay;
 
@@ -37,6 +37,7 @@ static int file_of(int fd) {
   snprintf(link, sizeof link, "/proc/self/fd/%d", fd);
   if (readlink(link, path, sizeof path - 1) < 0 || strstr(path, getenv("DATA_DIR")) != path) return ELSEWHERE;
   const char *name = strrchr(path, '/');
+  if (!strcmp(name, "/files")) return FILES_FOLDER;
   return !strcmp(name, "/finlit.sqlite") ? DATABASE : !strcmp(name, "/finlit.sqlite-wal") ? LOG : OTHER_DATA;
 }
 
