@@ -1,9 +1,13 @@
 import { gzipSync } from 'node:zlib';
 import compress from '@fastify/compress';
-import type { FastifyInstance, FastifyReply } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
 const smallestCompressed = 4096;
 const largestAtOnce = 64 * 1024;
+
+export function takesGzip({ headers }: FastifyRequest): boolean {
+  return /(^|,)\s*gzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/.test(headers['accept-encoding'] ?? '');
+}
 
 export async function compressReplies(api: FastifyInstance): Promise<void> {
   // A compressed request could grow far past the size limits, so only replies are.
@@ -19,8 +23,8 @@ export async function compressReplies(api: FastifyInstance): Promise<void> {
  * compression itself, and puts the reply in line behind the hashing of sign-in codes. The plugin takes the rest.
  */
 export function compressIfSmall(reply: FastifyReply, body: Buffer): Buffer {
-  const takesGzip = /(^|,)\s*gzip\s*(,|$)/.test(reply.request.headers['accept-encoding'] ?? '');
-  if (!takesGzip || body.length < smallestCompressed || body.length > largestAtOnce) return body;
+  if (!takesGzip(reply.request) || body.length < smallestCompressed || body.length > largestAtOnce)
+    return body;
   reply.header('content-encoding', 'gzip').header('vary', 'accept-encoding');
   return gzipSync(body);
 }

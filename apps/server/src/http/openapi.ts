@@ -6,6 +6,7 @@ import { apiPrefix, splitRouteKey } from '@finlit/shared/api/request';
 import type { FastifyInstance } from 'fastify';
 import type { ObjectSchema } from 'joi';
 import { anyone } from './access';
+import { takesGzip } from './compression';
 import type { Route } from './route';
 
 interface JsonSchema {
@@ -87,7 +88,7 @@ export function serveDescription(api: FastifyInstance, routes: Route[]): void {
     api.turns.costly(request.ip, () => {
       plain ??= Buffer.from(JSON.stringify(describeApi(routes)));
       reply.type('application/json; charset=utf-8').header('vary', 'accept-encoding');
-      if (!/\bgzip\b(?!;q=0(\.0*)?(,|$))/.test(request.headers['accept-encoding'] ?? '')) return plain;
+      if (!takesGzip(request)) return plain;
       packed ??= gzipSync(plain);
       reply.header('content-encoding', 'gzip');
       return packed;

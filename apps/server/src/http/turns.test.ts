@@ -29,8 +29,8 @@ test("the API's description is the same packed or plain", async () => {
   const { url } = await startTestServer();
   const read = (encoding: string) =>
     fetch(`${url}/api/v1/openapi.json`, { headers: { 'accept-encoding': encoding } });
-  const replies = await Promise.all(['gzip, br', 'identity', 'gzip;q=0'].map(read));
-  expect(replies.map(({ headers }) => headers.get('content-encoding'))).toEqual(['gzip', null, null]);
+  const replies = await Promise.all(['gzip, br', 'identity', 'gzip;q=0', 'br, gzip; q=0.0'].map(read));
+  expect(replies.map(({ headers }) => headers.get('content-encoding'))).toEqual(['gzip', null, null, null]);
   const [packed, plain] = await Promise.all(replies.map((reply) => reply.json()));
   expect(packed).toEqual({ ...plain, openapi: '3.1.0' });
 });
