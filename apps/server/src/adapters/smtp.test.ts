@@ -1,4 +1,4 @@
-import { hour } from '@finlit/shared/time/units';
+import { hour, minute } from '@finlit/shared/time/units';
 import { expect, onTestFinished, test } from 'vitest';
 import { runDoctor } from '../commands/doctor';
 import { readConfig } from '../config';
@@ -96,6 +96,32 @@ test('a message that is refused once it has been read is the only one lost', asy
   expect((await staff.call('GET /emails')).items).toMatchObject([
     { userId: staff.id, state: 'refused', fault: 'The mail server refused the message (554)' },
   ]);
+});
+
+test.each([
+  '550 The from address does not match a verified Sender Identity.',
+  '554 Message rejected: Email address is not verified.',
+  '554 5.2.252 SendAsDenied',
+])('"%s" after the message is about our sender, so the message waits', async (reply) => {
+  const smtp = await startSmtp();
+  smtp.refusalsAfterData.set(mail.to, reply);
+  await expect(mailerFor(smtp).send(mail)).rejects.toMatchObject({ kind: 'blocked' });
+});
+
+test('a server that takes messages and hangs up without a word gives nobody more than two', async () => {
+  const smtp = await startSmtp();
+  const server = await startTestServer({ env: { ...smtp.env, SMTP_CONNECTIONS: '1' } });
+  const staff = await server.add.person('staff');
+  smtp.gate.beforeTaking = async () => smtp.setFault(null);
+  await queueBacklog(server, 1);
+  await server.visitor.call('POST /auth/code', { body: { email: 'ana@example.org' } });
+  for (let round = 0; round < 8; round++) await server.passTime(minute);
+  const arrivals = smtp.received.map(({ to }) => to.slice(0, 3));
+  expect(arrivals.sort()).toEqual(['ana', 'ana', 'ann', 'ann']);
+  expect((await staff.call('GET /emails')).items).toMatchObject([
+    { state: 'expired', fault: expect.stringContaining('never said'), canSendAgain: true },
+  ]);
+  expect((await staff.call('GET /overview')).mailTrouble).not.toBeNull();
 });
 
 test('the check signs in, and sends nobody anything', async () => {

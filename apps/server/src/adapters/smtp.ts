@@ -1,7 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { isIP } from 'node:net';
 import { Readable } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { second } from '@finlit/shared/time/units';
+import { minute, second } from '@finlit/shared/time/units';
 import { createTransport } from 'nodemailer';
 import parseAddresses from 'nodemailer/lib/addressparser';
 import { parseConnectionUrl } from 'nodemailer/lib/shared';
@@ -24,7 +25,8 @@ function connectionOptions({ url, requiresTls }: Settings, publicUrl: string) {
     name: greetingName(publicUrl),
     connectionTimeout: 10 * second,
     greetingTimeout: 10 * second,
-    socketTimeout: 20 * second,
+    // A server may scan a message before it answers, and delivers it even if we have hung up by then.
+    socketTimeout: minute,
     ...parseConnectionUrl(url),
     requireTLS: requiresTls,
   };
@@ -77,12 +79,21 @@ export function createSmtpMailer(settings: Settings, publicUrl: string): Mailer 
     maxConnections: settings.connections,
     maxRequeues: 1,
   });
+  /** By Message-ID, those under way that the mail server has been given to the end. */
+  const handedOver = new Set<string | undefined>();
+  pool.use('stream', ({ message, data }, done) => {
+    message.processFunc((content) => content.once('end', () => handedOver.add(data.messageId)));
+    done();
+  });
   return {
     async send({ to, fromName, ...mail }) {
       await awaitTurn();
+      const from = { name: givenName || fromName, address };
+      const messageId = `<${randomUUID()}@${address.split('@').at(-1)}>`;
       await pool
-        .sendMail({ ...mail, from: { name: givenName || fromName, address }, to: { name: '', address: to } })
-        .catch((error: unknown) => Promise.reject(toMailFault(error)));
+        .sendMail({ ...mail, from, to: { name: '', address: to }, messageId })
+        .catch((error: unknown) => Promise.reject(toMailFault(error, handedOver.has(messageId))))
+        .finally(() => handedOver.delete(messageId));
     },
     check: () =>
       tryEnvelope(options, address).catch((error: unknown) => {

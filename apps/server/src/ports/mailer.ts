@@ -23,8 +23,9 @@ export interface Mailer {
  * - `deferred`: it works, and may take this message later.
  * - `blocked`: it answers, but objects to us: to our sender, our sign-in, or our relaying through it.
  * - `outage`: it is away or overloaded.
+ * - `unanswered`: it was given the whole message and said nothing, so the message may have arrived.
  */
-export type MailFaultKind = 'refused' | 'deferred' | 'blocked' | 'outage';
+export type MailFaultKind = 'refused' | 'deferred' | 'blocked' | 'outage' | 'unanswered';
 
 export class MailFault extends Error {
   constructor(

@@ -5,7 +5,7 @@ import { Problem } from '../../http/problem';
 import type { Clock } from '../../ports/clock';
 import type { Mail, MailFault } from '../../ports/mailer';
 import type { Line } from './line';
-import type { CodeOutcome } from './outcomes';
+import { type CodeOutcome, endingOf } from './outcomes';
 import { priorities } from './queue';
 
 /** About 30 MB, and more than a mail server could send before they expire. */
@@ -58,7 +58,8 @@ export class HeldCodes {
     return new Promise((resolve) => {
       const onTried = (fault: MailFault | null): void => {
         const tried = { ...code, attempts: code.attempts + 1, fault, triedAt: this.clock.now() };
-        if (!fault || fault.kind === 'refused') this.end(tried, fault ? 'refused' : 'sent');
+        const ending = endingOf(fault, code.fault?.message ?? null);
+        if (ending) this.end(tried, ending);
         else this.resting.push(tried);
         resolve(fault);
       };

@@ -10,26 +10,36 @@ import { priorities } from './queue';
 
 export const longestRetryDelay = 15 * minute;
 
+type Ending = 'sent' | 'refused' | 'expired';
+
+/** A message with no answer may well have arrived, so it gets one more try, and not one every few minutes for days. */
+export function endingOf(fault: MailFault | null, earlierFault: string | null): Ending | null {
+  if (!fault) return 'sent';
+  if (fault.kind === 'refused') return 'refused';
+  return fault.kind === 'unanswered' && fault.message === earlierFault ? 'expired' : null;
+}
+
 /** One try of an email from the queue. */
 export interface Outcome {
   id: string;
   attempts: number;
   expiresAt: number;
   fault: MailFault | null;
+  /** Null if it will be tried again. */
+  state: Ending | null;
 }
 
 /** The end of a code, after all its tries. */
 export interface CodeOutcome extends Omit<Outcome, 'id'> {
   to: string;
-  state: 'sent' | 'refused' | 'expired';
+  state: Ending;
 }
 
-function toChange({ id, attempts, expiresAt, fault }: Outcome, now: number) {
+function toChange({ id, attempts, expiresAt, fault, state }: Outcome, now: number) {
   const tried = { id, attempts, fault: fault?.message ?? null };
-  if (!fault || fault.kind === 'refused')
-    return { ...tried, state: fault ? ('refused' as const) : ('sent' as const), settledAt: now };
+  if (state) return { ...tried, state, settledAt: now };
   // In an outage the whole queue pauses, so the message itself need only make way for another.
-  const longest = fault.kind === 'outage' ? 30 * second : longestRetryDelay;
+  const longest = fault?.kind === 'outage' ? 30 * second : longestRetryDelay;
   return { ...tried, dueAt: Math.min(now + 10 * second * 4 ** (attempts - 1), now + longest, expiresAt) };
 }
 

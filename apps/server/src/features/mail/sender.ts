@@ -13,7 +13,14 @@ import type { MailSender } from '../../ports/mailer';
 import { type Claimed, claim, extendLeases, findDue, lease, reviveEarlyExpiries, settle } from './claim';
 import { HeldCodes } from './held-codes';
 import { Line } from './line';
-import { type CodeOutcome, type Outcome, saveCodeOutcomes, saveOutcomes, saveServiceFault } from './outcomes';
+import {
+  type CodeOutcome,
+  endingOf,
+  type Outcome,
+  saveCodeOutcomes,
+  saveOutcomes,
+  saveServiceFault,
+} from './outcomes';
 
 const idlePause = second / 2;
 
@@ -36,7 +43,8 @@ export function createMailSender(context: () => Context, writers: LetterWriter[]
   let loop: Promise<void> = Promise.resolve();
   let lastTurn: Promise<unknown> = Promise.resolve();
 
-  function send({ email: { id, priority, attempts, expiresAt }, mail }: Claimed): void {
+  function send({ email, mail }: Claimed): void {
+    const { id, priority, attempts, expiresAt } = email;
     heldIds.add(id);
     line.add({
       mail,
@@ -44,7 +52,7 @@ export function createMailSender(context: () => Context, writers: LetterWriter[]
       expiresAt,
       onTried(fault) {
         heldIds.delete(id);
-        outcomes.push({ id, attempts: attempts + 1, expiresAt, fault });
+        outcomes.push({ id, attempts: attempts + 1, expiresAt, fault, state: endingOf(fault, email.fault) });
       },
     });
   }
@@ -60,7 +68,8 @@ export function createMailSender(context: () => Context, writers: LetterWriter[]
     const seen = { outcomes: [...outcomes], codes: [...codeOutcomes], tries: line.tries, fault: line.fault };
     if (heldIds.size === 0) renewedAt = performance.now();
     const toRenew = performance.now() - renewedAt > lease / 3 ? [...heldIds] : [];
-    if (dueIds.length + seen.codes.length + toRenew.length === 0 && seen.tries === savedTries) return false;
+    const chores = dueIds.length + seen.outcomes.length + seen.codes.length + toRenew.length;
+    if (chores === 0 && seen.tries === savedTries) return false;
 
     const claimed = await transact(context(), async (work) => {
       const taken = await claim(work, dueIds, writers, config.publicUrl);
