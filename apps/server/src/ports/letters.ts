@@ -24,6 +24,7 @@ export interface Letter {
 
 export interface Sender {
   organizationName: string;
+  timeZone: string;
   publicUrl: string;
 }
 

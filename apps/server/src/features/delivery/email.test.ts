@@ -1,6 +1,7 @@
-import { minute } from '@finlit/shared/time/units';
+import { day, hour, minute } from '@finlit/shared/time/units';
 import { expect, test } from 'vitest';
 import { deliverNotice } from '../../testing/notices';
+import { createClass } from '../../testing/schedule';
 import { startExpo } from '../../testing/stand-ins/expo';
 import { startSmtp } from '../../testing/stand-ins/smtp';
 import { startTestServer } from '../../testing/test-server';
@@ -77,4 +78,46 @@ test('an announcement is emailed whole and as plain text, and a reminder goes ah
   expect(smtp.received[0].to).toBe(ana.email);
   expect(smtp.received[1].source).toContain(body);
   expect(smtp.received[1].source).toContain('Content-Type: text/plain');
+});
+
+test('after an outage, no reminder goes for a cancelled or moved session, and only the latest for another', async () => {
+  const smtp = await startSmtp();
+  const { server, staff, ana, addSession, timesIn } = await createClass(
+    await startTestServer({ env: smtp.env }),
+  );
+  await addSession(25 * hour, { title: 'Kept' });
+  const cancelled = await addSession(25 * hour, { title: 'Dropped' });
+  const moved = await addSession(25 * hour, { title: 'Shifted' });
+  smtp.setFault('down');
+  await server.passTime(hour);
+  await server.passTime(minute);
+  await staff.call('DELETE /sessions/:id', { params: { id: cancelled.id } });
+  await staff.call('PATCH /sessions/:id', { params: { id: moved.id }, body: timesIn(5 * day) });
+  await server.passTime(23 * hour);
+  smtp.setFault(null);
+  await server.passTime(minute);
+  await server.passTime(minute);
+  const reminders = smtp.received.filter(
+    ({ to, source }) => to === ana.email && source.includes('Reminder:'),
+  );
+  expect(reminders.map(({ source }) => /Subject: (.*)/.exec(source)[1])).toEqual(['Reminder: Kept']);
+  expect(reminders[0].source).toContain('Starts in 59 minutes');
+});
+
+test('an email that is sent again days later says when it was written', async () => {
+  const { add, tell, smtp, passTime } = await start();
+  const [ana, bea, staff] = [
+    await add.person('student'),
+    await add.person('student'),
+    await add.person('staff'),
+  ];
+  smtp.refusals.set(bea.email, 550);
+  await tell([ana, bea], { kind: 'essential', title: 'Snow day', body: 'No class today.' });
+  smtp.refusals.clear();
+  await passTime(9 * day);
+  await staff.call('POST /emails/retries', { body: {} });
+  await passTime(minute);
+  const [prompt, late] = smtp.received.map(({ source }) => source);
+  expect(prompt).not.toContain('delayed');
+  expect(late).toContain('This email was delayed. It was written on Monday, January 11 at 10:00 AM ET.');
 });

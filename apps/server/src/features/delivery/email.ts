@@ -1,5 +1,8 @@
 import { apiPrefix } from '@finlit/shared/api/request';
 import { type TargetType, targetPath } from '@finlit/shared/notifications/targets';
+import { dayAt } from '@finlit/shared/time/days';
+import { formatDay, formatZonedTime } from '@finlit/shared/time/format';
+import { minute } from '@finlit/shared/time/units';
 import { forUpdate } from '../../db/dialect';
 import { isAmong } from '../../db/narrowing';
 import { transact, type Work } from '../../db/transact';
@@ -41,15 +44,22 @@ export async function queueNoticeEmails(work: Work, notificationIds: string[]): 
   );
 }
 
+/** A notice may say "today" or "in 1 hour", and its email may wait for days, or be sent again after weeks. */
+function noteIfLate(sentAt: number, now: number, timeZone: string): string[] {
+  if (now - sentAt < 30 * minute) return [];
+  const day = formatDay(dayAt(sentAt, timeZone), 'weekday');
+  return [`This email was delayed. It was written on ${day} at ${formatZonedTime(sentAt, timeZone)}.`];
+}
+
 export const noticeLetters: LetterWriter = {
   kinds: ['alert', 'reminder', 'notice', 'announcement'],
-  async write(work, notificationIds, { publicUrl }) {
+  async write(work, notificationIds, { publicUrl, timeZone }) {
     const notices = await work.tx
       .selectFrom('notifications')
       .innerJoin('users', 'users.id', 'notifications.userId')
       .leftJoin('announcements', 'announcements.id', 'notifications.targetId')
       .select(['notifications.id', 'userId', 'kind', 'notifications.title', 'notifications.body'])
-      .select(['targetType', 'targetId', 'users.email', 'announcements.body as wholeBody'])
+      .select(['targetType', 'targetId', 'sentAt', 'users.email', 'announcements.body as wholeBody'])
       .where(isAmong('notifications.id', notificationIds))
       .where('notifyByEmail', '=', 1)
       .where(isStillWanted)
@@ -60,7 +70,10 @@ export const noticeLetters: LetterWriter = {
         to: notice.email,
         subject: title,
         heading: title,
-        paragraphs: (notice.wholeBody ?? body).split(/\n\s*\n/),
+        paragraphs: [
+          ...noteIfLate(notice.sentAt, work.now, timeZone),
+          ...(notice.wholeBody ?? body).split(/\n\s*\n/),
+        ],
         action: { label: 'Open in the app', url: publicUrl + targetPath(notice.targetType, notice.targetId) },
         unsubscribe: {
           label: 'Stop these emails',

@@ -26,9 +26,14 @@ export function wordingOf(notice: Pick<NotificationsTable, 'kind' | 'targetType'
   return { title: notice.title, body: notice.body };
 }
 
-/** On a notification and its reader: she has not read it, switched it off or been suspended since it was queued. */
+/** On a reminder: its session has since been cancelled or moved, or has had a later reminder. */
+const isOutdated = sql<SqlBool>`exists (select 1 from sessions where sessions.id = notifications.targetId
+  and (sessions.cancelledAt is not null or sessions.startsAt <> notifications.expiresAt
+    or sessions.remindedAt > notifications.sentAt))`;
+
+/** On a notification and its reader: it still holds, and she has not read it, switched it off or been suspended. */
 export const isStillWanted = sql<SqlBool>`(notifications.readAt is null and users.suspendedAt is null
-  and (notifications.kind <> 'reminder' or users.notifyReminders = 1)
+  and (notifications.kind <> 'reminder' or (users.notifyReminders = 1 and not ${isOutdated}))
   and (notifications.kind <> 'enrollment' or users.notifyEnrollment = 1))`;
 
 /** What is left of a batch, and still wanted. */

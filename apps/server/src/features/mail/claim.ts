@@ -82,12 +82,13 @@ export async function claim(
   await settle(work, idsOf(due.filter((email) => !live.includes(email))), 'expired');
 
   const organization = await readOrganization(tx);
+  const sender = { organizationName: organization.name, timeZone: organization.timeZone, publicUrl };
   const claimed: Claimed[] = [];
   for (const { kinds, write } of writers) {
     const emails = live.filter(({ kind }) => kinds.includes(kind));
     if (emails.length === 0) continue;
     const aboutIds = emails.flatMap(({ aboutId }) => aboutId ?? []);
-    const letters = await write(work, aboutIds, { organizationName: organization.name, publicUrl });
+    const letters = await write(work, aboutIds, sender);
     for (const email of emails) {
       const letter = letters.get(email.aboutId ?? '');
       if (letter) claimed.push({ email, mail: toMail(letter, organization), printed: letter.printed });
