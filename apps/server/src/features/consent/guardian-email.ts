@@ -7,7 +7,7 @@ import type { Job } from '../../jobs/job';
 import type { Letter, LetterWriter, Sender } from '../../ports/letters';
 import { replaceEmail } from '../mail/public';
 import { mailableNameOf, vouchedNameColumns } from '../people/public';
-import { findRequirement } from './requirements';
+import { findApplicable } from './own-consents';
 
 export function queueGuardianEmail(
   work: Work,
@@ -25,8 +25,8 @@ function lockUnanswered({ tx }: Work, consentId: string) {
 async function writeToGuardian(work: Work, consentId: string, sender: Sender): Promise<Letter | null> {
   const { tx, now } = work;
   const consent = await lockUnanswered(work, consentId);
-  const requirement = consent && (await findRequirement(tx, consent.subjectId));
-  if (!consent?.guardianEmail || !requirement?.required) return null;
+  const requirement = consent && (await findApplicable(tx, consent.subjectId, consent.userId, now));
+  if (!consent?.guardianEmail || !requirement) return null;
   const token = newToken();
   await tx
     .updateTable('consents')

@@ -17,12 +17,24 @@ import { selectRequirements } from './requirements';
  * For a query from `selectRequirements`: she is protected, and has a part in the program or may come to the event.
  * An event's form says where students will be, so it waits until she is verified.
  */
-export function appliesTo(userId: string, bornSince: string): RawBuilder<SqlBool> {
+function appliesTo(userId: string, bornSince: string): RawBuilder<SqlBool> {
   return sql`(rule.required = 1 and programs.archivedAt is null and sessions.cancelledAt is null
     and exists (select 1 from users as asked where asked.id = ${userId} and ${isProtected('asked', bornSince)}
       and (rule.kind = 'program' or asked.verifiedAt is not null))
     and (exists (select 1 from enrollments where enrollments.userId = ${userId} and enrollments.programId = rule.id and enrollments.active = 1)
       or ${isInProgram(userId, sql.ref('rule.id'))} or ${hasTie(inItsCohort, userId)} or ${hasTie(invitedToIt, userId)}))`;
+}
+
+export function findApplicable(
+  db: Database,
+  subjectId: string,
+  userId: string,
+  now: number,
+): Promise<Requirement | undefined> {
+  return selectRequirements(db)
+    .where('rule.id', '=', subjectId)
+    .where(appliesTo(userId, minorsBornSince(now)))
+    .executeTakeFirst();
 }
 
 function selectOwn(db: Database, userId: string, bornSince: string) {

@@ -8,7 +8,6 @@ import { day } from '@finlit/shared/time/units';
 import { isProtected } from '../../belonging/standing';
 import { forUpdate, insertUnlessPresent } from '../../db/dialect';
 import { countForMailbox } from '../../db/mailbox-counts';
-import type { Database } from '../../db/tables';
 import { newId } from '../../db/tokens';
 import type { Work } from '../../db/transact';
 import type { Bit } from '../../db/values';
@@ -18,22 +17,10 @@ import { badFields, conflict, found } from '../../http/problem';
 import { lockPrograms } from '../programs/public';
 import { type Consent, recordDecision } from './decisions';
 import { queueGuardianEmail } from './guardian-email';
-import { appliesTo } from './own-consents';
+import { findApplicable } from './own-consents';
 import { wasEverRefused } from './refusals';
-import { findRequirement, type Requirement, selectRequirements } from './requirements';
+import { findRequirement, type Requirement } from './requirements';
 import { toStudentConsents } from './students';
-
-export function findApplicable(
-  db: Database,
-  subjectId: string,
-  userId: string,
-  now: number,
-): Promise<Requirement | undefined> {
-  return selectRequirements(db)
-    .where('rule.id', '=', subjectId)
-    .where(appliesTo(userId, minorsBornSince(now)))
-    .executeTakeFirst();
-}
 
 interface OpenConsent {
   student: { id: string; name: string; email: string };

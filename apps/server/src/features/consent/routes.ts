@@ -7,8 +7,8 @@ import { anyone, members, staff } from '../../http/access';
 import { readPage } from '../../http/paging';
 import { route } from '../../http/route';
 import { answerForm, findLink, readGuardianForm, withdrawConsent } from './guardian';
-import { findConsents } from './own-consents';
-import { askGuardian, findApplicable, recordPaperForm, remindGuardians } from './requests';
+import { findApplicable, findConsents } from './own-consents';
+import { askGuardian, recordPaperForm, remindGuardians } from './requests';
 import { readRequirement, selectInFull, setRequirement, withCounts } from './requirements';
 import { selectStudentConsents, toStudentConsents } from './students';
 

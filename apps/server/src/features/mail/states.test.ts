@@ -55,6 +55,26 @@ test("a student and staff both see what became of her guardian's email", async (
   );
 });
 
+test('a missed form is not sent again once she has left the program', async () => {
+  const smtp = await startSmtp();
+  const { server, staff, student, ask } = await startAsking(smtp.env);
+  smtp.refusals.set('rosa@example.org', 550);
+  const { consentId } = await ask('rosa@example.org');
+  await server.drain();
+  smtp.refusals.clear();
+  const { items } = await staff.call('GET /enrollments');
+  await student.call('PATCH /enrollments/:id', {
+    params: { id: items[0].id },
+    body: { status: 'withdrawn' },
+  });
+  await staff.call('POST /emails/retries', { body: {} });
+  await server.drain();
+  expect(smtp.received.map(({ to }) => to)).not.toContain('rosa@example.org');
+  expect((await staff.call('GET /emails', { query: { sourceId: consentId } })).items).toMatchObject([
+    { state: 'skipped' },
+  ]);
+});
+
 test('with no mail set up, a form is never called sent', async () => {
   const { server, ask, emailState } = await startAsking({});
   await ask('rosa@example.org');
