@@ -6,6 +6,7 @@ import { addToRecord, unfinishedRestore } from '../../db/migrate';
 import { expectBackupUnderLoad } from '../../testing/backup-under-load';
 import { emptyInstallation, finlit, serveForTest, testFolder } from '../../testing/command';
 import { openInstallation, pdfHolding, readContents } from '../../testing/installation';
+import { startSmtp } from '../../testing/stand-ins/smtp';
 import { startTestServer } from '../../testing/test-server';
 import { createWorld } from '../../testing/world';
 
@@ -41,6 +42,17 @@ test('a restore gives back every row and file, across pages of a two-column key'
 
 test('a backup taken under load restores whole', async () => {
   await expectBackupUnderLoad(await emptyInstallation());
+});
+
+test('a new server at which someone only asked for a code still takes a restore', async () => {
+  const { archive } = await backedUp();
+  const smtp = await startSmtp();
+  const fresh = await startTestServer({ env: smtp.env });
+  await fresh.visitor.call('POST /auth/code', { body: { email: 'ana@example.org' } });
+  smtp.setFault('down');
+  await fresh.visitor.call('POST /auth/code', { body: { email: 'ana@example.org' } });
+  await fresh.context.mailSender.drain();
+  expect(await finlit(fresh.env, 'restore', archive)).toMatchObject({ ok: true });
 });
 
 test('neither command overwrites anything', async () => {

@@ -22,7 +22,9 @@ import { readyDatabase } from '../serve';
 
 /** A server that was started once and never used has rows in these. */
 const unusedInstallationTables = [
+  'emails',
   'jobs',
+  'mailFaults',
   'seriesCache',
   'setupLinks',
   'signInCodes',
