@@ -79,12 +79,17 @@ export function EmailList({ sourceId }: { sourceId?: string }): ReactNode {
 
   const emptyWords = {
     all: "No emails are on record. People with the phone app, or with email turned off, don't get one. We keep these records for 60 days.",
-    missed: 'No email was refused or ran out of time.',
+    missed: sourceId ? 'No email was refused or ran out of time.' : 'Nobody to list.',
   };
   return (
     <>
       {sourceId && (
         <Segments label="Which emails" options={views} value={view} onChange={(value) => setView(value)} />
+      )}
+      {!sourceId && (
+        <Text variant="small" color="muted">
+          Alerts to staff, and codes for addresses with no account, are counted but never listed.
+        </Text>
       )}
       {(search !== '' || emails.more) && <SearchBox label="Search by name" onSearch={setSearch} />}
       {search === '' && view === 'missed' && emails.data?.some(({ canSendAgain }) => canSendAgain) && (
