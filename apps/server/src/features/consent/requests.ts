@@ -158,6 +158,8 @@ export async function recordPaperForm(
 async function remind(work: Work, consent: Consent | undefined): Promise<string | null> {
   if (consent && consent.status !== 'requested') return 'Her guardian has already answered.';
   if (!consent?.guardianEmail) return "There is no guardian's address for her yet.";
+  if (!(await findApplicable(work.tx, consent.subjectId, consent.userId, work.now)))
+    return 'She no longer needs this form.';
   await sendLink(work, consent, consent.guardianEmail, consent.addressedByStaff);
   return null;
 }

@@ -57,7 +57,7 @@ test("a student and staff both see what became of her guardian's email", async (
 
 test('a missed form is not sent again once she has left the program', async () => {
   const smtp = await startSmtp();
-  const { server, staff, student, ask } = await startAsking(smtp.env);
+  const { server, staff, student, subjectId, ask } = await startAsking(smtp.env);
   smtp.refusals.set('rosa@example.org', 550);
   const { consentId } = await ask('rosa@example.org');
   await server.drain();
@@ -73,6 +73,11 @@ test('a missed form is not sent again once she has left the program', async () =
   expect((await staff.call('GET /emails', { query: { sourceId: consentId } })).items).toMatchObject([
     { state: 'skipped' },
   ]);
+  const { results } = await staff.call('POST /consent-requirements/:id/reminders', {
+    params: { id: subjectId },
+    body: { userIds: [student.id] },
+  });
+  expect(results).toMatchObject([{ problem: 'She no longer needs this form.' }]);
 });
 
 test('with no mail set up, a form is never called sent', async () => {
