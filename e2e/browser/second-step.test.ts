@@ -4,12 +4,16 @@ import { signIn } from '../driver';
 import { openDesk } from './desk';
 import { startStage } from './stage';
 
-/** Gives her recovery codes. */
-async function setUp(app, { clock }) {
+async function turnOn(app, { clock }) {
   await app.press('I have an app');
   const key = await app.page.getByText(/^([A-Z2-7]{4} ){7}[A-Z2-7]{4}$/).textContent();
   await app.type('Code', appCode(key.replaceAll(' ', ''), clock.now()));
   await app.press('Turn on');
+}
+
+/** Gives her recovery codes. */
+async function setUp(app, server) {
+  await turnOn(app, server);
   const codes = await app.page.getByText(/(\d{4}-){5}\d{4}/).textContent();
   await app.press('I have saved them');
   return codes.split('\n');
@@ -36,6 +40,18 @@ test('the checklist leads to the second step, and a recovery code stands in for 
   await phone.type('Code', codes[0]);
   await phone.press('Continue');
   await phone.see('Add school');
+});
+
+test('recovery codes are not closed by a slip', async () => {
+  const stage = await startStage();
+  const desk = await openDesk(stage, await stage.server.add.person('staff'), '/security');
+  await desk.press('Set up');
+  await turnOn(desk, stage.server);
+  await desk.see('Save your recovery codes');
+  await desk.press('Close');
+  await desk.press('Go back');
+  await desk.press('I have saved them');
+  await desk.see('10 recovery codes left');
 });
 
 test('once it is required, a colleague who was signed in must set it up, and a new phone takes a new set-up', async () => {

@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { describeFailure, titleOfFailure } from '#/api/failure';
 import { useRead, useWrite } from '#/api/hooks';
 import { toast } from '#/platform/toast';
-import { Declined, tell } from '#/ui/ask';
+import { ask, Declined, tell } from '#/ui/ask';
 import { Button } from '#/ui/button';
 import { Dialog } from '#/ui/dialog';
 import { Toggle } from '#/ui/form/toggles';
@@ -55,6 +55,7 @@ function TaskDialog({
             ? 'Staff must have one, so you will set it up again right away. That is how you move it to a new phone.'
             : 'Anyone who can read your email will be able to sign in as you.'}
         </Text>
+        <Text>Any of your devices that has not taken the step will be signed out.</Text>
         <AppCodeForm
           hint={eitherCode}
           action="Turn it off"
@@ -64,8 +65,19 @@ function TaskDialog({
       </>
     ),
   };
+  async function close(): Promise<void> {
+    const mayClose =
+      !codes ||
+      (await ask({
+        title: 'Close without saving them?',
+        message: "We can't show them again. Without them, losing your phone would lock you out.",
+        action: 'Close anyway',
+        cancel: 'Go back',
+      }));
+    if (mayClose) onClose();
+  }
   return (
-    <Dialog title={codes ? 'Save your recovery codes' : titles[task]} onClose={onClose}>
+    <Dialog title={codes ? 'Save your recovery codes' : titles[task]} onClose={close}>
       {codes ? <RecoveryCodes codes={codes} onDone={onClose} /> : steps[task]}
     </Dialog>
   );
