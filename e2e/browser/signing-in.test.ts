@@ -95,6 +95,25 @@ test('"No email?" says whom to ask, and leads to typing a card', async () => {
   await app.see('Next session');
 });
 
+test('a card takes her where she was going, and Back shows the next person no address', async () => {
+  const { server, device } = await startStage();
+  const { staff, student } = await createWorld(server);
+  const { code } = await staff.call('POST /users/:id/sign-in-card', { params: { id: student.id } });
+  const app = await device();
+  await app.open('/profile');
+  await app.type('Email', student.email);
+  await app.press('Send code');
+  await app.press('No email?');
+  await app.press('I have a sign-in card');
+  await app.type('Card code', code);
+  await app.press('Sign in');
+  await app.press('Sign out');
+  await app.see('Sign in or join');
+  await app.page.goBack();
+  await app.see('Sign in or join');
+  expect(await app.page.content()).not.toContain(student.email);
+});
+
 test("opening a printed card's link uses nothing up and switches nobody, until she presses", async () => {
   const stage = await startStage();
   const { staff, student, volunteer, programId } = await createWorld(stage.server);

@@ -10,18 +10,20 @@ import { TextField } from '#/ui/form/text-field';
 import { useForm } from '#/ui/form/use-form';
 import { FrontDoor } from '#/ui/front-door';
 import { signInWithCode } from './built-in';
+import { useNext, withNext } from './public/next';
 import { signOut } from './public/sign-out';
 
 const title = 'Sign in with your card';
 
 function CardForm({ scanned }: { scanned: string }): ReactNode {
+  const next = useNext();
   const form = useForm({
     schema: cardInput,
     initial: { code: scanned },
     leavesFreely: true,
     async onSubmit({ code }) {
       await signInWithCode(code);
-      router.replace('/');
+      router.replace(next);
     },
   });
   return (
@@ -40,7 +42,7 @@ function CardForm({ scanned }: { scanned: string }): ReactNode {
       />
       <FormFailure form={form} />
       <SubmitButton form={form} label="Sign in" />
-      <Button kind="quiet" compact label="Use my email instead" href="/sign-in" />
+      <Button kind="quiet" compact label="Use my email instead" href={withNext('/sign-in', next)} />
     </FrontDoor>
   );
 }

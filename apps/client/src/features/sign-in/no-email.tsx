@@ -4,6 +4,7 @@ import { Button } from '#/ui/button';
 import { Dialog } from '#/ui/dialog';
 import { Row, Stack } from '#/ui/layout';
 import { Text } from '#/ui/text';
+import { CardButton } from './card-button';
 
 function Advice({ title, children }: { title: string; children: string }): ReactNode {
   return (
@@ -26,11 +27,7 @@ export function NoEmail({ email }: { email: string }): ReactNode {
     <Row>
       <Button kind="quiet" compact flush="start" label="No email?" onPress={() => setOpen(true)} />
       {isOpen && (
-        <Dialog
-          title="No email?"
-          onClose={() => setOpen(false)}
-          footer={takesCards && <Button kind="secondary" label="I have a sign-in card" href="/card" />}
-        >
+        <Dialog title="No email?" onClose={() => setOpen(false)} footer={takesCards && <CardButton />}>
           <Advice title="Look in spam or junk">
             {`It can take a few minutes. Check that ${email} is spelled right.`}
           </Advice>
