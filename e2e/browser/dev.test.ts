@@ -91,10 +91,13 @@ test('npm run dev shows each edit in the open page, and leaves nothing behind', 
 
   const screenFile = 'apps/client/src/features/schools/public/school-dialog.tsx';
   const serverFile = 'apps/server/src/http/app.ts';
-  // This rewrites answers after their ETag is made, so it also has to switch off 304s.
+  // This rewrites answers once they are tagged and compressed, so it also has to switch off 304s and gzip.
   const rename = `app.addHook('onSend', async (_, __, answer) =>
     Buffer.isBuffer(answer) ? String(answer).replaceAll(' High', ' Edited on the server') : answer);
-    app.addHook('onRequest', async (request) => void delete request.headers['if-none-match']);`;
+    app.addHook('onRequest', async ({ headers }) => {
+      delete headers['if-none-match'];
+      delete headers['accept-encoding'];
+    });`;
   await edit(serverFile, 'app.setErrorHandler(', `${rename} $&`, () => app.see('Edited on the server'));
   await edit(screenFile, 'Add a school', 'Edited in the app', () => app.see('Edited in the app'));
   expect(await page.getByLabel('Name', { exact: true }).inputValue()).toBe('Half-typed High');
