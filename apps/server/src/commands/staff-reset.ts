@@ -1,6 +1,13 @@
 import { SetupError } from '../config';
 import { transact } from '../db/transact';
-import { forgetAddress, removeSecondStep, tellOfSecondStep } from '../features/sign-in/public';
+import {
+  endSignIn,
+  forgetAddress,
+  listSignIns,
+  removeSecondStep,
+  tellOfSecondStep,
+} from '../features/sign-in/public';
+import { Problem } from '../http/problem';
 import type { Context } from '../ports/context';
 import { readyDatabase } from './serve';
 
@@ -11,14 +18,19 @@ export async function resetSecondStep(context: Context, given: string): Promise<
   const user = await context.db
     .selectFrom('users')
     .innerJoin('secondSteps', 'secondSteps.userId', 'users.id')
-    .select('users.id')
+    .select(['users.id', 'users.clerkId'])
     .where('email', '=', email)
     .where('turnedOnAt', 'is not', null)
     .executeTakeFirst();
   if (!user) throw new SetupError(`Nobody with the address ${email} has a second step on.`);
+  const her = { email, externalId: context.directory && user.clerkId, signInHash: '', viewer: null };
+  const signIns = await listSignIns(context, her).catch((error: unknown) => {
+    throw error instanceof Problem ? new SetupError(`${error.message}. Nothing was changed.`) : error;
+  });
   await transact(context, async (work) => {
     await removeSecondStep(work, user.id);
     // A lost phone may still be signed in, and a sign-in that was waiting at the second step would now be let through.
+    for (const { id } of signIns) await endSignIn(work, { ...her, signInHash: id });
     await forgetAddress(work, email);
     await tellOfSecondStep(
       work,
@@ -27,8 +39,5 @@ export async function resetSecondStep(context: Context, given: string): Promise<
       "Set it up again in Profile. If you didn't ask for this, tell whoever runs your server.",
     );
   });
-  const signIns = context.config.clerk
-    ? "Her sign-ins at Clerk go on: end them in Clerk's dashboard if a device was lost."
-    : 'Her sign-ins have ended.';
-  context.print(`${email} no longer has a second step, and can set one up again. ${signIns}`);
+  context.print(`${email} no longer has a second step, and can set one up again. Her sign-ins have ended.`);
 }

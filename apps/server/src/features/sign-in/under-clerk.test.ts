@@ -30,6 +30,16 @@ test("turning the second step off ends one of Clerk's sign-ins that was waiting 
   ]);
 });
 
+test('a reset from the command line ends her sign-ins at Clerk, those that were waiting too', async () => {
+  const { server, laptop, phone } = await start();
+  await turnOnSecondStep(server, laptop);
+  const { email } = await laptop.call('GET /me');
+  expect((await finlit(server.env, 'staff', 'reset-second-step', email)).ok).toBe(true);
+  expect([(await laptop.send('GET /users')).status, (await phone.send('GET /users')).status]).toEqual([
+    401, 401,
+  ]);
+});
+
 test("she sees Clerk's sign-ins, and one that she ends is refused from then on", async () => {
   const { laptop, phone } = await start();
   const { signIns } = await laptop.call('GET /me/sign-ins');
