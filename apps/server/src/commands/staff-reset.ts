@@ -3,7 +3,7 @@ import { transact } from '../db/transact';
 import {
   endSignIn,
   forgetAddress,
-  listSignIns,
+  readLiveSignIns,
   removeSecondStep,
   tellOfSecondStep,
 } from '../features/sign-in/public';
@@ -23,14 +23,14 @@ export async function resetSecondStep(context: Context, given: string): Promise<
     .where('turnedOnAt', 'is not', null)
     .executeTakeFirst();
   if (!user) throw new SetupError(`Nobody with the address ${email} has a second step on.`);
-  const her = { email, externalId: context.directory && user.clerkId, signInHash: '', viewer: null };
-  const signIns = await listSignIns(context, her).catch((error: unknown) => {
+  const externalId = context.directory && user.clerkId;
+  const signIns = await readLiveSignIns(context, { email, externalId }).catch((error: unknown) => {
     throw error instanceof Problem ? new SetupError(`${error.message}. Nothing was changed.`) : error;
   });
   await transact(context, async (work) => {
     await removeSecondStep(work, user.id);
     // A lost phone may still be signed in, and a sign-in that was waiting at the second step would now be let through.
-    for (const { id } of signIns) await endSignIn(work, { ...her, signInHash: id });
+    for (const { id } of signIns) await endSignIn(work, { externalId, signInHash: id });
     await forgetAddress(work, email);
     await tellOfSecondStep(
       work,

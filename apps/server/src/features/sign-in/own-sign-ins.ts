@@ -46,13 +46,17 @@ async function readClerkSignIns(db: Database, directory: Directory, clerkId: str
   return held.filter(({ id }) => !ended.some(({ idHash }) => idHash === id));
 }
 
+export async function readLiveSignIns(
+  { db, clock, directory }: Context,
+  { email, externalId }: Pick<Caller, 'email' | 'externalId'>,
+): Promise<Held[]> {
+  if (directory && externalId) return readClerkSignIns(db, directory, externalId);
+  return (await readBuiltInSignIns(db, email)).filter(({ expiresAt }) => expiresAt > clock.now());
+}
+
 /** This one first, then by last use. */
-export async function listSignIns({ db, clock, directory }: Context, caller: Caller): Promise<SignIn[]> {
-  const held =
-    directory && caller.externalId
-      ? await readClerkSignIns(db, directory, caller.externalId)
-      : (await readBuiltInSignIns(db, caller.email)).filter(({ expiresAt }) => expiresAt > clock.now());
-  return held
+export async function listSignIns(context: Context, caller: Caller): Promise<SignIn[]> {
+  return (await readLiveSignIns(context, caller))
     .map((signIn) => ({ ...signIn, isCurrent: signIn.id === caller.signInHash }))
     .sort((a, b) => Number(b.isCurrent) - Number(a.isCurrent) || b.lastUsedAt.localeCompare(a.lastUsedAt));
 }

@@ -3,7 +3,7 @@ export { sendCode } from './codes';
 export { hasStaff, printSetupLink } from './first-staff';
 export { createUseRecorder } from './last-use';
 export { moveSignIn } from './move-sign-in';
-export { listSignIns } from './own-sign-ins';
+export { readLiveSignIns } from './own-sign-ins';
 export { redeemCode } from './redeem-code';
 export { closeReviewAccess, openReviewAccess } from './review-access';
 export { removeSecondStep, tellOfSecondStep } from './second-step';

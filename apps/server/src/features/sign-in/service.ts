@@ -55,7 +55,10 @@ export async function startSignIn(
   return token;
 }
 
-export async function endSignIn(work: Work, { externalId, signInHash }: Caller): Promise<void> {
+export async function endSignIn(
+  work: Work,
+  { externalId, signInHash }: Pick<Caller, 'externalId' | 'signInHash'>,
+): Promise<void> {
   if (externalId) await retireClerkId(work, signInHash);
   else await work.tx.deleteFrom('signIns').where('tokenHash', '=', signInHash).execute();
 }
